@@ -1,0 +1,37 @@
+const DAY_MS = 86_400_000;
+const formats = new Map<string, Intl.DateTimeFormat>();
+
+function dayFormat(timeZone: string): Intl.DateTimeFormat {
+  let format = formats.get(timeZone);
+  if (!format) {
+    const parts = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
+    format = new Intl.DateTimeFormat('en-US', { timeZone, ...parts });
+    formats.set(timeZone, format);
+  }
+  return format;
+}
+
+/** The plain day (YYYY-MM-DD) that a calendar in the time zone shows at an instant. */
+export function dayIn(timeZone: string, instant: Date = new Date()): string {
+  // Read from the text, because Hermes on iOS may lack formatToParts.
+  const [month, day, year] = dayFormat(timeZone).format(instant).match(/\d+/g) ?? [];
+  return `${year}-${month}-${day}`;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function addDays(day: string, count: number): string {
+  return new Date(Date.parse(day) + count * DAY_MS).toISOString().slice(0, 10);
+}
+
+/** Negative when `to` comes first. */
+export function daysBetween(from: string, to: string): number {
+  return (Date.parse(to) - Date.parse(from)) / DAY_MS;
+}

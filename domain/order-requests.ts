@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { amount, day, flag, id, optional, pageQuery, searchText, text } from './fields';
+import { because } from './messages';
+import { ORDER_SEGMENTS, ORDER_STATUSES } from './order-status';
+import { EYES } from './orders';
+import { advanceSchema } from './payments';
+
+export const MAX_LINES = 200;
+export const MAX_QTY = 999;
+
+const qty = z.int().min(1).max(MAX_QTY);
+const fittingHeight = optional(z.number().min(5).max(50).multipleOf(0.5));
+
+const lineRequestSchema = z
+  .object({
+    item_id: optional(id),
+    description: optional(text(300)),
+    qty,
+    unit_price: amount,
+    eye: optional(z.enum(EYES)),
+  })
+  .refine((line) => Boolean(line.item_id ?? line.description), {
+    path: ['description'],
+    ...because('line_needs_description'),
+  });
+export type LineRequest = z.output<typeof lineRequestSchema>;
+
+const orderContents = z.object({
+  customer_id: id,
+  prescription_id: optional(id),
+  doctor_id: optional(id),
+  lines: z
+    .array(lineRequestSchema)
+    .max(MAX_LINES)
+    .refine((lines) => lines.length > 0, because('order_needs_line')),
+  discount: amount.default(0),
+  due_date: day,
+  notes: optional(text(2000)),
+  r_fitting_height: fittingHeight,
+  l_fitting_height: fittingHeight,
+});
+export type OrderContents = z.output<typeof orderContents>;
+
+export const newOrderSchema = orderContents.extend({
+  advance: advanceSchema.nullish(),
+  deliver_now: z.boolean().optional(),
+  remake: z.object({ order_id: id, reason: text(500) }).nullish(),
+});
+export type NewOrder = z.output<typeof newOrderSchema>;
+
+export const orderEditSchema = orderContents.extend({ version: z.int().min(0) });
+export type OrderEdit = z.output<typeof orderEditSchema>;
+
+export const statusMoveSchema = z.object({ to: z.enum(ORDER_STATUSES) });
+
+/** The answer to "Prescription changed": take the corrected values, or keep the order's own. */
+export const prescriptionChoiceSchema = z.object({ update: z.boolean() });
+
+export const newReturnSchema = z.object({
+  lines: z
+    .array(z.object({ line_id: id, qty }))
+    .min(1)
+    .max(MAX_LINES),
+  restock: z.boolean(),
+  reason: text(500),
+});
+export type NewReturn = z.output<typeof newReturnSchema>;
+
+export const orderListQuery = pageQuery
+  .extend({
+    segment: optional(z.enum(ORDER_SEGMENTS)),
+    from: optional(day),
+    to: optional(day),
+    q: searchText,
+    /** The whole number as a lab ticket's barcode holds it, prefix included. */
+    order_no: optional(text(100)),
+    customer_id: optional(id),
+    doctor_id: optional(id),
+    prescription_id: optional(id),
+    ready: flag,
+    due: optional(z.enum(['today', 'overdue'])),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, {
+    path: ['to'],
+    ...because('range_backwards'),
+  });
+export type OrderListQuery = z.output<typeof orderListQuery>;
+
+export const serviceQuery = z.object({ q: searchText });

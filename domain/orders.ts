@@ -1,0 +1,124 @@
+import { z } from 'zod';
+import { pageOf } from './fields';
+import { ITEM_CATEGORIES } from './items';
+import { ORDER_STATUSES } from './order-status';
+import { paymentSchema, refundSchema } from './payments';
+import { prescriptionValuesSchema } from './prescriptions';
+
+export const EYES = ['right', 'left'] as const;
+export type Eye = (typeof EYES)[number];
+
+const status = z.enum(ORDER_STATUSES);
+
+/** An order as lists hold it. */
+export const orderSummarySchema = z.object({
+  id: z.string(),
+  shop_id: z.string(),
+  order_no: z.string(),
+  status,
+  customer_id: z.string(),
+  customer_name: z.string(),
+  customer_phone: z.string(),
+  prescription_id: z.string().nullable(),
+  /** The prescription was corrected, and nobody has yet said whether this order follows. */
+  prescription_changed: z.boolean(),
+  doctor_id: z.string().nullable(),
+  subtotal: z.number(),
+  discount: z.number(),
+  tax_rate: z.number(),
+  tax: z.number(),
+  total: z.number(),
+  paid: z.number(),
+  returned: z.number(),
+  refunded: z.number(),
+  balance: z.number(),
+  refund_due: z.number(),
+  /** The shop's day on which the order was made. */
+  day: z.string(),
+  due_date: z.string(),
+  version: z.number(),
+  created_by: z.string(),
+  created_at: z.string(),
+  completed_at: z.string().nullable(),
+});
+export type OrderSummary = z.output<typeof orderSummarySchema>;
+
+const orderLineSchema = z.object({
+  id: z.string(),
+  order_id: z.string(),
+  item_id: z.string().nullable(),
+  sku: z.string().nullable(),
+  category: z.enum(ITEM_CATEGORIES).nullable(),
+  description: z.string(),
+  qty: z.number(),
+  unit_price: z.number(),
+  line_total: z.number(),
+  eye: z.enum(EYES).nullable(),
+  returned_qty: z.number(),
+});
+export type OrderLine = z.output<typeof orderLineSchema>;
+
+const orderReturnSchema = z.object({
+  id: z.string(),
+  day: z.string(),
+  amount: z.number(),
+  restock: z.boolean(),
+  reason: z.string(),
+  lines: z.array(z.object({ line_id: z.string(), qty: z.number() })),
+  created_by: z.string(),
+  created_by_email: z.string(),
+  created_at: z.string(),
+});
+export type OrderReturn = z.output<typeof orderReturnSchema>;
+
+const statusEventSchema = z.object({
+  id: z.string(),
+  order_id: z.string(),
+  from: status,
+  to: status,
+  at: z.string(),
+  by: z.string(),
+  by_email: z.string(),
+});
+export type StatusEvent = z.output<typeof statusEventSchema>;
+
+export const orderSchema = orderSummarySchema.extend({
+  /** The phone with its country code, as WhatsApp needs it; null when it does not parse. */
+  customer_phone_e164: z.string().nullable(),
+  doctor_name: z.string().nullable(),
+  created_by_email: z.string(),
+  notes: z.string().nullable(),
+  r_fitting_height: z.number().nullable(),
+  l_fitting_height: z.number().nullable(),
+  prescription: prescriptionValuesSchema.nullable(),
+  /** Set on a remake: the order that it makes again. */
+  remake: z.object({ order_id: z.string(), order_no: z.string(), reason: z.string() }).nullable(),
+  remade_as: z.array(z.object({ id: z.string(), order_no: z.string() })),
+  lines: z.array(orderLineSchema),
+  payments: z.array(paymentSchema),
+  refunds: z.array(refundSchema),
+  returns: z.array(orderReturnSchema),
+  status_events: z.array(statusEventSchema),
+});
+export type Order = z.output<typeof orderSchema>;
+
+export const orderPageSchema = pageOf(orderSummarySchema);
+
+/** Orders with money owing one way or the other; `count` and `total` cover every page. */
+export const owingPageSchema = orderPageSchema.extend({ count: z.number(), total: z.number() });
+export type OwingPage = z.output<typeof owingPageSchema>;
+
+export const orderCountsSchema = z.object({
+  pending: z.number(),
+  completed: z.number(),
+  cancelled: z.number(),
+  ready: z.number(),
+  due_today: z.number(),
+  overdue: z.number(),
+});
+export type OrderCounts = z.output<typeof orderCountsSchema>;
+
+/** A free-text line that the shop has sold before, with its last price. */
+const serviceSchema = z.object({ description: z.string(), unit_price: z.number() });
+export type Service = z.output<typeof serviceSchema>;
+export const servicePageSchema = pageOf(serviceSchema);

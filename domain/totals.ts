@@ -1,0 +1,77 @@
+import type { Problem } from './messages';
+import { MAX_AMOUNT, percentOf, share, sumOf } from './money';
+import type { OrderStatus } from './order-status';
+
+export interface PricedLine {
+  qty: number;
+  unit_price: number;
+}
+
+export interface Totals {
+  subtotal: number;
+  discount: number;
+  tax: number;
+  total: number;
+}
+
+export function lineTotal(line: PricedLine): number {
+  return line.qty * line.unit_price;
+}
+
+/** The editor's live figures and the server's stored ones. Tax is rounded once for the order. */
+export function orderTotals(
+  lines: readonly PricedLine[],
+  discount: number,
+  taxRate: number,
+): Totals {
+  const subtotal = sumOf(lines.map(lineTotal));
+  const tax = percentOf(subtotal - discount, taxRate);
+  return { subtotal, discount, tax, total: subtotal - discount + tax };
+}
+
+/** Why an order with these figures cannot be saved, and the field that is to blame. */
+export function totalsProblem(totals: Totals, advance = 0): (Problem & { field: string }) | null {
+  if (Math.max(totals.subtotal, totals.total) > MAX_AMOUNT) {
+    return { field: 'lines', key: 'total_too_large' };
+  }
+  if (totals.discount > totals.subtotal)
+    return { field: 'discount', key: 'discount_above_subtotal' };
+  if (advance > totals.total) return { field: 'advance.amount', key: 'advance_above_total' };
+  return null;
+}
+
+/** Each line's total less its part of the discount. Together they make subtotal − discount. */
+export function netLineTotals(lines: readonly PricedLine[], totals: Totals): number[] {
+  let running = 0;
+  let discounted = 0;
+  return lines.map((line) => {
+    running += lineTotal(line);
+    const before = discounted;
+    discounted = share(totals.discount, running, totals.subtotal);
+    return lineTotal(line) - (discounted - before);
+  });
+}
+
+/** The credit for every unit returned so far. Returning everything credits exactly the total. */
+export function returnedCredit(
+  totals: Pick<Totals, 'subtotal' | 'total'>,
+  lines: readonly { returned_qty: number; unit_price: number }[],
+): number {
+  const value = sumOf(lines.map((line) => line.returned_qty * line.unit_price));
+  return share(totals.total, value, totals.subtotal);
+}
+
+export interface OrderMoney {
+  status: OrderStatus;
+  total: number;
+  returned: number;
+  paid: number;
+  refunded: number;
+}
+
+/** Who owes whom: at most one of the two figures is above zero. */
+export function settlement(order: OrderMoney): { balance: number; refund_due: number } {
+  const owed = order.status === 'cancelled' ? 0 : order.total - order.returned;
+  const held = order.paid - order.refunded;
+  return { balance: Math.max(owed - held, 0), refund_due: Math.max(held - owed, 0) };
+}
