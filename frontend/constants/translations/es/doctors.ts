@@ -1,0 +1,3 @@
+import type { doctors as english } from '../en/doctors';
+
+export const doctors: typeof english = {};

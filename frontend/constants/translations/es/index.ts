@@ -1,0 +1,37 @@
+import { accounts } from './accounts';
+import { common } from './common';
+import { customers } from './customers';
+import { doctors } from './doctors';
+import { documents } from './documents';
+import { editor } from './editor';
+import { home } from './home';
+import { imports } from './imports';
+import { inventory } from './inventory';
+import { orders } from './orders';
+import { payments } from './payments';
+import { prescriptions } from './prescriptions';
+import { reports } from './reports';
+import { scanning } from './scanning';
+import { shop } from './shop';
+import { staff } from './staff';
+import { support } from './support';
+
+export const es = {
+  accounts,
+  common,
+  customers,
+  doctors,
+  documents,
+  editor,
+  home,
+  imports,
+  inventory,
+  orders,
+  payments,
+  prescriptions,
+  reports,
+  scanning,
+  shop,
+  staff,
+  support,
+};
