@@ -2,14 +2,17 @@ import { z } from 'zod';
 import { because } from './messages';
 import { MAX_AMOUNT } from './money';
 
-/** Required text, trimmed. */
-export function text(longest: number): z.ZodString {
+/** Text that may be empty. PostgreSQL cannot store NUL, so every text field starts from this. */
+export function anyText(longest: number): z.ZodString {
   return z
     .string()
-    .trim()
-    .min(1)
     .max(longest)
     .refine((value) => !value.includes('\0'), because('holds_nul'));
+}
+
+/** Required text, trimmed. */
+export function text(longest: number): z.ZodString {
+  return anyText(longest).trim().min(1);
 }
 
 /** A value that may be left out (no change), or be null or blank (none). */

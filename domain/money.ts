@@ -1,4 +1,4 @@
-import currencies from 'currency-codes/data';
+import { data as currencies } from 'currency-codes';
 import { readDecimal, type DecimalMark, type Reading } from './decimals';
 
 /** The most that any amount may be, in minor units. */

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from './days';
-import { optional, percentage, text } from './fields';
+import { anyText, optional, percentage, text } from './fields';
 import { because } from './messages';
 import { isCurrency } from './money';
 
@@ -11,7 +11,7 @@ export const newShopSchema = z.object({
   tax_id: optional(text(60)),
   currency: text(10).toUpperCase().refine(isCurrency, because('unknown_currency')),
   tax_rate: percentage(3),
-  invoice_prefix: z.string().trim().max(12),
+  invoice_prefix: anyText(12).trim(),
   time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
   country: text(10)
     .toUpperCase()

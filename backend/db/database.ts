@@ -1,0 +1,35 @@
+import type { Kysely } from 'kysely';
+import { openPostgres } from './postgres';
+import { openSqlite } from './sqlite';
+import type { Tables } from './tables';
+
+export type Db = Kysely<Tables>;
+export type Engine = 'sqlite' | 'postgres';
+
+export type DatabaseLocation =
+  | {
+      engine: 'sqlite';
+      file: string;
+      /** The built `sqlite-reader` script. Without it, snapshots share the one connection. */
+      readerScript?: URL;
+    }
+  | { engine: 'postgres'; url: string };
+
+export interface Database {
+  engine: Engine;
+  /** For single reads. On SQLite, using it inside `write` would wait for ever. */
+  db: Db;
+  /** One transaction, synced to disk before it resolves. */
+  write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** A consistent read-only view, for long reads that must not hold up the tills. */
+  snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Tells the query planner that tables have grown. */
+  refreshStatistics(): Promise<void>;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(location: DatabaseLocation): Promise<Database> {
+  return location.engine === 'sqlite'
+    ? openSqlite(location.file, location.readerScript)
+    : openPostgres(location.url);
+}

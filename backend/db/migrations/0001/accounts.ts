@@ -1,0 +1,47 @@
+import type { SchemaChange } from '../column-types';
+
+export const accounts: SchemaChange = ({ key, bytes }) => `
+create table shops (
+  id ${key} not null primary key,
+  name text not null,
+  address text not null,
+  phone text not null,
+  tax_id text,
+  currency text not null,
+  tax_rate double precision not null check (tax_rate between 0 and 100),
+  invoice_prefix text not null,
+  next_invoice_no bigint not null check (next_invoice_no >= 1),
+  logo_url text,
+  time_zone text not null,
+  country text not null,
+  is_sample integer not null default 0,
+  created_at ${key} not null
+);
+create table shop_logos (
+  shop_id ${key} not null primary key references shops (id),
+  media_type text not null,
+  content ${bytes} not null
+);
+create table users (
+  id ${key} not null primary key,
+  email ${key} not null unique,
+  password_hash text,
+  verified_at ${key},
+  created_at ${key} not null
+);
+create table members (
+  user_id ${key} not null primary key references users (id),
+  shop_id ${key} not null references shops (id),
+  role text not null check (role in ('owner', 'staff')),
+  active integer not null,
+  invited_email text not null,
+  created_at ${key} not null
+);
+create index members_of_shop on members (shop_id);
+create table sign_ins (
+  id ${key} not null primary key,
+  user_id ${key} not null references users (id),
+  created_at ${key} not null
+);
+create index sign_ins_of_user on sign_ins (user_id);
+`;

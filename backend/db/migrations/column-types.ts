@@ -1,0 +1,15 @@
+import type { Engine } from '../database';
+
+interface ColumnTypes {
+  /** Text that is compared or sorted: ids, days, instants and folded keys, in byte order. */
+  key: string;
+  bytes: string;
+}
+
+export const COLUMN_TYPES: Record<Engine, ColumnTypes> = {
+  sqlite: { key: 'text', bytes: 'blob' },
+  postgres: { key: 'text collate "C"', bytes: 'bytea' },
+};
+
+/** SQL for both engines. Each statement ends a line with a semicolon. */
+export type SchemaChange = (types: ColumnTypes) => string;

@@ -1,0 +1,17 @@
+import { foldText } from '@optical-shop/domain/folding';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+/** True where a folded column holds every word. `%` and `_` are plain characters. */
+export function holdsWords(column: string, words: readonly string[]): Expression<SqlBool> {
+  if (words.length === 0) return sql<SqlBool>`1 = 1`;
+  const tests = words.map((word) => {
+    const pattern = `%${word.replace(/[!%_]/g, '!$&')}%`;
+    return sql`${sql.ref(column)} like ${pattern} escape '!'`;
+  });
+  return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
+}
+
+/** Folding can lengthen text many times over, and PostgreSQL limits the size of an index entry. */
+export function foldedKey(text: string, longest = 300): string {
+  return [...foldText(text)].slice(0, longest).join('');
+}

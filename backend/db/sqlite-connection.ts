@@ -1,0 +1,32 @@
+import Sqlite from 'better-sqlite3';
+import { LRUCache } from 'lru-cache';
+
+export interface SqliteConnection {
+  prepare(sql: string): Sqlite.Statement;
+  readonly inTransaction: boolean;
+  close(): void;
+}
+
+/** A connection with our settings, which SQLite forgets at every close, and a statement cache. */
+export function connectSqlite(file: string, access: 'read' | 'write'): SqliteConnection {
+  const connection = new Sqlite(file, { readonly: access === 'read' });
+  if (access === 'write') {
+    connection.pragma('journal_mode = WAL');
+    // WAL's default, NORMAL, can lose the last commits in a power cut.
+    connection.pragma('synchronous = FULL');
+    connection.pragma('foreign_keys = ON');
+  }
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    max: 400,
+    maxSize: 500_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => connection.prepare(sql),
+  });
+  return {
+    prepare: (sql) => statements.memo(sql),
+    get inTransaction() {
+      return connection.inTransaction;
+    },
+    close: () => connection.close(),
+  };
+}

@@ -1,0 +1,57 @@
+import { once } from 'node:events';
+import { Worker } from 'node:worker_threads';
+import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
+import type { ReaderAnswer, ReaderQuestion } from './sqlite-reader';
+
+/** Runs Kysely's queries on the reader thread, one snapshot and one question at a time. */
+export function readerDriver(file: string, script: URL): Driver {
+  let thread: Worker | undefined;
+  let lastAnswer: Promise<unknown> = Promise.resolve();
+  let lastTurn: Promise<void> = Promise.resolve();
+  let endTurn = (): void => undefined;
+
+  async function ask(question: ReaderQuestion): Promise<ReaderAnswer> {
+    // Started on first use, and again if it ever dies.
+    thread ??= new Worker(script, { workerData: file }).on('error', () => (thread = undefined));
+    thread.postMessage(question);
+    const [answer] = (await once(thread, 'message')) as [ReaderAnswer];
+    return answer;
+  }
+
+  const connection: DatabaseConnection = {
+    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
+      const asked = lastAnswer.then(() => ask({ sql, parameters }));
+      lastAnswer = asked.catch(() => undefined);
+      const answer = await asked;
+      if ('failure' in answer) throw Object.assign(new Error(), answer.failure);
+      return { rows: answer.rows as Row[] };
+    },
+    streamQuery() {
+      throw new Error('The reader thread does not stream');
+    },
+  };
+  const run = async (sql: string): Promise<void> => {
+    await connection.executeQuery(CompiledQuery.raw(sql));
+  };
+
+  return {
+    init: () => Promise.resolve(),
+    async acquireConnection() {
+      const earlier = lastTurn;
+      let release = (): void => undefined;
+      lastTurn = new Promise((resolve) => (release = resolve));
+      await earlier;
+      endTurn = release;
+      return connection;
+    },
+    releaseConnection: () => Promise.resolve(endTurn()),
+    beginTransaction: () => run('begin'),
+    commitTransaction: () => run('commit'),
+    rollbackTransaction: () => run('rollback'),
+    async destroy() {
+      if (!thread) return;
+      thread.postMessage('close');
+      await once(thread, 'exit');
+    },
+  };
+}

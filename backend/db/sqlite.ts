@@ -1,0 +1,61 @@
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  sql,
+  type DatabaseConnection,
+  type Driver,
+} from 'kysely';
+import type { Database, Db } from './database';
+import { connectSqlite } from './sqlite-connection';
+import { readerDriver } from './sqlite-reader-driver';
+import type { Tables } from './tables';
+
+/** A deferred transaction fails, rather than waits, when another process writes first. */
+class ImmediateDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+/** Kysely assumes that SQLite cannot roll a migration back. It can. */
+class TransactionalAdapter extends SqliteAdapter {
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+function kyselyOn(driver: Driver): Db {
+  return new Kysely<Tables>({
+    dialect: {
+      createDriver: () => driver,
+      createAdapter: () => new TransactionalAdapter(),
+      createQueryCompiler: () => new SqliteQueryCompiler(),
+      createIntrospector: (db) => new SqliteIntrospector(db),
+    },
+  });
+}
+
+export function openSqlite(file: string, readerScript?: URL): Database {
+  const connection = connectSqlite(file, 'write');
+  const db = kyselyOn(new ImmediateDriver({ database: connection }));
+  const reader = readerScript && kyselyOn(readerDriver(file, readerScript));
+  return {
+    engine: 'sqlite',
+    db,
+    write: (work) => db.transaction().execute(work),
+    snapshot: (work) => (reader ?? db).transaction().execute(work),
+    async refreshStatistics() {
+      // 0x10002 samples every table that has outgrown its statistics, and no others.
+      await sql`pragma optimize = 0x10002`.execute(db);
+    },
+    async close() {
+      await reader?.destroy();
+      await db.destroy();
+      connection.close();
+    },
+  };
+}

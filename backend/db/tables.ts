@@ -1,0 +1,46 @@
+import { ACCOUNT_TABLES, type AccountTables } from '../accounts/tables';
+import type { CustomerRow } from '../customers/tables';
+import type { DoctorRow } from '../doctors/tables';
+import type { ItemRow, MovementRow } from '../inventory/tables';
+import type { OrderTables } from '../orders/tables';
+import type { PaymentRow, RefundRow } from '../payments/tables';
+import type { PrescriptionRow } from '../prescriptions/tables';
+
+export interface Tables extends AccountTables, OrderTables {
+  server_secrets: { name: string; value: string };
+  idempotency_keys: {
+    user_id: string;
+    path: string;
+    key: string;
+    request_hash: string;
+    answer: string | null;
+    created_at: string;
+  };
+  customers: CustomerRow;
+  doctors: DoctorRow;
+  prescriptions: PrescriptionRow;
+  inventory_items: ItemRow;
+  stock_movements: MovementRow;
+  payments: PaymentRow;
+  refunds: RefundRow;
+}
+
+/** Every table, each after those it points at. Customers and orders also point at their own. */
+export const TABLES = [
+  ...ACCOUNT_TABLES,
+  'server_secrets',
+  'idempotency_keys',
+  'customers',
+  'doctors',
+  'prescriptions',
+  'inventory_items',
+  'orders',
+  'order_lines',
+  'services',
+  'status_events',
+  'stock_movements',
+  'payments',
+  'refunds',
+  'order_returns',
+  'returned_lines',
+] as const satisfies readonly (keyof Tables)[];

@@ -1,0 +1,44 @@
+import type { AccessClaims, Role } from '@optical-shop/domain/accounts';
+import type { Shop } from '@optical-shop/domain/shops';
+import type { FastifyRequest } from 'fastify';
+import type { Db } from '../db/database';
+import { Refusal } from './refusal';
+
+/** `account` is anyone signed in, even before Shop Setup; `member` is the owner or staff. */
+export type Access = 'public' | 'account' | 'member' | 'owner';
+
+export interface Caller {
+  user_id: string;
+  email: string;
+  sign_in_id: string;
+  membership: { role: Role; shop: Shop } | null;
+}
+
+/** The one sign-in guard. Role and `active` come from the database, never from the token. */
+export async function admit(db: Db, request: FastifyRequest, access: Access): Promise<Caller> {
+  const { sid } = claimsOf(request);
+  const row = await db
+    .selectFrom('sign_ins')
+    .innerJoin('users', 'users.id', 'sign_ins.user_id')
+    .leftJoin('members', 'members.user_id', 'users.id')
+    .leftJoin('shops', 'shops.id', 'members.shop_id')
+    .selectAll('shops')
+    .select(['sign_ins.user_id', 'users.email', 'members.role', 'members.active'])
+    .where('sign_ins.id', '=', sid)
+    .executeTakeFirst();
+  if (!row || row.active === 0) throw new Refusal(401, 'not_signed_in');
+
+  const { user_id, email, role, active: _, ...shop } = row;
+  if (!role && access !== 'account') throw new Refusal(403, 'no_shop');
+  if (role !== 'owner' && access === 'owner') throw new Refusal(403, 'owner_only');
+  return { user_id, email, sign_in_id: sid, membership: role && { role, shop: shop as Shop } };
+}
+
+function claimsOf(request: FastifyRequest): AccessClaims {
+  try {
+    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    return request.server.jwt.verify<AccessClaims>(token ?? '');
+  } catch {
+    throw new Refusal(401, 'not_signed_in');
+  }
+}

@@ -1,0 +1,64 @@
+import { hash } from 'node:crypto';
+import { text } from '@optical-shop/domain/fields';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import type { Db } from '../db/database';
+import { Refusal } from './refusal';
+import type { Scope } from './scope';
+
+const KEPT_FOR_MS = 14 * 86_400_000;
+const headerSchema = z.object({ 'idempotency-key': text(200).optional() });
+
+/**
+ * Runs a write once for each Idempotency-Key. The key is claimed in the write's own transaction,
+ * so a rival waits for the outcome, and a refusal rolls the claim back.
+ */
+export async function onlyOnce(
+  { db, user, now }: Pick<Scope, 'db' | 'now'> & { user: { id: string } },
+  request: FastifyRequest,
+  write: () => Promise<unknown>,
+): Promise<unknown> {
+  const key = headerSchema.parse(request.headers, { reportInput: true })['idempotency-key'];
+  if (key === undefined || request.method !== 'POST') return write();
+
+  const route = [request.routeOptions.url, ...Object.values(request.params as object)];
+  const claim = { user_id: user.id, path: route.join(' '), key };
+  const request_hash = hashOf(request);
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('idempotency_keys')
+    .values({ ...claim, request_hash, created_at: now })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+
+  if (numInsertedOrUpdatedRows) {
+    const answer = await write();
+    await db
+      .updateTable('idempotency_keys')
+      .set({ answer: JSON.stringify(answer ?? null) })
+      .where((where) => where.and(claim))
+      .execute();
+    return answer;
+  }
+
+  const first = await db
+    .selectFrom('idempotency_keys')
+    .select(['request_hash', 'answer'])
+    .where((where) => where.and(claim))
+    .executeTakeFirstOrThrow();
+  const answer = JSON.parse(first.answer ?? 'null') as { id?: string } | null;
+  if (first.request_hash === request_hash) return answer;
+  // The id lets an app that never got the first answer find what it saved.
+  const details = answer?.id === undefined ? undefined : { existing_id: answer.id };
+  throw new Refusal(422, 'idempotency_mismatch', { details });
+}
+
+/** Taken after validation, which puts the fields in one order. */
+function hashOf({ body, query }: FastifyRequest): string {
+  const content = Buffer.isBuffer(body) ? hash('sha256', body) : body;
+  return hash('sha256', JSON.stringify([content, query]), 'base64url');
+}
+
+export async function forgetOldKeys(db: Db): Promise<void> {
+  const oldest = new Date(Date.now() - KEPT_FOR_MS).toISOString();
+  await db.deleteFrom('idempotency_keys').where('created_at', '<', oldest).execute();
+}

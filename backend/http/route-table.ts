@@ -1,0 +1,42 @@
+import { sql } from 'kysely';
+import { z } from 'zod';
+import { accountRoutes } from '../accounts/routes';
+import { customerRoutes } from '../customers/routes';
+import { doctorRoutes } from '../doctors/routes';
+import { importRoutes } from '../imports/routes';
+import { inventoryRoutes } from '../inventory/routes';
+import { orderRoutes } from '../orders/routes';
+import { paymentRoutes } from '../payments/routes';
+import { prescriptionRoutes } from '../prescriptions/routes';
+import { reportRoutes } from '../reports/routes';
+import { shopRoutes } from '../shops/routes';
+import { supportRoutes } from '../support/routes';
+import { openRoute, type Route } from './route';
+
+const health = openRoute({
+  method: 'GET',
+  url: '/health',
+  summary: 'Whether the server and its database answer',
+  access: 'public',
+  answer: z.object({ status: z.literal('ok') }),
+  async run({ services }) {
+    await sql`select 1`.execute(services.database.db);
+    return { status: 'ok' as const };
+  },
+});
+
+/** Every route of the API. The access and bad-input tests walk this list. */
+export const ROUTE_TABLE: readonly Route[] = [
+  health,
+  ...accountRoutes,
+  ...shopRoutes,
+  ...supportRoutes,
+  ...customerRoutes,
+  ...doctorRoutes,
+  ...prescriptionRoutes,
+  ...inventoryRoutes,
+  ...orderRoutes,
+  ...paymentRoutes,
+  ...reportRoutes,
+  ...importRoutes,
+];

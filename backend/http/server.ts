@@ -1,0 +1,83 @@
+import { randomBytes } from 'node:crypto';
+import cookie from '@fastify/cookie';
+import jwt from '@fastify/jwt';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import type { z } from 'zod';
+import { version } from '../../package.json';
+import type { Db } from '../db/database';
+import { answerError } from './errors';
+import { startHousekeeping } from './housekeeping';
+import { mountRoute } from './mount';
+import { notFound } from './refusal';
+import type { Services } from './route';
+import { ROUTE_TABLE } from './route-table';
+
+export interface ServerSettings extends Services {
+  trustProxy?: FastifyServerOptions['trustProxy'];
+  /** Logs faults only, and never a request's address, headers or body. */
+  log?: boolean;
+}
+
+export async function buildServer(settings: ServerSettings): Promise<FastifyInstance> {
+  const server = Fastify({
+    logger: settings.log ? { level: 'error' } : false,
+    trustProxy: settings.trustProxy ?? false,
+    frameworkErrors: answerError,
+  });
+  server.decorateRequest('caller', null);
+  server.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
+    const { error, data: value } = schema.safeParse(data, { reportInput: true });
+    return error ? { error } : { value };
+  });
+  server.setSerializerCompiler<z.ZodType>(({ schema }) => (data) => {
+    const { error, data: value } = schema.safeParse(data);
+    if (error) throw new TypeError('The answer does not fit its schema', { cause: error });
+    return JSON.stringify(value);
+  });
+  server.setErrorHandler(answerError);
+  server.setNotFoundHandler(() => {
+    throw notFound();
+  });
+  server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
+    done(null, bytes),
+  );
+
+  await server.register(cookie);
+  await server.register(jwt, {
+    secret: await signingSecret(settings.database.db),
+    sign: { expiresIn: '15m' },
+  });
+  await server.register(rateLimit, { global: false });
+  await server.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Optical Shop API', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+
+  for (const route of ROUTE_TABLE) mountRoute(server, settings, route);
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  startHousekeeping(server, settings.database);
+  return server;
+}
+
+/** Kept in the database, so that every process on it, and a restored backup, honours a token. */
+async function signingSecret(db: Db): Promise<string> {
+  const name = 'access_tokens';
+  await db
+    .insertInto('server_secrets')
+    .values({ name, value: randomBytes(32).toString('base64url') })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  const { value } = await db
+    .selectFrom('server_secrets')
+    .select('value')
+    .where('name', '=', name)
+    .executeTakeFirstOrThrow();
+  return value;
+}

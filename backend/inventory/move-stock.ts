@@ -1,0 +1,63 @@
+import type { MovementReason } from '@optical-shop/domain/items';
+import { found, Refusal } from '../http/refusal';
+import { newEntry, type Scope } from '../http/scope';
+import type { MovementRow } from './tables';
+
+export interface StockChange {
+  item_id: string;
+  delta: number;
+  reason: MovementReason;
+  order_id?: string;
+  note?: string | null;
+  /** Units that the order already has, which count towards what it may have. */
+  held?: number;
+}
+
+/** The only way a quantity changes. Give it one change for each item. */
+export async function moveStock(
+  scope: Scope,
+  changes: readonly StockChange[],
+): Promise<MovementRow[]> {
+  // A fixed order keeps two tills from each waiting for the other's item.
+  const moving = changes
+    .filter(({ delta }) => delta !== 0)
+    .sort((a, b) => (a.item_id < b.item_id ? -1 : 1));
+  for (const change of moving) {
+    const { numUpdatedRows } = await scope.db
+      .updateTable('inventory_items')
+      .set((item) => ({ quantity: item('quantity', '+', change.delta) }))
+      .where('id', '=', change.item_id)
+      .where('shop_id', '=', scope.shop.id)
+      .where('quantity', '>=', -change.delta)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows === 0n) throw await shortage(scope, change);
+  }
+  const movements = moving.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
+    ...newEntry(scope),
+    item_id,
+    delta,
+    reason,
+    order_id,
+    note,
+  }));
+  if (movements.length > 0)
+    await scope.db.insertInto('stock_movements').values(movements).execute();
+  return movements;
+}
+
+async function shortage({ db, shop }: Scope, { item_id, held = 0 }: StockChange): Promise<Refusal> {
+  const item = found(
+    await db
+      .selectFrom('inventory_items')
+      .select(['name', 'quantity'])
+      .where('id', '=', item_id)
+      .where('shop_id', '=', shop.id)
+      .executeTakeFirst(),
+    'item_id',
+  );
+  const left = item.quantity + held;
+  return new Refusal(409, 'insufficient_stock', {
+    values: { left, item: item.name },
+    details: { item_id, left },
+  });
+}

@@ -1,0 +1,29 @@
+import type { ItemCategory, MovementReason } from '@optical-shop/domain/items';
+import type { Authored, Bit, ShopRow } from '../db/columns';
+
+export interface ItemRow extends ShopRow {
+  sku: string;
+  sku_key: string;
+  barcode: string | null;
+  barcode_key: string | null;
+  name: string;
+  sort_key: string;
+  search_key: string;
+  category: ItemCategory;
+  brand: string | null;
+  cost: number;
+  price: number;
+  /** Always the sum of the item's movements. */
+  quantity: number;
+  reorder_level: number;
+  active: Bit;
+  created_at: string;
+}
+
+export interface MovementRow extends ShopRow, Authored {
+  item_id: string;
+  delta: number;
+  reason: MovementReason;
+  order_id: string | null;
+  note: string | null;
+}

@@ -1,0 +1,53 @@
+// Made-up records, created through the API by the client that is passed in.
+let serial = 0;
+
+export const addCustomer = (client, fields = {}) =>
+  client.ok.post('/customers', {
+    name: `Customer ${++serial}`,
+    phone: `+1 303 ${5_550_000 + serial}`,
+    ...fields,
+  });
+
+export const addDoctor = (client, fields = {}) =>
+  client.ok.post('/doctors', { name: `Doctor ${++serial}`, ...fields });
+
+export const addPrescription = (client, customer, fields = {}) =>
+  client.ok.post(`/customers/${customer.id}/prescriptions`, {
+    date: '2024-01-15',
+    r_sph: -1.25,
+    l_sph: -1.5,
+    ...fields,
+  });
+
+export const addItem = (client, fields = {}) =>
+  client.ok.post('/inventory-items', {
+    sku: `SKU-${++serial}`,
+    name: `Frame ${serial}`,
+    category: 'frame',
+    cost: 4000,
+    price: 10000,
+    quantity: 5,
+    reorder_level: 1,
+    ...fields,
+  });
+
+export const lineOf = (item, qty = 1, fields = {}) => ({
+  item_id: item.id,
+  qty,
+  unit_price: item.price,
+  ...fields,
+});
+
+/** By default a total of 198.00 in a shop that charges 10%. */
+export const orderBody = async (client, fields = {}) => ({
+  customer_id: fields.customer_id ?? (await addCustomer(client)).id,
+  lines: [{ description: 'Lenses', qty: 1, unit_price: 18000 }],
+  due_date: '2030-01-15',
+  ...fields,
+});
+
+export const addOrder = async (client, fields = {}) =>
+  client.ok.post('/orders', await orderBody(client, fields));
+
+export const stockOf = async (client, item) =>
+  (await client.ok.get(`/inventory-items/${item.id}`)).quantity;
