@@ -1,0 +1,105 @@
+import type { Page } from '@optical-shop/domain/fields';
+import type { OrderListQuery } from '@optical-shop/domain/order-requests';
+import type { OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
+import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
+import { customerMatches } from '../customers/search';
+import { fetchPage, type Ordering } from '../db/paging';
+import { ofShop } from '../db/scoping';
+import type { Tables } from '../db/tables';
+import type { Scope } from '../http/scope';
+import { ordersNumbered } from './numbers';
+import { readSummaries } from './read-order';
+
+type Orders = ExpressionBuilder<Tables, 'orders'>;
+type Condition = (orders: Orders) => Expression<SqlBool>;
+
+const NEWEST_FIRST: Ordering = { by: { day: 'text', number: 'number' }, direction: 'desc' };
+
+/** Up to this many matching customers, their orders are fetched; past it, a walk soon fills a page. */
+const FEW_CUSTOMERS = 1500;
+
+/** Pages through an index alone, then reads the rows of that one page. */
+export async function listOrders(scope: Scope, query: OrderListQuery): Promise<Page<OrderSummary>> {
+  const matching = scope.db
+    .selectFrom('orders')
+    .select(['day', 'number'])
+    .where(await searchOrShop(scope, query))
+    .where((orders) => orders.and(filters(orders, scope.today, query)));
+  const { items, next_cursor } = await fetchPage(matching, NEWEST_FIRST, query);
+  return { items: await readSummaries(scope, items), next_cursor };
+}
+
+function filters(orders: Orders, today: string, query: OrderListQuery): Expression<SqlBool>[] {
+  const { from, to, due, ready, customer_id, doctor_id, prescription_id } = query;
+  return [
+    query.segment && orders('segment', '=', sql.lit(query.segment)),
+    (due ?? ready) && orders('segment', '=', sql.lit('pending' as const)),
+    due && orders('due_date', due === 'today' ? '=' : '<', today),
+    ready && orders('status', '=', 'ready'),
+    from && orders('day', '>=', from),
+    to && orders('day', '<=', to),
+    customer_id && orders('customer_id', '=', customer_id),
+    doctor_id && orders('doctor_id', '=', doctor_id),
+    prescription_id && orders('prescription_id', '=', prescription_id),
+  ].filter((filter) => typeof filter === 'object' && filter !== null);
+}
+
+/** Keeps the list to this shop's orders, and to those that the search finds. */
+async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condition> {
+  const { db, shop } = scope;
+  const { q, order_no } = query;
+  const hasOwnIndex = Boolean(query.customer_id ?? query.doctor_id ?? query.prescription_id);
+  const inShop: Condition = (orders) =>
+    hasOwnIndex ? ofShop(shop.id) : orders('shop_id', '=', shop.id);
+  const typed = order_no ?? q;
+  if (!typed) return inShop;
+
+  const numbers = (await ordersNumbered(scope, typed))
+    .filter((order) => !order_no || order.order_no.toUpperCase() === order_no.toUpperCase())
+    .map(({ number }) => number);
+  const byNumber: Condition = (orders) =>
+    numbers.length > 0
+      ? orders('shop_id', '=', shop.id).and('number', 'in', numbers)
+      : orders.or([]);
+  // A few digits are in so many phones that they would bury the order they name.
+  if (order_no || (numbers.length > 0 && typed.length <= 3)) return byNumber;
+
+  const customers = db
+    .selectFrom('customers')
+    .select('customers.id')
+    .where(customerMatches(typed, shop.country));
+  if (query.segment !== 'pending' && !hasOwnIndex) {
+    const few = await customers
+      .where('shop_id', '=', shop.id)
+      .limit(sql.lit(FEW_CUSTOMERS))
+      .execute();
+    if (few.length === 0) return byNumber;
+    if (few.length < FEW_CUSTOMERS) {
+      const ids = few.map(({ id }) => id);
+      return (orders) =>
+        orders.or([
+          orders('customer_id', 'in', ids),
+          ...(numbers.length > 0 ? [byNumber(orders)] : []),
+        ]);
+    }
+  }
+  const itsCustomer = customers.where('customers.id', '=', sql.ref<string>('orders.customer_id'));
+  return (orders) =>
+    orders.and([inShop(orders), orders.or([orders.exists(itsCustomer), byNumber(orders)])]);
+}
+
+export async function countOrders({ db, shop, today }: Scope): Promise<OrderCounts> {
+  const ofThisShop = db.selectFrom('orders').where('shop_id', '=', shop.id);
+  const counted = ofThisShop.select(({ fn }) => fn.countAll<number>().as('count'));
+  return ofThisShop
+    .where('segment', '=', sql.lit('pending' as const))
+    .select(({ fn, eb }) => [
+      fn.countAll<number>().as('pending'),
+      fn.countAll<number>().filterWhere('status', '=', 'ready').as('ready'),
+      fn.countAll<number>().filterWhere('due_date', '=', today).as('due_today'),
+      fn.countAll<number>().filterWhere('due_date', '<', today).as('overdue'),
+      eb.parens(counted.where('segment', '=', 'completed').$asScalar()).as('completed'),
+      eb.parens(counted.where('segment', '=', 'cancelled').$asScalar()).as('cancelled'),
+    ])
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,56 @@
+import { foldText } from '@optical-shop/domain/folding';
+import type { Scope } from '../http/scope';
+import type { OrderRow } from './tables';
+
+export function orderNoOf(prefix: string, number: number): string {
+  return prefix + String(number).padStart(6, '0');
+}
+
+/** Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. */
+export async function takeNumber({
+  db,
+  shop,
+}: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
+  const { next_invoice_no, invoice_prefix, tax_rate } = await db
+    .updateTable('shops')
+    .set((row) => ({ next_invoice_no: row('next_invoice_no', '+', 1) }))
+    .where('id', '=', shop.id)
+    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate'])
+    .executeTakeFirstOrThrow();
+  const number = next_invoice_no - 1;
+  return { number, order_no: orderNoOf(invoice_prefix, number), tax_rate };
+}
+
+const spelled = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
+
+/** The orders that a typed number means: `INV-000012`, `inv 12`, `000012` or `12`. */
+export async function ordersNumbered(
+  { db, shop }: Scope,
+  text: string,
+): Promise<{ number: number; order_no: string }[]> {
+  const typed = spelled(text);
+  const digits = /\d{1,15}$/.exec(typed)?.[0] ?? '';
+  // A prefix may itself end in digits, so every place to cut is tried.
+  const readings = [...digits].map((_, cut) => ({
+    prefix: typed.slice(0, typed.length - digits.length + cut),
+    number: Number(digits.slice(cut)),
+  }));
+  if (readings.length === 0) return [];
+  const orders = await db
+    .selectFrom('orders')
+    .select(['number', 'order_no'])
+    .where('shop_id', '=', shop.id)
+    .where(
+      'number',
+      'in',
+      readings.map(({ number }) => number),
+    )
+    .execute();
+  return orders.filter((order) =>
+    readings.some(
+      ({ prefix, number }) =>
+        number === order.number &&
+        (prefix === '' || orderNoOf(prefix, number) === spelled(order.order_no)),
+    ),
+  );
+}

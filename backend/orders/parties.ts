@@ -1,0 +1,84 @@
+import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
+import type { Bit } from '../db/columns';
+import { found, invalidField } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import { CUSTOMER_ON_ORDER } from './customer-on-order';
+import type { CustomerOnOrder, OrderHead } from './present';
+import type { OrderRow } from './tables';
+
+export function refuseInactive(field: string, name: string, active: Bit): void {
+  if (!active) throw invalidField(field, { key: 'inactive', values: { name } });
+}
+
+export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<CustomerOnOrder> {
+  const row = await db
+    .selectFrom('customers')
+    .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
+    .select([...CUSTOMER_ON_ORDER, 'customers.active'])
+    .where('customers.id', '=', id)
+    .where('customers.shop_id', '=', shop.id)
+    .executeTakeFirst();
+  const { active, ...customer } = found(row, 'customer_id');
+  refuseInactive('customer_id', customer.customer_name, active);
+  return customer;
+}
+
+/** The doctor, and the commission as it stands today, which the order keeps. */
+export async function referral(
+  { db, shop }: Scope,
+  doctorId: string | null,
+): Promise<Pick<OrderRow, 'doctor_id' | 'commission_pct'> & Pick<OrderHead, 'doctor_name'>> {
+  if (doctorId === null) return { doctor_id: null, doctor_name: null, commission_pct: 0 };
+  const row = await db
+    .selectFrom('doctors')
+    .select(['name', 'commission_pct', 'active'])
+    .where('id', '=', doctorId)
+    .where('shop_id', '=', shop.id)
+    .executeTakeFirst();
+  const { name, commission_pct, active } = found(row, 'doctor_id');
+  refuseInactive('doctor_id', name, active);
+  return { doctor_id: doctorId, doctor_name: name, commission_pct };
+}
+
+export async function prescriptionCopy(
+  { db, shop }: Scope,
+  prescriptionId: string | null,
+  customerId: string,
+): Promise<Pick<OrderRow, 'prescription_id' | 'prescription' | 'prescription_changed'>> {
+  const none = {
+    prescription_id: prescriptionId,
+    prescription: null,
+    prescription_changed: 0,
+  } as const;
+  if (prescriptionId === null) return none;
+  // Read under a lock: a correction under way must either be copied or see this order.
+  const row = await db
+    .updateTable('prescriptions')
+    .set((prescription) => ({ notes: prescription.ref('notes') }))
+    .where('id', '=', prescriptionId)
+    .where('shop_id', '=', shop.id)
+    .returningAll()
+    .executeTakeFirst();
+  if (found(row, 'prescription_id').customer_id !== customerId) {
+    throw invalidField('prescription_id', { key: 'prescription_of_another' });
+  }
+  return { ...none, prescription: JSON.stringify(prescriptionValuesSchema.parse(row)) };
+}
+
+export async function remakeLink(
+  { db, shop }: Scope,
+  remake: { order_id: string; reason: string } | null,
+  customerId: string,
+): Promise<Pick<OrderHead, 'remake_of' | 'remake_of_no' | 'remake_reason'>> {
+  if (remake === null) return { remake_of: null, remake_of_no: null, remake_reason: null };
+  const row = await db
+    .selectFrom('orders')
+    .select(['order_no', 'customer_id'])
+    .where('id', '=', remake.order_id)
+    .where('shop_id', '=', shop.id)
+    .executeTakeFirst();
+  const first = found(row, 'remake.order_id');
+  if (first.customer_id !== customerId)
+    throw invalidField('remake.order_id', { key: 'remake_of_another' });
+  return { remake_of: remake.order_id, remake_of_no: first.order_no, remake_reason: remake.reason };
+}

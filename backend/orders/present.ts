@@ -1,0 +1,59 @@
+import type { Order, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
+import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import { e164Of } from '../customers/phones';
+import type { OrderRow, OrderTables } from './tables';
+
+export interface CustomerOnOrder {
+  customer_name: string;
+  customer_phone: string | null;
+  phone_key: string | null;
+}
+
+/** An order's row, with the names that its ids stand for. */
+export interface OrderHead extends OrderRow, CustomerOnOrder {
+  doctor_name: string | null;
+  created_by_email: string;
+  remake_of_no: string | null;
+}
+
+export type OrderParts = Pick<
+  Order,
+  'lines' | 'payments' | 'refunds' | 'returns' | 'status_events' | 'remade_as'
+>;
+
+export function presentSummary(row: OrderRow & CustomerOnOrder): OrderSummary {
+  return {
+    ...row,
+    customer_phone: row.customer_phone ?? '',
+    prescription_changed: row.prescription_changed === 1,
+  };
+}
+
+export function presentOrder(head: OrderHead, parts: OrderParts): Order {
+  const { remake_of, remake_of_no, remake_reason } = head;
+  return {
+    ...head,
+    ...presentSummary(head),
+    ...parts,
+    customer_phone_e164: e164Of(head.phone_key),
+    prescription: JSON.parse(head.prescription ?? 'null') as PrescriptionValues | null,
+    remake: remake_of
+      ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }
+      : null,
+  };
+}
+
+export type WithAuthor<Row> = Row & { created_by_email: string };
+
+export function presentEvent(row: WithAuthor<OrderTables['status_events']>): StatusEvent {
+  const { id, order_id, from_status: from, to_status: to } = row;
+  return {
+    id,
+    order_id,
+    from,
+    to,
+    at: row.created_at,
+    by: row.created_by,
+    by_email: row.created_by_email,
+  };
+}

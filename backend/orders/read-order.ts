@@ -1,0 +1,109 @@
+import type { Order, OrderReturn, OrderSummary } from '@optical-shop/domain/orders';
+import type { Db } from '../db/database';
+import type { Tables } from '../db/tables';
+import { found } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import { CUSTOMER_ON_ORDER } from './customer-on-order';
+import {
+  presentEvent,
+  presentOrder,
+  presentSummary,
+  type OrderParts,
+  type WithAuthor,
+} from './present';
+
+// eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joins
+function ordersWithCustomer({ db, shop }: Scope) {
+  return db
+    .selectFrom('orders')
+    .innerJoin('customers', 'customers.id', 'orders.customer_id')
+    .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
+    .selectAll('orders')
+    .select(CUSTOMER_ON_ORDER)
+    .where('orders.shop_id', '=', shop.id);
+}
+
+/** The orders with these numbers, in the order given. */
+export async function readSummaries(
+  scope: Scope,
+  keys: readonly { number: number }[],
+): Promise<OrderSummary[]> {
+  if (keys.length === 0) return [];
+  const numbers = keys.map(({ number }) => number);
+  const rows = await ordersWithCustomer(scope).where('orders.number', 'in', numbers).execute();
+  return rows
+    .sort((a, b) => numbers.indexOf(a.number) - numbers.indexOf(b.number))
+    .map(presentSummary);
+}
+
+export async function readOrder(scope: Scope, id: string): Promise<Order> {
+  const head = await ordersWithCustomer(scope)
+    .innerJoin('users', 'users.id', 'orders.created_by')
+    .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
+    .leftJoin('orders as first', 'first.id', 'orders.remake_of')
+    .select([
+      'users.email as created_by_email',
+      'doctors.name as doctor_name',
+      'first.order_no as remake_of_no',
+    ])
+    .where('orders.id', '=', id)
+    .executeTakeFirst();
+  return presentOrder(found(head), await readParts(scope.db, id));
+}
+
+async function readParts(db: Db, id: string): Promise<OrderParts> {
+  return {
+    lines: await db
+      .selectFrom('order_lines')
+      .leftJoin('inventory_items as items', 'items.id', 'order_lines.item_id')
+      .selectAll('order_lines')
+      .select(['items.sku', 'items.category'])
+      .where('order_id', '=', id)
+      .orderBy('position')
+      .execute(),
+    payments: await entriesOf(db, 'payments', id),
+    refunds: await entriesOf(db, 'refunds', id),
+    returns: await readReturns(db, id),
+    status_events: (await entriesOf(db, 'status_events', id)).map(presentEvent),
+    remade_as: await db
+      .selectFrom('orders')
+      .select(['id', 'order_no'])
+      .where('remake_of', '=', id)
+      .orderBy('number')
+      .execute(),
+  };
+}
+
+/** An order's rows in one of its books, oldest first, each with its author. */
+async function entriesOf<Book extends 'payments' | 'refunds' | 'order_returns' | 'status_events'>(
+  db: Db,
+  book: Book,
+  orderId: string,
+): Promise<WithAuthor<Tables[Book]>[]> {
+  const rows = await db
+    .selectFrom(db.dynamic.table(book as 'refunds').as('entries'))
+    .innerJoin('users', 'users.id', 'entries.created_by')
+    .selectAll('entries')
+    .select('users.email as created_by_email')
+    .where('entries.order_id', '=', orderId)
+    .orderBy('entries.id')
+    .execute();
+  return rows as unknown as WithAuthor<Tables[Book]>[];
+}
+
+async function readReturns(db: Db, orderId: string): Promise<OrderReturn[]> {
+  const returns = await entriesOf(db, 'order_returns', orderId);
+  if (returns.length === 0) return [];
+  const lines = await db
+    .selectFrom('returned_lines')
+    .innerJoin('order_lines', 'order_lines.id', 'returned_lines.line_id')
+    .selectAll('returned_lines')
+    .where('order_id', '=', orderId)
+    .orderBy('position')
+    .execute();
+  return returns.map((entry) => ({
+    ...entry,
+    restock: entry.restock === 1,
+    lines: lines.filter((line) => line.return_id === entry.id),
+  }));
+}

@@ -1,0 +1,47 @@
+import { isOpen, mayMove, type OrderStatus } from '@optical-shop/domain/order-status';
+import type { Order, StatusEvent } from '@optical-shop/domain/orders';
+import { Refusal } from '../http/refusal';
+import { newEntry, type Scope } from '../http/scope';
+import { changeOrder } from './change-order';
+import { linesOf, putBackOnShelf } from './lines';
+import { presentEvent } from './present';
+
+export function moveOrder(scope: Scope, id: string, to: OrderStatus): Promise<Order> {
+  return changeOrder(scope, id, async (order) => {
+    if (!mayMove(order.status, to)) {
+      throw new Refusal(409, 'invalid_status', { details: { status: order.status } });
+    }
+    await recordMoves(scope, id, order.status, [to]);
+    if (to === 'cancelled') {
+      await putBackOnShelf(scope, id, await linesOf(scope, id), 'cancel');
+      await scope.db
+        .updateTable('order_lines')
+        .set({ sold_on: null })
+        .where('order_id', '=', id)
+        .execute();
+    }
+    return {
+      status: to,
+      version: order.version + 1,
+      completed_at: to === 'delivered' ? scope.now : null,
+      // A closed order has nothing left to decide about a corrected prescription.
+      prescription_changed: isOpen(to) ? order.prescription_changed : 0,
+    };
+  });
+}
+
+export async function recordMoves(
+  scope: Scope,
+  order_id: string,
+  from: OrderStatus,
+  steps: readonly OrderStatus[],
+): Promise<StatusEvent[]> {
+  const events = steps.map((to_status, step) => ({
+    ...newEntry(scope),
+    order_id,
+    from_status: steps[step - 1] ?? from,
+    to_status,
+  }));
+  await scope.db.insertInto('status_events').values(events).execute();
+  return events.map((event) => presentEvent({ ...event, created_by_email: scope.user.email }));
+}
