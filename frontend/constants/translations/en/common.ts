@@ -5,6 +5,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  dismiss: 'Dismiss',
   delete: 'Delete',
   done: 'Done',
   edit: 'Edit',

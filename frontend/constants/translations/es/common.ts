@@ -7,6 +7,7 @@ export const common: typeof english = {
   back: 'Atrás',
   cancel: 'Cancelar',
   close: 'Cerrar',
+  dismiss: 'Ocultar',
   delete: 'Eliminar',
   done: 'Hecho',
   edit: 'Editar',

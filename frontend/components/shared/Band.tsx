@@ -1,0 +1,64 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tones, type Tone } from '../../constants/theme';
+import { useAccount } from '../../context/account';
+import { useWide } from '../../hooks/useWide';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { ProfileMenu } from './ProfileMenu';
+
+export interface BandLook {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  actions?: ReactNode;
+  onBack?: () => void;
+}
+
+export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandLook): ReactElement {
+  const { t } = useTranslation();
+  const { top } = useSafeAreaInsets();
+  const { me } = useAccount();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const roomy = useWide() || !(onBack || actions);
+  return (
+    <View style={{ paddingTop: top, backgroundColor: tones[tone].strong }}>
+      <View
+        className={`min-h-[72px] flex-row items-center gap-2 py-2 pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}
+      >
+        {onBack && (
+          <IconButton icon="arrow-back" tone="white" label={t('common.back')} onPress={onBack} />
+        )}
+        <View className="flex-1">
+          <Text
+            variant={roomy ? 'title' : 'heading'}
+            tone="white"
+            heading
+            aria-level={1}
+            numberOfLines={2}
+          >
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="small" tone="white" numberOfLines={1}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </View>
+        {actions}
+        {me && (
+          <IconButton
+            icon="person-circle"
+            size={32}
+            tone="white"
+            label={t('common.menu.title')}
+            onPress={() => setMenuOpen(true)}
+          />
+        )}
+      </View>
+      {me && menuOpen && <ProfileMenu me={me} onClose={() => setMenuOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { Stack } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAccount } from '../../context/account';
+import { useWide } from '../../hooks/useWide';
+import { SectionBar } from './SectionBar';
+
+/** The one guard. Someone on a screen that is not theirs lands on the first one here that is. */
+export function GuardedScreens(): ReactElement {
+  const { me } = useAccount();
+  const { left, right } = useSafeAreaInsets();
+  const wide = useWide();
+  const hasShop = Boolean(me?.shop);
+  return (
+    <View className="flex-1 flex-row bg-gray-50" style={{ paddingLeft: left, paddingRight: right }}>
+      {wide && hasShop && <SectionBar rail />}
+      <View className="flex-1">
+        <Stack screenOptions={{ headerShown: false }}>
+          <Stack.Protected guard={hasShop}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="order-editor" />
+            <Stack.Screen name="shop-profile" />
+            <Stack.Screen name="support" />
+            <Stack.Screen name="account" />
+          </Stack.Protected>
+          <Stack.Protected guard={me?.role === 'owner'}>
+            <Stack.Screen name="reports" />
+            <Stack.Screen name="staff" />
+            <Stack.Screen name="import" />
+          </Stack.Protected>
+          <Stack.Protected guard={me !== null && !hasShop}>
+            <Stack.Screen name="shop-setup" />
+          </Stack.Protected>
+          <Stack.Protected guard={me === null}>
+            <Stack.Screen name="(auth)/sign-in" />
+            <Stack.Screen name="(auth)/sign-up" />
+            <Stack.Screen name="(auth)/forgot-password" />
+          </Stack.Protected>
+          <Stack.Screen name="(auth)/link" />
+        </Stack>
+      </View>
+    </View>
+  );
+}

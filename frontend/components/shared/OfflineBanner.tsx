@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOnline } from '../../context/connection';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function OfflineBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  if (useOnline()) return null;
+  return (
+    <View
+      role="alert"
+      className="flex-row flex-wrap items-center justify-center gap-x-2 bg-red-600 px-4 py-2"
+    >
+      <Icon name="cloud-offline" size={18} tone="white" />
+      <Text variant="small" weight="bold" tone="white">
+        {t('common.offline.banner')}
+      </Text>
+      <Text variant="small" tone="white">
+        {t('common.offline.bannerHint')}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,86 @@
+import type { Me } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { tones } from '../../constants/theme';
+import { useGo } from '../../hooks/useGo';
+import { signOut } from '../../services/account';
+import { addresses } from '../../utils/addresses';
+import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { LanguageChoice } from './LanguageChoice';
+
+const ENTRIES = [
+  { name: 'reports', icon: 'bar-chart', tone: 'emerald', ownerOnly: true },
+  { name: 'staff', icon: 'people', tone: 'violet', ownerOnly: true },
+  { name: 'shopProfile', icon: 'storefront', tone: 'gray', ownerOnly: false },
+  { name: 'support', icon: 'help-buoy', tone: 'gray', ownerOnly: false },
+  { name: 'account', icon: 'key', tone: 'blue', ownerOnly: false },
+] as const;
+
+export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const entries = ENTRIES.filter(({ ownerOnly }) => me.shop && (me.role === 'owner' || !ownerOnly));
+  return (
+    <Dialog
+      title={t('common.menu.title')}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="outline"
+          tone="red"
+          icon="log-out-outline"
+          label={t('common.menu.signOut')}
+          onPress={() => void signOut()}
+        />
+      }
+    >
+      <View className="flex-row items-center gap-3">
+        <Avatar name={me.email} />
+        <View className="flex-1">
+          <Text variant="row" numberOfLines={1}>
+            {me.email}
+          </Text>
+          {me.role && (
+            <Text variant="small" tone="muted">
+              {t(`common.roles.${me.role}`)} · {me.shop?.name}
+            </Text>
+          )}
+        </View>
+      </View>
+      <View>
+        {entries.map(({ name, icon, tone }) => (
+          <Pressable
+            key={name}
+            role="button"
+            aria-label={t(`common.menu.${name}`)}
+            onPress={() => {
+              onClose();
+              go(addresses[name]());
+            }}
+            className="min-h-14 flex-row items-center gap-3 border-b border-gray-200 active:bg-gray-100"
+          >
+            <View
+              className="h-10 w-10 items-center justify-center rounded-lg"
+              style={{ backgroundColor: tones[tone].soft }}
+            >
+              <Icon name={icon} tone={tone} />
+            </View>
+            <Text variant="row" className="flex-1">
+              {t(`common.menu.${name}`)}
+            </Text>
+            <Icon name="chevron-forward" tone="faint" />
+          </Pressable>
+        ))}
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-3">
+        <Text variant="row">{t('common.menu.language')}</Text>
+        <LanguageChoice />
+      </View>
+    </Dialog>
+  );
+}

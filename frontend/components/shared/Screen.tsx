@@ -1,0 +1,38 @@
+import { useIsFocused, useRoute } from 'expo-router';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useWide } from '../../hooks/useWide';
+import { isTabRoute } from '../../utils/addresses';
+import { Band, type BandLook } from './Band';
+import { OfflineBanner } from './OfflineBanner';
+import { Page } from './Page';
+
+interface Props extends BandLook {
+  children: ReactNode;
+  scroll?: boolean;
+  /** Stays in view below the content, and above the keyboard. */
+  footer?: ReactNode;
+}
+
+export function Screen({ children, scroll, footer, ...band }: Props): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const focused = useIsFocused();
+  const onTab = isTabRoute(useRoute().name);
+  const aboveTabBar = !useWide() && onTab;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      {/* A browser keeps other tabs in the page, where the Tab key would still reach them. */}
+      <View
+        role="main"
+        className={`flex-1 bg-gray-50 ${focused ? '' : 'web:invisible'}`}
+        style={{ paddingBottom: aboveTabBar ? 0 : bottom }}
+      >
+        <Band {...band} />
+        {focused && <OfflineBanner />}
+        {scroll ? <Page>{children}</Page> : <View className="flex-1">{children}</View>}
+        {footer ? <View className="border-t border-gray-200 bg-white p-4">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,64 @@
+import { usePathname } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGo } from '../../hooks/useGo';
+import { addresses, TABS } from '../../utils/addresses';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+import { Logo } from './Logo';
+
+const ICONS = {
+  home: 'home',
+  customers: 'people',
+  orders: 'receipt',
+  payments: 'wallet',
+  inventory: 'cube',
+} as const;
+
+/** The five sections, as tabs along the bottom or as a rail down the side. */
+export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const pathname = usePathname();
+  const go = useGo();
+  return (
+    <View
+      role="navigation"
+      aria-label={t('common.tabs.label')}
+      className={`border-gray-200 bg-white ${rail ? 'w-24 gap-4 border-r px-2' : 'border-t'}`}
+      style={rail ? { paddingTop: insets.top + 14 } : { paddingBottom: insets.bottom }}
+    >
+      {rail && <Logo size={44} />}
+      <View role="tablist" className={rail ? 'gap-1' : 'flex-row'}>
+        {TABS.map((tab) => {
+          const active = addresses[tab]().pathname === pathname;
+          const tone = active ? 'blue' : 'muted';
+          const label = t(`common.tabs.${tab}`);
+          return (
+            <Pressable
+              key={tab}
+              role="tab"
+              aria-label={label}
+              aria-selected={active}
+              onPress={() => go(addresses[tab]())}
+              className={`items-center justify-center gap-0.5 active:bg-gray-100 ${rail ? 'min-h-16 rounded-xl' : 'min-h-14 flex-1'} ${rail && active ? 'bg-blue-100' : 'bg-white'}`}
+            >
+              <Icon name={ICONS[tab]} size={24} tone={tone} />
+              <Text
+                variant="caption"
+                weight={active ? 'semibold' : 'regular'}
+                tone={tone}
+                numberOfLines={1}
+                maxFontSizeMultiplier={1.2}
+              >
+                {label}
+              </Text>
+            </Pressable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

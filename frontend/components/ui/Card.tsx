@@ -1,0 +1,65 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import { tones, type Tone } from '../../constants/theme';
+import { Text } from './Text';
+
+interface Props {
+  children?: ReactNode;
+  title?: string;
+  /** Sits at the right of the title. */
+  action?: ReactNode;
+  onPress?: () => void;
+  selected?: boolean;
+  edge?: Tone;
+  accessibilityLabel?: string;
+  className?: string;
+  testID?: string;
+}
+
+export function Card({
+  children,
+  title,
+  action,
+  onPress,
+  selected,
+  edge,
+  accessibilityLabel,
+  className = '',
+  testID,
+}: Props): ReactElement {
+  const colours = selected ? 'border-blue-600 bg-blue-50' : 'border-gray-200 bg-white';
+  const frame = `rounded-xl border p-4 shadow-sm ${/\bgap-/.test(className) ? '' : 'gap-2'} ${colours} ${className}`;
+  const style = edge && { borderLeftWidth: 4, borderLeftColor: tones[edge].strong };
+  const content = (
+    <>
+      {title !== undefined && (
+        <View className="flex-row items-center justify-between gap-3">
+          <Text variant="row" heading className="shrink">
+            {title}
+          </Text>
+          {action}
+        </View>
+      )}
+      {children}
+    </>
+  );
+  if (!onPress)
+    return (
+      <View className={frame} style={style} testID={testID}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="button"
+      aria-label={accessibilityLabel}
+      aria-current={selected}
+      onPress={() => onPress()}
+      className={`${frame} active:bg-gray-100`}
+      style={style}
+      testID={testID}
+    >
+      {content}
+    </Pressable>
+  );
+}

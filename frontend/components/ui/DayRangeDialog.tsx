@@ -1,0 +1,78 @@
+import { addDays } from '@optical-shop/domain/days';
+import { day } from '@optical-shop/domain/fields';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { Button } from './Button';
+import { Chip } from './Chip';
+import { Columns } from './Columns';
+import { DayField } from './DayField';
+import { Dialog } from './Dialog';
+
+interface DayRange {
+  from: string;
+  to: string;
+}
+
+interface Props extends Partial<DayRange> {
+  onPick: (range: DayRange) => void;
+  onClose: () => void;
+}
+
+const SHORTCUTS = ['today', 'week', 'month', 'lastMonth', 'year'] as const;
+
+function rangesUpTo(today: string): Record<(typeof SHORTCUTS)[number], DayRange> {
+  const firstOfMonth = (within: string): string => `${within.slice(0, 7)}-01`;
+  const endOfLastMonth = addDays(firstOfMonth(today), -1);
+  return {
+    today: { from: today, to: today },
+    week: { from: addDays(today, -6), to: today },
+    month: { from: firstOfMonth(today), to: today },
+    lastMonth: { from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
+    year: { from: `${today.slice(0, 4)}-01-01`, to: today },
+  };
+}
+
+export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactElement {
+  const { t } = useTranslation();
+  const ranges = rangesUpTo(useShopFormat().today());
+  const [from, setFrom] = useState(initial.from ?? ranges.month.from);
+  const [to, setTo] = useState(initial.to ?? ranges.month.to);
+  const complete = [from, to].every((end) => day.safeParse(end).success);
+  const usable = complete && from <= to;
+
+  function pick(range: DayRange): void {
+    onPick(range);
+    onClose();
+  }
+  const apply = (): unknown => usable && pick({ from, to });
+
+  return (
+    <Dialog
+      title={t('common.range.title')}
+      onClose={onClose}
+      onSubmit={apply}
+      footer={<Button label={t('common.apply')} disabled={!usable} onPress={apply} />}
+    >
+      <View className="flex-row flex-wrap gap-2">
+        {SHORTCUTS.map((name) => (
+          <Chip key={name} label={t(`common.range.${name}`)} onPress={() => pick(ranges[name])} />
+        ))}
+      </View>
+      <Columns>
+        <DayField
+          label={t('common.range.from')}
+          value={from}
+          onChange={(next) => setFrom(next ?? '')}
+        />
+        <DayField
+          label={t('common.range.to')}
+          value={to}
+          onChange={(next) => setTo(next ?? '')}
+          error={complete && !usable ? t('common.range.backwards') : undefined}
+        />
+      </Columns>
+    </Dialog>
+  );
+}

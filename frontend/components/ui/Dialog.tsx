@@ -1,0 +1,107 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  useWindowDimensions,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DiscardQuestion } from './DiscardQuestion';
+import { Form } from './Form';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+import { ToastHost } from './ToastHost';
+
+/** Below this width a dialog is a sheet at the bottom of the screen. */
+const CARD_FROM = 600;
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  children?: ReactNode;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
+  /** What Enter does in a field. */
+  onSubmit?: () => unknown;
+  wide?: boolean;
+  /** Something was typed, so closing asks first. */
+  dirty?: boolean;
+  scroll?: boolean;
+}
+
+/** Open for as long as it is rendered. */
+export function Dialog({
+  title,
+  onClose,
+  children,
+  footer,
+  onSubmit,
+  wide,
+  dirty,
+  scroll = true,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const sheet = useWindowDimensions().width < CARD_FROM;
+  const [asking, setAsking] = useState(false);
+  const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
+  // Asked in place: iOS cannot close two stacked dialogs in one go.
+  const bottom = asking ? (
+    <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />
+  ) : (
+    footer
+  );
+  const shape = sheet ? 'rounded-t-2xl' : `rounded-2xl ${wide ? 'max-w-3xl' : 'max-w-lg'}`;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      supportedOrientations={['portrait', 'landscape']}
+      onRequestClose={requestClose}
+    >
+      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+        <View
+          className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
+          style={{ paddingTop: insets.top + 24 }}
+        >
+          <View
+            className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
+            style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+          >
+            <View className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
+              <Text variant="heading" heading className="flex-1">
+                {title}
+              </Text>
+              <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+            </View>
+            {scroll ? (
+              <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0">
+                <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
+                  {children}
+                </Form>
+              </ScrollView>
+            ) : (
+              <Form onSubmit={onSubmit} className="shrink">
+                {children}
+              </Form>
+            )}
+            {bottom ? <View className="gap-2 border-t border-gray-200 p-4">{bottom}</View> : null}
+          </View>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={requestClose}
+            className="absolute inset-0 cursor-default"
+          />
+        </View>
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </Modal>
+  );
+}

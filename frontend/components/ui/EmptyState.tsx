@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button, type ButtonLook } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  title: string;
+  hint?: string;
+  action?: ButtonLook;
+}
+
+export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
+  return (
+    <View className="grow items-center justify-center gap-2 px-6 py-12">
+      <Icon name={icon} size={64} tone="faint" />
+      <Text variant="row" className="text-center">
+        {title}
+      </Text>
+      {hint ? (
+        <Text variant="small" tone="muted" className="max-w-sm text-center">
+          {hint}
+        </Text>
+      ) : null}
+      {action && <Button className="mt-2" {...action} />}
+    </View>
+  );
+}

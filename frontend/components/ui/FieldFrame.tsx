@@ -1,0 +1,57 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+/** What every field takes. */
+export interface FieldLook {
+  label: string;
+  hideLabel?: boolean;
+  error?: string;
+  hint?: string;
+  className?: string;
+}
+
+interface Props extends FieldLook {
+  focused?: boolean;
+  /** For controls that draw their own borders. */
+  bare?: boolean;
+  children: ReactNode;
+}
+
+export function FieldFrame({
+  label,
+  hideLabel,
+  error,
+  hint,
+  className = '',
+  focused,
+  bare,
+  children,
+}: Props): ReactElement {
+  const colour = error ? 'border-red-600' : focused ? 'border-blue-600' : 'border-gray-400';
+  // The focused border is thicker, and the padding makes up for it so that nothing moves.
+  const box = `min-h-12 flex-row items-center rounded-lg bg-white ${colour} ${focused ? 'border-2 p-0' : 'border p-px'}`;
+  return (
+    <View className={`gap-1 ${className}`}>
+      {!hideLabel && (
+        <Text variant="small" weight="semibold">
+          {label}
+        </Text>
+      )}
+      {bare ? children : <View className={box}>{children}</View>}
+      {error ? (
+        <View role="alert" className="flex-row gap-1">
+          <Icon name="alert-circle" size={18} tone="red" />
+          <Text variant="small" tone="red" className="flex-1">
+            {error}
+          </Text>
+        </View>
+      ) : hint ? (
+        <Text variant="caption" tone="muted">
+          {hint}
+        </Text>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { tones, type Tone } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  value: string | number;
+  tone?: Tone;
+  onPress?: () => void;
+  className?: string;
+}
+
+/** Tiles share a row (`flex-row flex-wrap gap-3`) and wrap when it is too narrow. */
+export function FigureTile({
+  icon,
+  label,
+  value,
+  tone = 'blue',
+  onPress,
+  className = '',
+}: Props): ReactElement {
+  const frame = `grow basis-36 gap-1 rounded-xl border border-b-[3px] border-gray-200 bg-white p-4 shadow-sm ${className}`;
+  const style = { borderBottomColor: tones[tone].strong };
+  const content = (
+    <>
+      <Icon name={icon} size={24} tone={tone} />
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <Text variant="heading" tone={tone} figure>
+        {value}
+      </Text>
+    </>
+  );
+  if (!onPress)
+    return (
+      <View accessible className={frame} style={style}>
+        {content}
+      </View>
+    );
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${label}: ${value}`}
+      onPress={() => onPress()}
+      className={`${frame} active:bg-gray-100`}
+      style={style}
+    >
+      {content}
+    </Pressable>
+  );
+}

@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { Tone } from '../../constants/theme';
+import { useOnline } from '../../context/connection';
+import { Dialog } from './Dialog';
+import { SaveButton } from './SaveButton';
+
+interface Props<Values extends FieldValues, Checked> {
+  title: string;
+  form: UseFormReturn<Values, unknown, Checked>;
+  onSubmit: (values: Checked) => void;
+  onClose: () => void;
+  pending?: boolean;
+  saveLabel?: string;
+  tone?: Tone;
+  wide?: boolean;
+  children: ReactNode;
+}
+
+export function FormDialog<Values extends FieldValues, Checked>({
+  form,
+  onSubmit,
+  pending,
+  saveLabel,
+  tone,
+  ...dialog
+}: Props<Values, Checked>): ReactElement {
+  const online = useOnline();
+  const { dirtyFields } = useFormState({ control: form.control });
+  const submit = (): void => void form.handleSubmit((values) => onSubmit(values))();
+  return (
+    <Dialog
+      {...dialog}
+      dirty={Object.keys(dirtyFields).length > 0}
+      onSubmit={() => online && submit()}
+      footer={<SaveButton label={saveLabel} tone={tone} busy={pending} onPress={submit} />}
+    />
+  );
+}

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Pressable } from 'react-native';
+import type { InkTone } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+
+interface Props {
+  icon: IconName;
+  label: string;
+  onPress: () => void;
+  tone?: InkTone;
+  size?: number;
+  disabled?: boolean;
+  className?: string;
+}
+
+export function IconButton({
+  icon,
+  label,
+  onPress,
+  tone,
+  size = 24,
+  disabled,
+  className = '',
+}: Props): ReactElement {
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      disabled={disabled}
+      onPress={() => onPress()}
+      className={`min-h-11 min-w-11 items-center justify-center rounded-lg active:bg-black/10 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
+    >
+      <Icon name={icon} size={size} tone={tone} />
+    </Pressable>
+  );
+}

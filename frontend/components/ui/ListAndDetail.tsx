@@ -1,0 +1,49 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Platform, View } from 'react-native';
+import { useWide } from '../../hooks/useWide';
+
+interface Props {
+  list: ReactNode;
+  /** Null while nothing is selected. */
+  detail: ReactNode;
+  placeholder?: ReactNode;
+  onCloseDetail: () => void;
+}
+
+/** Side by side when wide. On a phone the detail takes the list's place, and the list waits. */
+export function ListAndDetail({ list, detail, placeholder, onCloseDetail }: Props): ReactElement {
+  const wide = useWide();
+  const covered = !wide && Boolean(detail);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!covered || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onCloseDetail();
+        return true;
+      });
+      return () => listener.remove();
+    }, [covered, onCloseDetail]),
+  );
+
+  return (
+    <View className="flex-1 flex-row">
+      <View
+        aria-hidden={covered}
+        className={
+          wide
+            ? 'w-2/5 min-w-[340px] max-w-md border-r border-gray-200'
+            : `flex-1 ${covered ? 'web:invisible' : ''}`
+        }
+      >
+        {list}
+      </View>
+      {(wide || covered) && (
+        <View className={wide ? 'flex-1' : 'absolute inset-0 bg-gray-50'}>
+          {detail || placeholder}
+        </View>
+      )}
+    </View>
+  );
+}

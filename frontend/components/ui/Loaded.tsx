@@ -1,0 +1,52 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+import { tones } from '../../constants/theme';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Notice } from './Notice';
+
+type Progress = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
+
+/** Stands in for data that is not here: still loading, refused, or never stored for offline use. */
+export function NotLoaded({ query }: { query: Progress }): ReactElement {
+  const { t } = useTranslation();
+  if (query.isPaused)
+    return (
+      <EmptyState
+        icon="cloud-offline"
+        title={t('common.offline.notStored')}
+        hint={t('common.offline.notStoredHint')}
+      />
+    );
+  if (query.error) {
+    return (
+      <Notice message={query.error.message} className="m-4">
+        <Button
+          kind="outline"
+          tone="red"
+          label={t('common.retry')}
+          onPress={query.refetch}
+          className="self-start"
+        />
+      </Notice>
+    );
+  }
+  return (
+    <View className="grow items-center justify-center p-8">
+      <ActivityIndicator size="large" aria-label={t('common.loading')} color={tones.blue.strong} />
+    </View>
+  );
+}
+
+interface Props<Data> {
+  query: Progress & { data: Data | undefined };
+  children: (data: Data) => ReactNode;
+}
+
+export function Loaded<Data>({ query, children }: Props<Data>): ReactNode {
+  // A record that was deleted on another device must not live on from the cache.
+  const gone = query.error?.status === 404;
+  return query.data === undefined || gone ? <NotLoaded query={query} /> : children(query.data);
+}

@@ -1,0 +1,37 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { tones, type Tone } from '../../constants/theme';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+
+const ICONS: Partial<Record<Tone, IconName>> = {
+  red: 'alert-circle',
+  amber: 'warning',
+  emerald: 'checkmark-circle',
+};
+
+interface Props {
+  message: string;
+  tone?: Tone;
+  /** What can be done about it. */
+  children?: ReactNode;
+  className?: string;
+}
+
+export function Notice({ message, tone = 'red', children, className = '' }: Props): ReactElement {
+  return (
+    <View
+      role={tone === 'red' || tone === 'amber' ? 'alert' : 'status'}
+      className={`gap-3 rounded-xl p-3 ${className}`}
+      style={{ backgroundColor: tones[tone].soft }}
+    >
+      <View className="flex-row gap-2">
+        <Icon name={ICONS[tone] ?? 'information-circle'} tone={tone} />
+        <Text variant="small" tone={tone} className="flex-1">
+          {message}
+        </Text>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOnline } from '../../context/connection';
+import { Button, type ButtonLook } from './Button';
+import { Text } from './Text';
+
+interface Props extends Omit<ButtonLook, 'label'> {
+  label?: string;
+  /** Leaves out the reason while offline, where a neighbour already gives it. */
+  quiet?: boolean;
+}
+
+/** The button of any write. It cannot be pressed offline, and says why. */
+export function SaveButton({
+  label,
+  quiet,
+  disabled,
+  className = '',
+  ...button
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const online = useOnline();
+  return (
+    <View className={`gap-1 ${className}`}>
+      <Button label={label ?? t('common.save')} disabled={disabled || !online} {...button} />
+      {!online && !quiet && (
+        <Text variant="small" weight="semibold" tone="red" className="text-center">
+          {t('common.offline.connectToSave')}
+        </Text>
+      )}
+    </View>
+  );
+}

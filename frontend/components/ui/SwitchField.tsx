@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { Pressable, View } from 'react-native';
+import { FieldFrame, type FieldLook } from './FieldFrame';
+import { pressOnSpace } from './press-on-space';
+import { Text } from './Text';
+
+interface Props extends FieldLook {
+  value: boolean | null | undefined;
+  onChange: (value: boolean) => void;
+  disabled?: boolean;
+}
+
+/** The whole row is the switch, because the platform's own is too small a target in a browser. */
+export function SwitchField({ value, onChange, disabled, ...field }: Props): ReactElement {
+  const toggle = (): void => onChange(!value);
+  return (
+    <FieldFrame {...field} bare hideLabel>
+      <Pressable
+        role="switch"
+        aria-label={field.label}
+        aria-checked={Boolean(value)}
+        disabled={disabled}
+        onPress={toggle}
+        {...pressOnSpace(toggle)}
+        className={`min-h-11 flex-row items-center justify-between gap-3 rounded-lg active:opacity-70 ${disabled ? 'opacity-50' : 'opacity-100'}`}
+      >
+        <Text className="shrink">{field.label}</Text>
+        <View
+          className={`w-12 rounded-full p-0.5 ${value ? 'items-end bg-blue-600' : 'items-start bg-gray-400'}`}
+        >
+          <View className="h-6 w-6 rounded-full bg-white" />
+        </View>
+      </Pressable>
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,61 @@
+import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { palette } from '../../constants/theme';
+import { FieldFrame, type FieldLook } from './FieldFrame';
+import { useSubmitOnEnter } from './Form';
+
+export interface TextFieldLook extends FieldLook, Omit<TextInputProps, 'value' | 'onChange'> {
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+interface Props extends TextFieldLook {
+  value: string | null | undefined;
+  onChange: (text: string) => void;
+}
+
+export function TextField({
+  label,
+  hideLabel,
+  error,
+  hint,
+  className,
+  value,
+  onChange,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  ...input
+}: Props): ReactElement {
+  const [focused, setFocused] = useState(false);
+  const submit = useSubmitOnEnter();
+  return (
+    <FieldFrame {...{ label, hideLabel, error, hint, className, focused }}>
+      {leading}
+      <TextInput
+        aria-label={label}
+        aria-invalid={Boolean(error)}
+        accessibilityHint={error ?? hint}
+        value={value ?? ''}
+        onChangeText={onChange}
+        onSubmitEditing={input.multiline ? undefined : submit}
+        blurOnSubmit={submit ? false : undefined}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        placeholderTextColor={palette.gray[500]}
+        textAlignVertical={input.multiline ? 'top' : 'center'}
+        className={`min-w-0 flex-1 rounded-md px-3 py-2.5 font-regular text-[16px] ${input.multiline ? 'min-h-24' : 'min-h-11'} ${input.editable === false ? 'bg-gray-100 text-gray-600' : 'text-gray-800'}`}
+        {...input}
+      />
+      {trailing}
+    </FieldFrame>
+  );
+}

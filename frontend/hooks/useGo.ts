@@ -1,0 +1,30 @@
+import { router, useNavigationContainerRef } from 'expo-router';
+import { useCallback } from 'react';
+import { useAccount } from '../context/account';
+import { addresses, isTabPath, isTabRoute, type Address } from '../utils/addresses';
+
+/** Going to a tab closes the screens above the tabs, or a day's orders would pile up there. */
+export function useGo(): (address: Address) => void {
+  const navigation = useNavigationContainerRef();
+  return useCallback(
+    (address) => {
+      const { name } = (navigation.getCurrentRoute() ?? {}) as { name?: string };
+      if (isTabPath(address.pathname) && !isTabRoute(name)) router.dismissTo(address);
+      else router.navigate(address);
+    },
+    [navigation],
+  );
+}
+
+/** After a reload or a link there is nothing to go back to, and Home stands in. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace(addresses.home());
+}
+
+/** Where this person starts. The guard ignores a move to a screen that is not theirs. */
+export function useLandingAddress(): Address {
+  const { me } = useAccount();
+  if (!me) return addresses.signIn();
+  return me.shop ? addresses.home() : addresses.shopSetup();
+}

@@ -1,0 +1,41 @@
+import type { Page } from '@optical-shop/domain/fields';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import { useMemo } from 'react';
+import type { TopicKey } from './topics';
+import { useLiveOptions } from './useLiveQuery';
+
+/** Refreshing asks for every loaded page again, so a list scrolled further is not polled. */
+const POLLED_PAGES = 4;
+
+export interface Paged<Item> {
+  items: Item[];
+  query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
+}
+
+export function usePagedList<Item>(
+  queryKey: TopicKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+  options?: { enabled?: boolean },
+): Paged<Item> {
+  const { subscribed, refetchInterval } = useLiveOptions();
+  const query = useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next_cursor,
+    placeholderData: keepPreviousData,
+    subscribed,
+    refetchInterval: ({ state }) =>
+      (state.data?.pages.length ?? 0) <= POLLED_PAGES && refetchInterval,
+    ...options,
+  });
+  // Offline, the rows of the last search would stay for good, under another search's name.
+  const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
+  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  return { items, query };
+}

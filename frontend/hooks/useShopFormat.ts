@@ -1,0 +1,51 @@
+import { dayIn } from '@optical-shop/domain/days';
+import type { Language } from '@optical-shop/domain/messages';
+import { showAmount } from '@optical-shop/domain/money';
+import { useShop } from '../context/account';
+import { calendarLocale, deviceLocale } from '../services/language';
+import { useLanguage } from './useLanguage';
+
+export interface ShopFormat {
+  money: (amount: number) => string;
+  day: (day: string) => string;
+  instant: (instant: string) => string;
+  today: () => string;
+  currency: string;
+  /** How this device writes figures. */
+  locale: string;
+}
+
+function buildFormat(currency: string, timeZone: string, language: Language): ShopFormat {
+  const locale = deviceLocale();
+  const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
+  const time = { hour: 'numeric', minute: '2-digit' } as const;
+  // A plain day is parsed as midnight UTC, so it is shown in UTC and never shifts.
+  const days = new Intl.DateTimeFormat(calendarLocale(language), { ...date, timeZone: 'UTC' });
+  const instants = new Intl.DateTimeFormat(calendarLocale(language), {
+    ...date,
+    ...time,
+    timeZone,
+  });
+  return {
+    money: (amount) => showAmount(amount, currency, locale),
+    day: (day) => days.format(new Date(day)),
+    instant: (instant) => instants.format(new Date(instant)),
+    today: () => dayIn(timeZone),
+    currency,
+    locale,
+  };
+}
+
+// Every row of a list asks for these, and Intl's formats are slow to build.
+const formats = new Map<string, ShopFormat>();
+
+function formatFor(...settings: Parameters<typeof buildFormat>): ShopFormat {
+  const format = formats.get(settings.join()) ?? buildFormat(...settings);
+  formats.set(settings.join(), format);
+  return format;
+}
+
+export function useShopFormat(): ShopFormat {
+  const { currency, time_zone } = useShop();
+  return formatFor(currency, time_zone, useLanguage());
+}

@@ -1,0 +1,95 @@
+import { useMutation } from '@tanstack/react-query';
+import { useRef } from 'react';
+import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { asRefusal, type Refusal } from '../services/api/refusal';
+import { hideToast, showErrorToast } from '../services/toasts';
+import { newKey } from '../utils/new-key';
+import { refreshTopics, type Topic } from './topics';
+
+type FormErrors<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
+
+interface WriteOptions<Input, Result, Values extends FieldValues> {
+  send: (input: Input, idempotencyKey: string) => Promise<Result>;
+  refresh?: readonly Topic[];
+  onDone?: (result: Result, input: Input) => unknown;
+  /** The form that shows the server's complaints about its fields. */
+  form?: FormErrors<Values>;
+  /** Answers true when the caller shows this refusal itself. */
+  onRefused?: (refusal: Refusal, input: Input) => boolean | void;
+  /** A key that outlives the screen, such as a draft's. */
+  idempotencyKey?: string;
+  /** An earlier attempt, whose reply was lost, took effect with other values than these. */
+  onAlreadySaved?: (existingId: string | undefined) => void;
+}
+
+export interface Write<Input> {
+  run: (input: Input) => void;
+  pending: boolean;
+  refusal: Refusal | undefined;
+  reset: () => void;
+}
+
+/** Every write goes through here, and takes effect once however often it is tapped or retried. */
+export function useWrite<Input = void, Result = unknown, Values extends FieldValues = FieldValues>(
+  options: WriteOptions<Input, Result, Values>,
+): Write<Input> {
+  const { t } = useTranslation();
+  const key = useRef<string>(undefined);
+  const sending = useRef(false);
+
+  function settle(): void {
+    key.current = undefined;
+    refreshTopics(options.refresh ?? []);
+  }
+
+  function explain(refusal: Refusal, input: Input): void {
+    if (refusal.code === 'idempotency_mismatch') {
+      settle();
+      showErrorToast(t('common.failure.alreadySaved'));
+      options.onAlreadySaved?.(refusal.details.existing_id?.toString());
+      return;
+    }
+    // The refusal came from a state that this device has not seen yet.
+    if (refusal.status === 409) refreshTopics(options.refresh ?? []);
+    if (options.onRefused?.(refusal, input)) return;
+    if (options.form && markFields(options.form, refusal)) return;
+    showErrorToast(refusal.message, refusal.isWorthRetrying ? () => run(input) : undefined);
+  }
+
+  const mutation = useMutation({
+    mutationFn: (input: Input) =>
+      options.send(input, options.idempotencyKey ?? (key.current ??= newKey())),
+    onSuccess: async (result, input) => {
+      settle();
+      await options.onDone?.(result, input);
+    },
+    onError: (error, input) => explain(asRefusal(error), input),
+    onSettled: () => {
+      sending.current = false;
+    },
+  });
+
+  function run(input: Input): void {
+    if (sending.current) return;
+    sending.current = true;
+    hideToast();
+    mutation.mutate(input);
+  }
+
+  const refusal = mutation.error ? asRefusal(mutation.error) : undefined;
+  return { run, pending: mutation.isPending, refusal, reset: mutation.reset };
+}
+
+function markFields<Values extends FieldValues>(
+  form: FormErrors<Values>,
+  refusal: Refusal,
+): boolean {
+  const known = Object.entries(refusal.fields).filter(
+    ([name]) => form.getValues(name as Path<Values>) !== undefined,
+  );
+  known.forEach(([name, message], index) =>
+    form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
+  );
+  return known.length > 0;
+}

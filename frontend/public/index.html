@@ -1,0 +1,38 @@
+<!doctype html>
+<html lang="en">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f9fafb;
+      }
+      #root {
+        display: flex;
+      }
+      /* Two rings, so that one shows on a white card and the other on a coloured band. */
+      #root :focus-visible,
+      [aria-modal] :focus-visible {
+        outline: 2px solid #1d4ed8;
+        outline-offset: 1px;
+        box-shadow: 0 0 0 1px white;
+      }
+      /* A field's frame shows its focus. */
+      :is(#root, [aria-modal]) :is(input:not([type='checkbox']), textarea, select):focus-visible {
+        outline: none;
+        box-shadow: none;
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>Optical Shop needs JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

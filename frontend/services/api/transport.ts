@@ -1,0 +1,28 @@
+import { onlineManager } from '@tanstack/react-query';
+import { create } from 'axios';
+import { currentLanguage } from '../language';
+import { refreshTokenHeaders } from './refresh-token';
+import { asRefusal } from './refusal';
+import { serverAddress } from './server-address';
+
+/** Requests as anyone may send them. Each outcome also tells whether the server is in reach. */
+export const transport = create({ timeout: 15_000 });
+
+transport.interceptors.request.use((request) => {
+  request.baseURL = serverAddress();
+  request.headers.set('Accept-Language', currentLanguage());
+  if (request.url?.startsWith('/auth/')) request.headers.set(refreshTokenHeaders);
+  return request;
+});
+
+transport.interceptors.response.use(
+  (response) => {
+    onlineManager.setOnline(true);
+    return response;
+  },
+  (error: unknown) => {
+    const refusal = asRefusal(error);
+    onlineManager.setOnline(refusal.status !== 0);
+    throw refusal;
+  },
+);

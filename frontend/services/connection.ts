@@ -1,0 +1,38 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+import { serverAddress } from './api/server-address';
+import { transport } from './api/transport';
+
+const PROBE_EVERY_MS = 3000;
+
+let probing = false;
+
+// Left alone, netinfo pings a host on the internet, which a shop's network may not reach.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+// So would react-query trust the browser's own guess.
+onlineManager.setEventListener(() => undefined);
+
+/** The transport notes the outcome, as it does for every request. */
+async function probe(): Promise<void> {
+  if (probing || !serverAddress()) return;
+  probing = true;
+  await transport.get('/health').catch(() => undefined);
+  probing = false;
+}
+
+/** Online means that our server answers. Asks it when the network changes, and while it is silent. */
+export function watchConnection(): () => void {
+  const timer = setInterval(() => {
+    if (!onlineManager.isOnline()) void probe();
+  }, PROBE_EVERY_MS);
+  const stopListening = NetInfo.addEventListener(() => void probe());
+  const appState = AppState.addEventListener('change', (state) =>
+    focusManager.setFocused(state === 'active'),
+  );
+  return () => {
+    clearInterval(timer);
+    stopListening();
+    appState.remove();
+  };
+}

@@ -1,0 +1,16 @@
+import { sendRequest } from './api/client';
+import { saveFile } from './save-file';
+
+/** Fetched as bytes, because reading it as text would drop the byte-order mark that Excel needs. */
+export async function shareServerFile(
+  path: string,
+  params: object | undefined,
+  fileName: string,
+): Promise<void> {
+  const { data } = await sendRequest<ArrayBuffer>({
+    url: path,
+    params,
+    responseType: 'arraybuffer',
+  });
+  await saveFile(new Uint8Array(data), fileName, 'text/csv');
+}

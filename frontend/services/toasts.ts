@@ -1,0 +1,39 @@
+import Toast, { type ToastShowParams } from 'react-native-toast-message';
+import { asRefusal } from './api/refusal';
+
+const SHOWN_MS = 3000;
+const ERROR_SHOWN_MS = 8000;
+const RETRY_SHOWN_MS = 20_000;
+
+let latest: { toast: ToastShowParams; until: number } | undefined;
+
+function show(toast: ToastShowParams, visibilityTime: number): void {
+  latest = { toast, until: Date.now() + visibilityTime };
+  Toast.show({ ...toast, visibilityTime });
+}
+
+export function showToast(message: string): void {
+  show({ type: 'success', text1: message }, SHOWN_MS);
+}
+
+export function showErrorToast(message: string, onRetry?: () => void): void {
+  show(
+    { type: 'error', text1: message, props: { onRetry } },
+    onRetry ? RETRY_SHOWN_MS : ERROR_SHOWN_MS,
+  );
+}
+
+export function showFailure(error: unknown): void {
+  showErrorToast(asRefusal(error).message);
+}
+
+export function hideToast(): void {
+  latest = undefined;
+  Toast.hide();
+}
+
+/** A dialog shows its own toasts. When it closes they move down, but a Retry goes with its form. */
+export function handToastDown(): void {
+  const left = (latest?.until ?? 0) - Date.now();
+  if (latest && left > 0 && !latest.toast.props?.onRetry) show(latest.toast, left);
+}
