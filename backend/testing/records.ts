@@ -51,3 +51,9 @@ export const addOrder = async (client, fields = {}) =>
 
 export const stockOf = async (client, item) =>
   (await client.ok.get(`/inventory-items/${item.id}`)).quantity;
+
+/** Saves an order again as it stands, with these fields changed. */
+export const editOrder = (client, order, fields = {}) =>
+  client.put(`/orders/${order.id}`, { ...order, ...fields });
+
+export const moveOrder = (client, order, to) => client.post(`/orders/${order.id}/status`, { to });
