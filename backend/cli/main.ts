@@ -1,0 +1,64 @@
+#!/usr/bin/env node
+import { Command, InvalidArgumentError, Option } from 'commander';
+import envPaths from 'env-paths';
+import { description, version } from '../../package.json';
+import { OperatorError } from './operator-error';
+import type { Listening } from './serve';
+import { readSettings } from './settings';
+
+interface Data {
+  data: string;
+}
+
+const SETTINGS_HELP = `
+Settings, read from the environment:
+  DATABASE_URL  a PostgreSQL database; unset means SQLite in the data folder
+  SMTP_URL      the mail server; unset means that mail is kept in the data folder
+  MAIL_FROM     the sender of that mail
+  PUBLIC_URL    the address in mailed links; by default the one that serve prints
+  BACKUP_DIR    where daily backups go; by default inside the data folder`;
+
+function wholeNumber(least: number, most: number): (text: string) => number {
+  return (text) => {
+    if (/^\d+$/.test(text) && Number(text) >= least && Number(text) <= most) return Number(text);
+    throw new InvalidArgumentError(`It must be a whole number from ${least} to ${most}.`);
+  };
+}
+
+function notEmpty(text: string): string {
+  if (text.trim() === '') throw new InvalidArgumentError('It cannot be empty.');
+  return text;
+}
+
+const program = new Command('optical-shop')
+  .description(description)
+  .version(version)
+  .addHelpText('afterAll', SETTINGS_HELP)
+  .showHelpAfterError('Add --help to see the commands and flags.');
+
+function command(usage: string, summary: string): Command {
+  const data = new Option('--data <dir>', 'the data folder')
+    .default(envPaths('optical-shop', { suffix: '' }).data)
+    .argParser(notEmpty);
+  return program.command(usage).description(summary).addOption(data);
+}
+
+command('serve', 'serve the API and the web app')
+  .option('--port <port>', 'the port; 0 takes any free one', wholeNumber(0, 65_535), 4280)
+  .option('--host <host>', "0.0.0.0 lets the shop's other devices in", notEmpty, '127.0.0.1')
+  .action(async (flags: Data & Listening) => {
+    const { serve } = await import('./serve');
+    await serve(readSettings(flags.data), flags);
+  });
+
+// The books, mail and backups are for this user's eyes only.
+process.umask(0o077);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // What the system or the database refuses carries a code and says why. Anything else is our fault.
+  const explained = error instanceof OperatorError || (error instanceof Error && 'code' in error);
+  console.error(explained ? `error: ${error.message}` : error);
+  process.exit(1);
+}

@@ -1,0 +1,85 @@
+import type { AddressInfo } from 'node:net';
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+import type { FastifyInstance } from 'fastify';
+import { buildServer } from '../http/server';
+import { serveWebApp } from '../http/web-app';
+import { createMailer } from '../mail/mailer';
+import { isLoopback, originsOf } from './addresses';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
+import { databaseFile, openStorage } from './storage';
+
+export interface Listening {
+  host: string;
+  port: number;
+}
+
+/** How long requests under way get to finish once the server is told to stop. */
+const GRACE_MS = 5000;
+
+export async function serve(settings: Settings, { host, port }: Listening): Promise<void> {
+  const database = await openStorage(settings);
+  const outboxDir = join(settings.dataDir, 'outbox');
+  const origins = (): [string, ...string[]] => originsOf(server.server.address() as AddressInfo);
+  let publicUrl = '';
+
+  const server = await buildServer({
+    database,
+    mailer: createMailer({
+      smtpUrl: settings.smtpUrl,
+      from: settings.mailFrom,
+      outboxDir,
+      announce: console.log,
+    }),
+    publicUrl: () => publicUrl,
+    trustsFirstAccount: !settings.smtpUrl && !settings.publicUrl && isLoopback(host),
+    trustProxy: 'loopback',
+    log: true,
+  });
+  await serveWebApp(server, fileURLToPath(new URL('../web', import.meta.url)));
+  await listen(server, { host, port });
+  publicUrl = settings.publicUrl ?? origins()[0];
+  stopOnSignal(server, () => database.close());
+
+  console.log(
+    [
+      `Optical Shop is running at ${origins().join(' and ')}`,
+      ...(settings.publicUrl ? [`Public:   ${settings.publicUrl}`] : []),
+      `Data:     ${settings.dataDir}`,
+      `Database: ${settings.databaseUrl ? 'PostgreSQL' : databaseFile(settings)}`,
+      `Mail:     ${settings.smtpUrl ? 'sent by SMTP' : `kept in ${outboxDir}; links are shown here`}`,
+    ].join('\n'),
+  );
+}
+
+async function listen(server: FastifyInstance, { host, port }: Listening): Promise<void> {
+  const notHere = `This machine has no address ${host}. Try --host 0.0.0.0 for all that it has.`;
+  const causes: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is in use. Stop what is using it, or choose another with --port.`,
+    EACCES: `Port ${port} needs administrator rights. Choose one above 1023 with --port.`,
+    EADDRNOTAVAIL: notHere,
+    ENOTFOUND: notHere,
+    EAI_AGAIN: notHere,
+  };
+  try {
+    await server.listen({ host, port });
+  } catch (error) {
+    const cause = causes[(error as NodeJS.ErrnoException).code ?? ''];
+    throw cause ? new OperatorError(cause) : error;
+  }
+}
+
+function stopOnSignal(server: FastifyInstance, cleanUp: () => Promise<void>): void {
+  let stopping: Promise<void> | undefined;
+  async function stop(): Promise<void> {
+    setTimeout(() => server.server.closeAllConnections(), GRACE_MS).unref();
+    await server.close();
+    await cleanUp();
+    console.log('Stopped.');
+  }
+  // Ctrl+C can arrive twice: from the terminal, and passed on by npm.
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) {
+    process.on(signal, () => void (stopping ??= stop()));
+  }
+}
