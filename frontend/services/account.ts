@@ -83,7 +83,6 @@ function catchUp(): void {
 
 /** Trusts the device about who is signed in, so that the app opens without a network. */
 export async function restoreAccount(): Promise<void> {
-  forgetAccess();
   const stored = await readStored<Me>('me');
   if (stored) openUserStorage();
   announce(stored ?? null);

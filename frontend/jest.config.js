@@ -1,0 +1,15 @@
+const { join } = require('node:path');
+
+function projectFor(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    cacheDirectory: join(__dirname, '../.cache/jest'),
+    testEnvironment: '<rootDir>/testing/environment.js',
+    setupFilesAfterEnv: ['<rootDir>/testing/device.tsx', '<rootDir>/testing/lifecycle.ts'],
+    modulePathIgnorePatterns: ['<rootDir>/dist'],
+    moduleNameMapper: { ...preset.moduleNameMapper, '\\.css$': '<rootDir>/testing/no-styles.js' },
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(projectFor), testTimeout: 120_000 };

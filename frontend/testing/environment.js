@@ -1,0 +1,25 @@
+const { join } = require('node:path');
+const { pathToFileURL } = require('node:url');
+const NativeEnvironment = require(require('@react-native/jest-preset').testEnvironment);
+const { tsImport } = require('tsx/esm/api');
+
+let loading;
+
+/**
+ * Starts the real backend, on an in-memory database, for each test file. It is loaded by Node
+ * and outside Jest's sandbox, so that the app's Babel preset and mocks never touch it.
+ */
+module.exports = class AppEnvironment extends NativeEnvironment {
+  async setup() {
+    await super.setup();
+    const source = pathToFileURL(join(__dirname, '../../backend/testing/backend.ts')).href;
+    const { startBackend } = await (loading ??= tsImport(source, __filename));
+    this.backend = await startBackend();
+    this.global.backend = this.backend;
+  }
+
+  async teardown() {
+    await this.backend?.close();
+    await super.teardown();
+  }
+};

@@ -1,0 +1,1 @@
+// Metro compiles the style sheet, and Jest has no use for it.

@@ -1,0 +1,26 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { queryClient } from '../services/query-client';
+import { backend, currentAddress, openApp, routeFiles } from './app';
+
+const addressOf = (file) => file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '');
+const screens = routeFiles.keys().filter((file) => !/_layout|\+|shop-setup/.test(file));
+
+describe.each(['phone', 'tablet'])('on a %s', (on) => {
+  test.each(screens)('%s draws', async (file) => {
+    const as = file.includes('(auth)') ? undefined : await backend.openShop();
+    await openApp(addressOf(file), { as, on });
+
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(currentAddress()).toBe(addressOf(file));
+    expect(screen.getAllByRole('heading')).not.toHaveLength(0);
+    expect(screen.queryByText('This screen stopped working')).toBeNull();
+    expect(
+      queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.error !== null }),
+    ).toEqual([]);
+  });
+});
+
+test('an unknown address offers the way home', async () => {
+  await openApp('/nowhere', { as: await backend.openShop() });
+  expect(await screen.findByRole('button', { name: 'Go to Home' })).toBeOnTheScreen();
+});
