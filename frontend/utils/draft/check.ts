@@ -1,0 +1,51 @@
+import { percentage } from '@optical-shop/domain/fields';
+import { describeIssue, say, type Language } from '@optical-shop/domain/messages';
+import { newOrderSchema, type NewOrder } from '@optical-shop/domain/order-requests';
+import { totalsProblem } from '@optical-shop/domain/totals';
+import type { Draft } from './draft';
+import type { DraftFigures } from './figures';
+
+/** A message for each field at fault, under the name that the server gives the field. */
+export type Faults = Partial<Record<string, string>>;
+
+const discountPercent = percentage(3);
+
+/** Faults that show while typing, because the figures on screen would mislead without them. */
+export function figureFaults(draft: Draft, figures: DraftFigures, language: Language): Faults {
+  const { as, value } = draft.discount;
+  if (as === 'percent' && value !== null) {
+    const [issue] = discountPercent.safeParse(value, { reportInput: true }).error?.issues ?? [];
+    if (issue) return { discount: describeIssue(issue, language) };
+  }
+  const problem = totalsProblem(figures, draft.editing ? 0 : figures.paid);
+  return problem ? { [problem.field]: say(language, problem.key) } : {};
+}
+
+function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown {
+  // An unreadable figure counted as nothing on screen, but must not be saved as nothing.
+  const discount = Number.isNaN(draft.discount.value) ? NaN : figures.discount;
+  const amount = Number.isNaN(draft.advance) ? NaN : figures.paid;
+  return {
+    ...draft,
+    customer_id: draft.customer?.id,
+    doctor_id: draft.doctor?.id ?? null,
+    discount,
+    due_date: draft.deliver_now ? today : draft.due_date,
+    advance: amount === 0 || draft.editing ? null : { amount, method: draft.method },
+  };
+}
+
+/** Checks a draft with the server's own schema. It has a request only when nothing is at fault. */
+export function checkDraft(
+  draft: Draft,
+  figures: DraftFigures,
+  { today, language }: { today: string; language: Language },
+): { request?: NewOrder; faults: Faults } {
+  const checked = newOrderSchema.safeParse(requestOf(draft, figures, today), { reportInput: true });
+  const faults: Faults = {};
+  for (const issue of checked.error?.issues ?? []) {
+    faults[issue.path.join('.')] ??= describeIssue(issue, language);
+  }
+  Object.assign(faults, figureFaults(draft, figures, language));
+  return { request: Object.keys(faults).length === 0 ? checked.data : undefined, faults };
+}

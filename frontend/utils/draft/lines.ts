@@ -1,0 +1,45 @@
+import { MAX_QTY } from '@optical-shop/domain/order-requests';
+import type { Draft, DraftLine } from './draft';
+
+/** A stock item or a free-text service, on its way to a draft. */
+export type Sellable = Pick<DraftLine, 'item_id' | 'description' | 'unit_price'>;
+
+export function nextLineKey(lines: readonly DraftLine[]): number {
+  return Math.max(-1, ...lines.map((line) => line.key)) + 1;
+}
+
+/**
+ * The line that holds `goods` once it is added. Adding the same again raises the quantity, except
+ * on a line tagged for one eye: the next one is most likely for the other eye.
+ */
+export function lineFor({ lines, remake }: Draft, goods: Sellable): DraftLine {
+  const same = lines.filter(({ item_id, description }) =>
+    goods.item_id ? item_id === goods.item_id : !item_id && description === goods.description,
+  );
+  const untagged = same.find((line) => line.eye === null && line.qty < MAX_QTY);
+  if (untagged) return { ...untagged, qty: untagged.qty + 1 };
+
+  const taken = same.length === 1 ? same[0]?.eye : null;
+  return {
+    ...goods,
+    key: nextLineKey(lines),
+    qty: 1,
+    unit_price: remake ? 0 : goods.unit_price,
+    eye: taken ? ({ right: 'left', left: 'right' } as const)[taken] : null,
+  };
+}
+
+/** Replaces the line that has this key, or adds it at the end. */
+export function withLine(lines: readonly DraftLine[], line: DraftLine): DraftLine[] {
+  const known = lines.some(({ key }) => key === line.key);
+  return known ? lines.map((old) => (old.key === line.key ? line : old)) : [...lines, line];
+}
+
+/** Lines of the same item count together against its stock. */
+export function unitsByItem(
+  lines: readonly Pick<DraftLine, 'item_id' | 'qty'>[],
+): Record<string, number> {
+  const units: Record<string, number> = {};
+  for (const { item_id, qty } of lines) if (item_id) units[item_id] = (units[item_id] ?? 0) + qty;
+  return units;
+}
