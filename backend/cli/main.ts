@@ -5,6 +5,7 @@ import { description, version } from '../../package.json';
 import { OperatorError } from './operator-error';
 import type { Listening } from './serve';
 import { readSettings } from './settings';
+import { withStorage } from './storage';
 
 interface Data {
   data: string;
@@ -46,9 +47,20 @@ function command(usage: string, summary: string): Command {
 command('serve', 'serve the API and the web app')
   .option('--port <port>', 'the port; 0 takes any free one', wholeNumber(0, 65_535), 4280)
   .option('--host <host>', "0.0.0.0 lets the shop's other devices in", notEmpty, '127.0.0.1')
-  .action(async (flags: Data & Listening) => {
+  .option('--demo', 'serve a small sample shop from a folder of its own')
+  .action(async (flags: Data & Listening & { demo?: true }) => {
+    const settings = readSettings(flags.data);
+    const demo = flags.demo && (await (await import('./demo')).prepareDemo(settings));
     const { serve } = await import('./serve');
-    await serve(readSettings(flags.data), flags);
+    await serve(demo?.settings ?? settings, flags, demo?.signIn);
+  });
+
+command('demo', 'add a sample shop with five years of orders')
+  .requiredOption('--orders <count>', 'how many orders', wholeNumber(1, 1_000_000))
+  .option('--seed <number>', 'the same seed makes the same choices', wholeNumber(0, 2 ** 32 - 1))
+  .action(async ({ data, orders, seed }: Data & { orders: number; seed?: number }) => {
+    const { addDemo } = await import('./demo');
+    console.log(await withStorage(readSettings(data), (shop) => addDemo(shop, orders, seed)));
   });
 
 // The books, mail and backups are for this user's eyes only.

@@ -18,7 +18,11 @@ export interface Listening {
 /** How long requests under way get to finish once the server is told to stop. */
 const GRACE_MS = 5000;
 
-export async function serve(settings: Settings, { host, port }: Listening): Promise<void> {
+export async function serve(
+  settings: Settings,
+  { host, port }: Listening,
+  footnote?: string,
+): Promise<void> {
   const database = await openStorage(settings);
   const outboxDir = join(settings.dataDir, 'outbox');
   const origins = (): [string, ...string[]] => originsOf(server.server.address() as AddressInfo);
@@ -49,6 +53,7 @@ export async function serve(settings: Settings, { host, port }: Listening): Prom
       `Data:     ${settings.dataDir}`,
       `Database: ${settings.databaseUrl ? 'PostgreSQL' : databaseFile(settings)}`,
       `Mail:     ${settings.smtpUrl ? 'sent by SMTP' : `kept in ${outboxDir}; links are shown here`}`,
+      ...(footnote ? ['', footnote] : []),
     ].join('\n'),
   );
 }

@@ -24,3 +24,11 @@ export async function openStorage(settings: Settings): Promise<Database> {
   await migrate(database);
   return database;
 }
+
+export async function withStorage<Result>(
+  settings: Settings,
+  work: (database: Database) => Promise<Result>,
+): Promise<Result> {
+  const database = await openStorage(settings);
+  return work(database).finally(() => database.close());
+}

@@ -1,0 +1,85 @@
+import { CompiledQuery, sql, type Insertable } from 'kysely';
+import type { Database, Db, Engine } from './database';
+import type { Tables } from './tables';
+
+/** Every row of one call must have the same columns. */
+export type InsertRows = <Table extends keyof Tables>(
+  table: Table,
+  rows: readonly Insertable<Tables[Table]>[],
+) => Promise<void>;
+
+type Row = Record<string, unknown>;
+
+const ROWS_PER_STATEMENT = 200;
+
+/**
+ * Fills a database that no shop is working in, in one transaction. Rows may come in any order:
+ * foreign keys are checked, and indexes built, once at the end, which is several times faster.
+ */
+export async function bulkLoad<Result>(
+  { engine, db: outside, write, refreshStatistics }: Database,
+  work: (insert: InsertRows, db: Db) => Promise<Result>,
+): Promise<Result> {
+  // SQLite ignores this switch inside a transaction.
+  if (engine === 'sqlite') await sql`pragma foreign_keys = off`.execute(outside);
+  try {
+    const result = await write(async (db) => {
+      const { rows: parts } = await SET_ASIDE[engine].execute(db);
+      for (const { removal } of parts) await sql.raw(removal).execute(db);
+      const loaded = await work((table, rows) => insertRows(db, engine, table, rows), db);
+      for (const { creation } of parts) await sql.raw(creation).execute(db);
+      if (engine === 'sqlite') await checkForeignKeys(db);
+      return loaded;
+    });
+    await refreshStatistics();
+    return result;
+  } finally {
+    if (engine === 'sqlite') await sql`pragma foreign_keys = on`.execute(outside);
+  }
+}
+
+/** For each engine, a query for what slows a load: how to remove each part, and put it back. */
+const SET_ASIDE = {
+  sqlite: sql<{ removal: string; creation: string }>`
+    select 'drop index "' || name || '"' as removal, sql as creation
+    from sqlite_schema where type = 'index' and sql is not null`,
+  postgres: sql<{ removal: string; creation: string }>`
+    select format('drop index %I', indexname) as removal, indexdef as creation
+    from pg_indexes
+    where schemaname = current_schema() and indexname not in (select conname from pg_constraint)
+    union all
+    select format('alter table %s drop constraint %I', conrelid::regclass, conname),
+      format('alter table %s add constraint %I %s', conrelid::regclass, conname, pg_get_constraintdef(oid))
+    from pg_constraint
+    where contype = 'f' and connamespace = (select oid from pg_namespace where nspname = current_schema())`,
+};
+
+async function checkForeignKeys(db: Db): Promise<void> {
+  const check = sql<{ table: string }>`select "table" from pragma_foreign_key_check limit 1`;
+  const [orphan] = (await check.execute(db)).rows;
+  if (orphan) throw new Error(`A row of ${orphan.table} points at a row that does not exist`);
+}
+
+/** Written as text, because the query builder would take longer than the database. */
+async function insertRows(
+  db: Db,
+  engine: Engine,
+  table: string,
+  rows: readonly Row[],
+): Promise<void> {
+  const columns = Object.keys(rows[0] ?? {});
+  const head = `insert into ${table} ("${columns.join('", "')}") values `;
+  const statementFor = (count: number): string => {
+    let place = 0;
+    const mark = (): string => (engine === 'sqlite' ? '?' : `$${++place}`);
+    return head + Array.from({ length: count }, () => `(${columns.map(mark).join()})`).join();
+  };
+  let statement = '';
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
+    if (start === 0 || batch.length < ROWS_PER_STATEMENT) statement = statementFor(batch.length);
+    const values: unknown[] = [];
+    for (const row of batch) for (const column of columns) values.push(row[column]);
+    await db.executeQuery(CompiledQuery.raw(statement, values));
+  }
+}

@@ -1,0 +1,107 @@
+import { randomBytes, randomInt } from 'node:crypto';
+import { hash } from '@node-rs/argon2';
+import { bulkLoad } from '../db/bulk-load';
+import type { Database } from '../db/database';
+import { foldedKey } from '../db/searching';
+import { fillBasket } from './baskets';
+import { openBooks, type Books } from './books';
+import { orderMoments, sampleCalendar } from './calendar';
+import { SERVICES } from './catalogue';
+import { chanceFrom } from './chance';
+import { liveOrder } from './order-life';
+import { addDoctors, COUNTRY, newPatron, samplePhone, type Patron } from './people';
+import { currentExamination, type Examination } from './sight';
+import { stockShelves } from './stock';
+import { takeOrder, TERMS } from './take-order';
+
+export interface SampleSignIn {
+  email: string;
+  staffEmail: string;
+  password: string;
+}
+
+const ORDERS_PER_FLUSH = 1000;
+
+/** Adds an invented shop with five years of trade, all of it or none. */
+export async function addSampleShop(
+  database: Database,
+  orders: number,
+  seed = randomInt(2 ** 32),
+): Promise<SampleSignIn> {
+  const password = randomBytes(9).toString('hex');
+  const passwordHash = await hash(password);
+  // A database can hold several sample shops, so each has a domain of its own.
+  const domain = `sample-${randomBytes(3).toString('hex')}.example`;
+
+  await bulkLoad(database, async (insert) => {
+    const books = openBooks(insert, chanceFrom(seed), sampleCalendar(new Date()));
+    addShop(books, orders);
+    addTeam(books, domain, passwordHash);
+    await trade(books, orders);
+  });
+  return { email: `owner@${domain}`, staffEmail: `counter@${domain}`, password };
+}
+
+function addShop({ add, shop_id, calendar }: Books, orders: number): void {
+  add('shops', {
+    id: shop_id,
+    name: 'Sample Opticians',
+    address: '12 Example Street, Sampletown',
+    phone: samplePhone(999_999),
+    tax_id: 'SAMPLE-0000001',
+    currency: 'EUR',
+    ...TERMS,
+    next_invoice_no: orders + 1,
+    time_zone: calendar.timeZone,
+    country: COUNTRY,
+    is_sample: 1,
+    created_at: calendar.opening.instant,
+  });
+  for (const [description, unit_price] of Object.values(SERVICES).flat()) {
+    const search_key = foldedKey(description);
+    const last_sold_at = calendar.opening.instant;
+    add('services', { shop_id, search_key, description, unit_price, last_sold_at });
+  }
+}
+
+function addTeam(books: Books, domain: string, password_hash: string): void {
+  const { shop_id, ownerId, staffIds } = books;
+  const created_at = books.calendar.opening.instant;
+  [ownerId, ...staffIds].forEach((id, index) => {
+    const email = `${['owner', 'counter', 'workshop'][index]}@${domain}`;
+    const role = id === ownerId ? 'owner' : 'staff';
+    books.add('users', { id, email, password_hash, verified_at: created_at, created_at });
+    books.add('members', {
+      user_id: id,
+      shop_id,
+      role,
+      active: 1,
+      invited_email: email,
+      created_at,
+    });
+  });
+}
+
+async function trade(books: Books, orders: number): Promise<void> {
+  const { chance, calendar } = books;
+  const shelves = stockShelves(books, Math.ceil(orders / 10));
+  const doctors = addDoctors(books, Math.min(4 + Math.ceil(orders / 500), 60));
+  const patrons: Patron[] = [];
+
+  let number = 0;
+  for (const moment of orderMoments(calendar, chance, orders)) {
+    // At first nearly everyone is new; later most are regulars.
+    const isNew = patrons.length < (orders / 4) * (++number / orders) ** 0.7;
+    const patron = isNew ? newPatron(books, patrons, moment) : chance.pick(patrons);
+    if (isNew) patrons.push(patron);
+    const examine = (): Examination => currentExamination(books, patron, doctors, moment);
+    const basket = fillBasket(chance, shelves, examine);
+    liveOrder(books, takeOrder(books, number, patron.row.id, basket, moment));
+    if (number % ORDERS_PER_FLUSH === 0) await books.flush();
+  }
+
+  // These come last, now that their stock and their next eye test are known.
+  for (const { row } of patrons) books.add('customers', row);
+  for (const { row } of [...shelves.values()].flat()) books.add('inventory_items', row);
+  await books.flush();
+}
