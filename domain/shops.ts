@@ -19,6 +19,14 @@ export const newShopSchema = z.object({
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
+export const shopChangeSchema = newShopSchema
+  .extend({ next_invoice_no: z.int().min(1).max(999_999_999) })
+  .partial();
+export type ShopChange = z.output<typeof shopChangeSchema>;
+
+export const LOGO_LIMITS = { kilobytes: 512, pixels: 2000 };
+export const logoUploadSchema = z.object({ base64: z.base64().min(1) });
+
 export const shopSchema = z.object({
   id: z.string(),
   name: z.string(),

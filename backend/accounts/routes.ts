@@ -1,3 +1,59 @@
-import type { Route } from '../http/route';
+import { meSchema, signInSchema } from '@optical-shop/domain/accounts';
+import { optional, text } from '@optical-shop/domain/fields';
+import { z } from 'zod';
+import { Refusal } from '../http/refusal';
+import { callerOf, openRoute, type Route } from '../http/route';
+import { dropRefreshCookie, handOver, refreshCookieOf } from './handover';
+import { linkRoutes } from './link-routes';
+import { passwordRoutes } from './password-routes';
+import { endSignIn, renewSignIn } from './sign-ins';
+import { staffRoutes } from './staff-routes';
+import { userAt } from './users';
 
-export const accountRoutes: Route[] = [];
+const refreshSchema = z.object({ refresh_token: optional(text(2000)) }).nullish();
+
+export const accountRoutes: Route[] = [
+  ...linkRoutes,
+  ...passwordRoutes,
+  openRoute({
+    method: 'POST',
+    url: '/auth/refresh',
+    summary: 'Trade a refresh token for a new pair of tokens',
+    access: 'public',
+    status: 200,
+    body: refreshSchema,
+    answer: signInSchema,
+    async run({ services, body, request, reply }) {
+      const token = body?.refresh_token ?? refreshCookieOf(request);
+      const grant = token && (await services.database.write((db) => renewSignIn(db, token)));
+      if (!grant) throw new Refusal(401, 'not_signed_in');
+      return handOver(reply, grant);
+    },
+  }),
+  openRoute({
+    method: 'POST',
+    url: '/auth/sign-out',
+    summary: 'End the sign-in that a refresh token belongs to',
+    access: 'public',
+    status: 204,
+    body: refreshSchema,
+    async run({ services, body, request, reply }) {
+      const token = body?.refresh_token ?? refreshCookieOf(request);
+      if (token) await endSignIn(services.database.db, token);
+      dropRefreshCookie(reply);
+    },
+  }),
+  openRoute({
+    method: 'GET',
+    url: '/me',
+    summary: 'The account, with its role and shop once it has them',
+    access: 'account',
+    answer: meSchema,
+    async run({ services, request }) {
+      const { user_id, email, membership } = callerOf(request);
+      const has_password = Boolean((await userAt(services.database.db, email))?.password_hash);
+      return { user_id, email, has_password, role: null, shop: null, ...membership };
+    },
+  }),
+  ...staffRoutes,
+];

@@ -1,7 +1,23 @@
-import type { Role } from '@optical-shop/domain/accounts';
+import type { LinkPurpose, Role } from '@optical-shop/domain/accounts';
 import type { Shop } from '@optical-shop/domain/shops';
+import type { Ticket } from '@optical-shop/domain/support';
 import type { Generated } from 'kysely';
 import type { Bit } from '../db/columns';
+
+export interface LinkRow {
+  id: string;
+  token_hash: string;
+  purpose: LinkPurpose;
+  email: string;
+  /** A sign-up's password, which counts only once this very link is confirmed. */
+  password_hash: string | null;
+  /** These three are set for an invitation. */
+  shop_id: string | null;
+  role: Role | null;
+  created_by: string | null;
+  created_at: string;
+  expires_at: string;
+}
 
 export interface AccountTables {
   shops: Shop & { is_sample: Generated<Bit> };
@@ -10,6 +26,7 @@ export interface AccountTables {
     id: string;
     /** In lower case. */
     email: string;
+    /** Until the address is verified, it only tells a wrong password from a missing confirmation. */
     password_hash: string | null;
     verified_at: string | null;
     created_at: string;
@@ -24,7 +41,25 @@ export interface AccountTables {
   };
   /** One row for each signed-in device. Deleting it signs that device out. */
   sign_ins: { id: string; user_id: string; created_at: string };
+  refresh_tokens: {
+    token_hash: string;
+    sign_in_id: string;
+    generation: number;
+    created_at: string;
+  };
+  mailed_links: LinkRow;
+  /** `app_info` is JSON. */
+  support_tickets: Omit<Ticket, 'app_info' | 'email'> & { app_info: string };
 }
 
 /** Each after the tables it points at. */
-export const ACCOUNT_TABLES = ['shops', 'shop_logos', 'users', 'members', 'sign_ins'] as const;
+export const ACCOUNT_TABLES = [
+  'shops',
+  'shop_logos',
+  'users',
+  'members',
+  'sign_ins',
+  'refresh_tokens',
+  'mailed_links',
+  'support_tickets',
+] as const;

@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import { forgetExpiredTokens } from '../accounts/pruning';
 import type { Database } from '../db/database';
 import { forgetOldKeys } from './idempotency';
 
@@ -11,6 +12,7 @@ export function startHousekeeping(server: FastifyInstance, database: Database): 
   async function tidy(): Promise<void> {
     try {
       await forgetOldKeys(database.db);
+      await forgetExpiredTokens(database.db);
       // PostgreSQL keeps its own statistics fresh.
       if (database.engine === 'sqlite') await database.refreshStatistics();
     } catch (error) {

@@ -1,3 +1,40 @@
-import type { Route } from '../http/route';
+import { newShopSchema, shopChangeSchema, shopSchema, type Shop } from '@optical-shop/domain/shops';
+import { onlyOnce } from '../http/idempotency';
+import { callerOf, openRoute, shopRoute, type Route } from '../http/route';
+import { changeShop } from './change-shop';
+import { openShop } from './open-shop';
 
-export const shopRoutes: Route[] = [];
+export const shopRoutes: Route[] = [
+  openRoute({
+    method: 'POST',
+    url: '/shops',
+    summary: 'Set up a shop, with this account as its owner',
+    access: 'account',
+    body: newShopSchema,
+    answer: shopSchema,
+    run({ services, request, body }) {
+      const caller = callerOf(request);
+      const [user, now] = [{ id: caller.user_id }, new Date().toISOString()];
+      return services.database.write((db) =>
+        onlyOnce({ db, user, now }, request, () => openShop(db, caller, body, now)),
+      ) as Promise<Shop>;
+    },
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/shops/current',
+    summary: 'The shop’s profile',
+    access: 'member',
+    answer: shopSchema,
+    run: ({ shop }) => Promise.resolve(shop),
+  }),
+  shopRoute({
+    method: 'PATCH',
+    url: '/shops/current',
+    summary: 'Change the shop’s profile',
+    access: 'owner',
+    body: shopChangeSchema,
+    answer: shopSchema,
+    run: (scope, { body }) => changeShop(scope, body),
+  }),
+];

@@ -11,4 +11,64 @@ export const accountMessages = {
     en: 'Use a two-letter country code, such as ES',
     es: 'Usa un código de país de dos letras, como ES',
   },
+  bad_credentials: {
+    en: 'The e-mail address or the password is wrong',
+    es: 'El correo o la contraseña no son correctos',
+  },
+  email_unverified: {
+    en: 'Confirm your e-mail address first, with the link that we sent you',
+    es: 'Confirma primero tu correo con el enlace que te enviamos',
+  },
+  account_deactivated: {
+    en: 'This account has been deactivated. Ask the shop’s owner',
+    es: 'Esta cuenta está desactivada. Habla con el propietario de la tienda',
+  },
+  wrong_password: {
+    en: 'This is not your current password',
+    es: 'Esta no es tu contraseña actual',
+  },
+  link_expired: {
+    en: 'This link has been used or has expired. Ask for a new one',
+    es: 'Este enlace ya se usó o ha caducado. Pide uno nuevo',
+  },
+  mail_unavailable: {
+    en: 'The e-mail could not be sent, because the mail server is not answering or turned it down. Check the address and try again in a moment',
+    es: 'No se pudo enviar el correo: el servidor de correo no responde o lo rechazó. Revisa la dirección y vuelve a intentarlo en un momento',
+  },
+  has_shop: {
+    en: 'This account already belongs to a shop',
+    es: 'Esta cuenta ya pertenece a una tienda',
+  },
+  in_another_shop: {
+    en: 'This account already belongs to another shop. Ask to be invited at another e-mail address',
+    es: 'Esta cuenta ya pertenece a otra tienda. Pide que te inviten con otro correo',
+  },
+  already_member: {
+    en: 'This person is already on your staff list',
+    es: 'Esta persona ya está en tu lista de personal',
+  },
+  last_owner: {
+    en: 'A shop needs one active owner. Make someone else an owner first',
+    es: 'La tienda necesita un propietario activo. Nombra antes a otro propietario',
+  },
+  currency_locked: {
+    en: 'The currency cannot change after the first order',
+    es: 'La moneda no se puede cambiar después del primer pedido',
+  },
+  price_does_not_fit: {
+    en: 'The price or cost of {item} cannot be written in {currency}, which has {decimals} decimals. Change it first',
+    es: 'El precio o el coste de {item} no se puede expresar en {currency}, que tiene {decimals} decimales. Cámbialo primero',
+  },
+  invoice_no_lowered: {
+    en: 'The number can only go up. The next one is {next}',
+    es: 'El número solo puede subir. El siguiente es {next}',
+  },
+  not_a_picture: {
+    en: 'The logo must be a PNG or JPEG picture',
+    es: 'El logotipo debe ser una imagen PNG o JPEG',
+  },
+  logo_too_large: {
+    en: 'The logo can be at most {kilobytes} kB, and {pixels} pixels a side',
+    es: 'El logotipo puede ocupar {kilobytes} kB y medir {pixels} píxeles de lado como máximo',
+  },
 };

@@ -1,0 +1,36 @@
+import type { Selectable } from 'kysely';
+import type { Db } from '../db/database';
+import { endSignInsOf } from './sign-ins';
+import type { AccountTables } from './tables';
+
+export type UserRow = Selectable<AccountTables['users']>;
+
+export function userAt(db: Db, email: string): Promise<UserRow | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+/** Holds the account until the commit, and answers it as it is now. */
+export function lockUser(db: Db, id: string): Promise<UserRow> {
+  return db
+    .updateTable('users')
+    .set((row) => ({ created_at: row.ref('created_at') }))
+    .where('id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}
+
+/** Whoever knew the old password, or holds an earlier link to the account, is shut out. */
+export async function replacePassword(
+  db: Db,
+  { id, email }: UserRow,
+  password_hash: string,
+  keptSignIn?: string,
+): Promise<void> {
+  await db.updateTable('users').set({ password_hash }).where('id', '=', id).execute();
+  await endSignInsOf(db, id, keptSignIn);
+  await db
+    .deleteFrom('mailed_links')
+    .where('email', '=', email)
+    .where('purpose', '!=', 'invite')
+    .execute();
+}

@@ -1,0 +1,63 @@
+import { decimalsOf, MAX_AMOUNT } from '@optical-shop/domain/money';
+import type { Shop, ShopChange } from '@optical-shop/domain/shops';
+import { sql, type RawBuilder } from 'kysely';
+import { invalidField, Refusal } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import { lockShop } from './lock-shop';
+
+export async function changeShop(scope: Scope, change: ShopChange): Promise<Shop> {
+  const before = await lockShop(scope);
+  const after = { ...before, ...change };
+  if (after.next_invoice_no < before.next_invoice_no) {
+    const values = { next: before.next_invoice_no };
+    throw invalidField('next_invoice_no', { key: 'invoice_no_lowered', values });
+  }
+  if (after.currency !== before.currency)
+    await changeCurrency(scope, before.currency, after.currency);
+  await scope.db
+    .updateTable('shops')
+    .set({ name: before.name, ...change })
+    .where('id', '=', before.id)
+    .execute();
+  return after;
+}
+
+/** Prices keep their face value: 120.00 euros become 120 yen, so minor units are rescaled. */
+async function changeCurrency({ db, shop }: Scope, from: string, currency: string): Promise<void> {
+  const order = await db
+    .selectFrom('orders')
+    .select('id')
+    .where('shop_id', '=', shop.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (order) throw new Refusal(409, 'currency_locked', { fields: ['currency'] });
+
+  const decimals = decimalsOf(currency);
+  const gained = decimals - decimalsOf(from);
+  if (gained === 0) return;
+  // Literals, since SQLite would bind a number as a float.
+  const factor = sql.lit(10 ** Math.abs(gained));
+  const rescaled = (column: string): RawBuilder<number> =>
+    sql`${sql.ref(column)} ${sql.raw(gained > 0 ? '*' : '/')} ${factor}`;
+  const misfit = (column: string): RawBuilder<boolean> =>
+    gained > 0
+      ? sql`${rescaled(column)} > ${sql.lit(MAX_AMOUNT)}`
+      : sql`${sql.ref(column)} % ${factor} <> 0`;
+
+  const item = await db
+    .selectFrom('inventory_items')
+    .select('name')
+    .where('shop_id', '=', shop.id)
+    .where(({ or }) => or([misfit('price'), misfit('cost')]))
+    .limit(1)
+    .executeTakeFirst();
+  if (item) {
+    const values = { item: item.name, currency, decimals };
+    throw new Refusal(409, 'price_does_not_fit', { values, fields: ['currency'] });
+  }
+  await db
+    .updateTable('inventory_items')
+    .set({ price: rescaled('price'), cost: rescaled('cost') })
+    .where('shop_id', '=', shop.id)
+    .execute();
+}

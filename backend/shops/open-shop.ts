@@ -1,0 +1,37 @@
+import type { NewShop, Shop } from '@optical-shop/domain/shops';
+import { newId } from '../db/columns';
+import type { Db } from '../db/database';
+import type { Caller } from '../http/guard';
+import { Refusal } from '../http/refusal';
+
+export async function openShop(
+  db: Db,
+  { user_id, email }: Caller,
+  details: NewShop,
+  created_at: string,
+): Promise<Shop> {
+  const shop = {
+    tax_id: null,
+    ...details,
+    id: newId(),
+    next_invoice_no: 1,
+    logo_url: null,
+    created_at,
+  };
+  await db.insertInto('shops').values(shop).execute();
+  const joined = await db
+    .insertInto('members')
+    .values({
+      user_id,
+      shop_id: shop.id,
+      role: 'owner',
+      active: 1,
+      invited_email: email,
+      created_at,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning('user_id')
+    .executeTakeFirst();
+  if (!joined) throw new Refusal(409, 'has_shop');
+  return shop;
+}
