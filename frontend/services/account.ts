@@ -88,6 +88,17 @@ export async function restoreAccount(): Promise<void> {
   announce(stored ?? null);
 }
 
+/** Another tab of this browser has signed in or out, and has seen to the storage itself. */
+export async function followStoredAccount(): Promise<void> {
+  const stored = await readStored<Me>('me');
+  if (stored?.user_id === me?.user_id) return catchUp();
+  forgetAccess();
+  if (!stored) return forgetUser();
+  announce(null);
+  queryClient.clear();
+  await restoreAccount();
+}
+
 /** Keeps the role and the shop's settings up with changes made on other devices. */
 export function watchAccount(): () => void {
   watchSignIn({ onEnded: () => me && void signOut(), onDoubt: catchUp });

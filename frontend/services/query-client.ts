@@ -10,7 +10,6 @@ declare module '@tanstack/react-query' {
 export const queryClient = new QueryClient({
   defaultOptions: {
     queries: {
-      staleTime: 5000,
       gcTime: 24 * 60 * 60 * 1000,
       // A request that got no answer waits for the connection, and is then sent again.
       retry: (_failures, refusal) => refusal.status === 0,

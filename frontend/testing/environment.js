@@ -1,7 +1,6 @@
 const { join } = require('node:path');
 const { pathToFileURL } = require('node:url');
 const NativeEnvironment = require(require('@react-native/jest-preset').testEnvironment);
-const { tsImport } = require('tsx/esm/api');
 
 let loading;
 
@@ -13,6 +12,7 @@ module.exports = class AppEnvironment extends NativeEnvironment {
   async setup() {
     await super.setup();
     const source = pathToFileURL(join(__dirname, '../../backend/testing/backend.ts')).href;
+    const { tsImport } = await import('tsx/esm/api');
     const { startBackend } = await (loading ??= tsImport(source, __filename));
     this.backend = await startBackend();
     this.global.backend = this.backend;

@@ -1,0 +1,40 @@
+import { onlineManager } from '@tanstack/react-query';
+import type { ErrorBoundaryProps } from 'expo-router';
+import { useEffect, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGo, useLandingAddress } from '../../hooks/useGo';
+import { reportCrash } from '../../services/crash-reports';
+import { queryClient } from '../../services/query-client';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+
+export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const landing = useLandingAddress();
+  useEffect(() => reportCrash(error), [error]);
+
+  function drawAgain(): void {
+    // Cached data may be what the screen could not draw.
+    if (onlineManager.isOnline()) queryClient.removeQueries({ type: 'inactive' });
+    void retry();
+  }
+
+  function goHome(): void {
+    go(landing);
+    drawAgain();
+  }
+
+  return (
+    <View role="alert" className="flex-1 items-center justify-center bg-gray-50">
+      <View>
+        <EmptyState icon="bandage" title={t('common.crash.title')} hint={t('common.crash.hint')} />
+        <View className="flex-row justify-center gap-3">
+          <Button kind="outline" label={t('common.retry')} onPress={drawAgain} />
+          <Button label={t('common.goHome')} onPress={goHome} />
+        </View>
+      </View>
+    </View>
+  );
+}

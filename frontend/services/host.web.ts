@@ -1,0 +1,20 @@
+import { followStoredAccount } from './account';
+import { i18n } from './language';
+
+export function prepareHost(): void {
+  const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
+  declareLanguage();
+  i18n.on('languageChanged', declareLanguage);
+  // The worker keeps the app's files for a reload offline. Plain HTTP has no service workers.
+  if (!__DEV__)
+    navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL}/sw.js`).catch(() => undefined);
+}
+
+/** Tabs share one cookie and one storage, so they sign in and out together. */
+export function followOtherTabs(): () => void {
+  const follow = ({ key }: StorageEvent): void => {
+    if (key === 'user.me') void followStoredAccount();
+  };
+  window.addEventListener('storage', follow);
+  return () => window.removeEventListener('storage', follow);
+}
