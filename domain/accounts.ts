@@ -31,7 +31,7 @@ export const meSchema = z.object({
 export type Me = z.output<typeof meSchema>;
 
 const LONGEST_PASSWORD = 128;
-export const newPassword = anyText(LONGEST_PASSWORD).min(8);
+const newPassword = anyText(LONGEST_PASSWORD).min(8);
 const typedPassword = anyText(LONGEST_PASSWORD).min(1);
 
 export const addressSchema = z.object({ email: emailAddress });

@@ -9,6 +9,8 @@ const DECIMALS = new Map(currencies.map(({ code, digits }) => [code, digits]));
 // The Caribbean guilder is newer than the package's copy of the list.
 DECIMALS.set('XCG', 2);
 
+export const CURRENCIES: readonly string[] = [...DECIMALS.keys()];
+
 export function isCurrency(code: string): boolean {
   return DECIMALS.has(code);
 }

@@ -12,20 +12,26 @@ export const newShopSchema = z.object({
   currency: text(10).toUpperCase().refine(isCurrency, because('unknown_currency')),
   tax_rate: percentage(3),
   invoice_prefix: anyText(12).trim(),
+  next_invoice_no: z.int().min(1).max(999_999_999).optional(),
   time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
   country: text(10)
     .toUpperCase()
     .refine((code) => /^[A-Z]{2}$/.test(code), because('unknown_country')),
+  /** A data URL. Null removes the logo. */
+  logo: optional(
+    z.string().refine((url) => /^data:[\w/+.-]*;base64,/.test(url), because('not_a_picture')),
+  ),
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
-export const shopChangeSchema = newShopSchema
-  .extend({ next_invoice_no: z.int().min(1).max(999_999_999) })
-  .partial();
+export const shopChangeSchema = newShopSchema.partial();
 export type ShopChange = z.output<typeof shopChangeSchema>;
 
-export const LOGO_LIMITS = { kilobytes: 512, pixels: 2000 };
-export const logoUploadSchema = z.object({ base64: z.base64().min(1) });
+const choices = z.array(z.object({ value: z.string(), label: z.string() }));
+
+/** What the shop's form offers. It comes from the server, since Hermes knows none of these names. */
+export const regionsSchema = z.object({ country: choices, currency: choices, time_zone: choices });
+export type Regions = z.output<typeof regionsSchema>;
 
 export const shopSchema = z.object({
   id: z.string(),
@@ -43,3 +49,7 @@ export const shopSchema = z.object({
   created_at: z.string(),
 });
 export type Shop = z.output<typeof shopSchema>;
+
+export function orderNoOf(prefix: string, number: number): string {
+  return prefix + String(number).padStart(6, '0');
+}

@@ -1,10 +1,7 @@
 import { foldText } from '@optical-shop/domain/folding';
+import { orderNoOf } from '@optical-shop/domain/shops';
 import type { Scope } from '../http/scope';
 import type { OrderRow } from './tables';
-
-export function orderNoOf(prefix: string, number: number): string {
-  return prefix + String(number).padStart(6, '0');
-}
 
 /** Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. */
 export async function takeNumber({

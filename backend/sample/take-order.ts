@@ -1,7 +1,7 @@
 import { addDays } from '@optical-shop/domain/days';
 import { percentOf, sumOf } from '@optical-shop/domain/money';
 import { lineTotal, netLineTotals, orderTotals } from '@optical-shop/domain/totals';
-import { orderNoOf } from '../orders/numbers';
+import { orderNoOf } from '@optical-shop/domain/shops';
 import type { LineRow, OrderRow } from '../orders/tables';
 import type { Basket } from './baskets';
 import type { Books } from './books';

@@ -4,8 +4,9 @@ import { sql, type RawBuilder } from 'kysely';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from './lock-shop';
+import { replaceLogo } from './logo';
 
-export async function changeShop(scope: Scope, change: ShopChange): Promise<Shop> {
+export async function changeShop(scope: Scope, { logo, ...change }: ShopChange): Promise<Shop> {
   const before = await lockShop(scope);
   const after = { ...before, ...change };
   if (after.next_invoice_no < before.next_invoice_no) {
@@ -19,6 +20,7 @@ export async function changeShop(scope: Scope, change: ShopChange): Promise<Shop
     .set({ name: before.name, ...change })
     .where('id', '=', before.id)
     .execute();
+  if (logo !== undefined) after.logo_url = await replaceLogo(scope.db, before.id, logo);
   return after;
 }
 

@@ -3,18 +3,19 @@ import { newId } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Caller } from '../http/guard';
 import { Refusal } from '../http/refusal';
+import { replaceLogo } from './logo';
 
 export async function openShop(
   db: Db,
   { user_id, email }: Caller,
-  details: NewShop,
+  { logo, ...details }: NewShop,
   created_at: string,
 ): Promise<Shop> {
   const shop = {
     tax_id: null,
+    next_invoice_no: 1,
     ...details,
     id: newId(),
-    next_invoice_no: 1,
     logo_url: null,
     created_at,
   };
@@ -33,5 +34,5 @@ export async function openShop(
     .returning('user_id')
     .executeTakeFirst();
   if (!joined) throw new Refusal(409, 'has_shop');
-  return shop;
+  return logo ? { ...shop, logo_url: await replaceLogo(db, shop.id, logo) } : shop;
 }

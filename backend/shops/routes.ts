@@ -1,8 +1,16 @@
-import { newShopSchema, shopChangeSchema, shopSchema, type Shop } from '@optical-shop/domain/shops';
+import {
+  newShopSchema,
+  regionsSchema,
+  shopChangeSchema,
+  shopSchema,
+  type Shop,
+} from '@optical-shop/domain/shops';
 import { onlyOnce } from '../http/idempotency';
 import { callerOf, openRoute, shopRoute, type Route } from '../http/route';
 import { changeShop } from './change-shop';
+import { readLogo } from './logo';
 import { openShop } from './open-shop';
+import { regionsIn } from './regions';
 
 export const shopRoutes: Route[] = [
   openRoute({
@@ -36,5 +44,20 @@ export const shopRoutes: Route[] = [
     body: shopChangeSchema,
     answer: shopSchema,
     run: (scope, { body }) => changeShop(scope, body),
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/shops/current/logo',
+    summary: 'The shop’s logo, as a PNG or JPEG file',
+    access: 'member',
+    run: readLogo,
+  }),
+  openRoute({
+    method: 'GET',
+    url: '/regions',
+    summary: 'The countries, currencies and time zones that a shop can choose, by name',
+    access: 'account',
+    answer: regionsSchema,
+    run: ({ language }) => Promise.resolve(regionsIn(language)),
   }),
 ];

@@ -1,1 +1,23 @@
-export const staff = {};
+export const staff = {
+  members: 'Members',
+  invites: 'Invitations',
+  invite: 'Invite',
+  inviteTitle: 'Invite someone',
+  sendInvite: 'Send invitation',
+  noInvites: 'No open invitations',
+  noInvitesHint: 'Each person gets a link by e-mail, and a sign-in of their own.',
+  member: 'Member',
+  you: 'You',
+  deactivated: 'Deactivated',
+  role: 'Role',
+  roleHint:
+    'Staff serve customers and take payments. Owners also manage stock, reports, staff and the shop.',
+  active: 'Active',
+  activeHint: 'Turning this off signs them out at once. Their orders and payments stay.',
+  activeHintMe: 'Turning this off signs you out, and only another owner can bring you back.',
+  expires: 'Expires {{when}}',
+  expired: 'Expired {{when}}',
+  withdraw: 'Withdraw',
+  withdrawQuestion: 'Withdraw this invitation?',
+  withdrawHint: 'The link sent to {{email}} will stop working.',
+};

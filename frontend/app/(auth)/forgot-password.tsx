@@ -1,0 +1,3 @@
+import { ForgotPasswordPage } from '../../components/accounts/ForgotPasswordPage';
+
+export default ForgotPasswordPage;

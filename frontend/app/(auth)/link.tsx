@@ -1,0 +1,3 @@
+import { LinkPage } from '../../components/accounts/LinkPage';
+
+export default LinkPage;

@@ -1,0 +1,3 @@
+import { SignInPage } from '../../components/accounts/SignInPage';
+
+export default SignInPage;

@@ -1,0 +1,3 @@
+import { SignUpPage } from '../../components/accounts/SignUpPage';
+
+export default SignUpPage;

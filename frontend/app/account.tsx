@@ -1,0 +1,3 @@
+import { AccountPage } from '../components/accounts/AccountPage';
+
+export default AccountPage;

@@ -1,0 +1,3 @@
+import { ShopProfile } from '../components/shop/ShopProfile';
+
+export default ShopProfile;

@@ -1,0 +1,3 @@
+import { ShopSetup } from '../components/shop/ShopSetup';
+
+export default ShopSetup;

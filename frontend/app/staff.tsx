@@ -1,0 +1,3 @@
+import { StaffPage } from '../components/staff/StaffPage';
+
+export default StaffPage;

@@ -1,0 +1,3 @@
+import { SupportPage } from '../components/support/SupportPage';
+
+export default SupportPage;

@@ -1,0 +1,58 @@
+import { passwordChangeSchema } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../context/account';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { goBack } from '../../hooks/useGo';
+import { useWrite } from '../../hooks/useWrite';
+import { savePassword } from '../../services/api/accounts';
+import { showToast } from '../../services/toasts';
+import { Screen } from '../shared/Screen';
+import { Card } from '../ui/Card';
+import { Form } from '../ui/Form';
+import { SaveButton } from '../ui/SaveButton';
+import { Text } from '../ui/Text';
+import { FormPassword } from './fields';
+
+export function AccountPage(): ReactElement {
+  const { t } = useTranslation();
+  const { me, reloadMe } = useAccount();
+  const form = useCheckedForm(passwordChangeSchema, { current_password: '', password: '' });
+  const save = useWrite({
+    send: savePassword,
+    form,
+    async onDone() {
+      form.reset();
+      showToast(t('accounts.account.saved'));
+      await reloadMe();
+    },
+  });
+  const submit = (): void => void form.handleSubmit(save.run)();
+  const task = me?.has_password ? 'change' : 'set';
+  return (
+    <Screen
+      title={t('common.menu.account')}
+      subtitle={me?.email}
+      tone="blue"
+      onBack={goBack}
+      scroll
+    >
+      <Card title={t(`accounts.account.${task}`)} className="w-full max-w-xl gap-3 self-center">
+        <Text variant="small" tone="muted">
+          {t(`accounts.account.${task}Hint`)}
+        </Text>
+        <Form onSubmit={submit}>
+          {task === 'change' && (
+            <FormPassword
+              form={form}
+              name="current_password"
+              label={t('accounts.account.current')}
+            />
+          )}
+          <FormPassword form={form} name="password" label={t('accounts.newPassword')} isNew />
+          <SaveButton busy={save.pending} onPress={submit} />
+        </Form>
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Tone } from '../../constants/theme';
+import { addresses } from '../../utils/addresses';
+import { Button } from '../ui/Button';
+
+export function BackToSignIn({ tone }: { tone?: Tone }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Button
+      kind="plain"
+      tone={tone}
+      label={t('accounts.backToSignIn')}
+      onPress={() => router.dismissTo(addresses.signIn())}
+    />
+  );
+}

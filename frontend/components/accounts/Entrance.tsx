@@ -1,0 +1,64 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { tones, type Tone } from '../../constants/theme';
+import { useAccount } from '../../context/account';
+import { canChooseServer } from '../../services/api/server-address';
+import { LanguageChoice } from '../shared/LanguageChoice';
+import { Logo } from '../shared/Logo';
+import { Form } from '../ui/Form';
+import { Text } from '../ui/Text';
+import { ServerChoice } from './ServerChoice';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  tone?: Tone;
+  onSubmit?: () => unknown;
+  children: ReactNode;
+}
+
+/** The full-colour page with a white card that every screen before a sign-in is drawn on. */
+export function Entrance({
+  title,
+  subtitle,
+  tone = 'blue',
+  onSubmit,
+  children,
+}: Props): ReactElement {
+  const { top, bottom } = useSafeAreaInsets();
+  const { me } = useAccount();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={{ flex: 1, backgroundColor: tones[tone].strong }}
+    >
+      <ScrollView
+        role="main"
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}
+      >
+        <View className="grow items-center justify-center p-4">
+          <View className="w-full max-w-md gap-5 rounded-2xl bg-white p-6 shadow-lg">
+            <View className="gap-2">
+              <Logo size={64} tone={tone} />
+              <Text variant="title" heading className="text-center">
+                {title}
+              </Text>
+              {subtitle !== undefined && (
+                <Text tone="muted" className="text-center">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+            <Form onSubmit={onSubmit}>{children}</Form>
+            <View className="gap-2 border-t border-gray-200 pt-4">
+              {canChooseServer && !me && <ServerChoice />}
+              <LanguageChoice />
+            </View>
+          </View>
+        </View>
+      </ScrollView>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,70 @@
+import { redeemSchema, type LinkPreview, type Redeem } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
+import { useAccount } from '../../context/account';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { redeemLink } from '../../services/api/accounts';
+import { openLink } from '../../services/links';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Entrance } from './Entrance';
+import { FormPassword } from './fields';
+
+interface Props {
+  token: string;
+  link: LinkPreview;
+  onUsed: () => void;
+}
+
+export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { me, signIn } = useAccount();
+  const { purpose, email, shop_name: shop } = link;
+  const form = useCheckedForm(redeemSchema, { token, password: '' });
+  const redeem = useWrite({
+    send: async (values: Redeem) => signIn(await redeemLink({ ...values, token })),
+    onDone: onUsed,
+    // A reset without a password is marked on its field.
+    onRefused: ({ fields }) => !fields.password,
+    form,
+  });
+  const submit = (): void => void form.handleSubmit(redeem.run)();
+  const mayHaveApp = Platform.OS === 'web' && navigator.maxTouchPoints > 0;
+  return (
+    <Entrance
+      title={t(`accounts.link.${purpose}.title`, { shop })}
+      subtitle={email}
+      onSubmit={submit}
+    >
+      {me && me.email !== email && (
+        <Notice tone="amber" message={t('accounts.link.otherAccount', { email: me.email })} />
+      )}
+      {purpose === 'reset' && (
+        <FormPassword form={form} name="password" label={t('accounts.newPassword')} isNew />
+      )}
+      {purpose === 'invite' && !link.has_password && (
+        <FormPassword
+          form={form}
+          name="password"
+          label={t('accounts.link.optionalPassword')}
+          hint={t('accounts.link.optionalPasswordHint')}
+          isNew
+        />
+      )}
+      {redeem.refusal && !redeem.refusal.fields.password && (
+        <Notice message={redeem.refusal.message} />
+      )}
+      <Button label={t(`accounts.link.${purpose}.action`)} busy={redeem.pending} onPress={submit} />
+      {mayHaveApp && (
+        <Button
+          kind="outline"
+          icon="tablet-portrait-outline"
+          label={t('accounts.link.openApp')}
+          onPress={() => void openLink(`opticalshop://link?token=${encodeURIComponent(token)}`)}
+        />
+      )}
+    </Entrance>
+  );
+}

@@ -1,0 +1,46 @@
+import { useQuery } from '@tanstack/react-query';
+import { Redirect, router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLandingAddress } from '../../hooks/useGo';
+import { usePlace } from '../../hooks/usePlace';
+import { fetchLinkPreview } from '../../services/api/accounts';
+import { Button } from '../ui/Button';
+import { NotLoaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+import { Entrance } from './Entrance';
+import { LinkConfirmation } from './LinkConfirmation';
+
+/** Where a mailed link leads. Nothing is used up until a tap, since mail scanners open links too. */
+export function LinkPage(): ReactElement {
+  const { t } = useTranslation();
+  const [{ token }] = usePlace('link');
+  const landing = useLandingAddress();
+  const [used, setUsed] = useState<string>();
+  const preview = useQuery({
+    // A 'search' is never stored on the device, and this key holds a secret.
+    queryKey: ['link', 'search', token],
+    queryFn: () => fetchLinkPreview(token ?? ''),
+    enabled: Boolean(token) && used !== token,
+    staleTime: 'static',
+    networkMode: 'always',
+    retry: false,
+  });
+
+  if (!token || used === token) return <Redirect href={landing} />;
+  if (preview.data) {
+    return <LinkConfirmation token={token} link={preview.data} onUsed={() => setUsed(token)} />;
+  }
+  return (
+    <Entrance title={t('common.appName')}>
+      {preview.error && !preview.error.isWorthRetrying ? (
+        <Notice message={preview.error.message} />
+      ) : (
+        <NotLoaded query={preview} />
+      )}
+      {preview.error && (
+        <Button label={t('accounts.link.carryOn')} onPress={() => router.replace(landing)} />
+      )}
+    </Entrance>
+  );
+}

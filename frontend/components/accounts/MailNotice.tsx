@@ -1,0 +1,15 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SentMail } from '../../hooks/accounts';
+import { Notice } from '../ui/Notice';
+
+/** Says where the letter went, which on a server without SMTP is not to an inbox. */
+export function MailNotice({ mail: { delivery, email } }: { mail: SentMail }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Notice
+      tone={delivery === 'smtp' ? 'emerald' : 'blue'}
+      message={t(`accounts.mailed.${delivery}`, { email })}
+    />
+  );
+}

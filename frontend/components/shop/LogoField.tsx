@@ -1,0 +1,64 @@
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { pickLogo } from '../../services/logo-picker';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+
+interface Props {
+  /** A data URL. */
+  value: string | null;
+  /** Left out to show the logo only. */
+  onChange?: (logo: string | null) => void;
+  error?: string;
+}
+
+export function LogoField({ value, onChange, error }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [problem, setProblem] = useState<'denied' | 'unreadable'>();
+
+  async function choose(): Promise<void> {
+    const outcome = await pickLogo().catch(() => 'unreadable' as const);
+    setProblem(outcome === 'denied' || outcome === 'unreadable' ? outcome : undefined);
+    if (typeof outcome === 'object') onChange?.(outcome.dataUrl);
+  }
+
+  const message = problem ? t(`shop.logo.${problem}`) : error;
+  return (
+    <View className="gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <View className="h-20 w-32 items-center justify-center rounded-lg border border-gray-200 bg-gray-50 p-1">
+          {value ? (
+            <Image
+              source={{ uri: value }}
+              accessibilityLabel={t('shop.logo.label')}
+              contentFit="contain"
+              style={{ width: '100%', height: '100%' }}
+            />
+          ) : (
+            <Icon name="storefront-outline" size={32} tone="faint" />
+          )}
+        </View>
+        {onChange && (
+          <Button
+            kind="outline"
+            icon="image-outline"
+            label={t(value ? 'shop.logo.change' : 'shop.logo.choose')}
+            onPress={() => void choose()}
+          />
+        )}
+        {onChange && value !== null && (
+          <Button
+            kind="plain"
+            tone="red"
+            label={t('shop.logo.remove')}
+            onPress={() => onChange(null)}
+          />
+        )}
+      </View>
+      {message !== undefined && <Notice message={message} />}
+    </View>
+  );
+}

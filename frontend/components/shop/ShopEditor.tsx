@@ -1,0 +1,67 @@
+import { newShopSchema, type NewShop, type ShopChange } from '@optical-shop/domain/shops';
+import { useEffect, useState, type ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useShop } from '../../context/account';
+import { useShopLogo } from '../../hooks/shop';
+import { afterWrite } from '../../hooks/topics';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { goBack, useGo } from '../../hooks/useGo';
+import { useWrite } from '../../hooks/useWrite';
+import { saveShop } from '../../services/api/shop';
+import { showToast } from '../../services/toasts';
+import { addresses } from '../../utils/addresses';
+import { Screen } from '../shared/Screen';
+import { DiscardGuard } from '../ui/DiscardGuard';
+import { Form } from '../ui/Form';
+import { SaveButton } from '../ui/SaveButton';
+import { ShopFields } from './ShopFields';
+
+export function ShopEditor(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const shop = useShop();
+  const { reloadMe } = useAccount();
+  const form = useCheckedForm(newShopSchema, shop);
+  const { dirtyFields } = useFormState({ control: form.control });
+  const [saved, setSaved] = useState(false);
+  const save = useWrite({
+    send: saveShop,
+    refresh: [...afterWrite.shop, 'customers'],
+    form,
+    async onDone() {
+      await reloadMe();
+      showToast(t('common.saved'));
+      setSaved(true);
+    },
+  });
+
+  // The next number moves with every order, so the copy on this device is often behind.
+  useEffect(() => void reloadMe().catch(() => undefined), [reloadMe]);
+  useEffect(() => form.reset(shop, { keepDirtyValues: true, keepErrors: true }), [form, shop]);
+  // After the render in which the guard has let go.
+  useEffect(() => {
+    if (saved) go(addresses.home());
+  }, [saved, go]);
+
+  /** Only what was edited, so that a form left open undoes nobody's change. */
+  const edited = (values: NewShop): ShopChange =>
+    Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
+  const submit = (): void => void form.handleSubmit((values) => save.run(edited(values)))();
+  return (
+    <Screen
+      title={t('common.menu.shopProfile')}
+      tone="gray"
+      onBack={goBack}
+      scroll
+      footer={
+        <SaveButton busy={save.pending} onPress={submit} className="w-full max-w-sm self-center" />
+      }
+    >
+      <Form onSubmit={submit} className="gap-3">
+        <ShopFields form={form} savedLogo={useShopLogo()} />
+      </Form>
+      <DiscardGuard dirty={!saved && Object.keys(dirtyFields).length > 0} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { newShopSchema } from '@optical-shop/domain/shops';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../context/account';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { createShop } from '../../services/api/shop';
+import { currencyOfCountry, deviceRegion } from '../../services/device-region';
+import { Screen } from '../shared/Screen';
+import { Form } from '../ui/Form';
+import { Notice } from '../ui/Notice';
+import { SaveButton } from '../ui/SaveButton';
+import { ShopFields } from './ShopFields';
+
+const BLANK = {
+  name: '',
+  address: '',
+  phone: '',
+  tax_id: '',
+  tax_rate: 0,
+  invoice_prefix: 'INV-',
+  next_invoice_no: 1,
+};
+
+export function ShopSetup(): ReactElement {
+  const { t } = useTranslation();
+  const { reloadMe } = useAccount();
+  const form = useCheckedForm(newShopSchema, { ...BLANK, ...deviceRegion() });
+  const save = useWrite({
+    send: createShop,
+    form,
+    onDone: reloadMe,
+    onAlreadySaved: () => void reloadMe(),
+  });
+
+  // The currency follows the country until it is chosen by hand.
+  const country = useWatch({ control: form.control, name: 'country' });
+  const last = useRef(form.getValues());
+  useEffect(() => {
+    const currency = currencyOfCountry(country);
+    const byHand = form.getValues('currency') !== last.current.currency;
+    if (!currency || byHand || country === last.current.country) return;
+    form.setValue('currency', currency);
+    last.current = form.getValues();
+  }, [country, form]);
+
+  const submit = (): void => void form.handleSubmit(save.run)();
+  return (
+    <Screen
+      title={t('shop.setup.title')}
+      subtitle={t('shop.setup.subtitle')}
+      tone="gray"
+      scroll
+      footer={
+        <SaveButton busy={save.pending} onPress={submit} className="w-full max-w-sm self-center" />
+      }
+    >
+      <Form onSubmit={submit} className="gap-3">
+        <ShopFields form={form} />
+        <Notice tone="blue" message={t('shop.setup.invited')} />
+      </Form>
+    </Screen>
+  );
+}

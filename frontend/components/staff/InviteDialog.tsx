@@ -1,0 +1,35 @@
+import { newInviteSchema } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { SentMail } from '../../hooks/accounts';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { sendInvite } from '../../services/api/staff';
+import { FormEmail } from '../accounts/fields';
+import { FormDialog } from '../ui/FormDialog';
+import { FormRole } from './FormRole';
+
+interface Props {
+  onSent: (mail: SentMail) => void;
+  onClose: () => void;
+}
+
+export function InviteDialog({ onSent, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const form = useCheckedForm(newInviteSchema, { email: '', role: 'staff' });
+  const send = useWrite({ send: sendInvite, refresh: ['staff'], form, onDone: onSent });
+  return (
+    <FormDialog
+      title={t('staff.inviteTitle')}
+      tone="violet"
+      saveLabel={t('staff.sendInvite')}
+      form={form}
+      onSubmit={send.run}
+      pending={send.pending}
+      onClose={onClose}
+    >
+      <FormEmail form={form} name="email" autoComplete="off" autoFocus />
+      <FormRole form={form} name="role" />
+    </FormDialog>
+  );
+}

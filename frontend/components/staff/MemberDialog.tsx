@@ -1,0 +1,59 @@
+import { memberChangeSchema, type Member, type MemberChange } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount } from '../../context/account';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { saveMember } from '../../services/api/staff';
+import { FormSwitch } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { FormRole } from './FormRole';
+
+export function MemberDialog({
+  member,
+  onClose,
+}: {
+  member: Member;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { me, reloadMe } = useAccount();
+  const isMe = me?.user_id === member.user_id;
+  const form = useCheckedForm(memberChangeSchema, { role: member.role, active: member.active });
+  const save = useWrite({
+    // Only what was edited, so that a dialog left open undoes no other owner's change.
+    send: ({ role, active }: MemberChange) =>
+      saveMember(member.user_id, {
+        role: role === member.role ? undefined : role,
+        active: active === member.active ? undefined : active,
+      }),
+    refresh: ['staff'],
+    onRefused: ({ code }) => code === 'last_owner',
+    onDone() {
+      onClose();
+      if (isMe) reloadMe().catch(() => undefined);
+    },
+  });
+  return (
+    <FormDialog
+      title={t('staff.member')}
+      tone="violet"
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <Text variant="row">{member.email}</Text>
+      <FormRole form={form} name="role" />
+      <FormSwitch
+        form={form}
+        name="active"
+        label={t('staff.active')}
+        hint={t(isMe ? 'staff.activeHintMe' : 'staff.activeHint')}
+      />
+      {save.refusal?.code === 'last_owner' && <Notice message={save.refusal.message} />}
+    </FormDialog>
+  );
+}

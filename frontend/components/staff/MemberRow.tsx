@@ -1,0 +1,40 @@
+import type { Member } from '@optical-shop/domain/accounts';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useAccount } from '../../context/account';
+import { Avatar } from '../ui/Avatar';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function MemberRow({
+  member,
+  onPress,
+}: {
+  member: Member;
+  onPress: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const isMe = useAccount().me?.user_id === member.user_id;
+  return (
+    <Card onPress={onPress} className="flex-row items-center gap-3">
+      <Avatar name={member.email} tone={member.active ? 'violet' : 'gray'} />
+      <View className="flex-1 gap-1">
+        <Text variant="row" numberOfLines={1}>
+          {member.email}
+        </Text>
+        <View className="flex-row flex-wrap gap-2">
+          <Badge
+            label={t(`common.roles.${member.role}`)}
+            tone={member.role === 'owner' ? 'violet' : 'blue'}
+          />
+          {isMe && <Badge label={t('staff.you')} tone="emerald" />}
+          {!member.active && <Badge label={t('staff.deactivated')} tone="red" />}
+        </View>
+      </View>
+      <Icon name="chevron-forward" tone="faint" />
+    </Card>
+  );
+}

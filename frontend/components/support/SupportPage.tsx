@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { goBack } from '../../hooks/useGo';
+import { usePagedList } from '../../hooks/usePagedList';
+import { fetchTickets } from '../../services/api/support';
+import { openLink } from '../../services/links';
+import { showFailure } from '../../services/toasts';
+import { Screen } from '../shared/Screen';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+import { TicketCard } from './TicketCard';
+import { TicketDialog } from './TicketDialog';
+
+export function SupportPage(): ReactElement {
+  const { t } = useTranslation();
+  const tickets = usePagedList(['support', 'tickets'], fetchTickets);
+  const [writing, setWriting] = useState(false);
+  return (
+    <Screen title={t('common.menu.support')} tone="gray" onBack={goBack}>
+      <View className="w-full max-w-3xl flex-1 self-center">
+        <View className="flex-row flex-wrap gap-3 px-4 pt-4">
+          <Button
+            icon="chatbubble-ellipses"
+            label={t('support.newTicket')}
+            onPress={() => setWriting(true)}
+            className="grow"
+          />
+          <Button
+            kind="outline"
+            icon="open-outline"
+            label={t('support.helpCentre')}
+            onPress={() => void openLink('/help').catch(showFailure)}
+            className="grow"
+          />
+        </View>
+        <PagedList
+          list={tickets}
+          empty={
+            <EmptyState icon="help-buoy" title={t('support.none')} hint={t('support.noneHint')} />
+          }
+          renderItem={(ticket) => <TicketCard ticket={ticket} />}
+        />
+      </View>
+      {writing && <TicketDialog onClose={() => setWriting(false)} />}
+    </Screen>
+  );
+}
