@@ -1,7 +1,7 @@
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
 
-function project(name: string, folder: string, env = {}): TestProjectInlineConfiguration {
-  return { extends: true, test: { name, include: [`${folder}/**/*.test.ts`], env } };
+function project(name: string, folder: string, options = {}): TestProjectInlineConfiguration {
+  return { extends: true, test: { name, include: [`${folder}/**/*.test.ts`], ...options } };
 }
 
 export default defineConfig({
@@ -12,11 +12,11 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000 } },
     projects: [
       project('domain', 'domain'),
-      project('sqlite', 'backend', { TEST_ENGINE: 'sqlite' }),
+      project('sqlite', 'backend', { env: { TEST_ENGINE: 'sqlite' } }),
       ...(process.env.TEST_DATABASE_URL
-        ? [project('postgres', 'backend', { TEST_ENGINE: 'postgres' })]
+        ? [project('postgres', 'backend', { env: { TEST_ENGINE: 'postgres' } })]
         : []),
-      project('cli', 'e2e/cli'),
+      project('cli', 'e2e/cli', { setupFiles: 'e2e/cli/setup.ts' }),
     ],
   },
 });

@@ -4,7 +4,7 @@ import envPaths from 'env-paths';
 import { description, version } from '../../package.json';
 import { OperatorError } from './operator-error';
 import type { Listening } from './serve';
-import { readSettings } from './settings';
+import { postgresUrl, readSettings } from './settings';
 import { withStorage } from './storage';
 
 interface Data {
@@ -62,6 +62,27 @@ command('demo', 'add a sample shop with five years of orders')
     const { addDemo } = await import('./demo');
     console.log(await withStorage(readSettings(data), (shop) => addDemo(shop, orders, seed)));
   });
+
+command('backup <file>', 'write a consistent copy of the database, while the shop works').action(
+  async (file: string, { data }: Data) => {
+    const { backUp } = await import('../backups/commands');
+    console.log(backUp(readSettings(data), file));
+  },
+);
+
+command('restore <file>', 'check a backup and put it in place of the database').action(
+  async (file: string, { data }: Data) => {
+    const { restore } = await import('../backups/commands');
+    console.log(restore(readSettings(data), file));
+  },
+);
+
+command('move-to-postgres <url>', 'copy everything into an empty PostgreSQL database').action(
+  async (url: string, { data }: Data) => {
+    const { moveToPostgres } = await import('../backups/move-to-postgres');
+    console.log(await moveToPostgres(readSettings(data), postgresUrl('The URL', url)));
+  },
+);
 
 // The books, mail and backups are for this user's eyes only.
 process.umask(0o077);

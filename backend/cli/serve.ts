@@ -2,13 +2,15 @@ import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import type { FastifyInstance } from 'fastify';
+import { describeBackups, startDailyBackups } from '../backups/daily';
 import { buildServer } from '../http/server';
 import { serveWebApp } from '../http/web-app';
 import { createMailer } from '../mail/mailer';
 import { isLoopback, originsOf } from './addresses';
+import { databaseFile } from './data-folder';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
-import { databaseFile, openStorage } from './storage';
+import { openStorage } from './storage';
 
 export interface Listening {
   host: string;
@@ -44,7 +46,11 @@ export async function serve(
   await serveWebApp(server, fileURLToPath(new URL('../web', import.meta.url)));
   await listen(server, { host, port });
   publicUrl = settings.publicUrl ?? origins()[0];
-  stopOnSignal(server, () => database.close());
+  const backups = settings.databaseUrl ? null : startDailyBackups(settings);
+  stopOnSignal(server, async () => {
+    await backups?.stop(GRACE_MS);
+    await database.close();
+  });
 
   console.log(
     [
@@ -52,6 +58,7 @@ export async function serve(
       ...(settings.publicUrl ? [`Public:   ${settings.publicUrl}`] : []),
       `Data:     ${settings.dataDir}`,
       `Database: ${settings.databaseUrl ? 'PostgreSQL' : databaseFile(settings)}`,
+      `Backups:  ${backups ? describeBackups(settings) : 'none are made here; use pg_dump'}`,
       `Mail:     ${settings.smtpUrl ? 'sent by SMTP' : `kept in ${outboxDir}; links are shown here`}`,
       ...(footnote ? ['', footnote] : []),
     ].join('\n'),

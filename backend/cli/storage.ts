@@ -1,26 +1,52 @@
-import { chmodSync, mkdirSync } from 'node:fs';
+import { statSync } from 'node:fs';
 import { join } from 'node:path';
+import { sql } from 'kysely';
+import { copyDatabase, datedName, refuseNewerRelease } from '../backups/copies';
 import { openDatabase, type Database } from '../db/database';
-import { migrate } from '../db/migrate';
+import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
+import { claimDataFolder, databaseFile } from './data-folder';
+import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
 
-export function databaseFile({ dataDir }: Settings): string {
-  return join(dataDir, 'shop.sqlite');
+/** Opens the database, and answers which migrations it still lacks. */
+export async function reach(
+  settings: Settings,
+): Promise<{ database: Database; pending: string[] }> {
+  const { databaseUrl: url } = settings;
+  const file = databaseFile(settings);
+  const readerScript = new URL('./sqlite-reader.js', import.meta.url);
+  try {
+    const database = await openDatabase(
+      url ? { engine: 'postgres', url } : { engine: 'sqlite', file, readerScript },
+    );
+    return { database, pending: await pendingMigrations(database) };
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    const where = url ? `PostgreSQL at ${new URL(url).host}` : file;
+    throw new OperatorError(`${where} could not be opened: ${message || code}`);
+  }
 }
 
 /** The shop's database, brought up to this release's schema. */
-export async function openStorage(settings: Settings): Promise<Database> {
-  mkdirSync(settings.dataDir, { recursive: true });
-  chmodSync(settings.dataDir, 0o700);
-  const database = await openDatabase(
-    settings.databaseUrl
-      ? { engine: 'postgres', url: settings.databaseUrl }
-      : {
-          engine: 'sqlite',
-          file: databaseFile(settings),
-          readerScript: new URL('./sqlite-reader.js', import.meta.url),
-        },
-  );
+export async function openStorage(
+  settings: Settings,
+  use: 'shared' | 'alone' = 'shared',
+): Promise<Database> {
+  claimDataFolder(settings, use);
+  const file = databaseFile(settings);
+  const hadData = !settings.databaseUrl && statSync(file, { throwIfNoEntry: false })?.size;
+  const { database, pending } = await reach(settings);
+
+  if (pending.length < MIGRATION_NAMES.length) {
+    const applied = sql<{ name: string }>`select name from kysely_migration`;
+    refuseNewerRelease('This database', (await applied.execute(database.db)).rows);
+  }
+  if (pending.length === 0) return database;
+  if (hadData) {
+    const copy = join(settings.backupDir, datedName(`before-migration-${pending[0]}`));
+    copyDatabase(file, copy);
+    console.log(`Updating the database. A copy from before is kept as ${copy}`);
+  }
   await migrate(database);
   return database;
 }

@@ -20,8 +20,17 @@ export async function bulkLoad<Result>(
   { engine, db: outside, write, refreshStatistics }: Database,
   work: (insert: InsertRows, db: Db) => Promise<Result>,
 ): Promise<Result> {
-  // SQLite ignores this switch inside a transaction.
-  if (engine === 'sqlite') await sql`pragma foreign_keys = off`.execute(outside);
+  // SQLite ignores these switches inside a transaction.
+  const setPragmas = async (...pragmas: string[]): Promise<void> => {
+    if (engine !== 'sqlite') return;
+    for (const pragma of pragmas) await sql.raw(`pragma ${pragma}`).execute(outside);
+  };
+  await setPragmas(
+    'foreign_keys = off',
+    'temp_store = memory',
+    'cache_size = -131072',
+    'threads = 2',
+  );
   try {
     const result = await write(async (db) => {
       const { rows: parts } = await SET_ASIDE[engine].execute(db);
@@ -34,7 +43,7 @@ export async function bulkLoad<Result>(
     await refreshStatistics();
     return result;
   } finally {
-    if (engine === 'sqlite') await sql`pragma foreign_keys = on`.execute(outside);
+    await setPragmas('foreign_keys = on');
   }
 }
 

@@ -5,6 +5,7 @@ import { COLUMN_TYPES, type SchemaChange } from './migrations/column-types';
 
 /** A released migration never changes: add the next number instead. */
 const CHANGES: Record<string, SchemaChange> = { '0001': firstRelease };
+export const MIGRATION_NAMES = Object.keys(CHANGES);
 
 function migratorFor({ db, engine }: Database, schema?: string): Migrator {
   const migrationOf = (change: SchemaChange): Migration => ({

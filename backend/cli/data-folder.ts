@@ -1,0 +1,40 @@
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { OperatorError } from './operator-error';
+import type { Settings } from './settings';
+
+export function databaseFile({ dataDir }: Settings): string {
+  return join(dataDir, 'shop.sqlite');
+}
+
+export function existingDatabaseFile(settings: Settings): string {
+  const file = databaseFile(settings);
+  if (existsSync(file)) return file;
+  throw new OperatorError(`There is no database in ${settings.dataDir}. Check --data.`);
+}
+
+/** The garbage collector would close a lock that nothing points at. */
+const heldLocks: Sqlite.Database[] = [];
+
+/**
+ * Makes the folder its owner's alone, and locks it until this process ends, however it ends.
+ * The lock is SQLite's own, on an empty file, so it holds even when the database is damaged.
+ */
+export function claimDataFolder({ dataDir }: Settings, use: 'shared' | 'alone'): void {
+  mkdirSync(dataDir, { recursive: true });
+  chmodSync(dataDir, 0o700);
+  const lock = new Sqlite(join(dataDir, 'in-use.lock'), { timeout: 500 });
+  try {
+    lock.pragma('journal_mode = memory');
+    lock.exec(use === 'alone' ? 'begin exclusive' : 'begin; select * from sqlite_schema');
+    heldLocks.push(lock);
+  } catch (error) {
+    if (!(error instanceof Sqlite.SqliteError && error.code === 'SQLITE_BUSY')) throw error;
+    throw new OperatorError(
+      use === 'alone'
+        ? `The server, or another command, is running on ${dataDir}. Stop it first.`
+        : `A restore or a move is under way in ${dataDir}. Wait for it to finish.`,
+    );
+  }
+}

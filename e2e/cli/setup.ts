@@ -1,0 +1,5 @@
+import { afterAll } from 'vitest';
+import { removeTempFolders } from '../support/program';
+
+// Vitest ends its workers without an exit event.
+afterAll(removeTempFolders);
