@@ -23,7 +23,7 @@ export function expoExport(flags) {
  * @param {string} folder
  * @returns {Promise<void>}
  */
-async function writeServiceWorker(folder) {
+export async function writeServiceWorker(folder) {
   const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     globDirectory: folder,

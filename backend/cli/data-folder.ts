@@ -1,4 +1,4 @@
-import { chmodSync, existsSync, mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { OperatorError } from './operator-error';
@@ -14,6 +14,8 @@ export function existingDatabaseFile(settings: Settings): string {
   throw new OperatorError(`There is no database in ${settings.dataDir}. Check --data.`);
 }
 
+const OUR_ENTRY = /\.sqlite|^(in-use\.lock|outbox|backups|demo)$/;
+
 /** The garbage collector would close a lock that nothing points at. */
 const heldLocks: Sqlite.Database[] = [];
 
@@ -23,7 +25,8 @@ const heldLocks: Sqlite.Database[] = [];
  */
 export function claimDataFolder({ dataDir }: Settings, use: 'shared' | 'alone'): void {
   mkdirSync(dataDir, { recursive: true });
-  chmodSync(dataDir, 0o700);
+  // A folder with other things in it, such as /tmp, is not ours to close to others.
+  if (readdirSync(dataDir).every((name) => OUR_ENTRY.test(name))) chmodSync(dataDir, 0o700);
   const lock = new Sqlite(join(dataDir, 'in-use.lock'), { timeout: 500 });
   try {
     lock.pragma('journal_mode = memory');

@@ -1,5 +1,5 @@
 import { randomBytes, randomInt } from 'node:crypto';
-import { hash } from '@node-rs/argon2';
+import { hashPassword } from '../accounts/passwords';
 import { bulkLoad } from '../db/bulk-load';
 import type { Database } from '../db/database';
 import { foldedKey } from '../db/searching';
@@ -29,7 +29,7 @@ export async function addSampleShop(
   seed = randomInt(2 ** 32),
 ): Promise<SampleSignIn> {
   const password = randomBytes(9).toString('hex');
-  const passwordHash = await hash(password);
+  const passwordHash = await hashPassword(password);
   // A database can hold several sample shops, so each has a domain of its own.
   const domain = `sample-${randomBytes(3).toString('hex')}.example`;
 

@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { existsSync, readdirSync, statSync } from 'node:fs';
+import { chmodSync, existsSync, readdirSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
 import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
@@ -40,6 +40,14 @@ test('the data folder is printed, and is its owner’s alone', async () => {
   expect(server.output()).toContain(dataDir);
   expect(statSync(dataDir).mode & 0o777).toBe(0o700);
   expect(statSync(join(dataDir, 'shop.sqlite')).mode & 0o077).toBe(0);
+});
+
+test('a folder that holds other things keeps its permissions', async () => {
+  const dataDir = tempFolder();
+  writeFileSync(join(dataDir, 'letter.txt'), '');
+  chmodSync(dataDir, 0o755);
+  await serving({ dataDir });
+  expect(statSync(dataDir).mode & 0o777).toBe(0o755);
 });
 
 test.each(['SIGINT', 'SIGTERM'])('%s lets a request finish, then stops cleanly', async (signal) => {
