@@ -8,6 +8,6 @@ module.exports = {
   corePlugins: { fontWeight: false },
   theme: {
     fontFamily: Object.fromEntries(Object.entries(fonts).map(([weight, name]) => [weight, [name]])),
-    extend: { colors: palette },
+    extend: { colors: palette, boxShadow: { sm: '0 1px 2px rgba(0, 0, 0, 0.06)' } },
   },
 };

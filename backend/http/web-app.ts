@@ -8,6 +8,7 @@ const FILE_PATH = /^\/app\/(_expo\/|assets\/|[^?]*\.\w+(\?|$))/;
 
 /** Adds the security headers, and the exported web app in `folder` under /app/. */
 export async function serveWebApp(server: FastifyInstance, folder: string): Promise<void> {
+  const crashReports = process.env.EXPO_PUBLIC_SENTRY_DSN;
   await server.register(helmet, {
     contentSecurityPolicy: {
       // Helmet's defaults include upgrade-insecure-requests, which breaks plain HTTP in a shop.
@@ -17,6 +18,7 @@ export async function serveWebApp(server: FastifyInstance, folder: string): Prom
         scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
         styleSrc: ["'self'", "'unsafe-inline'"],
         imgSrc: ["'self'", 'data:', 'blob:'],
+        connectSrc: ["'self'", ...(crashReports ? [new URL(crashReports).origin] : [])],
         objectSrc: ["'none'"],
         baseUri: ["'none'"],
         formAction: ["'self'"],

@@ -2,8 +2,8 @@ const { readFileSync, rmSync, writeFileSync } = require('node:fs');
 const { withDangerousMod } = require('expo/config-plugins');
 
 /**
- * react-native-date-picker 5.0.13 registers an iOS module that it does not implement, and the app
- * then fails at launch (henninghall/react-native-date-picker#924). We use only its inline view.
+ * react-native-date-picker 5.0.13 declares its iOS view manager as a module provider too, and
+ * the app then fails at launch (henninghall/react-native-date-picker#924).
  */
 module.exports = (config) =>
   withDangerousMod(config, [

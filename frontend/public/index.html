@@ -29,6 +29,10 @@
         outline: none;
         box-shadow: none;
       }
+      /* Tailwind's reset leaves the text of an empty field too pale. */
+      :is(#root, [aria-modal]) :placeholder-shown {
+        color: #4b5563;
+      }
     </style>
   </head>
   <body>

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 import { serverAddress } from './api/server-address';
 import { transport } from './api/transport';
 
-const PROBE_EVERY_MS = 3000;
+const PROBE_EVERY_MS = 1500;
 
 let probing = false;
 

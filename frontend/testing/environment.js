@@ -16,6 +16,8 @@ module.exports = class AppEnvironment extends NativeEnvironment {
     const { startBackend } = await (loading ??= tsImport(source, __filename));
     this.backend = await startBackend();
     this.global.backend = this.backend;
+    // Expo replaces fetch with a native module, which has no network here.
+    this.global.nodeFetch = fetch;
   }
 
   async teardown() {

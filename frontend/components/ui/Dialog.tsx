@@ -9,6 +9,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useFocusReturn } from '../../hooks/useFocusReturn';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -47,6 +48,7 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const sheet = useWindowDimensions().width < CARD_FROM;
   const [asking, setAsking] = useState(false);
+  useFocusReturn();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
   // Asked in place: iOS cannot close two stacked dialogs in one go.
   const bottom = asking ? (
