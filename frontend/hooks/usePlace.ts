@@ -44,7 +44,8 @@ export function usePlace<Name extends PlaceName>(
     (next: Place<Name>) => {
       const selects =
         !wide && 'id' in next && navigation.isFocused() && navigation.getState().type === 'tab';
-      if (selects) navigation.dispatch((state) => CommonActions.reset(withSelection(state, next)));
+      if (selects)
+        navigation.dispatch((state) => CommonActions.reset(withSelection(state, next as object)));
       else navigation.setParams(next);
     },
     [navigation, wide],

@@ -6,6 +6,8 @@ import requireContext from 'expo-router/build/testing-library/require-context-po
 import { join } from 'node:path';
 import { Dimensions, Text } from 'react-native';
 import { signIn } from '../services/account';
+import { forgetAccess } from '../services/api/tokens';
+import { queryClient } from '../services/query-client';
 import { network } from './network';
 
 export { backend, network } from './network';
@@ -15,12 +17,27 @@ const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1280, heigh
 export const routeFiles = requireContext(join(__dirname, '../app'));
 
 /** Draws the whole app at an address, signed in as a member from `backend.openShop()` or not at all. */
-export async function openApp(address = '/', { as = undefined, on = 'phone' } = {}) {
+export async function openApp(address = '/', { as, on = 'phone', routes = routeFiles } = {}) {
   const window = { ...SIZES[on], scale: 2, fontScale: 1 };
   Dimensions.set({ window, screen: window });
   if (as) await signIn({ access_token: as.token() });
-  render(<ExpoRoot context={routeFiles} location={address} />);
+  render(<ExpoRoot context={routes} location={address} />);
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Text)).not.toHaveLength(0));
+}
+
+/** Draws one component inside the app, in the place of the Orders tab. */
+export function openScreen(Component, options) {
+  const load = (file) =>
+    file === './(tabs)/orders.tsx' ? { default: Component } : routeFiles(file);
+  return openApp('/orders', { ...options, routes: Object.assign(load, routeFiles) });
+}
+
+/** Closes the app and forgets what it held in memory. The device's storage stays. */
+export async function quitApp() {
+  screen.unmount();
+  await Promise.resolve();
+  forgetAccess();
+  queryClient.clear();
 }
 
 /** The path and query on screen, such as `/orders?id=…`. */
