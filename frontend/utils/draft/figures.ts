@@ -1,4 +1,4 @@
-import { percentOf, share } from '@optical-shop/domain/money';
+import { amountAsDecimal, percentOf, readAmount, share } from '@optical-shop/domain/money';
 import { orderTotals, settlement, type PricedLine, type Totals } from '@optical-shop/domain/totals';
 import type { Draft, DraftLine } from './draft';
 
@@ -23,6 +23,18 @@ function discountAmount({ discount }: Draft, lines: PricedLine[]): number {
   if (discount.as === 'amount') return orZero(discount.value);
   const percent = Math.min(Math.max(orZero(discount.value), 0), 100);
   return percentOf(orderTotals(lines, 0, 0).subtotal, percent);
+}
+
+/** The figure that was typed stays as it reads, since 10 is often typed before % is pressed. */
+export function discountAs(
+  as: Draft['discount']['as'],
+  discount: Draft['discount'],
+  currency: string,
+): Draft['discount'] {
+  if (as === discount.as) return discount;
+  if (!discount.value) return { as, value: null };
+  if (as === 'percent') return { as, value: Number(amountAsDecimal(discount.value, currency)) };
+  return { as, value: readAmount(String(discount.value), currency, 'en').units ?? null };
 }
 
 function paidOn({ editing, advance }: Draft, total: number): number {

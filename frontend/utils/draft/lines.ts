@@ -1,3 +1,5 @@
+import type { Item } from '@optical-shop/domain/items';
+import type { Problem } from '@optical-shop/domain/messages';
 import { MAX_QTY } from '@optical-shop/domain/order-requests';
 import type { Draft, DraftLine } from './draft';
 
@@ -42,4 +44,15 @@ export function unitsByItem(
   const units: Record<string, number> = {};
   for (const { item_id, qty } of lines) if (item_id) units[item_id] = (units[item_id] ?? 0) + qty;
   return units;
+}
+
+/** What the server will say to `wanted` units, for an order that already has `held` of them. */
+export function stockProblem(
+  item: Pick<Item, 'name' | 'quantity' | 'active'>,
+  wanted: number,
+  held: number,
+): Problem | undefined {
+  if (!item.active && held === 0) return { key: 'inactive', values: { name: item.name } };
+  const left = item.quantity + held;
+  if (wanted > left) return { key: 'insufficient_stock', values: { left, item: item.name } };
 }

@@ -24,11 +24,11 @@ export function changedParts(before: DraftContents, after: DraftContents): Part[
   return (Object.keys(old) as Part[]).filter((part) => old[part] !== fresh[part]);
 }
 
-/** Saving gives lines new ids, so a line is known by its goods and which of its kind it is. */
+/** Saving gives lines new ids, so a line is known by its goods, its eye, and which such line it is. */
 function byGoods(lines: readonly DraftLine[]): Map<string, DraftLine> {
   const known = new Map<string, DraftLine>();
   for (const line of lines) {
-    let name = line.item_id ?? `"${line.description}"`;
+    let name = JSON.stringify([line.item_id ?? line.description, line.eye]);
     while (known.has(name)) name += '+';
     known.set(name, line);
   }
@@ -36,9 +36,9 @@ function byGoods(lines: readonly DraftLine[]): Map<string, DraftLine> {
 }
 
 function mergeLine(base: DraftLine, mine: DraftLine, theirs: DraftLine): DraftLine {
-  const pick = <Field extends keyof DraftLine>(field: Field): DraftLine[Field] =>
-    (mine[field] === base[field] ? theirs : mine)[field];
-  return { ...mine, qty: pick('qty'), unit_price: pick('unit_price'), eye: pick('eye') };
+  const { qty } = mine.qty === base.qty ? theirs : mine;
+  const { unit_price } = mine.unit_price === base.unit_price ? theirs : mine;
+  return { ...mine, qty, unit_price };
 }
 
 function mergeLines(base: DraftLine[], mine: DraftLine[], theirs: DraftLine[]): DraftLine[] {

@@ -4,7 +4,7 @@ import { changedParts } from './merge';
 
 // The shelf is every unfinished draft on this device, the one last worked on first.
 
-function holdsWork(draft: Draft): boolean {
+export function holdsWork(draft: Draft): boolean {
   if (draft.editing) return changedParts(contentsOf(draft.editing), draft).length > 0;
   return !isBlank(draft);
 }
