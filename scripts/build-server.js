@@ -1,6 +1,9 @@
-import { rmSync } from 'node:fs';
+import { readFileSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fingerprint, root, whenOutdated } from './steps.js';
+
+/** Loading these from their hundreds of files would more than double the server's start. */
+const INLINED = /^(@?fastify|kysely|zod|libphonenumber-js|uuid|lru-cache)/;
 
 /** @returns {Promise<void>} */
 export function buildServer() {
@@ -8,6 +11,7 @@ export function buildServer() {
   return whenOutdated('dist/server/.stamp', inputs, async () => {
     console.log('Building the server…');
     const esbuild = await import('esbuild');
+    const { dependencies } = JSON.parse(readFileSync(join(root, 'package.json'), 'utf8'));
     rmSync(join(root, 'dist/server'), { recursive: true, force: true });
     await esbuild.build({
       absWorkingDir: root,
@@ -16,9 +20,11 @@ export function buildServer() {
       bundle: true,
       // Each command is a chunk of its own, and loads only the libraries it uses.
       splitting: true,
-      packages: 'external',
-      // The domain is not published by itself, so it goes into the bundle.
-      alias: { '@optical-shop/domain': './domain' },
+      external: Object.keys(dependencies).filter((name) => !INLINED.test(name)),
+      // The CommonJS libraries among them call require.
+      banner: {
+        js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
+      },
       platform: 'node',
       format: 'esm',
       target: 'node20',

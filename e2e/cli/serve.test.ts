@@ -34,6 +34,11 @@ test('the web app is served under /app/, compressed, and its script cached for g
   }
 });
 
+test('the built server describes its API', async () => {
+  const { paths } = await connectApi((await serving()).url).ok.get('/openapi.json');
+  expect(paths['/orders'].post.requestBody).toBeDefined();
+});
+
 test('the data folder is printed, and is its owner’s alone', async () => {
   const dataDir = join(tempFolder(), 'new');
   const server = await serving({ dataDir });
