@@ -6,6 +6,7 @@ import { OperatorError } from './operator-error';
 import type { Listening } from './serve';
 import { postgresUrl, readSettings } from './settings';
 import { withStorage } from './storage';
+import type { TicketRequest } from './tickets';
 
 interface Data {
   data: string;
@@ -83,6 +84,17 @@ command('move-to-postgres <url>', 'copy everything into an empty PostgreSQL data
     console.log(await moveToPostgres(readSettings(data), postgresUrl('The URL', url)));
   },
 );
+
+command('tickets [id]', 'list support tickets, or answer or close one')
+  .option('--reply <text>', 'answer the ticket')
+  .option('--close', 'close the ticket')
+  .option('--all', 'list closed tickets too')
+  .action(async (id: string | undefined, { data, ...request }: Data & TicketRequest) => {
+    const { runTickets } = await import('./tickets');
+    console.log(
+      await withStorage(readSettings(data), (shop) => runTickets(shop, { id, ...request })),
+    );
+  });
 
 // The books, mail and backups are for this user's eyes only.
 process.umask(0o077);

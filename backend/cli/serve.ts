@@ -6,6 +6,7 @@ import { describeBackups, startDailyBackups } from '../backups/daily';
 import { buildServer } from '../http/server';
 import { serveWebApp } from '../http/web-app';
 import { createMailer } from '../mail/mailer';
+import { serveHelp } from '../support/help';
 import { isLoopback, originsOf } from './addresses';
 import { databaseFile } from './data-folder';
 import { OperatorError } from './operator-error';
@@ -44,6 +45,7 @@ export async function serve(
     log: true,
   });
   await serveWebApp(server, fileURLToPath(new URL('../web', import.meta.url)));
+  serveHelp(server, fileURLToPath(new URL('../../docs/guide', import.meta.url)));
   await listen(server, { host, port });
   publicUrl = settings.publicUrl ?? origins()[0];
   const backups = settings.databaseUrl ? null : startDailyBackups(settings);
