@@ -31,6 +31,8 @@ export function ShopSetup(): ReactElement {
     send: createShop,
     form,
     onDone: reloadMe,
+    // An invitation was accepted in another tab meanwhile.
+    onRefused: ({ code }) => void (code === 'has_shop' && reloadMe()),
     onAlreadySaved: () => void reloadMe(),
   });
 
@@ -57,8 +59,8 @@ export function ShopSetup(): ReactElement {
       }
     >
       <Form onSubmit={submit} className="gap-3">
-        <ShopFields form={form} />
         <Notice tone="blue" message={t('shop.setup.invited')} />
+        <ShopFields form={form} />
       </Form>
     </Screen>
   );
