@@ -4,7 +4,7 @@ import Sqlite from 'better-sqlite3';
 import { OperatorError } from './operator-error';
 import type { Settings } from './settings';
 
-export function databaseFile({ dataDir }: Settings): string {
+export function databaseFile({ dataDir }: Pick<Settings, 'dataDir'>): string {
   return join(dataDir, 'shop.sqlite');
 }
 

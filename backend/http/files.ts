@@ -38,3 +38,23 @@ export function csvFile(
     `${name.replace(/[^\w.-]+/g, '_')}.csv`,
   );
 }
+
+/** The columns of a table, in order, and which of them hold amounts. */
+export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'plain' };
+
+/** Records as CSV, headed by their field names. */
+export function csvTable<Row extends object>(
+  name: string,
+  currency: string,
+  records: readonly Row[],
+  columns: CsvColumns<NoInfer<Row>>,
+): FileAnswer {
+  const headers = Object.keys(columns) as (keyof Row & string)[];
+  const cellOf = (record: Row, header: keyof Row): CsvCell => {
+    const value = (record[header] ?? null) as string | number | boolean | null;
+    if (typeof value === 'boolean') return String(value);
+    return typeof value === 'number' && columns[header] === 'amount' ? { amount: value } : value;
+  };
+  const rows = records.map((record) => headers.map((header) => cellOf(record, header)));
+  return csvFile(name, currency, [headers, ...rows]);
+}

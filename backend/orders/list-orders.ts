@@ -1,6 +1,6 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type { OrderListQuery } from '@optical-shop/domain/order-requests';
-import type { OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
+import type { OrderSummary } from '@optical-shop/domain/orders';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { customerMatches } from '../customers/search';
 import { fetchPage, type Ordering } from '../db/paging';
@@ -86,20 +86,4 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   const itsCustomer = customers.where('customers.id', '=', sql.ref<string>('orders.customer_id'));
   return (orders) =>
     orders.and([inShop(orders), orders.or([orders.exists(itsCustomer), byNumber(orders)])]);
-}
-
-export async function countOrders({ db, shop, today }: Scope): Promise<OrderCounts> {
-  const ofThisShop = db.selectFrom('orders').where('shop_id', '=', shop.id);
-  const counted = ofThisShop.select(({ fn }) => fn.countAll<number>().as('count'));
-  return ofThisShop
-    .where('segment', '=', sql.lit('pending' as const))
-    .select(({ fn, eb }) => [
-      fn.countAll<number>().as('pending'),
-      fn.countAll<number>().filterWhere('status', '=', 'ready').as('ready'),
-      fn.countAll<number>().filterWhere('due_date', '=', today).as('due_today'),
-      fn.countAll<number>().filterWhere('due_date', '<', today).as('overdue'),
-      eb.parens(counted.where('segment', '=', 'completed').$asScalar()).as('completed'),
-      eb.parens(counted.where('segment', '=', 'cancelled').$asScalar()).as('cancelled'),
-    ])
-    .executeTakeFirstOrThrow();
 }

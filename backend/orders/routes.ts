@@ -15,10 +15,11 @@ import {
   servicePageSchema,
 } from '@optical-shop/domain/orders';
 import { shopRoute, type Route } from '../http/route';
+import { countOrders } from './counts';
 import { createOrder } from './create-order';
 import { editOrder, followPrescription } from './edit-order';
 import { invoiceCsv } from './invoice-csv';
-import { countOrders, listOrders } from './list-orders';
+import { listOrders } from './list-orders';
 import { readOrder } from './read-order';
 import { recordReturn } from './returns';
 import { suggestServices } from './services';

@@ -1,17 +1,11 @@
 import { sumOf } from '@optical-shop/domain/money';
-import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { diceFor } from '../testing/dice';
 import { addCustomer, addItem, lineOf } from '../testing/records';
 import { backendForSuite } from '../testing/suite';
 
 const backend = backendForSuite();
 const [TILLS, STEPS] = [6, 70];
-
-function diceFor(seed) {
-  const rolls = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: STEPS * 20 });
-  const below = (limit) => rolls.pop() % limit;
-  return { below, pick: (choices) => choices[below(choices.length)] };
-}
 
 /** Each till works from the copies it last saw, which the other tills keep outdating. */
 function nextRequest({ below, pick }, { customer, items, orders }) {
@@ -49,7 +43,7 @@ function nextRequest({ below, pick }, { customer, items, orders }) {
 }
 
 async function workTill(till, seed, shop, effects) {
-  const dice = diceFor(seed);
+  const dice = diceFor(seed, STEPS * 30);
   for (let step = 0; step < STEPS; step++) {
     const [kind, ...request] = nextRequest(dice, shop);
     const send = () => till.send(...request, { 'idempotency-key': `${seed}-${step}` });

@@ -1,33 +1,37 @@
 import type { PageQuery } from '@optical-shop/domain/fields';
 import type { OwingPage } from '@optical-shop/domain/orders';
-import { sql } from 'kysely';
+import { sql, type SelectQueryBuilder } from 'kysely';
 import { fetchPage, type Ordering } from '../db/paging';
+import { count, sum } from '../db/sums';
+import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { readSummaries } from '../orders/read-order';
 
+/** What the customer owes, or what the shop does. */
+type Debt = 'balance' | 'refund_due';
+
 const OLDEST_DUE_FIRST: Ordering = { by: { due_date: 'text', number: 'number' }, direction: 'asc' };
 
-/** The orders on which the customer owes a `balance`, or the shop a `refund_due`. */
-export async function listOwing(
-  scope: Scope,
-  debt: 'balance' | 'refund_due',
-  page: PageQuery,
-): Promise<OwingPage> {
+export function ordersOwing(
+  { db, shop }: Scope,
+  debt: Debt,
+): SelectQueryBuilder<Tables, 'orders', object> {
   // The zero is a literal so that the partial index applies.
-  const owing = scope.db
-    .selectFrom('orders')
-    .where('shop_id', '=', scope.shop.id)
-    .where(debt, '>', sql.lit(0));
-  const { items, next_cursor } = await fetchPage(
-    owing.select(['due_date', 'number']),
-    OLDEST_DUE_FIRST,
-    page,
-  );
-  const sums = await owing
-    .select(({ fn }) => [
-      fn.countAll<number>().as('count'),
-      fn.coalesce(fn.sum<number>(debt), sql.lit(0)).as('total'),
-    ])
+  return db.selectFrom('orders').where('shop_id', '=', shop.id).where(debt, '>', sql.lit(0));
+}
+
+export function sumOwing(scope: Scope, debt: Debt): Promise<Pick<OwingPage, 'count' | 'total'>> {
+  return ordersOwing(scope, debt)
+    .select([count().as('count'), sum(debt).as('total')])
     .executeTakeFirstOrThrow();
-  return { ...sums, items: await readSummaries(scope, items), next_cursor };
+}
+
+export async function listOwing(scope: Scope, debt: Debt, page: PageQuery): Promise<OwingPage> {
+  const keys = ordersOwing(scope, debt).select(['due_date', 'number']);
+  const { items, next_cursor } = await fetchPage(keys, OLDEST_DUE_FIRST, page);
+  return {
+    ...(await sumOwing(scope, debt)),
+    items: await readSummaries(scope, items),
+    next_cursor,
+  };
 }

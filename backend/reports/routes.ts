@@ -1,3 +1,139 @@
-import type { Route } from '../http/route';
+import { idParams } from '@optical-shop/domain/fields';
+import {
+  customersReportSchema,
+  doctorsReportSchema,
+  homeSchema,
+  inventoryReportQuery,
+  inventoryReportSchema,
+  reportQuery,
+  salesReportSchema,
+  statementSchema,
+  type DayRange,
+} from '@optical-shop/domain/reports';
+import { csvTable, type CsvColumns, type FileAnswer } from '../http/files';
+import { shopRoute, type Route } from '../http/route';
+import type { Scope } from '../http/scope';
+import { customersReport, everySpender } from './customers';
+import { doctorsReport, doctorStatement } from './doctors';
+import { home } from './home';
+import { everyItem, inventoryReport } from './inventory';
+import { salesByDay, salesReport } from './sales';
 
-export const reportRoutes: Route[] = [];
+const report = { method: 'GET', access: 'owner', snapshot: true } as const;
+
+function csvOf<Row extends object>(
+  name: string,
+  { shop }: Scope,
+  { from, to }: DayRange,
+  rows: Row[],
+  columns: CsvColumns<NoInfer<Row>>,
+): FileAnswer {
+  return csvTable(`${name}-${from}-${to}`, shop.currency, rows, columns);
+}
+
+export const reportRoutes: Route[] = [
+  shopRoute({
+    method: 'GET',
+    url: '/home',
+    summary: 'The figures and alerts on Home',
+    access: 'member',
+    answer: homeSchema,
+    run: home,
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/sales',
+    summary: 'Orders and money by day',
+    query: reportQuery,
+    answer: salesReportSchema,
+    async run(scope, { query }) {
+      if (query.format !== 'csv') return salesReport(scope, query);
+      return csvOf('sales', scope, query, await salesByDay(scope, query), {
+        day: 'plain',
+        orders: 'plain',
+        revenue: 'amount',
+        returned: 'amount',
+        collected: 'amount',
+        refunded: 'amount',
+        outstanding: 'amount',
+        discounts: 'amount',
+        tax: 'amount',
+      });
+    },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/inventory',
+    summary: 'Stock now, and what each item sold',
+    query: inventoryReportQuery,
+    answer: inventoryReportSchema,
+    async run(scope, { query }) {
+      if (query.format !== 'csv') return inventoryReport(scope, query);
+      return csvOf('inventory', scope, query, await everyItem(scope, query), {
+        item_id: 'plain',
+        sku: 'plain',
+        name: 'plain',
+        quantity: 'plain',
+        stock_value: 'amount',
+        units_sold: 'plain',
+        low_stock: 'plain',
+        category: 'plain',
+        sales: 'amount',
+        margin: 'amount',
+      });
+    },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/doctors',
+    summary: 'Referred orders, revenue and commission',
+    query: reportQuery,
+    answer: doctorsReportSchema,
+    async run(scope, { query }) {
+      const doctors = await doctorsReport(scope, query);
+      if (query.format !== 'csv') return doctors;
+      return csvOf('doctors', scope, query, doctors.rows, {
+        doctor_id: 'plain',
+        name: 'plain',
+        orders: 'plain',
+        revenue: 'amount',
+        commission: 'amount',
+      });
+    },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/doctors/:id',
+    summary: 'One doctor’s statement, order by order',
+    params: idParams,
+    query: reportQuery,
+    answer: statementSchema,
+    async run(scope, { params, query }) {
+      const statement = await doctorStatement(scope, params.id, query);
+      if (query.format !== 'csv') return statement;
+      return csvOf('statement', scope, query, statement.rows, {
+        day: 'plain',
+        order_no: 'plain',
+        kind: 'plain',
+        amount: 'amount',
+        commission_pct: 'plain',
+      });
+    },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/customers',
+    summary: 'Top customers, new customers and what is owed',
+    query: reportQuery,
+    answer: customersReportSchema,
+    async run(scope, { query }) {
+      if (query.format !== 'csv') return customersReport(scope, query);
+      return csvOf('customers', scope, query, await everySpender(scope, query), {
+        customer_id: 'plain',
+        name: 'plain',
+        orders: 'plain',
+        spend: 'amount',
+      });
+    },
+  }),
+];

@@ -1,1 +1,6 @@
-export const reportMessages = {};
+export const reportMessages = {
+  range_too_long: {
+    en: 'Choose a range of at most {days} days',
+    es: 'Elige un periodo de {days} días como máximo',
+  },
+};
