@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { amount, flag, id, optional, pageOf, pageQuery, searchText, text } from './fields';
+import { because } from './messages';
 
 export const ITEM_CATEGORIES = [
   'frame',
@@ -28,3 +30,105 @@ export const itemSchema = z.object({
   active: z.boolean(),
 });
 export type Item = z.output<typeof itemSchema>;
+
+export const itemPageSchema = pageOf(itemSchema);
+
+/** An item that is or was on an order can be deactivated, and no longer deleted. */
+export const itemDetailSchema = itemSchema.extend({ has_orders: z.boolean() });
+export type ItemDetail = z.output<typeof itemDetailSchema>;
+
+export function isLowStock(item: Pick<Item, 'quantity' | 'reorder_level'>): boolean {
+  return item.quantity <= item.reorder_level;
+}
+
+export const MAX_STOCK = 1_000_000;
+export const MAX_DELIVERY_LINES = 500;
+export const LONGEST_CODE = 200;
+
+const units = z.int().min(0).max(MAX_STOCK);
+
+export const itemFieldsSchema = z.object({
+  sku: text(64),
+  barcode: optional(text(100)),
+  name: text(200),
+  category: z.enum(ITEM_CATEGORIES),
+  brand: optional(text(100)),
+  cost: amount,
+  price: amount,
+  quantity: units,
+  reorder_level: units,
+});
+export type ItemFields = z.output<typeof itemFieldsSchema>;
+
+export const newItemSchema = itemFieldsSchema.extend({
+  category: z.enum(ITEM_CATEGORIES).default('other'),
+  cost: amount.default(0),
+  quantity: units.default(0),
+  reorder_level: units.default(0),
+});
+
+/** It has no quantity, which changes only through a movement. */
+export const itemChangesSchema = itemFieldsSchema
+  .omit({ quantity: true })
+  .extend({ active: z.boolean() })
+  .partial();
+export type ItemChanges = z.output<typeof itemChangesSchema>;
+
+export const itemListQuery = pageQuery.extend({
+  q: searchText,
+  category: optional(z.enum(ITEM_CATEGORIES)),
+  low_stock: flag,
+  barcode: optional(text(LONGEST_CODE)),
+  inactive: flag,
+});
+export type ItemListQuery = z.output<typeof itemListQuery>;
+
+export const codeQuery = z.object({ code: text(LONGEST_CODE) });
+export const codeMatchSchema = z.object({ item: itemSchema.nullable() });
+export type CodeMatch = z.output<typeof codeMatchSchema>;
+
+export const movementSchema = z.object({
+  id: z.string(),
+  item_id: z.string(),
+  delta: z.number(),
+  reason: z.enum(MOVEMENT_REASONS),
+  order_id: z.string().nullable(),
+  order_no: z.string().nullable(),
+  note: z.string().nullable(),
+  /** The item's quantity once this movement was made. */
+  quantity_after: z.number(),
+  created_by: z.string(),
+  created_by_email: z.string(),
+  created_at: z.string(),
+});
+export type Movement = z.output<typeof movementSchema>;
+
+export const movementListQuery = pageQuery.extend({ item_id: id });
+export type MovementListQuery = z.output<typeof movementListQuery>;
+
+/** Sales and cancellations come from orders alone. */
+export const ADJUSTMENT_REASONS = ['purchase', 'return', 'adjustment'] as const;
+
+export const adjustmentSchema = z.object({
+  item_id: id,
+  delta: z
+    .int()
+    .min(-MAX_STOCK)
+    .max(MAX_STOCK)
+    .refine((delta) => delta !== 0, because('no_change')),
+  reason: z.enum(ADJUSTMENT_REASONS),
+  note: optional(text(500)),
+});
+export type Adjustment = z.output<typeof adjustmentSchema>;
+
+export const deliverySchema = z.object({
+  lines: z
+    .array(z.object({ item_id: id, qty: units.min(1) }))
+    .min(1)
+    .max(MAX_DELIVERY_LINES),
+  note: optional(text(500)),
+});
+export type Delivery = z.output<typeof deliverySchema>;
+
+export const deliveryReceiptSchema = z.object({ items: z.array(itemSchema) });
+export type DeliveryReceipt = z.output<typeof deliveryReceiptSchema>;

@@ -13,6 +13,19 @@ export interface StockChange {
   held?: number;
 }
 
+export interface Units {
+  item_id: string | null;
+  qty: number;
+}
+
+export function unitsByItem(lines: readonly Units[]): Map<string, number> {
+  const units = new Map<string, number>();
+  for (const { item_id, qty } of lines) {
+    if (item_id) units.set(item_id, (units.get(item_id) ?? 0) + qty);
+  }
+  return units;
+}
+
 /** The only way a quantity changes. Give it one change for each item. */
 export async function moveStock(
   scope: Scope,

@@ -1,3 +1,112 @@
-import type { Route } from '../http/route';
+import { idParams, pageOf } from '@optical-shop/domain/fields';
+import {
+  adjustmentSchema,
+  codeMatchSchema,
+  codeQuery,
+  deliveryReceiptSchema,
+  deliverySchema,
+  itemChangesSchema,
+  itemDetailSchema,
+  itemListQuery,
+  itemPageSchema,
+  movementListQuery,
+  movementSchema,
+  newItemSchema,
+} from '@optical-shop/domain/items';
+import { shopRoute, type Route } from '../http/route';
+import { bestSellers } from './best-sellers';
+import { adjustStock, listMovements, receiveDelivery } from './movements';
+import { itemWithCode, listItems, readItem } from './read-items';
+import { changeItem, createItem, deleteItem } from './write-items';
 
-export const inventoryRoutes: Route[] = [];
+export const inventoryRoutes: Route[] = [
+  shopRoute({
+    method: 'GET',
+    url: '/inventory-items',
+    summary: 'List and search items, A to Z',
+    access: 'member',
+    query: itemListQuery,
+    answer: itemPageSchema,
+    run: (scope, { query }) => listItems(scope, query),
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/inventory-items/best-sellers',
+    summary: 'The items that sold most in the latest orders',
+    access: 'member',
+    answer: itemPageSchema,
+    run: bestSellers,
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/inventory-items/lookup',
+    summary: 'Find the item, active or not, whose barcode or SKU a scanned code is',
+    access: 'member',
+    query: codeQuery,
+    answer: codeMatchSchema,
+    run: async (scope, { query }) => ({ item: await itemWithCode(scope, query.code) }),
+  }),
+  shopRoute({
+    method: 'POST',
+    url: '/inventory-items',
+    summary: 'Add an item with its opening quantity',
+    access: 'owner',
+    body: newItemSchema,
+    answer: itemDetailSchema,
+    run: (scope, { body }) => createItem(scope, body),
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/inventory-items/:id',
+    summary: 'Read an item',
+    access: 'member',
+    params: idParams,
+    answer: itemDetailSchema,
+    run: (scope, { params }) => readItem(scope, params.id),
+  }),
+  shopRoute({
+    method: 'PATCH',
+    url: '/inventory-items/:id',
+    summary: 'Change or deactivate an item; its quantity is left alone',
+    access: 'owner',
+    params: idParams,
+    body: itemChangesSchema,
+    answer: itemDetailSchema,
+    run: (scope, { params, body }) => changeItem(scope, params.id, body),
+  }),
+  shopRoute({
+    method: 'DELETE',
+    url: '/inventory-items/:id',
+    summary: 'Delete an item that was never on an order',
+    access: 'owner',
+    params: idParams,
+    run: (scope, { params }) => deleteItem(scope, params.id),
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/stock-movements',
+    summary: 'List an item’s movements, newest first',
+    access: 'member',
+    query: movementListQuery,
+    answer: pageOf(movementSchema),
+    run: (scope, { query }) => listMovements(scope, query),
+  }),
+  shopRoute({
+    method: 'POST',
+    url: '/stock-movements',
+    summary: 'Add to or take from an item’s stock',
+    access: 'owner',
+    body: adjustmentSchema,
+    answer: movementSchema,
+    run: (scope, { body }) => adjustStock(scope, body),
+  }),
+  shopRoute({
+    method: 'POST',
+    url: '/stock-deliveries',
+    summary: 'Receive a supplier’s delivery: all of its items, or none',
+    access: 'owner',
+    body: deliverySchema,
+    answer: deliveryReceiptSchema,
+    run: (scope, { body }) => receiveDelivery(scope, body),
+  }),
+];

@@ -11,7 +11,7 @@ import { newId } from '../db/columns';
 import { ofShop } from '../db/scoping';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { moveStock } from '../inventory/move-stock';
+import { moveStock, unitsByItem, type Units } from '../inventory/move-stock';
 import type { ItemRow } from '../inventory/tables';
 import { refuseInactive } from './parties';
 import { rememberServices } from './services';
@@ -26,16 +26,6 @@ export function checkedTotals(contents: OrderContents, taxRate: number, advance?
 
 export function linesOf({ db }: Scope, orderId: string): Promise<LineRow[]> {
   return db.selectFrom('order_lines').selectAll().where('order_id', '=', orderId).execute();
-}
-
-type Units = Pick<LineRow, 'item_id' | 'qty'>;
-
-function unitsByItem(lines: readonly Units[]): Map<string, number> {
-  const units = new Map<string, number>();
-  for (const { item_id, qty } of lines) {
-    if (item_id) units.set(item_id, (units.get(item_id) ?? 0) + qty);
-  }
-  return units;
 }
 
 /** Writes an order's lines in place of `earlier`, and moves the stock by the difference. */

@@ -1,10 +1,11 @@
+import { checkDigit } from '@optical-shop/domain/barcodes';
 import type { ItemCategory } from '@optical-shop/domain/items';
 import { percentOf } from '@optical-shop/domain/money';
+import { itemKeys } from '../inventory/item-keys';
 import type { ItemRow, MovementRow } from '../inventory/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import { PRODUCT_RANGES, type ProductRange } from './catalogue';
-import { itemKeys } from './keys';
 
 export interface Stocked {
   row: ItemRow;
@@ -20,8 +21,7 @@ const DELIVERY_DAYS = 21;
 /** An EAN-13 from the range that GS1 keeps for use inside a shop. */
 function inStoreBarcode(serial: number): string {
   const digits = `20${String(serial).padStart(10, '0')}`;
-  const sum = [...digits].reduce((all, digit, at) => all + Number(digit) * (at % 2 ? 3 : 1), 0);
-  return digits + ((10 - (sum % 10)) % 10);
+  return `${digits}${checkDigit(digits)}`;
 }
 
 function newItem(books: Books, range: ProductRange, serial: number): ItemRow {

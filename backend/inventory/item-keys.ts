@@ -1,0 +1,18 @@
+import { barcodeKey, gtinOf, skuKey } from '@optical-shop/domain/barcodes';
+import { foldedKey } from '../db/searching';
+import type { ItemRow } from './tables';
+
+export type ItemKeys = Pick<ItemRow, 'sku_key' | 'barcode_key' | 'sort_key' | 'search_key'>;
+type Labels = Pick<ItemRow, 'sku' | 'name' | 'brand' | 'barcode'>;
+
+/** The columns that an item is matched, sorted and searched by. */
+export function itemKeys({ sku, name, brand, barcode }: Labels): ItemKeys {
+  // A GTIN's 14 digits hold each of its shorter spellings.
+  const code = barcode && (gtinOf(barcode) ?? barcode);
+  return {
+    sku_key: skuKey(sku),
+    barcode_key: barcode && barcodeKey(barcode),
+    sort_key: foldedKey(name, 120),
+    search_key: foldedKey([sku, code, brand, name].filter(Boolean).join(' '), 480),
+  };
+}

@@ -1,0 +1,89 @@
+import { barcodeKey, gtinOf, skuKey } from '@optical-shop/domain/barcodes';
+import type { Page } from '@optical-shop/domain/fields';
+import { searchWords } from '@optical-shop/domain/folding';
+import type { Item, ItemDetail, ItemListQuery } from '@optical-shop/domain/items';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { fetchPage, mapPage, type Ordering } from '../db/paging';
+import { ofShop } from '../db/scoping';
+import { holdsWords } from '../db/searching';
+import type { Tables } from '../db/tables';
+import { found } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import type { ItemRow } from './tables';
+
+const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
+
+/** The one way out for an item, so that staff never receive its cost. */
+export function presentItem({ user }: Scope, row: ItemRow): Item {
+  const { id, sku, barcode, name, category, brand, price, quantity, reorder_level } = row;
+  const cost = user.role === 'owner' ? row.cost : undefined;
+  const active = row.active === 1;
+  return { id, sku, barcode, name, category, brand, cost, price, quantity, reorder_level, active };
+}
+
+function itemsOf({ db, shop }: Scope): SelectQueryBuilder<Tables, 'inventory_items', ItemRow> {
+  return db.selectFrom('inventory_items').selectAll().where('shop_id', '=', shop.id);
+}
+
+export async function listItems(scope: Scope, query: ItemListQuery): Promise<Page<Item>> {
+  const { q, category, barcode } = query;
+  let items = itemsOf(scope);
+  if (!query.inactive) items = items.where('active', '=', sql.lit(1 as const));
+  if (category) items = items.where('category', '=', category);
+  if (query.low_stock) items = items.whereRef('quantity', '<=', 'reorder_level');
+  if (barcode) items = items.where('barcode_key', '=', barcodeKey(barcode));
+  if (q) items = items.where(holdsWords('search_key', wordsOf(q)));
+  return mapPage(await fetchPage(items, A_TO_Z, query), (row) => presentItem(scope, row));
+}
+
+/** A GS1 code is searched for by the product that it names. */
+function wordsOf(search: string): string[] {
+  const gtin = /^\d{8,14}$/.test(search) ? null : gtinOf(search);
+  return gtin ? [gtin] : searchWords(search);
+}
+
+export async function lowStockItems(scope: Scope, limit: number): Promise<Item[]> {
+  return (await listItems(scope, { low_stock: true, limit })).items;
+}
+
+export function itemWithKey(
+  scope: Scope,
+  column: 'sku_key' | 'barcode_key',
+  key: string,
+): Promise<ItemRow | undefined> {
+  return itemsOf(scope).where(column, '=', key).executeTakeFirst();
+}
+
+/** By barcode, or else by SKU, since many shops print their own labels from it. */
+export async function itemWithCode(scope: Scope, code: string): Promise<Item | null> {
+  const row =
+    (await itemWithKey(scope, 'barcode_key', barcodeKey(code))) ??
+    (await itemWithKey(scope, 'sku_key', skuKey(code)));
+  return row ? presentItem(scope, row) : null;
+}
+
+export async function itemsWithIds(
+  { db, shop }: Scope,
+  ids: readonly string[],
+): Promise<ItemRow[]> {
+  if (ids.length === 0) return [];
+  return db
+    .selectFrom('inventory_items')
+    .selectAll()
+    .where('id', 'in', ids)
+    .where(ofShop(shop.id))
+    .execute();
+}
+
+export async function readItem(scope: Scope, id: string): Promise<ItemDetail> {
+  const row = found(await itemsOf(scope).where('id', '=', id).executeTakeFirst());
+  // Movements, not lines: an item that was swapped off an order is still in that order's history.
+  const onAnOrder = await scope.db
+    .selectFrom('stock_movements')
+    .select('id')
+    .where('item_id', '=', id)
+    .where('order_id', 'is not', null)
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return { ...presentItem(scope, row), has_orders: onAnOrder !== undefined };
+}

@@ -1,0 +1,86 @@
+import type { ItemChanges, ItemDetail, ItemFields } from '@optical-shop/domain/items';
+import { bit, newId } from '../db/columns';
+import { found, Refusal } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import { itemKeys } from './item-keys';
+import { moveStock } from './move-stock';
+import { itemWithKey, presentItem, readItem } from './read-items';
+import { refuseOverstock } from './stock-limits';
+import type { ItemRow } from './tables';
+
+export async function createItem(scope: Scope, fields: ItemFields): Promise<ItemDetail> {
+  const labelled = { ...fields, barcode: fields.barcode ?? null, brand: fields.brand ?? null };
+  const row: ItemRow = {
+    ...labelled,
+    ...itemKeys(labelled),
+    id: newId(),
+    shop_id: scope.shop.id,
+    active: 1,
+    created_at: scope.now,
+  };
+  refuseOverstock('cost', row);
+  const { numInsertedOrUpdatedRows } = await scope.db
+    .insertInto('inventory_items')
+    .values({ ...row, quantity: 0 })
+    .onConflict((conflict) => conflict.doNothing())
+    .executeTakeFirstOrThrow();
+  if (!numInsertedOrUpdatedRows) {
+    await refuseTwin(scope, row);
+    throw new Refusal(409, 'changed_meanwhile');
+  }
+  await moveStock(scope, [{ item_id: row.id, delta: row.quantity, reason: 'purchase' }]);
+  return { ...presentItem(scope, row), has_orders: false };
+}
+
+export async function changeItem(
+  scope: Scope,
+  id: string,
+  { active, ...changes }: ItemChanges,
+): Promise<ItemDetail> {
+  const merged = { ...(await lockItem(scope, id)), ...changes };
+  const keys = itemKeys(merged);
+  await refuseTwin(scope, { ...merged, ...keys });
+  if (changes.cost) refuseOverstock('cost', merged);
+  await scope.db
+    .updateTable('inventory_items')
+    .set({ ...changes, ...keys, active: active === undefined ? undefined : bit(active) })
+    .where('id', '=', id)
+    .execute();
+  return readItem(scope, id);
+}
+
+export async function deleteItem(scope: Scope, id: string): Promise<void> {
+  await lockItem(scope, id);
+  const { name, has_orders } = await readItem(scope, id);
+  if (has_orders)
+    throw new Refusal(409, 'has_orders', { key: 'item_has_orders', values: { item: name } });
+  await scope.db.deleteFrom('stock_movements').where('item_id', '=', id).execute();
+  await scope.db.deleteFrom('inventory_items').where('id', '=', id).execute();
+}
+
+/** Waits for any till that is selling the item, and holds off the next. */
+async function lockItem({ db, shop }: Scope, id: string): Promise<ItemRow> {
+  return found(
+    await db
+      .updateTable('inventory_items')
+      .set((item) => ({ price: item.ref('price') }))
+      .where('id', '=', id)
+      .where('shop_id', '=', shop.id)
+      .returningAll()
+      .executeTakeFirst(),
+  );
+}
+
+async function refuseTwin(scope: Scope, row: ItemRow): Promise<void> {
+  for (const field of ['sku', 'barcode'] as const) {
+    const key = row[`${field}_key`];
+    const twin = key === null ? undefined : await itemWithKey(scope, `${field}_key`, key);
+    if (twin && twin.id !== row.id) {
+      throw new Refusal(409, `duplicate_${field}`, {
+        values: { item: twin.name },
+        fields: [field],
+        details: { existing_id: twin.id },
+      });
+    }
+  }
+}
