@@ -52,8 +52,7 @@ export async function changeItem(
 export async function deleteItem(scope: Scope, id: string): Promise<void> {
   await lockItem(scope, id);
   const { name, has_orders } = await readItem(scope, id);
-  if (has_orders)
-    throw new Refusal(409, 'has_orders', { key: 'item_has_orders', values: { item: name } });
+  if (has_orders) throw new Refusal(409, 'has_orders', { values: { name } });
   await scope.db.deleteFrom('stock_movements').where('item_id', '=', id).execute();
   await scope.db.deleteFrom('inventory_items').where('id', '=', id).execute();
 }

@@ -75,6 +75,10 @@ export const generalMessages = {
     en: 'Someone changed this at the same moment. Nothing was saved; try again',
     es: 'Alguien lo cambió en el mismo momento. No se guardó nada; vuelve a intentarlo',
   },
+  has_orders: {
+    en: '{name} has orders, and so cannot be deleted. Deactivate instead',
+    es: '{name} tiene pedidos y no se puede eliminar. Desactiva el registro',
+  },
   disk_full: {
     en: 'The server’s disk is full, so nothing was saved. Free some space and try again',
     es: 'El disco del servidor está lleno y no se guardó nada. Libera espacio y vuelve a intentarlo',

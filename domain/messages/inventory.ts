@@ -5,10 +5,6 @@ export const inventoryMessages = {
     en: '{item} already has this barcode',
     es: '{item} ya tiene este código de barras',
   },
-  item_has_orders: {
-    en: '{item} has been on an order, so it cannot be deleted. Deactivate it instead',
-    es: '{item} ha estado en un pedido y no se puede eliminar. Desactívalo',
-  },
   no_change: { en: 'Enter a quantity other than 0', es: 'Escribe una cantidad distinta de 0' },
   too_much_stock: {
     en: 'The stock of {item} can be at most {limit} units',
