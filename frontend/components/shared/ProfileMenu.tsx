@@ -16,6 +16,7 @@ import { LanguageChoice } from './LanguageChoice';
 const ENTRIES = [
   { name: 'reports', icon: 'bar-chart', tone: 'emerald', ownerOnly: true },
   { name: 'staff', icon: 'people', tone: 'violet', ownerOnly: true },
+  { name: 'import', icon: 'swap-vertical', tone: 'indigo', ownerOnly: true },
   { name: 'shopProfile', icon: 'storefront', tone: 'gray', ownerOnly: false },
   { name: 'support', icon: 'help-buoy', tone: 'gray', ownerOnly: false },
   { name: 'account', icon: 'key', tone: 'blue', ownerOnly: false },

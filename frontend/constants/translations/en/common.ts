@@ -36,6 +36,7 @@ export const common = {
     title: 'Menu',
     reports: 'Reports',
     staff: 'Staff',
+    import: 'Import and export',
     shopProfile: 'Shop Profile',
     support: 'Support',
     account: 'Account',

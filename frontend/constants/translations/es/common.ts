@@ -38,6 +38,7 @@ export const common: typeof english = {
     title: 'Menú',
     reports: 'Informes',
     staff: 'Personal',
+    import: 'Importar y exportar',
     shopProfile: 'Perfil de la tienda',
     support: 'Soporte',
     account: 'Cuenta',
