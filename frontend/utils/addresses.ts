@@ -3,11 +3,11 @@ import type { Href } from 'expo-router';
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
 interface Places {
   customers: 'id' | 'q' | 'view' | 'inactive';
-  orders: 'id' | 'segment' | 'due' | 'from' | 'to' | 'q';
+  orders: 'id' | 'segment' | 'due' | 'ready' | 'from' | 'to' | 'q';
   payments: 'id';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
   orderEditor: 'customer' | 'edit' | 'again' | 'remake';
-  reports: 'name' | 'from' | 'to';
+  reports: 'name' | 'from' | 'to' | 'doctor';
   import: 'kind';
   link: 'token';
 }

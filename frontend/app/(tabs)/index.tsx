@@ -1,12 +1,3 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/shared/Screen';
+import { HomeTab } from '../../components/home/HomeTab';
 
-export default function Tab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.home')} tone="blue">
-      {null}
-    </Screen>
-  );
-}
+export default HomeTab;

@@ -1,37 +1,19 @@
-import { addDays } from '@optical-shop/domain/days';
 import { day } from '@optical-shop/domain/fields';
+import type { DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { RANGE_SHORTCUTS, rangesUpTo } from '../../utils/day-ranges';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Columns } from './Columns';
 import { DayField } from './DayField';
 import { Dialog } from './Dialog';
 
-interface DayRange {
-  from: string;
-  to: string;
-}
-
 interface Props extends Partial<DayRange> {
   onPick: (range: DayRange) => void;
   onClose: () => void;
-}
-
-const SHORTCUTS = ['today', 'week', 'month', 'lastMonth', 'year'] as const;
-
-function rangesUpTo(today: string): Record<(typeof SHORTCUTS)[number], DayRange> {
-  const firstOfMonth = (within: string): string => `${within.slice(0, 7)}-01`;
-  const endOfLastMonth = addDays(firstOfMonth(today), -1);
-  return {
-    today: { from: today, to: today },
-    week: { from: addDays(today, -6), to: today },
-    month: { from: firstOfMonth(today), to: today },
-    lastMonth: { from: firstOfMonth(endOfLastMonth), to: endOfLastMonth },
-    year: { from: `${today.slice(0, 4)}-01-01`, to: today },
-  };
 }
 
 export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactElement {
@@ -56,7 +38,7 @@ export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactEle
       footer={<Button label={t('common.apply')} disabled={!usable} onPress={apply} />}
     >
       <View className="flex-row flex-wrap gap-2">
-        {SHORTCUTS.map((name) => (
+        {RANGE_SHORTCUTS.map((name) => (
           <Chip key={name} label={t(`common.range.${name}`)} onPress={() => pick(ranges[name])} />
         ))}
       </View>

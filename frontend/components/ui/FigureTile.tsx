@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
 import { Icon, type IconName } from './Icon';
@@ -11,7 +11,12 @@ interface Props {
   tone?: Tone;
   onPress?: () => void;
   className?: string;
+  /** A line under the value. */
+  children?: ReactNode;
 }
+
+/** A longer figure is set smaller, or it would break in two on a phone. */
+const LONGEST_LARGE = 11;
 
 /** Tiles share a row (`flex-row flex-wrap gap-3`) and wrap when it is too narrow. */
 export function FigureTile({
@@ -21,6 +26,7 @@ export function FigureTile({
   tone = 'blue',
   onPress,
   className = '',
+  children,
 }: Props): ReactElement {
   const frame = `grow basis-36 gap-1 rounded-xl border border-b-[3px] border-gray-200 bg-white p-4 shadow-sm ${className}`;
   const style = { borderBottomColor: tones[tone].strong };
@@ -30,9 +36,15 @@ export function FigureTile({
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      <Text variant="heading" tone={tone} figure>
+      <Text
+        variant={String(value).length > LONGEST_LARGE ? 'row' : 'heading'}
+        weight="bold"
+        tone={tone}
+        figure
+      >
         {value}
       </Text>
+      {children}
     </>
   );
   if (!onPress)

@@ -1,1 +1,28 @@
-export const home = {};
+export const home = {
+  newOrder: 'New order',
+  pending: 'Pending orders',
+  dueToday: 'Due today',
+  unpaid: 'Unpaid',
+  ready: 'Ready for pickup',
+  overdue: 'Overdue',
+  lowStock: {
+    title: 'Low stock',
+    none: 'Every item is above its reorder level.',
+    all: 'See all ({{total}})',
+    level: '{{sku}} · reorder at {{level}}',
+    out: 'Out of stock',
+    left_one: '{{count}} left',
+    left_other: '{{count}} left',
+  },
+  week: { report: 'Sales report', none: 'No sales in the last 7 days', total: '{{total}} in all' },
+  steps: {
+    title: 'Get your shop going',
+    items: 'Stock the shelves',
+    itemsHint: 'Frames, lenses and whatever else you sell.',
+    customers: 'Record who you serve',
+    customersHint: 'A name and a phone are enough to start.',
+    orders: 'Make the first sale',
+    ordersHint: 'Totals, stock and what is owed follow by themselves.',
+    import: 'Bring in a spreadsheet',
+  },
+};

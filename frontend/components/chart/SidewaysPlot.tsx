@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { AxisLabel } from './AxisLabel';
+import { BarField } from './BarField';
+import { CHARACTER_WIDTH, type LabelledPlot } from './plot';
+
+const LANE_HEIGHT = 36;
+const NAMES_SHARE = 0.36;
+
+/** A ranking: the names are down the side, where long ones have room. */
+export function SidewaysPlot({ width, showTick, ...plot }: LabelledPlot): ReactElement {
+  const { bars, scale } = plot;
+  const ticks = scale.ticks.map((tick) => ({ tick, label: showTick(tick) }));
+  const labelWidth = Math.max(...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 8;
+  const step = (width * (1 - NAMES_SHARE) - labelWidth / 2) / (ticks.length - 1);
+  const every = Math.max(1, Math.ceil(labelWidth / step));
+  return (
+    <View className="flex-row" style={{ paddingRight: labelWidth / 2 - 8 }}>
+      <View className="pr-2" style={{ width: `${NAMES_SHARE * 100}%` }}>
+        {bars.map(({ key, name }) => (
+          <View key={key} className="justify-center" style={{ height: LANE_HEIGHT }}>
+            <AxisLabel lines={2}>{name}</AxisLabel>
+          </View>
+        ))}
+      </View>
+      <View className="flex-1">
+        <View style={{ height: bars.length * LANE_HEIGHT }}>
+          <BarField {...plot} sideways />
+        </View>
+        <View className="h-6">
+          {ticks
+            .filter((_, index) => index % every === 0)
+            .map(({ tick, label }) => (
+              <View
+                key={tick}
+                className="absolute top-2 items-center"
+                style={{
+                  left: `${scale.percent(tick)}%`,
+                  width: labelWidth,
+                  marginLeft: -labelWidth / 2,
+                }}
+              >
+                <AxisLabel>{label}</AxisLabel>
+              </View>
+            ))}
+        </View>
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,30 @@
+import type { Tone } from '../../constants/theme';
+import type { Scale } from '../../utils/reports/scale';
+
+export interface Bar {
+  key: string;
+  name: string;
+  /** What the axis says, where the name is too long for it. */
+  shortName?: string;
+  value: number;
+  /** Said after the value, such as a number of orders. */
+  detail?: string;
+}
+
+export interface Plot {
+  bars: readonly Bar[];
+  scale: Scale;
+  tone: Tone;
+  /** The key of the bar being read. */
+  chosen: string | undefined;
+  onChoose: (key: string) => void;
+}
+
+export interface LabelledPlot extends Plot {
+  /** Zero until the chart has been laid out. */
+  width: number;
+  showTick: (value: number) => string;
+}
+
+/** About what a character of an axis label takes, in points. */
+export const CHARACTER_WIDTH = 7.5;

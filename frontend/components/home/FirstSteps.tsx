@@ -1,0 +1,59 @@
+import type { Home } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useIsOwner } from '../../context/account';
+import { useGo } from '../../hooks/useGo';
+import { addresses } from '../../utils/addresses';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const STEPS = [
+  { name: 'items', icon: 'glasses', address: addresses.inventory(), ownerOnly: true },
+  { name: 'customers', icon: 'people', address: addresses.customers(), ownerOnly: false },
+  { name: 'orders', icon: 'receipt', address: addresses.orderEditor(), ownerOnly: false },
+] as const;
+
+/** Shown until the shop's first order. */
+export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
+  const { t } = useTranslation();
+  const owner = useIsOwner();
+  const go = useGo();
+  return (
+    <Card title={t('home.steps.title')}>
+      <View>
+        {STEPS.filter(({ ownerOnly }) => owner || !ownerOnly).map(({ name, icon, address }) => (
+          <Pressable
+            key={name}
+            role="button"
+            onPress={() => go(address)}
+            className="min-h-16 flex-row items-center gap-3 border-t border-gray-100 py-2 active:bg-gray-100"
+          >
+            <View
+              className={`h-10 w-10 items-center justify-center rounded-full ${has[name] ? 'bg-emerald-100' : 'bg-blue-100'}`}
+            >
+              <Icon name={has[name] ? 'checkmark' : icon} tone={has[name] ? 'emerald' : 'blue'} />
+            </View>
+            <View className="flex-1">
+              <Text variant="row">{t(`home.steps.${name}`)}</Text>
+              <Text variant="small" tone={has[name] ? 'emerald' : 'muted'}>
+                {has[name] ? t('common.done') : t(`home.steps.${name}Hint`)}
+              </Text>
+            </View>
+            <Icon name="chevron-forward" tone="faint" />
+          </Pressable>
+        ))}
+      </View>
+      {owner && (
+        <Button
+          kind="outline"
+          icon="document-attach-outline"
+          label={t('home.steps.import')}
+          onPress={() => go(addresses.import())}
+        />
+      )}
+    </Card>
+  );
+}

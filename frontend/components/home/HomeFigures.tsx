@@ -1,0 +1,90 @@
+import type { Home } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Tone } from '../../constants/theme';
+import { useGo } from '../../hooks/useGo';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { addresses, type Place } from '../../utils/addresses';
+import { Card } from '../ui/Card';
+import { FigureTile } from '../ui/FigureTile';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function HomeFigures({ home }: { home: Home }): ReactElement {
+  const { t } = useTranslation();
+  const { money, count } = useReportFormat();
+  const go = useGo();
+  const openPending = (filter?: Place<'orders'>) => () =>
+    go(addresses.orders({ segment: 'pending', ...filter }));
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <FigureTile
+          icon="receipt-outline"
+          tone="blue"
+          label={t('home.pending')}
+          value={count(home.pending_orders)}
+          onPress={openPending()}
+        />
+        <FigureTile
+          icon="alarm-outline"
+          tone="orange"
+          label={t('home.dueToday')}
+          value={count(home.due_today)}
+          onPress={openPending({ due: 'today' })}
+        />
+        <FigureTile
+          icon="wallet-outline"
+          tone="indigo"
+          label={t('home.unpaid')}
+          value={money(home.unpaid_total)}
+          onPress={() => go(addresses.payments())}
+        />
+      </View>
+      {home.has.orders && (
+        <View className="flex-row flex-wrap gap-3">
+          <Glance
+            icon="bag-check"
+            tone="violet"
+            label={t('home.ready')}
+            value={count(home.ready)}
+            onPress={openPending({ ready: 'true' })}
+          />
+          <Glance
+            icon="alert-circle"
+            tone={home.overdue > 0 ? 'red' : 'gray'}
+            label={t('home.overdue')}
+            value={count(home.overdue)}
+            onPress={openPending({ due: 'overdue' })}
+          />
+        </View>
+      )}
+    </>
+  );
+}
+
+interface GlanceProps {
+  icon: IconName;
+  tone: Tone;
+  label: string;
+  value: string;
+  onPress: () => void;
+}
+
+function Glance({ icon, tone, label, value, onPress }: GlanceProps): ReactElement {
+  return (
+    <Card
+      accessibilityLabel={`${label}: ${value}`}
+      onPress={onPress}
+      className="grow basis-64 flex-row items-center gap-3"
+    >
+      <Icon name={icon} size={24} tone={tone} />
+      <Text className="flex-1">{label}</Text>
+      <Text variant="heading" tone={tone} figure>
+        {value}
+      </Text>
+      <Icon name="chevron-forward" tone="faint" />
+    </Card>
+  );
+}

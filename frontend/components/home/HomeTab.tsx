@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShop } from '../../context/account';
+import { useHome } from '../../hooks/reports';
+import { useGo } from '../../hooks/useGo';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { addresses } from '../../utils/addresses';
+import { Screen } from '../shared/Screen';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+import { Loaded } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+import { FirstSteps } from './FirstSteps';
+import { HomeFigures } from './HomeFigures';
+import { LowStockAlerts } from './LowStockAlerts';
+import { WeekOfSales } from './WeekOfSales';
+
+export function HomeTab(): ReactElement {
+  const { t } = useTranslation();
+  const { dayAs, today } = useReportFormat();
+  const go = useGo();
+  const query = useHome();
+  const date = dayAs('spelledOut', today());
+  return (
+    <Screen title={t('common.tabs.home')} subtitle={useShop().name} tone="blue" scroll>
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="row" className="shrink">
+          {date.charAt(0).toUpperCase() + date.slice(1)}
+        </Text>
+        <Button icon="add" label={t('home.newOrder')} onPress={() => go(addresses.orderEditor())} />
+      </View>
+      <Loaded query={query}>
+        {(home) => (
+          <>
+            <HomeFigures home={home} />
+            <Columns>
+              {home.has.orders ? (
+                home.week && <WeekOfSales week={home.week} />
+              ) : (
+                <FirstSteps has={home.has} />
+              )}
+              {home.has.items && <LowStockAlerts home={home} />}
+            </Columns>
+          </>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

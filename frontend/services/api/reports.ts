@@ -1,0 +1,61 @@
+import type { Page } from '@optical-shop/domain/fields';
+import type {
+  CustomersReport,
+  DayRange,
+  DoctorsReport,
+  Home,
+  InventoryReport,
+  InventoryReportQuery,
+  ReportName,
+  SalesReport,
+  Statement,
+} from '@optical-shop/domain/reports';
+import { shareServerFile } from '../files';
+import { api } from './client';
+
+export interface Reports {
+  sales: SalesReport;
+  inventory: InventoryReport;
+  doctors: DoctorsReport;
+  customers: CustomersReport;
+}
+
+export type StockView = NonNullable<InventoryReportQuery['view']>;
+export type StockRow = InventoryReport['rows'][number];
+
+export const fetchHome = (): Promise<Home> => api.get('/home');
+
+export function fetchReport<Name extends ReportName>(
+  name: Name,
+  range: DayRange,
+): Promise<Reports[Name]> {
+  return api.get(`/reports/${name}`, range);
+}
+
+export async function fetchStockView(
+  view: StockView,
+  range: DayRange,
+  cursor?: string,
+): Promise<Page<StockRow>> {
+  const { rows, next_cursor } = await api.get<InventoryReport>('/reports/inventory', {
+    ...range,
+    view,
+    cursor,
+    limit: 200,
+  });
+  return { items: rows, next_cursor };
+}
+
+export function fetchStatement(doctorId: string, range: DayRange): Promise<Statement> {
+  return api.get(`/reports/doctors/${encodeURIComponent(doctorId)}`, range);
+}
+
+/** A report, or with a doctor's id their statement. */
+export function exportReport(name: ReportName, range: DayRange, doctorId?: string): Promise<void> {
+  const [path, file] = doctorId ? [`${name}/${doctorId}`, 'statement'] : [name, name];
+  return shareServerFile(
+    `/reports/${path}`,
+    { ...range, format: 'csv' },
+    `${file}-${range.from}-${range.to}.csv`,
+  );
+}
