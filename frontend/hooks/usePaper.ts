@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { useShop } from '../context/account';
+import type { Paper } from '../utils/documents/frame';
+import { useShopLogo } from './shop';
+import { useLanguage } from './useLanguage';
+import { useShopFormat } from './useShopFormat';
+
+export function usePaper(): Paper {
+  const { t } = useTranslation();
+  return { ...useShopFormat(), shop: useShop(), logo: useShopLogo(), language: useLanguage(), t };
+}
