@@ -3,8 +3,8 @@ import type { Href } from 'expo-router';
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
 interface Places {
   customers: 'id' | 'q' | 'view' | 'inactive';
-  orders: 'id' | 'segment' | 'due' | 'ready' | 'from' | 'to' | 'q';
-  payments: 'id';
+  orders: 'id' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
+  payments: 'view' | 'day';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
   orderEditor: 'customer' | 'edit' | 'again' | 'remake';
   reports: 'name' | 'from' | 'to' | 'doctor';

@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
 
-const ICONS: Record<PaymentMethod, IconName> = {
+export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   cash: 'cash',
   card: 'card',
   transfer: 'swap-horizontal',
@@ -40,7 +40,7 @@ export function MethodTiles({ value, onChange, compact, ...field }: Props): Reac
               {...pressOnSpace(() => onChange(method))}
               className={`grow items-center justify-center rounded-lg border-2 p-1 active:opacity-70 ${compact ? 'min-h-12' : 'min-h-16 basis-2/5 gap-0.5'} ${chosen ? 'border-indigo-600 bg-indigo-100' : 'border-gray-200 bg-white'}`}
             >
-              <Icon name={ICONS[method]} size={compact ? 18 : 24} tone={tone} />
+              <Icon name={METHOD_ICONS[method]} size={compact ? 18 : 24} tone={tone} />
               <Text variant={compact ? 'caption' : 'small'} weight="semibold" tone={tone}>
                 {label}
               </Text>

@@ -1,0 +1,85 @@
+import { mayMove, takesReturns } from '@optical-shop/domain/order-status';
+import type { Order } from '@optical-shop/domain/orders';
+import { settlement } from '@optical-shop/domain/totals';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOwner } from '../../context/account';
+import { useMoveOrder } from '../../hooks/orders';
+import { useGo } from '../../hooks/useGo';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { addresses } from '../../utils/addresses';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { SaveButton } from '../ui/SaveButton';
+import { Text } from '../ui/Text';
+import { ReturnDialog } from './ReturnDialog';
+
+export function MoreActions({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const isOwner = useIsOwner();
+  const [dialog, setDialog] = useState<'cancel' | 'return'>();
+  const close = (): void => setDialog(undefined);
+  const hasGoodsOut =
+    takesReturns(order.status) && order.lines.some((line) => line.returned_qty < line.qty);
+  const look = { quiet: true, kind: 'outline', className: 'grow' } as const;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <SaveButton
+        {...look}
+        icon="repeat"
+        label={t('orders.again')}
+        onPress={() => go(addresses.orderEditor({ again: order.id }))}
+      />
+      {order.status !== 'cancelled' && (
+        <SaveButton
+          {...look}
+          icon="construct"
+          label={t('orders.remake')}
+          onPress={() => go(addresses.orderEditor({ remake: order.id }))}
+        />
+      )}
+      {isOwner && hasGoodsOut && (
+        <SaveButton
+          {...look}
+          icon="return-down-back"
+          label={t('orders.return.title')}
+          onPress={() => setDialog('return')}
+        />
+      )}
+      {mayMove(order.status, 'cancelled') && (
+        <SaveButton
+          {...look}
+          tone="red"
+          icon="close-circle"
+          label={t('orders.cancel.action')}
+          onPress={() => setDialog('cancel')}
+        />
+      )}
+      {dialog === 'cancel' && <CancelDialog order={order} onClose={close} />}
+      {dialog === 'return' && <ReturnDialog order={order} onClose={close} />}
+    </View>
+  );
+}
+
+function CancelDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const move = useMoveOrder(order.id, onClose);
+  const { refund_due } = settlement({ ...order, status: 'cancelled' });
+  return (
+    <ConfirmDialog
+      title={t('orders.cancel.title', { number: order.order_no })}
+      message={t('orders.cancel.message')}
+      confirmLabel={t('orders.cancel.action')}
+      cancelLabel={t('orders.cancel.keep')}
+      busy={move.pending}
+      onConfirm={() => move.run('cancelled')}
+      onClose={onClose}
+    >
+      {refund_due > 0 && (
+        <Text weight="semibold">{t('orders.cancel.refund', { amount: money(refund_due) })}</Text>
+      )}
+    </ConfirmDialog>
+  );
+}

@@ -1,0 +1,95 @@
+import { isOpen, mayMove } from '@optical-shop/domain/order-status';
+import type { Order } from '@optical-shop/domain/orders';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOnline } from '../../context/connection';
+import { useMoveOrder } from '../../hooks/orders';
+import { useGo } from '../../hooks/useGo';
+import { addresses } from '../../utils/addresses';
+import { MoneyDialog } from '../payments/MoneyDialog';
+import { Button } from '../ui/Button';
+import { SaveButton } from '../ui/SaveButton';
+import { Text } from '../ui/Text';
+import { DeliverDialog } from './DeliverDialog';
+import { TellCustomerDialog } from './TellCustomerDialog';
+
+/** What usually happens to an order next. Only what the status table allows is shown. */
+export function NextActions({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const online = useOnline();
+  const move = useMoveOrder(order.id);
+  const [dialog, setDialog] = useState<'deliver' | 'payment' | 'refund' | 'tell'>();
+  const close = (): void => setDialog(undefined);
+  const write = { quiet: true, className: 'grow' };
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-2">
+        {mayMove(order.status, 'ready') && (
+          <SaveButton
+            {...write}
+            tone="violet"
+            icon="glasses"
+            label={t('orders.markReady')}
+            busy={move.pending}
+            onPress={() => move.run('ready')}
+          />
+        )}
+        {mayMove(order.status, 'delivered') && (
+          <SaveButton
+            {...write}
+            tone="emerald"
+            icon="bag-check"
+            label={t('orders.markDelivered')}
+            onPress={() => setDialog('deliver')}
+          />
+        )}
+        {order.balance > 0 && (
+          <SaveButton
+            {...write}
+            tone="indigo"
+            icon="cash"
+            label={t('payments.payment.title')}
+            onPress={() => setDialog('payment')}
+          />
+        )}
+        {order.refund_due > 0 && (
+          <SaveButton
+            {...write}
+            tone="amber"
+            icon="arrow-undo"
+            label={t('payments.refund.title')}
+            onPress={() => setDialog('refund')}
+          />
+        )}
+        {isOpen(order.status) && (
+          <SaveButton
+            {...write}
+            kind="outline"
+            icon="create"
+            label={t('common.edit')}
+            onPress={() => go(addresses.orderEditor({ edit: order.id }))}
+          />
+        )}
+        <Button
+          className="grow"
+          kind="outline"
+          icon="chatbubble"
+          label={t('orders.tell.title')}
+          onPress={() => setDialog('tell')}
+        />
+      </View>
+      {!online && (
+        <Text variant="small" weight="semibold" tone="red">
+          {t('common.offline.connectToSave')}
+        </Text>
+      )}
+      {dialog === 'deliver' && <DeliverDialog order={order} onClose={close} />}
+      {(dialog === 'payment' || dialog === 'refund') && (
+        <MoneyDialog kind={dialog} order={order} onClose={close} />
+      )}
+      {dialog === 'tell' && <TellCustomerDialog order={order} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { isOpen } from '@optical-shop/domain/order-status';
+import type { OrderSummary } from '@optical-shop/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { DueNote } from './DueNote';
+import { StatusBadge } from './StatusBadge';
+
+interface Props {
+  order: OrderSummary;
+  onPress: () => void;
+  selected?: boolean;
+}
+
+/** Answers "are my glasses ready?" by itself: status, due date and what is left to pay. */
+export function OrderCard({ order, onPress, selected }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money, day } = useShopFormat();
+  return (
+    <Card onPress={onPress} selected={selected} className="gap-1">
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
+          {order.order_no}
+        </Text>
+        <StatusBadge status={order.status} />
+      </View>
+      <View className="flex-row justify-between gap-3">
+        <Text variant="row" numberOfLines={2} className="flex-1">
+          {order.customer_name}
+        </Text>
+        <Text variant="row" tone={order.status === 'cancelled' ? 'muted' : 'emerald'} figure>
+          {money(order.total)}
+        </Text>
+      </View>
+      <View className="flex-row flex-wrap justify-between gap-x-3">
+        {isOpen(order.status) || order.balance > 0 ? (
+          <DueNote due={order.due_date} />
+        ) : (
+          <Text variant="small" tone="muted">
+            {day(order.day)}
+          </Text>
+        )}
+        <WhatIsOwed order={order} />
+      </View>
+      {order.prescription_changed && (
+        <Badge tone="amber" label={t('orders.prescriptionChanged.title')} />
+      )}
+    </Card>
+  );
+}
+
+function WhatIsOwed({ order }: { order: OrderSummary }): ReactElement | null {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  if (order.refund_due > 0) {
+    return (
+      <Text variant="small" weight="semibold" tone="amber" figure>
+        {t('orders.refundDue')} {money(order.refund_due)}
+      </Text>
+    );
+  }
+  if (order.balance > 0)
+    return (
+      <Text variant="small" weight="semibold" figure>
+        {t('orders.balance')} {money(order.balance)}
+      </Text>
+    );
+  return order.status === 'cancelled' ? null : (
+    <Text variant="small" tone="muted">
+      {t('orders.paid')}
+    </Text>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useOrder } from '../../hooks/orders';
+import { OrderMoney } from '../payments/OrderMoney';
+import { Page } from '../shared/Page';
+import { Loaded } from '../ui/Loaded';
+import { MoreActions } from './MoreActions';
+import { OrderHeading } from './OrderHeading';
+import { OrderLines } from './OrderLines';
+import { OrderTimeline } from './OrderTimeline';
+import { PrescriptionChanged } from './PrescriptionChanged';
+import { WorkDetails } from './WorkDetails';
+
+export function OrderDetail({ id }: { id: string }): ReactElement {
+  return (
+    <Loaded query={useOrder(id)}>
+      {(order) => (
+        <Page>
+          {order.prescription_changed && <PrescriptionChanged order={order} />}
+          <OrderHeading order={order} />
+          <OrderLines order={order} />
+          <OrderMoney order={order} />
+          <WorkDetails order={order} />
+          <OrderTimeline order={order} />
+          <MoreActions order={order} />
+        </Page>
+      )}
+    </Loaded>
+  );
+}

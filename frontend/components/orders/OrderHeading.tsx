@@ -1,0 +1,78 @@
+import { isOpen } from '@optical-shop/domain/order-status';
+import type { Order } from '@optical-shop/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { useGo } from '../../hooks/useGo';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { addresses } from '../../utils/addresses';
+import { Avatar } from '../ui/Avatar';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+import { DueNote } from './DueNote';
+import { NextActions } from './NextActions';
+import { StatusBadge } from './StatusBadge';
+
+export function OrderHeading({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { day } = useShopFormat();
+  const go = useGo();
+  return (
+    <Card className="gap-3">
+      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+        <Text variant="heading" heading figure className="shrink">
+          {order.order_no}
+        </Text>
+        <StatusBadge status={order.status} />
+        <View className="grow" />
+        {isOpen(order.status) ? (
+          <DueNote due={order.due_date} />
+        ) : (
+          <Text variant="small" tone="muted">
+            {t('orders.dueOn', { day: day(order.due_date) })}
+          </Text>
+        )}
+      </View>
+      <View className="flex-row items-center gap-3">
+        <Pressable
+          role="link"
+          onPress={() => go(addresses.customers({ id: order.customer_id }))}
+          className="min-h-11 flex-1 flex-row items-center gap-3 rounded-lg active:bg-gray-100"
+        >
+          <Avatar name={order.customer_name} />
+          <View className="flex-1">
+            <Text variant="row" tone="blue">
+              {order.customer_name}
+            </Text>
+            <Text variant="small" tone="muted">
+              {order.customer_phone}
+            </Text>
+          </View>
+        </Pressable>
+        <Owed order={order} />
+      </View>
+      <NextActions order={order} />
+    </Card>
+  );
+}
+
+function Owed({ order }: { order: Order }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const isRefund = order.refund_due > 0;
+  const amount = order.balance + order.refund_due;
+  return (
+    <View accessible testID="order-owed" className="items-end">
+      <Text variant="caption" tone="muted">
+        {t(isRefund ? 'orders.refundDue' : 'orders.balance')}
+      </Text>
+      <Text
+        variant="heading"
+        figure
+        tone={amount === 0 ? 'emerald' : isRefund ? 'amber' : undefined}
+      >
+        {money(amount)}
+      </Text>
+    </View>
+  );
+}

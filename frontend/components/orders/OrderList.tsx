@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderList } from '../../hooks/orders';
+import { useGo } from '../../hooks/useGo';
+import { addresses } from '../../utils/addresses';
+import { filtersOf, shelfOf } from '../../utils/order-filters';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+import { OrderCard } from './OrderCard';
+import { OrderListControls, WHOLE_SHELF, type InOrdersPlace } from './OrderListControls';
+
+export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
+  const list = useOrderList(filtersOf(place));
+  return (
+    <>
+      <OrderListControls place={place} setPlace={setPlace} />
+      <PagedList
+        list={list}
+        empty={<NoOrders place={place} setPlace={setPlace} />}
+        renderItem={(order) => (
+          <OrderCard
+            order={order}
+            selected={order.id === place.id}
+            onPress={() => setPlace({ id: order.id })}
+          />
+        )}
+      />
+    </>
+  );
+}
+
+function NoOrders({ place, setPlace }: InOrdersPlace): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const shelf = shelfOf(place);
+  const { segment: _, ...narrowing } = filtersOf(place);
+  if (Object.values(narrowing).some(Boolean)) {
+    const searchAll = {
+      label: t('orders.searchAll'),
+      kind: 'outline',
+      onPress: () => setPlace({ ...WHOLE_SHELF, segment: 'all' }),
+    } as const;
+    return (
+      <EmptyState
+        icon="search"
+        title={t('orders.noMatch')}
+        hint={t('orders.noMatchHint')}
+        action={place.q && shelf !== 'all' ? searchAll : undefined}
+      />
+    );
+  }
+  const takeOne = { label: t('orders.takeOne'), onPress: () => go(addresses.orderEditor()) };
+  return (
+    <EmptyState
+      icon="receipt"
+      title={t(`orders.none.${shelf}`)}
+      action={shelf === 'cancelled' ? undefined : takeOne}
+    />
+  );
+}

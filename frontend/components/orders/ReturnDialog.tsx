@@ -1,0 +1,96 @@
+import { newReturnSchema, type NewReturn } from '@optical-shop/domain/order-requests';
+import type { Order } from '@optical-shop/domain/orders';
+import { returnedCredit, settlement } from '@optical-shop/domain/totals';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrderWrite } from '../../hooks/orders';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { recordReturn } from '../../services/api/orders';
+import { FormSwitch, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { LabelValue } from '../ui/LabelValue';
+import { Notice } from '../ui/Notice';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+
+export function ReturnDialog({
+  order,
+  onClose,
+}: {
+  order: Order;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const form = useCheckedForm(newReturnSchema, { lines: [], restock: true, reason: '' });
+  const { field: chosen, fieldState } = useController({ control: form.control, name: 'lines' });
+  const save = useOrderWrite({
+    send: (goods: NewReturn, key) => recordReturn(order.id, goods, key),
+    onDone: onClose,
+  });
+
+  const qtyOf = (id: string): number =>
+    chosen.value.find(({ line_id }) => line_id === id)?.qty ?? 0;
+  const choose = (id: string, qty: number): void =>
+    chosen.onChange([
+      ...chosen.value.filter(({ line_id }) => line_id !== id),
+      ...(qty > 0 ? [{ line_id: id, qty }] : []),
+    ]);
+  const returned = returnedCredit(
+    order,
+    order.lines.map((line) => ({ ...line, returned_qty: line.returned_qty + qtyOf(line.id) })),
+  );
+  const { balance, refund_due } = settlement({ ...order, returned });
+
+  return (
+    <FormDialog
+      title={t('orders.return.title')}
+      saveLabel={t('orders.return.save')}
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      {order.lines
+        .filter((line) => line.returned_qty < line.qty)
+        .map((line) => (
+          <View key={line.id} className="flex-row items-center gap-3">
+            <View className="flex-1">
+              <Text>{line.description}</Text>
+              <Text variant="small" tone="muted" figure>
+                {[
+                  `${line.qty - line.returned_qty} × ${money(line.unit_price)}`,
+                  line.eye && t(`orders.eyes.${line.eye}`),
+                ]
+                  .filter(Boolean)
+                  .join(' · ')}
+              </Text>
+            </View>
+            <Stepper
+              hideLabel
+              label={line.description}
+              min={0}
+              max={line.qty - line.returned_qty}
+              value={qtyOf(line.id)}
+              onChange={(qty) => choose(line.id, qty)}
+            />
+          </View>
+        ))}
+      {fieldState.error && <Notice message={t('orders.return.pickSomething')} />}
+      <FormText form={form} name="reason" label={t('orders.reason')} />
+      <FormSwitch form={form} name="restock" label={t('orders.return.restock')} />
+      <LabelValue
+        strong
+        label={t('orders.return.credit')}
+        value={money(returned - order.returned)}
+      />
+      <LabelValue
+        label={t(balance > 0 ? 'orders.balance' : 'orders.refundDue')}
+        value={money(balance + refund_due)}
+      />
+    </FormDialog>
+  );
+}

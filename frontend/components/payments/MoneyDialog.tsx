@@ -1,0 +1,126 @@
+import type { OrderSummary } from '@optical-shop/domain/orders';
+import { moneyEntrySchema, type MoneyEntry } from '@optical-shop/domain/payments';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useOrderWrite } from '../../hooks/orders';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { enterMoney, type MoneyKind } from '../../services/api/payments';
+import { showToast } from '../../services/toasts';
+import { AmountField } from '../ui/AmountField';
+import { Columns } from '../ui/Columns';
+import { FormAmount, FormDay, FormMethod, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { LabelValue } from '../ui/LabelValue';
+import { Text } from '../ui/Text';
+
+interface Props {
+  kind: MoneyKind;
+  order: OrderSummary;
+  onClose: () => void;
+  onSaved?: () => void;
+  saveLabel?: string;
+  children?: ReactNode;
+}
+
+/** Add Payment, and its mirror, a refund. Either starts out as the whole amount that is open. */
+export function MoneyDialog({
+  kind,
+  order,
+  onClose,
+  onSaved,
+  saveLabel,
+  children,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money, today } = useShopFormat();
+  const [openedOn] = useState(today);
+  const open = kind === 'payment' ? order.balance : order.refund_due;
+  const form = useCheckedForm(moneyEntrySchema, {
+    amount: open,
+    method: 'cash',
+    paid_at: openedOn,
+    note: '',
+  });
+  const [amount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
+  const save = useOrderWrite({
+    // An untouched date is left to the server, whose today counts even if this clock is wrong.
+    send: (entry: MoneyEntry, key) =>
+      enterMoney(
+        order.id,
+        kind,
+        { ...entry, paid_at: entry.paid_at === openedOn ? null : entry.paid_at },
+        key,
+      ),
+    form,
+    onAlreadySaved: onClose,
+    onDone(_, entry) {
+      showToast(t(`payments.${kind}.saved`, { amount: money(entry.amount) }));
+      onClose();
+      onSaved?.();
+    },
+  });
+
+  return (
+    <FormDialog
+      title={t(`payments.${kind}.title`)}
+      tone="indigo"
+      saveLabel={saveLabel ?? t(`payments.${kind}.save`)}
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <View className="items-center">
+        <Text variant="small" tone="muted" className="text-center">
+          {order.order_no} · {order.customer_name}
+        </Text>
+        <Text variant="title" tone="emerald" figure>
+          {money(open)}
+        </Text>
+        <Text variant="small" tone="muted">
+          {t(`payments.${kind}.open`, { total: money(order.total) })}
+        </Text>
+      </View>
+      <FormMethod form={form} name="method" label={t('payments.method')} hideLabel />
+      <View className="flex-row items-start gap-3">
+        <FormAmount form={form} name="amount" label={t('payments.amount')} className="flex-1" />
+        {kind === 'payment' && method === 'cash' && <CashReceived amount={amount} />}
+      </View>
+      <Columns>
+        <FormDay form={form} name="paid_at" label={t('payments.date')} max={openedOn} />
+        <FormText form={form} name="note" label={t('payments.note')} />
+      </Columns>
+      {children}
+    </FormDialog>
+  );
+}
+
+/** Works out the change. What was handed over is not saved. */
+function CashReceived({ amount }: { amount: number }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const [received, setReceived] = useState<number | null>(null);
+  const change = received && amount ? received - amount : NaN;
+  return (
+    <View className="flex-1 gap-1">
+      <AmountField
+        label={t('payments.received')}
+        value={received}
+        onChange={setReceived}
+        error={change < 0 ? t('payments.short', { amount: money(-change) }) : undefined}
+      />
+      {change >= 0 && (
+        <LabelValue
+          strong
+          testID="change"
+          label={t('payments.change')}
+          value={money(change)}
+          tone="indigo"
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import { voidingSchema, type Payment } from '@optical-shop/domain/payments';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderWrite } from '../../hooks/orders';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { voidPayment } from '../../services/api/payments';
+import { FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { Text } from '../ui/Text';
+
+export function VoidDialog({
+  payment,
+  onClose,
+}: {
+  payment: Payment;
+  onClose: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const amount = useShopFormat().money(payment.amount);
+  const form = useCheckedForm(voidingSchema, { reason: '' });
+  const save = useOrderWrite({
+    send: (reason: string, key) => voidPayment(payment.id, reason, key),
+    form,
+    onDone: onClose,
+  });
+  return (
+    <FormDialog
+      title={t('payments.void.title', { amount })}
+      tone="red"
+      saveLabel={t('payments.void.save')}
+      form={form}
+      onSubmit={({ reason }) => save.run(reason)}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <Text>{t('payments.void.message')}</Text>
+      <FormText form={form} name="reason" label={t('orders.reason')} autoFocus />
+    </FormDialog>
+  );
+}

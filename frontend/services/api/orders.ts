@@ -1,0 +1,35 @@
+import type { Page } from '@optical-shop/domain/fields';
+import type {
+  NewOrder,
+  NewReturn,
+  OrderEdit,
+  OrderListQuery,
+} from '@optical-shop/domain/order-requests';
+import type { OrderStatus } from '@optical-shop/domain/order-status';
+import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
+import { api } from './client';
+
+export type OrderFilters = Partial<OrderListQuery>;
+
+export const fetchOrders = (filters: OrderFilters): Promise<Page<OrderSummary>> =>
+  api.get('/orders', filters);
+
+export const fetchOrderCounts = (): Promise<OrderCounts> => api.get('/orders/counts');
+
+export const fetchOrder = (id: string): Promise<Order> =>
+  api.get(`/orders/${encodeURIComponent(id)}`);
+
+export const createOrder = (order: NewOrder, key: string): Promise<Order> =>
+  api.post('/orders', order, key);
+
+export const editOrder = (id: string, edit: OrderEdit): Promise<Order> =>
+  api.put(`/orders/${id}`, edit);
+
+export const moveOrder = (id: string, to: OrderStatus, key: string): Promise<Order> =>
+  api.post(`/orders/${id}/status`, { to }, key);
+
+export const followPrescription = (id: string, update: boolean, key: string): Promise<Order> =>
+  api.post(`/orders/${id}/prescription`, { update }, key);
+
+export const recordReturn = (id: string, goods: NewReturn, key: string): Promise<Order> =>
+  api.post(`/orders/${id}/returns`, goods, key);
