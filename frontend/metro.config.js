@@ -3,6 +3,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// The barcode decoder for browsers is served as a file.
+config.resolver.assetExts.push('wasm');
+
 // Metro bundles whatever is imported, and zod imports its messages in fifty languages.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /\/locales\/index\.c?js$/.test(name)

@@ -1,1 +1,21 @@
-export const scanning = {};
+export const scanning = {
+  title: 'Scan a barcode',
+  aim: 'Hold the barcode inside the frame',
+  asking: 'Waiting for the camera',
+  denied: 'There is no camera, or this app may not use it. Type the code instead.',
+  failed: 'The camera could not start. Type the code instead.',
+  lightOn: 'Turn the light on',
+  lightOff: 'Turn the light off',
+  code: 'Type the code',
+  useCode: 'Use code',
+  counted: 'Counted: {{name}}',
+  inactive: '{{name}} is inactive, and cannot be put on an order',
+  ticketNotItem: 'That is an order’s ticket, not an item',
+  unknown: {
+    title: 'Unknown code',
+    forOwner: 'No item or order has this code.',
+    forStaff: 'No item or order has this code. The owner can add it as a new item.',
+    add: 'Add as a new item',
+    again: 'Scan again',
+  },
+};

@@ -1,0 +1,87 @@
+import { MAX_DELIVERY_LINES, type Delivery, type Item } from '@optical-shop/domain/items';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { afterWrite } from '../../hooks/topics';
+import { useWrite } from '../../hooks/useWrite';
+import { postDelivery } from '../../services/api/inventory';
+import { showErrorToast, showToast } from '../../services/toasts';
+import { Dialog } from '../ui/Dialog';
+import { EmptyState } from '../ui/EmptyState';
+import { SaveButton } from '../ui/SaveButton';
+import { TextField } from '../ui/TextField';
+import { DeliveryLine, type Arrival } from './DeliveryLine';
+import { DeliverySearch } from './DeliverySearch';
+
+/** The latest item goes to the top, where the person scanning can see it. */
+function withOneMore(arrivals: readonly Arrival[], item: Item): Arrival[] {
+  const earlier = arrivals.find((arrival) => arrival.item.id === item.id);
+  return [{ item, qty: (earlier?.qty ?? 0) + 1 }, ...arrivals.filter((other) => other !== earlier)];
+}
+
+export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [arrivals, setArrivals] = useState<Arrival[]>([]);
+  const [note, setNote] = useState('');
+  const count = arrivals.reduce((sum, { qty }) => sum + qty, 0);
+  const save = useWrite({
+    send: (delivery: Delivery, key) => postDelivery(delivery, key),
+    refresh: afterWrite.item,
+    onDone() {
+      onClose();
+      showToast(t('inventory.delivery.saved', { count }));
+    },
+    onAlreadySaved: onClose,
+  });
+
+  function add(item: Item): void {
+    if (withOneMore(arrivals, item).length > MAX_DELIVERY_LINES)
+      showErrorToast(t('inventory.delivery.full', { limit: MAX_DELIVERY_LINES }));
+    else setArrivals((now) => withOneMore(now, item));
+  }
+
+  function recount(item: Item, qty: number): void {
+    const recounted = arrivals.map((old) => (old.item === item ? { item, qty } : old));
+    setArrivals(recounted.filter((arrival) => arrival.qty > 0));
+  }
+
+  const lines = arrivals.map(({ item, qty }) => ({ item_id: item.id, qty }));
+  return (
+    <Dialog
+      wide
+      title={t('inventory.delivery.title')}
+      dirty={count > 0 || note !== ''}
+      onClose={onClose}
+      footer={
+        <SaveButton
+          tone="emerald"
+          label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
+          disabled={count === 0}
+          busy={save.pending}
+          onPress={() => save.run({ lines, note })}
+        />
+      }
+    >
+      <DeliverySearch onItem={add} />
+      {count === 0 && (
+        <EmptyState
+          icon="cube-outline"
+          title={t('inventory.delivery.emptyTitle')}
+          hint={t('inventory.delivery.empty')}
+        />
+      )}
+      {arrivals.map((arrival) => (
+        <DeliveryLine
+          key={arrival.item.id}
+          {...arrival}
+          onRecount={(qty) => recount(arrival.item, qty)}
+        />
+      ))}
+      <TextField
+        label={t('inventory.delivery.note')}
+        value={note}
+        onChange={setNote}
+        maxLength={500}
+      />
+    </Dialog>
+  );
+}

@@ -1,0 +1,46 @@
+import type { Item } from '@optical-shop/domain/items';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useItemSearch } from '../../hooks/inventory';
+import { ScanButton, type CodeReader } from '../scanning/ScanButton';
+import { SearchPicker } from '../ui/SearchPicker';
+import { Text } from '../ui/Text';
+
+const SHOWN = 6;
+
+export function DeliverySearch({ onItem }: { onItem: (item: Item) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useState('');
+  const { items, stale } = useItemSearch(text);
+  const reader = useRef<CodeReader>(null);
+  const noMatch = text.trim() !== '' && !stale && items.length === 0;
+  return (
+    <SearchPicker
+      autoFocus
+      label={t('inventory.search')}
+      query={text}
+      onQuery={setText}
+      options={items.slice(0, SHOWN)}
+      stale={stale}
+      keyOf={(item) => item.id}
+      renderOption={({ name, sku, quantity }) => (
+        <>
+          <Text variant="row">{name}</Text>
+          <Text variant="small" tone="gray">
+            {sku} · {t('inventory.inStock', { quantity })}
+          </Text>
+        </>
+      )}
+      onPick={(item) => {
+        setText('');
+        onItem(item);
+      }}
+      onSubmit={(code) => {
+        setText('');
+        reader.current?.read(code);
+      }}
+      trailing={<ScanButton ref={reader} receiving onItem={onItem} />}
+      footer={noMatch && <Text tone="muted">{t('inventory.noMatch.title')}</Text>}
+    />
+  );
+}

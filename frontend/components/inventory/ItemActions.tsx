@@ -1,0 +1,93 @@
+import type { ItemDetail } from '@optical-shop/domain/items';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { rememberItem } from '../../hooks/inventory';
+import { afterWrite } from '../../hooks/topics';
+import { useWrite } from '../../hooks/useWrite';
+import { patchItem, removeItem } from '../../services/api/inventory';
+import { showToast } from '../../services/toasts';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { SaveButton } from '../ui/SaveButton';
+import { AdjustStockDialog } from './AdjustStockDialog';
+import { ItemFormDialog } from './ItemFormDialog';
+
+interface Props {
+  item: ItemDetail;
+  onDeleted: () => void;
+}
+
+/** What the owner can do with an item. */
+export function ItemActions({ item, onDeleted }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [dialog, setDialog] = useState<'edit' | 'adjust' | 'retire'>();
+  const close = (): void => setDialog(undefined);
+  const { name } = item;
+  const setActive = useWrite({
+    send: (active: boolean) => patchItem(item.id, { active }),
+    refresh: afterWrite.item,
+    onDone(saved) {
+      rememberItem(saved);
+      close();
+    },
+  });
+  const remove = useWrite({
+    send: () => removeItem(item.id),
+    refresh: afterWrite.item,
+    onDone() {
+      onDeleted();
+      showToast(t('inventory.retire.deleted'));
+    },
+  });
+  const retire = item.has_orders
+    ? {
+        title: t('inventory.retire.deactivateTitle'),
+        message: t('inventory.retire.deactivateMessage', { name }),
+        confirmLabel: t('inventory.retire.deactivate'),
+        busy: setActive.pending,
+        onConfirm: () => setActive.run(false),
+      }
+    : {
+        title: t('inventory.retire.deleteTitle'),
+        message: t('inventory.retire.deleteMessage', { name }),
+        confirmLabel: t('common.delete'),
+        busy: remove.pending,
+        onConfirm: () => remove.run(),
+      };
+
+  return (
+    <View className="flex-row flex-wrap items-start gap-2">
+      <Button
+        tone="emerald"
+        icon="swap-vertical"
+        label={t('inventory.adjust.title')}
+        onPress={() => setDialog('adjust')}
+      />
+      <Button
+        kind="outline"
+        icon="pencil"
+        label={t('common.edit')}
+        onPress={() => setDialog('edit')}
+      />
+      {item.active ? (
+        <Button
+          kind="outline"
+          tone="red"
+          label={retire.confirmLabel}
+          onPress={() => setDialog('retire')}
+        />
+      ) : (
+        <SaveButton
+          kind="outline"
+          label={t('inventory.retire.reactivate')}
+          busy={setActive.pending}
+          onPress={() => setActive.run(true)}
+        />
+      )}
+      {dialog === 'edit' && <ItemFormDialog item={item} onClose={close} />}
+      {dialog === 'adjust' && <AdjustStockDialog item={item} onClose={close} />}
+      {dialog === 'retire' && <ConfirmDialog {...retire} onClose={close} />}
+    </View>
+  );
+}

@@ -1,0 +1,144 @@
+import { productCode } from '@optical-shop/domain/barcodes';
+import {
+  ITEM_CATEGORIES,
+  itemFieldsSchema,
+  type Item,
+  type ItemFields,
+} from '@optical-shop/domain/items';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { rememberItem, saveItemEdits } from '../../hooks/inventory';
+import { afterWrite } from '../../hooks/topics';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useWrite } from '../../hooks/useWrite';
+import { postItem } from '../../services/api/inventory';
+import { ScanDialog } from '../scanning/ScanDialog';
+import { Columns } from '../ui/Columns';
+import { FormAmount, FormNumber, FormSelect, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { IconButton } from '../ui/IconButton';
+
+const blankAsZero = (figure: z.ZodNumber): z.ZodType<number, number | null> =>
+  figure.nullable().transform((value) => value ?? 0);
+
+const { shape } = itemFieldsSchema;
+const itemForm = itemFieldsSchema.extend({
+  cost: blankAsZero(shape.cost),
+  reorder_level: blankAsZero(shape.reorder_level),
+});
+
+const BLANK = { name: '', sku: '', brand: '', cost: null, price: null, reorder_level: null };
+const AS_TYPED = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
+
+interface Props {
+  /** Left out for a new item. */
+  item?: Item;
+  barcode?: string;
+  withoutStock?: boolean;
+  onSaved?: (item: Item) => void;
+  onClose: () => void;
+}
+
+export function ItemFormDialog({
+  item,
+  barcode = '',
+  withoutStock,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  // The item as it was when the form opened, whatever is sold while it stays open.
+  const [opened] = useState(item);
+  const [scanning, setScanning] = useState(false);
+  const form = useCheckedForm(
+    itemForm,
+    opened ?? { ...BLANK, barcode, category: 'frame', quantity: 0 },
+  );
+  const save = useWrite({
+    send: (fields: ItemFields, key) =>
+      opened ? saveItemEdits(opened, fields, key) : postItem(fields, key),
+    refresh: afterWrite.item,
+    form,
+    onDone(saved) {
+      rememberItem(saved);
+      onClose();
+      onSaved?.(saved);
+    },
+    onAlreadySaved: onClose,
+  });
+
+  function takeBarcode(code: string): void {
+    setScanning(false);
+    form.setValue('barcode', productCode(code), { shouldDirty: true, shouldValidate: true });
+  }
+
+  const categories = ITEM_CATEGORIES.map((value) => ({
+    value,
+    label: t(`common.categories.${value}`),
+  }));
+  const scanKey = (
+    <IconButton
+      icon="barcode-outline"
+      tone="blue"
+      label={t('scanning.title')}
+      onPress={() => setScanning(true)}
+    />
+  );
+
+  return (
+    <FormDialog
+      wide
+      title={t(opened ? 'inventory.editItem' : 'inventory.newItem')}
+      tone="emerald"
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <FormText form={form} name="name" label={t('inventory.fields.name')} autoFocus={!opened} />
+      <Columns>
+        <FormText form={form} name="sku" label={t('inventory.fields.sku')} {...AS_TYPED} />
+        <FormText
+          form={form}
+          name="barcode"
+          label={t('inventory.fields.barcode')}
+          trailing={scanKey}
+          // A scanner ends its code with Enter, which must not save a half-filled form.
+          onSubmitEditing={() => takeBarcode(form.getValues('barcode') ?? '')}
+          {...AS_TYPED}
+        />
+      </Columns>
+      <Columns>
+        <FormSelect
+          form={form}
+          name="category"
+          label={t('inventory.fields.category')}
+          options={categories}
+        />
+        <FormText form={form} name="brand" label={t('inventory.fields.brand')} />
+      </Columns>
+      <Columns>
+        <FormAmount form={form} name="cost" label={t('inventory.fields.cost')} />
+        <FormAmount form={form} name="price" label={t('inventory.fields.price')} />
+      </Columns>
+      <Columns>
+        {!withoutStock && (
+          <FormNumber
+            form={form}
+            name="quantity"
+            label={t('inventory.fields.quantity')}
+            hint={t(opened ? 'inventory.hints.changedQuantity' : 'inventory.hints.openingQuantity')}
+          />
+        )}
+        <FormNumber
+          form={form}
+          name="reorder_level"
+          label={t('inventory.fields.reorderLevel')}
+          hint={t('inventory.hints.reorderLevel')}
+        />
+      </Columns>
+      {scanning && <ScanDialog onCode={takeBarcode} onClose={() => setScanning(false)} />}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,83 @@
+import { ITEM_CATEGORIES, type Item } from '@optical-shop/domain/items';
+import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOwner } from '../../context/account';
+import { useItemList } from '../../hooks/inventory';
+import { useDebounced } from '../../hooks/useDebounced';
+import { usePlace } from '../../hooks/usePlace';
+import { ScanButton, type CodeReader } from '../scanning/ScanButton';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+import { SearchBar } from '../ui/SearchBar';
+import { ItemCard } from './ItemCard';
+import { ItemFilterChips } from './ItemFilterChips';
+
+/** One word with a digit in it, as a scanner would type. */
+const LOOKS_LIKE_A_CODE = /^(?=.*\d)\S{6,}$/;
+
+export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useIsOwner();
+  const [place, setPlace] = usePlace('inventory');
+  const [text, setText] = useState(place.q ?? '');
+  const [choosing, setChoosing] = useState(false);
+  const reader = useRef<CodeReader>(null);
+  const q = useDebounced(text.trim()) || undefined;
+  const filters = {
+    category: ITEM_CATEGORIES.find((category) => category === place.category),
+    low_stock: place.low_stock && 'true',
+    inactive: place.inactive && 'true',
+  };
+  const list = useItemList({ ...filters, q });
+
+  function open(item: Item): void {
+    setPlace({ id: item.id });
+  }
+
+  function submit(typed: string): void {
+    if (!LOOKS_LIKE_A_CODE.test(typed.trim())) return;
+    setText('');
+    reader.current?.read(typed);
+  }
+
+  const empty =
+    q || filters.category || filters.low_stock ? (
+      <EmptyState
+        icon="search"
+        title={t('inventory.noMatch.title')}
+        hint={t('inventory.noMatch.hint')}
+      />
+    ) : (
+      <EmptyState
+        icon="glasses-outline"
+        title={t('inventory.empty.title')}
+        hint={t(isOwner ? 'inventory.empty.forOwner' : 'inventory.empty.forStaff')}
+        action={isOwner ? { label: t('common.add'), tone: 'emerald', onPress: onAdd } : undefined}
+      />
+    );
+
+  return (
+    <>
+      <View className="gap-2 px-4 pt-4">
+        <SearchBar
+          label={t('inventory.search')}
+          value={text}
+          onChange={setText}
+          onSubmit={submit}
+          onFilter={() => setChoosing(!choosing)}
+          filtered={choosing || Object.values(filters).some(Boolean)}
+          trailing={<ScanButton ref={reader} onItem={open} />}
+        />
+        <ItemFilterChips filters={filters} onChange={setPlace} choosing={choosing} />
+      </View>
+      <PagedList
+        list={list}
+        empty={empty}
+        renderItem={(item) => (
+          <ItemCard item={item} selected={item.id === place.id} onPress={() => open(item)} />
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { isLowStock, type Item } from '@optical-shop/domain/items';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { FigureTile } from '../ui/FigureTile';
+import { LabelValue } from '../ui/LabelValue';
+import { Text } from '../ui/Text';
+import { StockBadge } from './StockBadge';
+
+export function ItemSummary({ item, children }: { item: Item; children: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const { cost, price, quantity } = item;
+  return (
+    <>
+      <Card className="gap-3">
+        <Text variant="heading" heading>
+          {item.name}
+        </Text>
+        <View className="flex-row flex-wrap gap-2">
+          <Badge tone="blue" label={t(`common.categories.${item.category}`)} />
+          <StockBadge item={item} />
+        </View>
+        {children}
+      </Card>
+      <View className="flex-row flex-wrap gap-3">
+        <FigureTile
+          icon="cube"
+          tone={isLowStock(item) ? 'amber' : 'blue'}
+          label={t('inventory.fields.inStock')}
+          value={quantity}
+        />
+        <FigureTile
+          icon="pricetag"
+          tone="emerald"
+          label={t('inventory.fields.price')}
+          value={money(price)}
+        />
+      </View>
+      <Card title={t('inventory.details')}>
+        <LabelValue label={t('inventory.fields.sku')} value={item.sku} />
+        {item.barcode && <LabelValue label={t('inventory.fields.barcode')} value={item.barcode} />}
+        {item.brand && <LabelValue label={t('inventory.fields.brand')} value={item.brand} />}
+        <LabelValue label={t('inventory.fields.reorderLevel')} value={item.reorder_level} />
+        {cost !== undefined && (
+          <>
+            <LabelValue label={t('inventory.fields.cost')} value={money(cost)} />
+            <LabelValue
+              label={t('inventory.fields.margin')}
+              value={money(price - cost)}
+              tone={price < cost ? 'red' : undefined}
+            />
+            <LabelValue label={t('inventory.fields.stockValue')} value={money(quantity * cost)} />
+          </>
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Movement } from '@optical-shop/domain/items';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useGo } from '../../hooks/useGo';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { addresses } from '../../utils/addresses';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+export function MovementCard({ movement }: { movement: Movement }): ReactElement {
+  const { t } = useTranslation();
+  const { instant } = useShopFormat();
+  const go = useGo();
+  const { delta, order_id, order_no, note } = movement;
+  const tone = delta > 0 ? 'emerald' : 'red';
+  return (
+    <Card
+      className="flex-row items-center gap-3"
+      onPress={order_id ? () => go(addresses.orders({ id: order_id })) : undefined}
+    >
+      <Icon name={delta > 0 ? 'add-circle' : 'remove-circle'} size={24} tone={tone} />
+      <View className="flex-1">
+        <Text variant="row">
+          {t(`inventory.reasons.${movement.reason}`)}
+          {order_no && <Text variant="row" tone="blue">{` ${order_no}`}</Text>}
+        </Text>
+        {note && <Text variant="small">{note}</Text>}
+        <Text variant="caption" tone="muted">
+          {instant(movement.created_at)} · {movement.created_by_email}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text variant="row" tone={tone} figure>
+          {delta > 0 ? `+${delta}` : `−${-delta}`}
+        </Text>
+        <Text variant="caption" tone="muted" figure>
+          {t('inventory.history.left', { quantity: movement.quantity_after })}
+        </Text>
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,81 @@
+import type {
+  Item,
+  ItemChanges,
+  ItemDetail,
+  ItemFields,
+  Movement,
+} from '@optical-shop/domain/items';
+import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
+import {
+  fetchBestSellers,
+  fetchItem,
+  fetchItemPage,
+  fetchMovements,
+  patchItem,
+  postAdjustment,
+  type ItemFilters,
+} from '../services/api/inventory';
+import { queryClient } from '../services/query-client';
+import { useDebounced } from './useDebounced';
+import { useLiveQuery } from './useLiveQuery';
+import { usePagedList, type Paged } from './usePagedList';
+
+const SEARCH_RESULTS = 20;
+
+export function useItemList(filters: ItemFilters): Paged<Item> {
+  return usePagedList(['items', filters.q ? 'search' : 'list', filters], (cursor) =>
+    fetchItemPage({ ...filters, cursor }),
+  );
+}
+
+export function useItem(id: string): UseQueryResult<ItemDetail> {
+  return useLiveQuery(['items', 'one', id], () => fetchItem(id));
+}
+
+export function useMovements(itemId: string): Paged<Movement> {
+  return usePagedList(['items', 'movements', itemId], (cursor) => fetchMovements(itemId, cursor));
+}
+
+export interface ItemSearch {
+  items: Item[];
+  /** The items answer an earlier text. */
+  stale: boolean;
+  query: UseQueryResult<Item[]>;
+}
+
+/** Active items for a picker: the best sellers until something is typed. */
+export function useItemSearch(text: string): ItemSearch {
+  const q = useDebounced(text.trim());
+  const query = useLiveQuery(
+    q ? ['items', 'search', 'picker', q] : ['items', 'best-sellers'],
+    async () =>
+      (await (q ? fetchItemPage({ q, limit: SEARCH_RESULTS }) : fetchBestSellers())).items,
+    { placeholderData: keepPreviousData },
+  );
+  const unanswered = query.isPlaceholderData && query.isPaused;
+  return {
+    items: unanswered ? [] : (query.data ?? []),
+    stale: q !== text.trim() || query.isPlaceholderData || query.isPending,
+    query,
+  };
+}
+
+export function rememberItem(item: ItemDetail): void {
+  queryClient.setQueryData(['items', 'one', item.id], item);
+}
+
+/** Sends only what was changed since the form opened, so that it undoes nothing done meanwhile. */
+export async function saveItemEdits(
+  opened: Item,
+  { quantity, ...fields }: ItemFields,
+  key: string,
+): Promise<ItemDetail> {
+  const changes: ItemChanges = Object.fromEntries(
+    Object.entries(fields).filter(([name, value]) => value !== opened[name as keyof Item]),
+  );
+  const saved = await patchItem(opened.id, changes);
+  const delta = quantity - opened.quantity;
+  if (delta === 0) return saved;
+  const movement = await postAdjustment({ item_id: opened.id, delta, reason: 'adjustment' }, key);
+  return { ...saved, quantity: movement.quantity_after };
+}

@@ -1,0 +1,54 @@
+import type { Page } from '@optical-shop/domain/fields';
+import type {
+  Adjustment,
+  Delivery,
+  DeliveryReceipt,
+  Item,
+  ItemChanges,
+  ItemDetail,
+  ItemFields,
+  Movement,
+} from '@optical-shop/domain/items';
+import { api } from './client';
+
+const itemPath = (id: string): string => `/inventory-items/${encodeURIComponent(id)}`;
+
+export type ItemFilters = Partial<Record<'q' | 'category' | 'low_stock' | 'inactive', string>>;
+
+export function fetchItemPage(
+  query: ItemFilters & { cursor?: string; limit?: number },
+): Promise<Page<Item>> {
+  return api.get('/inventory-items', query);
+}
+
+export function fetchBestSellers(): Promise<Page<Item>> {
+  return api.get('/inventory-items/best-sellers');
+}
+
+export function fetchItem(id: string): Promise<ItemDetail> {
+  return api.get(itemPath(id));
+}
+
+export function postItem(fields: ItemFields, key: string): Promise<ItemDetail> {
+  return api.post('/inventory-items', fields, key);
+}
+
+export function patchItem(id: string, changes: ItemChanges): Promise<ItemDetail> {
+  return api.patch(itemPath(id), changes);
+}
+
+export function removeItem(id: string): Promise<void> {
+  return api.delete(itemPath(id));
+}
+
+export function fetchMovements(item_id: string, cursor?: string): Promise<Page<Movement>> {
+  return api.get('/stock-movements', { item_id, cursor });
+}
+
+export function postAdjustment(adjustment: Adjustment, key: string): Promise<Movement> {
+  return api.post('/stock-movements', adjustment, key);
+}
+
+export function postDelivery(delivery: Delivery, key: string): Promise<DeliveryReceipt> {
+  return api.post('/stock-deliveries', delivery, key);
+}
