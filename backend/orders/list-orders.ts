@@ -1,6 +1,7 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type { OrderListQuery } from '@optical-shop/domain/order-requests';
 import type { OrderSummary } from '@optical-shop/domain/orders';
+import { orderNoOf } from '@optical-shop/domain/shops';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { customerMatches } from '../customers/search';
 import { fetchPage, type Ordering } from '../db/paging';
@@ -55,7 +56,7 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   if (!typed) return inShop;
 
   const numbers = (await ordersNumbered(scope, typed))
-    .filter((order) => !order_no || order.order_no.toUpperCase() === order_no.toUpperCase())
+    .filter((order) => !order_no || isOnTicket(order, order_no))
     .map(({ number }) => number);
   const byNumber: Condition = (orders) =>
     numbers.length > 0
@@ -86,4 +87,9 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   const itsCustomer = customers.where('customers.id', '=', sql.ref<string>('orders.customer_id'));
   return (orders) =>
     orders.and([inShop(orders), orders.or([orders.exists(itsCustomer), byNumber(orders)])]);
+}
+
+/** A ticket's barcode holds the order number, or its digits where a barcode cannot spell the prefix. */
+function isOnTicket(order: { number: number; order_no: string }, code: string): boolean {
+  return [order.order_no.toUpperCase(), orderNoOf('', order.number)].includes(code.toUpperCase());
 }

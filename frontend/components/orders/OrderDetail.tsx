@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useOrder } from '../../hooks/orders';
+import { OrderDocuments } from '../documents/OrderDocuments';
 import { OrderMoney } from '../payments/OrderMoney';
 import { Page } from '../shared/Page';
 import { Loaded } from '../ui/Loaded';
@@ -20,6 +21,7 @@ export function OrderDetail({ id }: { id: string }): ReactElement {
           <OrderLines order={order} />
           <OrderMoney order={order} />
           <WorkDetails order={order} />
+          <OrderDocuments order={order} />
           <OrderTimeline order={order} />
           <MoreActions order={order} />
         </Page>
