@@ -5,17 +5,39 @@ import {
   type PhoneNumber,
 } from 'libphonenumber-js';
 
-function readPhone(phone: string, country: string): PhoneNumber | undefined {
-  const number = parsePhoneNumberFromString(
-    phone,
-    isSupportedCountry(country) ? country : undefined,
-  );
-  return number?.isPossible() ? number : undefined;
+function digitsOf(phone: string): string {
+  return latinDigits(phone.normalize('NFKC')).replace(/\D/g, '');
 }
 
-/** Equal for every spelling of one number. One that does not parse is its digits. */
-export function phoneKey(phone: string, country: string): string {
-  return readPhone(phone, country)?.number ?? latinDigits(phone).replace(/\D/g, '');
+function parsePhone(phone: string, country: string): PhoneNumber | undefined {
+  const defaultCountry = isSupportedCountry(country) ? country : undefined;
+  return parsePhoneNumberFromString(latinDigits(phone), defaultCountry);
+}
+
+export interface PhoneKeys {
+  /** Equal for every spelling of one number. One that does not parse is its digits. */
+  key: string;
+  /** The digits with the country code, with the trunk prefix and as typed, for searching. */
+  spellings: string;
+}
+
+export function phoneKeys(phone: string, country: string): PhoneKeys {
+  const typed = digitsOf(phone);
+  const number = parsePhone(phone, country);
+  if (!number?.isPossible()) return { key: typed, spellings: typed };
+
+  // A number outside the known ranges is formatted without its trunk zero.
+  const national = digitsOf(number.formatNational());
+  const dialled = number.isValid() || number.countryCallingCode === '1' ? '' : `0${national}`;
+  const all = [...new Set([digitsOf(number.number), national, dialled, typed])];
+  const longest = all.filter((one) => !all.some((other) => other !== one && other.includes(one)));
+  return { key: number.number, spellings: longest.join(' ') };
+}
+
+/** The runs of digits that a search for this phone, or for a part of it, may mean. */
+export function digitsSought(query: string, country: string): string[] {
+  const fromAbroad = /^\(?(?:\+|00|011)/.test(query) ? parsePhone(query, country) : undefined;
+  return [...new Set([query, fromAbroad?.number ?? query].map(digitsOf))];
 }
 
 /** The number with its country code, when the key is that of a phone that parsed. */

@@ -1,11 +1,11 @@
 import { addDays } from '@optical-shop/domain/days';
 import { foldText } from '@optical-shop/domain/folding';
-import { phoneKey } from '../customers/phones';
+import { customerRow } from '../customers/rows';
 import type { CustomerRow } from '../customers/tables';
+import { doctorKeys } from '../doctors/rows';
 import type { DoctorRow } from '../doctors/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
-import { nameKeys } from './keys';
 import { NAME_STOCKS, nameIn, OTHER_SCRIPTS, someHousehold, type Household } from './names';
 import type { Examination } from './sight';
 
@@ -42,15 +42,17 @@ export function addDoctors(books: Books, count: number): DoctorRow[] {
   const { chance, calendar, shop_id } = books;
   return Array.from({ length: count }, (_, index) => {
     const name = `Dr ${nameIn(chance, someHousehold(chance, NAME_STOCKS), chance.happens(0.5))}`;
-    const phone = samplePhone(900_000 + index);
+    const details = {
+      name,
+      clinic: chance.pick(CLINICS),
+      phone: samplePhone(900_000 + index),
+      registration_no: `MC-${chance.between(10_000, 99_999)}`,
+    };
     const doctor: DoctorRow = {
       id: books.idAt(calendar.opening),
       shop_id,
-      name,
-      ...nameKeys(name, phone),
-      clinic: chance.pick(CLINICS),
-      phone,
-      registration_no: `MC-${chance.between(10_000, 99_999)}`,
+      ...details,
+      ...doctorKeys(details, COUNTRY),
       commission_pct: chance.pick([0, 5, 5, 7.5, 10, 12.5]),
       active: 1,
       created_at: calendar.opening.instant,
@@ -72,25 +74,17 @@ export function newPatron(books: Books, known: readonly Patron[], moment: Moment
   const phone = contact?.row.phone ?? samplePhone(known.length + 1);
   const age = contact ? chance.between(6, 30) : chance.between(19, 84);
   const birthDate = addDays(moment.day, -age * 365 - chance.between(0, 364));
-  const row: CustomerRow = {
-    id: books.idAt(moment),
-    shop_id,
+  const entry = { id: books.idAt(moment), shop_id, created_at: moment.instant, new_on: moment.day };
+  const fields = {
     name,
-    ...nameKeys(name, phone),
-    phone: contact ? null : phone,
-    phone_key: contact ? null : phoneKey(phone, COUNTRY),
+    phone,
     contact_id: contact?.row.id ?? null,
     email: !contact && chance.happens(0.6) ? `${mailbox(name)}${known.length}@example.com` : null,
     birth_date: chance.happens(0.8) ? birthDate : null,
     gender: chance.happens(0.7) ? (isWoman ? 'female' : 'male') : null,
     notes: chance.happens(0.06) ? chance.pick(NOTES) : null,
-    eye_test_due: null,
-    active: 1,
-    new_on: moment.day,
-    created_at: moment.instant,
-    updated_at: moment.instant,
   };
-  return { row, household, birthDate };
+  return { row: customerRow(entry, fields, COUNTRY), household, birthDate };
 }
 
 function mailbox(name: string): string {

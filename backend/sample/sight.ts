@@ -1,10 +1,9 @@
 import { addDays, daysBetween } from '@optical-shop/domain/days';
-import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import { eyeTestDue, type PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import type { DoctorRow } from '../doctors/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import type { Chance } from './chance';
-import { eyeTestDue } from './keys';
 import type { Patron } from './people';
 
 interface EyeSight {

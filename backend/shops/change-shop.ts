@@ -1,6 +1,7 @@
 import { decimalsOf, MAX_AMOUNT } from '@optical-shop/domain/money';
 import type { Shop, ShopChange } from '@optical-shop/domain/shops';
 import { sql, type RawBuilder } from 'kysely';
+import { rekeyPhones } from '../customers/rekey-phones';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from './lock-shop';
@@ -20,6 +21,7 @@ export async function changeShop(scope: Scope, { logo, ...change }: ShopChange):
     .set({ name: before.name, ...change })
     .where('id', '=', before.id)
     .execute();
+  if (after.country !== before.country) await rekeyPhones(scope, after.country);
   if (logo !== undefined) after.logo_url = await replaceLogo(scope.db, before.id, logo);
   return after;
 }

@@ -1,6 +1,64 @@
 export const customerMessages = {
+  phone_without_digits: {
+    en: 'Enter a phone number, with its digits',
+    es: 'Escribe un teléfono, con sus dígitos',
+  },
+  phone_or_contact: {
+    en: 'Give a phone or a family contact, not both',
+    es: 'Indica un teléfono o un familiar de contacto, no ambos',
+  },
+  duplicate_phone: {
+    en: '{name} already has this phone',
+    es: '{name} ya tiene este teléfono',
+  },
+  phones_would_clash: {
+    en: 'In this country {name} and {other} would have the same phone. Change one of them first',
+    es: 'En este país, {name} y {other} tendrían el mismo teléfono. Cambia primero uno de los dos',
+  },
+  own_contact: {
+    en: 'A customer cannot be their own family contact',
+    es: 'Un cliente no puede ser su propio familiar de contacto',
+  },
+  has_family: {
+    en: 'Family members use the phone of {name}. Give them a phone of their own first',
+    es: 'Hay familiares que usan el teléfono de {name}. Dales primero un teléfono propio',
+  },
+  has_orders: {
+    en: '{name} is on orders and cannot be deleted. Deactivate instead',
+    es: '{name} figura en pedidos y no se puede eliminar. Puedes desactivar su ficha',
+  },
+  prescription_has_orders: {
+    en: 'An order uses this prescription, so it cannot be deleted',
+    es: 'Un pedido usa esta receta, así que no se puede eliminar',
+  },
+  figure_out_of_range: {
+    en: 'Must be from {least} to {most}',
+    es: 'Debe estar entre {least} y {most}',
+  },
   axis_required: {
     en: 'AXIS is required when CYL is not zero',
     es: 'El EJE es obligatorio si el CIL no es cero',
+  },
+  both_eyes_blank: {
+    en: 'Enter a power for at least one eye',
+    es: 'Escribe la graduación de al menos un ojo',
+  },
+  bad_eye_pd: {
+    en: 'Use 20 to 40 in halves for one eye, or 40 to 80 for both',
+    es: 'Usa de 20 a 40, en medios, para un ojo, o de 40 a 80 para ambos',
+  },
+  pd_given_twice: {
+    en: 'The other box holds the PD for both eyes. Leave this one empty',
+    es: 'La otra casilla ya tiene la DP de ambos ojos. Deja esta vacía',
+  },
+  pd_not_the_sum: {
+    en: 'The PD for both eyes does not match the right and left PD',
+    es: 'La DP de ambos ojos no coincide con la derecha y la izquierda',
+  },
+  base_required: { en: 'Choose the prism’s base', es: 'Elige la base del prisma' },
+  prism_required: { en: 'Enter the prism’s amount', es: 'Escribe el valor del prisma' },
+  expiry_before_date: {
+    en: 'The expiry is before the prescription’s date',
+    es: 'La caducidad es anterior a la fecha de la receta',
   },
 };

@@ -1,0 +1,86 @@
+import type { Customer, CustomerListQuery, CustomerProfile } from '@optical-shop/domain/customers';
+import type { Page } from '@optical-shop/domain/fields';
+import { sql } from 'kysely';
+import { fetchPage, type Ordering } from '../db/paging';
+import { ofShop } from '../db/scoping';
+import { found } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import { e164Of } from './phones';
+import { customerMatches } from './search';
+
+export const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
+
+/** Pages through an index alone, then reads the rows of that one page. */
+export async function listCustomers(
+  scope: Scope,
+  query: CustomerListQuery,
+): Promise<Page<Customer>> {
+  const { db, shop, today } = scope;
+  let matching = db
+    .selectFrom('customers')
+    .select(['sort_key', 'id'])
+    .where('shop_id', '=', shop.id);
+  if (query.q) matching = matching.where(customerMatches(query.q, shop.country));
+  if (!query.inactive) matching = matching.where('active', '=', 1);
+  if (query.eye_test_due) matching = matching.where('eye_test_due', '<=', today);
+  const { items, next_cursor } = await fetchPage(matching, A_TO_Z, query);
+  const ids = items.map(({ id }) => id);
+  return { items: ids.length > 0 ? await readCustomers(scope, ids) : [], next_cursor };
+}
+
+export async function readProfile(scope: Scope, id: string): Promise<CustomerProfile> {
+  const customer = found((await readCustomers(scope, [id]))[0]);
+  const holder = customer.contact_id ?? id;
+  const others = await scope.db
+    .selectFrom('customers')
+    .select(['id', 'name', 'contact_id', 'active'])
+    .where((row) => row.or([row('id', '=', holder), row('contact_id', '=', holder)]))
+    .where('id', '!=', id)
+    .orderBy(sql`contact_id is not null`)
+    .orderBy('sort_key')
+    .execute();
+  return { ...customer, family: others.map((row) => ({ ...row, active: row.active === 1 })) };
+}
+
+async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Customer[]> {
+  const rows = await db
+    .selectFrom('customers')
+    .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
+    .selectAll('customers')
+    .select(['contacts.phone as contact_phone', 'contacts.phone_key as contact_key'])
+    .where('customers.id', 'in', ids)
+    .where(ofShop(shop.id, 'customers.shop_id'))
+    .orderBy('customers.sort_key')
+    .orderBy('customers.id')
+    .execute();
+  const sums = await db
+    .selectFrom('orders')
+    .select(({ fn, eb }) => [
+      'customer_id',
+      fn.countAll<number>().filterWhere('segment', '!=', 'cancelled').as('order_count'),
+      fn
+        .sum<number | null>(eb('total', '-', eb.ref('returned')))
+        .filterWhere('segment', '!=', 'cancelled')
+        .as('total_spent'),
+      fn.sum<number>('balance').as('balance_due'),
+    ])
+    .where('customer_id', 'in', ids)
+    .where(ofShop(shop.id))
+    .groupBy('customer_id')
+    .execute();
+
+  const sumsOf = new Map(sums.map((row) => [row.customer_id, row]));
+  return rows.map((row) => {
+    const orders = sumsOf.get(row.id);
+    return {
+      ...row,
+      phone: row.phone ?? row.contact_phone ?? '',
+      phone_e164: e164Of(row.phone_key ?? row.contact_key),
+      active: row.active === 1,
+      has_orders: orders !== undefined,
+      order_count: orders?.order_count ?? 0,
+      total_spent: orders?.total_spent ?? 0,
+      balance_due: orders?.balance_due ?? 0,
+    };
+  });
+}

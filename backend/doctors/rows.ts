@@ -1,0 +1,17 @@
+import { phoneKeys } from '../customers/phones';
+import { foldedKey } from '../db/searching';
+import type { DoctorRow } from './tables';
+
+/** A doctor is found by name, clinic, registration number or phone. */
+export function doctorKeys(
+  doctor: Pick<DoctorRow, 'name' | 'clinic' | 'phone' | 'registration_no'>,
+  country: string,
+): Pick<DoctorRow, 'sort_key' | 'search_key'> {
+  const { name, clinic, registration_no, phone } = doctor;
+  const words = foldedKey([name, clinic, registration_no].join(' '), 500);
+  return {
+    // Otherwise most of the list would stand under D.
+    sort_key: foldedKey(name).replace(/^(?:dra?|prof)(?:\. ?| )(?=\S)/, ''),
+    search_key: phone ? `${words} ${phoneKeys(phone, country).spellings}` : words,
+  };
+}

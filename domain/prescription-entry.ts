@@ -1,0 +1,128 @@
+import { z } from 'zod';
+import { anyText, day, id, optional } from './fields';
+import { because, type MessageKey } from './messages';
+import {
+  BLANK_REFRACTION,
+  isEyeBlank,
+  PRISM_BASES,
+  SIDES,
+  type PrescriptionValues,
+  type Refraction,
+} from './prescriptions';
+
+/** Each figure's least and greatest value, and its step. */
+export const RANGES = {
+  sph: [-30, 30, 0.25],
+  cyl: [-10, 10, 0.25],
+  axis: [0, 180, 1],
+  add: [0, 4, 0.25],
+  prism: [0, 20, 0.25],
+  eye_pd: [20, 40, 0.5],
+  pd: [40, 80, 0.1],
+} as const;
+export type FigureKind = keyof typeof RANGES;
+
+function inRange(kind: FigureKind): z.ZodNumber {
+  const [least, most, step] = RANGES[kind];
+  const signed = (limit: number): string => (least < 0 && limit > 0 ? '+' : '') + String(limit);
+  const limits = { least: signed(least).replace('-', '−'), most: signed(most) };
+  // Tenths are not exact in binary, so the steps are counted in hundredths.
+  const isOnStep = (value: number): boolean =>
+    Number(value.toFixed(2)) === value && Math.round(value * 100) % (step * 100) === 0;
+  return z
+    .number()
+    .refine((value) => value >= least && value <= most, because('figure_out_of_range', limits))
+    .refine(isOnStep, step === 1 ? because('not_whole') : because('in_steps', { step }));
+}
+
+const checks = {
+  sph: inRange('sph'),
+  cyl: inRange('cyl'),
+  axis: inRange('axis'),
+  add: inRange('add'),
+  prism: inRange('prism'),
+  eye_pd: inRange('eye_pd'),
+  pd: inRange('pd'),
+};
+
+export function fitsRange(kind: FigureKind, value: number): boolean {
+  return checks[kind].safeParse(value).success;
+}
+
+const eyePdBox = z
+  .number()
+  .refine((value) => fitsRange('eye_pd', value) || fitsRange('pd', value), because('bad_eye_pd'));
+
+const entryFields = z.object({
+  date: day,
+  expires_on: optional(day),
+  doctor_id: optional(id),
+  r_sph: optional(checks.sph),
+  r_cyl: optional(checks.cyl),
+  r_axis: optional(checks.axis),
+  r_add: optional(checks.add),
+  r_pd: optional(eyePdBox),
+  r_prism: optional(checks.prism),
+  r_base: optional(z.enum(PRISM_BASES)),
+  l_sph: optional(checks.sph),
+  l_cyl: optional(checks.cyl),
+  l_axis: optional(checks.axis),
+  l_add: optional(checks.add),
+  l_pd: optional(eyePdBox),
+  l_prism: optional(checks.prism),
+  l_base: optional(z.enum(PRISM_BASES)),
+  pd: optional(checks.pd),
+  near_pd: optional(checks.pd),
+  notes: optional(anyText(2000).trim()),
+});
+
+export const prescriptionChangeSchema = entryFields.partial();
+export type PrescriptionChange = z.output<typeof prescriptionChangeSchema>;
+export type PrescriptionEntry = PrescriptionValues & { doctor_id: string | null };
+
+const NOTHING_ENTERED = { ...BLANK_REFRACTION, expires_on: null, doctor_id: null, notes: null };
+
+/** A whole prescription, with every blank as null and the PD settled. */
+export const newPrescriptionSchema = entryFields.transform((typed, context): PrescriptionEntry => {
+  const given = Object.entries(typed).filter(([, value]) => value !== undefined);
+  const entry = { ...NOTHING_ENTERED, date: typed.date, ...Object.fromEntries(given) };
+  for (const [field, key] of contradictions(entry)) {
+    context.addIssue({ code: 'custom', path: [field], ...because(key) });
+  }
+  return { ...entry, ...settledPd(entry) };
+});
+
+type Pds = Pick<Refraction, 'r_pd' | 'l_pd' | 'pd'>;
+const isWholePd = (figure: number | null): figure is number => figure !== null && figure > 40;
+
+/** A figure above 40 in an eye's box is the one for both eyes; two halves add up to it. */
+export function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
+  const whole = [r_pd, l_pd].find(isWholePd);
+  if (whole !== undefined) return { r_pd: null, l_pd: null, pd: whole };
+  return { r_pd, l_pd, pd: r_pd !== null && l_pd !== null ? r_pd + l_pd : pd };
+}
+
+function contradictions(entry: PrescriptionEntry): [keyof PrescriptionEntry, MessageKey][] {
+  const { r_pd, l_pd, pd } = entry;
+  const mixesPds = r_pd !== null && l_pd !== null && r_pd !== l_pd && [r_pd, l_pd].some(isWholePd);
+  const rules: [boolean, keyof PrescriptionEntry, MessageKey][] = [
+    [SIDES.every((side) => isEyeBlank(entry, side)), 'r_sph', 'both_eyes_blank'],
+    [mixesPds, isWholePd(r_pd) ? 'l_pd' : 'r_pd', 'pd_given_twice'],
+    [pd !== null && pd !== settledPd(entry).pd, 'pd', 'pd_not_the_sum'],
+    [
+      entry.expires_on !== null && entry.expires_on < entry.date,
+      'expires_on',
+      'expiry_before_date',
+    ],
+  ];
+  for (const side of SIDES) {
+    const [prism, base] = [entry[`${side}_prism`], entry[`${side}_base`]];
+    const lacksAxis = Boolean(entry[`${side}_cyl`]) && entry[`${side}_axis`] === null;
+    rules.push(
+      [lacksAxis, `${side}_axis`, 'axis_required'],
+      [Boolean(prism) && base === null, `${side}_base`, 'base_required'],
+      [prism === null && base !== null, `${side}_prism`, 'prism_required'],
+    );
+  }
+  return rules.filter(([broken]) => broken).map(([, field, key]) => [field, key]);
+}
