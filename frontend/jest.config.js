@@ -7,10 +7,13 @@ function projectFor(platform) {
     cacheDirectory: join(__dirname, '../.cache/jest'),
     testEnvironment: '<rootDir>/testing/environment.js',
     setupFilesAfterEnv: ['<rootDir>/testing/device.tsx', '<rootDir>/testing/lifecycle.ts'],
-    // Published as an ES module only.
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
-      pattern.replace('(?!(', '(?!(country-to-currency|'),
-    ),
+    transformIgnorePatterns: [
+      // Published as an ES module only.
+      ...preset.transformIgnorePatterns.map((pattern) =>
+        pattern.replace('(?!(', '(?!(country-to-currency|'),
+      ),
+      'testing/environment',
+    ],
     modulePathIgnorePatterns: ['<rootDir>/dist'],
     moduleNameMapper: { ...preset.moduleNameMapper, '\\.css$': '<rootDir>/testing/no-styles.js' },
   };

@@ -13,7 +13,7 @@ async function startReceiver() {
     bodies.push(await text(request));
     reply.setHeader('connection', 'close').end('{}');
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, '127.0.0.1').unref(), 'listening');
   process.env.EXPO_PUBLIC_SENTRY_DSN = `http://key@127.0.0.1:${server.address().port}/1`;
   return { bodies, stop: () => once(server.close(), 'close') };
 }

@@ -7,14 +7,7 @@ const ERROR_CATCHERS = ['ReactNativeErrorHandlers', 'GlobalHandlers', 'Dedupe'];
 let capture: ((error: unknown) => unknown) | undefined;
 
 /** The kind of error and where in the code. Its message could quote a customer, so it stays here. */
-function bareReport({
-  event_id,
-  timestamp,
-  platform,
-  release,
-  level,
-  exception,
-}: ErrorEvent): ErrorEvent {
+function bareReport({ event_id, timestamp, release, level, exception }: ErrorEvent): ErrorEvent {
   const values = exception?.values?.map(({ type, stacktrace }) => ({
     type,
     stacktrace: {
@@ -27,7 +20,15 @@ function bareReport({
       })),
     },
   }));
-  return { type: undefined, event_id, timestamp, platform, release, level, exception: { values } };
+  return {
+    type: undefined,
+    event_id,
+    timestamp,
+    platform: 'javascript',
+    release,
+    level,
+    exception: { values },
+  };
 }
 
 /** Off unless the app was built with a DSN. Sentry is large, so it loads after the app does. */
