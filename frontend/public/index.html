@@ -33,6 +33,8 @@
       :is(#root, [aria-modal]) :placeholder-shown {
         color: #4b5563;
       }
+      /* Scrolling to a field also shows its label above and its error below. */
+      input, textarea, select { scroll-margin: 32px 0 64px; }
     </style>
   </head>
   <body>
