@@ -10,6 +10,9 @@ export type ReportName = (typeof REPORT_NAMES)[number];
 
 const LONGEST_RANGE = 3700;
 
+/** How many rows the JSON of a long report holds. Its totals and its CSV cover them all. */
+export const TOP_ROWS = 100;
+
 /** Both days count, and both are the shop's. */
 export const dayRangeSchema = z
   .object({ from: day, to: day })

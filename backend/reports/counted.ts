@@ -39,6 +39,3 @@ export function totalsOf<Column extends string>(
   const totals = columns.map((column) => [column, sumOf(rows.map((row) => row[column]))]);
   return Object.fromEntries(totals) as Record<Column, number>;
 }
-
-/** How many rows the JSON of a long report holds. Its totals and its CSV cover them all. */
-export const TOP_ROWS = 100;

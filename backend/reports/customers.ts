@@ -1,11 +1,11 @@
 import { addDays } from '@optical-shop/domain/days';
-import type { CustomersReport, DayRange } from '@optical-shop/domain/reports';
+import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import { count, sum } from '../db/sums';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
-import { ordersMade, returnsMade, TOP_ROWS, within } from './counted';
+import { ordersMade, returnsMade, within } from './counted';
 
 type Spender = CustomersReport['rows'][number];
 type Spend = Omit<Spender, 'name'>;

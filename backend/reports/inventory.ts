@@ -1,13 +1,18 @@
 import type { Page } from '@optical-shop/domain/fields';
 import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
-import type { DayRange, InventoryReport, InventoryReportQuery } from '@optical-shop/domain/reports';
+import {
+  TOP_ROWS,
+  type DayRange,
+  type InventoryReport,
+  type InventoryReportQuery,
+} from '@optical-shop/domain/reports';
 import { sql, type SelectQueryBuilder } from 'kysely';
 import type { Bit } from '../db/columns';
 import { fetchPage, type Ordering } from '../db/paging';
 import { count, sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
-import { TOP_ROWS, totalsOf, within } from './counted';
+import { totalsOf, within } from './counted';
 
 type ReportRow = InventoryReport['rows'][number];
 type Figures = Omit<ReportRow, 'low_stock'> &

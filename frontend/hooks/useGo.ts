@@ -16,6 +16,11 @@ export function useGo(): (address: Address) => void {
   );
 }
 
+/** Opens a record above this screen and not in its place, so that Back returns here. */
+export function goOver(address: Address): void {
+  router.push(address);
+}
+
 /** After a reload or a link there is nothing to go back to, and Home stands in. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();

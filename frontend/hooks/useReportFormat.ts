@@ -17,6 +17,8 @@ export interface ReportFormat extends ShopFormat {
   count: (count: number) => string;
   /** 0.125 is 12.5%. */
   percent: (fraction: number) => string;
+  /** A commission rate, with every decimal that it has. */
+  rate: (percent: number) => string;
   /** An amount without decimals, as an axis shows it. */
   roundMoney: (amount: number) => string;
   /** How many minor units make a whole one. */
@@ -42,6 +44,7 @@ function extend(shop: ShopFormat, calendar: string): ReportFormat {
     wholeUnit,
     count: (count) => counts.format(count),
     percent: (fraction) => percents.format(fraction),
+    rate: (percent) => `${counts.format(percent)}%`,
     roundMoney: (amount) => wholes.format(amount / wholeUnit),
     dayAs(style, plainDay) {
       days[style] ??= new Intl.DateTimeFormat(calendar, { ...DAY_STYLES[style], timeZone: 'UTC' });

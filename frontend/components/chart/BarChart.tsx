@@ -18,15 +18,16 @@ interface Props {
   empty: string;
   unit?: 'money' | 'count';
   tone?: Tone;
-  /** For a ranking of names. */
+  /** For a ranking of names, of which the first ten are drawn. */
   sideways?: boolean;
 }
 
 const STEPS = 4;
+const RANKED = 10;
 
 export function BarChart({
   title,
-  bars,
+  bars: all,
   empty,
   unit = 'money',
   tone = 'emerald',
@@ -36,6 +37,7 @@ export function BarChart({
   const format = useReportFormat();
   const [width, setWidth] = useState(0);
   const [chosenKey, choose] = useState<string>();
+  const bars = sideways ? all.slice(0, RANKED) : all;
 
   if (bars.every(({ value }) => value === 0)) {
     return (

@@ -1,0 +1,3 @@
+import { ReportsPage } from '../components/reports/ReportsPage';
+
+export default ReportsPage;

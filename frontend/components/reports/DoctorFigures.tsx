@@ -1,0 +1,105 @@
+import type { DayRange } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReport } from '../../hooks/reports';
+import { goOver } from '../../hooks/useGo';
+import { usePlace } from '../../hooks/usePlace';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { addresses } from '../../utils/addresses';
+import { BarChart } from '../chart/BarChart';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { FigureTile } from '../ui/FigureTile';
+import { NotLoaded } from '../ui/Loaded';
+import { ExportButton } from './ExportButton';
+import { Note } from './Note';
+import { StatementDialog } from './StatementDialog';
+import { Table } from './Table';
+
+export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
+  const { t } = useTranslation();
+  const query = useReport('doctors', range);
+  const { money, count } = useReportFormat();
+  const [{ doctor }, setPlace] = usePlace('reports');
+  if (!query.data) return <NotLoaded query={query} />;
+  const { rows, totals } = query.data;
+  const title = t('reports.doctors.chart');
+  const bars = rows.map(({ doctor_id, name, revenue, orders }) => ({
+    key: doctor_id,
+    name,
+    value: revenue,
+    detail: t('reports.orderCount', { count: orders }),
+  }));
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <FigureTile
+          icon="receipt-outline"
+          tone="blue"
+          label={t('reports.doctors.referred')}
+          value={count(totals.orders)}
+        />
+        <FigureTile
+          icon="trending-up"
+          tone="emerald"
+          label={t('reports.revenue')}
+          value={money(totals.revenue)}
+        />
+        <FigureTile
+          icon="medkit-outline"
+          tone="violet"
+          label={t('reports.doctors.commission')}
+          value={money(totals.commission)}
+        />
+      </View>
+      <Note>{t('reports.doctors.note')}</Note>
+      <Card title={title}>
+        <BarChart
+          sideways
+          tone="violet"
+          title={title}
+          bars={bars}
+          empty={t('reports.doctors.none')}
+        />
+      </Card>
+      <Card
+        title={t('reports.doctors.table')}
+        action={<ExportButton name="doctors" range={range} />}
+      >
+        <Table
+          title={t('reports.doctors.table')}
+          subject={{ heading: t('reports.doctors.doctor'), name: ({ name }) => name }}
+          columns={[
+            { heading: t('reports.orders'), of: 'orders', show: count },
+            { heading: t('reports.revenue'), of: 'revenue', show: money },
+            { heading: t('reports.doctors.commission'), of: 'commission', show: money },
+          ]}
+          rows={rows}
+          totals={totals}
+          empty={t('reports.doctors.none')}
+          onOpen={({ doctor_id }) =>
+            goOver(addresses.customers({ view: 'doctors', id: doctor_id }))
+          }
+          action={({ doctor_id, name }) => (
+            <Button
+              kind="plain"
+              tone="violet"
+              icon="document-text-outline"
+              label={t('reports.statement.title')}
+              accessibilityLabel={t('reports.statement.of', { name })}
+              onPress={() => setPlace({ doctor: doctor_id })}
+            />
+          )}
+        />
+      </Card>
+      {doctor && (
+        <StatementDialog
+          doctorId={doctor}
+          range={range}
+          onClose={() => setPlace({ doctor: undefined })}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { SalesReport } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOrderList } from '../../hooks/orders';
+import { goOver } from '../../hooks/useGo';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { addresses } from '../../utils/addresses';
+import { Dialog } from '../ui/Dialog';
+import { NotLoaded } from '../ui/Loaded';
+import { restOf, Table } from './Table';
+
+interface Props {
+  sales: SalesReport['rows'][number];
+  onClose: () => void;
+}
+
+/** The orders behind a day's revenue, whichever segment of the Orders tab they are in by now. */
+export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money, dayAs } = useReportFormat();
+  const { items, query } = useOrderList({ from: sales.day, to: sales.day });
+  const title = dayAs('withWeekday', sales.day);
+  return (
+    <Dialog wide title={title} onClose={onClose}>
+      {query.data ? (
+        <Table
+          title={title}
+          subject={{
+            heading: t('reports.sales.order'),
+            name: ({ order_no }) => order_no,
+            detail: ({ customer_name, status }) =>
+              `${customer_name} · ${t(`common.statuses.${status}`)}`,
+          }}
+          columns={[
+            { heading: t('reports.revenue'), of: 'total', show: money },
+            { heading: t('reports.sales.outstanding'), of: 'balance', show: money },
+          ]}
+          rows={items.filter(({ status }) => status !== 'cancelled')}
+          totals={{ total: sales.revenue, balance: sales.outstanding }}
+          more={restOf(query, sales.orders)}
+          empty={t('reports.sales.noOrders')}
+          onOpen={({ id, status }) => {
+            onClose();
+            goOver(
+              addresses.orders({ id, segment: status === 'delivered' ? 'completed' : 'pending' }),
+            );
+          }}
+        />
+      ) : null}
+      {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}
+    </Dialog>
+  );
+}

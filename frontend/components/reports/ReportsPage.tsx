@@ -1,0 +1,57 @@
+import { describeIssue } from '@optical-shop/domain/messages';
+import { dayRangeSchema, REPORT_NAMES } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '../../hooks/useGo';
+import { useLanguage } from '../../hooks/useLanguage';
+import { usePlace } from '../../hooks/usePlace';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { rangesUpTo } from '../../utils/day-ranges';
+import { Screen } from '../shared/Screen';
+import { Notice } from '../ui/Notice';
+import { CustomerFigures } from './CustomerFigures';
+import { DoctorFigures } from './DoctorFigures';
+import { RangeChoice } from './RangeChoice';
+import { ReportCards } from './ReportCards';
+import { SalesFigures } from './SalesFigures';
+import { StockFigures } from './StockFigures';
+
+const FIGURES = {
+  sales: SalesFigures,
+  inventory: StockFigures,
+  doctors: DoctorFigures,
+  customers: CustomerFigures,
+};
+
+export function ReportsPage(): ReactElement {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const format = useReportFormat();
+  const [place, setPlace] = usePlace('reports');
+  const name = REPORT_NAMES.find((known) => known === place.name) ?? 'sales';
+  const { month } = rangesUpTo(format.today());
+  const { data: range, error } = dayRangeSchema.safeParse(
+    { from: place.from ?? month.from, to: place.to ?? month.to },
+    { error: (issue) => describeIssue(issue, language) },
+  );
+  const Figures = FIGURES[name];
+  return (
+    <Screen
+      title={t('common.menu.reports')}
+      subtitle={range && format.range(range)}
+      tone="emerald"
+      onBack={goBack}
+      scroll
+    >
+      <RangeChoice range={range} onPick={setPlace} />
+      {range ? (
+        <>
+          <ReportCards range={range} open={name} onOpen={(next) => setPlace({ name: next })} />
+          <Figures key={`${range.from} ${range.to}`} range={range} />
+        </>
+      ) : (
+        <Notice message={error.issues[0]?.message ?? ''} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,136 @@
+import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useReport } from '../../hooks/reports';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { Card } from '../ui/Card';
+import { Columns } from '../ui/Columns';
+import { FigureTile } from '../ui/FigureTile';
+import { LabelValue } from '../ui/LabelValue';
+import { NotLoaded } from '../ui/Loaded';
+import { Breakdown } from './Breakdown';
+import { Change } from './Change';
+import { ExportButton } from './ExportButton';
+import { Note } from './Note';
+import { OrdersOfDay } from './OrdersOfDay';
+import { SalesOverTime } from './SalesOverTime';
+import { Table } from './Table';
+
+export function SalesFigures({ range }: { range: DayRange }): ReactElement {
+  const { t } = useTranslation();
+  const query = useReport('sales', range);
+  const { money, count, dayAs } = useReportFormat();
+  const [opened, setOpened] = useState<string>();
+  const report = query.data;
+  if (!report) return <NotLoaded query={query} />;
+  const { rows, totals, methods, discounts, tax } = report;
+  const openedDay = rows.find(({ day }) => day === opened);
+  const busyDays = rows.filter(({ day: _day, ...figures }) => Object.values(figures).some(Boolean));
+  return (
+    <>
+      <SalesTiles report={report} />
+      <SalesOverTime days={rows} />
+      <Columns>
+        <Breakdown
+          title={t('reports.sales.methods')}
+          parts={methods.map(({ method, collected }) => ({
+            label: t(`common.methods.${method}`),
+            amount: collected,
+            tone: 'indigo',
+          }))}
+        />
+        <Card title={t('reports.sales.makeUp')} className="gap-1">
+          <LabelValue
+            label={t('reports.sales.beforeDiscounts')}
+            value={money(totals.revenue - tax + discounts)}
+          />
+          <LabelValue label={t('reports.sales.discounts')} value={money(0 - discounts)} />
+          <LabelValue label={t('reports.sales.tax')} value={money(tax)} />
+          <LabelValue
+            label={t('reports.revenue')}
+            value={money(totals.revenue)}
+            tone="emerald"
+            strong
+          />
+          <View className="my-1 h-px bg-gray-200" />
+          <LabelValue label={t('reports.sales.returned')} value={money(totals.returned)} />
+          <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
+        </Card>
+      </Columns>
+      <Card title={t('reports.sales.table')} action={<ExportButton name="sales" range={range} />}>
+        <Table
+          title={t('reports.sales.table')}
+          subject={{
+            heading: t('reports.sales.day'),
+            name: ({ day }) => dayAs('withWeekday', day),
+          }}
+          columns={[
+            { heading: t('reports.orders'), of: 'orders', show: count },
+            { heading: t('reports.revenue'), of: 'revenue', show: money },
+            { heading: t('reports.sales.returned'), of: 'returned', show: money },
+            { heading: t('reports.sales.collected'), of: 'collected', show: money },
+            { heading: t('reports.sales.refunded'), of: 'refunded', show: money },
+            { heading: t('reports.sales.outstanding'), of: 'outstanding', show: money },
+          ]}
+          rows={busyDays.reverse()}
+          totals={totals}
+          empty={t('reports.sales.none')}
+          onOpen={({ day }) => setOpened(day)}
+        />
+      </Card>
+      {openedDay && <OrdersOfDay sales={openedDay} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}
+
+function SalesTiles({ report }: { report: SalesReport }): ReactElement {
+  const { t } = useTranslation();
+  const { money, count, range } = useReportFormat();
+  const { totals, previous, average_order } = report;
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <FigureTile
+          icon="trending-up"
+          tone="emerald"
+          label={t('reports.revenue')}
+          value={money(totals.revenue)}
+        >
+          <Change now={totals.revenue} before={previous.revenue} />
+        </FigureTile>
+        <FigureTile
+          icon="receipt-outline"
+          tone="blue"
+          label={t('reports.orders')}
+          value={count(totals.orders)}
+        >
+          <Change now={totals.orders} before={previous.orders} />
+        </FigureTile>
+        <FigureTile
+          icon="calculator-outline"
+          tone="violet"
+          label={t('reports.sales.average')}
+          value={money(average_order)}
+        >
+          <Change now={average_order} before={previous.average_order} />
+        </FigureTile>
+        <FigureTile
+          icon="cash-outline"
+          tone="indigo"
+          label={t('reports.sales.collected')}
+          value={money(totals.collected)}
+        >
+          <Change now={totals.collected} before={previous.collected} />
+        </FigureTile>
+        <FigureTile
+          icon="hourglass-outline"
+          tone="orange"
+          label={t('reports.sales.outstanding')}
+          value={money(totals.outstanding)}
+        />
+      </View>
+      <Note>{t('reports.sales.comparedWith', { range: range(previous) })}</Note>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import type { DayRange, Statement } from '@optical-shop/domain/reports';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStatement } from '../../hooks/reports';
+import { goOver } from '../../hooks/useGo';
+import { usePaper } from '../../hooks/usePaper';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { printHtml, shareAsPdf } from '../../services/printing';
+import { showFailure } from '../../services/toasts';
+import { addresses } from '../../utils/addresses';
+import { entryName, statementPage } from '../../utils/documents/statement';
+import { Button } from '../ui/Button';
+import { Dialog } from '../ui/Dialog';
+import { LabelValue } from '../ui/LabelValue';
+import { Loaded } from '../ui/Loaded';
+import { ExportButton } from './ExportButton';
+import { Table } from './Table';
+
+interface Props {
+  doctorId: string;
+  range: DayRange;
+  onClose: () => void;
+}
+
+export function StatementDialog({ doctorId, range, onClose }: Props): ReactElement {
+  const { t } = useTranslation();
+  const format = useReportFormat();
+  const { money, day, rate } = format;
+  const query = useStatement(doctorId, range);
+  const title = query.data
+    ? t('reports.statement.of', { name: query.data.doctor.name })
+    : t('reports.statement.title');
+  return (
+    <Dialog
+      wide
+      title={title}
+      onClose={onClose}
+      footer={query.data && <Handover statement={query.data} range={range} />}
+    >
+      <Loaded query={query}>
+        {({ rows, rates, totals }) => (
+          <>
+            <View className="gap-1">
+              <LabelValue label={t('common.range.title')} value={format.range(range)} />
+              {rates.map(({ commission_pct, revenue, commission }) => (
+                <LabelValue
+                  key={commission_pct}
+                  label={t('reports.statement.atRate', {
+                    rate: rate(commission_pct),
+                    revenue: money(revenue),
+                  })}
+                  value={money(commission)}
+                />
+              ))}
+              <LabelValue
+                label={t('reports.doctors.commission')}
+                value={money(totals.commission)}
+                tone="violet"
+                strong
+              />
+            </View>
+            <Table
+              title={title}
+              subject={{
+                heading: t('reports.sales.order'),
+                name: (row) => entryName(t, row),
+                detail: (row) => day(row.day),
+              }}
+              columns={[
+                { heading: t('reports.statement.amount'), of: 'amount', show: money },
+                { heading: t('reports.statement.rate'), of: 'commission_pct', show: rate },
+              ]}
+              rows={rows}
+              totals={{ amount: totals.revenue }}
+              empty={t('reports.doctors.none')}
+              onOpen={({ order_id }) => {
+                onClose();
+                goOver(addresses.orders({ id: order_id }));
+              }}
+            />
+          </>
+        )}
+      </Loaded>
+    </Dialog>
+  );
+}
+
+function Handover({ statement, range }: { statement: Statement; range: DayRange }): ReactElement {
+  const { t } = useTranslation();
+  const paper = { ...usePaper(), ...useReportFormat() };
+  const page = (): string => statementPage(paper, statement, range);
+  const fileName = `statement-${range.from}-${range.to}.pdf`;
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      <ExportButton name="doctors" range={range} doctorId={statement.doctor.id} className="grow" />
+      <Button
+        kind="outline"
+        tone="emerald"
+        icon="share-outline"
+        label={t('reports.statement.share')}
+        onPress={() => void shareAsPdf(page(), fileName).catch(showFailure)}
+        className="grow"
+      />
+      <Button
+        tone="emerald"
+        icon="print"
+        label={t('reports.statement.print')}
+        onPress={() => void printHtml(page()).catch(showFailure)}
+        className="grow"
+      />
+    </View>
+  );
+}

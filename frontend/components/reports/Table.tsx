@@ -1,0 +1,150 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import type { Paged } from '../../hooks/usePagedList';
+import { useReportFormat } from '../../hooks/useReportFormat';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
+import { TableRow, type Cell } from './TableRow';
+
+type Figure<Row> = { [Key in keyof Row]: Row[Key] extends number ? Key : never }[keyof Row];
+
+export interface Column<Row> {
+  heading: string;
+  of: Figure<Row>;
+  show: (figure: number) => string;
+}
+
+interface Props<Row> {
+  title: string;
+  /** The first column, which says what each row is. */
+  subject: { heading: string; name: (row: Row) => string; detail?: (row: Row) => string };
+  columns: Column<Row>[];
+  rows: readonly Row[];
+  totals?: Partial<Record<Figure<Row>, number>>;
+  empty: string;
+  onOpen: (row: Row) => void;
+  action?: (row: Row) => ReactElement;
+  more?: Rest;
+}
+
+/** For rows that arrive in parts: how many there are in all, and how to get the next part. */
+interface Rest {
+  total: number;
+  load: () => unknown;
+}
+
+export function restOf(query: Paged<unknown>['query'], total: number): Rest | undefined {
+  const load = (): unknown => query.fetchNextPage({ cancelRefetch: false });
+  return query.hasNextPage ? { total, load } : undefined;
+}
+
+const PAGE_ROWS = 20;
+const COLUMNS_FROM = 760;
+
+/** Shows a page of rows at a time, so that years of days cost no more to draw than a month. */
+export function Table<Row>({
+  title,
+  subject,
+  columns,
+  rows,
+  totals,
+  empty,
+  onOpen,
+  action,
+  more,
+}: Props<Row>): ReactElement {
+  const { t } = useTranslation();
+  const { count } = useReportFormat();
+  const stacked = useWindowDimensions().width < COLUMNS_FROM;
+  const [wanted, setWanted] = useState(0);
+  if (rows.length === 0) {
+    return (
+      <Text variant="small" tone="muted" className="py-6 text-center">
+        {empty}
+      </Text>
+    );
+  }
+
+  const page = Math.min(wanted, Math.ceil(rows.length / PAGE_ROWS) - 1);
+  const start = page * PAGE_ROWS;
+  const shown = rows.slice(start, start + PAGE_ROWS);
+  const total = Math.max(more?.total ?? 0, rows.length);
+  const frame = { stacked, action: action && null };
+
+  function cellsOf(figures: Partial<Record<Figure<Row>, unknown>>): Cell[] {
+    return columns.flatMap(({ heading, of, show }): Cell[] => {
+      const figure = figures[of];
+      if (typeof figure !== 'number') return stacked ? [] : [{ heading, text: '' }];
+      return [
+        {
+          heading,
+          text: show(figure),
+          tone: figure < 0 ? 'red' : figure === 0 ? 'muted' : undefined,
+        },
+      ];
+    });
+  }
+
+  function turnForward(): void {
+    setWanted(page + 1);
+    if (start + 2 * PAGE_ROWS >= rows.length) more?.load();
+  }
+
+  return (
+    <View>
+      {total > PAGE_ROWS && (
+        <View className="flex-row items-center justify-end gap-1">
+          <Text variant="small" tone="muted" figure aria-live="polite">
+            {t('reports.table.shown', {
+              first: count(start + 1),
+              last: count(start + shown.length),
+              total: count(total),
+            })}
+          </Text>
+          <IconButton
+            icon="chevron-back"
+            label={t('reports.table.previous')}
+            disabled={page === 0}
+            onPress={() => setWanted(page - 1)}
+          />
+          <IconButton
+            icon="chevron-forward"
+            label={t('reports.table.next')}
+            disabled={start + shown.length >= total}
+            onPress={turnForward}
+          />
+        </View>
+      )}
+      <View role="table" aria-label={title}>
+        {!stacked && (
+          <TableRow
+            {...frame}
+            kind="headings"
+            name={subject.heading}
+            cells={columns.map(({ heading }) => ({ heading, text: heading }))}
+          />
+        )}
+        {shown.map((row, index) => (
+          <TableRow
+            key={index}
+            stacked={stacked}
+            name={subject.name(row)}
+            detail={subject.detail?.(row)}
+            cells={cellsOf(row)}
+            onPress={() => onOpen(row)}
+            action={action?.(row)}
+          />
+        ))}
+        {totals && (
+          <TableRow
+            {...frame}
+            kind="total"
+            name={t('reports.table.total')}
+            cells={cellsOf(totals)}
+          />
+        )}
+      </View>
+    </View>
+  );
+}

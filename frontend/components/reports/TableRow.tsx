@@ -1,0 +1,83 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { InkTone } from '../../constants/theme';
+import { Text } from '../ui/Text';
+import { Note } from './Note';
+
+export interface Cell {
+  heading: string;
+  text: string;
+  tone?: InkTone;
+}
+
+interface Props {
+  name: string;
+  detail?: string;
+  cells: Cell[];
+  /** Too narrow for columns: the figures go under the name, each with its heading. */
+  stacked: boolean;
+  kind?: 'headings' | 'total';
+  onPress?: () => void;
+  action?: ReactNode;
+}
+
+const KINDS = {
+  headings: 'border-gray-300',
+  total: 'min-h-11 border-gray-300 bg-gray-50',
+  figures: 'min-h-11 border-gray-200 active:bg-gray-100',
+};
+
+export function TableRow({
+  name,
+  detail,
+  cells,
+  stacked,
+  kind,
+  onPress,
+  action,
+}: Props): ReactElement {
+  const headings = kind === 'headings';
+  const role = headings ? 'columnheader' : 'cell';
+  const look = headings
+    ? ({ variant: 'caption', tone: 'muted' } as const)
+    : ({ variant: 'small' } as const);
+  const Frame = onPress ? Pressable : View;
+  return (
+    <Frame
+      role="row"
+      {...(onPress && { onPress, accessible: !action })}
+      className={`flex-row items-center border-b p-2 ${stacked ? 'flex-wrap gap-y-1' : ''} ${KINDS[kind ?? 'figures']}`}
+    >
+      <View role={headings ? role : 'rowheader'} className={stacked ? 'w-full' : 'flex-1 pr-2'}>
+        <Text tone={onPress && 'blue'} {...look} weight="semibold" numberOfLines={2}>
+          {name}
+        </Text>
+        {detail ? <Note>{detail}</Note> : null}
+      </View>
+      {cells.map(({ heading, text, tone }) => (
+        <View
+          key={heading}
+          role={role}
+          className={stacked ? 'min-w-[33%] pr-1' : 'items-end pl-2'}
+          style={!stacked && { width: `${Math.min(80 / (cells.length + 0.5), 17)}%` }}
+        >
+          {stacked && <Note>{heading}</Note>}
+          <Text
+            tone={tone}
+            {...look}
+            weight={kind && 'semibold'}
+            figure={!headings}
+            className={stacked ? '' : 'text-right'}
+          >
+            {text}
+          </Text>
+        </View>
+      ))}
+      {action === undefined ? null : (
+        <View role="cell" className={stacked ? '-ml-3 w-full items-start' : '-my-2 w-36 items-end'}>
+          {action}
+        </View>
+      )}
+    </Frame>
+  );
+}
