@@ -39,11 +39,9 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
           totals={{ total: sales.revenue, balance: sales.outstanding }}
           more={restOf(query, sales.orders)}
           empty={t('reports.sales.noOrders')}
-          onOpen={({ id, status }) => {
+          onOpen={({ id }) => {
             onClose();
-            goOver(
-              addresses.orders({ id, segment: status === 'delivered' ? 'completed' : 'pending' }),
-            );
+            goOver(addresses.orders({ id, segment: 'all', from: sales.day, to: sales.day }));
           }}
         />
       ) : null}

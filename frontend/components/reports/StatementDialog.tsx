@@ -76,7 +76,7 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
               empty={t('reports.doctors.none')}
               onOpen={({ order_id }) => {
                 onClose();
-                goOver(addresses.orders({ id: order_id }));
+                goOver(addresses.orders({ id: order_id, segment: 'all' }));
               }}
             />
           </>
