@@ -69,6 +69,7 @@ export default defineConfig(
   {
     // Metro, Babel and Jest load these through require.
     files: ['frontend/**/*.js', ...tests],
+    languageOptions: { globals: { __dirname: 'readonly', __filename: 'readonly' } },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   importDirection,

@@ -15,7 +15,9 @@ jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock
 
 jest.mock('react-native-date-picker', () => {
   const { View } = require('react-native');
-  return (props) => <View testID="date-wheel" {...props} />;
+  return function DateWheel(props) {
+    return <View testID="date-wheel" {...props} />;
+  };
 });
 
 // FlashList draws nothing until it has measured, and its own Jest setup is broken.

@@ -1,0 +1,14 @@
+import { en } from './en';
+import { es } from './es';
+
+function placeholders(texts, path = '') {
+  return Object.entries(texts).flatMap(([key, text]) =>
+    typeof text === 'string'
+      ? [...new Set(text.match(/{{\w+/g))].map((name) => `${path}${key} ${name}`)
+      : placeholders(text, `${path}${key}.`),
+  );
+}
+
+test('each Spanish text fills in the same values as its English one', () => {
+  expect(placeholders(es).sort()).toEqual(placeholders(en).sort());
+});
