@@ -1,5 +1,6 @@
-import { CompiledQuery, sql, type Insertable } from 'kysely';
+import { sql, type Insertable } from 'kysely';
 import type { Database, Db } from './database';
+import { insertRows } from './insert-rows';
 import type { Tables } from './tables';
 
 /** Every row of one call must have the same columns. */
@@ -7,10 +8,6 @@ export type InsertRows = <Table extends keyof Tables>(
   table: Table,
   rows: readonly Insertable<Tables[Table]>[],
 ) => Promise<void>;
-
-type Row = Record<string, unknown>;
-
-const ROWS_PER_STATEMENT = 200;
 
 /**
  * Fills a database that no shop is working in, in one transaction. Rows may come in any order:
@@ -31,12 +28,11 @@ export async function bulkLoad<Result>(
     'cache_size = -131072',
     'threads = 2',
   );
-  const insert = engine === 'sqlite' ? insertIntoSqlite : insertIntoPostgres;
   try {
     const result = await write(async (db) => {
       const { rows: parts } = await SET_ASIDE[engine].execute(db);
       for (const { removal } of parts) await sql.raw(removal).execute(db);
-      const loaded = await work((table, rows) => insert(db, table, rows), db);
+      const loaded = await work((table, rows) => insertRows(db, engine, table, rows), db);
       for (const { creation } of parts) await sql.raw(creation).execute(db);
       if (engine === 'sqlite') await checkForeignKeys(db);
       return loaded;
@@ -68,33 +64,4 @@ async function checkForeignKeys(db: Db): Promise<void> {
   const check = sql<{ table: string }>`select "table" from pragma_foreign_key_check limit 1`;
   const [orphan] = (await check.execute(db)).rows;
   if (orphan) throw new Error(`A row of ${orphan.table} points at a row that does not exist`);
-}
-
-/** Written as text, because the query builder would take longer than the database. */
-async function insertIntoSqlite(db: Db, table: string, rows: readonly Row[]): Promise<void> {
-  const columns = Object.keys(rows[0] ?? {});
-  const marks = `(${columns.map(() => '?').join()})`;
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const batch = rows.slice(start, start + ROWS_PER_STATEMENT);
-    const values: unknown[] = [];
-    for (const row of batch) for (const column of columns) values.push(row[column]);
-    const statement = `insert into ${table} ("${columns.join('", "')}") values ${batch.map(() => marks).join()}`;
-    await db.executeQuery(CompiledQuery.raw(statement, values));
-  }
-}
-
-/** As one JSON value, because PostgreSQL is slow to plan a statement with thousands of values. */
-async function insertIntoPostgres(db: Db, table: string, rows: readonly Row[]): Promise<void> {
-  if (!rows[0]) return;
-  const columns = sql.join(Object.keys(rows[0]).map((column) => sql.id(column)));
-  const hasBytes = Object.values(rows[0]).some((value) => Buffer.isBuffer(value));
-  const json = JSON.stringify(hasBytes ? rows.map(withBytesInHex) : rows);
-  await sql`insert into ${sql.table(table)} (${columns})
-    select ${columns} from json_populate_recordset(null::${sql.table(table)}, ${json})`.execute(db);
-}
-
-function withBytesInHex(row: Row): Row {
-  const spelled = (value: unknown): unknown =>
-    Buffer.isBuffer(value) ? `\\x${value.toString('hex')}` : value;
-  return Object.fromEntries(Object.entries(row).map(([name, value]) => [name, spelled(value)]));
 }

@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import { amountAsDecimal } from '@optical-shop/domain/money';
 import { stringify } from 'csv-stringify/sync';
 
@@ -16,14 +17,9 @@ export type CsvCell = string | number | { amount: number } | null;
 
 const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 
-/** CSV that Excel opens as UTF-8, in which text never runs as a formula and −2 stays a number. */
-export function csvFile(
-  name: string,
-  currency: string,
-  rows: readonly (readonly CsvCell[])[],
-): FileAnswer {
-  const content = stringify(rows as CsvCell[][], {
-    bom: true,
+/** Text never runs as a formula, and −2 stays a number. */
+function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): Buffer {
+  const lines = stringify(rows as CsvCell[][], {
     record_delimiter: 'windows',
     // A custom record delimiter would leave a lone line feed unquoted.
     quoted_match: /[\r\n;\t]/,
@@ -32,6 +28,12 @@ export function csvFile(
       object: ({ amount }) => amountAsDecimal(amount as number, currency),
     },
   });
+  return Buffer.from(lines);
+}
+
+/** The byte-order mark makes Excel read it as UTF-8. */
+function csvAnswer(name: string, parts: readonly Buffer[]): FileAnswer {
+  const content = Buffer.concat([Buffer.from('\ufeff'), ...parts]);
   return new FileAnswer(
     'text/csv; charset=utf-8',
     content,
@@ -39,22 +41,44 @@ export function csvFile(
   );
 }
 
+export function csvFile(
+  name: string,
+  currency: string,
+  rows: readonly (readonly CsvCell[])[],
+): FileAnswer {
+  return csvAnswer(name, [csvLines(currency, rows)]);
+}
+
 /** The columns of a table, in order, and which of them hold amounts. */
 export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'plain' };
 
-/** Records as CSV, headed by their field names. */
-export function csvTable<Row extends object>(
+const ROWS_AT_A_TIME = 500;
+
+/** Records as CSV, headed by their field names. A long table lets the tills in as it goes. */
+export async function csvTable<Row extends object>(
   name: string,
   currency: string,
-  records: readonly Row[],
+  pages: Iterable<readonly Row[]> | AsyncIterable<readonly Row[]>,
   columns: CsvColumns<NoInfer<Row>>,
-): FileAnswer {
+): Promise<FileAnswer> {
   const headers = Object.keys(columns) as (keyof Row & string)[];
   const cellOf = (record: Row, header: keyof Row): CsvCell => {
     const value = (record[header] ?? null) as string | number | boolean | null;
     if (typeof value === 'boolean') return String(value);
     return typeof value === 'number' && columns[header] === 'amount' ? { amount: value } : value;
   };
-  const rows = records.map((record) => headers.map((header) => cellOf(record, header)));
-  return csvFile(name, currency, [headers, ...rows]);
+  const parts = [csvLines(currency, [headers])];
+  for await (const records of pages) {
+    for (let start = 0; start < records.length; start += ROWS_AT_A_TIME) {
+      const some = records.slice(start, start + ROWS_AT_A_TIME);
+      parts.push(
+        csvLines(
+          currency,
+          some.map((record) => headers.map((header) => cellOf(record, header))),
+        ),
+      );
+      await setImmediate();
+    }
+  }
+  return csvAnswer(name, parts);
 }

@@ -1,5 +1,6 @@
 import { foldText } from '@optical-shop/domain/folding';
 import { orderNoOf } from '@optical-shop/domain/shops';
+import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import type { OrderRow } from './tables';
 
@@ -8,12 +9,13 @@ export async function takeNumber({
   db,
   shop,
 }: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
-  const { next_invoice_no, invoice_prefix, tax_rate } = await db
+  const { next_invoice_no, invoice_prefix, tax_rate, currency } = await db
     .updateTable('shops')
     .set((row) => ({ next_invoice_no: row('next_invoice_no', '+', 1) }))
     .where('id', '=', shop.id)
-    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate'])
+    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency'])
     .executeTakeFirstOrThrow();
+  if (currency !== shop.currency) throw new Refusal(409, 'changed_meanwhile');
   const number = next_invoice_no - 1;
   return { number, order_no: orderNoOf(invoice_prefix, number), tax_rate };
 }

@@ -2,6 +2,7 @@ import { addDays } from '@optical-shop/domain/days';
 import type { Home } from '@optical-shop/domain/reports';
 import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
+import { lowStockItems } from '../inventory/read-items';
 import { countOpenOrders } from '../orders/counts';
 import { sumOwing } from '../payments/owing';
 import { ordersByDay } from './sales';
@@ -29,10 +30,7 @@ export async function home(scope: Scope): Promise<Home> {
     ...open,
     pending_orders: pending,
     unpaid_total: (await sumOwing(scope, 'balance')).total,
-    low_stock: (await low.selectAll().orderBy('sort_key').limit(ALERTS).execute()).map((item) => ({
-      ...item,
-      active: true,
-    })),
+    low_stock: await lowStockItems(scope, ALERTS),
     ...(await low.select(count().as('low_stock_count')).executeTakeFirstOrThrow()),
     has: {
       items: await has('inventory_items'),

@@ -27,8 +27,8 @@ function csvOf<Row extends object>(
   { from, to }: DayRange,
   rows: Row[],
   columns: CsvColumns<NoInfer<Row>>,
-): FileAnswer {
-  return csvTable(`${name}-${from}-${to}`, shop.currency, rows, columns);
+): Promise<FileAnswer> {
+  return csvTable(`${name}-${from}-${to}`, shop.currency, [rows], columns);
 }
 
 export const reportRoutes: Route[] = [

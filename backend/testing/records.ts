@@ -57,3 +57,8 @@ export const editOrder = (client, order, fields = {}) =>
   client.put(`/orders/${order.id}`, { ...order, ...fields });
 
 export const moveOrder = (client, order, to) => client.post(`/orders/${order.id}/status`, { to });
+
+export const upload = (client, kind, file, query = {}) =>
+  client.post(`/imports/${kind}?${new URLSearchParams(query)}`, Buffer.from(file), {
+    'content-type': 'application/octet-stream',
+  });

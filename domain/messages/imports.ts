@@ -1,1 +1,60 @@
-export const importMessages = {};
+export const importMessages = {
+  unreadable_file: {
+    en: 'This is not a CSV or xlsx file with a header row. Save it as one and try again',
+    es: 'No es un archivo CSV o xlsx con una fila de encabezados. Guárdalo así y vuelve a intentarlo',
+  },
+  empty_file: { en: 'The file is empty', es: 'El archivo está vacío' },
+  broken_quotes: {
+    en: 'A quotation mark that opens after row {row} is never closed',
+    es: 'Unas comillas que se abren después de la fila {row} no se cierran',
+  },
+  too_many_rows: {
+    en: 'The file has more than 100,000 rows. Split it and import each part',
+    es: 'El archivo tiene más de 100 000 filas. Divídelo e importa cada parte',
+  },
+  workbook_too_large: {
+    en: 'Unpacked, the workbook is larger than 20 MB. Save its table as CSV, or split it',
+    es: 'Descomprimido, el libro supera los 20 MB. Guarda su tabla como CSV o divídelo',
+  },
+  column_missing: {
+    en: 'No column is read as “{field}”. Choose one, or rename its header',
+    es: 'Ninguna columna se lee como «{field}». Elige una o cambia su encabezado',
+  },
+  column_twice: {
+    en: '{columns} could each be “{field}”. Keep one of them',
+    es: '{columns} podrían ser «{field}». Deja solo una',
+  },
+  extra_cells: {
+    en: 'This row has more cells than the header. A value with the separator in it needs quotation marks',
+    es: 'Esta fila tiene más celdas que el encabezado. Un valor que contiene el separador necesita comillas',
+  },
+  cell_error: {
+    en: 'The spreadsheet shows the error {text} here',
+    es: 'La hoja de cálculo muestra aquí el error {text}',
+  },
+  ambiguous_date: {
+    en: '“{text}” could be day first or month first. Choose the order, or write YYYY-MM-DD',
+    es: '«{text}» puede llevar primero el día o el mes. Elige el orden o escribe AAAA-MM-DD',
+  },
+  ambiguous_century: {
+    en: '“{text}” could be in either century. Write the year in full',
+    es: '«{text}» puede ser de dos siglos distintos. Escribe el año completo',
+  },
+  unreadable_value: { en: '“{text}” cannot be read', es: 'No se puede leer «{text}»' },
+  shortened_number: {
+    en: 'A spreadsheet shortened this number to {text}, so its digits are lost. Export it again with the column as text',
+    es: 'Una hoja de cálculo acortó este número a {text} y sus dígitos se perdieron. Vuelve a exportarlo con la columna como texto',
+  },
+  already_there: { en: '{name} is already in the shop', es: '{name} ya está en la tienda' },
+  repeated_row: { en: 'The same as row {row}', es: 'Igual que la fila {row}' },
+  barcode_of_another: {
+    en: 'This barcode already belongs to {name}',
+    es: 'Este código de barras ya pertenece a {name}',
+  },
+  undated_prescription: { en: 'Imported without a date', es: 'Importada sin fecha' },
+  picture_row: {
+    en: 'This row only adds a picture to the item above',
+    es: 'Esta fila solo añade una imagen al artículo anterior',
+  },
+  total_row: { en: 'This row is a total', es: 'Esta fila es un total' },
+};

@@ -1,0 +1,237 @@
+import {
+  PRESCRIPTION_COLUMNS,
+  type ExportName,
+  type ImportKind,
+} from '@optical-shop/domain/imports';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import { fetchPage } from '../db/paging';
+import { ofShop } from '../db/scoping';
+import { csvFile, csvTable, type FileAnswer } from '../http/files';
+import type { Scope } from '../http/scope';
+
+const AMOUNTS = new Set([
+  'cost',
+  'price',
+  'subtotal',
+  'discount',
+  'tax',
+  'total',
+  'paid',
+  'returned',
+  'refunded',
+  'balance',
+  'refund_due',
+  'amount',
+]);
+const ROWS_A_PAGE = 2000;
+
+const COLUMNS: Record<ExportName, readonly string[]> = {
+  customers: [
+    'name',
+    'phone',
+    'email',
+    'birth_date',
+    'gender',
+    'notes',
+    'active',
+    ...PRESCRIPTION_COLUMNS,
+  ],
+  prescriptions: ['customer', 'phone', 'doctor', ...PRESCRIPTION_COLUMNS],
+  doctors: ['name', 'clinic', 'phone', 'registration_no', 'commission_pct', 'active'],
+  items: [
+    'sku',
+    'barcode',
+    'name',
+    'category',
+    'brand',
+    'cost',
+    'price',
+    'quantity',
+    'reorder_level',
+    'active',
+  ],
+  orders: [
+    'order_no',
+    'day',
+    'status',
+    'customer',
+    'phone',
+    'doctor',
+    'due_date',
+    'subtotal',
+    'discount',
+    'tax_rate',
+    'tax',
+    'total',
+    'paid',
+    'returned',
+    'refunded',
+    'balance',
+    'refund_due',
+    'lines',
+    'notes',
+  ],
+  payments: [
+    'kind',
+    'paid_at',
+    'order_no',
+    'customer',
+    'method',
+    'amount',
+    'note',
+    'entered_by',
+    'voided_at',
+    'void_reason',
+  ],
+};
+
+/** A query whose rows have a unique `id`, given with its table. */
+type Source = [query: SelectQueryBuilder<never, never, object>, id: string];
+
+function source<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  table: string,
+): Source {
+  return [query as unknown as Source[0], `${table}.id`];
+}
+
+const phone = sql<string>`coalesce(customers.phone, contacts.phone)`.as('phone');
+const PRESCRIPTION = [
+  'rx.date as prescription_date',
+  'rx.notes as prescription_notes',
+  'rx.expires_on',
+  'rx.pd',
+  'rx.near_pd',
+  'r_sph',
+  'r_cyl',
+  'r_axis',
+  'r_add',
+  'r_pd',
+  'r_prism',
+  'r_base',
+  'l_sph',
+  'l_cyl',
+  'l_axis',
+  'l_add',
+  'l_pd',
+  'l_prism',
+  'l_base',
+] as const;
+
+function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
+  const customers = db
+    .selectFrom('customers')
+    .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
+    .select(phone);
+  switch (name) {
+    case 'customers': {
+      const newest = db
+        .selectFrom('prescriptions')
+        .select('id')
+        .where('customer_id', '=', sql.ref<string>('customers.id'))
+        .orderBy('date', 'desc')
+        .orderBy('id', 'desc')
+        .limit(1);
+      const all = customers
+        .leftJoin('prescriptions as rx', (join) => join.on('rx.id', '=', newest))
+        .select([
+          'customers.id',
+          'customers.name',
+          'customers.email',
+          'customers.birth_date',
+          'customers.gender',
+          'customers.notes',
+          'customers.active',
+          ...PRESCRIPTION,
+        ])
+        .where(ofShop(shop.id, 'customers.shop_id'));
+      // Those who hold a phone come first, so that an import finds them before their families.
+      return (['is', 'is not'] as const).map((test) =>
+        source(all.where('customers.contact_id', test, null), 'customers'),
+      );
+    }
+    case 'prescriptions':
+      return [
+        source(
+          customers
+            .innerJoin('prescriptions as rx', 'rx.customer_id', 'customers.id')
+            .leftJoin('doctors', 'doctors.id', 'rx.doctor_id')
+            .select([
+              'rx.id',
+              'customers.name as customer',
+              'doctors.name as doctor',
+              ...PRESCRIPTION,
+            ])
+            .where(ofShop(shop.id, 'rx.shop_id')),
+          'rx',
+        ),
+      ];
+    case 'doctors':
+    case 'items': {
+      const table = name === 'items' ? 'inventory_items' : 'doctors';
+      return [source(db.selectFrom(table).selectAll().where(ofShop(shop.id)), table)];
+    }
+    case 'orders': {
+      const lines = sql<string>`(select string_agg(qty || ' × ' || description, '; ' order by position) from order_lines where order_id = orders.id)`;
+      return [
+        source(
+          customers
+            .innerJoin('orders', 'orders.customer_id', 'customers.id')
+            .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
+            .selectAll('orders')
+            .select(['customers.name as customer', 'doctors.name as doctor', lines.as('lines')])
+            .where(ofShop(shop.id, 'orders.shop_id')),
+          'orders',
+        ),
+      ];
+    }
+    case 'payments':
+      return (['payment', 'refund'] as const).map((kind) =>
+        source(
+          db
+            .selectFrom(db.dynamic.table(`${kind}s` as const).as('entries'))
+            .innerJoin('orders', 'orders.id', 'entries.order_id')
+            .innerJoin('customers', 'customers.id', 'orders.customer_id')
+            .innerJoin('users', 'users.id', 'entries.created_by')
+            .selectAll('entries')
+            .select([
+              sql.lit(kind).as('kind'),
+              'order_no',
+              'customers.name as customer',
+              'users.email as entered_by',
+            ])
+            .where(ofShop(shop.id, 'entries.shop_id')),
+          'entries',
+        ),
+      );
+  }
+}
+
+async function* pagesOf(sources: readonly Source[]): AsyncGenerator<Record<string, unknown>[]> {
+  for (const [query, id] of sources) {
+    let cursor: string | null | undefined;
+    do {
+      const page = await fetchPage(
+        query,
+        { by: { [id]: 'text' }, direction: 'asc' },
+        { limit: ROWS_A_PAGE, cursor },
+      );
+      yield page.items as Record<string, unknown>[];
+      cursor = page.next_cursor;
+    } while (cursor);
+  }
+}
+
+export function exportTable(scope: Scope, name: ExportName): Promise<FileAnswer> {
+  const columns = Object.fromEntries(
+    COLUMNS[name].map((column) => [column, AMOUNTS.has(column) ? 'amount' : 'plain'] as const),
+  );
+  return csvTable(name, scope.shop.currency, pagesOf(sourcesOf(scope, name)), columns);
+}
+
+/** Only the header, so that no made-up row can be imported by mistake. */
+export function importTemplate({ shop }: Scope, kind: ImportKind): FileAnswer {
+  return csvFile(`${kind}-template`, shop.currency, [
+    COLUMNS[kind].filter((column) => column !== 'active'),
+  ]);
+}

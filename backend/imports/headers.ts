@@ -1,0 +1,118 @@
+import { foldText } from '@optical-shop/domain/folding';
+import type { ImportField, ImportKind } from '@optical-shop/domain/imports';
+
+/**
+ * The headers that mean each field, besides its own name, best first. They are compared as
+ * `headerWords` gives them. `*` stands for a shop location's name, and `#` for a number.
+ */
+type Aliases<Kind extends ImportKind> = Record<ImportField<Kind>, string>;
+
+const EYE_WORDS = {
+  r: ['r', 'right', 'right eye', 'od', 're', 'derecho'],
+  l: ['l', 'left', 'left eye', 'os', 'le', 'oi', 'izquierdo'],
+};
+
+function perEye<Figure extends string>(
+  figure: Figure,
+  names: string,
+): Record<`${'r' | 'l'}_${Figure}`, string> {
+  const spellings = (side: 'r' | 'l'): string =>
+    EYE_WORDS[side]
+      .flatMap((eye) => names.split(', ').flatMap((name) => [`${eye} ${name}`, `${name} ${eye}`]))
+      .join(', ');
+  return { [`r_${figure}`]: spellings('r'), [`l_${figure}`]: spellings('l') } as Record<
+    `${'r' | 'l'}_${Figure}`,
+    string
+  >;
+}
+
+const CUSTOMERS: Aliases<'customers'> = {
+  name: 'full name, customer name, patient name, client name, contact name, display name, customer, patient, client, nombre completo, cliente, paciente',
+  first_name: 'given name, forename, first, customer first name, nombre',
+  middle_name: 'additional name',
+  last_name: 'family name, surname, last, customer last name, apellidos, apellido',
+  phone:
+    'mobile, mobile phone, mobile number, mobile no, cell, cell phone, phone number, phone no, phone # value, phone #, telephone, telephone number, tel, primary phone, contact number, contact no, default address phone, home phone, work phone, business phone, other phone, home, work, whatsapp, movil, celular, telefono, telefon',
+  email: 'email address, email # value, email #, mail, correo, correo electronico',
+  birth_date: 'date of birth, birthday, dob, born, fecha de nacimiento, nacimiento',
+  gender: 'sex, sexo, genero',
+  notes: 'note, memo, comments, comment, remarks, notas, observaciones',
+  active: 'activo',
+  prescription_date:
+    'rx date, exam date, test date, eye test date, date of exam, last exam, date, fecha de receta, fecha',
+  ...perEye('sph', 'sph, sphere, esf, esfera'),
+  ...perEye('cyl', 'cyl, cylinder, cil, cilindro'),
+  ...perEye('axis', 'axis, ax, eje'),
+  ...perEye('add', 'add, addition, adicion'),
+  ...perEye('pd', 'pd, dp, dnp'),
+  ...perEye('prism', 'prism, prisma'),
+  ...perEye('base', 'base'),
+  pd: 'pupillary distance, ipd, dp, dip',
+  near_pd: 'pd near',
+  expires_on: 'expiry, expiry date, expires, rx expiry, caducidad',
+  prescription_notes: 'rx notes',
+};
+
+const ITEMS: Aliases<'items'> = {
+  sku: 'variant sku, custom sku, item sku, product sku, sku code, item code, product code, stock code, code, ref, reference, manufact sku, system id, codigo, referencia',
+  barcode:
+    'variant barcode, gtin, ean, ean 13, upc, upc ean, upc ean isbn, item number, codigo de barras',
+  name: 'item name, product name, title, item, product, model, description, nombre, articulo, producto, descripcion',
+  variant:
+    'variation name, option # value, variant option one value, variant option two value, variant option three value',
+  handle: 'url handle',
+  category: 'type, product type, categories, reporting category, product category, categoria, tipo',
+  brand: 'brand name, vendor, manufacturer, make, marca',
+  cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, coste, costo',
+  price:
+    'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis',
+  quantity:
+    'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, inventory *, location *',
+  reorder_level:
+    'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, stock alert count *, reorder point *',
+  active: 'activo',
+};
+
+/** Headers that a wildcard above would take, and that hold something else. */
+const NOT_STOCK = /^(inventory|location) (policy|tracker|value|id|code|name|item|type|status)\b/;
+
+/** `E-mail 1 - Value`, `Price (EUR)` and `firstName` become `e mail 1 value`, `price` and `first name`. */
+function headerWords(header: string): string {
+  return foldText(header.slice(0, 200).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+    .replace(/[([](?:\p{Sc}|[a-z]{3}|mm|required|optional)[)\]]/gu, '')
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim();
+}
+
+export interface HeaderMeaning {
+  field: ImportField;
+  /** Lower is better. */
+  rank: number;
+}
+
+function dictionary(aliases: Partial<Aliases<ImportKind>>): Map<string, HeaderMeaning> {
+  return new Map(
+    Object.entries(aliases).flatMap(([field, others]) =>
+      [field, ...others.split(', ')].map(
+        (alias, rank) =>
+          [alias.replace(/[ _]/g, ''), { field: field as ImportField, rank }] as const,
+      ),
+    ),
+  );
+}
+
+const DICTIONARIES = { customers: dictionary(CUSTOMERS), items: dictionary(ITEMS) };
+
+export function meaningOf(kind: ImportKind, header: string): HeaderMeaning | undefined {
+  const phrase = headerWords(header);
+  const words = phrase.split(' ');
+  const withLocation = NOT_STOCK.test(phrase)
+    ? []
+    : [3, 2, 1].map((count) => `${words.slice(0, count).join('')}*`);
+  const spellings = [
+    words.join(''),
+    words.join('').replace(/\d+/, '#'),
+    ...(words.length > 1 ? withLocation : []),
+  ];
+  return spellings.map((spelling) => DICTIONARIES[kind].get(spelling)).find(Boolean);
+}

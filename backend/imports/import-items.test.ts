@@ -1,0 +1,174 @@
+import { zipSync } from 'fflate';
+import { describe, expect, test } from 'vitest';
+import writeWorkbook from 'write-excel-file/node';
+import { upload } from '../testing/records';
+import { backendForSuite } from '../testing/suite';
+
+const backend = backendForSuite();
+
+async function imported(file, query, shop) {
+  const owner = await backend.openShop(shop);
+  const result = await upload(owner.ok, 'items', file, query);
+  return { owner, ...result, items: (await owner.ok.get('/inventory-items?inactive=true')).items };
+}
+const faults = ({ errors }) => errors.map(({ row, field }) => `${row} ${field}`);
+
+describe('one table, saved in many ways', () => {
+  const plain = 'SKU;Name;Price;Quantity\nF1;Étui € “chic”;12,50;3\n';
+  test.each([
+    ['semicolons and decimal commas', plain],
+    ['a byte-order mark', `\ufeff${plain}`],
+    ['UTF-16 with tabs', Buffer.from(`\ufeff${plain.replaceAll(';', '\t')}`, 'utf16le')],
+    ['Excel’s code page', Buffer.from(plain.replace('€ “chic”', '\x80 \x93chic\x94'), 'latin1')],
+    ['a title and empty rows', `Stock list, January\n\n;;;\n${plain}\n;;;\nTotal;;12,50;3\n`],
+    ['a separator line and old line ends', `sep=;\r\n${plain.replaceAll('\n', '\r')}`],
+    [
+      'other headers, in another order',
+      ' QTY , Retail Price (EUR),item_name,Item Code,Shelf\n3.0, "€ 12.50",Étui € “chic”,F1,B\n',
+    ],
+  ])('%s', async (_, file) => {
+    const { items, errors } = await imported(file);
+    expect(errors).toEqual([]);
+    expect(items).toMatchObject([
+      { sku: 'F1', name: 'Étui € “chic”', price: 1250, quantity: 3, category: 'other' },
+    ]);
+  });
+
+  test('a workbook, on a later sheet, with number cells', async () => {
+    const data = [
+      ['Price list'],
+      [],
+      ['Name', 'Price', 'UPC'],
+      ['Case', 0.1 + 0.2, 36000291452],
+      ['Cord', 1.234, null],
+    ];
+    const file = await writeWorkbook([
+      { sheet: 'Notes', data: [['Read', 'me']] },
+      { sheet: 'Stock', data },
+    ]).toBuffer();
+    const result = await imported(file);
+    expect(result.items).toMatchObject([{ price: 30, barcode: '036000291452' }]);
+    expect(faults(result)).toEqual(['5 price']);
+  });
+});
+
+test.each([
+  [
+    'Square',
+    'Token,Item Name,Variation Name,SKU,Description,Categories,GTIN,Price,Default Unit Cost,New Quantity Main,Current Quantity Main,Stock Alert Enabled Main,Stock Alert Count Main\nT1,Aviator,Gold,A1,Light,Frames,,120.00,50.00,,4,Y,2',
+    2,
+  ],
+  [
+    'Shopify',
+    'Handle,Title,Vendor,Type,Option1 Name,Option1 Value,Variant SKU,Variant Inventory Tracker,Variant Inventory Qty,Variant Inventory Policy,Variant Price,Variant Compare At Price,Cost per item\nav,Aviator,Acme,Frames,Colour,Black,A0,shopify,1,deny,99.00,,\nav,,,,,Gold,A1,shopify,4,deny,120.00,150.00,50.00\nav,,,,,,,,,,,,',
+    0,
+  ],
+  [
+    'Lightspeed',
+    'id,handle,sku,name,description,product_category,variant_option_one_value,supply_price,retail_price,active,track_inventory,inventory_Main,reorder_point_Main,reorder_quantity_Main\n7,av,A1,Aviator,Light,Frames,Gold,50,120,1,1,4,2,9',
+    2,
+  ],
+  [
+    'opensourcepos',
+    'Id,Item Number,Item Name,Category,Supplier ID,Cost Price,Unit Price,Reorder Level,Description,location_Main\n,,Aviator – Gold,Frames,3,50.00,120.00,2.000,Light,4.000',
+    2,
+  ],
+])('an export shaped like %s’s', async (_, file, reorder_level) => {
+  const { items, errors } = await imported(file);
+  expect(errors).toEqual([]);
+  expect(items.at(-1)).toMatchObject({
+    name: 'Aviator – Gold',
+    category: 'frame',
+    price: 12000,
+    cost: 5000,
+    quantity: 4,
+    reorder_level,
+  });
+});
+
+test('a bad row is reported with its row, column and cause, and the good rows go in', async () => {
+  const file =
+    'Name,EAN,Price,Qty\n"Two\nlines",036000291452,5,1\n\nShort,3.65275E+11,5,1\nSlipped,,12,50,1\nMinus,,5,-1\n,,5,1\nBroken,,#N/A,1\nHalf,,5,1.5\n';
+  const result = await imported(file);
+  expect(result.items).toMatchObject([{ sku: 'ITEM-00001', barcode: '036000291452' }]);
+  expect(faults(result)).toEqual([
+    '4 barcode',
+    '5 row',
+    '6 quantity',
+    '7 name',
+    '8 price',
+    '9 quantity',
+  ]);
+  expect(result.errors[0]).toMatchObject({
+    column: 'EAN',
+    message: expect.stringContaining('A spreadsheet shortened'),
+  });
+});
+
+test('1,234 is read only when the file or the person says how', async () => {
+  const alone = 'Name;Price\nA;1,234\n';
+  expect(await imported(alone)).toMatchObject({
+    created: 0,
+    undecided: ['decimal_mark'],
+    errors: [{ row: 2, field: 'price' }],
+  });
+  expect((await imported(alone, { decimal_mark: 'point' })).items[0].price).toBe(123400);
+  expect((await imported(`${alone}B;9.50\n`)).items[0].price).toBe(123400);
+  expect((await imported(alone, {}, { currency: 'JPY' })).items[0].price).toBe(1234);
+  expect(faults(await imported(`${alone}B;9.50\nC;9,50\n`))).toEqual(['2 price']);
+});
+
+test('a second import adds and overwrites nothing, and says why for each row', async () => {
+  const file =
+    'SKU,Barcode,Name,Brand,Price,Quantity\nA1,,One,,1,5\n,036000291452,Two,,2,5\n,,Three,Acme,3,5\n,,Three,Other,3,5\na1,,Again,,9,5\n';
+  const { owner, items, created, skipped_rows } = await imported(file);
+  expect([created, skipped_rows]).toEqual([4, [{ row: 6, message: 'The same as row 2' }]]);
+  const again = await upload(
+    owner.ok,
+    'items',
+    file.replace('036000291452,Two', '0036000291452,Renamed').replaceAll(',5\n', ',7\n'),
+  );
+  expect(again).toMatchObject({ created: 0, skipped: 5, errors: [] });
+  expect((await owner.ok.get('/inventory-items')).items).toEqual(items);
+  expect((await owner.ok.get(`/stock-movements?item_id=${items[0].id}`)).items).toMatchObject([
+    { delta: 5, reason: 'purchase' },
+  ]);
+});
+
+test('a dry run shows the columns, which can be corrected, and writes nothing', async () => {
+  const file = 'Name,Ticket,Current Quantity North,Current Quantity South\nCase,5,1,2\n';
+  const first = await imported(file, { dry_run: true });
+  expect(faults(first)).toEqual(['1 price', '1 quantity']);
+  expect((await upload(first.owner, 'items', file)).status).toBe(422);
+  const columns = JSON.stringify({ Ticket: 'price', 'Current Quantity North': null });
+  expect(await imported(file, { dry_run: true, columns })).toMatchObject({
+    created: 1,
+    items: [],
+    first_rows: [{ row: 2, values: { price: 500, quantity: 2 } }],
+  });
+});
+
+const sheetOf = (xml) => Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(xml) }));
+test.each([
+  ['an empty file', () => '', 422, 'empty'],
+  ['a picture', () => Buffer.from('\x89PNG\r\n\x1a\n\0\0,\x01\x02', 'latin1'), 422, 'not a CSV'],
+  ['a broken workbook', () => 'PK\x03\x04 and no more', 422, 'not a CSV'],
+  ['an open quotation mark', () => 'Name,Price\nA,1\n"B,2\nC,3\n', 422, 'after row 2'],
+  ['100,001 rows', () => `Name,Price\n${'A,1\n'.repeat(100_001)}`, 413, '100,000 rows'],
+  ['over 20 MB', () => Buffer.alloc(20 * 2 ** 20 + 1), 413, '20 MB'],
+  [
+    'a workbook that unpacks to over 20 MB',
+    () => sheetOf(' '.repeat(21 * 2 ** 20)),
+    413,
+    'Unpacked',
+  ],
+  [
+    'a workbook with one far cell',
+    () => sheetOf('<row r="99999"><c r="XFD99999"><v>1</v></c></row>'),
+    413,
+    'Unpacked',
+  ],
+])('%s is refused with its cause', async (_, file, status, cause) => {
+  const answer = await upload(await backend.openShop(), 'items', file());
+  expect([answer.status, answer.body.message]).toEqual([status, expect.stringContaining(cause)]);
+});

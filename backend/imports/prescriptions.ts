@@ -1,0 +1,65 @@
+import { foldText } from '@optical-shop/domain/folding';
+import type { ImportField } from '@optical-shop/domain/imports';
+import { say } from '@optical-shop/domain/messages';
+import {
+  newPrescriptionSchema,
+  type FigureKind,
+  type PrescriptionEntry,
+} from '@optical-shop/domain/prescription-entry';
+import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
+import type { RowReader } from './row-reader';
+
+const FIGURES = Object.entries({
+  r_sph: 'sph',
+  r_cyl: 'cyl',
+  r_axis: 'axis',
+  r_add: 'add',
+  r_pd: 'eye_pd',
+  r_prism: 'prism',
+  l_sph: 'sph',
+  l_cyl: 'cyl',
+  l_axis: 'axis',
+  l_add: 'add',
+  l_pd: 'eye_pd',
+  l_prism: 'prism',
+  pd: 'pd',
+  near_pd: 'pd',
+}) as [ImportField & keyof PrescriptionEntry, FigureKind][];
+
+const COLUMN_OF: Partial<Record<string, ImportField>> = {
+  date: 'prescription_date',
+  notes: 'prescription_notes',
+};
+
+/** The prescription in a customer's row, if the row has any figure. */
+export function readPrescription(row: RowReader): PrescriptionEntry | undefined {
+  const figures = FIGURES.flatMap(([field, kind]) => {
+    const text = row.text(field);
+    if (text === undefined) return [];
+    const figure = readFigure(kind, text);
+    return [[field, Number.isNaN(figure) ? row.unreadable(field, text) : figure]];
+  });
+  if (figures.length === 0) return undefined;
+
+  const date = row.day('prescription_date');
+  const undated = date ? [] : [say(row.scope.language, 'undated_prescription')];
+  const baseOf = (field: ImportField): string =>
+    foldText(row.text(field) ?? '').replace(/^base /, '');
+  const values = {
+    ...(Object.fromEntries(figures) as object),
+    date: date ?? row.scope.today,
+    expires_on: row.day('expires_on'),
+    r_base: baseOf('r_base'),
+    l_base: baseOf('l_base'),
+    notes: [...row.texts('prescription_notes'), ...undated].join('\n'),
+  };
+  return row.check(newPrescriptionSchema, values, (name) => COLUMN_OF[name] ?? name);
+}
+
+export function shownPrescription(entry: PrescriptionEntry): Partial<Record<ImportField, string>> {
+  const shown = FIGURES.flatMap(([field, kind]) => {
+    const figure = entry[field];
+    return typeof figure === 'number' ? [[field, showFigure(kind, figure)]] : [];
+  });
+  return { prescription_date: entry.date, ...(Object.fromEntries(shown) as object) };
+}

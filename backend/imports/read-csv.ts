@@ -1,0 +1,69 @@
+import { isUtf8 } from 'node:buffer';
+import { MAX_IMPORT_ROWS } from '@optical-shop/domain/imports';
+import { CsvError, parse } from 'csv-parse/sync';
+import { decodeBuffer } from 'encoding-sniffer';
+import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type TableRow } from './table';
+
+const SEPARATORS = [',', ';', '\t', '|'];
+
+/** Excel saves plain "CSV" in the code page of its country, and says so nowhere in the file. */
+const CODE_PAGES = {
+  'windows-1250': 'AL BA CZ HR HU PL RO SI SK',
+  'windows-1251': 'BG BY KG KZ MK RU UA',
+  'windows-1253': 'CY GR',
+  'windows-1254': 'AZ TR',
+  'windows-1255': 'IL',
+  'windows-1256': 'AE BH EG IQ IR JO KW OM QA SA',
+  'windows-1257': 'EE LT LV',
+  'windows-874': 'TH',
+  shift_jis: 'JP',
+  gbk: 'CN',
+  big5: 'HK TW',
+  'euc-kr': 'KR',
+};
+
+/** The file's rows, split by the separator under which `score` finds the best header. */
+export function readCsv(
+  bytes: Buffer,
+  country: string,
+  score: (rows: TableRow[]) => number,
+): TableRow[] {
+  const codePage = Object.entries(CODE_PAGES).find(([, countries]) => countries.includes(country));
+  const defaultEncoding = isUtf8(bytes) ? 'utf-8' : (codePage?.[0] ?? 'windows-1252');
+  // Three bytes are the byte-order mark. Excel hides a first line that names the separator.
+  const text = decodeBuffer(bytes, { defaultEncoding, maxBytes: 3 }).replace(
+    /^"?sep=."?\r?\n/i,
+    '',
+  );
+
+  const scores = SEPARATORS.map((separator) =>
+    score(split(text.slice(0, 2 ** 16), separator, HEADER_WITHIN)),
+  );
+  return split(text, SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',');
+}
+
+function split(text: string, delimiter: string, firstRows?: number): TableRow[] {
+  const rows: TableRow[] = [];
+  try {
+    parse(text, {
+      delimiter,
+      record_delimiter: ['\r\n', '\n', '\r'],
+      relax_column_count: true,
+      relax_quotes: true,
+      ltrim: delimiter !== '\t',
+      skip_empty_lines: true,
+      to: firstRows,
+      on_record(cells, { records, empty_lines }) {
+        if (!cells.every(isBlank)) rows.push({ number: records + empty_lines, cells });
+        // Rows of bare separators do not count, but each takes time to pass over.
+        if (Math.max(rows.length, records / 3) > MAX_IMPORT_ROWS + HEADER_WITHIN)
+          throw tooLarge('too_many_rows');
+        return null;
+      },
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    if (!firstRows) throw unreadable('broken_quotes', { row: rows.at(-1)?.number ?? 0 });
+  }
+  return rows;
+}

@@ -1,0 +1,64 @@
+import { buffer } from 'node:stream/consumers';
+import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@optical-shop/domain/imports';
+import { zipSync } from 'fflate';
+import readWorkbookFile from 'read-excel-file/node';
+import { fromBufferPromise } from 'yauzl';
+import { Refusal } from '../http/refusal';
+import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Cell, type TableRow } from './table';
+
+const MOST_PARTS = 2000;
+const MOST_CELLS = 20_000_000;
+
+/** The rows of each sheet of an xlsx file. */
+export async function readWorkbook(bytes: Buffer): Promise<TableRow[][]> {
+  try {
+    const sheets = await readWorkbookFile(
+      Buffer.from(zipSync(await checkedParts(bytes), { level: 0 })),
+    );
+    return sheets.map(({ data }) =>
+      data.flatMap((row, index) => {
+        const cells = row as Cell[];
+        return cells.every(isBlank) ? [] : [{ number: index + 1, cells }];
+      }),
+    );
+  } catch (error) {
+    throw error instanceof Refusal ? error : unreadable();
+  }
+}
+
+/** The reader has no limits of its own, so it is given only parts that passed ours. */
+async function checkedParts(bytes: Buffer): Promise<Record<string, Buffer>> {
+  const archive = await fromBufferPromise(bytes);
+  if (archive.entryCount > MOST_PARTS) throw tooLarge('workbook_too_large');
+  const parts: Record<string, Buffer> = {};
+  let [size, cells] = [0, 0];
+  for await (const entry of archive.eachEntry()) {
+    if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
+    // yauzl stops a part that unpacks to more than it declares.
+    size += entry.uncompressedSize;
+    if (size > MAX_IMPORT_BYTES) throw tooLarge('workbook_too_large');
+    const xml = (await buffer(await archive.openReadStreamPromise(entry))).toString();
+    cells += gridSize(xml);
+    if (cells > MOST_CELLS) throw tooLarge('workbook_too_large');
+    // The reader gives an error cell (#N/A) as blank; as text, it can be reported.
+    parts[entry.fileName] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
+  }
+  return parts;
+}
+
+/** The reader fills the whole grid up to the furthest cell, however empty it is. */
+function gridSize(xml: string): number {
+  let [rows, columns] = [0, 1];
+  for (const [, letters = '', digits, isEmpty] of xml.matchAll(
+    /\sr=["']([A-Z]*)(\d+)["'][^<>]{0,200}?(\/?)>/g,
+  )) {
+    rows = Math.max(rows, Number(digits));
+    if (isEmpty || letters === '') continue;
+    if (Number(digits) > MAX_IMPORT_ROWS + HEADER_WITHIN) throw tooLarge('too_many_rows');
+    columns = Math.max(
+      columns,
+      [...letters].reduce((sum, letter) => sum * 26 + letter.charCodeAt(0) - 64, 0),
+    );
+  }
+  return rows * columns;
+}

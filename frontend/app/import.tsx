@@ -1,0 +1,1 @@
+export { ImportExport as default } from '../components/imports/ImportExport';

@@ -1,0 +1,46 @@
+import { EXPORT_NAMES, type ExportName } from '@optical-shop/domain/imports';
+import { useMutation } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { shareExport } from '../../services/api/imports';
+import { showFailure } from '../../services/toasts';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+export function ExportList(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Card title={t('imports.exportTitle')}>
+      <Text variant="small" tone="muted">
+        {t('imports.exportHint')}
+      </Text>
+      {EXPORT_NAMES.map((name) => (
+        <ExportRow key={name} name={name} />
+      ))}
+    </Card>
+  );
+}
+
+function ExportRow({ name }: { name: ExportName }): ReactElement {
+  const { t } = useTranslation();
+  const download = useMutation({
+    mutationFn: () => shareExport(name),
+    onError: (error) => showFailure(error),
+  });
+  const label = t(`imports.exports.${name}`);
+  return (
+    <View className="flex-row items-center justify-between gap-3 border-t border-gray-200 pt-2">
+      <Text className="shrink">{label}</Text>
+      <Button
+        kind="outline"
+        icon="download"
+        label="CSV"
+        accessibilityLabel={t('imports.download', { name: label })}
+        busy={download.isPending}
+        onPress={() => download.mutate()}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,45 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Text } from '../ui/Text';
+
+interface Props {
+  title: string;
+  hint?: string;
+  remarks: readonly { row: number; message: string; column?: string | null }[];
+}
+
+const AT_FIRST = 10;
+const AT_A_TIME = 200;
+
+export function RowRemarks({ title, hint, remarks }: Props): ReactElement | null {
+  const { t } = useTranslation();
+  const [count, setCount] = useState(AT_FIRST);
+  if (remarks.length === 0) return null;
+  return (
+    <Card title={title}>
+      {hint !== undefined && (
+        <Text variant="small" tone="muted">
+          {hint}
+        </Text>
+      )}
+      {remarks.slice(0, count).map(({ row, column, message }, index) => (
+        <View key={index} className="border-t border-gray-200 pt-2">
+          <Text variant="small" weight="semibold">
+            {[t('imports.row', { row }), column].filter(Boolean).join(' · ')}
+          </Text>
+          <Text variant="small">{message}</Text>
+        </View>
+      ))}
+      {remarks.length > count && (
+        <Button
+          kind="plain"
+          label={t('imports.showMore', { count: remarks.length - count })}
+          onPress={() => setCount(count + AT_A_TIME)}
+        />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,3 @@
+export function readPicked(_uri: string, inBrowser = new Blob()): Promise<ArrayBuffer> {
+  return inBrowser.arrayBuffer();
+}
