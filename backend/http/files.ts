@@ -12,8 +12,8 @@ export class FileAnswer {
   ) {}
 }
 
-/** A string is someone's text; a figure is a number, or an amount in minor units. */
-export type CsvCell = string | number | { amount: number } | null;
+/** A string is someone's text; a figure is a number, an amount in minor units, or a lens power. */
+export type CsvCell = string | number | { amount: number } | { power: number } | null;
 
 const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 
@@ -25,7 +25,8 @@ function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): Buff
     quoted_match: /[\r\n;\t]/,
     cast: {
       string: (text) => (FORMULA_START.test(text) ? `'${text}` : text),
-      object: ({ amount }) => amountAsDecimal(amount as number, currency),
+      object: ({ amount, power }) =>
+        typeof power === 'number' ? power.toFixed(2) : amountAsDecimal(amount as number, currency),
     },
   });
   return Buffer.from(lines);
@@ -49,8 +50,8 @@ export function csvFile(
   return csvAnswer(name, [csvLines(currency, rows)]);
 }
 
-/** The columns of a table, in order, and which of them hold amounts. */
-export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'plain' };
+/** The columns of a table, in order, and the kind of figure in each. */
+export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'power' | 'plain' };
 
 const ROWS_AT_A_TIME = 500;
 
@@ -65,7 +66,8 @@ export async function csvTable<Row extends object>(
   const cellOf = (record: Row, header: keyof Row): CsvCell => {
     const value = (record[header] ?? null) as string | number | boolean | null;
     if (typeof value === 'boolean') return String(value);
-    return typeof value === 'number' && columns[header] === 'amount' ? { amount: value } : value;
+    if (typeof value !== 'number' || columns[header] === 'plain') return value;
+    return columns[header] === 'amount' ? { amount: value } : { power: value };
   };
   const parts = [csvLines(currency, [headers])];
   for await (const records of pages) {

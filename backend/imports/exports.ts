@@ -222,9 +222,14 @@ async function* pagesOf(sources: readonly Source[]): AsyncGenerator<Record<strin
   }
 }
 
+function kindOf(column: string): 'amount' | 'power' | 'plain' {
+  if (AMOUNTS.has(column)) return 'amount';
+  return /_(sph|cyl|add|prism)$/.test(column) ? 'power' : 'plain';
+}
+
 export function exportTable(scope: Scope, name: ExportName): Promise<FileAnswer> {
   const columns = Object.fromEntries(
-    COLUMNS[name].map((column) => [column, AMOUNTS.has(column) ? 'amount' : 'plain'] as const),
+    COLUMNS[name].map((column) => [column, kindOf(column)] as const),
   );
   return csvTable(name, scope.shop.currency, pagesOf(sourcesOf(scope, name)), columns);
 }

@@ -36,6 +36,9 @@ export function readPrescription(row: RowReader): PrescriptionEntry | undefined 
   const figures = FIGURES.flatMap(([field, kind]) => {
     const text = row.text(field);
     if (text === undefined) return [];
+    // A form shows what it made of a bare 25; in a file nobody would see the guess.
+    if (kind === 'sph' && /^\D?25$/.test(text))
+      return row.complain(field, { key: 'ambiguous_power', values: { text } }) ?? [];
     const figure = readFigure(kind, text);
     return [[field, Number.isNaN(figure) ? row.unreadable(field, text) : figure]];
   });

@@ -30,7 +30,12 @@ function textOf(cell: Cell): string {
   // A spreadsheet shows 15 digits; past them lies the noise of binary fractions.
   if (typeof cell === 'number')
     return Math.abs(cell) < 1e15 ? String(Number(cell.toPrecision(15))) : cell.toExponential();
-  return String(cell).trim().replace(PROTECTED, '$1$2').trim().normalize('NFC');
+  return String(cell)
+    .trim()
+    .replace(PROTECTED, '$1$2')
+    .trim()
+    .replace(/\p{Cs}/gu, '\ufffd')
+    .normalize('NFC');
 }
 
 /** Reads one row's cells as the values of fields, and notes each one that it cannot. */

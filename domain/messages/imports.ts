@@ -51,6 +51,10 @@ export const importMessages = {
     en: 'This barcode already belongs to {name}',
     es: 'Este código de barras ya pertenece a {name}',
   },
+  ambiguous_power: {
+    en: '“{text}” could be 0.25 or 25.00. Write its decimals',
+    es: '«{text}» puede ser 0,25 o 25,00. Escribe sus decimales',
+  },
   undated_prescription: { en: 'Imported without a date', es: 'Importada sin fecha' },
   picture_row: {
     en: 'This row only adds a picture to the item above',
