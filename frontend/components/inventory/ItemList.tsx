@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useItemList } from '../../hooks/inventory';
-import { useDebounced } from '../../hooks/useDebounced';
 import { usePlace } from '../../hooks/usePlace';
+import { useSearchText } from '../../hooks/useSearchText';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -20,10 +20,10 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   const [place, setPlace] = usePlace('inventory');
-  const [text, setText] = useState(place.q ?? '');
+  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
   const [choosing, setChoosing] = useState(false);
   const reader = useRef<CodeReader>(null);
-  const q = useDebounced(text.trim()) || undefined;
+  const q = place.q?.trim().slice(0, 100) || undefined;
   const filters = {
     category: ITEM_CATEGORIES.find((category) => category === place.category),
     low_stock: place.low_stock && 'true',
