@@ -9,6 +9,7 @@ import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchBestSellers,
   fetchItem,
+  fetchItemByCode,
   fetchItemPage,
   fetchMovements,
   patchItem,
@@ -43,13 +44,22 @@ export interface ItemSearch {
   query: UseQueryResult<Item[]>;
 }
 
+/** The item with exactly this code leads, so that scanning FR-1 into a picker never takes FR-10. */
+async function findItems(q: string): Promise<Item[]> {
+  if (q === '') return (await fetchBestSellers()).items;
+  const [{ items }, exact] = await Promise.all([
+    fetchItemPage({ q, limit: SEARCH_RESULTS }),
+    /\d/.test(q) ? fetchItemByCode(q) : null,
+  ]);
+  return exact?.active ? [exact, ...items.filter(({ id }) => id !== exact.id)] : items;
+}
+
 /** Active items for a picker: the best sellers until something is typed. */
 export function useItemSearch(text: string): ItemSearch {
   const q = useDebounced(text.trim());
   const query = useLiveQuery(
     q ? ['items', 'search', 'picker', q] : ['items', 'best-sellers'],
-    async () =>
-      (await (q ? fetchItemPage({ q, limit: SEARCH_RESULTS }) : fetchBestSellers())).items,
+    () => findItems(q),
     { placeholderData: keepPreviousData },
   );
   const unanswered = query.isPlaceholderData && query.isPaused;

@@ -35,8 +35,11 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
     setPlace({ id: item.id });
   }
 
+  /** Enter opens a search's only result, and otherwise ends a code that has none in view. */
   function submit(typed: string): void {
-    if (!LOOKS_LIKE_A_CODE.test(typed.trim())) return;
+    const [first, second] = typed.trim() === q && !list.query.isPlaceholderData ? list.items : [];
+    if (first && !second) open(first);
+    if (first || !LOOKS_LIKE_A_CODE.test(typed.trim())) return;
     setText('');
     reader.current?.read(typed);
   }
@@ -62,6 +65,7 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
       <View className="gap-2 px-4 pt-4">
         <SearchBar
           label={t('inventory.search')}
+          placeholder={t('inventory.searchShort')}
           value={text}
           onChange={setText}
           onSubmit={submit}

@@ -39,7 +39,7 @@ interface Props {
   ref?: Ref<CodeReader>;
 }
 
-type Step = { at: 'camera'; last?: Item } | { at: 'unknown' | 'newItem'; code: string };
+type Step = { at: 'camera'; counted: Item[] } | { at: 'unknown' | 'newItem'; code: string };
 
 /** Everything from a code, whether from the camera, a scanner or the keyboard, to what it means. */
 export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Props): ReactElement {
@@ -47,12 +47,12 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
   const go = useGo();
   const [step, setStep] = useState<Step>();
   const close = (): void => setStep(undefined);
-  const openCamera = (): void => setStep({ at: 'camera' });
+  const openCamera = (): void => setStep({ at: 'camera', counted: [] });
 
   function takeItem(item: Item): void {
     if (activeOnly && !item.active) return showErrorToast(t('scanning.inactive', item));
     setStep((now) =>
-      receiving && now?.at === 'camera' ? { at: 'camera', last: item } : undefined,
+      receiving && now?.at === 'camera' ? { ...now, counted: [...now.counted, item] } : undefined,
     );
     if (onItem) onItem(item);
     else go(addresses.inventory({ id: item.id }));
@@ -100,7 +100,7 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
           onClose={close}
           footer={receiving && <Button kind="outline" label={t('common.done')} onPress={close} />}
         >
-          {step.last && <Notice tone="emerald" message={t('scanning.counted', step.last)} />}
+          <LastCounted items={step.counted} />
         </ScanDialog>
       )}
       {step?.at === 'unknown' && (
@@ -121,4 +121,13 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
       )}
     </>
   );
+}
+
+/** The tally shows that a second box of the same item was seen. */
+function LastCounted({ items }: { items: Item[] }): ReactElement | null {
+  const { t } = useTranslation();
+  const last = items.at(-1);
+  if (!last) return null;
+  const times = items.filter(({ id }) => id === last.id).length;
+  return <Notice tone="emerald" message={t('scanning.counted', { name: last.name, times })} />;
 }

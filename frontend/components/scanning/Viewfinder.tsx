@@ -51,8 +51,8 @@ export function Viewfinder({ ready, onCode, onFailure }: Props): ReactElement {
         <ActivityIndicator size="large" color="white" aria-label={t('common.loading')} />
       )}
       {ready && (
-        <View className="h-36 w-4/5 justify-center rounded-xl border-2 border-white px-3">
-          <View className="h-0.5 bg-amber-400" />
+        <View className="h-36 w-4/5 justify-center rounded-xl border-2 border-amber-400 px-3">
+          <View className="h-0.5 bg-red-500" />
         </View>
       )}
       <View className="absolute inset-x-0 bottom-0 bg-gray-900/80 p-2">

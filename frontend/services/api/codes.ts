@@ -1,7 +1,8 @@
 import type { Page } from '@optical-shop/domain/fields';
-import { LONGEST_CODE, type CodeMatch, type Item } from '@optical-shop/domain/items';
+import { LONGEST_CODE, type Item } from '@optical-shop/domain/items';
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { api } from './client';
+import { fetchItemByCode } from './inventory';
 
 const LONGEST_ORDER_NO = 30;
 
@@ -11,7 +12,7 @@ export type Meaning =
 /** An item's barcode or SKU, or else the order number on a ticket. */
 export async function meaningOf(code: string): Promise<Meaning> {
   if (code.length > LONGEST_CODE || code.includes('\0')) return { kind: 'unknown' };
-  const { item } = await api.get<CodeMatch>('/inventory-items/lookup', { code });
+  const item = await fetchItemByCode(code);
   if (item) return { kind: 'item', item };
   if (code.length > LONGEST_ORDER_NO) return { kind: 'unknown' };
   const [order] = (await api.get<Page<OrderSummary>>('/orders', { order_no: code })).items;

@@ -1,6 +1,7 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type {
   Adjustment,
+  CodeMatch,
   Delivery,
   DeliveryReceipt,
   Item,
@@ -23,6 +24,10 @@ export function fetchItemPage(
 
 export function fetchBestSellers(): Promise<Page<Item>> {
   return api.get('/inventory-items/best-sellers');
+}
+
+export async function fetchItemByCode(code: string): Promise<Item | null> {
+  return (await api.get<CodeMatch>('/inventory-items/lookup', { code })).item;
 }
 
 export function fetchItem(id: string): Promise<ItemDetail> {

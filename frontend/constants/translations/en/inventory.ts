@@ -4,6 +4,7 @@ export const inventory = {
   editItem: 'Edit item',
   import: 'Import items',
   search: 'Name, SKU, brand or barcode',
+  searchShort: 'Name or code',
   lowStock: 'Low stock',
   outOfStock: 'Out of stock',
   inactive: 'Inactive',

@@ -8,7 +8,7 @@ export const scanning = {
   lightOff: 'Turn the light off',
   code: 'Type the code',
   useCode: 'Use code',
-  counted: 'Counted: {{name}}',
+  counted: 'Counted: {{name}} × {{times}}',
   inactive: '{{name}} is inactive, and cannot be put on an order',
   ticketNotItem: 'That is an order’s ticket, not an item',
   unknown: {

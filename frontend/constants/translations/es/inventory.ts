@@ -6,6 +6,7 @@ export const inventory: typeof english = {
   editItem: 'Editar artículo',
   import: 'Importar artículos',
   search: 'Nombre, SKU, marca o código',
+  searchShort: 'Nombre o código',
   lowStock: 'Stock bajo',
   outOfStock: 'Agotado',
   inactive: 'Inactivo',

@@ -10,7 +10,7 @@ export const scanning: typeof english = {
   lightOff: 'Apagar la luz',
   code: 'Escribe el código',
   useCode: 'Usar código',
-  counted: 'Contado: {{name}}',
+  counted: 'Contado: {{name}} × {{times}}',
   inactive: '{{name}} está inactivo y no se puede añadir a un pedido',
   ticketNotItem: 'Es la ficha de un pedido, no un artículo',
   unknown: {
