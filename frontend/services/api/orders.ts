@@ -6,7 +6,7 @@ import type {
   OrderListQuery,
 } from '@optical-shop/domain/order-requests';
 import type { OrderStatus } from '@optical-shop/domain/order-status';
-import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
+import type { Order, OrderCounts, OrderSummary, Service } from '@optical-shop/domain/orders';
 import { api } from './client';
 
 export type OrderFilters = Partial<OrderListQuery>;
@@ -33,3 +33,5 @@ export const followPrescription = (id: string, update: boolean, key: string): Pr
 
 export const recordReturn = (id: string, goods: NewReturn, key: string): Promise<Order> =>
   api.post(`/orders/${id}/returns`, goods, key);
+
+export const fetchServices = (q: string): Promise<Page<Service>> => api.get('/services', { q });

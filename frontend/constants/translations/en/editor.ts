@@ -43,7 +43,6 @@ export const editor = {
     soldBefore: 'Service · last price',
     addService: 'Add “{{text}}” as a service',
     noItems: 'Type a service or a made-to-order lens above. Items from Inventory show here.',
-    offline: 'Items cannot be searched while offline.',
   },
   noLines: 'Nothing on this order yet',
   noLinesHint: 'Pick or scan an item, or type a service.',

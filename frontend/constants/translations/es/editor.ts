@@ -46,7 +46,6 @@ export const editor: typeof english = {
     addService: 'Añadir «{{text}}» como servicio',
     noItems:
       'Escribe arriba un servicio o una lente por encargo. Aquí aparecen los artículos del inventario.',
-    offline: 'Sin conexión no se pueden buscar artículos.',
   },
   noLines: 'El pedido aún está vacío',
   noLinesHint: 'Elige o escanea un artículo, o escribe un servicio.',

@@ -1,0 +1,1 @@
+export { OrderEditor as default } from '../components/editor/OrderEditor';

@@ -1,0 +1,66 @@
+import { isOpen } from '@optical-shop/domain/order-status';
+import type { Order } from '@optical-shop/domain/orders';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Editor } from '../../hooks/editor/useEditor';
+import { useOrder } from '../../hooks/orders';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { unshelve } from '../../services/draft-shelf';
+import type { Draft } from '../../utils/draft/draft';
+import { carriedInto } from '../../utils/draft/merge';
+import { newKey } from '../../utils/new-key';
+import { Button } from '../ui/Button';
+import { Loaded } from '../ui/Loaded';
+import { Notice } from '../ui/Notice';
+
+interface Props {
+  orderId: string;
+  editor: Editor;
+  switchTo: (draft: Draft) => void;
+}
+
+/** The draft was changed after a save that got no answer, and that save had made the order. */
+export function AlreadySaved({ orderId, editor, switchTo }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  const { draft, figures, finish } = editor;
+
+  function continueAs(next: Draft): void {
+    unshelve(draft);
+    switchTo(next);
+  }
+
+  function explain(saved: Order): ReactElement {
+    const sameCustomer = saved.customer_id === draft.customer?.id;
+    const advanceDiffers =
+      saved.paid !== figures.paid || (saved.payments[0]?.method ?? draft.method) !== draft.method;
+    const facts = { number: saved.order_no, name: saved.customer_name, paid: money(saved.paid) };
+    const sentences = [
+      t('editor.alreadySaved.message', facts),
+      sameCustomer && advanceDiffers && t('editor.alreadySaved.advanceStays', facts),
+    ];
+    return (
+      <Notice tone="amber" message={sentences.filter(Boolean).join(' ')}>
+        {sameCustomer && isOpen(saved.status) && (
+          <Button
+            label={t('editor.alreadySaved.carry', facts)}
+            onPress={() => continueAs(carriedInto(saved, draft, newKey()))}
+          />
+        )}
+        {!sameCustomer && (
+          <Button
+            label={t('editor.alreadySaved.separate', { name: draft.customer?.name })}
+            onPress={() => continueAs({ ...draft, key: newKey(), unanswered: false })}
+          />
+        )}
+        <Button
+          kind="outline"
+          tone="gray"
+          label={t('editor.dropAndOpen')}
+          onPress={() => finish(saved.id)}
+        />
+      </Notice>
+    );
+  }
+  return <Loaded query={useOrder(orderId)}>{explain}</Loaded>;
+}

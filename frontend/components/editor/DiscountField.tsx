@@ -1,0 +1,47 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import type { ChangeDraft, Draft } from '../../utils/draft/draft';
+import { discountAs } from '../../utils/draft/figures';
+import { AmountField } from '../ui/AmountField';
+import { NumberField } from '../ui/NumberField';
+import { Text } from '../ui/Text';
+import { KeyPair } from './KeyPair';
+
+interface Props {
+  discount: Draft['discount'];
+  fault: string | undefined;
+  change: ChangeDraft;
+}
+
+export const DiscountField = memo(function DiscountField(props: Props): ReactElement {
+  const { discount, fault, change } = props;
+  const { t } = useTranslation();
+  const { currency } = useShopFormat();
+  const field = {
+    label: t('editor.discount'),
+    hideLabel: true,
+    value: discount.value,
+    onChange: (value: number | null) => change({ discount: { ...discount, value } }),
+    error: fault,
+    className: 'flex-1',
+  };
+
+  return (
+    <View className="flex-row items-start gap-2">
+      <Text variant="small" weight="semibold" className="w-36 pt-3.5">
+        {field.label}
+      </Text>
+      {discount.as === 'amount' ? <AmountField {...field} /> : <NumberField {...field} decimal />}
+      <KeyPair
+        options={[
+          { value: 'amount', text: currency, label: t('editor.asAmount', { currency }) },
+          { value: 'percent', text: '%', label: t('editor.asPercent') },
+        ]}
+        value={discount.as}
+        onPress={(as) => change({ discount: discountAs(as, discount, currency) })}
+      />
+    </View>
+  );
+});

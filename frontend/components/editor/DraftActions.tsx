@@ -1,0 +1,60 @@
+import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { goBack } from '../../hooks/useGo';
+import { useWide } from '../../hooks/useWide';
+import { shelve, unshelve } from '../../services/draft-shelf';
+import type { Draft } from '../../utils/draft/draft';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import type { IconName } from '../ui/Icon';
+import { IconButton } from '../ui/IconButton';
+
+interface Props {
+  isEdit: boolean;
+  unanswered: boolean;
+  current: () => Draft;
+  onStartBlank: () => void;
+}
+
+/** The band's buttons: put the draft on hold, or discard it. */
+export const DraftActions = memo(function DraftActions(props: Props): ReactElement {
+  const { isEdit, unanswered, current, onStartBlank } = props;
+  const { t } = useTranslation();
+  const wide = useWide();
+  const [asking, setAsking] = useState(false);
+
+  function hold(): void {
+    shelve(current());
+    onStartBlank();
+  }
+
+  function discard(): void {
+    setAsking(false);
+    unshelve(current());
+    if (isEdit) goBack();
+    else onStartBlank();
+  }
+
+  function action(icon: IconName, label: string, onPress: () => void): ReactElement {
+    const look = { icon, label, onPress };
+    return wide ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
+  }
+
+  return (
+    <>
+      {!isEdit && action('pause', t('editor.hold'), hold)}
+      {action('trash', t('editor.discard.action'), () => setAsking(true))}
+      {asking && (
+        <ConfirmDialog
+          writes={false}
+          title={t(isEdit ? 'editor.discard.edit' : 'editor.discard.draft')}
+          message={unanswered ? t('editor.discard.unanswered') : undefined}
+          confirmLabel={t('common.discard.confirm')}
+          cancelLabel={t('common.discard.keep')}
+          onConfirm={discard}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+});

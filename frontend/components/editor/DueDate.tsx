@@ -1,0 +1,48 @@
+import { addDays } from '@optical-shop/domain/days';
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { USUAL_DAYS_TO_MAKE, type ChangeDraft } from '../../utils/draft/draft';
+import { Chip } from '../ui/Chip';
+import { DayField } from '../ui/DayField';
+
+const SHORTCUTS = [
+  { name: 'today', days: 0 },
+  { name: 'threeDays', days: 3 },
+  { name: 'week', days: USUAL_DAYS_TO_MAKE },
+  { name: 'twoWeeks', days: 14 },
+] as const;
+
+interface Props {
+  value: string | null;
+  fault: string | undefined;
+  change: ChangeDraft;
+}
+
+export const DueDate = memo(function DueDate({ value, fault, change }: Props): ReactElement {
+  const { t } = useTranslation();
+  const today = useShopFormat().today();
+  return (
+    <View className="flex-row flex-wrap items-end gap-2">
+      <DayField
+        label={t('editor.due.label')}
+        value={value}
+        onChange={(due_date) => change({ due_date })}
+        error={fault}
+        hint={value && value < today ? t('editor.due.past') : undefined}
+        className="w-40 grow"
+      />
+      <View className="max-w-full flex-row flex-wrap gap-1.5 pb-0.5">
+        {SHORTCUTS.map(({ name, days }) => (
+          <Chip
+            key={name}
+            label={t(`editor.due.${name}`)}
+            selected={value === addDays(today, days)}
+            onPress={() => change({ due_date: addDays(today, days) })}
+          />
+        ))}
+      </View>
+    </View>
+  );
+});

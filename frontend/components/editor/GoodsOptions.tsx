@@ -1,0 +1,99 @@
+import { isLowStock, type Item, type ItemCategory } from '@optical-shop/domain/items';
+import type { Service } from '@optical-shop/domain/orders';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { Icon, type IconName } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+const ICONS: Record<ItemCategory, IconName> = {
+  frame: 'glasses-outline',
+  lens: 'ellipse-outline',
+  contact_lens: 'eye-outline',
+  solution: 'water-outline',
+  accessory: 'briefcase-outline',
+  other: 'cube-outline',
+};
+
+interface RowProps {
+  icon: IconName;
+  /** Units on the draft, shown in the icon's place. */
+  count?: number;
+  name: string;
+  detail: string;
+  price: number;
+  children?: ReactNode;
+}
+
+function GoodsRow({ icon, count, name, detail, price, children }: RowProps): ReactElement {
+  const { t } = useTranslation();
+  const { money } = useShopFormat();
+  return (
+    <View testID="editor-option" className="flex-row items-center gap-3">
+      <View
+        className={`h-9 w-9 items-center justify-center rounded-lg ${count ? 'bg-blue-600' : 'bg-gray-100'}`}
+      >
+        {count ? (
+          <Text
+            variant="small"
+            weight="bold"
+            tone="white"
+            accessibilityLabel={t('editor.goods.onOrder', { count })}
+          >
+            {count}
+          </Text>
+        ) : (
+          <Icon name={icon} />
+        )}
+      </View>
+      <View className="flex-1">
+        <Text variant="row" numberOfLines={2}>
+          {name}
+        </Text>
+        <Text variant="caption" tone="muted" numberOfLines={1}>
+          {detail}
+        </Text>
+      </View>
+      <View className="items-end">
+        <Text variant="row" tone="emerald" figure>
+          {money(price)}
+        </Text>
+        {children}
+      </View>
+    </View>
+  );
+}
+
+interface ItemProps {
+  item: Item;
+  onOrder: number;
+}
+
+export const ItemOption = memo(function ItemOption({ item, onOrder }: ItemProps): ReactElement {
+  const { t } = useTranslation();
+  const { name, category, brand, sku, price, quantity } = item;
+  const detail = [t(`common.categories.${category}`), brand, sku].filter(Boolean).join(' · ');
+  const tone = quantity === 0 ? 'red' : isLowStock(item) ? 'amber' : 'muted';
+  return (
+    <GoodsRow icon={ICONS[category]} count={onOrder} {...{ name, detail, price }}>
+      <Text variant="caption" tone={tone} weight={tone === 'muted' ? 'regular' : 'semibold'}>
+        {quantity === 0
+          ? t('editor.goods.outOfStock')
+          : t('editor.goods.inStock', { count: quantity })}
+      </Text>
+    </GoodsRow>
+  );
+});
+
+export function ServiceOption({ service }: { service: Service }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <GoodsRow
+      icon="construct-outline"
+      name={service.description}
+      detail={t('editor.goods.soldBefore')}
+      price={service.unit_price}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Editor } from '../../hooks/editor/useEditor';
+import { unitsByItem } from '../../utils/draft/lines';
+import { Icon } from '../ui/Icon';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { LineRow } from './LineRow';
+import { lightOn, Spot } from './Spot';
+
+export function LineList({ editor }: { editor: Editor }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, faults, spotlight, change } = editor;
+  // After an unanswered save, what is missing from the shelf may be this very order's.
+  const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
+  const held = unitsByItem(draft.editing?.lines ?? []);
+  return (
+    <>
+      {draft.lines.length === 0 && (
+        <View className="items-center gap-1 border-b border-gray-200 px-4 py-7">
+          <Icon name="glasses-outline" size={56} tone="faint" />
+          <Text variant="row">{t('editor.noLines')}</Text>
+          <Text variant="small" tone="muted" className="text-center">
+            {t('editor.noLinesHint')}
+          </Text>
+        </View>
+      )}
+      {draft.lines.map((line, index) => (
+        <LineRow
+          key={line.key}
+          line={line}
+          wanted={wanted[line.item_id ?? ''] ?? 0}
+          held={held[line.item_id ?? ''] ?? 0}
+          fault={faults[`lines.${index}.unit_price`]}
+          light={lightOn(spotlight, `lines.${index}`)}
+          change={change}
+        />
+      ))}
+      {faults.lines && (
+        <Spot light={spotlight?.field === 'lines' ? spotlight : undefined} className="px-4 pt-3">
+          <Notice message={faults.lines} />
+        </Spot>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,108 @@
+import { say } from '@optical-shop/domain/messages';
+import { MAX_QTY } from '@optical-shop/domain/order-requests';
+import { EYES } from '@optical-shop/domain/orders';
+import { lineTotal } from '@optical-shop/domain/totals';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { useItemOnLine } from '../../hooks/editor/lookups';
+import type { Spotlight } from '../../hooks/editor/useEditor';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import type { ChangeDraft, DraftLine } from '../../utils/draft/draft';
+import { priced } from '../../utils/draft/figures';
+import { stockProblem, withLine } from '../../utils/draft/lines';
+import { AmountField } from '../ui/AmountField';
+import { FieldFrame } from '../ui/FieldFrame';
+import { IconButton } from '../ui/IconButton';
+import { Stepper } from '../ui/Stepper';
+import { Text } from '../ui/Text';
+import { KeyPair } from './KeyPair';
+import { Spot } from './Spot';
+
+interface Props {
+  line: DraftLine;
+  /** Units of this line's item on the whole draft. */
+  wanted: number;
+  /** Units of it that the saved order already has. */
+  held: number;
+  fault: string | undefined;
+  light: Spotlight | undefined;
+  change: ChangeDraft;
+}
+
+export const LineRow = memo(function LineRow(props: Props): ReactElement {
+  const { line, wanted, held, fault, light, change } = props;
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { money } = useShopFormat();
+  const price = useRef<TextInput>(null);
+  const item = useItemOnLine(line.item_id);
+  const problem = item && stockProblem(item, wanted, held);
+  const name = line.description;
+
+  const asksForPrice = light !== undefined && line.unit_price === null;
+  useEffect(() => {
+    if (asksForPrice) price.current?.focus();
+  }, [asksForPrice, light]);
+
+  const set = (changes: Partial<DraftLine>): void =>
+    change(({ lines }) => ({ lines: withLine(lines, { ...line, ...changes }) }));
+  const remove = (): void =>
+    change(({ lines }) => ({ lines: lines.filter(({ key }) => key !== line.key) }));
+
+  return (
+    <Spot light={light} testID="order-line" className="border-b border-gray-200 px-4 pb-2.5">
+      <View className="flex-row items-center gap-2">
+        <Text variant="row" className="flex-1 py-1">
+          {name}
+        </Text>
+        <Text variant="row" figure>
+          {money(lineTotal(priced(line)))}
+        </Text>
+        <IconButton
+          icon="trash-outline"
+          size={20}
+          label={t('common.remove', { label: name })}
+          onPress={remove}
+          className="-mr-3"
+        />
+      </View>
+      <FieldFrame
+        bare
+        hideLabel
+        label={name}
+        error={problem && say(language, problem.key, problem.values)}
+      >
+        <View className="flex-row items-start gap-2">
+          <Stepper
+            hideLabel
+            label={t('editor.line.quantity', { name })}
+            max={MAX_QTY}
+            value={line.qty}
+            onChange={(qty) => set({ qty })}
+          />
+          <AmountField
+            ref={price}
+            hideLabel
+            label={t('editor.line.price', { name })}
+            placeholder={t('editor.line.priceHint')}
+            value={line.unit_price}
+            onChange={(unit_price) => set({ unit_price })}
+            error={fault}
+            className="flex-1"
+          />
+          <KeyPair
+            options={EYES.map((eye) => ({
+              value: eye,
+              text: t(`editor.line.${eye}Key`),
+              label: t(`editor.line.${eye}`, { name }),
+            }))}
+            value={line.eye}
+            onPress={(eye) => set({ eye: eye === line.eye ? null : eye })}
+          />
+        </View>
+      </FieldFrame>
+    </Spot>
+  );
+});

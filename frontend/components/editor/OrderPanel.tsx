@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import type { Editor } from '../../hooks/editor/useEditor';
+import type { Draft } from '../../utils/draft/draft';
+import { Form } from '../ui/Form';
+import { Checkout } from './Checkout';
+import { LineList } from './LineList';
+import { ForTheLab, RemakeReason, Terms } from './OrderFields';
+import { SaveBar } from './SaveBar';
+import { SpotScroll } from './Spot';
+
+// The lines take all the height that is left. With the keyboard up, the whole panel scrolls.
+const LINES = { height: 200, flexGrow: 1 };
+
+interface Props {
+  editor: Editor;
+  switchTo: (draft: Draft) => void;
+  /** Enter in a line goes on to the next item, rather than saving half an order. */
+  onLineDone: () => void;
+}
+
+/** The order in the wide layout, with its totals, advance and Save always in view. */
+export function OrderPanel({ editor, switchTo, onLineDone }: Props): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <View
+      role="region"
+      aria-label={t('editor.order')}
+      className="w-[45%] min-w-[400px] max-w-xl border-l border-gray-200 bg-white"
+    >
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+        <Form onSubmit={editor.save} className="grow">
+          <SpotScroll style={LINES}>
+            <RemakeReason editor={editor} />
+            <Form onSubmit={onLineDone} className="">
+              <LineList editor={editor} />
+            </Form>
+            <Terms editor={editor} />
+            <ForTheLab editor={editor} />
+          </SpotScroll>
+          <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
+            <Checkout editor={editor} sideBySide />
+            <SaveBar editor={editor} switchTo={switchTo} />
+          </View>
+        </Form>
+      </ScrollView>
+    </View>
+  );
+}

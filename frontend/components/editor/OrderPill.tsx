@@ -1,0 +1,42 @@
+import { sumOf } from '@optical-shop/domain/money';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import type { Editor } from '../../hooks/editor/useEditor';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
+
+interface Props {
+  editor: Editor;
+  onPress: () => void;
+}
+
+export function OrderPill({ editor, onPress }: Props): ReactElement {
+  const { t } = useTranslation();
+  const count = sumOf(editor.draft.lines.map((line) => line.qty));
+  const total = useShopFormat().money(editor.figures.total);
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${t('editor.review')}: ${t('editor.units', { count })}, ${total}`}
+      onPress={onPress}
+      className="absolute bottom-4 right-4 min-h-14 flex-row items-center gap-3 rounded-full bg-blue-600 py-2 pl-3 pr-4 shadow-lg active:bg-blue-700"
+    >
+      <View className="min-h-9 min-w-9 items-center justify-center rounded-full bg-white px-2">
+        <Text variant="row" weight="bold" tone="blue" figure>
+          {count}
+        </Text>
+      </View>
+      <View>
+        <Text variant="caption" tone="white">
+          {t('editor.review')}
+        </Text>
+        <Text variant="heading" tone="white" figure>
+          {total}
+        </Text>
+      </View>
+      <Icon name="chevron-up" tone="white" />
+    </Pressable>
+  );
+}

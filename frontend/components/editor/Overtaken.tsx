@@ -1,0 +1,53 @@
+import { isOpen } from '@optical-shop/domain/order-status';
+import type { Order } from '@optical-shop/domain/orders';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Editor } from '../../hooks/editor/useEditor';
+import { useOrder } from '../../hooks/orders';
+import { contentsOf } from '../../utils/draft/draft';
+import { changedParts, mergedWith } from '../../utils/draft/merge';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface Props {
+  began: Order;
+  editor: Editor;
+  /** Shown while the edit's copy of the order is still the latest. */
+  children: ReactNode;
+}
+
+/** Watches the order under an edit, and says so when another device has changed or closed it. */
+export function Overtaken({ began, editor, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { draft, change, finish, pending } = editor;
+  const latest = useOrder(began.id).data ?? began;
+  if (pending) return children;
+
+  const giveUp = (
+    <Button
+      kind="outline"
+      tone="gray"
+      label={t('editor.dropAndOpen')}
+      onPress={() => finish(latest.id)}
+    />
+  );
+  if (!isOpen(latest.status)) {
+    const closed = latest.status === 'cancelled' ? 'cancelled' : 'delivered';
+    return <Notice message={t(`editor.overtaken.${closed}`)}>{giveUp}</Notice>;
+  }
+  if (latest.version <= began.version) return children;
+
+  const parts = changedParts(contentsOf(began), contentsOf(latest));
+  const names = (parts.length > 0 ? parts : (['other'] as const)).map((part) =>
+    t(`editor.parts.${part}`),
+  );
+  return (
+    <Notice tone="amber" message={t('editor.overtaken.changed', { parts: names.join(', ') })}>
+      <Button
+        label={t('editor.overtaken.combine')}
+        onPress={() => change(mergedWith(draft, began, latest))}
+      />
+      {giveUp}
+    </Notice>
+  );
+}

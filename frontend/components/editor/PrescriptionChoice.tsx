@@ -1,0 +1,78 @@
+import type { Order } from '@optical-shop/domain/orders';
+import { isExpired, type Prescription } from '@optical-shop/domain/prescriptions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePrescriptions } from '../../hooks/editor/people';
+import { activeDoctor } from '../../hooks/editor/start-draft';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { showFailure } from '../../services/toasts';
+import type { ChangeDraft, Named } from '../../utils/draft/draft';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { SelectField } from '../ui/SelectField';
+
+interface Props {
+  customer: Named;
+  prescriptionId: string | null;
+  doctor: Named | null;
+  editing: Order | null;
+  change: ChangeDraft;
+}
+
+export function PrescriptionChoice(props: Props): ReactElement {
+  const { customer, prescriptionId, editing, change } = props;
+  const { t } = useTranslation();
+  const { day, today } = useShopFormat();
+  const prescriptions = usePrescriptions(customer.id).data ?? [];
+  const [newest] = prescriptions;
+  const chosen = prescriptions.find(({ id }) => id === prescriptionId);
+  // A saved order keeps its own copy, which a later correction has not changed.
+  const values = editing?.prescription_id === prescriptionId ? editing.prescription : chosen;
+
+  function choose(prescription: Prescription | undefined): void {
+    const id = prescription?.id ?? null;
+    change({ prescription_id: id });
+    activeDoctor(prescription?.doctor_id ?? null).then(
+      (doctor) => doctor && change((now) => (now.prescription_id === id ? { doctor } : {})),
+      showFailure,
+    );
+  }
+
+  const options = prescriptions.map(({ id, date }, index) => {
+    const isNewest = index === 0 && prescriptions.length > 1;
+    return {
+      value: id,
+      label: isNewest ? t('editor.prescription.newest', { day: day(date) }) : day(date),
+    };
+  });
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <SelectField
+          label={t('editor.prescription.label')}
+          options={[...options, { value: '', label: t('editor.prescription.none') }]}
+          value={prescriptionId}
+          onChange={(id) => choose(prescriptions.find((one) => one.id === id))}
+          className="flex-1"
+        />
+      </View>
+      {values?.expires_on && isExpired(values, today()) ? (
+        <Notice
+          tone="amber"
+          message={t('editor.prescription.expired', { day: day(values.expires_on) })}
+        />
+      ) : null}
+      {chosen && newest && newest.date > chosen.date && (
+        <Notice tone="blue" message={t('editor.prescription.older', { day: day(newest.date) })}>
+          <Button
+            kind="outline"
+            label={t('editor.prescription.useNewest')}
+            onPress={() => choose(newest)}
+            className="self-start"
+          />
+        </Notice>
+      )}
+    </>
+  );
+}

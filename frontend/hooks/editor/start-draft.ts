@@ -1,0 +1,76 @@
+import type { Order, OrderLine } from '@optical-shop/domain/orders';
+import { onlineManager } from '@tanstack/react-query';
+import { fetchItem } from '../../services/api/inventory';
+import { fetchOrder, fetchServices } from '../../services/api/orders';
+import { queryClient } from '../../services/query-client';
+import type { Place } from '../../utils/addresses';
+import {
+  againOf,
+  editOf,
+  remakeOf,
+  withCustomer,
+  type Draft,
+  type Named,
+} from '../../utils/draft/draft';
+import type { TopicKey } from '../topics';
+import { keepItem } from './lookups';
+import { fetchCustomer, fetchDoctor, fetchPrescriptions } from './people';
+
+/** The server's copy, or the stored one while offline. */
+function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise<Data> {
+  const query = { queryKey, queryFn };
+  return onlineManager.isOnline()
+    ? queryClient.fetchQuery(query)
+    : queryClient.ensureQueryData(query);
+}
+
+/** An inactive doctor cannot be put on a new order, so none is offered. */
+export async function activeDoctor(id: string | null): Promise<Named | null> {
+  if (!id) return null;
+  const { name, active } = await latest(['doctors', 'one', id], () => fetchDoctor(id));
+  return active ? { id, name } : null;
+}
+
+/** The customer's newest prescription and its doctor. */
+export async function offerFor(customerId: string): Promise<Partial<Draft>> {
+  const [newest] = await latest(['prescriptions', 'search', customerId], () =>
+    fetchPrescriptions(customerId),
+  );
+  return newest ? { prescription_id: newest.id, doctor: await activeDoctor(newest.doctor_id) } : {};
+}
+
+async function priceToday({ item_id, description }: OrderLine): Promise<number | undefined> {
+  if (!item_id) {
+    const { items } = await fetchServices(description.slice(0, 100));
+    return items.find((service) => service.description === description)?.unit_price;
+  }
+  const item = await fetchItem(item_id);
+  keepItem(item);
+  return item.price;
+}
+
+function orderWithId(id: string): Promise<Order> {
+  return latest(['orders', 'one', id], () => fetchOrder(id));
+}
+
+/** A new draft for what the editor's address names. */
+export async function startDraft(place: Place<'orderEditor'>, blank: Draft): Promise<Draft> {
+  const { edit, again, remake, customer } = place;
+  if (edit) return editOf(await orderWithId(edit), blank);
+
+  const repeated = remake ?? again;
+  if (repeated) {
+    const order = await orderWithId(repeated);
+    const draft = remake
+      ? remakeOf(order, blank)
+      : againOf(order, blank, await Promise.all(order.lines.map(priceToday)));
+    return { ...draft, doctor: await activeDoctor(order.doctor_id) };
+  }
+
+  if (!customer) return blank;
+  const [named, offer] = await Promise.all([
+    latest(['customers', 'one', customer], () => fetchCustomer(customer)),
+    offerFor(customer),
+  ]);
+  return { ...blank, ...withCustomer(named), ...offer };
+}
