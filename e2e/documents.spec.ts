@@ -100,6 +100,7 @@ test('60 lines in several scripts run over pages, and stay as typed', async ({ p
   expect(text.match(/W/g)).toHaveLength(150);
   expect(pages.length).toBeGreaterThan(1);
   expect(pages[1]).toContain('Description Qty Unit price Amount');
+  expect(pages[1]).toContain(`2 / ${pages.length}`);
   expect(pages.at(-1)).toContain(
     'Subtotal €600.00 Tax 10% €60.00 Total €660.00 Balance due €660.00',
   );
@@ -112,7 +113,7 @@ test('the lab ticket has what the lab needs, no prices, and a barcode', async ({
   for (const part of [
     ...['Jan 15, 2030', 'Dr Haddad', 'Thin edges, please.', 'Panto Tortoise FR-1 1'],
     'Right −2.25 −0.75 005 +1.50 31.5 1.00Δ base in',
-    'Left +0.00',
+    'Left 0.00',
     'PD 63.5 mm',
     'Right 21.5 mm · Left 22 mm',
     'Right Progressive 1.67 1 Left Progressive 1.60 1',

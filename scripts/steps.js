@@ -18,22 +18,34 @@ export const root = fileURLToPath(new URL('..', import.meta.url));
 const notSource =
   /^(\..*|node_modules|dist|android|ios|testing|__tests__|.*\.(test\.tsx?|tsbuildinfo))$/;
 
+/** @typedef {{ folder?: string, env?: Record<string, string> }} Surroundings */
+
 /**
- * Runs a command line in view of the user, and ends this process if it fails.
+ * Runs a command line in view of the user.
  * @param {string} command
- * @param {{ folder?: string, env?: Record<string, string> }} [options]
- * @returns {void}
+ * @param {Surroundings} [surroundings]
+ * @returns {boolean}
  */
-export function run(command, { folder = '.', env } = {}) {
+export function succeeds(command, { folder = '.', env } = {}) {
   const { status } = spawnSync(command, {
     cwd: join(root, folder),
     env: { ...process.env, ...env },
     shell: true,
     stdio: 'inherit',
   });
-  if (status === 0) return;
+  return status === 0;
+}
+
+/**
+ * The same, but a failure ends this process.
+ * @param {string} command
+ * @param {Surroundings} [surroundings]
+ * @returns {void}
+ */
+export function run(command, surroundings) {
+  if (succeeds(command, surroundings)) return;
   console.error(`\nFailed: ${command}`);
-  process.exit(status ?? 1);
+  process.exit(1);
 }
 
 /**

@@ -1,6 +1,6 @@
 // npm test: installs what it needs and runs every check, the quickest first.
 import { install } from './install.js';
-import { run } from './steps.js';
+import { run, succeeds } from './steps.js';
 import { installTestTools } from './test-tools.js';
 
 const CHECKS = [
@@ -8,7 +8,6 @@ const CHECKS = [
   'npm run --silent lint',
   'npm run --silent typecheck',
   'knip',
-  'npm run --silent build',
   'vitest run',
   'npm test --silent --workspace frontend',
   'playwright test',
@@ -16,8 +15,11 @@ const CHECKS = [
 
 await install();
 installTestTools();
-for (const check of CHECKS) {
+run('npm run --silent build');
+
+const failed = CHECKS.filter((check) => {
   console.log(`\n▶ ${check}`);
-  run(check, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
-}
-console.log('\nEvery check passed.');
+  return !succeeds(check, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
+});
+console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nEvery check passed.');
+process.exitCode = failed.length > 0 ? 1 : 0;

@@ -1,10 +1,8 @@
 import { EYES, type Eye } from '@optical-shop/domain/orders';
+import { showAxis, showPower } from '@optical-shop/domain/prescription-figures';
 import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import { table, type Paper } from './frame';
 import { html, type Markup } from './markup';
-
-const showPower = (power: number): string => (power < 0 ? '−' : '+') + Math.abs(power).toFixed(2);
-const showAxis = (axis: number): string => String(axis).padStart(3, '0');
 
 function shown(value: number | null, show: (value: number) => string = String): string {
   return value === null ? '—' : show(value);

@@ -4,8 +4,13 @@ import { html } from './markup';
 const { blue, gray, red } = palette;
 
 // No backgrounds, which printers leave out, and the device's own fonts, which cover its scripts.
+// The page's own top and bottom lines take the place of the browser's, which show the address.
 export const PRINT_STYLES = html`<style>
-@page { margin: 16mm }
+@page {
+  margin: 16mm;
+  @top-center { content: '' }
+  @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: ${gray[600]} }
+}
 * { box-sizing: border-box; margin: 0 }
 body { font: 10pt/1.45 system-ui, 'Noto Sans', sans-serif; color: ${gray[800]} }
 bdi { overflow-wrap: anywhere; white-space: pre-line }
@@ -21,7 +26,7 @@ section, dl, .warning { margin-top: 6mm }
 dl { display: flex; flex-wrap: wrap; gap: 3mm 12mm }
 dd { font-size: 11pt; font-weight: 600 }
 table { width: 100%; border-collapse: collapse }
-th, td { padding: 1.7mm 2mm; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${gray[200]} }
+th, td { padding: 1.4mm 2mm; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${gray[200]} }
 th { border-bottom: 1pt solid ${gray[400]} }
 tr > :first-child { padding-left: 0 }
 tr > :last-child { padding-right: 0 }
