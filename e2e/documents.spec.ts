@@ -100,7 +100,7 @@ test('60 lines in several scripts run over pages, and stay as typed', async ({ p
   expect(text.match(/W/g)).toHaveLength(150);
   expect(pages.length).toBeGreaterThan(1);
   expect(pages[1]).toContain('Description Qty Unit price Amount');
-  expect(pages[1]).toContain(`2 / ${pages.length}`);
+  expect(pages[1]).toMatch(new RegExp(`2 ?/ ?${pages.length} ?$`));
   expect(pages.at(-1)).toContain(
     'Subtotal €600.00 Tax 10% €60.00 Total €660.00 Balance due €660.00',
   );
