@@ -6,6 +6,13 @@ const config = getDefaultConfig(__dirname);
 // The barcode decoder for browsers is served as a file.
 config.resolver.assetExts.push('wasm');
 
+// Settings are written into the compiled files, which Metro would otherwise reuse after a change.
+config.cacheVersion += JSON.stringify(
+  Object.entries(process.env)
+    .filter(([name]) => name.startsWith('EXPO_PUBLIC_'))
+    .sort(),
+);
+
 // Metro bundles whatever is imported, and zod imports its messages in fifty languages.
 config.resolver.resolveRequest = (context, name, platform) =>
   /[\\/]zod[\\/]/.test(context.originModulePath) && /\/locales\/index\.c?js$/.test(name)
