@@ -20,7 +20,7 @@ export interface LinkRow {
 }
 
 export interface AccountTables {
-  shops: Shop & { is_sample: Generated<Bit> };
+  shops: Shop & { is_sample: Generated<Bit>; orders_taken: Generated<number> };
   shop_logos: { shop_id: string; media_type: string; content: Buffer };
   users: {
     id: string;

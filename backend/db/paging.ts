@@ -13,21 +13,31 @@ export interface Ordering {
 export async function fetchPage<Schema, From extends keyof Schema, Row>(
   query: SelectQueryBuilder<Schema, From, Row>,
   ordering: Ordering,
-  { limit, cursor }: PageQuery,
+  page: PageQuery,
 ): Promise<Page<Row>> {
-  const columns = Object.keys(ordering.by);
-  const references = columns.map((column) => sql.ref(column));
-  let ordered = references.reduce((so, next) => so.orderBy(next, ordering.direction), query);
-  if (cursor) {
-    const past = sql.raw(ordering.direction === 'asc' ? '>' : '<');
-    const keys = sql.join(readCursor(cursor, ordering));
-    ordered = ordered.where(sql<SqlBool>`(${sql.join(references)}) ${past} (${keys})`);
-  }
-  const rows = (await ordered.limit(sql.lit(limit + 1)).execute()) as Row[];
-  if (rows.length <= limit) return { items: rows, next_cursor: null };
+  return pageFrom((await narrowToPage(query, ordering, page).execute()) as Row[], ordering, page);
+}
 
+/** Asks for one row more than the page holds, which tells whether another page follows. */
+export function narrowToPage<Schema, From extends keyof Schema, Row>(
+  query: SelectQueryBuilder<Schema, From, Row>,
+  ordering: Ordering,
+  { limit, cursor }: PageQuery,
+): SelectQueryBuilder<Schema, From, Row> {
+  const columns = Object.keys(ordering.by).map((column) => sql.ref(column));
+  const ordered = columns
+    .reduce((so, next) => so.orderBy(next, ordering.direction), query)
+    .limit(sql.lit(limit + 1));
+  if (!cursor) return ordered;
+  const past = sql.raw(ordering.direction === 'asc' ? '>' : '<');
+  const keys = sql.join(readCursor(cursor, ordering));
+  return ordered.where(sql<SqlBool>`(${sql.join(columns)}) ${past} (${keys})`);
+}
+
+export function pageFrom<Row>(rows: Row[], { by }: Ordering, { limit }: PageQuery): Page<Row> {
+  if (rows.length <= limit) return { items: rows, next_cursor: null };
   const last = rows[limit - 1] as Record<string, unknown>;
-  const keys = columns.map((column) => last[column.replace(/^.*\./, '')]);
+  const keys = Object.keys(by).map((column) => last[column.replace(/^.*\./, '')]);
   const next_cursor = Buffer.from(JSON.stringify(keys)).toString('base64url');
   return { items: rows.slice(0, limit), next_cursor };
 }

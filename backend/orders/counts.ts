@@ -21,16 +21,20 @@ export function countOpenOrders({
     .executeTakeFirstOrThrow();
 }
 
+/** Completed orders are nearly all of them, so they are what is left over, not counted one by one. */
 export async function countOrders(scope: Scope): Promise<OrderCounts> {
-  const counted = scope.db
+  const { db, shop } = scope;
+  const open = await countOpenOrders(scope);
+  const { orders_taken } = await db
+    .selectFrom('shops')
+    .select('orders_taken')
+    .where('id', '=', shop.id)
+    .executeTakeFirstOrThrow();
+  const { cancelled } = await db
     .selectFrom('orders')
-    .select(count().as('orders'))
-    .where('shop_id', '=', scope.shop.id);
-  const completed = await counted.where('segment', '=', 'completed').executeTakeFirstOrThrow();
-  const cancelled = await counted.where('segment', '=', 'cancelled').executeTakeFirstOrThrow();
-  return {
-    ...(await countOpenOrders(scope)),
-    completed: completed.orders,
-    cancelled: cancelled.orders,
-  };
+    .select(count().as('cancelled'))
+    .where('shop_id', '=', shop.id)
+    .where('segment', '=', 'cancelled')
+    .executeTakeFirstOrThrow();
+  return { ...open, cancelled, completed: orders_taken - open.pending - cancelled };
 }

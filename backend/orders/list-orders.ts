@@ -63,7 +63,7 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
       ? orders('shop_id', '=', shop.id).and('number', 'in', numbers)
       : orders.or([]);
   // A few digits are in so many phones that they would bury the order they name.
-  if (order_no || (numbers.length > 0 && typed.length <= 3)) return byNumber;
+  if (order_no || (numbers.length > 0 && /^\d{1,3}$|\p{L}/u.test(typed))) return byNumber;
 
   const customers = db
     .selectFrom('customers')

@@ -11,7 +11,10 @@ export async function takeNumber({
 }: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
   const { next_invoice_no, invoice_prefix, tax_rate, currency } = await db
     .updateTable('shops')
-    .set((row) => ({ next_invoice_no: row('next_invoice_no', '+', 1) }))
+    .set((row) => ({
+      next_invoice_no: row('next_invoice_no', '+', 1),
+      orders_taken: row('orders_taken', '+', 1),
+    }))
     .where('id', '=', shop.id)
     .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency'])
     .executeTakeFirstOrThrow();

@@ -43,7 +43,6 @@ export const orderRoutes: Route[] = [
     summary: 'Count the orders in each segment and quick filter',
     access: 'member',
     answer: orderCountsSchema,
-    snapshot: true,
     run: countOrders,
   }),
   shopRoute({

@@ -1,114 +1,70 @@
 import { addDays } from '@optical-shop/domain/days';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import { count, sum } from '../db/sums';
-import type { Tables } from '../db/tables';
+import { sql, type RawBuilder } from 'kysely';
+import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
-import { ordersMade, returnsMade, within } from './counted';
+import { ordersMade, returnsMade, totalsOf, within } from './counted';
 
 type Spender = CustomersReport['rows'][number];
-type Spend = Omit<Spender, 'name'>;
 
-/** Each customer's orders in the range, and their spend net of the returns made in it. */
-function spendByCustomer(
-  scope: Scope,
-  range: DayRange,
-): SelectQueryBuilder<Tables & { entries: Spend }, 'entries', Spend> {
-  const made = ordersMade(scope, range).select([
-    'customer_id',
-    sql<number>`1`.as('orders'),
-    'total as spend',
-  ]);
-  const returned = returnsMade(scope, range).select([
-    'customer_id',
-    sql<number>`0`.as('orders'),
-    sql<number>`-amount`.as('spend'),
-  ]);
-  return scope.db
-    .selectFrom(made.unionAll(returned).as('entries'))
-    .select(['customer_id', sum('orders').as('orders'), sum('spend').as('spend')])
-    .groupBy('customer_id');
+/**
+ * Defines `spends`: each customer's orders in the range, and their spend net of the returns made
+ * in it. New customers join the same sort, which is quicker than looking each buyer up.
+ */
+function withSpends(scope: Scope, range: DayRange): RawBuilder<unknown> {
+  const made = ordersMade(scope, range).select(['customer_id', 'total']);
+  const returned = returnsMade(scope, range).select(['customer_id', 'amount']);
+  return sql`with spends as materialized (
+    select customer_id, sum(orders) as orders, sum(spend) as spend, max(is_new) as is_new
+    from (
+      select customer_id, 1 as orders, total as spend, 0 as is_new from ${made} as made
+      union all select customer_id, 0, -amount, 0 from ${returned} as returned
+      union all select id, 0, 0, 1 from customers
+        where shop_id = ${scope.shop.id} and ${within('new_on', range)}
+    ) as entries
+    group by customer_id
+  )`;
 }
 
-export function everySpender(scope: Scope, range: DayRange): Promise<Spender[]> {
-  return scope.db
-    .selectFrom(spendByCustomer(scope, range).as('spends'))
-    .innerJoin('customers', 'customers.id', 'spends.customer_id')
-    .select(['customer_id', 'name', 'orders', 'spend'])
-    .orderBy('spend', 'desc')
-    .orderBy('customer_id')
-    .execute();
+const HIGHEST_SPEND_FIRST = sql`
+  select * from spends where orders > 0 or spend <> 0 order by spend desc, customer_id`;
+
+export async function everySpender(scope: Scope, range: DayRange): Promise<Spender[]> {
+  const { rows } = await sql<Spender>`${withSpends(scope, range)}
+    select ranked.*, name from (${HIGHEST_SPEND_FIRST}) as ranked
+    join customers on customers.id = customer_id
+    order by spend desc, customer_id`.execute(scope.db);
+  return rows;
 }
+
+/** A top customer or, where `customer_id` is blank, the sums of the new or of the returning. */
+type TopOrSums = Spender & { is_new: number; customers: number; everyone: number };
 
 export async function customersReport(scope: Scope, range: DayRange): Promise<CustomersReport> {
-  const { db, shop } = scope;
-  const newCustomers = db
-    .selectFrom('customers')
-    .where('shop_id', '=', shop.id)
-    .where(within('new_on', range));
-  const ordered = sql`orders > 0`;
-  // One query, so that the orders are grouped once: each top row carries the same sums.
-  const rows = await db
-    .with(
-      (cte) => cte('spends').materialized(),
-      () => spendByCustomer(scope, range),
-    )
-    .with('top', (from) =>
-      from
-        .selectFrom('spends')
-        .selectAll()
-        .orderBy('spend', 'desc')
-        .orderBy('customer_id')
-        .limit(TOP_ROWS),
-    )
-    .with('everyone', (from) =>
-      from
-        .selectFrom('spends')
-        .select([
-          count(ordered).as('all_customers'),
-          sum('orders').as('all_orders'),
-          sum('spend').as('all_spend'),
-        ]),
-    )
-    .with('newcomers', (from) =>
-      from
-        .selectFrom('spends')
-        .select([
-          count(ordered).as('new_customers'),
-          sum('orders').as('new_orders'),
-          sum('spend').as('new_spend'),
-        ])
-        .where('customer_id', 'in', newCustomers.select('id')),
-    )
-    .selectFrom(['everyone', 'newcomers', 'top'])
-    .innerJoin('customers', 'customers.id', 'top.customer_id')
-    .selectAll(['top', 'everyone', 'newcomers'])
-    .select('name')
-    .orderBy('spend', 'desc')
-    .orderBy('customer_id')
-    .execute();
-  const {
-    all_customers = 0,
-    all_orders = 0,
-    all_spend = 0,
-    new_customers = 0,
-    new_orders = 0,
-    new_spend = 0,
-  } = rows[0] ?? {};
+  // One query, so that the orders are grouped once.
+  const { rows } = await sql<TopOrSums>`${withSpends(scope, range)}
+    select customer_id, name, orders, spend, is_new, 0 as customers, 0 as everyone
+    from (${HIGHEST_SPEND_FIRST} limit ${sql.lit(TOP_ROWS)}) as top
+    join customers on customers.id = customer_id
+    union all ${sumsWhere(1)} union all ${sumsWhere(0)}
+    order by spend desc, customer_id`.execute(scope.db);
+  const sumsOf = (isNew: number): Record<'customers' | 'orders' | 'spend' | 'everyone', number> =>
+    totalsOf(
+      rows.filter((row) => row.customer_id === '' && row.is_new === isNew),
+      ['customers', 'orders', 'spend', 'everyone'],
+    );
   return {
-    rows,
-    totals: await newCustomers.select(count().as('new_customers')).executeTakeFirstOrThrow(),
-    buyers: {
-      new: { customers: new_customers, orders: new_orders, spend: new_spend },
-      returning: {
-        customers: all_customers - new_customers,
-        orders: all_orders - new_orders,
-        spend: all_spend - new_spend,
-      },
-    },
+    rows: rows.filter((row) => row.customer_id !== ''),
+    totals: { new_customers: sumsOf(1).everyone },
+    buyers: { new: sumsOf(1), returning: sumsOf(0) },
     owed: await owedByAge(scope),
   };
+}
+
+function sumsWhere(isNew: number): RawBuilder<unknown> {
+  return sql`select '', '', ${sum('orders')}, ${sum('spend')}, ${sql.lit(isNew)},
+    count(*) filter (where orders > 0), count(*) from spends where is_new = ${sql.lit(isNew)}`;
 }
 
 function owedByAge(scope: Scope): Promise<CustomersReport['owed']> {

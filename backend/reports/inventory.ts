@@ -1,4 +1,3 @@
-import type { Page } from '@optical-shop/domain/fields';
 import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
 import {
   TOP_ROWS,
@@ -6,20 +5,12 @@ import {
   type InventoryReport,
   type InventoryReportQuery,
 } from '@optical-shop/domain/reports';
-import { sql, type SelectQueryBuilder } from 'kysely';
-import type { Bit } from '../db/columns';
-import { fetchPage, type Ordering } from '../db/paging';
-import { count, sum } from '../db/sums';
+import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { narrowToPage, pageFrom, type Ordering } from '../db/paging';
 import type { Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
 import { totalsOf, within } from './counted';
 
-type ReportRow = InventoryReport['rows'][number];
-type Figures = Omit<ReportRow, 'low_stock'> &
-  Pick<ItemRow, 'category' | 'sort_key'> & { low_stock: Bit; unsold: Bit };
-type FiguresQuery = SelectQueryBuilder<{ figures: Figures }, 'figures', object>;
-
-const A_TO_Z: Ordering = { by: { sort_key: 'text', item_id: 'text' }, direction: 'asc' };
 const SUMS = [
   'quantity',
   'stock_value',
@@ -31,96 +22,98 @@ const SUMS = [
   'unsold_value',
 ] as const;
 
-/** Every item's stock as of now, and what it sold in the range, net of the returns made in it. */
-function itemFigures({ db, shop }: Scope, range: DayRange): FiguresQuery {
-  // Goods that do not go back on the shelf keep their cost. The division rounds half up.
-  const returned = db
-    .selectFrom('order_returns')
-    .innerJoin('returned_lines as back', 'back.return_id', 'order_returns.id')
-    .innerJoin('order_lines as line', 'line.id', 'back.line_id')
-    .select([
-      'line.item_id',
-      sum('back.qty').as('units'),
-      sum(sql`(2 * line.net_total * back.qty + line.qty) / (2 * line.qty)`).as('sales'),
-      sum(sql`back.qty * line.unit_cost * order_returns.restock`).as('cost'),
-    ])
-    .where('order_returns.shop_id', '=', shop.id)
-    .where(within('order_returns.day', range))
-    .groupBy('line.item_id');
-  const sales = sql<number>`${sum('line.net_total')} - coalesce(max(returned.sales), 0)`;
-  const cost = sql<number>`${sum(sql`line.qty * line.unit_cost`)} - coalesce(max(returned.cost), 0)`;
-  const figures = db
-    .selectFrom('inventory_items as item')
-    .leftJoin(returned.as('returned'), 'returned.item_id', 'item.id')
-    .leftJoin('order_lines as line', (join) =>
-      join.onRef('line.item_id', '=', 'item.id').on(within('line.sold_on', range)),
-    )
-    .select([
-      'item.id as item_id',
-      'sku',
-      'name',
-      'sort_key',
-      'category',
-      'quantity',
-      'reorder_level',
-      sql<number>`quantity * cast(item.cost as numeric)`.as('stock_value'),
-      sql<number>`${sum('line.qty')} - coalesce(max(returned.units), 0)`.as('units_sold'),
-      sales.as('sales'),
-      sql<number>`${sales} - (${cost})`.as('margin'),
-      sql<Bit>`case when active = 1 and quantity <= reorder_level then 1 else 0 end`.as(
-        'low_stock',
-      ),
-      sql<Bit>`case when quantity > 0 and count(line.qty) = 0 then 1 else 0 end`.as('unsold'),
-    ])
-    .where('item.shop_id', '=', shop.id)
-    .groupBy(['item.sort_key', 'item.id']);
+/** An item's figures or, where `item_id` is blank, a category's. `low_stock` and `unsold` count items. */
+type Figures = Record<(typeof SUMS)[number], number> &
+  Pick<ItemRow, 'sku' | 'name' | 'reorder_level' | 'category' | 'sort_key'> & { item_id: string };
+type FiguresQuery = SelectQueryBuilder<{ figures: Figures }, 'figures', Figures>;
+type ReportRow = InventoryReport['rows'][number] & Pick<Figures, 'category'>;
+
+const A_TO_Z: Ordering = { by: { sort_key: 'text', item_id: 'text' }, direction: 'asc' };
+
+/**
+ * Defines `figures`: every item's stock as of now, and what it sold in the range, net of the
+ * returns made in it. Goods that did not go back on the shelf keep their cost.
+ */
+function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
+  const unsold = sql`quantity > 0 and sold.item_id is null`;
+  return sql`with sold as (
+    select item_id, sum(qty) as units, sum(net_total) as sales, sum(qty * unit_cost) as cost
+    from order_lines
+    where shop_id = ${shop.id} and item_id is not null and ${within('sold_on', range)}
+    group by item_id
+  ), returned as (
+    select line.item_id, sum(back.qty) as units,
+      sum((2 * line.net_total * back.qty + line.qty) / (2 * line.qty)) as sales,
+      sum(back.qty * line.unit_cost * restock) as cost
+    from order_returns
+    join returned_lines as back on back.return_id = order_returns.id
+    join order_lines as line on line.id = back.line_id
+    where order_returns.shop_id = ${shop.id} and ${within('day', range)}
+    group by line.item_id
+  ), figures as materialized (
+    select item.id as item_id, sort_key, category, quantity,
+      quantity * item.cost as stock_value,
+      coalesce(sold.units, 0) - coalesce(returned.units, 0) as units_sold,
+      case when active = 1 and quantity <= reorder_level then 1 else 0 end as low_stock,
+      coalesce(sold.sales, 0) - coalesce(returned.sales, 0) as sales,
+      coalesce(sold.sales - sold.cost, 0) - coalesce(returned.sales - returned.cost, 0) as margin,
+      case when ${unsold} then 1 else 0 end as unsold,
+      case when ${unsold} then quantity * item.cost else 0 end as unsold_value
+    from inventory_items as item
+    left join sold on sold.item_id = item.id
+    left join returned on returned.item_id = item.id
+    where item.shop_id = ${shop.id}
+  )`;
+}
+
+function allFigures({ db }: Scope): FiguresQuery {
   return db
-    .with(
-      (cte) => cte('figures').materialized(),
-      () => figures,
-    )
-    .selectFrom('figures') as unknown as FiguresQuery;
+    .withTables<{ figures: Figures }>()
+    .selectFrom('figures')
+    .selectAll() as unknown as FiguresQuery;
 }
 
-function bestSellingFirst(
-  figures: FiguresQuery,
-): SelectQueryBuilder<{ figures: Figures }, 'figures', Figures> {
-  return figures.selectAll().orderBy('units_sold', 'desc').orderBy('sort_key').orderBy('item_id');
+const BEST_SELLING_FIRST = sql`units_sold desc, sort_key, item_id`;
+
+/** Labels are looked up last, for only the rows that are sent. */
+function labelled(rows: FiguresQuery): RawBuilder<unknown> {
+  return sql`select chosen.*, sku, name, reorder_level
+    from ${rows} as chosen join inventory_items on id = item_id`;
 }
 
-function present(row: Figures): ReportRow & Pick<Figures, 'category'> {
+function present(row: Figures): ReportRow {
   return { ...row, low_stock: row.low_stock === 1 };
 }
 
-export async function everyItem(
-  scope: Scope,
-  range: DayRange,
-): Promise<ReturnType<typeof present>[]> {
-  return (await bestSellingFirst(itemFigures(scope, range)).execute()).map(present);
+export async function everyItem(scope: Scope, range: DayRange): Promise<ReportRow[]> {
+  const { rows } = await sql<Figures>`${withFigures(scope, range)}
+    select * from (${labelled(allFigures(scope))}) as items
+    order by ${BEST_SELLING_FIRST}`.execute(scope.db);
+  return rows.map(present);
 }
 
 export async function inventoryReport(
   scope: Scope,
   query: InventoryReportQuery,
 ): Promise<InventoryReport> {
-  const figures = itemFigures(scope, query);
-  const page: Page<Figures> = query.view
-    ? await fetchPage(figures.selectAll().where(query.view, '=', 1), A_TO_Z, query)
-    : { items: await bestSellingFirst(figures).limit(TOP_ROWS).execute(), next_cursor: null };
-  const categories = await figures
-    .select([
-      'category',
-      sum('quantity').as('quantity'),
-      sum('stock_value').as('stock_value'),
-      sum('units_sold').as('units_sold'),
-      sum('low_stock').as('low_stock'),
-      sum('sales').as('sales'),
-      sum('margin').as('margin'),
-      count(sql`unsold = 1`).as('unsold'),
-      sum('stock_value', sql`unsold = 1`).as('unsold_value'),
-    ])
-    .groupBy('category')
-    .execute();
+  const { view } = query;
+  const chosen = view
+    ? narrowToPage(allFigures(scope).where(view, '=', 1), A_TO_Z, query)
+    : allFigures(scope).orderBy(BEST_SELLING_FIRST).limit(TOP_ROWS);
+  const sums = sql.join(SUMS.map((column) => sql`sum(${sql.ref(column)})`));
+  // One query, so that the figures are worked out once.
+  const { rows } = await sql<Figures>`${withFigures(scope, query)}
+    select * from (
+      ${labelled(chosen)}
+      union all select '', '', category, ${sums}, '', '', 0 from figures group by category
+    ) as items
+    order by ${view ? sql`sort_key, item_id` : BEST_SELLING_FIRST}`.execute(scope.db);
+
+  const [items, categories] = [
+    rows.filter((row) => row.item_id),
+    rows.filter((row) => !row.item_id),
+  ];
+  const page = view ? pageFrom(items, A_TO_Z, query) : { items, next_cursor: null };
   const totals = totalsOf(categories, SUMS);
   return {
     rows: page.items.map(present),

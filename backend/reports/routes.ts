@@ -17,7 +17,7 @@ import { customersReport, everySpender } from './customers';
 import { doctorsReport, doctorStatement } from './doctors';
 import { home } from './home';
 import { everyItem, inventoryReport } from './inventory';
-import { salesByDay, salesReport } from './sales';
+import { salesReport } from './sales';
 
 const report = { method: 'GET', access: 'owner', snapshot: true } as const;
 
@@ -47,8 +47,9 @@ export const reportRoutes: Route[] = [
     query: reportQuery,
     answer: salesReportSchema,
     async run(scope, { query }) {
-      if (query.format !== 'csv') return salesReport(scope, query);
-      return csvOf('sales', scope, query, await salesByDay(scope, query), {
+      const sales = await salesReport(scope, query);
+      if (query.format !== 'csv') return sales;
+      return csvOf('sales', scope, query, sales.rows, {
         day: 'plain',
         orders: 'plain',
         revenue: 'amount',

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '@optical-shop/domain/days';
-import { share, sumOf } from '@optical-shop/domain/money';
+import { share } from '@optical-shop/domain/money';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
 import type { SelectQueryBuilder } from 'kysely';
@@ -51,39 +51,47 @@ function paymentsTaken(
     .where('voided_at', 'is', null);
 }
 
-async function amountsByDay(query: {
-  execute: () => Promise<{ day: string; amount: number }[]>;
-}): Promise<Map<string, number>> {
-  return new Map((await query.execute()).map(({ day, amount }) => [day, amount]));
+function amountsBy<Row extends { amount: number }>(
+  rows: readonly Row[],
+  key: keyof Row,
+): (value: string) => number {
+  const amounts = new Map<unknown, number>();
+  for (const row of rows) amounts.set(row[key], (amounts.get(row[key]) ?? 0) + row.amount);
+  return (value) => amounts.get(value) ?? 0;
 }
 
-export async function salesByDay(scope: Scope, range: DayRange): Promise<DayOfSales[]> {
-  const collected = await amountsByDay(
-    paymentsTaken(scope, range).select('paid_at as day').groupBy('paid_at'),
-  );
-  const returned = await amountsByDay(
-    returnsMade(scope, range)
-      .select(['order_returns.day', sum('amount').as('amount')])
-      .groupBy('order_returns.day'),
-  );
-  const refunded = await amountsByDay(
-    scope.db
-      .selectFrom('refunds')
-      .select(['paid_at as day', sum('amount').as('amount')])
-      .where('shop_id', '=', scope.shop.id)
-      .where(within('paid_at', range))
-      .groupBy('paid_at'),
-  );
-  return (await ordersByDay(scope, range)).map((row) => ({
+/** Its rows also hold each day's discounts and tax, for the CSV. */
+export async function salesReport(
+  scope: Scope,
+  range: DayRange,
+): Promise<Omit<SalesReport, 'rows'> & { rows: DayOfSales[] }> {
+  const payments = await paymentsTaken(scope, range)
+    .select(['paid_at', 'method'])
+    .groupBy(['paid_at', 'method'])
+    .execute();
+  const returns = await returnsMade(scope, range)
+    .select(['order_returns.day', sum('amount').as('amount')])
+    .groupBy('order_returns.day')
+    .execute();
+  const refunds = await scope.db
+    .selectFrom('refunds')
+    .select(['paid_at', sum('amount').as('amount')])
+    .where('shop_id', '=', scope.shop.id)
+    .where(within('paid_at', range))
+    .groupBy('paid_at')
+    .execute();
+  const [collectedOn, collectedBy] = [
+    amountsBy(payments, 'paid_at'),
+    amountsBy(payments, 'method'),
+  ];
+  const [returnedOn, refundedOn] = [amountsBy(returns, 'day'), amountsBy(refunds, 'paid_at')];
+
+  const rows = (await ordersByDay(scope, range)).map((row) => ({
     ...row,
-    collected: collected.get(row.day) ?? 0,
-    returned: returned.get(row.day) ?? 0,
-    refunded: refunded.get(row.day) ?? 0,
+    collected: collectedOn(row.day),
+    returned: returnedOn(row.day),
+    refunded: refundedOn(row.day),
   }));
-}
-
-export async function salesReport(scope: Scope, range: DayRange): Promise<SalesReport> {
-  const rows = await salesByDay(scope, range);
   const totals = totalsOf(rows, [
     'orders',
     'revenue',
@@ -92,20 +100,12 @@ export async function salesReport(scope: Scope, range: DayRange): Promise<SalesR
     'refunded',
     'outstanding',
   ]);
-  // Grouped by day first, which is the order of the index and needs no sort.
-  const taken = await paymentsTaken(scope, range)
-    .select('method')
-    .groupBy(['paid_at', 'method'])
-    .execute();
   return {
     rows,
     totals,
     ...totalsOf(rows, ['discounts', 'tax']),
     average_order: share(totals.revenue, 1, totals.orders),
-    methods: PAYMENT_METHODS.map((method) => ({
-      method,
-      collected: sumOf(taken.filter((row) => row.method === method).map(({ amount }) => amount)),
-    })),
+    methods: PAYMENT_METHODS.map((method) => ({ method, collected: collectedBy(method) })),
     previous: await periodBefore(scope, range),
   };
 }

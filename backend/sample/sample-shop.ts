@@ -52,6 +52,7 @@ function addShop({ add, shop_id, calendar }: Books, orders: number): void {
     currency: 'EUR',
     ...TERMS,
     next_invoice_no: orders + 1,
+    orders_taken: orders,
     time_zone: calendar.timeZone,
     country: COUNTRY,
     is_sample: 1,

@@ -11,6 +11,7 @@ create table shops (
   tax_rate double precision not null check (tax_rate between 0 and 100),
   invoice_prefix text not null,
   next_invoice_no bigint not null check (next_invoice_no >= 1),
+  orders_taken bigint not null default 0,
   logo_url text,
   time_zone text not null,
   country text not null,

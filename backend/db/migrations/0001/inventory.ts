@@ -18,7 +18,8 @@ create table inventory_items (
   quantity bigint not null check (quantity >= 0),
   reorder_level bigint not null,
   active integer not null,
-  created_at ${key} not null
+  created_at ${key} not null,
+  unique (shop_id, id)
 );
 create unique index items_sku on inventory_items (shop_id, sku_key);
 create unique index items_barcode on inventory_items (shop_id, barcode_key);

@@ -53,7 +53,7 @@ create table order_lines (
   shop_id ${key} not null references shops (id),
   order_id ${key} not null references orders (id),
   position integer not null,
-  item_id ${key} references inventory_items (id),
+  item_id ${key},
   description text not null,
   qty integer not null check (qty between 1 and 999),
   unit_price bigint not null check (unit_price >= 0),
@@ -62,10 +62,11 @@ create table order_lines (
   unit_cost bigint not null,
   eye text,
   returned_qty integer not null check (returned_qty between 0 and qty),
-  sold_on ${key}
+  sold_on ${key},
+  foreign key (shop_id, item_id) references inventory_items (shop_id, id)
 );
 create index lines_of_order on order_lines (order_id, position);
-create index lines_of_item on order_lines (item_id, sold_on, qty, net_total, unit_cost)
+create index lines_of_item on order_lines (shop_id, item_id, sold_on, qty, net_total, unit_cost)
   where item_id is not null;
 
 create table services (
