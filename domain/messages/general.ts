@@ -80,8 +80,8 @@ export const generalMessages = {
     es: '{name} tiene pedidos y no se puede eliminar. Desactiva el registro',
   },
   disk_full: {
-    en: 'The server’s disk is full, so nothing was saved. Free some space and try again',
-    es: 'El disco del servidor está lleno y no se guardó nada. Libera espacio y vuelve a intentarlo',
+    en: 'The server’s disk is full or cannot be written to, so nothing was saved. Free some space and try again',
+    es: 'El disco del servidor está lleno o no admite escritura, y no se guardó nada. Libera espacio y vuelve a intentarlo',
   },
   database_unavailable: {
     en: 'The database is not answering. Try again in a moment',
