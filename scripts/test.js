@@ -8,6 +8,7 @@ const CHECKS = [
   'npm run --silent lint',
   'npm run --silent typecheck',
   'knip',
+  'npm run --silent docs -- --check',
   'vitest run',
   'npm test --silent --workspace frontend',
   'playwright test',

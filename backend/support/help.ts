@@ -4,7 +4,7 @@ import type { FastifyInstance } from 'fastify';
 
 /** The counter's work comes first. A page that is not named here follows these, A to Z. */
 const ORDER = [
-  'editor',
+  'taking-an-order',
   'orders',
   'payments',
   'customers',

@@ -1,0 +1,57 @@
+import { readFile } from 'node:fs/promises';
+import { addCustomer } from '../backend/testing/records';
+import { orderEditor } from './support/editor';
+import { expect, test } from './support/fixtures';
+import { expectAccessible, signIn } from './support/pages';
+
+async function choose(page, name, text) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^Choose (a|another) file$/ }).click();
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text, 'latin1') });
+}
+
+test('a messy item file is corrected, imported and sold from', async ({ page, owner }) => {
+  await addCustomer(owner, { name: 'Ana Ruiz' });
+  await signIn(page, owner, '/import?kind=items');
+  await choose(
+    page,
+    'stock.csv',
+    'Stock list;;;\r\n\r\nITEM NAME;Ticket;Qty;EAN\r\nÉtui rouge;12,50;3;\r\nAviator;1.199,90;2;036000291452\r\nCord;4,00;1;3,65275E+11\r\n;;;\r\n',
+  );
+
+  await expect(page.getByText('No column is read as “price”')).toBeVisible();
+  await page.getByLabel('Ticket').selectOption({ label: 'Price' });
+  await expect(page.getByText('Row 6 · EAN')).toBeVisible();
+  await expect(page.getByText('€1,199.90')).toBeVisible();
+  await expectAccessible(page);
+  expect((await owner.ok.get('/inventory-items')).items).toEqual([]);
+  await page.getByRole('button', { name: 'Import 2 items' }).click();
+  await expect(page.getByText('2 items were added.')).toBeVisible();
+
+  await page.goto('/app/order-editor');
+  const editor = orderEditor(page);
+  await editor.pickCustomer('Ana Ruiz');
+  await editor.addItem('Étui rouge');
+  expect(await owner.ok.get(`/orders/${await editor.save()}`)).toMatchObject({ total: 1375 });
+});
+
+test('unclear dates are asked about, and the customers can be exported again', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/import');
+  await choose(page, 'people.csv', 'Name,Mobile,DOB\nAna Ruiz,202 555 0143,03/04/1980\n');
+  await expect(page.getByRole('button', { name: 'Import 0 customers' })).toBeDisabled();
+  await page.getByLabel('In this file, 03/04/2020 means').selectOption('day_first');
+  await page.getByRole('button', { name: 'Import 1 customer' }).click();
+  await expect(page.getByText('1 customer was added.')).toBeVisible();
+
+  await page.getByRole('tab', { name: 'Export' }).click();
+  const download = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download Customers as CSV' }).click();
+  expect(await readFile(await (await download).path(), 'utf8')).toMatch(
+    /^\ufeffname,phone.*\r\nAna Ruiz,202 555 0143,,1980-04-03/,
+  );
+});
