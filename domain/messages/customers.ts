@@ -23,10 +23,6 @@ export const customerMessages = {
     en: 'Family members use the phone of {name}. Give them a phone of their own first',
     es: 'Hay familiares que usan el teléfono de {name}. Dales primero un teléfono propio',
   },
-  has_orders: {
-    en: '{name} is on orders and cannot be deleted. Deactivate instead',
-    es: '{name} figura en pedidos y no se puede eliminar. Puedes desactivar su ficha',
-  },
   prescription_has_orders: {
     en: 'An order uses this prescription, so it cannot be deleted',
     es: 'Un pedido usa esta receta, así que no se puede eliminar',

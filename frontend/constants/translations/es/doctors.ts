@@ -1,3 +1,36 @@
 import type { doctors as english } from '../en/doctors';
 
-export const doctors: typeof english = {};
+export const doctors: typeof english = {
+  title: 'Médicos',
+  doctor: 'Médico',
+  add: 'Añadir médico',
+  addNamed: 'Añadir a «{{name}}» como médico',
+  edit: 'Editar médico',
+  search: 'Buscar médicos',
+  showList: 'Mostrar los médicos',
+  hideList: 'Ocultar los médicos',
+  empty: {
+    title: 'Aún no hay médicos',
+    hint: 'Añade a los médicos que recetan a tus clientes o te los derivan.',
+  },
+  noMatch: {
+    title: 'No se encontró ningún médico',
+    hint: 'Prueba con parte del nombre, de la clínica o del teléfono.',
+  },
+  choose: { title: 'Elige un médico', hint: 'Aquí verás sus datos y los pedidos que ha derivado.' },
+  name: 'Nombre',
+  clinic: 'Clínica',
+  phone: 'Teléfono',
+  registration: 'N.º de colegiado',
+  commissionPct: 'Comisión %',
+  commissionHint: 'Se aplica a los pedidos nuevos. Nunca se imprime para el cliente.',
+  commissionRate: '{{percent}} % de comisión',
+  backdate: 'Aplicarla también a pedidos anteriores',
+  backdateFrom: 'Pedidos hechos desde',
+  referredOrders: 'Pedidos derivados',
+  revenue: 'Ingresos',
+  commission: 'Comisión',
+  allTime: 'Desde el primer pedido, sin cancelaciones ni devoluciones.',
+  statement: 'Liquidación',
+  deleteMessage: 'El médico se borrará para siempre. Sus recetas se conservan, sin prescriptor.',
+};

@@ -1,0 +1,170 @@
+import {
+  newCustomerSchema,
+  type Customer,
+  type CustomerProfile,
+  type NewCustomer,
+} from '@optical-shop/domain/customers';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { keepCustomer } from '../../hooks/customers';
+import { afterWrite } from '../../hooks/topics';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { useWrite } from '../../hooks/useWrite';
+import { fetchCustomer, patchCustomer, postCustomer } from '../../services/api/customers';
+import { showFailure } from '../../services/toasts';
+import { changedFields } from '../../utils/changed-fields';
+import { GENDERS, genderName } from '../../utils/genders';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+import { FormDay, FormSelect, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { Notice } from '../ui/Notice';
+import { SaveButton } from '../ui/SaveButton';
+
+interface Props {
+  customer?: Customer;
+  /** What was searched for, which starts off the name or the phone. */
+  initialText?: string;
+  /** Whose family the new customer joins. */
+  relative?: Customer;
+  /** Also receives the existing customer who was chosen instead. */
+  onSaved?: (customer: CustomerProfile) => void;
+  onClose: () => void;
+}
+
+export function CustomerFormDialog({
+  customer,
+  initialText = '',
+  relative,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useShopFormat();
+  const [opened] = useState(
+    customer && { ...customer, phone: customer.contact_id ? null : customer.phone },
+  );
+  const isPhone = /^[\d\s()+./-]+$/.test(initialText);
+  const form = useCheckedForm(newCustomerSchema, {
+    name: opened?.name ?? (isPhone ? '' : initialText.trim()),
+    phone: opened?.phone ?? (isPhone ? initialText.trim() : ''),
+    contact_id: opened?.contact_id ?? relative?.id ?? null,
+    email: opened?.email ?? '',
+    birth_date: opened?.birth_date ?? null,
+    gender: opened?.gender ?? '',
+    notes: opened?.notes ?? '',
+  });
+  const [phone, contactId] = useWatch({ control: form.control, name: ['phone', 'contact_id'] });
+  const [taken, setTaken] = useState<{ phone: typeof phone; id: string; message: string }>();
+
+  function finish(result: CustomerProfile): void {
+    keepCustomer(result);
+    onSaved?.(result);
+    onClose();
+  }
+
+  const save = useWrite({
+    send: (fields: NewCustomer, key) =>
+      opened ? patchCustomer(opened.id, changedFields(opened, fields)) : postCustomer(fields, key),
+    refresh: afterWrite.customer,
+    form,
+    onDone: finish,
+    onRefused({ code, details, message }) {
+      if (code !== 'duplicate_phone') return false;
+      setTaken({ phone: form.getValues('phone'), id: String(details.existing_id), message });
+      return true;
+    },
+  });
+  const joinFamily = (contact_id: string): void =>
+    void form.handleSubmit((fields) => save.run({ ...fields, phone: null, contact_id }))();
+  const genders = [...new Set([...GENDERS, ...(opened?.gender ? [opened.gender] : [])])];
+
+  return (
+    <FormDialog
+      title={t(opened ? 'customers.edit' : 'customers.add')}
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <FormText
+        form={form}
+        name="name"
+        label={t('customers.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      {contactId ? (
+        <Notice
+          tone="blue"
+          message={t('customers.sharesPhone', { phone: (customer ?? relative)?.phone })}
+        >
+          <Button
+            kind="outline"
+            label={t('customers.ownPhone')}
+            className="self-start"
+            onPress={() => form.setValue('contact_id', null, { shouldDirty: true })}
+          />
+        </Notice>
+      ) : (
+        <FormText
+          form={form}
+          name="phone"
+          label={t('customers.phone')}
+          inputMode="tel"
+          autoComplete="off"
+        />
+      )}
+      {taken && taken.phone === phone && (
+        <Notice tone="amber" message={taken.message}>
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              kind="outline"
+              className="grow"
+              label={t('customers.openExisting')}
+              onPress={() => fetchCustomer(taken.id).then(finish, showFailure)}
+            />
+            <SaveButton
+              quiet
+              kind="outline"
+              className="grow"
+              label={t('customers.addAsFamily')}
+              onPress={() => joinFamily(taken.id)}
+            />
+          </View>
+        </Notice>
+      )}
+      <FormText
+        form={form}
+        name="email"
+        label={t('customers.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+      />
+      <Columns>
+        <FormDay
+          form={form}
+          name="birth_date"
+          label={t('customers.birthDate')}
+          max={today()}
+          clearable
+        />
+        <FormSelect
+          form={form}
+          name="gender"
+          label={t('customers.gender')}
+          options={[
+            { value: '', label: t('customers.genderUnstated') },
+            ...genders.map((value) => ({ value, label: genderName(t, value) })),
+          ]}
+        />
+      </Columns>
+      <FormText form={form} name="notes" label={t('customers.notes')} multiline />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,125 @@
+import { doctorChangeSchema, newDoctorSchema, type Doctor } from '@optical-shop/domain/doctors';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
+import { useIsOwner } from '../../context/account';
+import { keepDoctor } from '../../hooks/doctors';
+import { afterWrite } from '../../hooks/topics';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { useWrite } from '../../hooks/useWrite';
+import { patchDoctor, postDoctor } from '../../services/api/doctors';
+import { changedFields } from '../../utils/changed-fields';
+import { Columns } from '../ui/Columns';
+import { FormDay, FormNumber, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { SwitchField } from '../ui/SwitchField';
+
+interface Props {
+  doctor?: Doctor;
+  initialName?: string;
+  onSaved?: (doctor: Doctor) => void;
+  onClose: () => void;
+}
+
+const doctorForm = newDoctorSchema.extend({
+  commission_from: doctorChangeSchema.shape.commission_from,
+});
+
+export function DoctorFormDialog({
+  doctor,
+  initialName = '',
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useShopFormat();
+  const [opened] = useState(doctor);
+  const form = useCheckedForm(doctorForm, {
+    name: opened?.name ?? initialName,
+    clinic: opened?.clinic ?? '',
+    phone: opened?.phone ?? '',
+    registration_no: opened?.registration_no ?? '',
+    commission_pct: opened?.commission_pct ?? null,
+    commission_from: null,
+  });
+  const percent = useWatch({ control: form.control, name: 'commission_pct' });
+  const [backdating, setBackdating] = useState(false);
+  const mayBackdate =
+    useIsOwner() && opened?.has_orders && (percent ?? 0) !== opened.commission_pct;
+  const save = useWrite({
+    send({ commission_from, ...fields }: z.output<typeof doctorForm>, key) {
+      if (!opened) return postDoctor(fields, key);
+      const reach = mayBackdate && backdating && { commission_from };
+      return patchDoctor(opened.id, { ...changedFields(opened, fields), ...reach });
+    },
+    refresh: afterWrite.doctor,
+    form,
+    onDone(saved) {
+      keepDoctor(saved);
+      onSaved?.(saved);
+      onClose();
+    },
+  });
+
+  function backdate(wanted: boolean): void {
+    setBackdating(wanted);
+    form.setValue('commission_from', wanted ? `${today().slice(0, 8)}01` : null);
+  }
+
+  return (
+    <FormDialog
+      title={t(opened ? 'doctors.edit' : 'doctors.add')}
+      tone="violet"
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <FormText
+        form={form}
+        name="name"
+        label={t('doctors.name')}
+        autoFocus
+        autoCapitalize="words"
+        autoComplete="off"
+      />
+      <FormText form={form} name="clinic" label={t('doctors.clinic')} autoCapitalize="words" />
+      <Columns>
+        <FormText
+          form={form}
+          name="phone"
+          label={t('doctors.phone')}
+          inputMode="tel"
+          autoComplete="off"
+        />
+        <FormText
+          form={form}
+          name="registration_no"
+          label={t('doctors.registration')}
+          autoCapitalize="characters"
+        />
+      </Columns>
+      <FormNumber
+        form={form}
+        name="commission_pct"
+        label={t('doctors.commissionPct')}
+        hint={t('doctors.commissionHint')}
+        placeholder="0"
+        decimal
+      />
+      {mayBackdate && (
+        <SwitchField label={t('doctors.backdate')} value={backdating} onChange={backdate} />
+      )}
+      {mayBackdate && backdating && (
+        <FormDay
+          form={form}
+          name="commission_from"
+          label={t('doctors.backdateFrom')}
+          max={today()}
+        />
+      )}
+    </FormDialog>
+  );
+}

@@ -1,0 +1,116 @@
+import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions, View } from 'react-native';
+import { EYE_PARTS } from '../../utils/prescription-cells';
+import { stepFigure, stepOf, type PrescriptionForm } from '../../utils/prescription-form';
+import { Text } from '../ui/Text';
+import { FigureBox } from './FigureBox';
+import { PadKey } from './PadKey';
+
+type EyePart = (typeof EYE_PARTS)[number];
+
+interface Props {
+  form: PrescriptionForm;
+  onPaste: (text: string) => void;
+  /** Shortcuts that share a line with the step keys. */
+  children: ReactElement;
+}
+
+/** Below this width five boxes do not fit in a line, and each eye takes two. */
+const ONE_LINE_FROM = 740;
+const widthOf = (part: EyePart): string =>
+  part === 'sph' || part === 'cyl' ? 'flex-[5]' : 'flex-[4]';
+
+/** Tab runs along the right eye and then the left, as a prescription is read out. */
+export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
+  const { t } = useTranslation();
+  const roomy = useWindowDimensions().width >= ONE_LINE_FROM;
+  const [active, setActive] = useState<[Side, EyePart]>(['r', 'sph']);
+  const nameOf = (side: Side, part: EyePart): string =>
+    t(`prescriptions.box.${side}`, { part: t(`prescriptions.parts.${part}`) });
+
+  const boxes = (side: Side, parts: readonly EyePart[]): ReactElement[] =>
+    parts.map((part) => (
+      <FigureBox
+        key={part}
+        form={form}
+        name={`${side}_${part}`}
+        label={t(`prescriptions.parts.${part}`)}
+        aria-label={nameOf(side, part)}
+        hideLabel={roomy}
+        autoFocus={side === 'r' && part === 'sph'}
+        className={widthOf(part)}
+        onFocus={() => setActive([side, part])}
+        onPaste={onPaste}
+      />
+    ));
+
+  function stepKeys(side: Side, part: EyePart, caption: string): ReactElement {
+    const name = `${side}_${part}` as const;
+    const [label, step] = [nameOf(side, part), stepOf(name)];
+    return (
+      <View className="flex-row items-center gap-2">
+        <Text variant="small" tone="muted">
+          {caption}
+        </Text>
+        <PadKey
+          text={`−${step}`}
+          label={t('prescriptions.stepDown', { label })}
+          onPress={() => stepFigure(form, name, -1)}
+        />
+        <PadKey
+          text={`+${step}`}
+          label={t('prescriptions.stepUp', { label })}
+          onPress={() => stepFigure(form, name, 1)}
+        />
+      </View>
+    );
+  }
+
+  if (!roomy) {
+    return (
+      <View className="gap-3">
+        {SIDES.map((side) => {
+          const part = active[0] === side ? active[1] : 'sph';
+          return (
+            <View key={side} className="gap-2 rounded-xl border border-gray-200 p-3 pt-2">
+              <View className="flex-row flex-wrap items-center justify-between">
+                <Text variant="row">{t(`prescriptions.eyes.${side}`)}</Text>
+                {stepKeys(side, part, t(`prescriptions.parts.${part}`))}
+              </View>
+              <View className="flex-row items-start gap-2">
+                {boxes(side, EYE_PARTS.slice(0, 2))}
+              </View>
+              <View className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(2))}</View>
+            </View>
+          );
+        })}
+        {children}
+      </View>
+    );
+  }
+  return (
+    <View className="gap-2">
+      <View aria-hidden className="flex-row gap-2 pl-[88px]">
+        {EYE_PARTS.map((part) => (
+          <Text key={part} variant="small" weight="semibold" className={widthOf(part)}>
+            {t(`prescriptions.parts.${part}`)}
+          </Text>
+        ))}
+      </View>
+      {SIDES.map((side) => (
+        <View key={side} className="flex-row items-start gap-2">
+          <Text variant="row" className="w-20 py-3">
+            {t(`prescriptions.eyes.${side}`)}
+          </Text>
+          {boxes(side, EYE_PARTS)}
+        </View>
+      ))}
+      <View className="flex-row items-start justify-between gap-2">
+        <View className="flex-1">{children}</View>
+        {stepKeys(...active, nameOf(...active))}
+      </View>
+    </View>
+  );
+}

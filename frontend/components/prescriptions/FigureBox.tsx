@@ -1,0 +1,88 @@
+import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
+import { useRef, useState, type ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+import {
+  fillBoxes,
+  kindOf,
+  stepFigure,
+  type FigureName,
+  type PrescriptionForm,
+} from '../../utils/prescription-form';
+import { TextField, type TextFieldLook } from '../ui/TextField';
+import { PadKey } from './PadKey';
+
+interface Props extends TextFieldLook {
+  form: PrescriptionForm;
+  name: FigureName;
+  /** Far more than one figure arrived at once. */
+  onPaste?: (text: string) => void;
+}
+
+const ARROWS: Partial<Record<string, 1 | -1>> = { ArrowUp: 1, ArrowDown: -1 };
+const LONGEST_FIGURE = 9;
+
+/** Keeps what is typed until the box is left, and then shows how it was read: -125 as −1.25. */
+export function FigureBox({ form, name, onPaste, ...look }: Props): ReactElement {
+  const { t } = useTranslation();
+  const { field, fieldState } = useController({ control: form.control, name });
+  const input = useRef<TextInput>(null);
+  const [typed, setTyped] = useState<{ text: string; value: number | null }>();
+  const kind = kindOf(name);
+  const value = typeof field.value === 'number' ? field.value : null;
+  const shown = value === null || Number.isNaN(value) ? '' : showFigure(kind, value);
+  const text = typed && Object.is(typed.value, value) ? typed.text : shown;
+
+  function retype(next: string): void {
+    if (onPaste && next.length > LONGEST_FIGURE && next.length > text.length + 1)
+      return onPaste(next);
+    const figure = next.trim() === '' ? null : readFigure(kind, next);
+    setTyped({ text: next, value: figure });
+    fillBoxes(form, { [name]: figure });
+  }
+
+  function leave(): void {
+    if (value === null) return;
+    // A figure that was not read, or that showing would round, stays as it was typed.
+    if (readFigure(kind, shown) === value) setTyped(undefined);
+    void form.trigger(name);
+  }
+
+  function flipSign(): void {
+    if (value) return fillBoxes(form, { [name]: -value });
+    retype(/^[-−]/.test(text) ? text.slice(1) : `-${text.replace('+', '')}`);
+    input.current?.focus();
+  }
+
+  const signKey = (
+    <PadKey
+      text="+/−"
+      label={t('common.flipSign', { label: look['aria-label'] ?? look.label })}
+      onPress={flipSign}
+    />
+  );
+  return (
+    <TextField
+      {...look}
+      ref={(box) => {
+        input.current = box;
+        field.ref(box);
+      }}
+      inputMode={kind === 'axis' ? 'numeric' : 'decimal'}
+      autoComplete="off"
+      autoCorrect={false}
+      value={text}
+      error={fieldState.error?.message}
+      onChange={retype}
+      onBlur={leave}
+      onKeyPress={(event) => {
+        const direction = ARROWS[event.nativeEvent.key];
+        if (!direction) return;
+        event.preventDefault();
+        stepFigure(form, name, direction);
+      }}
+      trailing={(kind === 'sph' || kind === 'cyl') && signKey}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { PRISM_BASES, SIDES } from '@optical-shop/domain/prescriptions';
+import { useState, type ReactElement } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { PrescriptionForm } from '../../utils/prescription-form';
+import { Button } from '../ui/Button';
+import { Columns } from '../ui/Columns';
+import { FormDay, FormSelect } from '../ui/form-fields';
+import { FigureBox } from './FigureBox';
+
+const FOLDED = ['r_prism', 'r_base', 'l_prism', 'l_base', 'pd', 'near_pd', 'expires_on'] as const;
+
+/** What few prescriptions have. It opens by itself to show a value or an error. */
+export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement {
+  const { t } = useTranslation();
+  const values = useWatch({ control: form.control, name: FOLDED });
+  const { errors } = useFormState({ control: form.control });
+  const [open, setOpen] = useState(false);
+  if (!open) {
+    if (values.some((value) => value !== null) || FOLDED.some((name) => errors[name]))
+      setOpen(true);
+    return (
+      <Button
+        kind="plain"
+        icon="chevron-down"
+        label={t('prescriptions.more')}
+        className="self-start"
+        onPress={() => setOpen(true)}
+      />
+    );
+  }
+  const bases = [
+    { value: '', label: '—' },
+    ...PRISM_BASES.map((value) => ({ value, label: t(`prescriptions.bases.${value}`) })),
+  ];
+  return (
+    <>
+      <Columns>
+        {SIDES.map((side) => (
+          <View key={side} className="flex-row items-start gap-2">
+            <FigureBox
+              form={form}
+              name={`${side}_prism`}
+              label={t(`prescriptions.prism.${side}`)}
+              className="flex-1"
+            />
+            <FormSelect
+              form={form}
+              name={`${side}_base`}
+              label={t(`prescriptions.base.${side}`)}
+              options={bases}
+              className="flex-1"
+            />
+          </View>
+        ))}
+      </Columns>
+      <Columns>
+        <View className="flex-row items-start gap-2">
+          <FigureBox form={form} name="pd" label={t('prescriptions.wholePd')} className="flex-1" />
+          <FigureBox
+            form={form}
+            name="near_pd"
+            label={t('prescriptions.nearPd')}
+            className="flex-1"
+          />
+        </View>
+        <FormDay form={form} name="expires_on" label={t('prescriptions.expiry')} clearable />
+      </Columns>
+    </>
+  );
+}

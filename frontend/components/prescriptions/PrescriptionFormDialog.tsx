@@ -1,0 +1,163 @@
+import {
+  newPrescriptionSchema,
+  type PrescriptionEntry,
+} from '@optical-shop/domain/prescription-entry';
+import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useShop } from '../../context/account';
+import { usePrescriptions } from '../../hooks/prescriptions';
+import { afterWrite } from '../../hooks/topics';
+import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { useSlips } from '../../hooks/useSlips';
+import { useWrite } from '../../hooks/useWrite';
+import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
+import { asBoxes, fillBoxes } from '../../utils/prescription-form';
+import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
+import { Chip } from '../ui/Chip';
+import { Columns } from '../ui/Columns';
+import { FormDay, FormText } from '../ui/form-fields';
+import { FormDialog } from '../ui/FormDialog';
+import { Text } from '../ui/Text';
+import { EntryGrid } from './EntryGrid';
+import { FoldedFields } from './FoldedFields';
+import { PasteBox } from './PasteBox';
+import { SlipWarnings } from './SlipWarnings';
+
+interface Props {
+  customer: { id: string; name: string };
+  /** The one to correct. */
+  prescription?: Prescription;
+  onSaved?: (prescription: Prescription) => void;
+  onClose: () => void;
+}
+
+const MONTH_FIRST_COUNTRIES = ['US', 'PH', 'PR'];
+
+function doctorOf(prescription: Prescription | undefined): ChosenDoctor | null {
+  return prescription?.doctor_id
+    ? { id: prescription.doctor_id, name: prescription.doctor_name ?? '' }
+    : null;
+}
+
+export function PrescriptionFormDialog({
+  customer,
+  prescription,
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const { t } = useTranslation();
+  const { today } = useShopFormat();
+  const dayFirst = !MONTH_FIRST_COUNTRIES.includes(useShop().country);
+  const { date = today(), expires_on = null, doctor_id = null, notes } = prescription ?? {};
+  const opened = { ...asBoxes(prescription ?? {}), date, expires_on };
+  const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
+  const others = usePrescriptions(customer.id).items.filter(({ id }) => id !== prescription?.id);
+  const { slips, last } = useSlips(form, others);
+  const [doctor, setDoctor] = useState(doctorOf(prescription));
+  const [pasted, setPasted] = useState<string>();
+  const save = useWrite({
+    send: (entry: PrescriptionEntry, key) =>
+      prescription
+        ? patchPrescription(prescription.id, entry)
+        : postPrescription(customer.id, entry, key),
+    refresh: afterWrite.prescription,
+    form,
+    onDone(saved) {
+      onSaved?.(saved);
+      onClose();
+    },
+  });
+
+  function chooseDoctor(chosen: ChosenDoctor | null): void {
+    setDoctor(chosen);
+    fillBoxes(form, { doctor_id: chosen?.id ?? null });
+  }
+
+  function paste(text: string): void {
+    setPasted(text);
+    const { date: dated, expires_on: expiry, ...figures } = readPasted(text, dayFirst).values;
+    if (Object.keys(figures).length > 0) fillBoxes(form, asBoxes(figures));
+    fillBoxes(form, { ...(dated && { date: dated }), ...(expiry && { expires_on: expiry }) });
+  }
+
+  function copyRightEye(): void {
+    const { r_sph, r_cyl, r_axis, r_add, r_pd } = form.getValues();
+    const isHalf = typeof r_pd === 'number' && r_pd <= 40;
+    fillBoxes(form, {
+      l_sph: r_sph,
+      l_cyl: r_cyl,
+      l_axis: r_axis,
+      l_add: r_add,
+      ...(isHalf && { l_pd: r_pd }),
+    });
+  }
+
+  function startFrom(earlier: Prescription): void {
+    fillBoxes(form, asBoxes(earlier));
+    if (!doctor) chooseDoctor(doctorOf(earlier));
+  }
+
+  return (
+    <FormDialog
+      wide
+      title={t(prescription ? 'prescriptions.correctTitle' : 'prescriptions.addTitle')}
+      saveLabel={
+        slips.length > 0 ? t('prescriptions.saveWarned', { count: slips.length }) : undefined
+      }
+      form={form}
+      onSubmit={save.run}
+      pending={save.pending}
+      onClose={onClose}
+    >
+      <View className="flex-row items-center justify-between gap-3">
+        <Text variant="row" className="flex-1">
+          {customer.name}
+        </Text>
+        {pasted === undefined && (
+          <Chip
+            icon="clipboard-outline"
+            label={t('prescriptions.paste.open')}
+            onPress={() => setPasted('')}
+          />
+        )}
+      </View>
+      {pasted !== undefined && (
+        <PasteBox text={pasted} reading={readPasted(pasted, dayFirst)} onChange={paste} />
+      )}
+      <EntryGrid form={form} onPaste={paste}>
+        <View className="flex-row flex-wrap gap-2">
+          <Chip icon="arrow-down" label={t('prescriptions.sameAsRight')} onPress={copyRightEye} />
+          {last && !prescription && (
+            <Chip
+              icon="time-outline"
+              label={t('prescriptions.startFromLast')}
+              onPress={() => startFrom(last)}
+            />
+          )}
+        </View>
+      </EntryGrid>
+      {slips.length > 0 ? (
+        <SlipWarnings slips={slips} last={last} />
+      ) : (
+        <Text variant="caption" tone="muted">
+          {t('prescriptions.typingHint')}
+        </Text>
+      )}
+      <Columns>
+        <FormDay form={form} name="date" label={t('prescriptions.date')} max={today()} />
+        <DoctorPicker
+          label={t('prescriptions.doctor')}
+          value={doctor}
+          error={form.formState.errors.doctor_id?.message}
+          onChange={chooseDoctor}
+        />
+      </Columns>
+      <FormText form={form} name="notes" label={t('prescriptions.notes')} multiline />
+      <FoldedFields form={form} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,64 @@
+import type { Refraction } from '@optical-shop/domain/prescriptions';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { prescriptionCells } from '../../utils/prescription-cells';
+import { Text } from '../ui/Text';
+
+/** A prescription to read, laid out as on paper. */
+export function PrescriptionGrid({ values }: { values: Refraction }): ReactElement {
+  const { t } = useTranslation();
+  const { headings, rows, remarks } = prescriptionCells(t, values);
+  const prisms = rows.flatMap(({ eye, prism }) =>
+    prism ? t('prescriptions.remarks.prism', { eye, prism }) : [],
+  );
+  const notes = [...remarks, ...prisms].join(' · ');
+  return (
+    <View className="gap-1.5">
+      <View className="overflow-hidden rounded-lg border border-gray-200 bg-white">
+        <View aria-hidden className="flex-row bg-gray-100 py-1.5 pl-12 pr-2">
+          {headings.map((heading) => (
+            <Text
+              key={heading}
+              variant="caption"
+              weight="semibold"
+              tone="muted"
+              className="flex-1 text-right"
+            >
+              {heading}
+            </Text>
+          ))}
+        </View>
+        {rows.map(({ side, eye, cells }) => (
+          <View
+            key={side}
+            accessible
+            role="group"
+            aria-label={`${eye}: ${cells.map((cell, at) => `${headings[at]} ${cell}`).join(', ')}`}
+            className="flex-row items-center border-t border-gray-200 p-2"
+          >
+            <Text variant="small" weight="semibold" tone="muted" className="w-10">
+              {t(`prescriptions.shortEyes.${side}`)}
+            </Text>
+            {cells.map((cell, at) => (
+              <Text
+                key={headings[at]}
+                variant="small"
+                weight="semibold"
+                figure
+                className="flex-1 text-right"
+              >
+                {cell}
+              </Text>
+            ))}
+          </View>
+        ))}
+      </View>
+      {notes !== '' && (
+        <Text variant="small" tone="muted">
+          {notes}
+        </Text>
+      )}
+    </View>
+  );
+}

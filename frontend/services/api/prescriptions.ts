@@ -1,0 +1,21 @@
+import type { Page } from '@optical-shop/domain/fields';
+import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { api } from './client';
+
+export const fetchPrescriptions = (
+  customerId: string,
+  cursor?: string,
+): Promise<Page<Prescription>> =>
+  api.get(`/customers/${encodeURIComponent(customerId)}/prescriptions`, { cursor });
+
+export const postPrescription = (
+  customerId: string,
+  entry: PrescriptionEntry,
+  key: string,
+): Promise<Prescription> => api.post(`/customers/${customerId}/prescriptions`, entry, key);
+
+export const patchPrescription = (id: string, entry: PrescriptionEntry): Promise<Prescription> =>
+  api.patch(`/prescriptions/${id}`, entry);
+
+export const removePrescription = (id: string): Promise<void> => api.delete(`/prescriptions/${id}`);
