@@ -42,3 +42,8 @@ export const earningsSchema = z.object({
   commission: z.number(),
 });
 export type Earnings = z.output<typeof earningsSchema>;
+
+/** The name that is sorted and gives the initial. With its title, most doctors would be under D. */
+export function withoutTitle(name: string): string {
+  return name.replace(/^(?:dra?|prof)(?:\. ?| )(?=\S)/i, '');
+}

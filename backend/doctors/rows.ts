@@ -1,3 +1,4 @@
+import { withoutTitle } from '@optical-shop/domain/doctors';
 import { phoneKeys } from '../customers/phones';
 import { foldedKey } from '../db/searching';
 import type { DoctorRow } from './tables';
@@ -10,8 +11,7 @@ export function doctorKeys(
   const { name, clinic, registration_no, phone } = doctor;
   const words = foldedKey([name, clinic, registration_no].join(' '), 500);
   return {
-    // Otherwise most of the list would stand under D.
-    sort_key: foldedKey(name).replace(/^(?:dra?|prof)(?:\. ?| )(?=\S)/, ''),
+    sort_key: foldedKey(withoutTitle(name)),
     search_key: phone ? `${words} ${phoneKeys(phone, country).spellings}` : words,
   };
 }

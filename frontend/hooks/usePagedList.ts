@@ -39,3 +39,8 @@ export function usePagedList<Item>(
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
   return { items, query };
 }
+
+/** The row of a list that has answered with exactly one. */
+export function onlyItemOf<Item>({ items, query }: Paged<Item>): Item | undefined {
+  return items.length === 1 && !query.isPlaceholderData ? items[0] : undefined;
+}

@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
 interface Places {
-  customers: 'id' | 'q' | 'view' | 'inactive';
+  customers: 'id' | 'q' | 'view' | 'inactive' | 'due';
   orders: 'id' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
   payments: 'view' | 'day';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';

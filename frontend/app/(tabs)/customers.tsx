@@ -1,12 +1,1 @@
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { Screen } from '../../components/shared/Screen';
-
-export default function Tab(): ReactElement {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.customers')} tone="blue">
-      {null}
-    </Screen>
-  );
-}
+export { CustomersTab as default } from '../../components/customers/CustomersTab';

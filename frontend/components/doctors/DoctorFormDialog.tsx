@@ -18,7 +18,7 @@ import { SwitchField } from '../ui/SwitchField';
 
 interface Props {
   doctor?: Doctor;
-  initialName?: string;
+  initialText?: string;
   onSaved?: (doctor: Doctor) => void;
   onClose: () => void;
 }
@@ -29,7 +29,7 @@ const doctorForm = newDoctorSchema.extend({
 
 export function DoctorFormDialog({
   doctor,
-  initialName = '',
+  initialText = '',
   onSaved,
   onClose,
 }: Props): ReactElement {
@@ -37,7 +37,7 @@ export function DoctorFormDialog({
   const { today } = useShopFormat();
   const [opened] = useState(doctor);
   const form = useCheckedForm(doctorForm, {
-    name: opened?.name ?? initialName,
+    name: opened?.name ?? initialText,
     clinic: opened?.clinic ?? '',
     phone: opened?.phone ?? '',
     registration_no: opened?.registration_no ?? '',

@@ -100,7 +100,7 @@ export function DoctorPicker({ value, onChange, error, ...props }: Props): React
         }
       />
       {adding && (
-        <DoctorFormDialog initialName={name} onSaved={choose} onClose={() => setAdding(false)} />
+        <DoctorFormDialog initialText={name} onSaved={choose} onClose={() => setAdding(false)} />
       )}
     </FieldFrame>
   );

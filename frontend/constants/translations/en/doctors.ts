@@ -19,7 +19,6 @@ export const doctors = {
   registration: 'Registration no.',
   commissionPct: 'Commission %',
   commissionHint: 'Applies to new orders. It is never printed for a customer.',
-  commissionRate: '{{percent}}% commission',
   backdate: 'Apply it to earlier orders too',
   backdateFrom: 'Orders made from',
   referredOrders: 'Referred orders',

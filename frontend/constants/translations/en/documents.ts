@@ -39,13 +39,9 @@ export const documents = {
     'Prescription changed. Check these values with the shop before making the lenses.',
   prescribedOn: 'Prescribed {{day}}',
   expiresOn: 'Expires {{day}}',
-  pd: 'PD {{pd}} mm',
-  nearPd: 'Near PD {{pd}} mm',
   fittingHeight: 'Fitting height',
   lenses: 'Lenses and extras',
   notes: 'Notes',
   eye: 'Eye',
   eyes: { right: 'Right', left: 'Left' },
-  figures: { sph: 'SPH', cyl: 'CYL', axis: 'AXIS', add: 'ADD', pd: 'PD', prism: 'Prism' },
-  bases: { up: 'base up', down: 'base down', in: 'base in', out: 'base out' },
 };

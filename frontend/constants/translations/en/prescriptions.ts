@@ -59,7 +59,7 @@ export const prescriptions = {
       dayOrder: 'The day and month could be either way round. Check the date.',
     },
   },
-  views: { written: 'As written', transposed: 'Transposed', near: 'Near' },
+  views: { transposed: 'Transposed', near: 'Near' },
   viewNotes: {
     transposed: 'The same lenses with the opposite cylinder. The record stays as written.',
     near: 'SPH with ADD included, for reading glasses. The record stays as written.',
@@ -82,6 +82,6 @@ export const prescriptions = {
     confirm: 'Update orders',
     keep: 'Keep their values',
     readyNote: 'Ready: its lenses may already be made with the old values.',
-    done: 'The orders were settled. Print new lab tickets for those that changed.',
+    done: 'Updated. Print a new lab ticket for each order that changed.',
   },
 };

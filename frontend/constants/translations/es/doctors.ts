@@ -24,7 +24,6 @@ export const doctors: typeof english = {
   registration: 'N.º de colegiado',
   commissionPct: 'Comisión %',
   commissionHint: 'Se aplica a los pedidos nuevos. Nunca se imprime para el cliente.',
-  commissionRate: '{{percent}} % de comisión',
   backdate: 'Aplicarla también a pedidos anteriores',
   backdateFrom: 'Pedidos hechos desde',
   referredOrders: 'Pedidos derivados',

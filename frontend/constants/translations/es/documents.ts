@@ -41,13 +41,9 @@ export const documents: typeof english = {
     'Receta modificada. Confirma estos valores con la tienda antes de fabricar las lentes.',
   prescribedOn: 'Recetada el {{day}}',
   expiresOn: 'Caduca el {{day}}',
-  pd: 'DP {{pd}} mm',
-  nearPd: 'DP de cerca {{pd}} mm',
   fittingHeight: 'Altura de montaje',
   lenses: 'Lentes y extras',
   notes: 'Notas',
   eye: 'Ojo',
   eyes: { right: 'Derecho', left: 'Izquierdo' },
-  figures: { sph: 'ESF', cyl: 'CIL', axis: 'EJE', add: 'ADD', pd: 'DP', prism: 'Prisma' },
-  bases: { up: 'base superior', down: 'base inferior', in: 'base nasal', out: 'base temporal' },
 };

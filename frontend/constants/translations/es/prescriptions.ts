@@ -64,7 +64,7 @@ export const prescriptions: typeof english = {
       dayOrder: 'El día y el mes podrían estar al revés. Revisa la fecha.',
     },
   },
-  views: { written: 'Original', transposed: 'Transpuesta', near: 'De cerca' },
+  views: { transposed: 'Transpuesta', near: 'De cerca' },
   viewNotes: {
     transposed: 'Las mismas lentes con el cilindro contrario. La receta guardada no cambia.',
     near: 'La ESF con la adición incluida, para gafas de lectura. La receta guardada no cambia.',
@@ -87,6 +87,6 @@ export const prescriptions: typeof english = {
     confirm: 'Actualizar pedidos',
     keep: 'Conservar sus valores',
     readyNote: 'Listo: puede que sus lentes ya estén hechas con los valores anteriores.',
-    done: 'Pedidos resueltos. Imprime de nuevo la orden de taller de los que cambiaron.',
+    done: 'Hecho. Imprime de nuevo la orden de taller de cada pedido actualizado.',
   },
 };

@@ -1,0 +1,44 @@
+import { latinDigits } from '@optical-shop/domain/decimals';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { openLink } from '../../services/links';
+import { showFailure } from '../../services/toasts';
+import { Chip } from '../ui/Chip';
+import type { IconName } from '../ui/Icon';
+
+interface Props {
+  phone: string;
+  /** WhatsApp needs the country code. */
+  international?: string | null;
+  email?: string | null;
+}
+
+export function ContactButtons({ phone, international, email }: Props): ReactElement {
+  const { t } = useTranslation();
+  const number = international ?? latinDigits(phone).replace(/[^\d+]/g, '');
+  const ways: [IconName, string, string | null | undefined][] = [
+    ['call', t('customers.call'), `tel:${number}`],
+    ['chatbubble', t('customers.message'), `sms:${number}`],
+    [
+      'logo-whatsapp',
+      t('customers.whatsApp'),
+      international && `https://wa.me/${international.slice(1)}`,
+    ],
+    ['mail', t('customers.email'), email && `mailto:${email}`],
+  ];
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {ways.map(([icon, label, link]) =>
+        link ? (
+          <Chip
+            key={icon}
+            icon={icon}
+            label={label}
+            onPress={() => openLink(link).catch(showFailure)}
+          />
+        ) : null,
+      )}
+    </View>
+  );
+}

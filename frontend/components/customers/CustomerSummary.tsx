@@ -1,0 +1,112 @@
+import type { CustomerProfile } from '@optical-shop/domain/customers';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePlace } from '../../hooks/usePlace';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { genderName } from '../../utils/genders';
+import { Badge } from '../ui/Badge';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { Chip } from '../ui/Chip';
+import { LabelValue } from '../ui/LabelValue';
+import { Text } from '../ui/Text';
+import { ContactButtons } from './ContactButtons';
+import { CustomerFormDialog } from './CustomerFormDialog';
+import { PersonLine } from './PersonLine';
+
+function ageOn(today: string, born: string): number {
+  return parseInt(today) - parseInt(born) - (today.slice(5) < born.slice(5) ? 1 : 0);
+}
+
+/** Who they are, how to reach them, and who shares their phone. */
+export function CustomerSummary({ customer }: { customer: CustomerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const { day, today } = useShopFormat();
+  const [, setPlace] = usePlace('customers');
+  const [dialog, setDialog] = useState<'edit' | 'family'>();
+  const close = (): void => setDialog(undefined);
+  const {
+    name,
+    phone,
+    email,
+    birth_date: born,
+    gender,
+    notes,
+    family,
+    active,
+    eye_test_due,
+  } = customer;
+  const holder = family.find(({ id }) => id === customer.contact_id);
+  return (
+    <Card className="gap-3">
+      <PersonLine
+        heading
+        name={name}
+        tone={active ? 'blue' : 'gray'}
+        detail={holder ? t('customers.phoneOf', { phone, name: holder.name }) : phone}
+      >
+        <Button
+          kind="outline"
+          icon="pencil"
+          label={t('common.edit')}
+          onPress={() => setDialog('edit')}
+        />
+      </PersonLine>
+      {eye_test_due !== null && eye_test_due <= today() && (
+        <Badge tone="amber" label={t('customers.eyeTestDue')} />
+      )}
+      <ContactButtons phone={phone} international={customer.phone_e164} email={email} />
+      {(email ?? born ?? gender) && (
+        <View className="gap-1">
+          {email && <LabelValue label={t('customers.email')} value={email} />}
+          {born && (
+            <LabelValue
+              label={t('customers.birthDate')}
+              value={t('customers.bornOn', { day: day(born), age: ageOn(today(), born) })}
+            />
+          )}
+          {gender && <LabelValue label={t('customers.gender')} value={genderName(t, gender)} />}
+        </View>
+      )}
+      {notes && (
+        <Text variant="small" selectable className="rounded-lg bg-gray-100 p-3">
+          {notes}
+        </Text>
+      )}
+      <View className="flex-row flex-wrap items-center gap-2 border-t border-gray-200 pt-3">
+        <Text variant="small" tone="muted">
+          {t('customers.family')}
+        </Text>
+        {family.map((member) => (
+          <Chip
+            key={member.id}
+            icon="person"
+            label={member.name}
+            onPress={() => setPlace({ id: member.id })}
+          />
+        ))}
+        <Button
+          kind="plain"
+          icon="add"
+          label={t('customers.addFamily')}
+          onPress={() => setDialog('family')}
+        />
+      </View>
+      {dialog === 'edit' && (
+        <CustomerFormDialog
+          customer={customer}
+          onSaved={({ id }) => setPlace({ id })}
+          onClose={close}
+        />
+      )}
+      {dialog === 'family' && (
+        <CustomerFormDialog
+          relative={customer}
+          onSaved={({ id }) => setPlace({ id })}
+          onClose={close}
+        />
+      )}
+    </Card>
+  );
+}

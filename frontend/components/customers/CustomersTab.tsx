@@ -1,0 +1,108 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOwner } from '../../context/account';
+import { useGo } from '../../hooks/useGo';
+import { usePlace } from '../../hooks/usePlace';
+import { useWide } from '../../hooks/useWide';
+import { addresses } from '../../utils/addresses';
+import { DoctorDetail } from '../doctors/DoctorDetail';
+import { DoctorFormDialog } from '../doctors/DoctorFormDialog';
+import { DoctorList } from '../doctors/DoctorList';
+import { BandAction } from '../shared/BandAction';
+import { Screen } from '../shared/Screen';
+import { EmptyState } from '../ui/EmptyState';
+import { ListAndDetail } from '../ui/ListAndDetail';
+import { Segments } from '../ui/Segments';
+import { CustomerDetail } from './CustomerDetail';
+import { CustomerFormDialog } from './CustomerFormDialog';
+import { CustomerList } from './CustomerList';
+
+const VIEWS = {
+  customers: {
+    title: 'common.tabs.customers',
+    tone: 'blue',
+    icon: 'people-outline',
+    List: CustomerList,
+    Detail: CustomerDetail,
+    FormDialog: CustomerFormDialog,
+  },
+  doctors: {
+    title: 'doctors.title',
+    tone: 'violet',
+    icon: 'medkit-outline',
+    List: DoctorList,
+    Detail: DoctorDetail,
+    FormDialog: DoctorFormDialog,
+  },
+} as const;
+
+const UNFILTERED = { id: undefined, q: undefined, inactive: undefined, due: undefined };
+
+export function CustomersTab(): ReactElement {
+  const { t } = useTranslation();
+  const go = useGo();
+  const isOwner = useIsOwner();
+  const [{ id, ...place }, setPlace] = usePlace('customers');
+  const [adding, setAdding] = useState<{ text?: string }>();
+  const view = place.view === 'doctors' ? 'doctors' : 'customers';
+  const { title, tone, icon, List, Detail, FormDialog } = VIEWS[view];
+  const covered = !useWide() && id !== undefined;
+  const close = (): void => setPlace({ id: undefined });
+
+  const actions = (
+    <>
+      {isOwner && view === 'customers' && (
+        <BandAction
+          icon="cloud-upload-outline"
+          label={t('customers.import')}
+          onPress={() => go(addresses.import({ kind: 'customers' }))}
+        />
+      )}
+      <BandAction icon="add" label={t(`${view}.add`)} onPress={() => setAdding({})} />
+    </>
+  );
+  const list = (
+    <>
+      <Segments
+        tone={tone}
+        value={view}
+        options={(['customers', 'doctors'] as const).map((value) => ({
+          value,
+          label: t(VIEWS[value].title),
+        }))}
+        onChange={(next) =>
+          next !== view && setPlace({ ...UNFILTERED, view: next === 'doctors' ? next : undefined })
+        }
+      />
+      <List onAdd={(text) => setAdding({ text })} />
+    </>
+  );
+  return (
+    <Screen
+      title={t(title)}
+      tone={tone}
+      onBack={covered ? close : undefined}
+      actions={!covered && actions}
+    >
+      <ListAndDetail
+        list={list}
+        detail={id ? <Detail key={id} id={id} onDeleted={close} /> : null}
+        onCloseDetail={close}
+        placeholder={
+          <EmptyState
+            icon={icon}
+            title={t(`${view}.choose.title`)}
+            hint={t(`${view}.choose.hint`)}
+          />
+        }
+      />
+      {adding && (
+        <FormDialog
+          initialText={adding.text}
+          onSaved={(saved: { id: string }) => setPlace({ id: saved.id })}
+          onClose={() => setAdding(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

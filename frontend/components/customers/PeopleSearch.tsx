@@ -1,0 +1,50 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { usePlace } from '../../hooks/usePlace';
+import { useSearchText } from '../../hooks/useSearchText';
+import { Chip } from '../ui/Chip';
+import { SearchBar } from '../ui/SearchBar';
+
+const FILTER_NAMES = { due: 'customers.dueFilter', inactive: 'customers.showInactive' } as const;
+
+interface Props {
+  label: string;
+  filters: (keyof typeof FILTER_NAMES)[];
+  /** The record that Enter opens, when the search has just one. */
+  onlyMatch?: { id: string };
+}
+
+/** The search box and filters above customers or doctors. Both live in the address. */
+export function PeopleSearch({ label, filters, onlyMatch }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [place, setPlace] = usePlace('customers');
+  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
+  const [choosing, setChoosing] = useState(false);
+  const active = filters.filter((name) => place[name]);
+  const shown = choosing ? filters : active;
+  return (
+    <View className="gap-2 px-4 pt-4">
+      <SearchBar
+        label={label}
+        value={text}
+        onChange={setText}
+        onSubmit={(typed) => onlyMatch && typed === place.q && setPlace({ id: onlyMatch.id })}
+        onFilter={() => setChoosing(!choosing)}
+        filtered={choosing || active.length > 0}
+      />
+      {shown.length > 0 && (
+        <View className="flex-row flex-wrap gap-2">
+          {shown.map((name) => (
+            <Chip
+              key={name}
+              label={t(FILTER_NAMES[name])}
+              onPress={() => setPlace({ [name]: 'true' })}
+              onRemove={place[name] ? () => setPlace({ [name]: undefined }) : undefined}
+            />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}

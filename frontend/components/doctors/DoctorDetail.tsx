@@ -1,0 +1,80 @@
+import type { Doctor } from '@optical-shop/domain/doctors';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useIsOwner } from '../../context/account';
+import { keepDoctor, useDoctor } from '../../hooks/doctors';
+import { afterWrite } from '../../hooks/topics';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { patchDoctor, removeDoctor } from '../../services/api/doctors';
+import { ContactButtons } from '../customers/ContactButtons';
+import { PersonLine } from '../customers/PersonLine';
+import { RecentOrders } from '../customers/RecentOrders';
+import { RetireButton } from '../customers/RetireButton';
+import { Page } from '../shared/Page';
+import { Button } from '../ui/Button';
+import { Card } from '../ui/Card';
+import { LabelValue } from '../ui/LabelValue';
+import { Loaded } from '../ui/Loaded';
+import { DoctorEarnings } from './DoctorEarnings';
+import { DoctorFormDialog } from './DoctorFormDialog';
+
+export function DoctorDetail({
+  id,
+  onDeleted,
+}: {
+  id: string;
+  onDeleted: () => void;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { locale } = useShopFormat();
+  const isOwner = useIsOwner();
+  const [editing, setEditing] = useState(false);
+
+  function page(doctor: Doctor): ReactElement {
+    const { name, clinic, phone, registration_no, commission_pct, active } = doctor;
+    const retire = (
+      <RetireButton
+        person={doctor}
+        needed={doctor.has_orders}
+        deleteMessage={t('doctors.deleteMessage')}
+        refresh={afterWrite.doctor}
+        setActive={(next) => patchDoctor(id, { active: next }).then(keepDoctor)}
+        remove={() => removeDoctor(id)}
+        onDeleted={onDeleted}
+      />
+    );
+    return (
+      <Page>
+        {!active && retire}
+        <Card className="gap-3">
+          <PersonLine heading name={name} detail={clinic} tone={active ? 'violet' : 'gray'}>
+            <Button
+              kind="outline"
+              tone="violet"
+              icon="pencil"
+              label={t('common.edit')}
+              onPress={() => setEditing(true)}
+            />
+          </PersonLine>
+          {phone && <ContactButtons phone={phone} />}
+          <View className="gap-1">
+            {phone && <LabelValue label={t('doctors.phone')} value={phone} />}
+            {registration_no && (
+              <LabelValue label={t('doctors.registration')} value={registration_no} />
+            )}
+            <LabelValue
+              label={t('doctors.commissionPct')}
+              value={`${commission_pct.toLocaleString(locale)}%`}
+            />
+          </View>
+        </Card>
+        {isOwner && <DoctorEarnings id={id} />}
+        <RecentOrders title={t('doctors.referredOrders')} of={{ doctor: id }} />
+        {active && retire}
+        {editing && <DoctorFormDialog doctor={doctor} onClose={() => setEditing(false)} />}
+      </Page>
+    );
+  }
+  return <Loaded query={useDoctor(id)}>{page}</Loaded>;
+}

@@ -1,0 +1,46 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useDoctorList } from '../../hooks/doctors';
+import { onlyItemOf } from '../../hooks/usePagedList';
+import { usePlace } from '../../hooks/usePlace';
+import { PeopleSearch } from '../customers/PeopleSearch';
+import { PersonLine } from '../customers/PersonLine';
+import { Badge } from '../ui/Badge';
+import { Card } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { PagedList } from '../ui/PagedList';
+
+export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): ReactElement {
+  const { t } = useTranslation();
+  const [place, setPlace] = usePlace('customers');
+  const q = place.q?.trim().slice(0, 100) || undefined;
+  const list = useDoctorList({ q, inactive: place.inactive ? true : undefined });
+  const why = q ? 'noMatch' : 'empty';
+  return (
+    <>
+      <PeopleSearch
+        label={t('doctors.search')}
+        filters={['inactive']}
+        onlyMatch={onlyItemOf(list)}
+      />
+      <PagedList
+        list={list}
+        empty={
+          <EmptyState
+            icon={q ? 'search' : 'medkit'}
+            title={t(`doctors.${why}.title`)}
+            hint={t(`doctors.${why}.hint`)}
+            action={{ label: t('common.add'), tone: 'violet', onPress: () => onAdd(q) }}
+          />
+        }
+        renderItem={({ id, name, clinic, phone, active }) => (
+          <Card selected={id === place.id} onPress={() => setPlace({ id })}>
+            <PersonLine name={name} detail={clinic ?? phone} tone={active ? 'violet' : 'gray'}>
+              {!active && <Badge label={t('customers.inactive')} />}
+            </PersonLine>
+          </Card>
+        )}
+      />
+    </>
+  );
+}

@@ -1,0 +1,101 @@
+import type { Customer } from '@optical-shop/domain/customers';
+import type { OrderSummary } from '@optical-shop/domain/orders';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { afterWrite } from '../../hooks/topics';
+import { usePaper } from '../../hooks/usePaper';
+import { useWrite } from '../../hooks/useWrite';
+import { fetchOrders } from '../../services/api/orders';
+import { removePrescription } from '../../services/api/prescriptions';
+import { printHtml, shareAsPdf } from '../../services/printing';
+import { showFailure } from '../../services/toasts';
+import { prescriptionSheetHtml } from '../../utils/documents/prescription-sheet';
+import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { IconButton } from '../ui/IconButton';
+import { OpenOrdersDialog } from './OpenOrdersDialog';
+import { PrescriptionFormDialog } from './PrescriptionFormDialog';
+
+interface Props {
+  customer: Customer;
+  prescription: Prescription;
+}
+
+export function PrescriptionActions({ customer, prescription }: Props): ReactElement {
+  const { t } = useTranslation();
+  const paper = usePaper();
+  const [dialog, setDialog] = useState<'correct' | 'delete'>();
+  const [outdated, setOutdated] = useState<OrderSummary[]>([]);
+  const close = (): void => setDialog(undefined);
+  const { id, date, has_orders } = prescription;
+  const day = paper.day(date);
+  const named = (action: string): string => t('prescriptions.actionOn', { action, day });
+  const sheet = (): string => prescriptionSheetHtml(paper, customer.name, prescription);
+  const remove = useWrite({
+    send: () => removePrescription(id),
+    refresh: afterWrite.prescription,
+    onDone: close,
+  });
+
+  async function findOutdatedOrders(): Promise<void> {
+    const open = await fetchOrders({ prescription_id: id, segment: 'pending' });
+    setOutdated(open.items.filter((order) => order.prescription_changed));
+  }
+
+  return (
+    <View className="flex-row items-center">
+      <Button
+        kind="plain"
+        icon="pencil"
+        label={t('prescriptions.correct')}
+        accessibilityLabel={named(t('prescriptions.correct'))}
+        onPress={() => setDialog('correct')}
+      />
+      <IconButton
+        icon="print-outline"
+        tone="blue"
+        label={named(t('prescriptions.print'))}
+        onPress={() => printHtml(sheet()).catch(showFailure)}
+      />
+      <IconButton
+        icon="share-outline"
+        tone="blue"
+        label={named(t('prescriptions.share'))}
+        onPress={() =>
+          shareAsPdf(sheet(), `${t('documents.prescription')}-${date}.pdf`).catch(showFailure)
+        }
+      />
+      {!has_orders && (
+        <IconButton
+          icon="trash-outline"
+          tone="red"
+          label={named(t('common.delete'))}
+          onPress={() => setDialog('delete')}
+        />
+      )}
+      {dialog === 'correct' && (
+        <PrescriptionFormDialog
+          customer={customer}
+          prescription={prescription}
+          onSaved={(saved) => saved.has_orders && findOutdatedOrders().catch(showFailure)}
+          onClose={close}
+        />
+      )}
+      {dialog === 'delete' && (
+        <ConfirmDialog
+          title={t('prescriptions.deleteTitle', { day })}
+          message={t('prescriptions.deleteMessage')}
+          confirmLabel={t('common.delete')}
+          busy={remove.pending}
+          onConfirm={remove.run}
+          onClose={close}
+        />
+      )}
+      {outdated.length > 0 && (
+        <OpenOrdersDialog orders={outdated} onClose={() => setOutdated([])} />
+      )}
+    </View>
+  );
+}
