@@ -1,3 +1,3 @@
-import { AccountPage } from '../components/accounts/AccountPage';
+import { deferred } from '../components/shared/deferred';
 
-export default AccountPage;
+export default deferred('AccountPage');

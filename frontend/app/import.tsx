@@ -1,1 +1,3 @@
-export { ImportExport as default } from '../components/imports/ImportExport';
+import { deferred } from '../components/shared/deferred';
+
+export default deferred('ImportExport');

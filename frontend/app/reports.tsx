@@ -1,3 +1,3 @@
-import { ReportsPage } from '../components/reports/ReportsPage';
+import { deferred } from '../components/shared/deferred';
 
-export default ReportsPage;
+export default deferred('ReportsPage');

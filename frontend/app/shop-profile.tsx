@@ -1,3 +1,3 @@
-import { ShopProfile } from '../components/shop/ShopProfile';
+import { deferred } from '../components/shared/deferred';
 
-export default ShopProfile;
+export default deferred('ShopProfile');

@@ -1,3 +1,3 @@
-import { ShopSetup } from '../components/shop/ShopSetup';
+import { deferred } from '../components/shared/deferred';
 
-export default ShopSetup;
+export default deferred('ShopSetup');

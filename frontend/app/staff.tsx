@@ -1,3 +1,3 @@
-import { StaffPage } from '../components/staff/StaffPage';
+import { deferred } from '../components/shared/deferred';
 
-export default StaffPage;
+export default deferred('StaffPage');

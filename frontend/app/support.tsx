@@ -1,3 +1,3 @@
-import { SupportPage } from '../components/support/SupportPage';
+import { deferred } from '../components/shared/deferred';
 
-export default SupportPage;
+export default deferred('SupportPage');

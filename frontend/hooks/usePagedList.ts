@@ -1,11 +1,12 @@
 import type { Page } from '@optical-shop/domain/fields';
 import {
+  hashKey,
   keepPreviousData,
   useInfiniteQuery,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import type { TopicKey } from './topics';
 import { useLiveOptions } from './useLiveQuery';
 
@@ -14,6 +15,8 @@ const POLLED_PAGES = 4;
 
 export interface Paged<Item> {
   items: Item[];
+  /** Changes when the rows are those of another search or filter. */
+  shownKey: string;
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 }
 
@@ -37,7 +40,10 @@ export function usePagedList<Item>(
   // Offline, the rows of the last search would stay for good, under another search's name.
   const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
   const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
-  return { items, query };
+  const key = hashKey(queryKey);
+  const [shownKey, setShownKey] = useState(key);
+  if (shownKey !== key && !query.isPlaceholderData) setShownKey(key);
+  return { items, shownKey, query };
 }
 
 /** The row of a list that has answered with exactly one. */

@@ -5,6 +5,7 @@ import { store } from 'expo-router/build/global-state/router-store';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { join } from 'node:path';
 import { Dimensions, Text } from 'react-native';
+import { loadOccasionalScreens } from '../components/shared/deferred';
 import { signIn } from '../services/account';
 import { forgetAccess } from '../services/api/tokens';
 import { queryClient } from '../services/query-client';
@@ -20,6 +21,7 @@ export const routeFiles = requireContext(join(__dirname, '../app'));
 export async function openApp(address = '/', { as, on = 'phone', routes = routeFiles } = {}) {
   const window = { ...SIZES[on], scale: 2, fontScale: 1 };
   Dimensions.set({ window, screen: window });
+  await loadOccasionalScreens();
   if (as) await signIn({ access_token: as.token() });
   render(<ExpoRoot context={routes} location={address} />);
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Text)).not.toHaveLength(0));

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -48,6 +49,8 @@ export function Dialog({
   const insets = useSafeAreaInsets();
   const sheet = useWindowDimensions().width < CARD_FROM;
   const [asking, setAsking] = useState(false);
+  // The browser's Back button can leave a screen whose dialog is open.
+  const onScreen = useIsFocused();
   useFocusReturn();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
   // Asked in place: iOS cannot close two stacked dialogs in one go.
@@ -60,6 +63,7 @@ export function Dialog({
 
   return (
     <Modal
+      visible={onScreen}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

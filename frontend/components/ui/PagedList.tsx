@@ -19,7 +19,7 @@ function Gap(): ReactElement {
 }
 
 export function PagedList<Item>({
-  list: { items, query },
+  list: { items, shownKey, query },
   renderItem,
   empty,
   header,
@@ -41,6 +41,8 @@ export function PagedList<Item>({
   return (
     <View className="flex-1">
       <FlashList
+        // Another list starts at its top, and in fresh rows: reused ones upset the Tab order.
+        key={shownKey}
         data={items}
         keyExtractor={keyOf}
         renderItem={({ item }) => renderItem(item)}

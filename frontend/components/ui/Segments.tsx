@@ -26,7 +26,7 @@ export function Segments<Value extends string>({
             role="tab"
             aria-selected={active}
             onPress={() => onChange(option.value)}
-            className="min-h-12 flex-1 flex-row flex-wrap content-center items-center justify-center gap-x-1.5 border-b-[3px] px-1 active:bg-gray-100"
+            className="min-h-12 flex-auto flex-row flex-wrap content-center items-center justify-center gap-x-1.5 border-b-[3px] px-1 active:bg-gray-100"
             style={{ borderBottomColor: active ? tones[tone].strong : 'transparent' }}
           >
             <Text

@@ -11,6 +11,9 @@ const VARIANTS = {
   caption: { fontSize: 12, lineHeight: 16, fontFamily: fonts.regular },
 };
 
+// Otherwise a browser moves an Arabic name to the right edge of its row.
+const LEFT_TO_RIGHT: object = { dir: 'ltr' };
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: InkTone;
@@ -38,6 +41,7 @@ export function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading', 'aria-level': 2 })}
+      {...LEFT_TO_RIGHT}
       maxFontSizeMultiplier={1.8}
       style={[look, style]}
       {...text}
