@@ -178,7 +178,19 @@ const reports = {
   'GET /reports/doctors/:id': on(addDoctor, { query: RANGE }),
 };
 
-export const ROUTE_EXAMPLES = { ...accounts, ...people, ...stock, ...orders, ...reports };
+const imports = {
+  'POST /imports/customers': fixed({ body: Buffer.from('name,phone\nAda,202 555 0143\n') }),
+  'POST /imports/items': fixed({ body: Buffer.from('sku,name,price\nF1,Case,12.50\n') }),
+};
+
+export const ROUTE_EXAMPLES = {
+  ...accounts,
+  ...people,
+  ...stock,
+  ...orders,
+  ...reports,
+  ...imports,
+};
 
 /** A shop with one of everything that a list or a report could show. */
 export async function openBusyShop(backend) {

@@ -1,8 +1,8 @@
 import { expect, onTestFinished, test } from 'vitest';
-import { canStartPostgres, startOwnPostgres } from '../support/own-postgres';
+import { canStartPostgres, startOwnPostgres } from './own-postgres';
 import { createPostgresDatabase, ENGINES } from '../support/postgres';
 import { startServer, tempFolder } from '../support/program';
-import { openTills } from '../support/tills';
+import { openTills } from './tills';
 
 test.each(ENGINES)('on %s, killing the server during saves loses nothing', async (engine) => {
   const database = engine === 'postgres' ? await createPostgresDatabase() : undefined;

@@ -3,9 +3,9 @@ import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { findOnPath } from '../../scripts/chromium.js';
-import { canStartPostgres, handToPostgres, startOwnPostgres } from '../support/own-postgres';
+import { canStartPostgres, handToPostgres, startOwnPostgres } from './own-postgres';
 import { startServer, tempFolder } from '../support/program';
-import { openTills } from '../support/tills';
+import { openTills } from './tills';
 
 /** A 16 MB disk in memory. The test is skipped where mounting one is not allowed. */
 function smallDisk(skip) {

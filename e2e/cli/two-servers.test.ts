@@ -5,7 +5,7 @@ import { signInToApi } from '../support/api';
 import { addMember, openShop } from '../support/people';
 import { createPostgresDatabase, ENGINES } from '../support/postgres';
 import { startServer } from '../support/program';
-import { openTills } from '../support/tills';
+import { openTills } from './tills';
 
 describe.runIf(ENGINES.includes('postgres'))('two servers on one PostgreSQL database', () => {
   let database, servers;

@@ -9,7 +9,7 @@ const LEFT_DIGITS = [13, 25, 19, 61, 35, 49, 47, 59, 55, 11];
 /** The 95 bars and gaps of a UPC-A. A digit on the right is its left form inverted. */
 function barsOf(upc: string) {
   const digits = [...upc].map((digit, at) =>
-    (LEFT_DIGITS[Number(digit)] ^ (at < 6 ? 0 : 127)).toString(2).padStart(7, '0'),
+    ((LEFT_DIGITS[Number(digit)] ?? 0) ^ (at < 6 ? 0 : 127)).toString(2).padStart(7, '0'),
   );
   return `101${digits.slice(0, 6).join('')}01010${digits.slice(6).join('')}101`;
 }

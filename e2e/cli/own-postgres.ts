@@ -5,7 +5,7 @@ import { createServer, type AddressInfo } from 'node:net';
 import { dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 import { findOnPath } from '../../scripts/chromium.js';
-import { tempFolder } from './program';
+import { tempFolder } from '../support/program';
 
 const DEBIAN_VERSIONS = '/usr/lib/postgresql';
 const isRoot = process.getuid?.() === 0;

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from 'vitest';
 import { addCustomer, addItem, lineOf, orderBody, stockOf } from '../../backend/testing/records';
-import { connectApi } from './api';
-import { openShop } from './people';
-import type { RunningServer } from './program';
+import { connectApi } from '../support/api';
+import { openShop } from '../support/people';
+import type { RunningServer } from '../support/program';
 
 const OPENING_STOCK = 100_000;
 const ADVANCE = 5000;
