@@ -47,7 +47,7 @@ export function ColumnChoices({ kind, result, choices, onChoose, disabled }: Pro
         {shown.map(([header, field]) => (
           <SelectField<ImportField | 'none'>
             disabled={disabled}
-            className="grow basis-56"
+            className="w-full sm:w-56"
             key={header}
             label={header}
             options={options}

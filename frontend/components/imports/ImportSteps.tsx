@@ -62,6 +62,20 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
               />
             </Notice>
           ) : (
+            <SaveButton
+              label={t(`imports.confirm.${kind}`, { count: result.created })}
+              busy={isBusy}
+              disabled={stage !== 'checked' || result.created === 0}
+              onPress={importing.confirm}
+            />
+          )}
+          {stage === 'importing' && <Progress {...importing} />}
+          <RowRemarks
+            title={t('imports.errors')}
+            hint={t('imports.errorsHint')}
+            remarks={result.errors}
+          />
+          {stage !== 'done' && (
             <>
               <ColumnChoices
                 kind={kind}
@@ -73,21 +87,7 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
               <FirstRows rows={result.first_rows} />
             </>
           )}
-          <RowRemarks
-            title={t('imports.errors')}
-            hint={t('imports.errorsHint')}
-            remarks={result.errors}
-          />
           <RowRemarks title={t('imports.skipped')} remarks={result.skipped_rows} />
-          {stage !== 'done' && (
-            <SaveButton
-              label={t(`imports.confirm.${kind}`, { count: result.created })}
-              busy={isBusy}
-              disabled={stage !== 'checked' || result.created === 0}
-              onPress={importing.confirm}
-            />
-          )}
-          {stage === 'importing' && <Progress {...importing} />}
         </>
       )}
     </>
