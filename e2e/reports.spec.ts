@@ -74,6 +74,7 @@ test('the sales report adds up, and a day opens its orders', async ({ page, owne
   await row(page, order.order_no).click();
   await expect(page).toHaveURL(new RegExp(`/orders.*id=${order.id}`));
   await page.goBack();
+  await button(page.getByRole('dialog'), 'Close').click();
   await expect(button(page, 'Last 7 days')).toHaveAttribute('aria-pressed', 'true');
 });
 
@@ -169,8 +170,13 @@ test.describe('on a phone', () => {
   test('each figure of a row carries its heading', async ({ page, owner }) => {
     await trade(owner);
     await signIn(page, owner, reportAt('sales'));
-    await card(page, 'Customers').click();
-    await expect(cellsOf(page, 'Marchand')).toHaveText(['Orders1', 'Spend€198.00']);
+    await card(page, 'Doctors').click();
+    await expect(cellsOf(page, 'Okafor')).toHaveText([
+      'Orders1',
+      'Revenue€198.00',
+      'Commission€19.80',
+      /Statement/,
+    ]);
     await expectAccessible(page);
   });
 });

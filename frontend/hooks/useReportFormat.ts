@@ -15,6 +15,8 @@ const DAY_STYLES = {
 
 export interface ReportFormat extends ShopFormat {
   count: (count: number) => string;
+  /** The values for a phrase such as "1,204 orders". */
+  tally: (count: number) => { count: number; figure: string };
   /** 0.125 is 12.5%. */
   percent: (fraction: number) => string;
   /** A commission rate, with every decimal that it has. */
@@ -43,6 +45,7 @@ function extend(shop: ShopFormat, calendar: string): ReportFormat {
     ...shop,
     wholeUnit,
     count: (count) => counts.format(count),
+    tally: (count) => ({ count, figure: counts.format(count) }),
     percent: (fraction) => percents.format(fraction),
     rate: (percent) => `${counts.format(percent)}%`,
     roundMoney: (amount) => wholes.format(amount / wholeUnit),

@@ -70,12 +70,10 @@ export function BarField({
             tabIndex={-1}
             onPress={() => onChoose(key)}
             onHoverIn={() => onChoose(key)}
-            style={LANE}
+            className="flex-1"
           />
         ))}
       </View>
     </View>
   );
 }
-
-const LANE = { flex: 1 };

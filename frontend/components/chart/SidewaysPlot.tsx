@@ -2,21 +2,22 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AxisLabel } from './AxisLabel';
 import { BarField } from './BarField';
-import { CHARACTER_WIDTH, type LabelledPlot } from './plot';
+import { widthOf, type LabelledPlot } from './plot';
 
 const LANE_HEIGHT = 36;
-const NAMES_SHARE = 0.36;
+const MOST_FOR_NAMES = 0.36;
 
 /** A ranking: the names are down the side, where long ones have room. */
 export function SidewaysPlot({ width, showTick, ...plot }: LabelledPlot): ReactElement {
   const { bars, scale } = plot;
   const ticks = scale.ticks.map((tick) => ({ tick, label: showTick(tick) }));
-  const labelWidth = Math.max(...ticks.map(({ label }) => label.length)) * CHARACTER_WIDTH + 8;
-  const step = (width * (1 - NAMES_SHARE) - labelWidth / 2) / (ticks.length - 1);
+  const labelWidth = widthOf(ticks.map(({ label }) => label));
+  const namesWidth = Math.min(widthOf(bars.map(({ name }) => name)) + 16, width * MOST_FOR_NAMES);
+  const step = (width - namesWidth - labelWidth / 2) / (ticks.length - 1);
   const every = Math.max(1, Math.ceil(labelWidth / step));
   return (
     <View className="flex-row" style={{ paddingRight: labelWidth / 2 - 8 }}>
-      <View className="pr-2" style={{ width: `${NAMES_SHARE * 100}%` }}>
+      <View className="pr-2" style={{ width: namesWidth }}>
         {bars.map(({ key, name }) => (
           <View key={key} className="justify-center" style={{ height: LANE_HEIGHT }}>
             <AxisLabel lines={2}>{name}</AxisLabel>

@@ -2,13 +2,11 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { AxisLabel } from './AxisLabel';
 import { BarField } from './BarField';
-import { CHARACTER_WIDTH, type LabelledPlot } from './plot';
+import { widthOf, type LabelledPlot } from './plot';
 
 const HEIGHT = 180;
-const GAP = 8;
-
-const widthOf = (labels: string[]): number =>
-  Math.max(...labels.map(({ length }) => length)) * CHARACTER_WIDTH + GAP;
+/** The last label may reach this far into the card's padding. */
+const OVERHANG = 8;
 
 /** Time runs along the bottom, with as many labels as fit. */
 export function UprightPlot({ width, showTick, ...plot }: LabelledPlot): ReactElement {
@@ -22,7 +20,7 @@ export function UprightPlot({ width, showTick, ...plot }: LabelledPlot): ReactEl
   const labels = names
     .map((name, index) => ({ name, index, left: axisWidth + (index + 0.5) * lane - nameWidth / 2 }))
     .filter(
-      ({ index, left }) => lane > 0 && index % every === 0 && left + nameWidth <= width + GAP,
+      ({ index, left }) => lane > 0 && index % every === 0 && left + nameWidth <= width + OVERHANG,
     );
   return (
     <View className="pt-2">

@@ -26,5 +26,10 @@ export interface LabelledPlot extends Plot {
   showTick: (value: number) => string;
 }
 
-/** About what a character of an axis label takes, in points. */
-export const CHARACTER_WIDTH = 7.5;
+const CHARACTER_WIDTH = 7.5;
+const GAP = 8;
+
+/** About how much room the longest of these axis labels needs, in points. */
+export function widthOf(labels: string[]): number {
+  return Math.max(...labels.map(({ length }) => length)) * CHARACTER_WIDTH + GAP;
+}

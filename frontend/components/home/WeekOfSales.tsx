@@ -12,7 +12,7 @@ import { Text } from '../ui/Text';
 
 export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): ReactElement {
   const { t } = useTranslation();
-  const { dayAs, money } = useReportFormat();
+  const { dayAs, money, tally } = useReportFormat();
   const go = useGo();
   const openReport = (): void =>
     go(addresses.reports({ name: 'sales', from: week[0]?.day, to: week.at(-1)?.day }));
@@ -23,7 +23,7 @@ export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): Reac
       action={
         <Button
           kind="plain"
-          label={t('home.week.report')}
+          label={t('reports.titles.sales')}
           onPress={openReport}
           className="-my-2 -mr-3"
         />
@@ -38,7 +38,7 @@ export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): Reac
           name: dayAs('withWeekday', day),
           shortName: dayAs('weekday', day),
           value: revenue,
-          detail: t('reports.orderCount', { count: orders }),
+          detail: t('reports.orderCount', tally(orders)),
         }))}
       />
       <Text variant="small" tone="muted" className="text-center">

@@ -13,7 +13,6 @@ import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
 import { Breakdown } from './Breakdown';
-import { ExportButton } from './ExportButton';
 import { Note } from './Note';
 import { Table } from './Table';
 
@@ -27,7 +26,7 @@ const AGES = [
 export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
   const { t } = useTranslation();
   const query = useReport('customers', range);
-  const { money, count } = useReportFormat();
+  const { money, count, tally } = useReportFormat();
   if (!query.data) return <NotLoaded query={query} />;
   const { rows, totals, buyers, owed } = query.data;
   const all = (figure: keyof typeof buyers.new): number =>
@@ -37,7 +36,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
     key: customer_id,
     name,
     value: spend,
-    detail: t('reports.orderCount', { count: orders }),
+    detail: t('reports.orderCount', tally(orders)),
   }));
   return (
     <>
@@ -80,10 +79,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
         </Card>
         <CustomerBreakdowns buyers={buyers} owed={owed} />
       </Columns>
-      <Card
-        title={t('reports.customers.table')}
-        action={<ExportButton name="customers" range={range} />}
-      >
+      <Card title={t('reports.customers.table')}>
         <Table
           title={t('reports.customers.table')}
           subject={{ heading: t('reports.customers.customer'), name: ({ name }) => name }}
@@ -107,6 +103,7 @@ function CustomerBreakdowns({
   owed,
 }: Pick<CustomersReport, 'buyers' | 'owed'>): ReactElement {
   const { t } = useTranslation();
+  const { tally } = useReportFormat();
   return (
     <View className="gap-4">
       <Breakdown
@@ -116,8 +113,8 @@ function CustomerBreakdowns({
           amount: buyers[kind].spend,
           tone: 'blue',
           detail: [
-            t('reports.customers.customerCount', { count: buyers[kind].customers }),
-            t('reports.orderCount', { count: buyers[kind].orders }),
+            t('reports.customers.customerCount', tally(buyers[kind].customers)),
+            t('reports.orderCount', tally(buyers[kind].orders)),
           ].join(' · '),
         }))}
       />

@@ -1,4 +1,5 @@
 import type { DayRange } from '@optical-shop/domain/reports';
+import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -12,7 +13,6 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
-import { ExportButton } from './ExportButton';
 import { Note } from './Note';
 import { StatementDialog } from './StatementDialog';
 import { Table } from './Table';
@@ -20,8 +20,9 @@ import { Table } from './Table';
 export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
   const { t } = useTranslation();
   const query = useReport('doctors', range);
-  const { money, count } = useReportFormat();
+  const { money, count, tally } = useReportFormat();
   const [{ doctor }, setPlace] = usePlace('reports');
+  const focused = useIsFocused();
   if (!query.data) return <NotLoaded query={query} />;
   const { rows, totals } = query.data;
   const title = t('reports.doctors.chart');
@@ -29,7 +30,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
     key: doctor_id,
     name,
     value: revenue,
-    detail: t('reports.orderCount', { count: orders }),
+    detail: t('reports.orderCount', tally(orders)),
   }));
   return (
     <>
@@ -63,10 +64,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
           empty={t('reports.doctors.none')}
         />
       </Card>
-      <Card
-        title={t('reports.doctors.table')}
-        action={<ExportButton name="doctors" range={range} />}
-      >
+      <Card title={t('reports.doctors.table')}>
         <Table
           title={t('reports.doctors.table')}
           subject={{ heading: t('reports.doctors.doctor'), name: ({ name }) => name }}
@@ -93,7 +91,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
           )}
         />
       </Card>
-      {doctor && (
+      {focused && doctor && (
         <StatementDialog
           doctorId={doctor}
           range={range}

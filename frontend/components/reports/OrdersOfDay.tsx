@@ -39,10 +39,9 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
           totals={{ total: sales.revenue, balance: sales.outstanding }}
           more={restOf(query, sales.orders)}
           empty={t('reports.sales.noOrders')}
-          onOpen={({ id }) => {
-            onClose();
-            goOver(addresses.orders({ id, segment: 'all', from: sales.day, to: sales.day }));
-          }}
+          onOpen={({ id }) =>
+            goOver(addresses.orders({ id, segment: 'all', from: sales.day, to: sales.day }))
+          }
         />
       ) : null}
       {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}

@@ -2,6 +2,7 @@ import { describeIssue } from '@optical-shop/domain/messages';
 import { dayRangeSchema, REPORT_NAMES } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { goBack } from '../../hooks/useGo';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePlace } from '../../hooks/usePlace';
@@ -9,8 +10,10 @@ import { useReportFormat } from '../../hooks/useReportFormat';
 import { rangesUpTo } from '../../utils/day-ranges';
 import { Screen } from '../shared/Screen';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 import { CustomerFigures } from './CustomerFigures';
 import { DoctorFigures } from './DoctorFigures';
+import { ExportButton } from './ExportButton';
 import { RangeChoice } from './RangeChoice';
 import { ReportCards } from './ReportCards';
 import { SalesFigures } from './SalesFigures';
@@ -47,6 +50,12 @@ export function ReportsPage(): ReactElement {
       {range ? (
         <>
           <ReportCards range={range} open={name} onOpen={(next) => setPlace({ name: next })} />
+          <View className="mt-2 flex-row items-center justify-between gap-3">
+            <Text variant="heading" heading className="shrink">
+              {t(`reports.titles.${name}`)}
+            </Text>
+            <ExportButton name={name} range={range} />
+          </View>
           <Figures key={`${range.from} ${range.to}`} range={range} />
         </>
       ) : (

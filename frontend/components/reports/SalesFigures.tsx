@@ -1,4 +1,5 @@
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
+import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -11,7 +12,6 @@ import { LabelValue } from '../ui/LabelValue';
 import { NotLoaded } from '../ui/Loaded';
 import { Breakdown } from './Breakdown';
 import { Change } from './Change';
-import { ExportButton } from './ExportButton';
 import { Note } from './Note';
 import { OrdersOfDay } from './OrdersOfDay';
 import { SalesOverTime } from './SalesOverTime';
@@ -22,6 +22,8 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   const query = useReport('sales', range);
   const { money, count, dayAs } = useReportFormat();
   const [opened, setOpened] = useState<string>();
+  // A dialog would cover the order that it opened, so it waits until Back.
+  const focused = useIsFocused();
   const report = query.data;
   if (!report) return <NotLoaded query={query} />;
   const { rows, totals, methods, discounts, tax } = report;
@@ -58,7 +60,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
           <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
         </Card>
       </Columns>
-      <Card title={t('reports.sales.table')} action={<ExportButton name="sales" range={range} />}>
+      <Card title={t('reports.sales.table')}>
         <Table
           title={t('reports.sales.table')}
           subject={{
@@ -79,7 +81,9 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
           onOpen={({ day }) => setOpened(day)}
         />
       </Card>
-      {openedDay && <OrdersOfDay sales={openedDay} onClose={() => setOpened(undefined)} />}
+      {focused && openedDay && (
+        <OrdersOfDay sales={openedDay} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 }

@@ -17,7 +17,7 @@ type Measure = keyof typeof MEASURES;
 
 export function SalesOverTime({ days }: { days: SalesReport['rows'] }): ReactElement {
   const { t } = useTranslation();
-  const { dayAs, range } = useReportFormat();
+  const { dayAs, range, tally } = useReportFormat();
   const [measure, setMeasure] = useState<Measure>('revenue');
   const { label, tone, unit } = MEASURES[measure];
   const period = periodFor(days.length);
@@ -32,7 +32,7 @@ export function SalesOverTime({ days }: { days: SalesReport['rows'] }): ReactEle
     value: sumOf(rows.map((row) => row[measure])),
     detail:
       measure === 'revenue'
-        ? t('reports.orderCount', { count: sumOf(rows.map(({ orders }) => orders)) })
+        ? t('reports.orderCount', tally(sumOf(rows.map(({ orders }) => orders))))
         : undefined,
   }));
   return (

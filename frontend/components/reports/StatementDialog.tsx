@@ -74,10 +74,7 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
               rows={rows}
               totals={{ amount: totals.revenue }}
               empty={t('reports.doctors.none')}
-              onOpen={({ order_id }) => {
-                onClose();
-                goOver(addresses.orders({ id: order_id, segment: 'all' }));
-              }}
+              onOpen={({ order_id }) => goOver(addresses.orders({ id: order_id, segment: 'all' }))}
             />
           </>
         )}

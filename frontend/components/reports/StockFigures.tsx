@@ -64,7 +64,7 @@ export function StockFigures({ range }: { range: DayRange }): ReactElement {
 
 function StockTiles({ report }: { report: InventoryReport }): ReactElement {
   const { t } = useTranslation();
-  const { money, count, percent } = useReportFormat();
+  const { money, count, percent, tally } = useReportFormat();
   const { totals, sales, margin, unsold } = report;
   return (
     <View className="flex-row flex-wrap gap-3">
@@ -102,7 +102,7 @@ function StockTiles({ report }: { report: InventoryReport }): ReactElement {
         label={t('reports.inventory.unsold')}
         value={money(unsold.stock_value)}
       >
-        <Note>{t('reports.inventory.itemCount', { count: unsold.items })}</Note>
+        <Note>{t('reports.inventory.itemCount', tally(unsold.items))}</Note>
       </FigureTile>
     </View>
   );

@@ -9,7 +9,6 @@ import { addresses } from '../../utils/addresses';
 import { Card } from '../ui/Card';
 import { NotLoaded } from '../ui/Loaded';
 import { Segments } from '../ui/Segments';
-import { ExportButton } from './ExportButton';
 import { Note } from './Note';
 import { restOf, Table, type Column } from './Table';
 
@@ -24,10 +23,7 @@ export function StockTables({ report, range }: Props): ReactElement {
   const [view, setView] = useState<StockView | 'sold'>('sold');
   const { rows, totals, sales, margin, unsold } = report;
   return (
-    <Card
-      title={t('reports.inventory.table')}
-      action={<ExportButton name="inventory" range={range} />}
-    >
+    <Card title={t('reports.inventory.table')}>
       <Segments
         tone="emerald"
         value={view}

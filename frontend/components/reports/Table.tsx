@@ -56,7 +56,7 @@ export function Table<Row>({
 }: Props<Row>): ReactElement {
   const { t } = useTranslation();
   const { count } = useReportFormat();
-  const stacked = useWindowDimensions().width < COLUMNS_FROM;
+  const narrow = useWindowDimensions().width < COLUMNS_FROM;
   const [wanted, setWanted] = useState(0);
   if (rows.length === 0) {
     return (
@@ -70,7 +70,9 @@ export function Table<Row>({
   const start = page * PAGE_ROWS;
   const shown = rows.slice(start, start + PAGE_ROWS);
   const total = Math.max(more?.total ?? 0, rows.length);
-  const frame = { stacked, action: action && null };
+  const stacked = narrow && columns.length > 2;
+  const columnShare = narrow ? 30 : Math.min(75 / columns.length, 17);
+  const frame = { stacked, columnShare, action: action && null };
 
   function cellsOf(figures: Partial<Record<Figure<Row>, unknown>>): Cell[] {
     return columns.flatMap(({ heading, of, show }): Cell[] => {
@@ -128,7 +130,7 @@ export function Table<Row>({
         {shown.map((row, index) => (
           <TableRow
             key={index}
-            stacked={stacked}
+            {...frame}
             name={subject.name(row)}
             detail={subject.detail?.(row)}
             cells={cellsOf(row)}

@@ -16,8 +16,11 @@ interface Props {
   cells: Cell[];
   /** Too narrow for columns: the figures go under the name, each with its heading. */
   stacked: boolean;
+  /** The width of each figure's column, in percent. */
+  columnShare: number;
   kind?: 'headings' | 'total';
   onPress?: () => void;
+  /** `null` keeps its place free, in a row that has none. */
   action?: ReactNode;
 }
 
@@ -32,6 +35,7 @@ export function TableRow({
   detail,
   cells,
   stacked,
+  columnShare,
   kind,
   onPress,
   action,
@@ -48,7 +52,10 @@ export function TableRow({
       {...(onPress && { onPress, accessible: !action })}
       className={`flex-row items-center border-b p-2 ${stacked ? 'flex-wrap gap-y-1' : ''} ${KINDS[kind ?? 'figures']}`}
     >
-      <View role={headings ? role : 'rowheader'} className={stacked ? 'w-full' : 'flex-1 pr-2'}>
+      <View
+        role={headings ? role : 'rowheader'}
+        className={stacked ? `w-full ${action ? 'pb-2 pr-32' : ''}` : 'flex-1 pr-2'}
+      >
         <Text tone={onPress && 'blue'} {...look} weight="semibold" numberOfLines={2}>
           {name}
         </Text>
@@ -59,7 +66,7 @@ export function TableRow({
           key={heading}
           role={role}
           className={stacked ? 'min-w-[33%] pr-1' : 'items-end pl-2'}
-          style={!stacked && { width: `${Math.min(80 / (cells.length + 0.5), 17)}%` }}
+          style={!stacked && { width: `${columnShare}%` }}
         >
           {stacked && <Note>{heading}</Note>}
           <Text
@@ -74,7 +81,7 @@ export function TableRow({
         </View>
       ))}
       {action === undefined ? null : (
-        <View role="cell" className={stacked ? '-ml-3 w-full items-start' : '-my-2 w-36 items-end'}>
+        <View role="cell" className={stacked ? 'absolute -right-2 -top-1' : '-my-2 w-36 items-end'}>
           {action}
         </View>
       )}

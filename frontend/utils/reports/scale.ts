@@ -5,7 +5,7 @@ export interface Scale {
   percent: (value: number) => number;
 }
 
-const ROUND_STEPS = [1, 2, 2.5, 5, 10];
+const ROUND_STEPS = [1, 2, 2.5, 3, 4, 5, 10];
 
 /** An axis of about `steps` steps that holds every value. Each tick is a whole number of `unit`s. */
 export function scaleFor(values: readonly number[], steps: number, unit: number): Scale {

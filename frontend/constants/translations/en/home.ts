@@ -14,7 +14,7 @@ export const home = {
     left_one: '{{count}} left',
     left_other: '{{count}} left',
   },
-  week: { report: 'Sales report', none: 'No sales in the last 7 days', total: '{{total}} in all' },
+  week: { none: 'No sales in the last 7 days', total: '{{total}} in all' },
   steps: {
     title: 'Get your shop going',
     items: 'Stock the shelves',

@@ -1,5 +1,11 @@
 export const reports = {
   names: { sales: 'Sales', inventory: 'Inventory', doctors: 'Doctors', customers: 'Customers' },
+  titles: {
+    sales: 'Sales report',
+    inventory: 'Inventory report',
+    doctors: 'Doctor report',
+    customers: 'Customer report',
+  },
   headlines: {
     sales: 'in revenue',
     inventory: 'in stock',
@@ -10,8 +16,8 @@ export const reports = {
   exportCsv: 'Export CSV',
   orders: 'Orders',
   revenue: 'Revenue',
-  orderCount_one: '{{count}} order',
-  orderCount_other: '{{count}} orders',
+  orderCount_one: '{{figure}} order',
+  orderCount_other: '{{figure}} orders',
   chart: { highest: 'Highest: {{name}}' },
   change: {
     up: 'Up {{percent}}',
@@ -61,8 +67,8 @@ export const reports = {
     lowStock: 'Low stock',
     unsold: 'Did not sell',
     ofSales: '{{percent}} of sales',
-    itemCount_one: '{{count}} item',
-    itemCount_other: '{{count}} items',
+    itemCount_one: '{{figure}} item',
+    itemCount_other: '{{figure}} items',
     note: 'Stock is as of now, at cost. Sales and margin are after discounts and returns, before tax.',
     chart: 'Top sellers, in units',
     categoryUnits: '{{quantity}} in stock · {{sold}} sold',
@@ -106,8 +112,8 @@ export const reports = {
     split: 'New against returning',
     new: 'New',
     returning: 'Returning',
-    customerCount_one: '{{count}} customer',
-    customerCount_other: '{{count}} customers',
+    customerCount_one: '{{figure}} customer',
+    customerCount_other: '{{figure}} customers',
     owedByAge: 'Owed now, by days overdue',
     ages: {
       not_yet_due: 'Not yet due',

@@ -17,7 +17,6 @@ export const home: typeof english = {
     left_other: 'Quedan {{count}}',
   },
   week: {
-    report: 'Informe de ventas',
     none: 'Sin ventas en los últimos 7 días',
     total: '{{total}} en total',
   },

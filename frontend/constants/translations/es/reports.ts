@@ -2,6 +2,12 @@ import type { reports as english } from '../en/reports';
 
 export const reports: typeof english = {
   names: { sales: 'Ventas', inventory: 'Inventario', doctors: 'Médicos', customers: 'Clientes' },
+  titles: {
+    sales: 'Informe de ventas',
+    inventory: 'Informe de inventario',
+    doctors: 'Informe de médicos',
+    customers: 'Informe de clientes',
+  },
   headlines: {
     sales: 'de ingresos',
     inventory: 'en existencias',
@@ -12,8 +18,8 @@ export const reports: typeof english = {
   exportCsv: 'Exportar CSV',
   orders: 'Pedidos',
   revenue: 'Ingresos',
-  orderCount_one: '{{count}} pedido',
-  orderCount_other: '{{count}} pedidos',
+  orderCount_one: '{{figure}} pedido',
+  orderCount_other: '{{figure}} pedidos',
   chart: { highest: 'Máximo: {{name}}' },
   change: {
     up: 'Sube un {{percent}}',
@@ -63,8 +69,8 @@ export const reports: typeof english = {
     lowStock: 'Pocas existencias',
     unsold: 'Sin ventas',
     ofSales: '{{percent}} de las ventas',
-    itemCount_one: '{{count}} artículo',
-    itemCount_other: '{{count}} artículos',
+    itemCount_one: '{{figure}} artículo',
+    itemCount_other: '{{figure}} artículos',
     note: 'Las existencias son las de ahora, a su coste. Las ventas y el margen van tras descuentos y devoluciones, sin impuestos.',
     chart: 'Más vendidos, en unidades',
     categoryUnits: '{{quantity}} en existencias · {{sold}} vendidos',
@@ -111,8 +117,8 @@ export const reports: typeof english = {
     split: 'Nuevos y habituales',
     new: 'Nuevos',
     returning: 'Habituales',
-    customerCount_one: '{{count}} cliente',
-    customerCount_other: '{{count}} clientes',
+    customerCount_one: '{{figure}} cliente',
+    customerCount_other: '{{figure}} clientes',
     owedByAge: 'Deuda actual, por días de retraso',
     ages: {
       not_yet_due: 'Sin vencer',
