@@ -17,6 +17,10 @@ const SIZES = { phone: { width: 390, height: 844 }, tablet: { width: 1280, heigh
 
 export const routeFiles = requireContext(join(__dirname, '../app'));
 
+// Compiled here, so that a cold cache does not eat into the first test's time.
+routeFiles.keys().forEach(routeFiles);
+require('../components/shared/occasional-screens');
+
 /** Draws the whole app at an address, signed in as a member from `backend.openShop()` or not at all. */
 export async function openApp(address = '/', { as, on = 'phone', routes = routeFiles } = {}) {
   const window = { ...SIZES[on], scale: 2, fontScale: 1 };

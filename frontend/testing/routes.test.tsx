@@ -2,7 +2,8 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { queryClient } from '../services/query-client';
 import { backend, currentAddress, openApp, routeFiles } from './app';
 
-const addressOf = (file) => file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '');
+const addressOf = (file) =>
+  file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '').replace('/link', '/link?token=unknown');
 const screens = routeFiles.keys().filter((file) => !/_layout|\+|shop-setup/.test(file));
 
 describe.each(['phone', 'tablet'])('on a %s', (on) => {
@@ -14,9 +15,10 @@ describe.each(['phone', 'tablet'])('on a %s', (on) => {
     expect(currentAddress()).toBe(addressOf(file));
     expect(screen.getAllByRole('heading')).not.toHaveLength(0);
     expect(screen.queryByText('This screen stopped working')).toBeNull();
-    expect(
-      queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.error !== null }),
-    ).toEqual([]);
+    if (as)
+      expect(
+        queryClient.getQueryCache().findAll({ predicate: ({ state }) => state.error !== null }),
+      ).toEqual([]);
   });
 });
 

@@ -1,9 +1,17 @@
 import { useIsFocused } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
   Modal,
+  Platform,
   Pressable,
   ScrollView,
   useWindowDimensions,
@@ -19,6 +27,9 @@ import { ToastHost } from './ToastHost';
 
 /** Below this width a dialog is a sheet at the bottom of the screen. */
 const CARD_FROM = 600;
+
+/** How a dialog tells the one it was opened from that it is covered. */
+const CoverOpener = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -51,6 +62,12 @@ export function Dialog({
   const [asking, setAsking] = useState(false);
   // The browser's Back button can leave a screen whose dialog is open.
   const onScreen = useIsFocused();
+  const [covered, setCovered] = useState(false);
+  const coverOpener = useContext(CoverOpener);
+  useEffect(() => {
+    coverOpener?.(true);
+    return () => coverOpener?.(false);
+  }, [coverOpener]);
   useFocusReturn();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
   // Asked in place: iOS cannot close two stacked dialogs in one go.
@@ -64,6 +81,8 @@ export function Dialog({
   return (
     <Modal
       visible={onScreen}
+      // A device hides what is covered from screen readers by itself.
+      aria-hidden={covered && Platform.OS === 'web'}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -71,42 +90,44 @@ export function Dialog({
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-        <View
-          className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
-          style={{ paddingTop: insets.top + 24 }}
-        >
+      <CoverOpener value={setCovered}>
+        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
           <View
-            className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
-            style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+            className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
+            style={{ paddingTop: insets.top + 24 }}
           >
-            <View className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
-              <Text variant="heading" heading className="flex-1">
-                {title}
-              </Text>
-              <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
-            </View>
-            {scroll ? (
-              <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0">
-                <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
+            <View
+              className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
+              style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+            >
+              <View className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
+                <Text variant="heading" heading className="flex-1">
+                  {title}
+                </Text>
+                <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
+              </View>
+              {scroll ? (
+                <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0">
+                  <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
+                    {children}
+                  </Form>
+                </ScrollView>
+              ) : (
+                <Form onSubmit={onSubmit} className="shrink">
                   {children}
                 </Form>
-              </ScrollView>
-            ) : (
-              <Form onSubmit={onSubmit} className="shrink">
-                {children}
-              </Form>
-            )}
-            {bottom ? <View className="gap-2 border-t border-gray-200 p-4">{bottom}</View> : null}
+              )}
+              {bottom ? <View className="gap-2 border-t border-gray-200 p-4">{bottom}</View> : null}
+            </View>
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={requestClose}
+              className="absolute inset-0 cursor-default"
+            />
           </View>
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={requestClose}
-            className="absolute inset-0 cursor-default"
-          />
-        </View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </CoverOpener>
       <ToastHost />
     </Modal>
   );
