@@ -129,17 +129,28 @@ function readValue(reader: Reader, token: Token, at: number): number {
   const part = label ?? unlabelledPart(reader, token, next);
   const position = reader.ahead.indexOf(part);
   if (part && position >= 0) reader.ahead.splice(0, position + 1);
-  const standsApart = reader.named.size !== 1 && reader.tokens[at - 2]?.type !== 'eye';
-  if (label === 'add' && standsApart && sides.length < 2 && !reader.lastAdd) {
-    const [side] = sides;
-    const other = side === 'r' ? 'l' : 'r';
-    if (!side || reader.values[`${other}_add`] === undefined) {
-      reader.lastAdd = token;
-      if (!side) return 1;
-    }
+  const [side] = sides;
+  const other = side === 'r' ? 'l' : 'r';
+  // After both eyes, or before either, a clause is not the last eye's unless the other had its own.
+  const isShared = (box: 'add' | 'pd'): boolean =>
+    label === box &&
+    reader.named.size !== 1 &&
+    sides.length < 2 &&
+    ![at - 1, at - 2].some((before) => reader.tokens[before]?.type === 'eye') &&
+    reader.values[`${other}_${box}`] === undefined;
+  if (isShared('add') && !reader.lastAdd) {
+    reader.lastAdd = token;
+    if (!side) return 1;
   }
-  place(reader, token, part, sides);
+  // A second sphere starts another prescription, such as the near one, which is left out whole.
+  if (part === 'sph' && sides.some((one) => clashes(reader, one, token))) reader.sides = [];
+  place(reader, token, part, isShared('pd') ? [] : reader.sides);
   return 1;
+}
+
+function clashes({ values }: Sheet, side: Side, sphere: Token): boolean {
+  const earlier = values[`${side}_sph`];
+  return earlier !== undefined && earlier !== readFigure('sph', sphere.text);
 }
 
 /** "PD 31.5/32" and "ADD +1.50/+1.75" are right and left; "PD 60/57" is far and near. */
@@ -178,7 +189,10 @@ function unlabelledPart(reader: Reader, token: Token, next: Token | undefined): 
 
 function spreadAdd(sheet: Sheet, add: Token): void {
   const lacking = SIDES.filter((side) => sheet.values[`${side}_add`] === undefined);
-  if (lacking.length === 0 || sheet.unread.includes(add)) return;
+  const isPlaced = SIDES.some(
+    (side) => sheet.values[`${side}_add`] === readFigure('add', add.text),
+  );
+  if (sheet.unread.includes(add) || (isPlaced && lacking.length === 0)) return;
   place(sheet, add, 'add', lacking);
   if (!sheet.unread.includes(add)) sheet.assumed.add('addForBoth');
 }

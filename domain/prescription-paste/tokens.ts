@@ -32,9 +32,14 @@ const PD = 'i?pd|p\\.d|d\\.?n?\\.?p|dip|pupillary distance|distancia (?:inter)?p
 /** The first that matches wins. Null is a word or mark that says nothing. */
 const VOCABULARY: [pattern: string, meaning: Meaning | null][] = [
   ['\\n', { type: 'newline' }],
+  // A sign that follows its figure would be taken for the next one's.
+  ['\\d+[.,]\\d\\d[+-](?=\\s|$)', { type: 'unknown' }],
   // Visual acuity, such as 20/20 or 6/9, is not a power.
   ['(?:20|6)/\\d{1,3}(?![.,]?\\d)', { type: 'unknown' }],
-  ['(?:[+-] ?)?(?:\\d+(?:[.,]\\d+)?|\\.\\d+)(?: ?[°δ∆^])?', { type: 'figure' }],
+  [
+    '(?:\\+ ?|-(?: (?=\\d+[.,]\\d\\d))?)?(?:\\d+(?:[.,]\\d+)?|\\.\\d+)(?: ?[°δ∆^])?',
+    { type: 'figure' },
+  ],
   [`${words('pl|plan[oa]?|neutro')}|∞`, { type: 'figure' }],
   [words('d\\.?s'), { type: 'sphere' }],
   [`${words('n/a|none|nil')}|-+|_+|\\t(?= *\\t)|\\|(?= *\\|)`, { type: 'blank' }],

@@ -1,0 +1,122 @@
+import { addCustomer, addOrder, addPrescription } from '../backend/testing/records';
+import { expect, test } from './support/fixtures';
+import { expectAccessible, signIn } from './support/pages';
+import { printedBy } from './support/printing';
+
+const button = (page, name) => page.getByRole('button', { name, exact: true });
+const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+
+async function openForm(page, owner, customer) {
+  await signIn(page, owner, `/customers?id=${customer.id}`);
+  await button(page, 'Add prescription').click();
+  await expect(box(page, 'Right SPH')).toBeFocused();
+}
+
+async function newestOnceSaved(page, owner, customer) {
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  return (await owner.ok.get(`/customers/${customer.id}/prescriptions`)).items[0];
+}
+
+test('both eyes are typed with digits, signs and Tab alone', async ({ page, owner }) => {
+  const customer = await addCustomer(owner);
+  await openForm(page, owner, customer);
+  for (const figure of '-225 -75 180 150 315 -2 -050 5 150 32'.split(' ')) {
+    await page.keyboard.type(figure);
+    await page.keyboard.press('Tab');
+  }
+  await expect(box(page, 'Right SPH')).toHaveValue('−2.25');
+  await expect(box(page, 'Left AXIS')).toHaveValue('005');
+  await expectAccessible(page);
+  await box(page, 'Left SPH').press('ArrowDown');
+  await page.keyboard.press('Enter');
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
+    ...{ r_sph: -2.25, r_cyl: -0.75, r_axis: 180, r_add: 1.5, r_pd: 31.5, pd: 63.5 },
+    ...{ l_sph: -2.25, l_cyl: -0.5, l_axis: 5, l_add: 1.5, l_pd: 32 },
+  });
+});
+
+test('pasted text fills the grid, says what it left out, and a doctor is added on the way', async ({
+  page,
+  owner,
+}) => {
+  const customer = await addCustomer(owner);
+  await openForm(page, owner, customer);
+  await page.keyboard.insertText('OD -2.25 -0.75 x 180 2Δ BI OS -2.00 DS PD 63 BVD 12');
+  await expect(page.getByText('Not read: “BVD 12”')).toBeVisible();
+  await expect(box(page, 'Right prism')).toHaveValue('2.00');
+
+  await page.getByRole('searchbox', { name: 'Prescribing doctor' }).fill('Dr Vance');
+  await button(page, 'Add “Dr Vance” as a doctor').click();
+  await button(page.getByRole('dialog', { name: 'Add doctor' }), 'Save').click();
+  await expect(button(page, 'Clear Prescribing doctor')).toBeVisible();
+  await button(page, 'Save').click();
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
+    r_axis: 180,
+    r_base: 'in',
+    l_sph: -2,
+    pd: 63,
+    doctor_name: 'Dr Vance',
+  });
+});
+
+test('a flipped sign warns beside the last prescription, and does not block', async ({
+  page,
+  owner,
+}) => {
+  const customer = await addCustomer(owner);
+  await addPrescription(owner, customer, { pd: 63 });
+  await openForm(page, owner, customer);
+  await button(page, 'Start from the last one').click();
+  await button(page, 'Switch plus and minus: Right SPH').click();
+  await expect(page.getByText('Right eye: the sign is the opposite of last time.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save with 2 warnings').click();
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
+    r_sph: 1.25,
+    l_sph: -1.5,
+    pd: 63,
+  });
+  await expect(page.getByText('Right: −1.25 to +1.25 D')).toBeVisible();
+});
+
+test('an error goes once another box settles it', async ({ page, owner }) => {
+  await openForm(page, owner, await addCustomer(owner));
+  await box(page, 'Right CYL').fill('-1');
+  await button(page, 'Save').click();
+  await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
+  await box(page, 'Right CYL').fill('DS');
+  await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'false');
+});
+
+test('it shows transposed and as near powers, and prints as written', async ({ page, owner }) => {
+  const customer = await addCustomer(owner, { name: '<b>Ann</b>' });
+  await addPrescription(owner, customer, { r_sph: -3, r_cyl: 2, r_axis: 30, r_add: 1.5 });
+  await signIn(page, owner, `/customers?id=${customer.id}`);
+  await button(page, 'Transposed').click();
+  await expect(page.getByLabel('Right: SPH −1.00, CYL −2.00, AXIS 120, ADD +1.50')).toBeVisible();
+  await button(page, 'Near').click();
+  await expect(page.getByLabel('Right: SPH +0.50, CYL −2.00, AXIS 120, ADD —')).toBeVisible();
+  const { text } = await printedBy(page.getByRole('button', { name: /^Print/ }));
+  expect(text).toContain('<b>Ann</b>');
+  expect(text).toContain('Right −3.00 +2.00 030 +1.50');
+});
+
+test('a correction updates the open orders that are chosen', async ({ page, owner }) => {
+  const customer = await addCustomer(owner);
+  const { id } = await addPrescription(owner, customer, { r_sph: 1.25 });
+  const fields = { customer_id: customer.id, prescription_id: id };
+  const orders = [await addOrder(owner, fields), await addOrder(owner, fields)];
+  await signIn(page, owner, `/customers?id=${customer.id}`);
+  await page.getByRole('button', { name: /^Correct/ }).click();
+  await box(page, 'Right SPH').fill('-125');
+  await page.keyboard.press('Enter');
+  await page.getByRole('switch', { name: 'INV-000002' }).click();
+  await button(page, 'Update orders').click();
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  expect(
+    await Promise.all(orders.map((order) => owner.ok.get(`/orders/${order.id}`))),
+  ).toMatchObject([
+    { prescription: { r_sph: -1.25 }, prescription_changed: false },
+    { prescription: { r_sph: 1.25 }, prescription_changed: false },
+  ]);
+});
