@@ -2,6 +2,7 @@ import type { AccessClaims, Role } from '@optical-shop/domain/accounts';
 import type { Shop } from '@optical-shop/domain/shops';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
+import { precompiled } from '../db/precompiled';
 import { Refusal } from './refusal';
 
 /** `account` is anyone signed in, even before Shop Setup; `member` is the owner or staff. */
@@ -14,18 +15,21 @@ export interface Caller {
   membership: { role: Role; shop: Shop } | null;
 }
 
-/** The one sign-in guard. Role and `active` come from the database, never from the token. */
-export async function admit(db: Db, request: FastifyRequest, access: Access): Promise<Caller> {
-  const { sid } = claimsOf(request);
-  const row = await db
+const signedInAs = precompiled((db, { sid }: { sid: string }) =>
+  db
     .selectFrom('sign_ins')
     .innerJoin('users', 'users.id', 'sign_ins.user_id')
     .leftJoin('members', 'members.user_id', 'users.id')
     .leftJoin('shops', 'shops.id', 'members.shop_id')
     .selectAll('shops')
     .select(['sign_ins.user_id', 'users.email', 'members.role', 'members.active'])
-    .where('sign_ins.id', '=', sid)
-    .executeTakeFirst();
+    .where('sign_ins.id', '=', sid),
+);
+
+/** The one sign-in guard. Role and `active` come from the database, never from the token. */
+export async function admit(db: Db, request: FastifyRequest, access: Access): Promise<Caller> {
+  const { sid } = claimsOf(request);
+  const [row] = (await signedInAs(db, { sid })).rows;
   if (!row || row.active === 0) throw new Refusal(401, 'not_signed_in');
 
   const { user_id, email, role, active: _, ...shop } = row;

@@ -3,11 +3,31 @@ import { text } from '@optical-shop/domain/fields';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Db } from '../db/database';
+import { precompiled } from '../db/precompiled';
+import type { Tables } from '../db/tables';
 import { Refusal } from './refusal';
 import type { Scope } from './scope';
 
 const KEPT_FOR_MS = 14 * 86_400_000;
 const headerSchema = z.object({ 'idempotency-key': text(200).optional() });
+
+type KeyRow = Tables['idempotency_keys'];
+
+const claimKey = precompiled(
+  (db, { user_id, path, key, request_hash, created_at }: Omit<KeyRow, 'answer'>) =>
+    db
+      .insertInto('idempotency_keys')
+      .values({ user_id, path, key, request_hash, created_at })
+      .onConflict((conflict) => conflict.doNothing()),
+);
+
+const keepAnswer = precompiled(
+  (db, { user_id, path, key, answer }: Omit<KeyRow, 'request_hash' | 'created_at'>) =>
+    db
+      .updateTable('idempotency_keys')
+      .set({ answer })
+      .where((where) => where.and({ user_id, path, key })),
+);
 
 /**
  * Runs a write once for each Idempotency-Key. The key is claimed in the write's own transaction,
@@ -24,19 +44,11 @@ export async function onlyOnce(
   const route = [request.routeOptions.url, ...Object.values(request.params as object)];
   const claim = { user_id: user.id, path: route.join(' '), key };
   const request_hash = hashOf(request);
-  const { numInsertedOrUpdatedRows } = await db
-    .insertInto('idempotency_keys')
-    .values({ ...claim, request_hash, created_at: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
+  const { numAffectedRows } = await claimKey(db, { ...claim, request_hash, created_at: now });
 
-  if (numInsertedOrUpdatedRows) {
+  if (numAffectedRows) {
     const answer = await write();
-    await db
-      .updateTable('idempotency_keys')
-      .set({ answer: JSON.stringify(answer ?? null) })
-      .where((where) => where.and(claim))
-      .execute();
+    await keepAnswer(db, { ...claim, answer: JSON.stringify(answer ?? null) });
     return answer;
   }
 

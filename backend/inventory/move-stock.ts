@@ -1,4 +1,5 @@
 import type { MovementReason } from '@optical-shop/domain/items';
+import { insertRow, precompiled } from '../db/precompiled';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import type { MovementRow } from './tables';
@@ -26,6 +27,16 @@ export function unitsByItem(lines: readonly Units[]): Map<string, number> {
   return units;
 }
 
+const changeQuantity = precompiled(
+  (db, change: StockChange & { shop_id: string; needed: number }) =>
+    db
+      .updateTable('inventory_items')
+      .set((item) => ({ quantity: item('quantity', '+', change.delta) }))
+      .where('id', '=', change.item_id)
+      .where('shop_id', '=', change.shop_id)
+      .where('quantity', '>=', change.needed),
+);
+
 /** The only way a quantity changes. Give it one change for each item. */
 export async function moveStock(
   scope: Scope,
@@ -36,14 +47,12 @@ export async function moveStock(
     .filter(({ delta }) => delta !== 0)
     .sort((a, b) => (a.item_id < b.item_id ? -1 : 1));
   for (const change of moving) {
-    const { numUpdatedRows } = await scope.db
-      .updateTable('inventory_items')
-      .set((item) => ({ quantity: item('quantity', '+', change.delta) }))
-      .where('id', '=', change.item_id)
-      .where('shop_id', '=', scope.shop.id)
-      .where('quantity', '>=', -change.delta)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw await shortage(scope, change);
+    const { numAffectedRows } = await changeQuantity(scope.db, {
+      ...change,
+      shop_id: scope.shop.id,
+      needed: -change.delta,
+    });
+    if (!numAffectedRows) throw await shortage(scope, change);
   }
   const movements = moving.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
     ...newEntry(scope),
@@ -53,8 +62,7 @@ export async function moveStock(
     order_id,
     note,
   }));
-  if (movements.length > 0)
-    await scope.db.insertInto('stock_movements').values(movements).execute();
+  for (const movement of movements) await insertRow(scope.db, 'stock_movements', movement);
   return movements;
 }
 

@@ -1,5 +1,6 @@
 import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
+import { insertRow } from '../db/precompiled';
 import { newEntry, type Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
 import { derivedColumns } from './change-order';
@@ -37,7 +38,7 @@ export async function createOrder(scope: Scope, request: NewOrder): Promise<Orde
     version: 1,
   } as const;
   const order: OrderRow = { ...columns, ...derivedColumns(columns) };
-  await scope.db.insertInto('orders').values(order).execute();
+  await insertRow(scope.db, 'orders', order);
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(

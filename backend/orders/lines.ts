@@ -8,6 +8,7 @@ import {
   type Totals,
 } from '@optical-shop/domain/totals';
 import { newId } from '../db/columns';
+import { insertRow } from '../db/precompiled';
 import { ofShop } from '../db/scoping';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -64,7 +65,7 @@ export async function writeLines(
   await moveStockByDifference(scope, order.id, earlier, rows);
   if (earlier.length > 0)
     await scope.db.deleteFrom('order_lines').where('order_id', '=', order.id).execute();
-  await scope.db.insertInto('order_lines').values(rows).execute();
+  for (const row of rows) await insertRow(scope.db, 'order_lines', row);
   // A remake is free, which is not the price to suggest next time.
   if (!order.remake_of) await rememberServices(scope, rows, earlier);
 

@@ -1,23 +1,29 @@
 import { foldText } from '@optical-shop/domain/folding';
 import { orderNoOf } from '@optical-shop/domain/shops';
-import { Refusal } from '../http/refusal';
+import { precompiled } from '../db/precompiled';
+import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import type { OrderRow } from './tables';
 
-/** Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. */
-export async function takeNumber({
-  db,
-  shop,
-}: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
-  const { next_invoice_no, invoice_prefix, tax_rate, currency } = await db
+const countOneMore = precompiled((db, shop: { id: string }) =>
+  db
     .updateTable('shops')
     .set((row) => ({
       next_invoice_no: row('next_invoice_no', '+', 1),
       orders_taken: row('orders_taken', '+', 1),
     }))
     .where('id', '=', shop.id)
-    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency'])
-    .executeTakeFirstOrThrow();
+    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency']),
+);
+
+/** Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. */
+export async function takeNumber({
+  db,
+  shop,
+}: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
+  const { next_invoice_no, invoice_prefix, tax_rate, currency } = found(
+    (await countOneMore(db, shop)).rows[0],
+  );
   if (currency !== shop.currency) throw new Refusal(409, 'changed_meanwhile');
   const number = next_invoice_no - 1;
   return { number, order_no: orderNoOf(invoice_prefix, number), tax_rate };

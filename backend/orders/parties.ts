@@ -1,5 +1,6 @@
 import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
-import type { Bit } from '../db/columns';
+import type { Bit, ShopRow } from '../db/columns';
+import { precompiled } from '../db/precompiled';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { CUSTOMER_ON_ORDER } from './customer-on-order';
@@ -10,14 +11,17 @@ export function refuseInactive(field: string, name: string, active: Bit): void {
   if (!active) throw invalidField(field, { key: 'inactive', values: { name } });
 }
 
-export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<CustomerOnOrder> {
-  const row = await db
+const customerOnOrder = precompiled((db, { id, shop_id }: ShopRow) =>
+  db
     .selectFrom('customers')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
     .select([...CUSTOMER_ON_ORDER, 'customers.active'])
     .where('customers.id', '=', id)
-    .where('customers.shop_id', '=', shop.id)
-    .executeTakeFirst();
+    .where('customers.shop_id', '=', shop_id),
+);
+
+export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<CustomerOnOrder> {
+  const [row] = (await customerOnOrder(db, { id, shop_id: shop.id })).rows;
   const { active, ...customer } = found(row, 'customer_id');
   refuseInactive('customer_id', customer.customer_name, active);
   return customer;

@@ -2,6 +2,7 @@ import { showAmount } from '@optical-shop/domain/money';
 import { mayVoid } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { MoneyEntry, Payment } from '@optical-shop/domain/payments';
+import { insertRow } from '../db/precompiled';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, refuseFutureDay, type Scope } from '../http/scope';
 import { changeOrder } from '../orders/change-order';
@@ -24,7 +25,7 @@ export async function enterPayment(
   entry: MoneyEntry,
 ): Promise<Payment> {
   const payment = { ...entryRow(scope, orderId, entry), entered_on: scope.today };
-  await scope.db.insertInto('payments').values(payment).execute();
+  await insertRow(scope.db, 'payments', payment);
   return { ...payment, created_by_email: scope.user.email, voided_at: null, void_reason: null };
 }
 
