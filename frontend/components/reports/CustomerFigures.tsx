@@ -12,6 +12,7 @@ import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Note } from './Note';
 import { Table } from './Table';
@@ -67,33 +68,35 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
           onPress={() => goOver(addresses.payments())}
         />
       </View>
-      <Columns>
-        <Card title={title}>
-          <BarChart
-            sideways
-            tone="blue"
-            title={title}
-            bars={bars}
+      <AfterFirstPaint>
+        <Columns>
+          <Card title={title}>
+            <BarChart
+              sideways
+              tone="blue"
+              title={title}
+              bars={bars}
+              empty={t('reports.customers.none')}
+            />
+          </Card>
+          <CustomerBreakdowns buyers={buyers} owed={owed} />
+        </Columns>
+        <Card title={t('reports.customers.table')}>
+          <Table
+            title={t('reports.customers.table')}
+            subject={{ heading: t('reports.customers.customer'), name: ({ name }) => name }}
+            columns={[
+              { heading: t('reports.orders'), of: 'orders', show: count },
+              { heading: t('reports.customers.spend'), of: 'spend', show: money },
+            ]}
+            rows={rows}
+            totals={{ orders: all('orders'), spend: all('spend') }}
             empty={t('reports.customers.none')}
+            onOpen={({ customer_id }) => goOver(addresses.customers({ id: customer_id }))}
           />
+          {rows.length === TOP_ROWS && <Note>{t('reports.table.top', { shown: TOP_ROWS })}</Note>}
         </Card>
-        <CustomerBreakdowns buyers={buyers} owed={owed} />
-      </Columns>
-      <Card title={t('reports.customers.table')}>
-        <Table
-          title={t('reports.customers.table')}
-          subject={{ heading: t('reports.customers.customer'), name: ({ name }) => name }}
-          columns={[
-            { heading: t('reports.orders'), of: 'orders', show: count },
-            { heading: t('reports.customers.spend'), of: 'spend', show: money },
-          ]}
-          rows={rows}
-          totals={{ orders: all('orders'), spend: all('spend') }}
-          empty={t('reports.customers.none')}
-          onOpen={({ customer_id }) => goOver(addresses.customers({ id: customer_id }))}
-        />
-        {rows.length === TOP_ROWS && <Note>{t('reports.table.top', { shown: TOP_ROWS })}</Note>}
-      </Card>
+      </AfterFirstPaint>
     </>
   );
 }

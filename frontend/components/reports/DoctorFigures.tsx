@@ -13,6 +13,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { Note } from './Note';
 import { StatementDialog } from './StatementDialog';
 import { Table } from './Table';
@@ -55,42 +56,44 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
         />
       </View>
       <Note>{t('reports.doctors.note')}</Note>
-      <Card title={title}>
-        <BarChart
-          sideways
-          tone="violet"
-          title={title}
-          bars={bars}
-          empty={t('reports.doctors.none')}
-        />
-      </Card>
-      <Card title={t('reports.doctors.table')}>
-        <Table
-          title={t('reports.doctors.table')}
-          subject={{ heading: t('reports.doctors.doctor'), name: ({ name }) => name }}
-          columns={[
-            { heading: t('reports.orders'), of: 'orders', show: count },
-            { heading: t('reports.revenue'), of: 'revenue', show: money },
-            { heading: t('reports.doctors.commission'), of: 'commission', show: money },
-          ]}
-          rows={rows}
-          totals={totals}
-          empty={t('reports.doctors.none')}
-          onOpen={({ doctor_id }) =>
-            goOver(addresses.customers({ view: 'doctors', id: doctor_id }))
-          }
-          action={({ doctor_id, name }) => (
-            <Button
-              kind="plain"
-              tone="violet"
-              icon="document-text-outline"
-              label={t('reports.statement.title')}
-              accessibilityLabel={t('reports.statement.of', { name })}
-              onPress={() => setPlace({ doctor: doctor_id })}
-            />
-          )}
-        />
-      </Card>
+      <AfterFirstPaint>
+        <Card title={title}>
+          <BarChart
+            sideways
+            tone="violet"
+            title={title}
+            bars={bars}
+            empty={t('reports.doctors.none')}
+          />
+        </Card>
+        <Card title={t('reports.doctors.table')}>
+          <Table
+            title={t('reports.doctors.table')}
+            subject={{ heading: t('reports.doctors.doctor'), name: ({ name }) => name }}
+            columns={[
+              { heading: t('reports.orders'), of: 'orders', show: count },
+              { heading: t('reports.revenue'), of: 'revenue', show: money },
+              { heading: t('reports.doctors.commission'), of: 'commission', show: money },
+            ]}
+            rows={rows}
+            totals={totals}
+            empty={t('reports.doctors.none')}
+            onOpen={({ doctor_id }) =>
+              goOver(addresses.customers({ view: 'doctors', id: doctor_id }))
+            }
+            action={({ doctor_id, name }) => (
+              <Button
+                kind="plain"
+                tone="violet"
+                icon="document-text-outline"
+                label={t('reports.statement.title')}
+                accessibilityLabel={t('reports.statement.of', { name })}
+                onPress={() => setPlace({ doctor: doctor_id })}
+              />
+            )}
+          />
+        </Card>
+      </AfterFirstPaint>
       {focused && doctor && (
         <StatementDialog
           doctorId={doctor}

@@ -29,7 +29,7 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
             heading: t('reports.sales.order'),
             name: ({ order_no }) => order_no,
             detail: ({ customer_name, status }) =>
-              `${customer_name} · ${t(`common.statuses.${status}`)}`,
+              `${t(`common.statuses.${status}`)} · ${customer_name}`,
           }}
           columns={[
             { heading: t('reports.revenue'), of: 'total', show: money },

@@ -10,6 +10,7 @@ import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { LabelValue } from '../ui/LabelValue';
 import { NotLoaded } from '../ui/Loaded';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Change } from './Change';
 import { Note } from './Note';
@@ -32,55 +33,57 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   return (
     <>
       <SalesTiles report={report} />
-      <SalesOverTime days={rows} />
-      <Columns>
-        <Breakdown
-          title={t('reports.sales.methods')}
-          parts={methods.map(({ method, collected }) => ({
-            label: t(`common.methods.${method}`),
-            amount: collected,
-            tone: 'indigo',
-          }))}
-        />
-        <Card title={t('reports.sales.makeUp')} className="gap-1">
-          <LabelValue
-            label={t('reports.sales.beforeDiscounts')}
-            value={money(totals.revenue - tax + discounts)}
+      <AfterFirstPaint>
+        <SalesOverTime days={rows} />
+        <Columns>
+          <Breakdown
+            title={t('reports.sales.methods')}
+            parts={methods.map(({ method, collected }) => ({
+              label: t(`common.methods.${method}`),
+              amount: collected,
+              tone: 'indigo',
+            }))}
           />
-          <LabelValue label={t('reports.sales.discounts')} value={money(0 - discounts)} />
-          <LabelValue label={t('reports.sales.tax')} value={money(tax)} />
-          <LabelValue
-            label={t('reports.revenue')}
-            value={money(totals.revenue)}
-            tone="emerald"
-            strong
+          <Card title={t('reports.sales.makeUp')} className="gap-1">
+            <LabelValue
+              label={t('reports.sales.beforeDiscounts')}
+              value={money(totals.revenue - tax + discounts)}
+            />
+            <LabelValue label={t('reports.sales.discounts')} value={money(0 - discounts)} />
+            <LabelValue label={t('reports.sales.tax')} value={money(tax)} />
+            <LabelValue
+              label={t('reports.revenue')}
+              value={money(totals.revenue)}
+              tone="emerald"
+              strong
+            />
+            <View className="my-1 h-px bg-gray-200" />
+            <LabelValue label={t('reports.sales.returned')} value={money(totals.returned)} />
+            <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
+          </Card>
+        </Columns>
+        <Card title={t('reports.sales.table')}>
+          <Table
+            title={t('reports.sales.table')}
+            subject={{
+              heading: t('reports.sales.day'),
+              name: ({ day }) => dayAs('withWeekday', day),
+            }}
+            columns={[
+              { heading: t('reports.orders'), of: 'orders', show: count },
+              { heading: t('reports.revenue'), of: 'revenue', show: money },
+              { heading: t('reports.sales.returned'), of: 'returned', show: money },
+              { heading: t('reports.sales.collected'), of: 'collected', show: money },
+              { heading: t('reports.sales.refunded'), of: 'refunded', show: money },
+              { heading: t('reports.sales.outstanding'), of: 'outstanding', show: money },
+            ]}
+            rows={busyDays.reverse()}
+            totals={totals}
+            empty={t('reports.sales.none')}
+            onOpen={({ day }) => setOpened(day)}
           />
-          <View className="my-1 h-px bg-gray-200" />
-          <LabelValue label={t('reports.sales.returned')} value={money(totals.returned)} />
-          <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
         </Card>
-      </Columns>
-      <Card title={t('reports.sales.table')}>
-        <Table
-          title={t('reports.sales.table')}
-          subject={{
-            heading: t('reports.sales.day'),
-            name: ({ day }) => dayAs('withWeekday', day),
-          }}
-          columns={[
-            { heading: t('reports.orders'), of: 'orders', show: count },
-            { heading: t('reports.revenue'), of: 'revenue', show: money },
-            { heading: t('reports.sales.returned'), of: 'returned', show: money },
-            { heading: t('reports.sales.collected'), of: 'collected', show: money },
-            { heading: t('reports.sales.refunded'), of: 'refunded', show: money },
-            { heading: t('reports.sales.outstanding'), of: 'outstanding', show: money },
-          ]}
-          rows={busyDays.reverse()}
-          totals={totals}
-          empty={t('reports.sales.none')}
-          onOpen={({ day }) => setOpened(day)}
-        />
-      </Card>
+      </AfterFirstPaint>
       {focused && openedDay && (
         <OrdersOfDay sales={openedDay} onClose={() => setOpened(undefined)} />
       )}

@@ -9,6 +9,7 @@ import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Note } from './Note';
 import { StockTables } from './StockTables';
@@ -33,31 +34,33 @@ export function StockFigures({ range }: { range: DayRange }): ReactElement {
     <>
       <StockTiles report={report} />
       <Note>{t('reports.inventory.note')}</Note>
-      <Columns>
-        <Card title={title}>
-          <BarChart
-            sideways
-            unit="count"
-            title={title}
-            bars={bars}
-            empty={t('reports.inventory.none')}
-          />
-        </Card>
-        {categories.length > 0 && (
-          <Breakdown
-            title={t('reports.inventory.categories')}
-            parts={categories.map(({ category, stock_value, quantity, units_sold }) => ({
-              label: t(`common.categories.${category}`),
-              amount: stock_value,
-              detail: t('reports.inventory.categoryUnits', {
-                quantity: count(quantity),
-                sold: count(units_sold),
-              }),
-            }))}
-          />
-        )}
-      </Columns>
-      <StockTables report={report} range={range} />
+      <AfterFirstPaint>
+        <Columns>
+          <Card title={title}>
+            <BarChart
+              sideways
+              unit="count"
+              title={title}
+              bars={bars}
+              empty={t('reports.inventory.none')}
+            />
+          </Card>
+          {categories.length > 0 && (
+            <Breakdown
+              title={t('reports.inventory.categories')}
+              parts={categories.map(({ category, stock_value, quantity, units_sold }) => ({
+                label: t(`common.categories.${category}`),
+                amount: stock_value,
+                detail: t('reports.inventory.categoryUnits', {
+                  quantity: count(quantity),
+                  sold: count(units_sold),
+                }),
+              }))}
+            />
+          )}
+        </Columns>
+        <StockTables report={report} range={range} />
+      </AfterFirstPaint>
     </>
   );
 }

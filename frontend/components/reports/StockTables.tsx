@@ -6,11 +6,12 @@ import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import type { StockRow, StockView } from '../../services/api/reports';
 import { addresses } from '../../utils/addresses';
+import type { Column } from '../../utils/reports/columns';
 import { Card } from '../ui/Card';
 import { NotLoaded } from '../ui/Loaded';
 import { Segments } from '../ui/Segments';
 import { Note } from './Note';
-import { restOf, Table, type Column } from './Table';
+import { restOf, Table } from './Table';
 
 interface Props {
   report: InventoryReport;

@@ -3,17 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import type { Paged } from '../../hooks/usePagedList';
 import { useReportFormat } from '../../hooks/useReportFormat';
+import { useWide } from '../../hooks/useWide';
+import { fitColumns, textOf, type Column, type Figures } from '../../utils/reports/columns';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
-import { TableRow, type Cell } from './TableRow';
-
-type Figure<Row> = { [Key in keyof Row]: Row[Key] extends number ? Key : never }[keyof Row];
-
-export interface Column<Row> {
-  heading: string;
-  of: Figure<Row>;
-  show: (figure: number) => string;
-}
+import { ACTION_WIDTH, TableRow, type Cell } from './TableRow';
 
 interface Props<Row> {
   title: string;
@@ -21,7 +15,7 @@ interface Props<Row> {
   subject: { heading: string; name: (row: Row) => string; detail?: (row: Row) => string };
   columns: Column<Row>[];
   rows: readonly Row[];
-  totals?: Partial<Record<Figure<Row>, number>>;
+  totals?: Figures<Row>;
   empty: string;
   onOpen: (row: Row) => void;
   action?: (row: Row) => ReactElement;
@@ -40,7 +34,9 @@ export function restOf(query: Paged<unknown>['query'], total: number): Rest | un
 }
 
 const PAGE_ROWS = 20;
-const COLUMNS_FROM = 760;
+/** What the page's and the card's padding take from the window. */
+const MARGINS = 82;
+const RAIL = 96;
 
 /** Shows a page of rows at a time, so that years of days cost no more to draw than a month. */
 export function Table<Row>({
@@ -56,7 +52,8 @@ export function Table<Row>({
 }: Props<Row>): ReactElement {
   const { t } = useTranslation();
   const { count } = useReportFormat();
-  const narrow = useWindowDimensions().width < COLUMNS_FROM;
+  const { width, fontScale } = useWindowDimensions();
+  const room = width - MARGINS - (useWide() ? RAIL : 0);
   const [wanted, setWanted] = useState(0);
   if (rows.length === 0) {
     return (
@@ -70,21 +67,19 @@ export function Table<Row>({
   const start = page * PAGE_ROWS;
   const shown = rows.slice(start, start + PAGE_ROWS);
   const total = Math.max(more?.total ?? 0, rows.length);
-  const stacked = narrow && columns.length > 2;
-  const columnShare = narrow ? 30 : Math.min(75 / columns.length, 17);
-  const frame = { stacked, columnShare, action: action && null };
+  const { stacked, widths } = fitColumns(
+    columns,
+    totals ? [...shown, totals] : shown,
+    room - (action ? ACTION_WIDTH : 0),
+    fontScale,
+  );
+  const frame = { stacked, action: action && null };
 
-  function cellsOf(figures: Partial<Record<Figure<Row>, unknown>>): Cell[] {
-    return columns.flatMap(({ heading, of, show }): Cell[] => {
-      const figure = figures[of];
-      if (typeof figure !== 'number') return stacked ? [] : [{ heading, text: '' }];
-      return [
-        {
-          heading,
-          text: show(figure),
-          tone: figure < 0 ? 'red' : figure === 0 ? 'muted' : undefined,
-        },
-      ];
+  function cellsOf(figures: Figures<Row>): Cell[] {
+    return columns.map((column, index) => {
+      const figure = figures[column.of];
+      const tone = Number(figure) < 0 ? 'red' : figure === 0 ? 'muted' : undefined;
+      return { heading: column.heading, text: textOf(column, figures), tone, width: widths[index] };
     });
   }
 
@@ -124,7 +119,11 @@ export function Table<Row>({
             {...frame}
             kind="headings"
             name={subject.heading}
-            cells={columns.map(({ heading }) => ({ heading, text: heading }))}
+            cells={columns.map(({ heading }, index) => ({
+              heading,
+              text: heading,
+              width: widths[index],
+            }))}
           />
         )}
         {shown.map((row, index) => (

@@ -8,6 +8,8 @@ export interface Cell {
   heading: string;
   text: string;
   tone?: InkTone;
+  /** The least that its column needs. */
+  width?: number;
 }
 
 interface Props {
@@ -16,13 +18,13 @@ interface Props {
   cells: Cell[];
   /** Too narrow for columns: the figures go under the name, each with its heading. */
   stacked: boolean;
-  /** The width of each figure's column, in percent. */
-  columnShare: number;
   kind?: 'headings' | 'total';
   onPress?: () => void;
   /** `null` keeps its place free, in a row that has none. */
   action?: ReactNode;
 }
+
+export const ACTION_WIDTH = 144;
 
 const KINDS = {
   headings: 'border-gray-300',
@@ -35,7 +37,6 @@ export function TableRow({
   detail,
   cells,
   stacked,
-  columnShare,
   kind,
   onPress,
   action,
@@ -54,34 +55,40 @@ export function TableRow({
     >
       <View
         role={headings ? role : 'rowheader'}
-        className={stacked ? `w-full ${action ? 'pb-2 pr-32' : ''}` : 'flex-1 pr-2'}
+        className={stacked ? `w-full ${action ? 'pb-2 pr-32' : ''}` : 'grow-[4] basis-24 pr-2'}
       >
         <Text tone={onPress && 'blue'} {...look} weight="semibold" numberOfLines={2}>
           {name}
         </Text>
         {detail ? <Note>{detail}</Note> : null}
       </View>
-      {cells.map(({ heading, text, tone }) => (
-        <View
-          key={heading}
-          role={role}
-          className={stacked ? 'min-w-[33%] pr-1' : 'items-end pl-2'}
-          style={!stacked && { width: `${columnShare}%` }}
-        >
-          {stacked && <Note>{heading}</Note>}
+      {cells.map(({ heading, text, tone, width }) => {
+        const figure = { tone, ...look, weight: kind && ('semibold' as const), figure: !headings };
+        if (stacked) {
+          return text === '' ? null : (
+            <View key={heading} role={role} className="min-w-[33%] pr-2">
+              <Note>{heading}</Note>
+              <Text {...figure}>{text}</Text>
+            </View>
+          );
+        }
+        return (
           <Text
-            tone={tone}
-            {...look}
-            weight={kind && 'semibold'}
-            figure={!headings}
-            className={stacked ? '' : 'text-right'}
+            key={heading}
+            role={role}
+            {...figure}
+            style={{ flexBasis: width, flexGrow: 1, textAlign: 'right' }}
           >
             {text}
           </Text>
-        </View>
-      ))}
+        );
+      })}
       {action === undefined ? null : (
-        <View role="cell" className={stacked ? 'absolute -right-2 -top-1' : '-my-2 w-36 items-end'}>
+        <View
+          role="cell"
+          className={stacked ? 'absolute -right-2 -top-1 items-end' : '-my-2 items-end'}
+          style={{ width: ACTION_WIDTH }}
+        >
           {action}
         </View>
       )}

@@ -15,8 +15,10 @@ interface Props {
   children?: ReactNode;
 }
 
-/** A longer figure is set smaller, or it would break in two on a phone. */
+/** A long figure is set smaller and its tile grows, so that it never breaks in two. */
 const LONGEST_LARGE = 11;
+const DIGIT_WIDTH = { heading: 12, row: 9.6 };
+const PADDING = 34;
 
 /** Tiles share a row (`flex-row flex-wrap gap-3`) and wrap when it is too narrow. */
 export function FigureTile({
@@ -29,19 +31,19 @@ export function FigureTile({
   children,
 }: Props): ReactElement {
   const frame = `grow basis-36 gap-1 rounded-xl border border-b-[3px] border-gray-200 bg-white p-4 shadow-sm ${className}`;
-  const style = { borderBottomColor: tones[tone].strong };
+  const { length } = String(value);
+  const variant = length > LONGEST_LARGE ? 'row' : 'heading';
+  const style = {
+    borderBottomColor: tones[tone].strong,
+    minWidth: length * DIGIT_WIDTH[variant] + PADDING,
+  };
   const content = (
     <>
       <Icon name={icon} size={24} tone={tone} />
       <Text variant="small" tone="muted">
         {label}
       </Text>
-      <Text
-        variant={String(value).length > LONGEST_LARGE ? 'row' : 'heading'}
-        weight="bold"
-        tone={tone}
-        figure
-      >
+      <Text variant={variant} weight="bold" tone={tone} figure>
         {value}
       </Text>
       {children}

@@ -1,6 +1,7 @@
 import { addDays } from '@optical-shop/domain/days';
 import fc from 'fast-check';
 import { rangesUpTo } from '../day-ranges';
+import { fitColumns } from './columns';
 import { groupDays, periodFor } from './periods';
 import { scaleFor } from './scale';
 
@@ -55,4 +56,16 @@ test.each([1, 45, 46, 190, 191, 366, 1860, 1861, 3700])(
 test('last month reaches over New Year and knows a leap day', () => {
   expect(rangesUpTo('2027-01-06').lastMonth).toEqual({ from: '2026-12-01', to: '2026-12-31' });
   expect(rangesUpTo('2028-03-31').lastMonth).toEqual({ from: '2028-02-01', to: '2028-02-29' });
+});
+
+test('a table stacks its figures only when they would not fit side by side', () => {
+  const columns = [
+    { heading: 'Orders', of: 'orders', show: String },
+    { heading: 'Spend', of: 'spend', show: String },
+  ];
+  const onPhone = (spend, fontScale) =>
+    fitColumns(columns, [{ orders: 3, spend }], 308, fontScale).stacked;
+  expect(onPhone(198_000_000, 1)).toBe(false);
+  expect(onPhone(198_000_000, 1.8)).toBe(true);
+  expect(onPhone(1e20, 1)).toBe(true);
 });

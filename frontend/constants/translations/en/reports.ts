@@ -74,7 +74,7 @@ export const reports = {
     categoryUnits: '{{quantity}} in stock · {{sold}} sold',
     categories: 'Stock value by category',
     table: 'Item by item',
-    sold: 'Best sellers',
+    sold: 'By units sold',
     none: 'No item was sold in these dates',
     noItems: 'There are no items yet',
     empty: { low_stock: 'No item is low', unsold: 'Every item in stock sold in these dates' },

@@ -76,7 +76,7 @@ export const reports: typeof english = {
     categoryUnits: '{{quantity}} en existencias · {{sold}} vendidos',
     categories: 'Valor del stock por categoría',
     table: 'Por artículo',
-    sold: 'Más vendidos',
+    sold: 'Por ventas',
     none: 'No se vendió ningún artículo en estas fechas',
     noItems: 'Aún no hay artículos',
     empty: {
