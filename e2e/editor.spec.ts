@@ -254,3 +254,37 @@ test('Sell now delivers and takes the money, and its service is suggested next t
   await editor.addItem('hinge');
   await expect(editor.price('Hinge repair')).toHaveValue('15.00');
 });
+
+test('a customer, a prescription and a doctor are added without losing the draft', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/order-editor');
+  const editor = orderEditor(page);
+  const dialog = page.getByRole('dialog');
+  const fill = (name, text) => dialog.getByRole('textbox', { name, exact: true }).fill(text);
+  const saveDialog = async () => {
+    await dialog.getByRole('button', { name: /^Save/ }).click();
+    await expect(dialog).toHaveCount(0);
+  };
+  await editor.addService('Lenses', '80');
+
+  await editor.customerSearch.fill('Ana Ruiz');
+  await editor.customerSearch.press('Enter');
+  await fill('Phone', '202 555 0143');
+  await saveDialog();
+
+  await editor.button('Add prescription').click();
+  await fill('Right SPH', '-2.25');
+  await fill('Left SPH', '-2');
+  await saveDialog();
+
+  await page.getByRole('searchbox', { name: 'Referring doctor' }).fill('Dr Okoye');
+  await page.keyboard.press('Enter');
+  await saveDialog();
+
+  expect(await owner.ok.get(`/orders/${await editor.save()}`)).toMatchObject({
+    ...{ customer_name: 'Ana Ruiz', doctor_name: 'Dr Okoye', subtotal: 8000 },
+    prescription: { r_sph: -2.25, l_sph: -2 },
+  });
+});

@@ -23,11 +23,12 @@ export const AdvanceFields = memo(function AdvanceFields(props: Props): ReactEle
   return (
     <>
       <View className="flex-row items-start gap-2">
-        <Text variant="small" weight="semibold" className="w-36 pt-3.5">
+        <Text variant="small" weight="semibold" className="w-24 sm:w-36 pt-3.5">
           {label}
         </Text>
         <AmountField
           hideLabel
+          placeholder="0"
           label={label}
           value={typeof advance === 'string' ? shortcutAmount : advance}
           onChange={(amount) => change({ advance: amount })}

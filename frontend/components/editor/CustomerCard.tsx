@@ -4,7 +4,7 @@ import type { Order } from '@optical-shop/domain/orders';
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCustomer } from '../../hooks/editor/people';
+import { useCustomer } from '../../hooks/customers';
 import { offerFor } from '../../hooks/editor/start-draft';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePlace } from '../../hooks/usePlace';

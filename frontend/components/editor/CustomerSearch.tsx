@@ -2,9 +2,11 @@ import type { Customer } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useCustomerSearch } from '../../hooks/editor/people';
+import { useCustomerSearch } from '../../hooks/customers';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { CustomerFormDialog } from '../customers/CustomerFormDialog';
 import { Avatar } from '../ui/Avatar';
+import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldFrame } from '../ui/FieldFrame';
 import { SearchPicker } from '../ui/SearchPicker';
@@ -51,15 +53,29 @@ interface Props {
 export function CustomerSearch({ missing, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
-  const { customers, stale } = useCustomerSearch(query);
-  const noMatch = query.trim() !== '' && !stale && customers.length === 0;
+  const [adding, setAdding] = useState(false);
+  const { customers, stale, query: search } = useCustomerSearch(query);
+  const noMatch = query.trim() !== '' && !stale && search.isSuccess && customers.length === 0;
+  const failure = search.isPaused ? t('common.failure.unreachable') : search.error?.message;
   return (
-    <Card title={t('editor.customer.title')}>
+    <Card
+      title={t('editor.customer.title')}
+      action={
+        <Button
+          kind="plain"
+          icon="person-add"
+          label={t('editor.customer.add')}
+          onPress={() => setAdding(true)}
+          className="-my-3 -mr-2"
+        />
+      }
+      className="gap-3"
+    >
       <FieldFrame
         bare
         hideLabel
         label={t('editor.customer.title')}
-        error={missing && !query ? t('editor.customer.missing') : undefined}
+        error={query ? failure : missing ? t('editor.customer.missing') : undefined}
         hint={noMatch ? t('editor.customer.none') : undefined}
       >
         <SearchPicker
@@ -72,8 +88,12 @@ export function CustomerSearch({ missing, onPick }: Props): ReactElement {
           keyOf={({ id }) => id}
           renderOption={(customer) => <CustomerLine testID="editor-option" customer={customer} />}
           onPick={onPick}
+          onSubmit={() => setAdding(noMatch)}
         />
       </FieldFrame>
+      {adding && (
+        <CustomerFormDialog initialText={query} onSaved={onPick} onClose={() => setAdding(false)} />
+      )}
     </Card>
   );
 }

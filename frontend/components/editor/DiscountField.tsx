@@ -22,6 +22,7 @@ export const DiscountField = memo(function DiscountField(props: Props): ReactEle
   const field = {
     label: t('editor.discount'),
     hideLabel: true,
+    placeholder: '0',
     value: discount.value,
     onChange: (value: number | null) => change({ discount: { ...discount, value } }),
     error: fault,
@@ -30,7 +31,7 @@ export const DiscountField = memo(function DiscountField(props: Props): ReactEle
 
   return (
     <View className="flex-row items-start gap-2">
-      <Text variant="small" weight="semibold" className="w-36 pt-3.5">
+      <Text variant="small" weight="semibold" className="w-24 sm:w-36 pt-3.5">
         {field.label}
       </Text>
       {discount.as === 'amount' ? <AmountField {...field} /> : <NumberField {...field} decimal />}

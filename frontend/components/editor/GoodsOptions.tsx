@@ -73,7 +73,7 @@ interface ItemProps {
 export const ItemOption = memo(function ItemOption({ item, onOrder }: ItemProps): ReactElement {
   const { t } = useTranslation();
   const { name, category, brand, sku, price, quantity } = item;
-  const detail = [t(`common.categories.${category}`), brand, sku].filter(Boolean).join(' · ');
+  const detail = `${brand ?? t(`common.categories.${category}`)} · ${sku}`;
   const tone = quantity === 0 ? 'red' : isLowStock(item) ? 'amber' : 'muted';
   return (
     <GoodsRow icon={ICONS[category]} count={onOrder} {...{ name, detail, price }}>

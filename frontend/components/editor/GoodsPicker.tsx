@@ -90,6 +90,7 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
         ref={searchRef}
         autoFocus={autoFocus}
         label={t('editor.goods.search')}
+        placeholder={t('editor.goods.searchHint')}
         query={query}
         onQuery={setQuery}
         open={!isBarcode}

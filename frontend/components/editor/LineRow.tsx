@@ -90,6 +90,11 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
             value={line.unit_price}
             onChange={(unit_price) => set({ unit_price })}
             error={fault}
+            trailing={
+              <Text variant="small" tone="muted" className="hidden pr-3 sm:flex">
+                {t('editor.line.each')}
+              </Text>
+            }
             className="flex-1"
           />
           <KeyPair

@@ -23,10 +23,11 @@ const PARTY_FIELDS = ['customer_id', 'prescription_id', 'doctor_id'];
 
 function titleOf({ editing, remake }: Draft, t: TFunction): string {
   if (editing) return t('editor.title.edit', { number: editing.order_no });
-  return remake ? t('editor.title.remake', { number: remake.order_no }) : t('editor.title.new');
+  return remake ? t('editor.title.remake') : t('editor.title.new');
 }
 
 function subtitleOf(draft: Draft, t: TFunction): string | undefined {
+  if (draft.remake) return t('editor.remake.of', { number: draft.remake.order_no });
   if (draft.again) return t('editor.again', { number: draft.again.order_no });
   return holdsWork(draft) ? t('editor.notSaved') : undefined;
 }
@@ -38,7 +39,7 @@ interface Props extends Desk {
 export function OpenDraft({ draft: opened, onHold, switchTo }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWide();
-  const [sheetOpen, setSheetOpen] = useState(false);
+  const [sheetOpen, setSheetOpen] = useState(opened.remake !== null);
   const editor = useEditor(opened, (field) => setSheetOpen(!PARTY_FIELDS.includes(field)));
   const { draft, faults, spotlight, change, current, add } = editor;
 

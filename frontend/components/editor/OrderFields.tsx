@@ -18,7 +18,7 @@ export function RemakeReason({ editor }: Props): ReactElement | null {
   if (!remake) return null;
   return (
     <Spot light={lightOn(editor.spotlight, 'remake')} className="px-4 pt-3">
-      <Notice tone="blue" message={t('editor.remake.hint', { number: remake.order_no })}>
+      <Notice tone="blue" message={t('editor.remake.hint')}>
         <TextField
           label={t('editor.remake.reason')}
           value={remake.reason}

@@ -1,14 +1,18 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { isExpired, type Prescription } from '@optical-shop/domain/prescriptions';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { usePrescriptions } from '../../hooks/editor/people';
 import { activeDoctor } from '../../hooks/editor/start-draft';
+import { usePrescriptions } from '../../hooks/prescriptions';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { showFailure } from '../../services/toasts';
 import type { ChangeDraft, Named } from '../../utils/draft/draft';
+import { DoctorPicker } from '../doctors/DoctorPicker';
+import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
+import { PrescriptionGrid } from '../prescriptions/PrescriptionGrid';
 import { Button } from '../ui/Button';
+import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
 import { SelectField } from '../ui/SelectField';
 
@@ -21,10 +25,11 @@ interface Props {
 }
 
 export function PrescriptionChoice(props: Props): ReactElement {
-  const { customer, prescriptionId, editing, change } = props;
+  const { customer, prescriptionId, doctor, editing, change } = props;
   const { t } = useTranslation();
   const { day, today } = useShopFormat();
-  const prescriptions = usePrescriptions(customer.id).data ?? [];
+  const prescriptions = usePrescriptions(customer.id).items;
+  const [adding, setAdding] = useState(false);
   const [newest] = prescriptions;
   const chosen = prescriptions.find(({ id }) => id === prescriptionId);
   // A saved order keeps its own copy, which a later correction has not changed.
@@ -34,7 +39,8 @@ export function PrescriptionChoice(props: Props): ReactElement {
     const id = prescription?.id ?? null;
     change({ prescription_id: id });
     activeDoctor(prescription?.doctor_id ?? null).then(
-      (doctor) => doctor && change((now) => (now.prescription_id === id ? { doctor } : {})),
+      (prescriber) =>
+        prescriber && change((now) => (now.prescription_id === id ? { doctor: prescriber } : {})),
       showFailure,
     );
   }
@@ -48,15 +54,32 @@ export function PrescriptionChoice(props: Props): ReactElement {
   });
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <SelectField
-          label={t('editor.prescription.label')}
-          options={[...options, { value: '', label: t('editor.prescription.none') }]}
-          value={prescriptionId}
-          onChange={(id) => choose(prescriptions.find((one) => one.id === id))}
-          className="flex-1"
-        />
+      <View className="flex-row flex-wrap items-start gap-3">
+        <View className="w-64 grow flex-row items-end gap-2">
+          <SelectField
+            label={t('editor.prescription.label')}
+            options={[...options, { value: '', label: t('editor.prescription.none') }]}
+            value={prescriptionId}
+            onChange={(id) => choose(prescriptions.find((one) => one.id === id))}
+            className="flex-1"
+          />
+          <IconButton
+            icon="add"
+            tone="blue"
+            label={t('editor.prescription.add')}
+            onPress={() => setAdding(true)}
+            className="h-12 w-12 border border-gray-300 bg-white"
+          />
+        </View>
+        <View className="w-64 grow">
+          <DoctorPicker
+            label={t('editor.doctor')}
+            value={doctor}
+            onChange={(picked) => change({ doctor: picked })}
+          />
+        </View>
       </View>
+      {values && <PrescriptionGrid values={values} />}
       {values?.expires_on && isExpired(values, today()) ? (
         <Notice
           tone="amber"
@@ -72,6 +95,13 @@ export function PrescriptionChoice(props: Props): ReactElement {
             className="self-start"
           />
         </Notice>
+      )}
+      {adding && (
+        <PrescriptionFormDialog
+          customer={customer}
+          onSaved={choose}
+          onClose={() => setAdding(false)}
+        />
       )}
     </>
   );

@@ -1,4 +1,12 @@
-import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useLayoutEffect,
+  useRef,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Platform, View } from 'react-native';
 
 const Submit = createContext<(() => void) | undefined>(undefined);
@@ -16,8 +24,14 @@ interface Props {
 }
 
 export function Form({ onSubmit, children, className = 'gap-4' }: Props): ReactElement {
+  // One function for the form's life, or every keystroke would draw every field again.
+  const latest = useRef(onSubmit);
+  useLayoutEffect(() => {
+    latest.current = onSubmit;
+  });
+  const submit = useCallback(() => void latest.current?.(), []);
   return (
-    <Submit value={onSubmit && (() => void onSubmit())}>
+    <Submit value={onSubmit && submit}>
       <View className={className}>{children}</View>
     </Submit>
   );

@@ -1,7 +1,10 @@
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
 import { onlineManager } from '@tanstack/react-query';
+import { fetchCustomer } from '../../services/api/customers';
+import { fetchDoctor } from '../../services/api/doctors';
 import { fetchItem } from '../../services/api/inventory';
 import { fetchOrder, fetchServices } from '../../services/api/orders';
+import { fetchPrescriptions } from '../../services/api/prescriptions';
 import { queryClient } from '../../services/query-client';
 import type { Place } from '../../utils/addresses';
 import {
@@ -14,7 +17,6 @@ import {
 } from '../../utils/draft/draft';
 import type { TopicKey } from '../topics';
 import { keepItem } from './lookups';
-import { fetchCustomer, fetchDoctor, fetchPrescriptions } from './people';
 
 /** The server's copy, or the stored one while offline. */
 function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise<Data> {
@@ -33,9 +35,8 @@ export async function activeDoctor(id: string | null): Promise<Named | null> {
 
 /** The customer's newest prescription and its doctor. */
 export async function offerFor(customerId: string): Promise<Partial<Draft>> {
-  const [newest] = await latest(['prescriptions', 'search', customerId], () =>
-    fetchPrescriptions(customerId),
-  );
+  if (!onlineManager.isOnline()) return {};
+  const [newest] = (await fetchPrescriptions(customerId)).items;
   return newest ? { prescription_id: newest.id, doctor: await activeDoctor(newest.doctor_id) } : {};
 }
 

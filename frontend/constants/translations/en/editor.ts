@@ -1,7 +1,7 @@
 export const editor = {
-  title: { new: 'New order', edit: 'Edit {{number}}', remake: 'Remake of {{number}}' },
+  title: { new: 'New order', edit: 'Edit {{number}}', remake: 'Remake' },
   order: 'Order',
-  again: 'From {{number}}, at today’s prices',
+  again: '{{number}} again, today’s prices',
   notSaved: 'Not saved yet',
   hold: 'Hold',
   onHold: 'On hold',
@@ -36,6 +36,7 @@ export const editor = {
   goods: {
     title: 'Items and services',
     search: 'Search items or type a service',
+    searchHint: 'Item, SKU or service',
     bestSellers: 'Best sellers',
     inStock: '{{count}} in stock',
     outOfStock: 'Out of stock',
@@ -50,6 +51,7 @@ export const editor = {
   line: {
     quantity: 'Quantity of {{name}}',
     price: 'Price of {{name}}',
+    each: 'each',
     priceHint: 'Price',
     right: 'Right eye: {{name}}',
     left: 'Left eye: {{name}}',
@@ -90,6 +92,7 @@ export const editor = {
   units_one: '{{count}} unit',
   units_other: '{{count}} units',
   remake: {
+    of: 'Of {{number}}',
     hint: 'At no charge. Remove what is not made again: the lines that stay are taken from stock.',
     reason: 'Reason for the remake',
   },

@@ -1,7 +1,7 @@
 import type { editor as english } from '../en/editor';
 
 export const editor: typeof english = {
-  title: { new: 'Nuevo pedido', edit: 'Editar {{number}}', remake: 'Repetición de {{number}}' },
+  title: { new: 'Nuevo pedido', edit: 'Editar {{number}}', remake: 'Repetición' },
   order: 'Pedido',
   again: 'A partir de {{number}}, con precios de hoy',
   notSaved: 'Sin guardar',
@@ -38,6 +38,7 @@ export const editor: typeof english = {
   goods: {
     title: 'Artículos y servicios',
     search: 'Busca o escribe un servicio',
+    searchHint: 'Artículo, SKU o servicio',
     bestSellers: 'Más vendidos',
     inStock: '{{count}} en stock',
     outOfStock: 'Agotado',
@@ -53,6 +54,7 @@ export const editor: typeof english = {
   line: {
     quantity: 'Cantidad de {{name}}',
     price: 'Precio de {{name}}',
+    each: 'c/u',
     priceHint: 'Precio',
     right: 'Ojo derecho: {{name}}',
     left: 'Ojo izquierdo: {{name}}',
@@ -74,7 +76,7 @@ export const editor: typeof english = {
   leftHeight: 'Altura de montaje OI',
   notes: 'Notas',
   subtotal: 'Subtotal',
-  tax: 'Impuesto {{rate}} %',
+  tax: 'Imp. {{rate}} %',
   total: 'Total',
   paid: 'Pagado',
   balance: 'Saldo',
@@ -93,6 +95,7 @@ export const editor: typeof english = {
   units_one: '{{count}} unidad',
   units_other: '{{count}} unidades',
   remake: {
+    of: 'De {{number}}',
     hint: 'Sin cargo. Quita lo que no se repite: las líneas que queden se descuentan del stock.',
     reason: 'Motivo de la repetición',
   },
