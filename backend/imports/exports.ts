@@ -9,20 +9,8 @@ import { ofShop } from '../db/scoping';
 import { csvFile, csvTable, type FileAnswer } from '../http/files';
 import type { Scope } from '../http/scope';
 
-const AMOUNTS = new Set([
-  'cost',
-  'price',
-  'subtotal',
-  'discount',
-  'tax',
-  'total',
-  'paid',
-  'returned',
-  'refunded',
-  'balance',
-  'refund_due',
-  'amount',
-]);
+const AMOUNTS =
+  /^(cost|price|(sub)?total|discount|tax|paid|returned|refunded|balance|refund_due|amount)$/;
 const ROWS_A_PAGE = 2000;
 
 const COLUMNS: Record<ExportName, readonly string[]> = {
@@ -96,27 +84,7 @@ function source<Schema, From extends keyof Schema, Row>(
 }
 
 const phone = sql<string>`coalesce(customers.phone, contacts.phone)`.as('phone');
-const PRESCRIPTION = [
-  'rx.date as prescription_date',
-  'rx.notes as prescription_notes',
-  'rx.expires_on',
-  'rx.pd',
-  'rx.near_pd',
-  'r_sph',
-  'r_cyl',
-  'r_axis',
-  'r_add',
-  'r_pd',
-  'r_prism',
-  'r_base',
-  'l_sph',
-  'l_cyl',
-  'l_axis',
-  'l_add',
-  'l_pd',
-  'l_prism',
-  'l_base',
-] as const;
+const PRESCRIPTION = ['rx.date as prescription_date', 'rx.notes as prescription_notes'] as const;
 
 function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
   const customers = db
@@ -134,6 +102,8 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
         .limit(1);
       const all = customers
         .leftJoin('prescriptions as rx', (join) => join.on('rx.id', '=', newest))
+        // Where a name comes twice, the later column wins.
+        .selectAll('rx')
         .select([
           'customers.id',
           'customers.name',
@@ -156,12 +126,8 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
           customers
             .innerJoin('prescriptions as rx', 'rx.customer_id', 'customers.id')
             .leftJoin('doctors', 'doctors.id', 'rx.doctor_id')
-            .select([
-              'rx.id',
-              'customers.name as customer',
-              'doctors.name as doctor',
-              ...PRESCRIPTION,
-            ])
+            .selectAll('rx')
+            .select(['customers.name as customer', 'doctors.name as doctor', ...PRESCRIPTION])
             .where(ofShop(shop.id, 'rx.shop_id')),
           'rx',
         ),
@@ -223,7 +189,7 @@ async function* pagesOf(sources: readonly Source[]): AsyncGenerator<Record<strin
 }
 
 function kindOf(column: string): 'amount' | 'power' | 'plain' {
-  if (AMOUNTS.has(column)) return 'amount';
+  if (AMOUNTS.test(column)) return 'amount';
   return /_(sph|cyl|add|prism)$/.test(column) ? 'power' : 'plain';
 }
 
