@@ -18,7 +18,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useFocusReturn } from '../../hooks/useFocusReturn';
+import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -68,7 +68,7 @@ export function Dialog({
     coverOpener?.(true);
     return () => coverOpener?.(false);
   }, [coverOpener]);
-  useFocusReturn();
+  const { onShow } = useDialogFocus();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
   // Asked in place: iOS cannot close two stacked dialogs in one go.
   const bottom = asking ? (
@@ -89,6 +89,7 @@ export function Dialog({
       aria-label={title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={requestClose}
+      onShow={onShow}
     >
       <CoverOpener value={setCovered}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
