@@ -7,11 +7,13 @@ const ORDER = [
   'taking-an-order',
   'orders',
   'payments',
+  'documents',
   'customers',
   'prescriptions',
   'doctors',
   'inventory',
   'reports',
+  'spreadsheets',
 ];
 
 const STYLE = `
