@@ -4,11 +4,11 @@ import { usePagedList, type Paged } from './usePagedList';
 
 /** Newest first. */
 export function usePrescriptions(customerId: string | undefined): Paged<Prescription> {
-  const { items, query } = usePagedList(
+  const list = usePagedList(
     ['prescriptions', 'list', customerId],
     (cursor) => fetchPrescriptions(customerId ?? '', cursor),
     { enabled: customerId !== undefined },
   );
   // A list keeps its last rows while the next load, and these would be someone else's.
-  return { items: query.isPlaceholderData ? [] : items, query };
+  return list.query.isPlaceholderData ? { ...list, items: [] } : list;
 }

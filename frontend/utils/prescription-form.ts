@@ -4,6 +4,7 @@ import {
   type newPrescriptionSchema,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
+import type { Pasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import { BLANK_REFRACTION, type Refraction } from '@optical-shop/domain/prescriptions';
 import type { UseFormReturn } from 'react-hook-form';
 import type { z } from 'zod';
@@ -37,6 +38,20 @@ export function fillBoxes(form: PrescriptionForm, values: Partial<TypedPrescript
   // One box can settle the error of another, as a CYL of zero does for a missing AXIS.
   const flagged = Object.keys(form.formState.errors) as (keyof TypedPrescription)[];
   if (flagged.length > 0) void form.trigger(flagged);
+}
+
+/** Pasted powers replace the whole grid. Anything less, such as a PD alone, leaves the rest be. */
+export function fillFromPaste(form: PrescriptionForm, values: Pasted['values']): void {
+  const { date, expires_on, ...figures } = values;
+  const boxes = asBoxes(figures);
+  const names = Object.keys(figures);
+  if (names.some((name) => /_(?:sph|cyl)$/.test(name))) fillBoxes(form, boxes);
+  else {
+    const { r_pd, l_pd, pd } = boxes;
+    const hasPd = names.some((name) => /^(?:[rl]_)?pd$/.test(name));
+    fillBoxes(form, { ...figures, ...(hasPd && { r_pd, l_pd, pd }) });
+  }
+  fillBoxes(form, { ...(date && { date }), ...(expires_on && { expires_on }) });
 }
 
 /** How far a step key or an arrow moves a figure. */

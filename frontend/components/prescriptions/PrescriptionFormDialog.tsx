@@ -15,7 +15,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { useSlips } from '../../hooks/useSlips';
 import { useWrite } from '../../hooks/useWrite';
 import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
-import { asBoxes, fillBoxes } from '../../utils/prescription-form';
+import { asBoxes, fillBoxes, fillFromPaste } from '../../utils/prescription-form';
 import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
 import { Chip } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
@@ -79,9 +79,7 @@ export function PrescriptionFormDialog({
 
   function paste(text: string): void {
     setPasted(text);
-    const { date: dated, expires_on: expiry, ...figures } = readPasted(text, dayFirst).values;
-    if (Object.keys(figures).length > 0) fillBoxes(form, asBoxes(figures));
-    fillBoxes(form, { ...(dated && { date: dated }), ...(expiry && { expires_on: expiry }) });
+    fillFromPaste(form, readPasted(text, dayFirst).values);
   }
 
   function copyRightEye(): void {
