@@ -96,7 +96,7 @@ type Pds = Pick<Refraction, 'r_pd' | 'l_pd' | 'pd'>;
 const isWholePd = (figure: number | null): figure is number => figure !== null && figure > 40;
 
 /** A figure above 40 in an eye's box is the one for both eyes; two halves add up to it. */
-export function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
+function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
   const whole = [r_pd, l_pd].find(isWholePd);
   if (whole !== undefined) return { r_pd: null, l_pd: null, pd: whole };
   return { r_pd, l_pd, pd: r_pd !== null && l_pd !== null ? r_pd + l_pd : pd };
