@@ -40,8 +40,12 @@ export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactEleme
   }
 
   function recount(item: Item, qty: number): void {
-    const recounted = arrivals.map((old) => (old.item === item ? { item, qty } : old));
-    setArrivals(recounted.filter((arrival) => arrival.qty > 0));
+    // From the latest list, since a scan's answer may have arrived since this one was drawn.
+    setArrivals((now) =>
+      now
+        .map((old) => (old.item.id === item.id ? { item, qty } : old))
+        .filter((arrival) => arrival.qty > 0),
+    );
   }
 
   const lines = arrivals.map(({ item, qty }) => ({ item_id: item.id, qty }));
