@@ -2,7 +2,6 @@ import { isOpen } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { useOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { unshelve } from '../../services/draft-shelf';
@@ -12,18 +11,18 @@ import { newKey } from '../../utils/new-key';
 import { Button } from '../ui/Button';
 import { Loaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
+import { useOpenEditor } from './editor-context';
 
 interface Props {
   orderId: string;
-  editor: Editor;
   switchTo: (draft: Draft) => void;
 }
 
 /** The draft was changed after a save that got no answer, and that save had made the order. */
-export function AlreadySaved({ orderId, editor, switchTo }: Props): ReactElement {
+export function AlreadySaved({ orderId, switchTo }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const { draft, figures, finish } = editor;
+  const { draft, figures, finish } = useOpenEditor();
 
   function continueAs(next: Draft): void {
     unshelve(draft);

@@ -1,17 +1,16 @@
 import type { ReactElement } from 'react';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { AdvanceFields } from './AdvanceFields';
 import { lightOn, Spot } from './Spot';
 import { TotalsBlock } from './TotalsBlock';
+import { useOpenEditor } from './editor-context';
 
 interface Props {
-  editor: Editor;
   sideBySide?: boolean;
 }
 
 /** The totals and the advance. An order that is being edited takes payments on its own page. */
-export function Checkout({ editor, sideBySide }: Props): ReactElement {
-  const { draft, figures, faults, spotlight, change } = editor;
+export function Checkout({ sideBySide }: Props): ReactElement {
+  const { draft, figures, faults, spotlight, change } = useOpenEditor();
   return (
     <Spot light={lightOn(spotlight, 'advance')} className="gap-2">
       <TotalsBlock figures={figures} sideBySide={sideBySide} />

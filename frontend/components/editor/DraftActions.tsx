@@ -8,6 +8,7 @@ import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
+import { useOpenEditor } from './editor-context';
 
 interface Props {
   isEdit: boolean;
@@ -16,8 +17,7 @@ interface Props {
   onStartBlank: () => void;
 }
 
-/** The band's buttons: put the draft on hold, or discard it. */
-export const DraftActions = memo(function DraftActions(props: Props): ReactElement {
+const Buttons = memo(function Buttons(props: Props): ReactElement {
   const { isEdit, unanswered, current, onStartBlank } = props;
   const { t } = useTranslation();
   const wide = useWide();
@@ -58,3 +58,15 @@ export const DraftActions = memo(function DraftActions(props: Props): ReactEleme
     </>
   );
 });
+
+/** The band's buttons: put the draft on hold, or discard it. */
+export function DraftActions({ onStartBlank }: Pick<Props, 'onStartBlank'>): ReactElement {
+  const { draft, current } = useOpenEditor();
+  return (
+    <Buttons
+      isEdit={draft.editing !== null}
+      unanswered={draft.unanswered}
+      {...{ current, onStartBlank }}
+    />
+  );
+}

@@ -1,22 +1,23 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { unitsByItem } from '../../utils/draft/lines';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { LineRow } from './LineRow';
 import { lightOn, Spot } from './Spot';
+import { useOpenEditor } from './editor-context';
 
-export function LineList({ editor }: { editor: Editor }): ReactElement {
+export function LineList(): ReactElement {
   const { t } = useTranslation();
-  const { draft, faults, spotlight, change } = editor;
+  const { draft, faults, spotlight, change } = useOpenEditor();
   // After an unanswered save, what is missing from the shelf may be this very order's.
   const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
   const held = unitsByItem(draft.editing?.lines ?? []);
   return (
-    <>
+    // As a flex column, a browser would lay out every line again at each keystroke.
+    <View className="web:block">
       {draft.lines.length === 0 && (
         <View className="items-center gap-1 border-b border-gray-200 px-4 py-7">
           <Icon name="glasses-outline" size={56} tone="faint" />
@@ -42,6 +43,6 @@ export function LineList({ editor }: { editor: Editor }): ReactElement {
           <Notice message={faults.lines} />
         </Spot>
       )}
-    </>
+    </View>
   );
 }

@@ -8,6 +8,7 @@ import { View, type TextInput } from 'react-native';
 import { useItemOnLine } from '../../hooks/editor/lookups';
 import type { Spotlight } from '../../hooks/editor/useEditor';
 import { useLanguage } from '../../hooks/useLanguage';
+import { useLatest } from '../../hooks/useLatest';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { ChangeDraft, DraftLine } from '../../utils/draft/draft';
 import { priced } from '../../utils/draft/figures';
@@ -19,6 +20,29 @@ import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
 import { Spot } from './Spot';
+
+interface EyeProps extends Pick<DraftLine, 'eye'> {
+  name: string;
+  set: (changes: Partial<DraftLine>) => void;
+}
+
+// Typing a price leaves the line's other controls as they are drawn.
+const Quantity = memo(Stepper);
+const RemoveKey = memo(IconButton);
+const EyeKeys = memo(function EyeKeys({ name, eye, set }: EyeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <KeyPair
+      options={EYES.map((value) => ({
+        value,
+        text: t(`editor.line.${value}Key`),
+        label: t(`editor.line.${value}`, { name }),
+      }))}
+      value={eye}
+      onPress={(pressed) => set({ eye: pressed === eye ? null : pressed })}
+    />
+  );
+});
 
 interface Props {
   line: DraftLine;
@@ -46,10 +70,13 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
     if (asksForPrice) price.current?.focus();
   }, [asksForPrice, light]);
 
-  const set = (changes: Partial<DraftLine>): void =>
-    change(({ lines }) => ({ lines: withLine(lines, { ...line, ...changes }) }));
-  const remove = (): void =>
-    change(({ lines }) => ({ lines: lines.filter(({ key }) => key !== line.key) }));
+  const set = useLatest((changes: Partial<DraftLine>) =>
+    change(({ lines }) => ({ lines: withLine(lines, { ...line, ...changes }) })),
+  );
+  const setQty = useLatest((qty: number) => set({ qty }));
+  const remove = useLatest(() =>
+    change(({ lines }) => ({ lines: lines.filter(({ key }) => key !== line.key) })),
+  );
 
   return (
     <Spot light={light} testID="order-line" className="border-b border-gray-200 px-4 pb-2.5">
@@ -60,7 +87,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         <Text variant="row" figure>
           {money(lineTotal(priced(line)))}
         </Text>
-        <IconButton
+        <RemoveKey
           icon="trash-outline"
           size={20}
           label={t('common.remove', { label: name })}
@@ -75,12 +102,12 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         error={problem && say(language, problem.key, problem.values)}
       >
         <View className="flex-row items-start gap-2">
-          <Stepper
+          <Quantity
             hideLabel
             label={t('editor.line.quantity', { name })}
             max={MAX_QTY}
             value={line.qty}
-            onChange={(qty) => set({ qty })}
+            onChange={setQty}
           />
           <AmountField
             ref={price}
@@ -97,15 +124,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
             }
             className="flex-1"
           />
-          <KeyPair
-            options={EYES.map((eye) => ({
-              value: eye,
-              text: t(`editor.line.${eye}Key`),
-              label: t(`editor.line.${eye}`, { name }),
-            }))}
-            value={line.eye}
-            onPress={(eye) => set({ eye: eye === line.eye ? null : eye })}
-          />
+          <EyeKeys name={name} eye={line.eye} set={set} />
         </View>
       </FieldFrame>
     </Spot>

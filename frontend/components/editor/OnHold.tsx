@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShop } from '../../context/account';
@@ -14,7 +14,7 @@ interface Props {
 }
 
 /** Unfinished orders, for when one customer is still choosing and the next is at the counter. */
-export const OnHold = memo(function OnHold({ drafts, onResume }: Props): ReactElement {
+export function OnHold({ drafts, onResume }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const { tax_rate } = useShop();
@@ -33,4 +33,4 @@ export const OnHold = memo(function OnHold({ drafts, onResume }: Props): ReactEl
       ))}
     </View>
   );
-});
+}

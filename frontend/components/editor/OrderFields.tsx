@@ -1,18 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { DiscountField } from './DiscountField';
 import { DueDate } from './DueDate';
 import { LabFields } from './LabFields';
 import { lightOn, Spot } from './Spot';
+import { useOpenEditor } from './editor-context';
 
-interface Props {
-  editor: Editor;
-}
-
-export function RemakeReason({ editor }: Props): ReactElement | null {
+export function RemakeReason(): ReactElement | null {
+  const editor = useOpenEditor();
   const { t } = useTranslation();
   const { remake } = editor.draft;
   if (!remake) return null;
@@ -30,8 +27,8 @@ export function RemakeReason({ editor }: Props): ReactElement | null {
   );
 }
 
-export function Terms({ editor }: Props): ReactElement {
-  const { draft, faults, spotlight, change } = editor;
+export function Terms(): ReactElement {
+  const { draft, faults, spotlight, change } = useOpenEditor();
   return (
     <Spot light={lightOn(spotlight, 'discount', 'due_date')} className="gap-2 px-4 py-3">
       <DiscountField discount={draft.discount} fault={faults.discount} change={change} />
@@ -42,8 +39,8 @@ export function Terms({ editor }: Props): ReactElement {
   );
 }
 
-export function ForTheLab({ editor }: Props): ReactElement {
-  const { draft, faults, spotlight, change } = editor;
+export function ForTheLab(): ReactElement {
+  const { draft, faults, spotlight, change } = useOpenEditor();
   return (
     <Spot
       light={lightOn(spotlight, 'r_fitting_height', 'l_fitting_height', 'notes')}

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import type { Editor } from '../../hooks/editor/useEditor';
 import type { Draft } from '../../utils/draft/draft';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
@@ -14,34 +13,34 @@ import { SpotScroll } from './Spot';
 const LINES = { height: 200, flexGrow: 1 };
 
 interface Props {
-  editor: Editor;
+  onSave: () => void;
   switchTo: (draft: Draft) => void;
   /** Enter in a line goes on to the next item, rather than saving half an order. */
   onLineDone: () => void;
 }
 
 /** The order in the wide layout, with its totals, advance and Save always in view. */
-export function OrderPanel({ editor, switchTo, onLineDone }: Props): ReactElement {
+export function OrderPanel({ onSave, switchTo, onLineDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View
       role="region"
       aria-label={t('editor.order')}
-      className="w-[45%] min-w-[400px] max-w-xl border-l border-gray-200 bg-white"
+      className="w-[45%] min-w-[400px] max-w-xl border-l border-gray-200 bg-white web:[contain:strict]"
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
-        <Form onSubmit={editor.save} className="grow">
+        <Form onSubmit={onSave} className="grow">
           <SpotScroll style={LINES}>
-            <RemakeReason editor={editor} />
+            <RemakeReason />
             <Form onSubmit={onLineDone} className="">
-              <LineList editor={editor} />
+              <LineList />
             </Form>
-            <Terms editor={editor} />
-            <ForTheLab editor={editor} />
+            <Terms />
+            <ForTheLab />
           </SpotScroll>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
-            <Checkout editor={editor} sideBySide />
-            <SaveBar editor={editor} switchTo={switchTo} />
+            <Checkout sideBySide />
+            <SaveBar switchTo={switchTo} />
           </View>
         </Form>
       </ScrollView>

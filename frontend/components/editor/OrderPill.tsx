@@ -2,17 +2,17 @@ import { sumOf } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { useOpenEditor } from './editor-context';
 
 interface Props {
-  editor: Editor;
   onPress: () => void;
 }
 
-export function OrderPill({ editor, onPress }: Props): ReactElement {
+export function OrderPill({ onPress }: Props): ReactElement {
+  const editor = useOpenEditor();
   const { t } = useTranslation();
   const count = sumOf(editor.draft.lines.map((line) => line.qty));
   const total = useShopFormat().money(editor.figures.total);

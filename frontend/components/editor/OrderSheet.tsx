@@ -1,57 +1,56 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { Draft } from '../../utils/draft/draft';
 import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/Form';
 import { LabelValue } from '../ui/LabelValue';
 import { Checkout } from './Checkout';
+import { useOpenEditor } from './editor-context';
 import { LineList } from './LineList';
 import { ForTheLab, RemakeReason, Terms } from './OrderFields';
 import { SaveBar } from './SaveBar';
 import { SpotScroll } from './Spot';
 
+function Total(): ReactElement {
+  const { t } = useTranslation();
+  const total = useShopFormat().money(useOpenEditor().figures.total);
+  return <LabelValue strong tone="emerald" label={t('editor.total')} value={total} />;
+}
+
 interface Props {
-  editor: Editor;
+  title: string;
+  onSave: () => void;
   switchTo: (draft: Draft) => void;
   onClose: () => void;
 }
 
 /** The order in the phone layout, opened from the pill. */
-export function OrderSheet({ editor, switchTo, onClose }: Props): ReactElement {
-  const { t } = useTranslation();
-  const { money } = useShopFormat();
-  const { draft, figures } = editor;
+export function OrderSheet({ title, onSave, switchTo, onClose }: Props): ReactElement {
   return (
     <Dialog
-      title={draft.customer?.name ?? t('editor.order')}
+      title={title}
       onClose={onClose}
-      onSubmit={editor.save}
+      onSubmit={onSave}
       scroll={false}
       footer={
         <>
-          <LabelValue
-            strong
-            tone="emerald"
-            label={t('editor.total')}
-            value={money(figures.total)}
-          />
-          <SaveBar editor={editor} switchTo={switchTo} />
+          <Total />
+          <SaveBar switchTo={switchTo} />
         </>
       }
     >
       <SpotScroll style={{ flexShrink: 1 }}>
-        <RemakeReason editor={editor} />
+        <RemakeReason />
         <Form className="">
-          <LineList editor={editor} />
+          <LineList />
         </Form>
-        <Terms editor={editor} />
+        <Terms />
         <View className="border-t border-gray-200 bg-gray-50 px-4 py-3">
-          <Checkout editor={editor} />
+          <Checkout />
         </View>
-        <ForTheLab editor={editor} />
+        <ForTheLab />
       </SpotScroll>
     </Dialog>
   );

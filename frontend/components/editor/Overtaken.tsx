@@ -2,24 +2,23 @@ import { isOpen } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Editor } from '../../hooks/editor/useEditor';
 import { useOrder } from '../../hooks/orders';
 import { contentsOf } from '../../utils/draft/draft';
 import { changedParts, mergedWith } from '../../utils/draft/merge';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { useOpenEditor } from './editor-context';
 
 interface Props {
   began: Order;
-  editor: Editor;
   /** Shown while the edit's copy of the order is still the latest. */
   children: ReactNode;
 }
 
 /** Watches the order under an edit, and says so when another device has changed or closed it. */
-export function Overtaken({ began, editor, children }: Props): ReactNode {
+export function Overtaken({ began, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { draft, change, finish, pending } = editor;
+  const { draft, change, finish, pending } = useOpenEditor();
   const latest = useOrder(began.id).data ?? began;
   if (pending) return children;
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Editor } from '../../hooks/editor/useEditor';
@@ -8,49 +8,51 @@ import { SaveButton } from '../ui/SaveButton';
 import { SwitchField } from '../ui/SwitchField';
 import { AlreadySaved } from './AlreadySaved';
 import { Overtaken } from './Overtaken';
+import { useOpenEditor } from './editor-context';
 
-interface Props {
-  editor: Editor;
-  switchTo: (draft: Draft) => void;
+interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
+  /** null where the draft cannot be sold at once. */
+  sellNow: boolean | null;
 }
 
-/** Save, or in its place whatever must be settled before the draft can be saved. */
-export function SaveBar({ editor, switchTo }: Props): ReactElement {
+const SaveControls = memo(function SaveControls(props: ControlProps): ReactElement {
+  const { sellNow, pending, save, change } = props;
   const { t } = useTranslation();
-  const { draft, change, pending, savedAs } = editor;
-  if (savedAs) return <AlreadySaved orderId={savedAs} editor={editor} switchTo={switchTo} />;
-
-  const save = (
-    <SaveButton
-      icon="checkmark-circle"
-      tone={draft.deliver_now ? 'emerald' : 'blue'}
-      label={t(draft.deliver_now ? 'editor.saveSale' : 'editor.save')}
-      busy={pending}
-      onPress={editor.save}
-      className="grow"
-    />
+  return (
+    <View className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
+      {sellNow !== null && (
+        <SwitchField
+          label={t('editor.sellNow')}
+          value={sellNow}
+          onChange={(now) => change((draft) => withSellNow(draft, now))}
+          className="pt-0.5"
+        />
+      )}
+      <SaveButton
+        icon="checkmark-circle"
+        tone={sellNow ? 'emerald' : 'blue'}
+        label={t(sellNow ? 'editor.saveSale' : 'editor.save')}
+        busy={pending}
+        onPress={save}
+        className="grow"
+      />
+    </View>
   );
-  if (draft.editing) {
-    return (
-      <Overtaken began={draft.editing} editor={editor}>
-        {save}
-      </Overtaken>
-    );
-  }
+});
+
+/** Save, or in its place whatever must be settled before the draft can be saved. */
+export function SaveBar({ switchTo }: { switchTo: (draft: Draft) => void }): ReactElement {
+  const { t } = useTranslation();
+  const { draft, change, save, pending, savedAs } = useOpenEditor();
+  if (savedAs) return <AlreadySaved orderId={savedAs} switchTo={switchTo} />;
+
+  const sellNow = draft.editing || draft.remake ? null : draft.deliver_now;
+  const controls = <SaveControls {...{ sellNow, pending, save, change }} />;
+  if (draft.editing) return <Overtaken began={draft.editing}>{controls}</Overtaken>;
   return (
     <>
       {draft.unanswered && !pending && <Notice tone="amber" message={t('editor.unanswered')} />}
-      <View className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
-        {!draft.remake && (
-          <SwitchField
-            label={t('editor.sellNow')}
-            value={draft.deliver_now}
-            onChange={(now) => change(withSellNow(draft, now))}
-            className="pt-0.5"
-          />
-        )}
-        {save}
-      </View>
+      {controls}
     </>
   );
 }

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { DraftFigures } from '../../utils/draft/figures';
 import { LabelValue } from '../ui/LabelValue';
+
+const Figure = memo(LabelValue);
 
 interface Props {
   figures: DraftFigures;
@@ -19,28 +21,28 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   return (
     <View className={sideBySide ? 'flex-row gap-8' : 'gap-0.5'}>
       <View className={column}>
-        <LabelValue testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
-        <LabelValue
+        <Figure testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
+        <Figure
           testID="editor-discount"
           label={t('editor.discount')}
           value={discount ? `−${money(discount)}` : money(0)}
         />
-        <LabelValue
+        <Figure
           testID="editor-tax"
           label={t('editor.tax', { rate: figures.tax_rate.toLocaleString(locale) })}
           value={money(tax)}
         />
       </View>
       <View className={column}>
-        <LabelValue
+        <Figure
           strong
           testID="editor-total"
           tone="emerald"
           label={t('editor.total')}
           value={money(total)}
         />
-        <LabelValue testID="editor-paid" label={t('editor.paid')} value={money(paid)} />
-        <LabelValue
+        <Figure testID="editor-paid" label={t('editor.paid')} value={money(paid)} />
+        <Figure
           testID="editor-balance"
           tone={refund_due ? 'amber' : undefined}
           label={t(refund_due ? 'editor.refundDue' : 'editor.balance')}

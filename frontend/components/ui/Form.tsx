@@ -1,13 +1,6 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
+import { useLatest } from '../../hooks/useLatest';
 
 const Submit = createContext<(() => void) | undefined>(undefined);
 
@@ -25,11 +18,7 @@ interface Props {
 
 export function Form({ onSubmit, children, className = 'gap-4' }: Props): ReactElement {
   // One function for the form's life, or every keystroke would draw every field again.
-  const latest = useRef(onSubmit);
-  useLayoutEffect(() => {
-    latest.current = onSubmit;
-  });
-  const submit = useCallback(() => void latest.current?.(), []);
+  const submit = useLatest(onSubmit);
   return (
     <Submit value={onSubmit && submit}>
       <View className={className}>{children}</View>

@@ -8,6 +8,7 @@ import { checkDraft, figureFaults, type Faults } from '../../utils/draft/check';
 import type { ChangeDraft, Draft } from '../../utils/draft/draft';
 import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
 import { lineFor, withLine, type Sellable } from '../../utils/draft/lines';
+import { useLatest } from '../useLatest';
 import { useLanguage } from '../useLanguage';
 import { useShopFormat } from '../useShopFormat';
 import { noteStock } from './lookups';
@@ -65,12 +66,12 @@ export function useEditor(opened: Draft, onFault: (field: string) => void): Edit
 
   const { send, ...saving } = useDraftSave(draft, handle, explain);
 
-  function save(): void {
+  const save = useLatest(() => {
     const { request, faults } = check();
     setTriedToSave(true);
     if (request) send(request);
     else pointAt(Object.keys(faults)[0] ?? '');
-  }
+  });
 
   const add = useCallback(
     (goods: Sellable) => {

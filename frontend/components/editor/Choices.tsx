@@ -1,0 +1,55 @@
+import { useMemo, useState, type ReactElement, type RefObject } from 'react';
+import type { TextInput } from 'react-native';
+import { useLatest } from '../../hooks/useLatest';
+import { unitsByItem, type Sellable } from '../../utils/draft/lines';
+import { CustomerCard } from './CustomerCard';
+import { useOpenEditor } from './editor-context';
+import { GoodsPicker } from './GoodsPicker';
+import { lightOn, Spot } from './Spot';
+
+export const PARTY_FIELDS = ['customer_id', 'prescription_id', 'doctor_id'];
+
+interface Props {
+  goodsSearch: RefObject<TextInput | null>;
+  hasKeyboard: boolean;
+  onCustomer: () => void;
+  /** A service was added whose price has yet to be typed. */
+  onUnpriced: () => void;
+}
+
+/** Whom the order is for, and what can go on it. */
+export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Props): ReactElement {
+  const { draft, faults, spotlight, change, add } = useOpenEditor();
+  const [startsAtGoods] = useState(hasKeyboard && draft.customer !== null && !draft.remake);
+  const addGoods = useLatest((goods: Sellable) => {
+    add(goods);
+    if (goods.unit_price === null) onUnpriced();
+  });
+
+  // Through text, so that typing a price does not draw the item list again.
+  const unitsText = JSON.stringify(unitsByItem(draft.lines));
+  const units = useMemo(() => JSON.parse(unitsText) as Record<string, number>, [unitsText]);
+
+  return (
+    <>
+      <Spot light={lightOn(spotlight, ...PARTY_FIELDS)}>
+        <CustomerCard
+          customer={draft.customer}
+          prescriptionId={draft.prescription_id}
+          doctor={draft.doctor}
+          editing={draft.editing}
+          fixed={Boolean(draft.editing ?? draft.remake)}
+          missing={faults.customer_id !== undefined}
+          change={change}
+          onChosen={onCustomer}
+        />
+      </Spot>
+      <GoodsPicker
+        searchRef={goodsSearch}
+        autoFocus={startsAtGoods}
+        units={units}
+        onAdd={addGoods}
+      />
+    </>
+  );
+}
