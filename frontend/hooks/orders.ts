@@ -51,6 +51,13 @@ export function useOrderWrite<Input, Values extends FieldValues = FieldValues>(
   });
 }
 
-export function useMoveOrder(id: string, onDone?: () => void): Write<OrderStatus> {
-  return useOrderWrite({ send: (to: OrderStatus, key) => moveOrder(id, to, key), onDone });
+/** `onOver` runs once the move is made, or can no longer be because another device got there first. */
+export function useMoveOrder(id: string, onOver?: () => void): Write<OrderStatus> {
+  return useOrderWrite({
+    send: (to: OrderStatus, key) => moveOrder(id, to, key),
+    onDone: onOver,
+    onRefused({ code }) {
+      if (code === 'invalid_status') onOver?.();
+    },
+  });
 }

@@ -2,6 +2,11 @@ import { ORDER_SEGMENTS, type OrderSegment } from '@optical-shop/domain/order-st
 import type { OrderListQuery } from '@optical-shop/domain/order-requests';
 import type { Place } from './addresses';
 
+export interface InOrdersPlace {
+  place: Place<'orders'>;
+  setPlace: (change: Place<'orders'>) => void;
+}
+
 export type Shelf = OrderSegment | 'all';
 
 /** A report's row names days, a doctor or a customer, and means their orders of every status. */

@@ -21,7 +21,7 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, day } = useShopFormat();
   return (
-    <Card onPress={onPress} selected={selected} className="gap-1">
+    <Card onPress={onPress} selected={selected} className="gap-1" testID="order-card">
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useOrderList } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
 import { addresses } from '../../utils/addresses';
-import { filtersOf, shelfOf } from '../../utils/order-filters';
+import { filtersOf, shelfOf, type InOrdersPlace } from '../../utils/order-filters';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { OrderCard } from './OrderCard';
-import { OrderListControls, WHOLE_SHELF, type InOrdersPlace } from './OrderListControls';
+import { OrderListControls, WHOLE_SHELF } from './OrderListControls';
 
 export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
   const list = useOrderList(filtersOf(place));

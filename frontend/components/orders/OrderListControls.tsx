@@ -2,20 +2,16 @@ import { ORDER_SEGMENTS } from '@optical-shop/domain/order-status';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useCustomer } from '../../hooks/customers';
+import { useDoctor } from '../../hooks/doctors';
 import { useOrderCounts } from '../../hooks/orders';
-import { useSearchText } from '../../hooks/useSearchText';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { Place } from '../../utils/addresses';
-import { shelfOf, type Shelf } from '../../utils/order-filters';
+import { shelfOf, type InOrdersPlace, type Shelf } from '../../utils/order-filters';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
-import { SearchBar } from '../ui/SearchBar';
 import { Segments } from '../ui/Segments';
-
-export interface InOrdersPlace {
-  place: Place<'orders'>;
-  setPlace: (change: Place<'orders'>) => void;
-}
+import { OrderSearch } from './OrderSearch';
 
 /** Takes off the quick filters, which only pending orders have. */
 export const WHOLE_SHELF = { ready: undefined, due: undefined };
@@ -24,7 +20,6 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
   const { t } = useTranslation();
   const { day, locale } = useShopFormat();
   const counts = useOrderCounts().data;
-  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
   const [isPickingDays, setPickingDays] = useState(false);
   const shelf = shelfOf(place);
   const stay = (change: Place<'orders'>): void => setPlace({ ...change, segment: shelf });
@@ -52,19 +47,16 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
         }))}
       />
       <View className="gap-2 px-4 pt-3">
-        <SearchBar
-          label={t('orders.search')}
-          value={text}
-          onChange={setText}
-          onFilter={() => setPickingDays(true)}
-          filtered={days !== ''}
-        />
+        <OrderSearch place={place} setPlace={setPlace} onFilter={() => setPickingDays(true)} />
         <View className="flex-row flex-wrap gap-2">
           {shelf === 'pending' &&
             quickFilters.map(({ name, isOn, change }) => (
               <Chip
                 key={name}
-                label={[t(`orders.quick.${name}`), counts?.[name]].join(' ').trim()}
+                label={
+                  t(`orders.quick.${name}`) +
+                  (counts ? ` (${counts[name].toLocaleString(locale)})` : '')
+                }
                 selected={isOn}
                 onPress={() => stay({ ...WHOLE_SHELF, ...(isOn ? {} : change) })}
               />
@@ -77,18 +69,10 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
             />
           )}
           {place.doctor && (
-            <Chip
-              icon="medkit"
-              label={t('orders.oneDoctor')}
-              onRemove={() => stay({ doctor: undefined })}
-            />
+            <DoctorChip id={place.doctor} onRemove={() => stay({ doctor: undefined })} />
           )}
           {place.customer && (
-            <Chip
-              icon="person"
-              label={t('orders.oneCustomer')}
-              onRemove={() => stay({ customer: undefined })}
-            />
+            <CustomerChip id={place.customer} onRemove={() => stay({ customer: undefined })} />
           )}
         </View>
       </View>
@@ -102,4 +86,21 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
       )}
     </>
   );
+}
+
+interface PersonFilter {
+  id: string;
+  onRemove: () => void;
+}
+
+function DoctorChip({ id, onRemove }: PersonFilter): ReactElement {
+  const { t } = useTranslation();
+  const name = useDoctor(id).data?.name;
+  return <Chip icon="medkit" label={name ?? t('orders.oneDoctor')} onRemove={onRemove} />;
+}
+
+function CustomerChip({ id, onRemove }: PersonFilter): ReactElement {
+  const { t } = useTranslation();
+  const name = useCustomer(id).data?.name;
+  return <Chip icon="person" label={name ?? t('orders.oneCustomer')} onRemove={onRemove} />;
 }

@@ -8,7 +8,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 
-/** The prescription as the order keeps it, and whatever else the lab or a colleague should know. */
+/** What the lab or a colleague should know, besides the lines and the prescription. */
 export function WorkDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { day, locale } = useShopFormat();
@@ -17,7 +17,7 @@ export function WorkDetails({ order }: { order: Order }): ReactElement {
   const height = (mm: number | null): string | null =>
     mm === null ? null : `${mm.toLocaleString(locale)} mm`;
   const facts = [
-    [t('orders.prescription'), prescription ? day(prescription.date) : t('orders.noPrescription')],
+    [t('orders.prescription'), prescription ? null : t('orders.noPrescription')],
     [t('orders.doctor'), order.doctor_name],
     [t('orders.heights.right'), height(order.r_fitting_height)],
     [t('orders.heights.left'), height(order.l_fitting_height)],

@@ -45,6 +45,9 @@ export function MoneyDialog({
     note: '',
   });
   const [amount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
+  const [received, setReceived] = useState<number | null>(null);
+  const takesCash = kind === 'payment' && method === 'cash';
+  const change = takesCash && received && amount ? received - amount : NaN;
   const save = useOrderWrite({
     // An untouched date is left to the server, whose today counts even if this clock is wrong.
     send: (entry: MoneyEntry, key) =>
@@ -57,7 +60,8 @@ export function MoneyDialog({
     form,
     onAlreadySaved: onClose,
     onDone(_, entry) {
-      showToast(t(`payments.${kind}.saved`, { amount: money(entry.amount) }));
+      const saved = t(`payments.${kind}.saved`, { amount: money(entry.amount) });
+      showToast(change > 0 ? `${saved}. ${t('payments.change')}: ${money(change)}` : saved);
       onClose();
       onSaved?.();
     },
@@ -87,7 +91,7 @@ export function MoneyDialog({
       <FormMethod form={form} name="method" label={t('payments.method')} hideLabel />
       <View className="flex-row items-start gap-3">
         <FormAmount form={form} name="amount" label={t('payments.amount')} className="flex-1" />
-        {kind === 'payment' && method === 'cash' && <CashReceived amount={amount} />}
+        {takesCash && <CashReceived value={received} onChange={setReceived} change={change} />}
       </View>
       <Columns>
         <FormDay form={form} name="paid_at" label={t('payments.date')} max={openedOn} />
@@ -98,18 +102,21 @@ export function MoneyDialog({
   );
 }
 
-/** Works out the change. What was handed over is not saved. */
-function CashReceived({ amount }: { amount: number }): ReactElement {
+interface CashProps {
+  value: number | null;
+  onChange: (value: number | null) => void;
+  change: number;
+}
+
+/** What was handed over is not saved: it only gives the change. */
+function CashReceived({ change, ...field }: CashProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const [received, setReceived] = useState<number | null>(null);
-  const change = received && amount ? received - amount : NaN;
   return (
     <View className="flex-1 gap-1">
       <AmountField
         label={t('payments.received')}
-        value={received}
-        onChange={setReceived}
+        {...field}
         error={change < 0 ? t('payments.short', { amount: money(-change) }) : undefined}
       />
       {change >= 0 && (

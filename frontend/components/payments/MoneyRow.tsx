@@ -19,7 +19,7 @@ export function MoneyRow({ title, particulars, amount, isVoid, action }: Props):
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
-    <View className="flex-row items-center gap-2">
+    <View className="flex-row gap-3">
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text className="shrink">{title}</Text>
@@ -29,14 +29,16 @@ export function MoneyRow({ title, particulars, amount, isVoid, action }: Props):
           {particulars.filter(Boolean).join(' · ')}
         </Text>
       </View>
-      {action}
-      <Text
-        figure
-        tone={isVoid ? 'muted' : amount < 0 ? 'amber' : undefined}
-        style={isVoid && { textDecorationLine: 'line-through' }}
-      >
-        {money(amount)}
-      </Text>
+      <View className="items-end">
+        <Text
+          figure
+          tone={isVoid ? 'muted' : amount < 0 ? 'amber' : undefined}
+          style={isVoid && { textDecorationLine: 'line-through' }}
+        >
+          {money(amount)}
+        </Text>
+        {action}
+      </View>
     </View>
   );
 }

@@ -50,7 +50,9 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
               <SaveButton
                 quiet
                 kind="plain"
-                tone="red"
+                tone="gray"
+                icon="close-circle-outline"
+                className="-mb-2 -mr-3"
                 label={t('payments.void.action')}
                 accessibilityLabel={t('payments.void.title', { amount: money(payment.amount) })}
                 onPress={() => setVoiding(payment)}

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSearchText } from '../../hooks/useSearchText';
+import { meaningOf } from '../../services/api/codes';
+import { showFailure } from '../../services/toasts';
+import type { InOrdersPlace } from '../../utils/order-filters';
+import { ScanButton } from '../scanning/ScanButton';
+import { SearchBar } from '../ui/SearchBar';
+
+interface Props extends InOrdersPlace {
+  onFilter: () => void;
+}
+
+/** The search box. A lab ticket opens its order, whether the camera reads it or it is typed here. */
+export function OrderSearch({ place, setPlace, onFilter }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
+
+  // Any other text was a search, and stays one.
+  async function openIfTicket(code: string): Promise<void> {
+    if (!/\d$/.test(code)) return;
+    const meaning = await meaningOf(code);
+    if (meaning.kind !== 'order') return;
+    setText('');
+    setPlace({ id: meaning.orderId, q: undefined });
+  }
+
+  return (
+    <SearchBar
+      label={t('orders.search')}
+      value={text}
+      onChange={setText}
+      onSubmit={(typed) => openIfTicket(typed.trim()).catch(showFailure)}
+      onFilter={onFilter}
+      filtered={Boolean(place.from ?? place.to)}
+      trailing={<ScanButton onOrder={(id) => setPlace({ id })} />}
+    />
+  );
+}
