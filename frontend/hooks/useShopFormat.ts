@@ -1,9 +1,9 @@
-import { dayIn } from '@optical-shop/domain/days';
 import type { Language } from '@optical-shop/domain/messages';
 import { showAmount } from '@optical-shop/domain/money';
 import { useShop } from '../context/account';
 import { calendarLocale, deviceLocale } from '../services/language';
 import { useLanguage } from './useLanguage';
+import { useToday } from './useToday';
 
 export interface ShopFormat {
   money: (amount: number) => string;
@@ -15,7 +15,12 @@ export interface ShopFormat {
   locale: string;
 }
 
-function buildFormat(currency: string, timeZone: string, language: Language): ShopFormat {
+function buildFormat(
+  currency: string,
+  timeZone: string,
+  language: Language,
+  today: string,
+): ShopFormat {
   const locale = deviceLocale();
   const date = { day: 'numeric', month: 'short', year: 'numeric' } as const;
   const time = { hour: 'numeric', minute: '2-digit' } as const;
@@ -30,7 +35,7 @@ function buildFormat(currency: string, timeZone: string, language: Language): Sh
     money: (amount) => showAmount(amount, currency, locale),
     day: (day) => days.format(new Date(day)),
     instant: (instant) => instants.format(new Date(instant)),
-    today: () => dayIn(timeZone),
+    today: () => today,
     currency,
     locale,
   };
@@ -47,5 +52,5 @@ function formatFor(...settings: Parameters<typeof buildFormat>): ShopFormat {
 
 export function useShopFormat(): ShopFormat {
   const { currency, time_zone } = useShop();
-  return formatFor(currency, time_zone, useLanguage());
+  return formatFor(currency, time_zone, useLanguage(), useToday(time_zone));
 }
