@@ -3,7 +3,12 @@ import { anyText, text } from './fields';
 import { because } from './messages';
 
 const MOST_FACTS = 30;
-const fact = z.union([anyText(500), z.number(), z.boolean(), z.null()]);
+const plainFact = z.union([anyText(500), z.number(), z.boolean(), z.null()]);
+const fact = z.union([
+  plainFact,
+  z.array(plainFact).max(MOST_FACTS),
+  z.record(text(60), plainFact),
+]);
 
 export const newTicketSchema = z.object({
   subject: text(150),

@@ -73,7 +73,11 @@ function describe(ticket: TicketRow): string {
   return [
     `${ticket.id.slice(-SHORT_ID)}  ${ticket.status}  ${ticket.subject}`,
     `  From ${ticket.email} of ${ticket.shop}, ${ticket.created_at}`,
-    ...(facts.length > 0 ? [`  On ${facts.map((fact) => fact.join(' ')).join(', ')}`] : []),
+    ...(facts.length > 0
+      ? [
+          `  On ${facts.map(([name, fact]) => `${name} ${typeof fact === 'object' ? JSON.stringify(fact) : fact}`).join(', ')}`,
+        ]
+      : []),
     ...quoted('>', ticket.message),
     ...quoted('Reply:', ticket.reply),
   ]

@@ -65,16 +65,17 @@ const ITEMS: Aliases<'items'> = {
   brand: 'brand name, vendor, manufacturer, make, marca',
   cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, coste, costo',
   price:
-    'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis',
+    'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis, price *',
   quantity:
-    'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, inventory *, location *',
+    'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, in stock *, inventory *, location *',
   reorder_level:
-    'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, stock alert count *, reorder point *',
+    'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, low stock, stock alert count *, low stock *, reorder point *',
   active: 'activo',
 };
 
 /** Headers that a wildcard above would take, and that hold something else. */
-const NOT_STOCK = /^(inventory|location) (policy|tracker|value|id|code|name|item|type|status)\b/;
+const NOT_A_LOCATION =
+  /^(inventory|location|price) (policy|tracker|value|id|code|name|item|type|status|list|level|group|incl?|including|with|gross|vat|tax)\b/;
 
 /** `E-mail 1 - Value`, `Price (EUR)` and `firstName` become `e mail 1 value`, `price` and `first name`. */
 function headerWords(header: string): string {
@@ -106,7 +107,7 @@ const DICTIONARIES = { customers: dictionary(CUSTOMERS), items: dictionary(ITEMS
 export function meaningOf(kind: ImportKind, header: string): HeaderMeaning | undefined {
   const phrase = headerWords(header);
   const words = phrase.split(' ');
-  const withLocation = NOT_STOCK.test(phrase)
+  const withLocation = NOT_A_LOCATION.test(phrase)
     ? []
     : [3, 2, 1].map((count) => `${words.slice(0, count).join('')}*`);
   const spellings = [

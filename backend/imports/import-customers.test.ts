@@ -38,6 +38,12 @@ test('an address book: names apart, several phones, a birthday without a year', 
   ]);
 });
 
+test('Outlook’s ways of writing nothing are blank', async () => {
+  const file =
+    'First Name,Last Name,Home Phone,Mobile Phone,Birthday,Gender\nAna,Ruiz,2025550120,,0/0/00,Unspecified\n';
+  expect((await imported(file)).customers).toMatchObject([{ birth_date: null, gender: null }]);
+});
+
 test('a Polish shop’s file from Excel keeps its letters', async () => {
   const file = Buffer.from('Name;Phone\n\xa3ukasz \xafak;512345678\n', 'latin1');
   expect((await imported(file, {}, { country: 'PL' })).customers[0].name).toBe('Łukasz Żak');

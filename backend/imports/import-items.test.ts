@@ -69,6 +69,11 @@ test.each([
     2,
   ],
   [
+    'Loyverse',
+    'Handle,SKU,Name,Category,Cost,Track stock,Price [Main],In stock [Main],Low stock [Main]\nav,A1,Aviator – Gold,Frames,50.00,Y,120.00,4.000,2',
+    2,
+  ],
+  [
     'opensourcepos',
     'Id,Item Number,Item Name,Category,Supplier ID,Cost Price,Unit Price,Reorder Level,Description,location_Main\n,,Aviator – Gold,Frames,3,50.00,120.00,2.000,Light,4.000',
     2,

@@ -9,7 +9,8 @@ import { readDay } from './days';
 import type { Sheet } from './sheet';
 import { isBlank, type Cell, type TableRow } from './table';
 
-const NOTHING = /^(?:n\/?a|null|none|[-–—]+)$/i;
+/** Outlook writes a missing date as `0/0/00`, and a missing gender as `Unspecified`. */
+const NOTHING = /^(?:n\/?a|null|none|unspecified|[-–—]+|0+[/.-]0+[/.-]0+)$/i;
 const CELL_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 /** What keeps a spreadsheet from taking text for a number or a formula: `'+34…` and `="036…"`. */

@@ -6,8 +6,10 @@ import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from './lock-shop';
 import { replaceLogo } from './logo';
+import { refuseUnknownCountry } from './regions';
 
 export async function changeShop(scope: Scope, { logo, ...change }: ShopChange): Promise<Shop> {
+  if (change.country) refuseUnknownCountry(change.country);
   const before = await lockShop(scope);
   const after = { ...before, ...change };
   if (after.next_invoice_no < before.next_invoice_no) {

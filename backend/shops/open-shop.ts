@@ -4,6 +4,7 @@ import type { Db } from '../db/database';
 import type { Caller } from '../http/guard';
 import { Refusal } from '../http/refusal';
 import { replaceLogo } from './logo';
+import { refuseUnknownCountry } from './regions';
 
 export async function openShop(
   db: Db,
@@ -11,6 +12,7 @@ export async function openShop(
   { logo, ...details }: NewShop,
   created_at: string,
 ): Promise<Shop> {
+  refuseUnknownCountry(details.country);
   const shop = {
     tax_id: null,
     next_invoice_no: 1,

@@ -1,7 +1,8 @@
 import type { Language } from '@optical-shop/domain/messages';
 import { CURRENCIES } from '@optical-shop/domain/money';
 import type { Regions } from '@optical-shop/domain/shops';
-import { getCountries } from 'libphonenumber-js';
+import { getCountries, isSupportedCountry } from 'libphonenumber-js';
+import { invalidField } from '../http/refusal';
 
 const worded = new Map<Language, Regions>();
 
@@ -29,4 +30,9 @@ function wordRegions(language: Language): Regions {
       zone.replaceAll('_', ' '),
     ),
   };
+}
+
+/** Phones are read by the shop's country, so a slip such as UK for GB would hide every duplicate. */
+export function refuseUnknownCountry(code: string): void {
+  if (!isSupportedCountry(code)) throw invalidField('country', { key: 'unknown_country' });
 }

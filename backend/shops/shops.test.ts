@@ -175,3 +175,10 @@ describe('the logo', () => {
     fc.assert(unreadable, { seed: 1, numRuns: 2000 });
   });
 });
+
+test('a country that does not exist is refused', async () => {
+  const { status, body } = await (
+    await backend.openShop()
+  ).patch('/shops/current', { country: 'UK' });
+  expect([status, Object.keys(body.fields)]).toEqual([422, ['country']]);
+});
