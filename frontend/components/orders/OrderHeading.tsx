@@ -33,14 +33,14 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
           </Text>
         )}
       </View>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <Pressable
           role="link"
           onPress={() => go(addresses.customers({ id: order.customer_id }))}
-          className="min-h-11 flex-1 flex-row items-center gap-3 rounded-lg active:bg-gray-100"
+          className="min-h-11 shrink grow flex-row items-center gap-3 rounded-lg active:bg-gray-100"
         >
           <Avatar name={order.customer_name} />
-          <View className="flex-1">
+          <View className="shrink">
             <Text variant="row" tone="blue">
               {order.customer_name}
             </Text>
@@ -62,7 +62,7 @@ function Owed({ order }: { order: Order }): ReactElement {
   const isRefund = order.refund_due > 0;
   const amount = order.balance + order.refund_due;
   return (
-    <View accessible testID="order-owed" className="items-end">
+    <View accessible testID="order-owed" className="ml-auto items-end">
       <Text variant="caption" tone="muted">
         {t(isRefund ? 'orders.refundDue' : 'orders.balance')}
       </Text>

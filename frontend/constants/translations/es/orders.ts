@@ -17,7 +17,7 @@ export const orders: typeof english = {
     due_today: 'Para hoy',
     overdue: 'Atrasados',
   },
-  search: 'Número, nombre o teléfono',
+  search: 'N.º, nombre o teléfono',
   searchAll: 'Buscar en todos los pedidos',
   oneDoctor: 'Un médico',
   oneCustomer: 'Un cliente',
