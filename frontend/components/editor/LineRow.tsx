@@ -21,6 +21,9 @@ import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
 import { Spot } from './Spot';
 
+/** A browser then skips the lines that are scrolled out of view. */
+const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_103px] web:[content-visibility:auto]';
+
 interface EyeProps extends Pick<DraftLine, 'eye'> {
   name: string;
   set: (changes: Partial<DraftLine>) => void;
@@ -79,7 +82,11 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   );
 
   return (
-    <Spot light={light} testID="order-line" className="border-b border-gray-200 px-4 pb-2.5">
+    <Spot
+      light={light}
+      testID="order-line"
+      className={`border-b border-gray-200 px-4 pb-2 pt-0.5 ${PAINTED_IN_VIEW}`}
+    >
       <View className="flex-row items-center gap-2">
         <Text variant="row" className="flex-1 py-1">
           {name}
