@@ -82,15 +82,28 @@ export type PrescriptionEntry = PrescriptionValues & { doctor_id: string | null 
 
 const NOTHING_ENTERED = { ...BLANK_REFRACTION, expires_on: null, doctor_id: null, notes: null };
 
-/** A whole prescription, with every blank as null and the PD settled. */
-export const newPrescriptionSchema = entryFields.transform((typed, context): PrescriptionEntry => {
+function withBlanks(typed: z.output<typeof entryFields>): PrescriptionEntry {
   const given = Object.entries(typed).filter(([, value]) => value !== undefined);
-  const entry = { ...NOTHING_ENTERED, date: typed.date, ...Object.fromEntries(given) };
-  for (const [field, key] of contradictions(entry)) {
-    context.addIssue({ code: 'custom', path: [field], ...because(key) });
-  }
-  return { ...entry, ...settledPd(entry) };
-});
+  return { ...NOTHING_ENTERED, date: typed.date, ...Object.fromEntries(given) };
+}
+
+/** A whole prescription, with every blank as null and the PD settled. */
+export const newPrescriptionSchema = entryFields
+  .superRefine(
+    (typed, context) => {
+      const entry = withBlanks(typed);
+      // Figures are compared only once each is sound, but a missing one is pointed out at once.
+      const compared = context.issues.length === 0 ? contradictions(entry) : [];
+      for (const [broken, field, key] of [...compared, ...omissions(entry)]) {
+        if (broken) context.addIssue({ code: 'custom', path: [field], ...because(key) });
+      }
+    },
+    { when: ({ issues }) => issues.every(({ path }) => path?.length) },
+  )
+  .transform((typed): PrescriptionEntry => {
+    const entry = withBlanks(typed);
+    return { ...entry, ...settledPd(entry) };
+  });
 
 type Pds = Pick<Refraction, 'r_pd' | 'l_pd' | 'pd'>;
 const isWholePd = (figure: number | null): figure is number => figure !== null && figure > 40;
@@ -102,10 +115,12 @@ function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
   return { r_pd, l_pd, pd: r_pd !== null && l_pd !== null ? r_pd + l_pd : pd };
 }
 
-function contradictions(entry: PrescriptionEntry): [keyof PrescriptionEntry, MessageKey][] {
+type Rule = [broken: boolean, field: keyof PrescriptionEntry, complaint: MessageKey];
+
+function contradictions(entry: PrescriptionEntry): Rule[] {
   const { r_pd, l_pd, pd } = entry;
   const mixesPds = r_pd !== null && l_pd !== null && r_pd !== l_pd && [r_pd, l_pd].some(isWholePd);
-  const rules: [boolean, keyof PrescriptionEntry, MessageKey][] = [
+  return [
     [SIDES.every((side) => isEyeBlank(entry, side)), 'r_sph', 'both_eyes_blank'],
     [mixesPds, isWholePd(r_pd) ? 'l_pd' : 'r_pd', 'pd_given_twice'],
     [pd !== null && pd !== settledPd(entry).pd, 'pd', 'pd_not_the_sum'],
@@ -115,14 +130,16 @@ function contradictions(entry: PrescriptionEntry): [keyof PrescriptionEntry, Mes
       'expiry_before_date',
     ],
   ];
-  for (const side of SIDES) {
+}
+
+function omissions(entry: PrescriptionEntry): Rule[] {
+  return SIDES.flatMap((side): Rule[] => {
     const [prism, base] = [entry[`${side}_prism`], entry[`${side}_base`]];
     const lacksAxis = Boolean(entry[`${side}_cyl`]) && entry[`${side}_axis`] === null;
-    rules.push(
+    return [
       [lacksAxis, `${side}_axis`, 'axis_required'],
       [Boolean(prism) && base === null, `${side}_base`, 'base_required'],
       [prism === null && base !== null, `${side}_prism`, 'prism_required'],
-    );
-  }
-  return rules.filter(([broken]) => broken).map(([, field, key]) => [field, key]);
+    ];
+  });
 }

@@ -89,6 +89,31 @@ test('an error goes once another box settles it', async ({ page, owner }) => {
   await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'false');
 });
 
+for (const width of [390, 1280]) {
+  test(`at ${width} wide, every error shows at once under its eye and names its box`, async ({
+    page,
+    owner,
+  }) => {
+    await page.setViewportSize({ width, height: 844 });
+    await openForm(page, owner, await addCustomer(owner));
+    for (const [part, figure] of Object.entries({ SPH: '-1,3', CYL: '-1', ADD: '5', PD: '10' })) {
+      await box(page, `Right ${part}`).fill(figure);
+    }
+    await box(page, 'Right PD').press('Enter');
+    const errors = page.getByRole('dialog').getByRole('alert');
+    await expect(errors).toContainText([
+      'Right SPH: Use steps of 0.25',
+      'Right AXIS: AXIS is required',
+      'Right ADD: Must be from 0 to 4',
+      'Right PD: Use 20 to 40',
+    ]);
+    await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
+    for (const error of await errors.all()) {
+      expect((await error.boundingBox()).width).toBeGreaterThan(300);
+    }
+  });
+}
+
 test('it shows transposed and as near powers, and prints as written', async ({ page, owner }) => {
   const customer = await addCustomer(owner, { name: '<b>Ann</b>' });
   await addPrescription(owner, customer, { r_sph: -3, r_cyl: 2, r_axis: 30, r_add: 1.5 });

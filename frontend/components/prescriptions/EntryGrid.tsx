@@ -6,6 +6,7 @@ import { EYE_PARTS } from '../../utils/prescription-cells';
 import { stepFigure, stepOf, type PrescriptionForm } from '../../utils/prescription-form';
 import { Text } from '../ui/Text';
 import { FigureBox } from './FigureBox';
+import { FigureErrors } from './FigureErrors';
 import { PadKey } from './PadKey';
 
 type EyePart = (typeof EYE_PARTS)[number];
@@ -46,6 +47,13 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
       />
     ));
 
+  const errors = (side: Side): ReactElement => (
+    <FigureErrors
+      form={form}
+      boxes={EYE_PARTS.map((part) => [`${side}_${part}`, nameOf(side, part)])}
+    />
+  );
+
   function stepKeys(side: Side, part: EyePart, caption: string): ReactElement {
     const name = `${side}_${part}` as const;
     const [label, step] = [nameOf(side, part), stepOf(name)];
@@ -83,6 +91,7 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
                 {boxes(side, EYE_PARTS.slice(0, 2))}
               </View>
               <View className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(2))}</View>
+              {errors(side)}
             </View>
           );
         })}
@@ -100,11 +109,14 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
         ))}
       </View>
       {SIDES.map((side) => (
-        <View key={side} className="flex-row items-start gap-2">
-          <Text variant="row" className="w-20 py-3">
-            {t(`prescriptions.eyes.${side}`)}
-          </Text>
-          {boxes(side, EYE_PARTS)}
+        <View key={side} className="gap-1">
+          <View className="flex-row items-start gap-2">
+            <Text variant="row" className="w-20 py-3">
+              {t(`prescriptions.eyes.${side}`)}
+            </Text>
+            {boxes(side, EYE_PARTS)}
+          </View>
+          <View className="gap-1 pl-[88px]">{errors(side)}</View>
         </View>
       ))}
       <View className="flex-row items-start justify-between gap-2">

@@ -74,6 +74,7 @@ export function FigureBox({ form, name, onPaste, ...look }: Props): ReactElement
       autoCorrect={false}
       value={text}
       error={fieldState.error?.message}
+      hideError
       onChange={retype}
       onBlur={leave}
       onKeyPress={(event) => {

@@ -8,6 +8,7 @@ import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormSelect } from '../ui/form-fields';
 import { FigureBox } from './FigureBox';
+import { FigureErrors } from './FigureErrors';
 
 const FOLDED = ['r_prism', 'r_base', 'l_prism', 'l_base', 'pd', 'near_pd', 'expires_on'] as const;
 
@@ -55,14 +56,32 @@ export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement
           </View>
         ))}
       </Columns>
+      <FigureErrors
+        form={form}
+        boxes={SIDES.map((side) => [`${side}_prism`, t(`prescriptions.prism.${side}`)])}
+      />
       <Columns>
-        <View className="flex-row items-start gap-2">
-          <FigureBox form={form} name="pd" label={t('prescriptions.wholePd')} className="flex-1" />
-          <FigureBox
+        <View className="gap-1">
+          <View className="flex-row items-start gap-2">
+            <FigureBox
+              form={form}
+              name="pd"
+              label={t('prescriptions.wholePd')}
+              className="flex-1"
+            />
+            <FigureBox
+              form={form}
+              name="near_pd"
+              label={t('prescriptions.nearPd')}
+              className="flex-1"
+            />
+          </View>
+          <FigureErrors
             form={form}
-            name="near_pd"
-            label={t('prescriptions.nearPd')}
-            className="flex-1"
+            boxes={[
+              ['pd', t('prescriptions.wholePd')],
+              ['near_pd', t('prescriptions.nearPd')],
+            ]}
           />
         </View>
         <FormDay form={form} name="expires_on" label={t('prescriptions.expiry')} clearable />

@@ -14,15 +14,28 @@ export interface FieldLook {
 
 interface Props extends FieldLook {
   focused?: boolean;
+  hideError?: boolean;
   /** For controls that draw their own borders. */
   bare?: boolean;
   children: ReactNode;
+}
+
+export function FieldError({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View role="alert" className="flex-row gap-1">
+      <Icon name="alert-circle" size={18} tone="red" />
+      <Text variant="small" tone="red" className="flex-1">
+        {children}
+      </Text>
+    </View>
+  );
 }
 
 export function FieldFrame({
   label,
   hideLabel,
   error,
+  hideError,
   hint,
   className = '',
   focused,
@@ -40,13 +53,8 @@ export function FieldFrame({
         </Text>
       )}
       {bare ? children : <View className={box}>{children}</View>}
-      {error ? (
-        <View role="alert" className="flex-row gap-1">
-          <Icon name="alert-circle" size={18} tone="red" />
-          <Text variant="small" tone="red" className="flex-1">
-            {error}
-          </Text>
-        </View>
+      {error && !hideError ? (
+        <FieldError>{error}</FieldError>
       ) : hint ? (
         <Text variant="caption" tone="muted">
           {hint}

@@ -5,6 +5,8 @@ import { FieldFrame, type FieldLook } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
 
 export interface TextFieldLook extends FieldLook, Omit<TextInputProps, 'value' | 'onChange'> {
+  /** The box is marked, and its message is shown elsewhere. */
+  hideError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
@@ -19,6 +21,7 @@ export function TextField({
   label,
   hideLabel,
   error,
+  hideError,
   hint,
   className,
   value,
@@ -32,7 +35,7 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const submit = useSubmitOnEnter();
   return (
-    <FieldFrame {...{ label, hideLabel, error, hint, className, focused }}>
+    <FieldFrame {...{ label, hideLabel, error, hideError, hint, className, focused }}>
       {leading}
       <TextInput
         aria-label={label}
