@@ -13,6 +13,7 @@ import { LabelValue } from '../ui/LabelValue';
 import { Text } from '../ui/Text';
 import { ContactButtons } from './ContactButtons';
 import { CustomerFormDialog } from './CustomerFormDialog';
+import { EditButton } from './EditButton';
 import { PersonLine } from './PersonLine';
 
 function ageOn(today: string, born: string): number {
@@ -46,12 +47,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
         tone={active ? 'blue' : 'gray'}
         detail={holder ? t('customers.phoneOf', { phone, name: holder.name }) : phone}
       >
-        <Button
-          kind="outline"
-          icon="pencil"
-          label={t('common.edit')}
-          onPress={() => setDialog('edit')}
-        />
+        <EditButton onPress={() => setDialog('edit')} />
       </PersonLine>
       {eye_test_due !== null && eye_test_due <= today() && (
         <Badge tone="amber" label={t('customers.eyeTestDue')} />

@@ -8,11 +8,11 @@ import { afterWrite } from '../../hooks/topics';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { patchDoctor, removeDoctor } from '../../services/api/doctors';
 import { ContactButtons } from '../customers/ContactButtons';
+import { EditButton } from '../customers/EditButton';
 import { PersonLine } from '../customers/PersonLine';
 import { RecentOrders } from '../customers/RecentOrders';
 import { RetireButton } from '../customers/RetireButton';
 import { Page } from '../shared/Page';
-import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { Loaded } from '../ui/Loaded';
@@ -49,13 +49,7 @@ export function DoctorDetail({
         {!active && retire}
         <Card className="gap-3">
           <PersonLine heading name={name} detail={clinic} tone={active ? 'violet' : 'gray'}>
-            <Button
-              kind="outline"
-              tone="violet"
-              icon="pencil"
-              label={t('common.edit')}
-              onPress={() => setEditing(true)}
-            />
+            <EditButton tone="violet" onPress={() => setEditing(true)} />
           </PersonLine>
           {phone && <ContactButtons phone={phone} />}
           <View className="gap-1">

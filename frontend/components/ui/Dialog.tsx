@@ -102,7 +102,7 @@ export function Dialog({
               style={{ paddingBottom: sheet ? insets.bottom : 0 }}
             >
               <View className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
-                <Text variant="heading" heading className="flex-1">
+                <Text variant="heading" heading numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={requestClose} />

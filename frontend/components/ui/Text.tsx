@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Text as PlainText, type TextProps } from 'react-native';
+import { Children, type ReactElement } from 'react';
+import { Platform, Text as PlainText, type TextProps } from 'react-native';
 import { fonts, inkOf, type InkTone } from '../../constants/theme';
 
 const VARIANTS = {
@@ -13,6 +13,11 @@ const VARIANTS = {
 
 // Otherwise a browser moves an Arabic name to the right edge of its row.
 const LEFT_TO_RIGHT: object = { dir: 'ltr' };
+
+// A browser keeps a box as wide as its longest word, where a device breaks the word. Only long
+// words may give way, so that amounts and labels stay whole in a tight row.
+const LONG_WORD = /\p{L}\S{13,40}\p{L}/u;
+const BREAKABLE: object = { overflowWrap: 'anywhere' };
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
@@ -32,11 +37,13 @@ export function Text({
   style,
   ...text
 }: Props): ReactElement {
+  const breaks = Platform.OS === 'web' && LONG_WORD.test(Children.toArray(text.children).join(''));
   const look = {
     ...VARIANTS[variant],
     color: inkOf(tone),
     ...(weight && { fontFamily: fonts[weight] }),
     ...(figure && { fontVariant: ['tabular-nums' as const] }),
+    ...(breaks && BREAKABLE),
   };
   return (
     <PlainText
