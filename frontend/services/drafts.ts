@@ -7,7 +7,3 @@ export function readDraft<Draft>(name: string): Promise<Draft | undefined> {
 export function saveDraft(name: string, draft: unknown): Promise<void> {
   return userStorage.setItem(`draft.${name}`, JSON.stringify(draft));
 }
-
-export function dropDraft(name: string): Promise<void> {
-  return userStorage.removeItem(`draft.${name}`);
-}
