@@ -1,9 +1,15 @@
 const { join } = require('node:path');
 
+const SOURCES = '\\.[jt]sx?$';
+
 function projectFor(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [babel, options] = preset.transform[SOURCES];
+  // Compiled as it is for a device, where components are memoised.
+  const caller = { ...options.caller, supportsReactCompiler: true };
   return {
     ...preset,
+    transform: { ...preset.transform, [SOURCES]: [babel, { ...options, caller }] },
     cacheDirectory: join(__dirname, '../.cache/jest'),
     testEnvironment: '<rootDir>/testing/environment.js',
     setupFilesAfterEnv: ['<rootDir>/testing/device.tsx', '<rootDir>/testing/lifecycle.ts'],

@@ -9,16 +9,17 @@ import { TextField } from '../ui/TextField';
 export function ServerChoice(): ReactElement {
   const { t } = useTranslation();
   const [typed, setTyped] = useState<string | null>(null);
+  const [address, setAddress] = useState(serverAddress);
   const [unreadable, setUnreadable] = useState(false);
   const close = (): void => setTyped(null);
 
   async function save(): Promise<void> {
     const accepted = await setServerAddress(typed ?? '');
     setUnreadable(!accepted);
+    setAddress(serverAddress());
     if (accepted) close();
   }
 
-  const address = serverAddress();
   return (
     <>
       <Button
