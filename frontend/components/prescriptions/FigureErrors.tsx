@@ -11,6 +11,7 @@ interface Props {
 
 /** A figure's box is too narrow for a sentence, so its error stands under the whole row. */
 export function FigureErrors({ form, boxes }: Props): ReactElement {
+  'use no memo'; // react-hook-form changes its state in place.
   const { errors } = useFormState({ control: form.control });
   return (
     <>

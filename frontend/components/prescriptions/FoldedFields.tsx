@@ -14,6 +14,7 @@ const FOLDED = ['r_prism', 'r_base', 'l_prism', 'l_base', 'pd', 'near_pd', 'expi
 
 /** What few prescriptions have. It opens by itself to show a value or an error. */
 export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement {
+  'use no memo'; // react-hook-form changes its state in place.
   const { t } = useTranslation();
   const values = useWatch({ control: form.control, name: FOLDED });
   const { errors } = useFormState({ control: form.control });

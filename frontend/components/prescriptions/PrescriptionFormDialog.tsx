@@ -49,6 +49,7 @@ export function PrescriptionFormDialog({
   onSaved,
   onClose,
 }: Props): ReactElement {
+  'use no memo'; // react-hook-form changes its state in place.
   const { t } = useTranslation();
   const { today } = useShopFormat();
   const dayFirst = !MONTH_FIRST_COUNTRIES.includes(useShop().country);

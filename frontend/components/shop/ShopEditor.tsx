@@ -18,6 +18,7 @@ import { SaveButton } from '../ui/SaveButton';
 import { ShopFields } from './ShopFields';
 
 export function ShopEditor(): ReactElement {
+  'use no memo'; // react-hook-form changes its state in place.
   const { t } = useTranslation();
   const go = useGo();
   const shop = useShop();

@@ -25,6 +25,7 @@ export function FormDialog<Values extends FieldValues, Checked>({
   tone,
   ...dialog
 }: Props<Values, Checked>): ReactElement {
+  'use no memo'; // react-hook-form changes its state in place.
   const online = useOnline();
   const { dirtyFields } = useFormState({ control: form.control });
   const submit = (): void => void form.handleSubmit((values) => onSubmit(values))();
