@@ -34,7 +34,8 @@ const FIGURE = /^([+-]?) ?(\d+[.,]?\d*|[.,]\d+) ?(?:d[sc]?|°|δ|∆|mm)?$/;
 export function readFigure(kind: FigureKind, typed: string): number {
   const text = plainNotation(typed).trim();
   if ((kind === 'sph' || kind === 'cyl') && ZERO_WORDS.test(text)) return 0;
-  const [, sign, digits] = FIGURE.exec(kind === 'axis' ? text.replace(/^[x×@]\s*/, '') : text) ?? [];
+  const [, sign, digits] =
+    FIGURE.exec(kind === 'axis' ? text.replace(/^[x×@]\s*/, '') : text) ?? [];
   if (digits === undefined) return NaN;
 
   const size = Number(digits.replace(',', '.')) / impliedDivisor(kind, digits);
