@@ -56,7 +56,7 @@ async function workTill(till, seed, shop, effects) {
     const accepted = answers.filter(({ status }) => status < 300).map(({ body }) => body);
     if (accepted.length === 0) continue;
     for (const body of accepted) expect(body).toEqual(accepted[0]);
-    effects[kind] = (effects[kind] ?? 0) + 1;
+    effects[kind]++;
     if (kind !== 'delivery') shop.orders.set(accepted[0].id, accepted[0]);
   }
 }
@@ -69,7 +69,16 @@ test.each([1, 2])(
     for (const price of [1005, 2999, 10075, 850])
       items.push(await addItem(owner, { price, quantity: 30 }));
     const shop = { customer: await addCustomer(owner), items, orders: new Map() };
-    const effects = {};
+    const effects = {
+      order: 0,
+      edit: 0,
+      move: 0,
+      payment: 0,
+      refund: 0,
+      void: 0,
+      return: 0,
+      delivery: 0,
+    };
     await Promise.all(
       Array.from({ length: TILLS }, async (_, till) =>
         workTill(await backend.addMember(owner.shop, 'owner'), seed * 100 + till, shop, effects),
