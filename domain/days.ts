@@ -18,6 +18,15 @@ export function dayIn(timeZone: string, instant: Date = new Date()): string {
   return `${year}-${month}-${day}`;
 }
 
+let known = { at: '', day: '' };
+
+/** The same, for callers that ask all the time. A day only ever begins on a whole minute. */
+export function todayIn(timeZone: string, now: Date = new Date()): string {
+  const at = `${timeZone} ${Math.floor(now.getTime() / 60_000)}`;
+  if (known.at !== at) known = { at, day: dayIn(timeZone, now) };
+  return known.day;
+}
+
 export function isTimeZone(name: string): boolean {
   try {
     new Intl.DateTimeFormat('en-US', { timeZone: name });

@@ -52,6 +52,7 @@ function isWellGrouped(whole: string): boolean {
 
 /** Arabic, Persian, Devanagari and Bengali keypads type digits of their own. */
 export function latinDigits(text: string): string {
+  if (!/[٠-৯]/.test(text)) return text;
   return text
     .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
     .replace(/[०-९০-৯]/g, (digit) => String((digit.charCodeAt(0) % 16) - 6))

@@ -2,7 +2,6 @@ import { z } from 'zod';
 import { anyText, day, id, optional } from './fields';
 import { because, type MessageKey } from './messages';
 import {
-  BLANK_REFRACTION,
   isEyeBlank,
   PRISM_BASES,
   SIDES,
@@ -28,7 +27,7 @@ function inRange(kind: FigureKind): z.ZodNumber {
   const limits = { least: signed(least).replace('-', '−'), most: signed(most) };
   // Tenths are not exact in binary, so the steps are counted in hundredths.
   const isOnStep = (value: number): boolean =>
-    Number(value.toFixed(2)) === value && Math.round(value * 100) % (step * 100) === 0;
+    Math.round(value * 100) / 100 === value && Math.round(value * 100) % (step * 100) === 0;
   return z
     .number()
     .refine((value) => value >= least && value <= most, because('figure_out_of_range', limits))
@@ -80,11 +79,13 @@ export const prescriptionChangeSchema = entryFields.partial();
 export type PrescriptionChange = z.output<typeof prescriptionChangeSchema>;
 export type PrescriptionEntry = PrescriptionValues & { doctor_id: string | null };
 
-const NOTHING_ENTERED = { ...BLANK_REFRACTION, expires_on: null, doctor_id: null, notes: null };
+const FIELDS = entryFields.keyof().options;
+const NOTHING_ENTERED = Object.fromEntries(FIELDS.map((field) => [field, null]));
 
 function withBlanks(typed: z.output<typeof entryFields>): PrescriptionEntry {
-  const given = Object.entries(typed).filter(([, value]) => value !== undefined);
-  return { ...NOTHING_ENTERED, date: typed.date, ...Object.fromEntries(given) };
+  const entry: Record<string, unknown> = { ...NOTHING_ENTERED };
+  for (const field of FIELDS) entry[field] = typed[field] ?? null;
+  return entry as PrescriptionEntry;
 }
 
 /** A whole prescription, with every blank as null and the PD settled. */
@@ -102,7 +103,7 @@ export const newPrescriptionSchema = entryFields
   )
   .transform((typed): PrescriptionEntry => {
     const entry = withBlanks(typed);
-    return { ...entry, ...settledPd(entry) };
+    return Object.assign(entry, settledPd(entry));
   });
 
 type Pds = Pick<Refraction, 'r_pd' | 'l_pd' | 'pd'>;

@@ -27,8 +27,9 @@ export function phoneKeys(phone: string, country: string): PhoneKeys {
   if (!number?.isPossible()) return { key: typed, spellings: typed };
 
   // A number outside the known ranges is formatted without its trunk zero.
-  const national = digitsOf(number.formatNational());
-  const dialled = number.isValid() || number.countryCallingCode === '1' ? '' : `0${national}`;
+  const hasTrunkZero = number.countryCallingCode !== '1';
+  const national = hasTrunkZero ? digitsOf(number.formatNational()) : '';
+  const dialled = hasTrunkZero && !number.isValid() ? `0${national}` : '';
   const all = [...new Set([digitsOf(number.number), national, dialled, typed])];
   const longest = all.filter((one) => !all.some((other) => other !== one && other.includes(one)));
   return { key: number.number, spellings: longest.join(' ') };

@@ -31,12 +31,16 @@ export function customerRow(
 ): CustomerRow {
   const { name, phone, contact_id = null } = fields;
   const { email = null, birth_date = null, gender = null, notes = null } = fields;
+  // Not led by a spread: Node 20 would give each row a shape of its own, which slows an import.
   return {
-    ...entry,
-    ...keyedColumns(name, { phone, contact_id }, country),
-    ...{ email, birth_date, gender, notes },
+    email,
+    birth_date,
+    gender,
+    notes,
     eye_test_due: null,
     active: 1,
     updated_at: entry.created_at,
+    ...entry,
+    ...keyedColumns(name, { phone, contact_id }, country),
   };
 }

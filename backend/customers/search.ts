@@ -3,6 +3,9 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 import { holdsWords } from '../db/searching';
 import { digitsSought } from './phones';
 
+/** Digits in groups can only be a phone, and each further meaning costs a scan. */
+const SPACED_PHONE = /\d[\s)]+\d/;
+
 function looksLikePhone(text: string): boolean {
   return /^[\d\s()+./‐-―-]+$/.test(text) && /\d/.test(text);
 }
@@ -12,7 +15,8 @@ export function personMatches(column: string, query: string, country: string): E
   const folded = foldText(query);
   const tests = (looksLikePhone(folded) ? [folded] : searchWords(query)).map((word) => {
     // As typed too, since a name or a registration number may hold "24/7" or "12-345".
-    const meanings = looksLikePhone(word) ? [...digitsSought(word, country), word] : [word];
+    const digits = looksLikePhone(word) ? digitsSought(word, country) : [];
+    const meanings = SPACED_PHONE.test(word) ? digits : [...digits, word];
     const each = [...new Set(meanings)].map((meaning) => holdsWords(column, [meaning]));
     return sql`(${sql.join(each, sql` or `)})`;
   });

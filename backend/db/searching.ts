@@ -14,5 +14,6 @@ export function holdsWords(column: string, words: readonly string[]): Expression
 
 /** Folding can lengthen text many times over, and PostgreSQL limits the size of an index entry. */
 export function foldedKey(text: string, longest = 300): string {
-  return [...foldText(text)].slice(0, longest).join('');
+  const folded = foldText(text);
+  return folded.length <= longest ? folded : [...folded].slice(0, longest).join('');
 }

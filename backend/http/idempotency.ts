@@ -44,11 +44,11 @@ export async function onlyOnce(
   const route = [request.routeOptions.url, ...Object.values(request.params as object)];
   const claim = { user_id: user.id, path: route.join(' '), key };
   const request_hash = hashOf(request);
-  const { numAffectedRows } = await claimKey(db, { ...claim, request_hash, created_at: now });
+  const { numAffectedRows } = await claimKey(db, { request_hash, created_at: now, ...claim });
 
   if (numAffectedRows) {
     const answer = await write();
-    await keepAnswer(db, { ...claim, answer: JSON.stringify(answer ?? null) });
+    await keepAnswer(db, { answer: JSON.stringify(answer ?? null), ...claim });
     return answer;
   }
 

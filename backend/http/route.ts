@@ -1,4 +1,4 @@
-import { dayIn } from '@optical-shop/domain/days';
+import { todayIn } from '@optical-shop/domain/days';
 import { languageOf, type Language } from '@optical-shop/domain/messages';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
 import type { z } from 'zod';
@@ -103,11 +103,11 @@ export function shopRoute<Params, Query, Body, Answer = void, Prepared = undefin
     const prepared = (await route.prepare?.(whose, call)) as Prepared;
     const tasks: (() => Promise<void>)[] = [];
     const run = (db: Db): Promise<unknown> =>
-      route.run({ ...whose, db }, { ...call, prepared, afterCommit: (task) => tasks.push(task) });
+      route.run({ db, ...whose }, { prepared, afterCommit: (task) => tasks.push(task), ...call });
 
     const { database } = services;
     if (route.method === 'GET') return route.snapshot ? database.snapshot(run) : run(database.db);
-    const answer = await database.write((db) => onlyOnce({ ...whose, db }, request, () => run(db)));
+    const answer = await database.write((db) => onlyOnce({ db, ...whose }, request, () => run(db)));
     for (const task of tasks) await task();
     return answer;
   }
@@ -122,5 +122,5 @@ function whoseRequest(
   const { shop, role } = membership;
   const now = new Date();
   const user = { id: user_id, email, role };
-  return { shop, user, now: now.toISOString(), today: dayIn(shop.time_zone, now), language };
+  return { shop, user, now: now.toISOString(), today: todayIn(shop.time_zone, now), language };
 }

@@ -75,15 +75,14 @@ function readCustomer(row: RowReader): Entry | undefined {
     fields,
     shop.country,
   );
-  return {
-    customer: { ...customer, active, eye_test_due: prescription ? eyeTestDue(prescription) : null },
-    prescription,
-  };
+  customer.active = active;
+  if (prescription) customer.eye_test_due = eyeTestDue(prescription);
+  return { customer, prescription };
 }
 
 /** One person is one name on one phone, whatever the order of their names. */
-function personKey(holderId: string, name: string): string {
-  return `${holderId} ${searchWords(name).sort().join(' ')}`;
+function personKey(holderId: string, foldedName: string): string {
+  return `${holderId} ${foldedName.split(/[ ,]+/).sort().join(' ')}`;
 }
 
 async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
@@ -91,11 +90,11 @@ async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
   const people = new Map<string, Known>();
   const existing = db
     .selectFrom('customers')
-    .select(['id', 'name', 'phone', 'phone_key', 'contact_id'])
+    .select(['id', 'name', 'sort_key', 'phone', 'phone_key', 'contact_id'])
     .where('shop_id', '=', shop.id);
   for (const customer of await existing.execute()) {
     if (customer.phone_key !== null) holders.set(customer.phone_key, customer);
-    people.set(personKey(customer.contact_id ?? customer.id, customer.name), customer);
+    people.set(personKey(customer.contact_id ?? customer.id, customer.sort_key), customer);
   }
 
   const [customers, prescriptions]: [CustomerRow[], PrescriptionRow[]] = [[], []];
@@ -104,7 +103,7 @@ async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
     admit({ customer, prescription }, row) {
       const { id, name, phone, email, birth_date } = customer;
       const holder = holders.get(customer.phone_key);
-      const key = personKey(holder?.id ?? id, name);
+      const key = personKey(holder?.id ?? id, customer.sort_key);
       const known = people.get(key);
       if (known) return skipAsKnown(known);
 
@@ -115,21 +114,22 @@ async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
         keyedColumns(name, { phone: holder.phone ?? '', contact_id: holder.id }, shop.country);
       customers.push(inFamily ? { ...customer, ...inFamily } : customer);
       if (prescription)
-        prescriptions.push({
-          ...prescription,
-          id: newId(),
-          shop_id: shop.id,
-          customer_id: id,
-          created_at: now,
-        });
+        prescriptions.push(
+          Object.assign(prescription, {
+            id: newId(),
+            shop_id: shop.id,
+            customer_id: id,
+            created_at: now,
+          }),
+        );
       return {
-        added: {
+        added: () => ({
           name,
           phone,
           email,
           birth_date,
           ...(prescription && shownPrescription(prescription)),
-        },
+        }),
       };
     },
   };

@@ -150,7 +150,7 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
         });
       }
       const { active: _, ...added } = fields;
-      return { added };
+      return { added: () => added };
     },
   };
 }

@@ -31,31 +31,39 @@ const COLUMN_OF: Partial<Record<string, ImportField>> = {
   notes: 'prescription_notes',
 };
 
+function figureOf(
+  row: RowReader,
+  field: ImportField,
+  kind: FigureKind,
+  text: string,
+): number | undefined {
+  // A form shows what it made of a bare 25; in a file nobody would see the guess.
+  if (kind === 'sph' && /^\D?25$/.test(text))
+    return row.complain(field, { key: 'ambiguous_power', values: { text } });
+  const figure = readFigure(kind, text);
+  return Number.isNaN(figure) ? row.unreadable(field, text) : figure;
+}
+
 /** The prescription in a customer's row, if the row has any figure. */
 export function readPrescription(row: RowReader): PrescriptionEntry | undefined {
-  const figures = FIGURES.flatMap(([field, kind]) => {
+  const figures: Record<string, unknown> = {};
+  for (const [field, kind] of FIGURES) {
     const text = row.text(field);
-    if (text === undefined) return [];
-    // A form shows what it made of a bare 25; in a file nobody would see the guess.
-    if (kind === 'sph' && /^\D?25$/.test(text))
-      return row.complain(field, { key: 'ambiguous_power', values: { text } }) ?? [];
-    const figure = readFigure(kind, text);
-    return [[field, Number.isNaN(figure) ? row.unreadable(field, text) : figure]];
-  });
-  if (figures.length === 0) return undefined;
+    if (text !== undefined) figures[field] = figureOf(row, field, kind, text);
+  }
+  if (Object.keys(figures).length === 0) return undefined;
 
   const date = row.day('prescription_date');
   const undated = date ? [] : [say(row.scope.language, 'undated_prescription')];
   const baseOf = (field: ImportField): string =>
     foldText(row.text(field) ?? '').replace(/^base /, '');
-  const values = {
-    ...(Object.fromEntries(figures) as object),
+  const values = Object.assign(figures, {
     date: date ?? row.scope.today,
     expires_on: row.day('expires_on'),
     r_base: baseOf('r_base'),
     l_base: baseOf('l_base'),
     notes: [...row.texts('prescription_notes'), ...undated].join('\n'),
-  };
+  });
   return row.check(newPrescriptionSchema, values, (name) => COLUMN_OF[name] ?? name);
 }
 

@@ -7,10 +7,11 @@ import type { z } from 'zod';
 import type { Scope } from '../http/scope';
 import { readDay } from './days';
 import type { Sheet } from './sheet';
-import { isBlank, type Cell, type TableRow } from './table';
+import type { Cell, TableRow } from './table';
 
 /** Outlook writes a missing date as `0/0/00`, and a missing gender as `Unspecified`. */
 const NOTHING = /^(?:n\/?a|null|none|unspecified|[-–—]+|0+[/.-]0+[/.-]0+)$/i;
+const PLAIN = /^[\w.,/@+-]+$/;
 const CELL_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 /** What keeps a spreadsheet from taking text for a number or a formula: `'+34…` and `="036…"`. */
@@ -27,6 +28,7 @@ const KEPT_AS_WRITTEN: readonly ImportField[] = [
 const LOCALES = { '.': 'en', ',': 'de' };
 
 function textOf(cell: Cell): string {
+  if (typeof cell === 'string' && PLAIN.test(cell)) return cell;
   if (cell instanceof Date) return cell.toISOString().slice(0, 10);
   // A spreadsheet shows 15 digits; past them lies the noise of binary fractions.
   if (typeof cell === 'number')
@@ -69,7 +71,9 @@ export class RowReader {
     values: object,
     fieldOf = (name: string): string => name,
   ): Checked | undefined {
-    const { data, error } = schema.safeParse(values, { reportInput: true });
+    // Asking for the inputs slows every parse, and only a failed one needs them.
+    const { data, success } = schema.safeParse(values);
+    const error = success ? undefined : schema.safeParse(values, { reportInput: true }).error;
     for (const issue of error?.issues ?? [])
       this.complain(fieldOf(issue.path.join('.')), describeIssue(issue, this.scope.language));
     return data;
@@ -77,13 +81,13 @@ export class RowReader {
 
   /** The filled cells of every column that feeds the field. */
   texts(field: ImportField): string[] {
-    return (this.sheet.feeding.get(field) ?? []).flatMap(({ index }) => {
-      const cell = this.row.cells[index];
-      const text = isBlank(cell) ? '' : textOf(cell ?? '');
-      if (CELL_ERROR.test(text))
-        return this.complain(field, { key: 'cell_error', values: { text } }) ?? [];
-      return text === '' || (NOTHING.test(text) && !KEPT_AS_WRITTEN.includes(field)) ? [] : text;
-    });
+    const texts: string[] = [];
+    for (const { index } of this.sheet.feeding.get(field) ?? []) {
+      const text = textOf(this.row.cells[index] ?? '');
+      if (CELL_ERROR.test(text)) this.complain(field, { key: 'cell_error', values: { text } });
+      else if (text && (!NOTHING.test(text) || KEPT_AS_WRITTEN.includes(field))) texts.push(text);
+    }
+    return texts;
   }
 
   text(field: ImportField): string | undefined {

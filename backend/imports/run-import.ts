@@ -117,7 +117,7 @@ export async function takeIn<Entry>(
         message: say(scope.language, refused.key, refused.values),
       });
     } else if (++result.created <= FIRST_ROWS) {
-      const filled = Object.entries(verdict.added).flatMap(([field, value]) =>
+      const filled = Object.entries(verdict.added()).flatMap(([field, value]) =>
         value === null || value === undefined ? [] : [[field, value] as const],
       );
       result.first_rows.push({ row, values: Object.fromEntries(filled) });

@@ -48,19 +48,19 @@ export async function moveStock(
     .sort((a, b) => (a.item_id < b.item_id ? -1 : 1));
   for (const change of moving) {
     const { numAffectedRows } = await changeQuantity(scope.db, {
-      ...change,
       shop_id: scope.shop.id,
       needed: -change.delta,
+      ...change,
     });
     if (!numAffectedRows) throw await shortage(scope, change);
   }
   const movements = moving.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
-    ...newEntry(scope),
     item_id,
     delta,
     reason,
     order_id,
     note,
+    ...newEntry(scope),
   }));
   for (const movement of movements) await insertRow(scope.db, 'stock_movements', movement);
   return movements;

@@ -21,6 +21,7 @@ export async function createOrder(scope: Scope, request: NewOrder): Promise<Orde
   const numbering = await takeNumber(scope);
 
   const columns = {
+    customer_id,
     ...newEntry(scope),
     ...numbering,
     ...doctor,
@@ -28,7 +29,6 @@ export async function createOrder(scope: Scope, request: NewOrder): Promise<Orde
     ...remake,
     ...labColumns(request),
     ...checkedTotals(request, numbering.tax_rate, advance?.amount),
-    customer_id,
     day: scope.today,
     status: deliver_now ? 'delivered' : 'pending',
     completed_at: deliver_now ? scope.now : null,
@@ -37,12 +37,12 @@ export async function createOrder(scope: Scope, request: NewOrder): Promise<Orde
     refunded: 0,
     version: 1,
   } as const;
-  const order: OrderRow = { ...columns, ...derivedColumns(columns) };
+  const order: OrderRow = Object.assign(columns, derivedColumns(columns));
   await insertRow(scope.db, 'orders', order);
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(
-    { ...order, ...customer, doctor_name, remake_of_no, created_by_email: scope.user.email },
+    { doctor_name, remake_of_no, created_by_email: scope.user.email, ...order, ...customer },
     {
       lines: await writeLines(scope, order, request.lines),
       payments: advance ? [await enterPayment(scope, order.id, advance)] : [],

@@ -71,7 +71,7 @@ export async function writeLines(
 
   return rows.map((row) => {
     const item = items.get(row.item_id ?? '');
-    return { ...row, sku: item?.sku ?? null, category: item?.category ?? null };
+    return { sku: item?.sku ?? null, category: item?.category ?? null, ...row };
   });
 }
 

@@ -21,21 +21,26 @@ export type OrderParts = Pick<
   'lines' | 'payments' | 'refunds' | 'returns' | 'status_events' | 'remade_as'
 >;
 
-export function presentSummary(row: OrderRow & CustomerOnOrder): OrderSummary {
+function shownDifferently(
+  row: OrderRow & CustomerOnOrder,
+): Pick<OrderSummary, 'customer_phone' | 'prescription_changed'> {
   return {
-    ...row,
     customer_phone: row.customer_phone ?? '',
     prescription_changed: row.prescription_changed === 1,
   };
 }
 
+export function presentSummary(row: OrderRow & CustomerOnOrder): OrderSummary {
+  return Object.assign(row, shownDifferently(row));
+}
+
 export function presentOrder(head: OrderHead, parts: OrderParts): Order {
   const { remake_of, remake_of_no, remake_reason } = head;
   return {
-    ...head,
-    ...presentSummary(head),
-    ...parts,
     customer_phone_e164: e164Of(head.phone_key),
+    ...head,
+    ...parts,
+    ...shownDifferently(head),
     prescription: JSON.parse(head.prescription ?? 'null') as PrescriptionValues | null,
     remake: remake_of
       ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }

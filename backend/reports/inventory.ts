@@ -75,10 +75,10 @@ function allFigures({ db }: Scope): FiguresQuery {
 
 const BEST_SELLING_FIRST = sql`units_sold desc, sort_key, item_id`;
 
-/** Labels are looked up last, for only the rows that are sent. */
+/** Labels are looked up last, for only the rows that are sent: a cross join fixes SQLite's order. */
 function labelled(rows: FiguresQuery): RawBuilder<unknown> {
   return sql`select chosen.*, sku, name, reorder_level
-    from ${rows} as chosen join inventory_items on id = item_id`;
+    from ${rows} as chosen cross join inventory_items where id = item_id`;
 }
 
 function present(row: Figures): ReportRow {
