@@ -34,7 +34,8 @@ test('a minus is entered by touch alone, before or after the digits, or by steps
   await press('Step down: Left SPH');
   await press('Save');
 
-  await waitFor(() => expect(screen.queryByLabelText('Right SPH')).toBeNull());
+  // Counted, because printing a found element for each failed try takes Jest many seconds.
+  await waitFor(() => expect(screen.queryAllByLabelText('Right SPH').length).toBe(0));
   expect((await owner.ok.get(`/customers/${id}/prescriptions`)).items).toMatchObject([
     { r_sph: -2.25, r_cyl: -0.5, r_axis: 90, l_sph: -2.5, l_cyl: -0.5, l_axis: 90 },
   ]);
