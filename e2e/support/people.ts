@@ -21,8 +21,10 @@ export async function mailedLink({ dataDir }: RunningServer, email: string) {
   const outbox = join(dataDir, 'outbox');
   for (const start = Date.now(); Date.now() - start < MAIL_WAIT_MS; await pause(25)) {
     for (const name of (await readdir(outbox).catch(() => [])).sort().reverse()) {
+      // A letter gets its ending once it is whole.
+      if (!name.endsWith('.eml') || linksTaken.has(name)) continue;
       const source = await readFile(join(outbox, name), 'utf8');
-      if (linksTaken.has(name) || !source.toLowerCase().includes(email.toLowerCase())) continue;
+      if (!source.toLowerCase().includes(email.toLowerCase())) continue;
       const { to, text = '' } = await simpleParser(source);
       const link = /http\S+token=[\w-]+/.exec(text)?.[0];
       if (!link || [to].flat()[0]?.text.toLowerCase() !== email.toLowerCase()) continue;
