@@ -6,7 +6,7 @@ import { ofShop } from '../db/scoping';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
-import { customerMatches } from './search';
+import { customerMatches, fewMatches, isIndexedSearch } from './search';
 
 export const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
 
@@ -16,11 +16,13 @@ export async function listCustomers(
   query: CustomerListQuery,
 ): Promise<Page<Customer>> {
   const { db, shop, today } = scope;
-  let matching = db
-    .selectFrom('customers')
-    .select(['sort_key', 'id'])
-    .where('shop_id', '=', shop.id);
-  if (query.q) matching = matching.where(customerMatches(query.q, shop.country));
+  const { q = '' } = query;
+  const few = isIndexedSearch(q, shop.country) ? await fewMatches(scope, q) : null;
+  if (few?.length === 0) return { items: [], next_cursor: null };
+  const everyone = db.selectFrom('customers').select(['sort_key', 'id']);
+  let matching = few
+    ? everyone.where('id', 'in', few)
+    : everyone.where('shop_id', '=', shop.id).where(customerMatches(q, shop.country));
   if (!query.inactive) matching = matching.where('active', '=', 1);
   if (query.eye_test_due) matching = matching.where('eye_test_due', '<=', today);
   const { items, next_cursor } = await fetchPage(matching, A_TO_Z, query);

@@ -10,7 +10,7 @@ export const MIGRATION_NAMES = Object.keys(CHANGES);
 function migratorFor({ db, engine }: Database, schema?: string): Migrator {
   const migrationOf = (change: SchemaChange): Migration => ({
     async up(transaction) {
-      const statements = change(COLUMN_TYPES[engine]).split(/;\s*$/m);
+      const statements = change(COLUMN_TYPES[engine], engine).split(/;\s*$/m);
       for (const statement of statements.filter((part) => part.trim() !== '')) {
         await sql.raw(statement).execute(transaction);
       }

@@ -17,6 +17,8 @@ export interface Tables extends AccountTables, OrderTables {
     created_at: string;
   };
   customers: CustomerRow;
+  /** Follows `customers` by itself, and is only read. */
+  customer_search: Pick<CustomerRow, 'id' | 'shop_id' | 'search_key'>;
   doctors: DoctorRow;
   prescriptions: PrescriptionRow;
   inventory_items: ItemRow;

@@ -3,7 +3,7 @@ import type { OrderListQuery } from '@optical-shop/domain/order-requests';
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { customerMatches } from '../customers/search';
+import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
 import { fetchPage, type Ordering } from '../db/paging';
 import { ofShop } from '../db/scoping';
 import type { Tables } from '../db/tables';
@@ -15,9 +15,6 @@ type Orders = ExpressionBuilder<Tables, 'orders'>;
 type Condition = (orders: Orders) => Expression<SqlBool>;
 
 const NEWEST_FIRST: Ordering = { by: { day: 'text', number: 'number' }, direction: 'desc' };
-
-/** Up to this many matching customers, their orders are fetched; past it, a walk soon fills a page. */
-const FEW_CUSTOMERS = 1500;
 
 /** Pages through an index alone, then reads the rows of that one page. */
 export async function listOrders(scope: Scope, query: OrderListQuery): Promise<Page<OrderSummary>> {
@@ -65,26 +62,22 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   // A few digits are in so many phones that they would bury the order they name.
   if (order_no || (numbers.length > 0 && /^\d{1,3}$|\p{L}/u.test(typed))) return byNumber;
 
-  const customers = db
+  // The open orders are so few that walking them beats reading every customer.
+  const walks = hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
+  const few = walks ? null : await fewMatches(scope, typed);
+  if (few?.length === 0) return byNumber;
+  if (few) {
+    return (orders) =>
+      orders.or([
+        orders('customer_id', 'in', few),
+        ...(numbers.length > 0 ? [byNumber(orders)] : []),
+      ]);
+  }
+  const itsCustomer = db
     .selectFrom('customers')
     .select('customers.id')
+    .where('customers.id', '=', sql.ref<string>('orders.customer_id'))
     .where(customerMatches(typed, shop.country));
-  if (query.segment !== 'pending' && !hasOwnIndex) {
-    const few = await customers
-      .where('shop_id', '=', shop.id)
-      .limit(sql.lit(FEW_CUSTOMERS))
-      .execute();
-    if (few.length === 0) return byNumber;
-    if (few.length < FEW_CUSTOMERS) {
-      const ids = few.map(({ id }) => id);
-      return (orders) =>
-        orders.or([
-          orders('customer_id', 'in', ids),
-          ...(numbers.length > 0 ? [byNumber(orders)] : []),
-        ]);
-    }
-  }
-  const itsCustomer = customers.where('customers.id', '=', sql.ref<string>('orders.customer_id'));
   return (orders) =>
     orders.and([inShop(orders), orders.or([orders.exists(itsCustomer), byNumber(orders)])]);
 }

@@ -7,6 +7,7 @@ import {
 } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { narrowToPage, pageFrom, type Ordering } from '../db/paging';
+import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
 import { totalsOf, within } from './counted';
@@ -35,16 +36,14 @@ const A_TO_Z: Ordering = { by: { sort_key: 'text', item_id: 'text' }, direction:
  * returns made in it. Goods that did not go back on the shelf keep their cost.
  */
 function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
-  const unsold = sql`quantity > 0 and sold.item_id is null`;
-  return sql`with sold as (
-    select item_id, sum(qty) as units, sum(net_total) as sales, sum(qty * unit_cost) as cost
-    from order_lines
-    where shop_id = ${shop.id} and item_id is not null and ${within('sold_on', range)}
-    group by item_id
-  ), returned as (
+  const credit = sql`(2 * line.net_total * back.qty + line.qty) / (2 * line.qty)`;
+  const net = (sold: RawBuilder<unknown>, returned: string): RawBuilder<number> =>
+    sql`${sum(sold)} - coalesce(max(returned.${sql.ref(returned)}), 0)`;
+  const unsold = sql`quantity > 0 and count(sold.qty) = 0`;
+  // Item by item, which reads both indexes in their own order and sorts nothing.
+  return sql`with returned as (
     select line.item_id, sum(back.qty) as units,
-      sum((2 * line.net_total * back.qty + line.qty) / (2 * line.qty)) as sales,
-      sum(back.qty * line.unit_cost * restock) as cost
+      sum(${credit}) as sales, sum(${credit} - back.qty * line.unit_cost * restock) as margin
     from order_returns
     join returned_lines as back on back.return_id = order_returns.id
     join order_lines as line on line.id = back.line_id
@@ -53,16 +52,17 @@ function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
   ), figures as materialized (
     select item.id as item_id, sort_key, category, quantity,
       quantity * item.cost as stock_value,
-      coalesce(sold.units, 0) - coalesce(returned.units, 0) as units_sold,
+      ${net(sql`sold.qty`, 'units')} as units_sold,
       case when active = 1 and quantity <= reorder_level then 1 else 0 end as low_stock,
-      coalesce(sold.sales, 0) - coalesce(returned.sales, 0) as sales,
-      coalesce(sold.sales - sold.cost, 0) - coalesce(returned.sales - returned.cost, 0) as margin,
+      ${net(sql`net_total`, 'sales')} as sales,
+      ${net(sql`net_total - sold.qty * unit_cost`, 'margin')} as margin,
       case when ${unsold} then 1 else 0 end as unsold,
       case when ${unsold} then quantity * item.cost else 0 end as unsold_value
     from inventory_items as item
-    left join sold on sold.item_id = item.id
     left join returned on returned.item_id = item.id
+    left join order_lines as sold on sold.item_id = item.id and ${within('sold_on', range)}
     where item.shop_id = ${shop.id}
+    group by item.id
   )`;
 }
 

@@ -12,4 +12,4 @@ export const COLUMN_TYPES: Record<Engine, ColumnTypes> = {
 };
 
 /** SQL for both engines. Each statement ends a line with a semicolon. */
-export type SchemaChange = (types: ColumnTypes) => string;
+export type SchemaChange = (types: ColumnTypes, engine: Engine) => string;

@@ -66,7 +66,7 @@ create table order_lines (
   foreign key (shop_id, item_id) references inventory_items (shop_id, id)
 );
 create index lines_of_order on order_lines (order_id, position);
-create index lines_of_item on order_lines (shop_id, item_id, sold_on, qty, net_total, unit_cost)
+create index lines_of_item on order_lines (item_id, sold_on, qty, net_total, unit_cost)
   where item_id is not null;
 
 create table services (
