@@ -25,6 +25,10 @@ export function buildServer() {
       banner: {
         js: "const require = process.getBuiltinModule('module').createRequire(import.meta.url);",
       },
+      // Node keeps a script's text in memory. Names stay, for stack traces.
+      minifyWhitespace: true,
+      lineLimit: 500,
+      legalComments: 'external',
       platform: 'node',
       format: 'esm',
       target: 'node20',

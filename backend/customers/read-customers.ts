@@ -3,6 +3,7 @@ import type { Page } from '@optical-shop/domain/fields';
 import { sql } from 'kysely';
 import { fetchPage, type Ordering } from '../db/paging';
 import { ofShop } from '../db/scoping';
+import { isAmong } from '../db/searching';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
@@ -16,12 +17,12 @@ export async function listCustomers(
   query: CustomerListQuery,
 ): Promise<Page<Customer>> {
   const { db, shop, today } = scope;
-  const { q = '' } = query;
+  const q = query.q ?? '';
   const few = isIndexedSearch(q, shop.country) ? await fewMatches(scope, q) : null;
   if (few?.length === 0) return { items: [], next_cursor: null };
   const everyone = db.selectFrom('customers').select(['sort_key', 'id']);
   let matching = few
-    ? everyone.where('id', 'in', few)
+    ? everyone.where(isAmong('id', few))
     : everyone.where('shop_id', '=', shop.id).where(customerMatches(q, shop.country));
   if (!query.inactive) matching = matching.where('active', '=', 1);
   if (query.eye_test_due) matching = matching.where('eye_test_due', '<=', today);

@@ -4,6 +4,7 @@ import type { Tables } from './tables';
 
 export async function openPostgres(url: string): Promise<Database> {
   const { default: pg } = await import('pg');
+  const { default: cursor } = await import('pg-cursor');
   // Amounts and their sums arrive as text unless told otherwise.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -15,7 +16,7 @@ export async function openPostgres(url: string): Promise<Database> {
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor }) });
   return {
     engine: 'postgres',
     db,

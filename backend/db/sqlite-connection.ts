@@ -15,6 +15,9 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
     // WAL's default, NORMAL, can lose the last commits in a power cut.
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
+  } else {
+    // Every commit empties a reader's cache, so 2 MB serve as well as the usual 16.
+    connection.pragma('cache_size = -2000');
   }
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 400,

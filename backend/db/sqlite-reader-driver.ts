@@ -3,6 +3,9 @@ import { Worker } from 'node:worker_threads';
 import { CompiledQuery, type DatabaseConnection, type Driver, type QueryResult } from 'kysely';
 import type { ReaderAnswer, ReaderQuestion } from './sqlite-reader';
 
+/** The thread only passes rows on, and would otherwise grow to keep 48 MB for new objects. */
+const resourceLimits = { maxYoungGenerationSizeMb: 3 };
+
 /** Runs Kysely's queries on the reader thread, one snapshot and one question at a time. */
 export function readerDriver(file: string, script: URL): Driver {
   let thread: Worker | undefined;
@@ -12,22 +15,32 @@ export function readerDriver(file: string, script: URL): Driver {
 
   async function ask(question: ReaderQuestion): Promise<ReaderAnswer> {
     // Started on first use, and again if it ever dies.
-    thread ??= new Worker(script, { workerData: file }).on('error', () => (thread = undefined));
+    thread ??= new Worker(script, { workerData: file, resourceLimits }).on(
+      'error',
+      () => (thread = undefined),
+    );
     thread.postMessage(question);
     const [answer] = (await once(thread, 'message')) as [ReaderAnswer];
     return answer;
   }
 
+  async function askInTurn<Row>(question: ReaderQuestion): Promise<QueryResult<Row>> {
+    const asked = lastAnswer.then(() => ask(question));
+    lastAnswer = asked.catch(() => undefined);
+    const answer = await asked;
+    if ('failure' in answer) throw Object.assign(new Error(), answer.failure);
+    return { rows: answer.rows as Row[] };
+  }
+
   const connection: DatabaseConnection = {
-    async executeQuery<Row>({ sql, parameters }: CompiledQuery): Promise<QueryResult<Row>> {
-      const asked = lastAnswer.then(() => ask({ sql, parameters }));
-      lastAnswer = asked.catch(() => undefined);
-      const answer = await asked;
-      if ('failure' in answer) throw Object.assign(new Error(), answer.failure);
-      return { rows: answer.rows as Row[] };
-    },
-    streamQuery() {
-      throw new Error('The reader thread does not stream');
+    executeQuery: ({ sql, parameters }) => askInTurn({ sql, parameters }),
+    async *streamQuery<Row>({ sql, parameters }: CompiledQuery, chunkSize = 100) {
+      await askInTurn({ sql, parameters, inTurns: true });
+      for (;;) {
+        const chunk = await askInTurn<Row>({ fetch: chunkSize });
+        yield chunk;
+        if (chunk.rows.length < chunkSize) return;
+      }
     },
   };
   const run = async (sql: string): Promise<void> => {

@@ -2,20 +2,39 @@
 import { parentPort, workerData } from 'node:worker_threads';
 import { connectSqlite } from './sqlite-connection';
 
-export interface ReaderQuestion {
-  sql: string;
-  parameters: readonly unknown[];
-}
+/** A statement to run whole, one whose rows will be fetched in turns, or the size of a turn. */
+export type ReaderQuestion =
+  { sql: string; parameters: readonly unknown[]; inTurns?: true } | { fetch: number };
 export type ReaderAnswer = { rows: unknown[] } | { failure: { message: string; code?: string } };
 
 const connection = connectSqlite(workerData as string, 'read');
+let cursor: Iterator<unknown> | undefined;
 
-function answer({ sql, parameters }: ReaderQuestion): ReaderAnswer {
+function fetchRows(count: number): unknown[] {
+  const rows = [];
+  while (cursor && rows.length < count) {
+    const next = cursor.next();
+    if (next.done) break;
+    rows.push(next.value);
+  }
+  return rows;
+}
+
+function rowsFor(question: ReaderQuestion): unknown[] {
+  if ('fetch' in question) return fetchRows(question.fetch);
+  // A cursor that was given up half-way would keep the connection busy.
+  cursor?.return?.();
+  cursor = undefined;
+  const statement = connection.prepare(question.sql);
+  if (question.inTurns) cursor = statement.iterate(question.parameters);
+  else if (statement.reader) return statement.all(question.parameters);
+  else statement.run(question.parameters);
+  return [];
+}
+
+function answer(question: ReaderQuestion): ReaderAnswer {
   try {
-    const statement = connection.prepare(sql);
-    if (statement.reader) return { rows: statement.all(parameters) };
-    statement.run(parameters);
-    return { rows: [] };
+    return { rows: rowsFor(question) };
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     return { failure: { message, code } };
@@ -24,6 +43,7 @@ function answer({ sql, parameters }: ReaderQuestion): ReaderAnswer {
 
 parentPort?.on('message', (question: ReaderQuestion | 'close') => {
   if (question !== 'close') return parentPort?.postMessage(answer(question));
+  cursor?.return?.();
   connection.close();
   parentPort?.close();
 });

@@ -2,12 +2,10 @@ import { randomBytes } from 'node:crypto';
 import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import rateLimit from '@fastify/rate-limit';
-import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
-import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
-import { version } from '../../package.json';
 import type { Db } from '../db/database';
+import { compiled } from './compiled';
 import { answerError } from './errors';
 import { startHousekeeping } from './housekeeping';
 import { mountRoute } from './mount';
@@ -33,7 +31,7 @@ export async function buildServer(settings: ServerSettings): Promise<FastifyInst
     return error ? { error } : { value };
   });
   server.setSerializerCompiler<z.ZodType>(({ schema }) => (data) => {
-    const { error, data: value } = schema.safeParse(data);
+    const { error, data: value } = compiled(schema).safeParse(data);
     if (error) throw new TypeError('The answer does not fit its schema', { cause: error });
     return JSON.stringify(value);
   });
@@ -51,17 +49,12 @@ export async function buildServer(settings: ServerSettings): Promise<FastifyInst
     sign: { expiresIn: '15m' },
   });
   await server.register(rateLimit, { global: false });
-  await server.register(swagger, {
-    openapi: {
-      openapi: '3.1.0',
-      info: { title: 'Optical Shop API', version },
-      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
-    },
-    transform: jsonSchemaTransform,
-  });
 
   for (const route of ROUTE_TABLE) mountRoute(server, settings, route);
-  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  let description: Promise<object> | undefined;
+  server.get('/openapi.json', () => {
+    return (description ??= import('./openapi').then(({ describeApi }) => describeApi(settings)));
+  });
   startHousekeeping(server, settings.database);
   return server;
 }

@@ -32,7 +32,7 @@ export async function serveWebApp(server: FastifyInstance, folder: string): Prom
   });
 
   for (const path of ['/', '/app']) {
-    server.get(path, { schema: { hide: true } }, (_, reply) => reply.redirect('/app/'));
+    server.get(path, (_, reply) => reply.redirect('/app/'));
   }
 
   await server.register(

@@ -114,14 +114,13 @@ async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
         keyedColumns(name, { phone: holder.phone ?? '', contact_id: holder.id }, shop.country);
       customers.push(inFamily ? { ...customer, ...inFamily } : customer);
       if (prescription)
-        prescriptions.push(
-          Object.assign(prescription, {
-            id: newId(),
-            shop_id: shop.id,
-            customer_id: id,
-            created_at: now,
-          }),
-        );
+        prescriptions.push({
+          id: newId(),
+          shop_id: shop.id,
+          customer_id: id,
+          created_at: now,
+          ...prescription,
+        });
       return {
         added: () => ({
           name,

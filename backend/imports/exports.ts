@@ -4,14 +4,13 @@ import {
   type ImportKind,
 } from '@optical-shop/domain/imports';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage } from '../db/paging';
 import { ofShop } from '../db/scoping';
-import { csvFile, csvTable, type FileAnswer } from '../http/files';
+import { CSV_BATCH, csvFile, csvTable } from '../http/csv';
+import type { FileAnswer } from '../http/files';
 import type { Scope } from '../http/scope';
 
 const AMOUNTS =
   /^(cost|price|(sub)?total|discount|tax|paid|returned|refunded|balance|refund_due|amount)$/;
-const ROWS_A_PAGE = 2000;
 
 const COLUMNS: Record<ExportName, readonly string[]> = {
   customers: [
@@ -73,20 +72,20 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
   ],
 };
 
-/** A query whose rows have a unique `id`, given with its table. */
-type Source = [query: SelectQueryBuilder<never, never, object>, id: string];
+type Rows = AsyncIterable<object>;
 
-function source<Schema, From extends keyof Schema, Row>(
+/** Ids are in the order of time. The query runs once its first row is asked for. */
+function oldestFirst<Schema, From extends keyof Schema, Row extends object>(
   query: SelectQueryBuilder<Schema, From, Row>,
   table: string,
-): Source {
-  return [query as unknown as Source[0], `${table}.id`];
+): Rows {
+  return query.orderBy(sql.ref(`${table}.id`)).stream(CSV_BATCH);
 }
 
 const phone = sql<string>`coalesce(customers.phone, contacts.phone)`.as('phone');
 const PRESCRIPTION = ['rx.date as prescription_date', 'rx.notes as prescription_notes'] as const;
 
-function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
+function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
   const customers = db
     .selectFrom('customers')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
@@ -105,7 +104,6 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
         // Where a name comes twice, the later column wins.
         .selectAll('rx')
         .select([
-          'customers.id',
           'customers.name',
           'customers.email',
           'customers.birth_date',
@@ -117,12 +115,12 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
         .where(ofShop(shop.id, 'customers.shop_id'));
       // Those who hold a phone come first, so that an import finds them before their families.
       return (['is', 'is not'] as const).map((test) =>
-        source(all.where('customers.contact_id', test, null), 'customers'),
+        oldestFirst(all.where('customers.contact_id', test, null), 'customers'),
       );
     }
     case 'prescriptions':
       return [
-        source(
+        oldestFirst(
           customers
             .innerJoin('prescriptions as rx', 'rx.customer_id', 'customers.id')
             .leftJoin('doctors', 'doctors.id', 'rx.doctor_id')
@@ -135,12 +133,12 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
     case 'doctors':
     case 'items': {
       const table = name === 'items' ? 'inventory_items' : 'doctors';
-      return [source(db.selectFrom(table).selectAll().where(ofShop(shop.id)), table)];
+      return [oldestFirst(db.selectFrom(table).selectAll().where(ofShop(shop.id)), table)];
     }
     case 'orders': {
       const lines = sql<string>`(select string_agg(qty || ' × ' || description, '; ' order by position) from order_lines where order_id = orders.id)`;
       return [
-        source(
+        oldestFirst(
           customers
             .innerJoin('orders', 'orders.customer_id', 'customers.id')
             .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
@@ -153,7 +151,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
     }
     case 'payments':
       return (['payment', 'refund'] as const).map((kind) =>
-        source(
+        oldestFirst(
           db
             .selectFrom(db.dynamic.table(`${kind}s` as const).as('entries'))
             .innerJoin('orders', 'orders.id', 'entries.order_id')
@@ -173,19 +171,8 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Source[] {
   }
 }
 
-async function* pagesOf(sources: readonly Source[]): AsyncGenerator<Record<string, unknown>[]> {
-  for (const [query, id] of sources) {
-    let cursor: string | null | undefined;
-    do {
-      const page = await fetchPage(
-        query,
-        { by: { [id]: 'text' }, direction: 'asc' },
-        { limit: ROWS_A_PAGE, cursor },
-      );
-      yield page.items as Record<string, unknown>[];
-      cursor = page.next_cursor;
-    } while (cursor);
-  }
+async function* oneAfterAnother(sources: readonly Rows[]): Rows {
+  for (const rows of sources) yield* rows;
 }
 
 function kindOf(column: string): 'amount' | 'power' | 'plain' {
@@ -197,7 +184,7 @@ export function exportTable(scope: Scope, name: ExportName): Promise<FileAnswer>
   const columns = Object.fromEntries(
     COLUMNS[name].map((column) => [column, kindOf(column)] as const),
   );
-  return csvTable(name, scope.shop.currency, pagesOf(sourcesOf(scope, name)), columns);
+  return csvTable(name, scope.shop.currency, oneAfterAnother(sourcesOf(scope, name)), columns);
 }
 
 /** Only the header, so that no made-up row can be imported by mistake. */

@@ -4,6 +4,7 @@ import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import { describeIssue, say, type Problem } from '@optical-shop/domain/messages';
 import { decimalsOf, readAmount } from '@optical-shop/domain/money';
 import type { z } from 'zod';
+import { compiled } from '../http/compiled';
 import type { Scope } from '../http/scope';
 import { readDay } from './days';
 import type { Sheet } from './sheet';
@@ -72,7 +73,7 @@ export class RowReader {
     fieldOf = (name: string): string => name,
   ): Checked | undefined {
     // Asking for the inputs slows every parse, and only a failed one needs them.
-    const { data, success } = schema.safeParse(values);
+    const { data, success } = compiled(schema).safeParse(values);
     const error = success ? undefined : schema.safeParse(values, { reportInput: true }).error;
     for (const issue of error?.issues ?? [])
       this.complain(fieldOf(issue.path.join('.')), describeIssue(issue, this.scope.language));

@@ -61,7 +61,8 @@ export async function readFile<Entry extends object>(
     const reader = new RowReader(sheet, row, scope);
     const entry = misfit(sheet, row, reader) ?? read(reader);
     result.errors.push(...reader.errors);
-    result.undecided = [...new Set([...result.undecided, ...reader.undecided])];
+    for (const habit of reader.undecided)
+      if (!result.undecided.includes(habit)) result.undecided.push(habit);
     if (!entry || reader.errors.length > 0) continue;
     if ('skipped' in entry) skip(scope, result, row.number, entry.skipped);
     else entries.push({ row: row.number, entry });

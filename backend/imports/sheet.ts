@@ -9,8 +9,6 @@ import { decimalsOf } from '@optical-shop/domain/money';
 import type { Shop } from '@optical-shop/domain/shops';
 import { assignColumns, findHeader, type Column } from './columns';
 import { orderShownBy, type DateOrder } from './days';
-import { readCsv } from './read-csv';
-import { readWorkbook } from './read-workbook';
 import { tooLarge, unreadable, type TableRow } from './table';
 
 /** The table found in a file, and how it writes what could be read two ways. */
@@ -35,7 +33,10 @@ export async function readSheet(
 ): Promise<Sheet> {
   const scoreOf = (rows: TableRow[]): number => findHeader(kind, rows).score;
   const isCsv = bytes.toString('latin1', 0, 4) !== ZIP_START;
-  const tables = isCsv ? [readCsv(bytes, shop.country, scoreOf)] : await readWorkbook(bytes);
+  // Their libraries are large, and most days nobody imports anything.
+  const tables = isCsv
+    ? [(await import('./read-csv')).readCsv(bytes, shop.country, scoreOf)]
+    : await (await import('./read-workbook')).readWorkbook(bytes);
   if (tables.every((rows) => rows.length === 0)) throw unreadable('empty_file');
   const [table = []] = tables.sort((a, b) => scoreOf(b) - scoreOf(a));
 

@@ -2,7 +2,8 @@ import type { Language } from '@optical-shop/domain/messages';
 import type { Order } from '@optical-shop/domain/orders';
 import type { Refund } from '@optical-shop/domain/payments';
 import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
-import { csvFile, type CsvCell, type FileAnswer } from '../http/files';
+import { csvFile, type CsvCell } from '../http/csv';
+import type { FileAnswer } from '../http/files';
 import type { Scope } from '../http/scope';
 
 const ENGLISH = {

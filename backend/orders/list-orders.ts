@@ -6,6 +6,7 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
 import { fetchPage, type Ordering } from '../db/paging';
 import { ofShop } from '../db/scoping';
+import { isAmong } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { ordersNumbered } from './numbers';
@@ -63,15 +64,13 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   if (order_no || (numbers.length > 0 && /^\d{1,3}$|\p{L}/u.test(typed))) return byNumber;
 
   // The open orders are so few that walking them beats reading every customer.
-  const walks = hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
+  const walks =
+    hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
   const few = walks ? null : await fewMatches(scope, typed);
   if (few?.length === 0) return byNumber;
   if (few) {
     return (orders) =>
-      orders.or([
-        orders('customer_id', 'in', few),
-        ...(numbers.length > 0 ? [byNumber(orders)] : []),
-      ]);
+      orders.or([isAmong('customer_id', few), ...(numbers.length > 0 ? [byNumber(orders)] : [])]);
   }
   const itsCustomer = db
     .selectFrom('customers')

@@ -2,6 +2,7 @@ import { addDays } from '@optical-shop/domain/days';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder } from 'kysely';
 import { sum } from '../db/sums';
+import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
 import { ordersMade, returnsMade, totalsOf, within } from './counted';
@@ -27,15 +28,15 @@ function withSpends(scope: Scope, range: DayRange): RawBuilder<unknown> {
   )`;
 }
 
-const HIGHEST_SPEND_FIRST = sql`
-  select * from spends where orders > 0 or spend <> 0 order by spend desc, customer_id`;
+const SPENDERS = sql`select * from spends where orders > 0 or spend <> 0`;
+const HIGHEST_SPEND_FIRST = sql`spend desc, customer_id`;
 
-export async function everySpender(scope: Scope, range: DayRange): Promise<Spender[]> {
-  const { rows } = await sql<Spender>`${withSpends(scope, range)}
-    select ranked.*, name from (${HIGHEST_SPEND_FIRST}) as ranked
-    join customers on customers.id = customer_id
-    order by spend desc, customer_id`.execute(scope.db);
-  return rows;
+export function everySpender(scope: Scope, range: DayRange): AsyncIterable<Spender> {
+  const named = sql<Spender>`(${withSpends(scope, range)}
+    select spenders.*, name from (${SPENDERS}) as spenders
+    join customers on customers.id = customer_id)`;
+  const ranked = scope.db.selectFrom(named.as('named')).selectAll().orderBy(HIGHEST_SPEND_FIRST);
+  return ranked.stream(CSV_BATCH);
 }
 
 /** A top customer or, where `customer_id` is blank, the sums of the new or of the returning. */
@@ -45,10 +46,10 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
   // One query, so that the orders are grouped once.
   const { rows } = await sql<TopOrSums>`${withSpends(scope, range)}
     select customer_id, name, orders, spend, is_new, 0 as customers, 0 as everyone
-    from (${HIGHEST_SPEND_FIRST} limit ${sql.lit(TOP_ROWS)}) as top
+    from (${SPENDERS} order by ${HIGHEST_SPEND_FIRST} limit ${sql.lit(TOP_ROWS)}) as top
     join customers on customers.id = customer_id
     union all ${sumsWhere(1)} union all ${sumsWhere(0)}
-    order by spend desc, customer_id`.execute(scope.db);
+    order by ${HIGHEST_SPEND_FIRST}`.execute(scope.db);
   const sumsOf = (isNew: number): Record<'customers' | 'orders' | 'spend' | 'everyone', number> =>
     totalsOf(
       rows.filter((row) => row.customer_id === '' && row.is_new === isNew),

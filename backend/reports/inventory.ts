@@ -8,6 +8,7 @@ import {
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { narrowToPage, pageFrom, type Ordering } from '../db/paging';
 import { sum } from '../db/sums';
+import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
 import { totalsOf, within } from './counted';
@@ -82,14 +83,13 @@ function labelled(rows: FiguresQuery): RawBuilder<unknown> {
 }
 
 function present(row: Figures): ReportRow {
-  return { ...row, low_stock: row.low_stock === 1 };
+  return Object.assign(row, { low_stock: row.low_stock === 1 });
 }
 
-export async function everyItem(scope: Scope, range: DayRange): Promise<ReportRow[]> {
-  const { rows } = await sql<Figures>`${withFigures(scope, range)}
-    select * from (${labelled(allFigures(scope))}) as items
-    order by ${BEST_SELLING_FIRST}`.execute(scope.db);
-  return rows.map(present);
+export async function* everyItem(scope: Scope, range: DayRange): AsyncGenerator<ReportRow> {
+  const items = sql<Figures>`(${withFigures(scope, range)} ${labelled(allFigures(scope))})`;
+  const ranked = scope.db.selectFrom(items.as('items')).selectAll().orderBy(BEST_SELLING_FIRST);
+  for await (const row of ranked.stream(CSV_BATCH)) yield present(row);
 }
 
 export async function inventoryReport(

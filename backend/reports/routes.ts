@@ -10,7 +10,8 @@ import {
   statementSchema,
   type DayRange,
 } from '@optical-shop/domain/reports';
-import { csvTable, type CsvColumns, type FileAnswer } from '../http/files';
+import { csvTable, type CsvColumns, type Records } from '../http/csv';
+import type { FileAnswer } from '../http/files';
 import { shopRoute, type Route } from '../http/route';
 import type { Scope } from '../http/scope';
 import { customersReport, everySpender } from './customers';
@@ -25,10 +26,10 @@ function csvOf<Row extends object>(
   name: string,
   { shop }: Scope,
   { from, to }: DayRange,
-  rows: Row[],
+  rows: Records<Row>,
   columns: CsvColumns<NoInfer<Row>>,
 ): Promise<FileAnswer> {
-  return csvTable(`${name}-${from}-${to}`, shop.currency, [rows], columns);
+  return csvTable(`${name}-${from}-${to}`, shop.currency, rows, columns);
 }
 
 export const reportRoutes: Route[] = [
@@ -70,7 +71,7 @@ export const reportRoutes: Route[] = [
     answer: inventoryReportSchema,
     async run(scope, { query }) {
       if (query.format !== 'csv') return inventoryReport(scope, query);
-      return csvOf('inventory', scope, query, await everyItem(scope, query), {
+      return csvOf('inventory', scope, query, everyItem(scope, query), {
         item_id: 'plain',
         sku: 'plain',
         name: 'plain',
@@ -129,7 +130,7 @@ export const reportRoutes: Route[] = [
     answer: customersReportSchema,
     async run(scope, { query }) {
       if (query.format !== 'csv') return customersReport(scope, query);
-      return csvOf('customers', scope, query, await everySpender(scope, query), {
+      return csvOf('customers', scope, query, everySpender(scope, query), {
         customer_id: 'plain',
         name: 'plain',
         orders: 'plain',

@@ -34,7 +34,7 @@ img { max-width: 100% }`;
 /** GET /help: the Markdown pages in `folder` as one page, which needs no sign-in and no script. */
 export function serveHelp(server: FastifyInstance, folder: string): void {
   let page: string | undefined;
-  server.get('/help', { schema: { hide: true } }, async (_, reply) => {
+  server.get('/help', async (_, reply) => {
     page ??= await helpPage(folder);
     return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
   });

@@ -71,6 +71,19 @@ test('a backup taken during writes restores to the four reports of one moment', 
   expect((await (await shop.open()).owner.get(`/orders/${unsaved.id}`)).status).toBe(200);
 });
 
+test('a restored shop finds its customers, also after some were deleted', async () => {
+  const shop = await sampleShop();
+  const { server, owner } = await shop.open();
+  const [gone, kept] = [await addCustomer(owner), await addCustomer(owner, { name: 'Quill' })];
+  await owner.ok.delete(`/customers/${gone.id}`);
+  await server.stop();
+  const backup = newFile();
+  await shop.cli('backup', backup);
+  await shop.cli('restore', backup);
+  const { items } = await (await shop.open()).owner.ok.get('/customers?q=quill');
+  expect(items).toMatchObject([{ id: kept.id }]);
+});
+
 test('restore refuses what is not a sound backup, and changes nothing', async () => {
   const shop = await sampleShop();
   const before = readFileSync(shop.file);

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { open, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { amountAsDecimal } from '@optical-shop/domain/money';
+import { stringify } from 'csv-stringify/sync';
+import { FileAnswer } from './files';
+
+/** A string is someone's text; a figure is a number, an amount in minor units, or a lens power. */
+export type CsvCell = string | number | { amount: number } | { power: number } | null;
+/** The columns of a table, in order, and the kind of figure in each. */
+export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'power' | 'plain' };
+export type Records<Row> = Iterable<Row> | AsyncIterable<Row>;
+
+/** How many rows of a long table are read, and held, at a time. */
+export const CSV_BATCH = 250;
+
+const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
+/** Makes Excel read the file as UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+/** Text never runs as a formula, and −2 stays a number. */
+function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): string {
+  return stringify(rows as CsvCell[][], {
+    record_delimiter: 'windows',
+    // A custom record delimiter would leave a lone line feed unquoted.
+    quoted_match: /[\r\n;\t]/,
+    cast: {
+      string: (text) => (FORMULA_START.test(text) ? `'${text}` : text),
+      object: ({ amount, power }) =>
+        typeof power === 'number' ? power.toFixed(2) : amountAsDecimal(amount as number, currency),
+    },
+  });
+}
+
+function csvAnswer(name: string, content: FileAnswer['content']): FileAnswer {
+  const fileName = `${name.replace(/[^\w.-]+/g, '_')}.csv`;
+  return new FileAnswer('text/csv; charset=utf-8', content, fileName);
+}
+
+export function csvFile(
+  name: string,
+  currency: string,
+  rows: readonly (readonly CsvCell[])[],
+): FileAnswer {
+  return csvAnswer(name, BYTE_ORDER_MARK + csvLines(currency, rows));
+}
+
+async function* tableText<Row extends object>(
+  currency: string,
+  records: Records<Row>,
+  columns: CsvColumns<Row>,
+): AsyncGenerator<string> {
+  const headers = Object.keys(columns) as (keyof Row & string)[];
+  const cellOf = (record: Row, header: keyof Row): CsvCell => {
+    const value = (record[header] ?? null) as string | number | boolean | null;
+    if (typeof value === 'boolean') return String(value);
+    if (typeof value !== 'number' || columns[header] === 'plain') return value;
+    return columns[header] === 'amount' ? { amount: value } : { power: value };
+  };
+  yield BYTE_ORDER_MARK;
+  const rows: CsvCell[][] = [headers];
+  for await (const record of records) {
+    rows.push(headers.map((header) => cellOf(record, header)));
+    if (rows.length === CSV_BATCH) yield csvLines(currency, rows.splice(0));
+  }
+  yield csvLines(currency, rows);
+}
+
+/**
+ * Records as CSV, headed by their field names. They pass through a nameless temporary file, so
+ * that a long table does not fill the memory, and a slow download does not hold the database.
+ */
+export async function csvTable<Row extends object>(
+  name: string,
+  currency: string,
+  records: Records<Row>,
+  columns: CsvColumns<NoInfer<Row>>,
+): Promise<FileAnswer> {
+  const path = join(tmpdir(), `optical-shop-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  try {
+    await rm(path);
+    for await (const text of tableText(currency, records, columns)) await file.appendFile(text);
+  } catch (error) {
+    await file.close();
+    throw error;
+  }
+  return csvAnswer(name, file.createReadStream({ start: 0 }));
+}
