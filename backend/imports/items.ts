@@ -8,6 +8,7 @@ import { bit, newId, type Bit } from '../db/columns';
 import { newEntry, type Scope } from '../http/scope';
 import { itemKeys } from '../inventory/item-keys';
 import type { ItemRow, MovementRow } from '../inventory/tables';
+import { holdCurrency } from '../shops/lock-shop';
 import { skipAsKnown, type Importer, type Intake, type Known } from './importer';
 import type { RowReader } from './row-reader';
 
@@ -81,6 +82,7 @@ const labelOf = ({ name, brand }: Pick<ItemRow, 'name' | 'brand'>): string =>
 
 async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<Entry>> {
   const { db, shop, now } = scope;
+  await holdCurrency(scope);
   const known = {
     sku: new Map<string, KnownItem>(),
     barcode: new Map<string | null, KnownItem>(),

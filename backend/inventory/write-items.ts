@@ -2,6 +2,7 @@ import type { ItemChanges, ItemDetail, ItemFields } from '@optical-shop/domain/i
 import { bit, newId } from '../db/columns';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { holdCurrency } from '../shops/lock-shop';
 import { itemKeys } from './item-keys';
 import { moveStock } from './move-stock';
 import { itemWithKey, presentItem, readItem } from './read-items';
@@ -9,6 +10,7 @@ import { refuseOverstock } from './stock-limits';
 import type { ItemRow } from './tables';
 
 export async function createItem(scope: Scope, fields: ItemFields): Promise<ItemDetail> {
+  await holdCurrency(scope);
   const labelled = { ...fields, barcode: fields.barcode ?? null, brand: fields.brand ?? null };
   const row: ItemRow = {
     ...labelled,
@@ -37,6 +39,7 @@ export async function changeItem(
   id: string,
   { active, ...changes }: ItemChanges,
 ): Promise<ItemDetail> {
+  await holdCurrency(scope);
   const merged = { ...(await lockItem(scope, id)), ...changes };
   const keys = itemKeys(merged);
   await refuseTwin(scope, { ...merged, ...keys });

@@ -52,7 +52,10 @@ test('an order goes pending, ready, delivered, and no other way', async () => {
     { to: 'ready', by_email: owner.email },
     { from: 'ready', to: 'delivered' },
   ]);
-  expect(refusalOf(await moveOrder(owner, order, 'cancelled'))).toEqual([409, 'invalid_status']);
+  expect((await moveOrder(owner, order, 'cancelled')).body).toMatchObject({
+    code: 'invalid_status',
+    message: 'This cannot be done: the order is delivered',
+  });
   expect(refusalOf(await editOrder(owner, delivered))).toEqual([409, 'order_closed']);
 });
 

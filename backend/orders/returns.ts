@@ -7,13 +7,14 @@ import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import { changeOrder } from './change-order';
 import { linesOf, putBackOnShelf } from './lines';
+import { barredBy } from './status';
 import type { LineRow } from './tables';
 
 /** Credits goods that came back. The order's lines and total stay as they were sold. */
 export function recordReturn(scope: Scope, id: string, request: NewReturn): Promise<Order> {
   const { db, shop } = scope;
   return changeOrder(scope, id, async (order) => {
-    if (!takesReturns(order.status)) throw new Refusal(409, 'invalid_status');
+    if (!takesReturns(order.status)) throw barredBy(scope, order.status);
     const lines = await linesOf(scope, id);
     const units = unitsComingBack(lines, request);
     const after = lines.map((line) => ({

@@ -1,3 +1,4 @@
+import { say } from '@optical-shop/domain/messages';
 import { isOpen, mayMove, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order, StatusEvent } from '@optical-shop/domain/orders';
 import { Refusal } from '../http/refusal';
@@ -6,11 +7,14 @@ import { changeOrder } from './change-order';
 import { linesOf, putBackOnShelf } from './lines';
 import { presentEvent } from './present';
 
+export function barredBy({ language }: Scope, status: OrderStatus): Refusal {
+  const values = { status: say(language, `status_${status}`) };
+  return new Refusal(409, 'invalid_status', { values, details: { status } });
+}
+
 export function moveOrder(scope: Scope, id: string, to: OrderStatus): Promise<Order> {
   return changeOrder(scope, id, async (order) => {
-    if (!mayMove(order.status, to)) {
-      throw new Refusal(409, 'invalid_status', { details: { status: order.status } });
-    }
+    if (!mayMove(order.status, to)) throw barredBy(scope, order.status);
     await recordMoves(scope, id, order.status, [to]);
     if (to === 'cancelled') {
       await putBackOnShelf(scope, id, await linesOf(scope, id), 'cancel');

@@ -1,4 +1,5 @@
 import type { Shop } from '@optical-shop/domain/shops';
+import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 
 /** Holds the shop until the commit, and answers it as it is now. Saving an order waits for it. */
@@ -9,4 +10,21 @@ export function lockShop({ db, shop }: Scope): Promise<Shop> {
     .where('id', '=', shop.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+/** For writing prices: the currency that the request began under lasts until the commit. */
+export async function holdCurrency({ db, shop }: Scope): Promise<void> {
+  // The first order fixes it, so a shop that trades is never held up.
+  await db
+    .updateTable('shops')
+    .set((row) => ({ name: row.ref('name') }))
+    .where('id', '=', shop.id)
+    .where('orders_taken', '=', 0)
+    .execute();
+  const { currency } = await db
+    .selectFrom('shops')
+    .select('currency')
+    .where('id', '=', shop.id)
+    .executeTakeFirstOrThrow();
+  if (currency !== shop.currency) throw new Refusal(409, 'changed_meanwhile');
 }

@@ -1,6 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { itemImporter } from '../imports/items';
+import { changeItem, createItem } from '../inventory/write-items';
 import { confirmedAccount } from '../testing/accounts';
 import { SHOP_DEFAULTS } from '../testing/backend';
 import { dataUrl, png } from '../testing/pictures';
@@ -117,6 +119,20 @@ describe('the currency', () => {
       currency: 'EUR',
       name: 'Test Optics',
     });
+  });
+
+  test('is never changed under an item that is being saved', async () => {
+    const owner = await backend.openShop();
+    const item = await addItem(owner);
+    await change(owner, { currency: 'JPY' });
+    // As requests that were let in before the change, and reach the database after it.
+    const late = (save) => backend.database.write((db) => save({ db, shop: owner.shop }));
+    for (const save of [
+      (scope) => createItem(scope, { ...item, sku: 'LATE' }),
+      (scope) => changeItem(scope, item.id, { price: 12000 }),
+      (scope) => itemImporter.intake(scope, []),
+    ])
+      await expect(late(save)).rejects.toMatchObject({ code: 'changed_meanwhile' });
   });
 
   test('is fixed by the first order', async () => {

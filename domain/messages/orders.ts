@@ -45,9 +45,13 @@ export const orderMessages = {
     es: 'Un pedido cancelado no admite pagos',
   },
   invalid_status: {
-    en: 'The order’s present status does not allow this',
-    es: 'El estado actual del pedido no lo permite',
+    en: 'This cannot be done: the order is {status}',
+    es: 'No se puede hacer: el pedido está {status}',
   },
+  status_pending: { en: 'pending', es: 'pendiente' },
+  status_ready: { en: 'ready', es: 'listo' },
+  status_delivered: { en: 'delivered', es: 'entregado' },
+  status_cancelled: { en: 'cancelled', es: 'cancelado' },
   exceeds_balance: {
     en: 'The payment is more than the balance of {amount}',
     es: 'El pago supera el saldo de {amount}',
