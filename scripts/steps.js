@@ -21,29 +21,19 @@ const notSource =
 /** @typedef {{ folder?: string, env?: Record<string, string> }} Surroundings */
 
 /**
- * Runs a command line in view of the user.
+ * Runs a command line in view of the user. A failure ends this process.
  * @param {string} command
  * @param {Surroundings} [surroundings]
- * @returns {boolean}
+ * @returns {void}
  */
-export function succeeds(command, { folder = '.', env } = {}) {
+export function run(command, { folder = '.', env } = {}) {
   const { status } = spawnSync(command, {
     cwd: join(root, folder),
     env: { ...process.env, ...env },
     shell: true,
     stdio: 'inherit',
   });
-  return status === 0;
-}
-
-/**
- * The same, but a failure ends this process.
- * @param {string} command
- * @param {Surroundings} [surroundings]
- * @returns {void}
- */
-export function run(command, surroundings) {
-  if (succeeds(command, surroundings)) return;
+  if (status === 0) return;
   console.error(`\nFailed: ${command}`);
   process.exit(1);
 }

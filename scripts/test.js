@@ -1,6 +1,8 @@
 // npm test: installs what it needs and runs every check, the quickest first.
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
 import { install } from './install.js';
-import { run, succeeds } from './steps.js';
+import { root, run } from './steps.js';
 import { installTestTools } from './test-tools.js';
 
 const CHECKS = [
@@ -14,13 +16,48 @@ const CHECKS = [
   'playwright test',
 ];
 
+const LINES_REPEATED = 50;
+
+/**
+ * Runs a check in view of the user.
+ * @param {string} check
+ * @returns {Promise<string | null>} the end of its output, if it failed
+ */
+async function complaintOf(check) {
+  const env = { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+  const child = spawn(`${check} 2>&1`, {
+    cwd: root,
+    env,
+    shell: true,
+    stdio: ['ignore', 'pipe', 'inherit'],
+  });
+  let output = '';
+  child.stdout.setEncoding('utf8').on('data', (text) => (output += text));
+  child.stdout.pipe(process.stdout);
+  const [code] = await once(child, 'close');
+  return code === 0
+    ? null
+    : output
+        .split('\n')
+        .filter((line) => line.trim())
+        .slice(-LINES_REPEATED)
+        .join('\n');
+}
+
 await install();
 installTestTools();
 run('npm run --silent build');
 
-const failed = CHECKS.filter((check) => {
+/** @type {Map<string, string>} */
+const failed = new Map();
+for (const check of CHECKS) {
   console.log(`\n▶ ${check}`);
-  return !succeeds(check, { env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } });
-});
-console.log(failed.length > 0 ? `\nFailed: ${failed.join(', ')}` : '\nEvery check passed.');
-process.exitCode = failed.length > 0 ? 1 : 0;
+  const complaint = await complaintOf(check);
+  if (complaint !== null) failed.set(check, complaint);
+}
+// Said again, since the later checks have pushed it out of sight.
+for (const [check, complaint] of failed) console.log(`\n✘ ${check} ended with:\n${complaint}`);
+console.log(
+  failed.size > 0 ? `\nFailed: ${[...failed.keys()].join(', ')}` : '\nEvery check passed.',
+);
+process.exitCode = failed.size > 0 ? 1 : 0;
