@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Screen } from '../components/shared/Screen';
 import { EmptyState } from '../components/ui/EmptyState';
+import { useTranslation } from '../context/wording';
 import { useLandingAddress } from '../hooks/useGo';
 
 export default function NoSuchPage(): ReactElement {

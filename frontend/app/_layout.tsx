@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { CrashNotice } from '../components/shared/CrashNotice';
 import { GuardedScreens } from '../components/shared/GuardedScreens';
 import { ToastHost } from '../components/ui/ToastHost';
+import { WordingProvider } from '../context/wording';
 import { useStartUp } from '../hooks/useStartUp';
 import { queryClient } from '../services/query-client';
 
@@ -15,9 +16,11 @@ export default function AppFrame(): ReactElement | null {
   if (!useStartUp()) return null;
   return (
     <QueryClientProvider client={queryClient}>
-      <StatusBar style="light" />
-      <GuardedScreens />
-      <ToastHost />
+      <WordingProvider>
+        <StatusBar style="light" />
+        <GuardedScreens />
+        <ToastHost />
+      </WordingProvider>
     </QueryClientProvider>
   );
 }

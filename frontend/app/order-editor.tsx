@@ -1,1 +1,3 @@
-export { OrderEditor as default } from '../components/editor/OrderEditor';
+import { deferred } from '../components/shared/deferred';
+
+export default deferred('OrderEditor');

@@ -35,14 +35,24 @@ export const tones = {
 };
 
 export type Tone = keyof typeof tones;
-export type InkTone = Tone | 'muted' | 'faint' | 'white';
 
-export function inkOf(tone?: InkTone): string {
-  if (tone === undefined) return gray[800];
-  if (tone === 'white') return palette.white;
-  if (tone === 'faint') return gray[400];
+/** The colours of text and icons. */
+export const inks = {
+  ...(Object.fromEntries(Object.entries(tones).map(([tone, { ink }]) => [tone, ink])) as Record<
+    Tone,
+    string
+  >),
+  plain: gray[800],
   // One shade darker than gray-500, which is too light on tinted rows.
-  return tones[tone === 'muted' ? 'gray' : tone].ink;
+  muted: gray[600],
+  faint: gray[400],
+  white: palette.white,
+};
+
+export type InkTone = keyof typeof inks;
+
+export function inkOf(tone: InkTone = 'plain'): string {
+  return inks[tone];
 }
 
 export const fonts = {
@@ -50,6 +60,19 @@ export const fonts = {
   semibold: 'Inter_600SemiBold',
   bold: 'Inter_700Bold',
 };
+
+export type Weight = keyof typeof fonts;
+
+export const textVariants = {
+  title: { fontSize: 28, lineHeight: 34, weight: 'bold' },
+  heading: { fontSize: 20, lineHeight: 26, weight: 'bold' },
+  row: { fontSize: 16, lineHeight: 22, weight: 'semibold' },
+  body: { fontSize: 16, lineHeight: 22, weight: 'regular' },
+  small: { fontSize: 14, lineHeight: 20, weight: 'regular' },
+  caption: { fontSize: 12, lineHeight: 16, weight: 'regular' },
+} as const;
+
+export type TextVariant = keyof typeof textVariants;
 
 /** From this width on, the side rail and the two-pane layouts are used. */
 export const WIDE_FROM = 900;

@@ -6,7 +6,7 @@ import {
 } from '@optical-shop/domain/imports';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../context/wording';
 import { sendImport, type Upload } from '../services/api/imports';
 import { pickFile } from '../services/pick-file';
 import { afterWrite } from './topics';

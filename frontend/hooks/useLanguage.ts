@@ -1,6 +1,6 @@
-import { languageOf, type Language } from '@optical-shop/domain/messages';
-import { useTranslation } from 'react-i18next';
+import type { Language } from '@optical-shop/domain/messages';
+import { useTranslation } from '../context/wording';
 
 export function useLanguage(): Language {
-  return languageOf(useTranslation().i18n.language);
+  return useTranslation().language;
 }

@@ -1,5 +1,5 @@
-import { useTranslation } from 'react-i18next';
 import { useShop } from '../context/account';
+import { useTranslation } from '../context/wording';
 import type { Paper } from '../utils/documents/frame';
 import { useShopLogo } from './shop';
 import { useLanguage } from './useLanguage';

@@ -7,6 +7,7 @@ import {
 } from 'expo-router/react-navigation';
 import { useCallback } from 'react';
 import type { Place, PlaceName } from '../utils/addresses';
+import { useSteady } from './useSteady';
 import { useWide } from './useWide';
 
 type TabState = TabNavigationState<ParamListBase>;
@@ -37,8 +38,8 @@ export function usePlace<Name extends PlaceName>(
   const wide = useWide();
   const params = Object.entries(useLocalSearchParams());
   // An address typed by hand may repeat a name, which then arrives as a list.
-  const place = Object.fromEntries(
-    params.filter(([, value]) => typeof value === 'string' && value !== ''),
+  const place = useSteady(
+    Object.fromEntries(params.filter(([, value]) => typeof value === 'string' && value !== '')),
   );
   const change = useCallback(
     (next: Place<Name>) => {

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../context/wording';
 import { asRefusal, type Refusal } from '../services/api/refusal';
 import { hideToast, showErrorToast } from '../services/toasts';
 import { newKey } from '../utils/new-key';

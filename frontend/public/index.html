@@ -17,6 +17,43 @@
       #root {
         display: flex;
       }
+      /* React Native's defaults, for the bare elements of View, Pressable, Text and Icon. */
+      .view {
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-content: flex-start;
+        align-items: stretch;
+        min-width: 0;
+        min-height: 0;
+        position: relative;
+        z-index: 0;
+      }
+      button.view {
+        touch-action: manipulation;
+      }
+      .text {
+        text-align: start;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      .one-line {
+        max-width: 100%;
+        overflow: hidden;
+        text-overflow: ellipsis;
+        white-space: nowrap;
+      }
+      .few-lines {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        max-width: 100%;
+        overflow: clip;
+      }
+      .icon {
+        font-family: ionicons;
+        line-height: normal;
+        user-select: none;
+      }
       /* Two rings, so that one shows on a white card and the other on a coloured band. */
       #root :focus-visible,
       [aria-modal] :focus-visible {

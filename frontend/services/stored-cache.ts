@@ -1,6 +1,10 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, QueryKey } from '@tanstack/react-query';
-import { persistQueryClient, type PersistedClient } from '@tanstack/react-query-persist-client';
+import type { InfiniteData, Query, QueryCacheNotifyEvent, QueryKey } from '@tanstack/react-query';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+  type PersistedClient,
+} from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { queryClient } from './query-client';
 import { userStorage } from './user-storage';
@@ -9,10 +13,21 @@ import { userStorage } from './user-storage';
 const MOST_BYTES = 1_000_000;
 const MOST_PAGES = 4;
 const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
+/** Storing takes a while, so it waits until the tap that brought the data has been answered. */
+const STORE_AFTER_MS = 300;
 
 /** Each keystroke of a search is a query, and they would crowd out the lists themselves. */
 function isSearch(key: QueryKey): boolean {
   return key[1] === 'search' || key.some((part) => (part as { q?: string } | null)?.q);
+}
+
+function isKept({ queryKey, state }: Query): boolean {
+  return state.status === 'success' && !isSearch(queryKey);
+}
+
+function changesWhatIsKept(event: QueryCacheNotifyEvent): boolean {
+  const answered = event.type === 'updated' && event.query.state.fetchStatus === 'idle';
+  return (answered || event.type === 'removed') && !isSearch(event.query.queryKey);
 }
 
 function withFirstPages(data: unknown): unknown {
@@ -42,23 +57,30 @@ function serialize(cache: PersistedClient): string {
 
 /** Brings back what was on screen last time, and keeps storing it until the answer is called. */
 export async function storeCache(): Promise<() => void> {
-  const [stop, restored] = persistQueryClient({
+  const store = {
     queryClient,
     persister: createAsyncStoragePersister({
       storage: userStorage,
       key: 'cache',
       serialize,
-      throttleTime: 500,
+      throttleTime: 0,
     }),
-    maxAge: KEPT_MS,
     // Another release may expect other shapes.
     buster: Constants.expoConfig?.version,
-    dehydrateOptions: {
-      shouldDehydrateQuery: ({ queryKey, state }) =>
-        state.status === 'success' && !isSearch(queryKey),
-    },
-  });
+  };
   // A damaged cache is dropped, and fills again.
-  await restored.catch(() => undefined);
-  return stop;
+  await persistQueryClientRestore({ ...store, maxAge: KEPT_MS }).catch(() => undefined);
+
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function save(): void {
+    timer = undefined;
+    void persistQueryClientSave({ ...store, dehydrateOptions: { shouldDehydrateQuery: isKept } });
+  }
+  const stopWatching = queryClient.getQueryCache().subscribe((event) => {
+    if (changesWhatIsKept(event)) timer ??= setTimeout(save, STORE_AFTER_MS);
+  });
+  return () => {
+    stopWatching();
+    clearTimeout(timer);
+  };
 }

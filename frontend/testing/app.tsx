@@ -5,7 +5,7 @@ import { store } from 'expo-router/build/global-state/router-store';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { join } from 'node:path';
 import { Dimensions, Text } from 'react-native';
-import { loadOccasionalScreens } from '../components/shared/deferred';
+import { loadLaterScreens } from '../components/shared/deferred';
 import { signIn } from '../services/account';
 import { forgetAccess } from '../services/api/tokens';
 import { queryClient } from '../services/query-client';
@@ -19,13 +19,13 @@ export const routeFiles = requireContext(join(__dirname, '../app'));
 
 // Compiled here, so that a cold cache does not eat into the first test's time.
 routeFiles.keys().forEach(routeFiles);
-require('../components/shared/occasional-screens');
+require('../components/shared/later-screens');
 
 /** Draws the whole app at an address, signed in as a member from `backend.openShop()` or not at all. */
 export async function openApp(address = '/', { as, on = 'phone', routes = routeFiles } = {}) {
   const window = { ...SIZES[on], scale: 2, fontScale: 1 };
   Dimensions.set({ window, screen: window });
-  await loadOccasionalScreens();
+  await loadLaterScreens();
   if (as) await signIn({ access_token: as.token() });
   render(<ExpoRoot context={routes} location={address} />);
   await waitFor(() => expect(screen.UNSAFE_queryAllByType(Text)).not.toHaveLength(0));

@@ -1,1 +1,3 @@
-export { CustomersTab as default } from '../../components/customers/CustomersTab';
+import { deferred } from '../../components/shared/deferred';
+
+export default deferred('CustomersTab');

@@ -1,1 +1,3 @@
-export { InventoryTab as default } from '../../components/inventory/InventoryTab';
+import { deferred } from '../../components/shared/deferred';
+
+export default deferred('InventoryTab');

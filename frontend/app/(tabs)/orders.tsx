@@ -1,1 +1,3 @@
-export { OrdersTab as default } from '../../components/orders/OrdersTab';
+import { deferred } from '../../components/shared/deferred';
+
+export default deferred('OrdersTab');

@@ -1,1 +1,3 @@
-export { PaymentsTab as default } from '../../components/payments/PaymentsTab';
+import { deferred } from '../../components/shared/deferred';
+
+export default deferred('PaymentsTab');

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { scaleFor } from '../../utils/reports/scale';
 import { Icon } from '../ui/Icon';

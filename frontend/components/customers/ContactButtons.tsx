@@ -1,7 +1,7 @@
 import { latinDigits } from '@optical-shop/domain/decimals';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { openLink } from '../../services/links';
 import { showFailure } from '../../services/toasts';
 import { Chip } from '../ui/Chip';

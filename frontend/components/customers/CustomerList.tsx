@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useCustomerList } from '../../hooks/customers';
 import { onlyItemOf } from '../../hooks/usePagedList';
 import { usePlace } from '../../hooks/usePlace';

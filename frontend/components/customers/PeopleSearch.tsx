@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { usePlace } from '../../hooks/usePlace';
 import { useSearchText } from '../../hooks/useSearchText';
 import { Chip } from '../ui/Chip';

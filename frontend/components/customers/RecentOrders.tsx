@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useOrderList } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
 import { addresses } from '../../utils/addresses';
@@ -33,7 +33,7 @@ export function RecentOrders({ title, of }: Props): ReactElement {
         <OrderCard
           key={order.id}
           order={order}
-          onPress={() => go(addresses.orders({ ...of, segment: 'all', id: order.id }))}
+          onSelect={({ id }) => go(addresses.orders({ ...of, segment: 'all', id }))}
         />
       ))}
       {query.hasNextPage && (

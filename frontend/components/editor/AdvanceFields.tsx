@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { ChangeDraft, Draft } from '../../utils/draft/draft';
 import { AmountField } from '../ui/AmountField';
 import { MethodTiles } from '../ui/MethodTiles';

@@ -1,7 +1,7 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { unshelve } from '../../services/draft-shelf';

@@ -1,6 +1,7 @@
-import { useMemo, useState, type ReactElement, type RefObject } from 'react';
+import { useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
+import { useSteady } from '../../hooks/useSteady';
 import { unitsByItem, type Sellable } from '../../utils/draft/lines';
 import { CustomerCard } from './CustomerCard';
 import { useOpenEditor } from './editor-context';
@@ -26,9 +27,8 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
     if (goods.unit_price === null) onUnpriced();
   });
 
-  // Through text, so that typing a price does not draw the item list again.
-  const unitsText = JSON.stringify(unitsByItem(draft.lines));
-  const units = useMemo(() => JSON.parse(unitsText) as Record<string, number>, [unitsText]);
+  // Typing a price must not draw the item list again.
+  const units = useSteady(unitsByItem(draft.lines));
 
   return (
     <>

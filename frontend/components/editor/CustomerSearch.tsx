@@ -1,7 +1,7 @@
 import type { Customer } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useCustomerSearch } from '../../hooks/customers';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CustomerFormDialog } from '../customers/CustomerFormDialog';

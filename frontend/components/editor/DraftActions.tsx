@@ -1,5 +1,5 @@
 import { memo, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
 import { useWide } from '../../hooks/useWide';
 import { shelve, unshelve } from '../../services/draft-shelf';

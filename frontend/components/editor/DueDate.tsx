@@ -1,7 +1,7 @@
 import { addDays } from '@optical-shop/domain/days';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { USUAL_DAYS_TO_MAKE, type ChangeDraft } from '../../utils/draft/draft';
 import { Chip } from '../ui/Chip';

@@ -1,8 +1,8 @@
 import { isLowStock, type Item, type ItemCategory } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -39,7 +39,7 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
             variant="small"
             weight="bold"
             tone="white"
-            accessibilityLabel={t('editor.goods.onOrder', { count })}
+            aria-label={t('editor.goods.onOrder', { count })}
           >
             {count}
           </Text>

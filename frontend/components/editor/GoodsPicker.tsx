@@ -1,8 +1,8 @@
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
 import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { keepItem, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
 import type { Sellable } from '../../utils/draft/lines';

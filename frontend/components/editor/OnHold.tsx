@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { Draft } from '../../utils/draft/draft';
 import { figuresOf } from '../../utils/draft/figures';

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { Desk } from '../../hooks/editor/useDesk';
 import { useEditor } from '../../hooks/editor/useEditor';
 import type { Draft } from '../../utils/draft/draft';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useDesk } from '../../hooks/editor/useDesk';
 import { goBack } from '../../hooks/useGo';
 import { Screen } from '../shared/Screen';

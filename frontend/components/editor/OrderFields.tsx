@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { DiscountField } from './DiscountField';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { Draft } from '../../utils/draft/draft';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';

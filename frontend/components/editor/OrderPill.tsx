@@ -1,7 +1,7 @@
 import { sumOf } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { isExpired, type Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { activeDoctor } from '../../hooks/editor/start-draft';
 import { usePrescriptions } from '../../hooks/prescriptions';
 import { useShopFormat } from '../../hooks/useShopFormat';

@@ -1,8 +1,8 @@
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';

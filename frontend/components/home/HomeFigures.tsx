@@ -1,8 +1,8 @@
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses, type Place } from '../../utils/addresses';

@@ -1,6 +1,6 @@
 import { MAX_DELIVERY_LINES, type Delivery, type Item } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { afterWrite } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';
 import { postDelivery } from '../../services/api/inventory';

@@ -1,7 +1,7 @@
 import { MAX_STOCK, type Item } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { IconButton } from '../ui/IconButton';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';

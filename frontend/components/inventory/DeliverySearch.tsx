@@ -1,6 +1,6 @@
 import type { Item } from '@optical-shop/domain/items';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useItemSearch } from '../../hooks/inventory';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { SearchPicker } from '../ui/SearchPicker';

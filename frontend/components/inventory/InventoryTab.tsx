@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useWide } from '../../hooks/useWide';

@@ -1,7 +1,7 @@
 import type { ItemDetail } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { rememberItem } from '../../hooks/inventory';
 import { afterWrite } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';

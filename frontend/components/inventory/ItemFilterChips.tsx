@@ -1,7 +1,7 @@
 import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { ItemFilters } from '../../services/api/inventory';
 import { Chip } from '../ui/Chip';
 

@@ -6,8 +6,8 @@ import {
   type ItemFields,
 } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useTranslation } from '../../context/wording';
 import { rememberItem, saveItemEdits } from '../../hooks/inventory';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';

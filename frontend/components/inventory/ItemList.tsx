@@ -1,8 +1,8 @@
 import { ITEM_CATEGORIES, type Item } from '@optical-shop/domain/items';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useItemList } from '../../hooks/inventory';
 import { usePlace } from '../../hooks/usePlace';
 import { useSearchText } from '../../hooks/useSearchText';

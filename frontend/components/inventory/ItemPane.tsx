@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useItem, useMovements } from '../../hooks/inventory';
 import { Loaded } from '../ui/Loaded';
 import { PagedList } from '../ui/PagedList';

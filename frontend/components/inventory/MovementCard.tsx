@@ -1,7 +1,7 @@
 import type { Movement } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';

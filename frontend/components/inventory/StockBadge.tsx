@@ -1,6 +1,6 @@
 import { isLowStock, type Item } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { Badge } from '../ui/Badge';
 
 /** Says what needs attention, and nothing about an item that is well stocked. */

@@ -1,6 +1,6 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useMoveOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { MoneyDialog } from '../payments/MoneyDialog';

@@ -1,6 +1,6 @@
 import { daysBetween } from '@optical-shop/domain/days';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Text } from '../ui/Text';
 

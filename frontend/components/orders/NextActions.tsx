@@ -1,9 +1,9 @@
 import { isOpen, mayMove } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
+import { useTranslation } from '../../context/wording';
 import { useMoveOrder } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
 import { addresses } from '../../utils/addresses';

@@ -1,8 +1,8 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { OrderSummary } from '@optical-shop/domain/orders';
-import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
@@ -12,16 +12,25 @@ import { StatusBadge } from './StatusBadge';
 
 interface Props {
   order: OrderSummary;
-  onPress: () => void;
+  onSelect: (place: { id: string }) => void;
   selected?: boolean;
 }
 
 /** Answers "are my glasses ready?" by itself: status, due date and what is left to pay. */
-export function OrderCard({ order, onPress, selected }: Props): ReactElement {
+export const OrderCard = memo(function OrderCard({
+  order,
+  onSelect,
+  selected,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { money, day } = useShopFormat();
   return (
-    <Card onPress={onPress} selected={selected} className="gap-1" testID="order-card">
+    <Card
+      onPress={() => onSelect({ id: order.id })}
+      selected={selected}
+      className="gap-1"
+      testID="order-card"
+    >
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}
@@ -51,7 +60,7 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
       )}
     </Card>
   );
-}
+});
 
 function WhatIsOwed({ order }: { order: OrderSummary }): ReactElement | null {
   const { t } = useTranslation();

@@ -4,6 +4,7 @@ import { useWide } from '../../hooks/useWide';
 import { OrderDocuments } from '../documents/OrderDocuments';
 import { OrderMoney } from '../payments/OrderMoney';
 import { Page } from '../shared/Page';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Loaded } from '../ui/Loaded';
 import { MoreActions } from './MoreActions';
 import { OrderHeading } from './OrderHeading';
@@ -25,13 +26,15 @@ export function OrderDetail({ id }: { id: string }): ReactElement {
           {wide && <OrderDocuments order={order} />}
           <OrderLines order={order} />
           <OrderMoney order={order} />
-          {!wide && <OrderDocuments order={order} />}
-          {order.prescription && (
-            <OrderPrescription values={order.prescription} orderedOn={order.day} />
-          )}
-          <WorkDetails order={order} />
-          <OrderTimeline order={order} />
-          <MoreActions order={order} />
+          <AfterFirstPaint>
+            {!wide && <OrderDocuments order={order} />}
+            {order.prescription && (
+              <OrderPrescription values={order.prescription} orderedOn={order.day} />
+            )}
+            <WorkDetails order={order} />
+            <OrderTimeline order={order} />
+            <MoreActions order={order} />
+          </AfterFirstPaint>
         </Page>
       )}
     </Loaded>

@@ -1,8 +1,8 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';

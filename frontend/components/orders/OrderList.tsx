@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useOrderList } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
+import { useSteady } from '../../hooks/useSteady';
 import { addresses } from '../../utils/addresses';
 import { filtersOf, shelfOf, type InOrdersPlace } from '../../utils/order-filters';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,19 +11,17 @@ import { OrderCard } from './OrderCard';
 import { OrderListControls, WHOLE_SHELF } from './OrderListControls';
 
 export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
-  const list = useOrderList(filtersOf(place));
+  // Opening an order draws neither the controls again, nor the rows that stay as they are.
+  const narrowed = useSteady({ ...place, id: undefined });
+  const list = useOrderList(filtersOf(narrowed));
   return (
     <>
-      <OrderListControls place={place} setPlace={setPlace} />
+      <OrderListControls place={narrowed} setPlace={setPlace} />
       <PagedList
         list={list}
-        empty={<NoOrders place={place} setPlace={setPlace} />}
+        empty={<NoOrders place={narrowed} setPlace={setPlace} />}
         renderItem={(order) => (
-          <OrderCard
-            order={order}
-            selected={order.id === place.id}
-            onPress={() => setPlace({ id: order.id })}
-          />
+          <OrderCard order={order} selected={order.id === place.id} onSelect={setPlace} />
         )}
       />
     </>

@@ -1,7 +1,7 @@
 import { ORDER_SEGMENTS } from '@optical-shop/domain/order-status';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useDoctor } from '../../hooks/doctors';
 import { useOrderCounts } from '../../hooks/orders';

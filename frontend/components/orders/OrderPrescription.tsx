@@ -1,6 +1,6 @@
 import { isExpired, type PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { PrescriptionGrid } from '../prescriptions/PrescriptionGrid';
 import { Badge } from '../ui/Badge';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useSearchText } from '../../hooks/useSearchText';
 import { meaningOf } from '../../services/api/codes';
 import { showFailure } from '../../services/toasts';

@@ -1,9 +1,9 @@
 import { isOpen, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';

@@ -1,7 +1,7 @@
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useOrderWrite } from '../../hooks/orders';
 import { followPrescription } from '../../services/api/orders';
 import { Notice } from '../ui/Notice';

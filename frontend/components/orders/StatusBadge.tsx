@@ -1,7 +1,7 @@
 import type { OrderStatus } from '@optical-shop/domain/order-status';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { Badge } from '../ui/Badge';
 
 const TONES: Record<OrderStatus, Tone> = {

@@ -1,8 +1,8 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 import { useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { openLink } from '../../services/links';
 import { showErrorToast } from '../../services/toasts';

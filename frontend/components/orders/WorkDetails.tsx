@@ -1,6 +1,6 @@
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';

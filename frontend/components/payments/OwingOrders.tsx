@@ -1,7 +1,7 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { Owing } from '../../hooks/payments';
 import { useGo } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';

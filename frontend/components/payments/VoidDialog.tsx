@@ -1,6 +1,6 @@
 import { voidingSchema, type Payment } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useOrderWrite } from '../../hooks/orders';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';

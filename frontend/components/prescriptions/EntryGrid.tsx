@@ -1,7 +1,7 @@
 import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { EYE_PARTS } from '../../utils/prescription-cells';
 import { stepFigure, stepOf, type PrescriptionForm } from '../../utils/prescription-form';
 import { Text } from '../ui/Text';

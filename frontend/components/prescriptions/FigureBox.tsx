@@ -1,8 +1,8 @@
 import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import {
   fillBoxes,
   kindOf,

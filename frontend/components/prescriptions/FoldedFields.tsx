@@ -1,8 +1,8 @@
 import { PRISM_BASES, SIDES } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { PrescriptionForm } from '../../utils/prescription-form';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';

@@ -1,6 +1,6 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { keepOrder } from '../../hooks/orders';
 import { afterWrite } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';

@@ -1,7 +1,7 @@
 import { LONGEST_PASTE, type Pasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 

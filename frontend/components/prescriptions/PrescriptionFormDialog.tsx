@@ -5,9 +5,10 @@ import {
 import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { usePrescriptions } from '../../hooks/prescriptions';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -49,7 +50,6 @@ export function PrescriptionFormDialog({
   onSaved,
   onClose,
 }: Props): ReactElement {
-  'use no memo'; // react-hook-form changes its state in place.
   const { t } = useTranslation();
   const { today } = useShopFormat();
   const dayFirst = !MONTH_FIRST_COUNTRIES.includes(useShop().country);
@@ -58,6 +58,7 @@ export function PrescriptionFormDialog({
   const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
   const others = usePrescriptions(customer.id).items.filter(({ id }) => id !== prescription?.id);
   const { slips, last } = useSlips(form, others);
+  const { fieldState: doctorState } = useController({ control: form.control, name: 'doctor_id' });
   const [doctor, setDoctor] = useState(doctorOf(prescription));
   const [pasted, setPasted] = useState<string>();
   const save = useWrite({
@@ -151,7 +152,7 @@ export function PrescriptionFormDialog({
         <DoctorPicker
           label={t('prescriptions.doctor')}
           value={doctor}
-          error={form.formState.errors.doctor_id?.message}
+          error={doctorState.error?.message}
           onChange={chooseDoctor}
         />
       </Columns>

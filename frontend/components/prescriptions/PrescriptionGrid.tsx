@@ -1,7 +1,7 @@
 import type { Refraction } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { prescriptionCells } from '../../utils/prescription-cells';
 import { Text } from '../ui/Text';
 

@@ -1,6 +1,6 @@
 import type { Customer } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { usePrescriptions } from '../../hooks/prescriptions';
 import { Button } from '../ui/Button';
 import { NotLoaded } from '../ui/Loaded';

@@ -1,7 +1,7 @@
 import type { Slip } from '@optical-shop/domain/prescription-warnings';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { Icon } from '../ui/Icon';
 import { Note } from './Note';

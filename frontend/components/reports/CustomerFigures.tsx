@@ -1,8 +1,8 @@
 import { share, sumOf } from '@optical-shop/domain/money';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
@@ -12,7 +12,7 @@ import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
-import { AfterFirstPaint } from './AfterFirstPaint';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Note } from './Note';
 import { Table } from './Table';

@@ -1,8 +1,8 @@
 import type { DayRange } from '@optical-shop/domain/reports';
 import { useIsFocused } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { goOver } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
@@ -13,7 +13,7 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
-import { AfterFirstPaint } from './AfterFirstPaint';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Note } from './Note';
 import { StatementDialog } from './StatementDialog';
 import { Table } from './Table';

@@ -1,7 +1,7 @@
 import type { DayRange, ReportName } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOnline } from '../../context/connection';
+import { useTranslation } from '../../context/wording';
 import { exportReport } from '../../services/api/reports';
 import { showFailure } from '../../services/toasts';
 import { Button } from '../ui/Button';

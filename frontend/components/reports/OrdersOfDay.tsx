@@ -1,6 +1,6 @@
 import type { SalesReport } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useOrderList } from '../../hooks/orders';
 import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';

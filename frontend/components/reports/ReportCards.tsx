@@ -1,7 +1,7 @@
 import { REPORT_NAMES, type DayRange, type ReportName } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat, type ReportFormat } from '../../hooks/useReportFormat';
 import type { Reports } from '../../services/api/reports';

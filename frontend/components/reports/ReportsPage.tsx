@@ -1,8 +1,8 @@
 import { describeIssue } from '@optical-shop/domain/messages';
 import { dayRangeSchema, REPORT_NAMES } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
 import { useLanguage } from '../../hooks/useLanguage';
 import { usePlace } from '../../hooks/usePlace';

@@ -10,7 +10,7 @@ import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { LabelValue } from '../ui/LabelValue';
 import { NotLoaded } from '../ui/Loaded';
-import { AfterFirstPaint } from './AfterFirstPaint';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Change } from './Change';
 import { Note } from './Note';

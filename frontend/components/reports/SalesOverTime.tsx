@@ -1,7 +1,7 @@
 import { sumOf } from '@optical-shop/domain/money';
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { groupDays, periodFor } from '../../utils/reports/periods';
 import { BarChart } from '../chart/BarChart';

@@ -1,7 +1,7 @@
 import type { DayRange, Statement } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useStatement } from '../../hooks/reports';
 import { goOver } from '../../hooks/useGo';
 import { usePaper } from '../../hooks/usePaper';

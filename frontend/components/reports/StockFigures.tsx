@@ -9,7 +9,7 @@ import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
 import { NotLoaded } from '../ui/Loaded';
-import { AfterFirstPaint } from './AfterFirstPaint';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Note } from './Note';
 import { StockTables } from './StockTables';

@@ -1,6 +1,6 @@
 import { TOP_ROWS, type DayRange, type InventoryReport } from '@optical-shop/domain/reports';
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useStockView } from '../../hooks/reports';
 import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';

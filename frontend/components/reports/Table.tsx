@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { Paged } from '../../hooks/usePagedList';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { useWide } from '../../hooks/useWide';

@@ -8,7 +8,7 @@ import {
   type ReactElement,
   type Ref,
 } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { useKeyScanner } from '../../hooks/useKeyScanner';
 import { meaningOf, type Meaning } from '../../services/api/codes';

@@ -1,7 +1,7 @@
 import { LONGEST_CODE } from '@optical-shop/domain/items';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,7 +1,7 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { watchForNewCodes } from '../../utils/code-repeats';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

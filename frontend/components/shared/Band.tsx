@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '../../constants/theme';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useWide } from '../../hooks/useWide';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';

@@ -1,8 +1,8 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useGo, useLandingAddress } from '../../hooks/useGo';
 import { reportCrash } from '../../services/crash-reports';
 import { queryClient } from '../../services/query-client';

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
 import { useWide } from '../../hooks/useWide';
-import { useOccasionalScreens } from './deferred';
+import { useLaterScreens } from './deferred';
 import { SectionBar } from './SectionBar';
 
 /** The one guard. Someone on a screen that is not theirs lands on the first one here that is. */
@@ -12,7 +12,7 @@ export function GuardedScreens(): ReactElement {
   const { me } = useAccount();
   const { left, right } = useSafeAreaInsets();
   const wide = useWide();
-  useOccasionalScreens();
+  useLaterScreens();
   const hasShop = Boolean(me?.shop);
   return (
     <View className="flex-1 flex-row bg-gray-50" style={{ paddingLeft: left, paddingRight: right }}>

@@ -1,7 +1,7 @@
 import type { Language } from '@optical-shop/domain/messages';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
 import { chooseLanguage } from '../../services/language';
 import { Chip } from '../ui/Chip';

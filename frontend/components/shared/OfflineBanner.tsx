@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
+import { useTranslation } from '../../context/wording';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 

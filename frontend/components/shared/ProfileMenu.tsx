@@ -1,8 +1,8 @@
 import type { Me } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { tones } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { signOut } from '../../services/account';
 import { addresses } from '../../utils/addresses';

@@ -25,7 +25,7 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
       {/* A browser keeps other tabs in the page, where the Tab key would still reach them. */}
       <View
         role="main"
-        className={`flex-1 bg-gray-50 ${focused ? '' : 'web:invisible'}`}
+        className={`flex-1 bg-gray-50 web:[contain:strict] ${focused ? '' : 'web:[content-visibility:hidden]'}`}
         style={{ paddingBottom: aboveTabBar ? 0 : bottom }}
       >
         <Band {...band} />

@@ -1,8 +1,8 @@
 import { usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
 import { addresses, TABS } from '../../utils/addresses';
 import { Icon } from '../ui/Icon';

@@ -1,38 +1,33 @@
 import { onlineManager } from '@tanstack/react-query';
-import { use, useEffect, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useState, type ComponentType, type ReactElement } from 'react';
+import { Loading } from '../ui/Loaded';
 
-type Screens = typeof import('./occasional-screens');
+type Screens = typeof import('./later-screens');
 
-const FETCH_AFTER_MS = 1000;
-
-let loading: Promise<Screens> | undefined;
 let loaded: Screens | undefined;
 
-/** The screens that the counter can do without are a second script, fetched after the first screen. */
-export function loadOccasionalScreens(): Promise<Screens> {
-  return (loading ??= Promise.resolve(import('./occasional-screens')).then(
-    (screens) => (loaded = screens),
-  ));
+/** The first script has the way in and Home. Every other screen is in a second one. */
+export async function loadLaterScreens(): Promise<Screens> {
+  return (loaded ??= await import('./later-screens'));
 }
 
-/** Fetches them ahead of need, so that they also open offline. */
-export function useOccasionalScreens(): void {
+/** Fetches them as soon as the first screen is drawn, so that they open at once, and offline. */
+export function useLaterScreens(): void {
   useEffect(() => {
-    // After a failure, forget it, so that the next attempt asks again.
-    const fetchAhead = (): void => void loadOccasionalScreens().catch(() => (loading = undefined));
-    const timer = setTimeout(fetchAhead, FETCH_AFTER_MS);
-    const stopListening = onlineManager.subscribe((online) => online && fetchAhead());
-    return () => {
-      clearTimeout(timer);
-      stopListening();
-    };
+    const fetchAhead = (): void => void loadLaterScreens().catch(() => undefined);
+    fetchAhead();
+    return onlineManager.subscribe((online) => online && fetchAhead());
   }, []);
 }
 
-/** Not React's `lazy`, which would blank the screen for a moment even when the script is here. */
+/** Not React's `lazy`, which holds a screen back for a moment even after its script has come. */
 export function deferred(name: keyof Screens): ComponentType {
   return function DeferredScreen(): ReactElement {
-    const Screen = (loaded ?? use(loadOccasionalScreens()))[name];
+    const [screens, setScreens] = useState(loaded);
+    const [failure, setFailure] = useState<Error>();
+    useEffect(() => void loadLaterScreens().then(setScreens, setFailure), []);
+    if (failure) throw failure;
+    const Screen = screens?.[name] ?? Loading;
     return <Screen />;
   };
 }

@@ -1,7 +1,7 @@
 import { say } from '@optical-shop/domain/messages';
 import { amountForInput, readAmount } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useTypedFigure, type Figure } from '../../hooks/useTypedFigure';

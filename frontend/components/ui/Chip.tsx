@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 

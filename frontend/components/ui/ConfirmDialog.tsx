@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { SaveButton } from './SaveButton';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import DatePicker from 'react-native-date-picker';
+import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { calendarLocale } from '../../services/language';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { DayFieldProps } from './day-field-props';
 import { FieldFrame } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';

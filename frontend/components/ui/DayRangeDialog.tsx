@@ -1,8 +1,8 @@
 import { day } from '@optical-shop/domain/fields';
 import type { DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { RANGE_SHORTCUTS, rangesUpTo } from '../../utils/day-ranges';
 import { Button } from './Button';

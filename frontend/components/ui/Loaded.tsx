@@ -1,8 +1,8 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { tones } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -33,6 +33,11 @@ export function NotLoaded({ query }: { query: Progress }): ReactElement {
       </Notice>
     );
   }
+  return <Loading />;
+}
+
+export function Loading(): ReactElement {
+  const { t } = useTranslation();
   return (
     <View className="grow items-center justify-center p-8">
       <ActivityIndicator size="large" aria-label={t('common.loading')} color={tones.blue.strong} />

@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { FieldFrame, type FieldLook } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { pressOnSpace } from './press-on-space';

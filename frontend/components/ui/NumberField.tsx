@@ -1,8 +1,8 @@
 import { latinDigits } from '@optical-shop/domain/decimals';
 import { decimalMarkOf } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useTypedFigure, type Figure } from '../../hooks/useTypedFigure';
 import { deviceLocale } from '../../services/language';
 import { Text } from './Text';

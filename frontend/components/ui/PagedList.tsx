@@ -13,6 +13,8 @@ interface Props<Item> {
 }
 
 const PADDING = { padding: 16 };
+/** A screenful at once. By default it draws two rows, measures, and draws two more. */
+const FIRST_ROWS = { initialDrawBatchSize: 6 };
 
 function Gap(): ReactElement {
   return <View className="h-2" />;
@@ -51,6 +53,7 @@ export function PagedList<Item>({
         ListEmptyComponent={answered ? empty : <NotLoaded query={query} />}
         ListFooterComponent={items.length > 0 && awaitingMore ? <NotLoaded query={query} /> : null}
         contentContainerStyle={PADDING}
+        overrideProps={FIRST_ROWS}
         keyboardShouldPersistTaps="handled"
         // Otherwise a new first row would arrive out of sight, above the old one.
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { inkOf } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 

@@ -1,8 +1,8 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { fonts, inkOf } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FieldButton } from './FieldButton';

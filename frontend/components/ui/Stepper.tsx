@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { FieldLook } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { useTranslation } from '../../context/wording';
 import { handToastDown, hideToast } from '../../services/toasts';
 import { Button } from './Button';
 import { Icon } from './Icon';

@@ -1,7 +1,7 @@
 import { MAX_LINES } from '@optical-shop/domain/order-requests';
 import { useCallback, useState } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import type { Refusal } from '../../services/api/refusal';
 import { showErrorToast } from '../../services/toasts';
 import { checkDraft, figureFaults, type Faults } from '../../utils/draft/check';

@@ -1,5 +1,10 @@
 export { AccountPage } from '../accounts/AccountPage';
+export { CustomersTab } from '../customers/CustomersTab';
+export { OrderEditor } from '../editor/OrderEditor';
 export { ImportExport } from '../imports/ImportExport';
+export { InventoryTab } from '../inventory/InventoryTab';
+export { OrdersTab } from '../orders/OrdersTab';
+export { PaymentsTab } from '../payments/PaymentsTab';
 export { ReportsPage } from '../reports/ReportsPage';
 export { ShopProfile } from '../shop/ShopProfile';
 export { ShopSetup } from '../shop/ShopSetup';

@@ -1,6 +1,6 @@
 import { useDeferredValue, type ReactNode } from 'react';
 
-/** Lets the figures above it answer a tap at once, while the charts and tables are drawn. */
+/** Lets what is above it answer a tap at once, while its own content is drawn. */
 export function AfterFirstPaint({ children }: { children: ReactNode }): ReactNode {
   return useDeferredValue(children, null);
 }
