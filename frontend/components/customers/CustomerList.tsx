@@ -35,12 +35,9 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
             action={place.due ? undefined : { label: t('common.add'), onPress: () => onAdd(q) }}
           />
         }
-        renderItem={(customer) => (
-          <CustomerCard
-            customer={customer}
-            selected={customer.id === place.id}
-            onSelect={setPlace}
-          />
+        selected={place.id}
+        renderItem={(customer, selected) => (
+          <CustomerCard customer={customer} selected={selected} onSelect={setPlace} />
         )}
       />
     </>

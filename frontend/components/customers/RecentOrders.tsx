@@ -4,6 +4,7 @@ import { useOrderList } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
 import { addresses } from '../../utils/addresses';
 import { OrderCard } from '../orders/OrderCard';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Button } from '../ui/Button';
 import { NotLoaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -23,7 +24,7 @@ export function RecentOrders({ title, of }: Props): ReactElement {
     limit: 5,
   });
   return (
-    <>
+    <AfterFirstPaint>
       <Text variant="row" heading className="mt-2">
         {title}
       </Text>
@@ -33,7 +34,7 @@ export function RecentOrders({ title, of }: Props): ReactElement {
         <OrderCard
           key={order.id}
           order={order}
-          onSelect={({ id }) => go(addresses.orders({ ...of, segment: 'all', id }))}
+          onPress={() => go(addresses.orders({ ...of, segment: 'all', id: order.id }))}
         />
       ))}
       {query.hasNextPage && (
@@ -43,6 +44,6 @@ export function RecentOrders({ title, of }: Props): ReactElement {
           onPress={() => go(addresses.orders({ ...of, segment: 'all' }))}
         />
       )}
-    </>
+    </AfterFirstPaint>
   );
 }

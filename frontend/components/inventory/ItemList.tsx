@@ -78,8 +78,9 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
       <PagedList
         list={list}
         empty={empty}
-        renderItem={(item) => (
-          <ItemCard item={item} selected={item.id === place.id} onPress={() => open(item)} />
+        selected={place.id}
+        renderItem={(item, selected) => (
+          <ItemCard item={item} selected={selected} onPress={() => open(item)} />
         )}
       />
     </>

@@ -1,6 +1,6 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { OrderSummary } from '@optical-shop/domain/orders';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -12,25 +12,16 @@ import { StatusBadge } from './StatusBadge';
 
 interface Props {
   order: OrderSummary;
-  onSelect: (place: { id: string }) => void;
+  onPress: () => void;
   selected?: boolean;
 }
 
 /** Answers "are my glasses ready?" by itself: status, due date and what is left to pay. */
-export const OrderCard = memo(function OrderCard({
-  order,
-  onSelect,
-  selected,
-}: Props): ReactElement {
+export function OrderCard({ order, onPress, selected }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, day } = useShopFormat();
   return (
-    <Card
-      onPress={() => onSelect({ id: order.id })}
-      selected={selected}
-      className="gap-1"
-      testID="order-card"
-    >
+    <Card onPress={onPress} selected={selected} className="gap-1" testID="order-card">
       <View className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}
@@ -60,7 +51,7 @@ export const OrderCard = memo(function OrderCard({
       )}
     </Card>
   );
-});
+}
 
 function WhatIsOwed({ order }: { order: OrderSummary }): ReactElement | null {
   const { t } = useTranslation();

@@ -25,8 +25,8 @@ export function OrderDetail({ id }: { id: string }): ReactElement {
           <OrderHeading order={order} />
           {wide && <OrderDocuments order={order} />}
           <OrderLines order={order} />
-          <OrderMoney order={order} />
           <AfterFirstPaint>
+            <OrderMoney order={order} />
             {!wide && <OrderDocuments order={order} />}
             {order.prescription && (
               <OrderPrescription values={order.prescription} orderedOn={order.day} />

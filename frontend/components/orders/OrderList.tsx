@@ -11,7 +11,7 @@ import { OrderCard } from './OrderCard';
 import { OrderListControls, WHOLE_SHELF } from './OrderListControls';
 
 export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
-  // Opening an order draws neither the controls again, nor the rows that stay as they are.
+  // Opening an order does not draw the controls again.
   const narrowed = useSteady({ ...place, id: undefined });
   const list = useOrderList(filtersOf(narrowed));
   return (
@@ -20,8 +20,9 @@ export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
       <PagedList
         list={list}
         empty={<NoOrders place={narrowed} setPlace={setPlace} />}
-        renderItem={(order) => (
-          <OrderCard order={order} selected={order.id === place.id} onSelect={setPlace} />
+        selected={place.id}
+        renderItem={(order, selected) => (
+          <OrderCard order={order} selected={selected} onPress={() => setPlace({ id: order.id })} />
         )}
       />
     </>

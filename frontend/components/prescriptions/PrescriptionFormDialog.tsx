@@ -18,6 +18,7 @@ import { useWrite } from '../../hooks/useWrite';
 import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
 import { asBoxes, fillBoxes, fillFromPaste } from '../../utils/prescription-form';
 import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Chip } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormText } from '../ui/form-fields';
@@ -147,17 +148,22 @@ export function PrescriptionFormDialog({
           {t('prescriptions.typingHint')}
         </Text>
       )}
-      <Columns>
-        <FormDay form={form} name="date" label={t('prescriptions.date')} max={today()} />
-        <DoctorPicker
-          label={t('prescriptions.doctor')}
-          value={doctor}
-          error={doctorState.error?.message}
-          onChange={chooseDoctor}
-        />
-      </Columns>
-      <FormText form={form} name="notes" label={t('prescriptions.notes')} multiline />
-      <FoldedFields form={form} />
+      {/* The grid is ready for typing first. The rest has its room kept, so that nothing jumps. */}
+      <View className="min-h-[272px] gap-4">
+        <AfterFirstPaint>
+          <Columns>
+            <FormDay form={form} name="date" label={t('prescriptions.date')} max={today()} />
+            <DoctorPicker
+              label={t('prescriptions.doctor')}
+              value={doctor}
+              error={doctorState.error?.message}
+              onChange={chooseDoctor}
+            />
+          </Columns>
+          <FormText form={form} name="notes" label={t('prescriptions.notes')} multiline />
+          <FoldedFields form={form} />
+        </AfterFirstPaint>
+      </View>
     </FormDialog>
   );
 }

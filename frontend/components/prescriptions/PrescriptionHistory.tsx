@@ -2,6 +2,7 @@ import type { Customer } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { usePrescriptions } from '../../hooks/prescriptions';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Button } from '../ui/Button';
 import { NotLoaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
@@ -16,7 +17,7 @@ export function PrescriptionHistory({ customer }: { customer: Customer }): React
   const [showsAll, setShowsAll] = useState(false);
   const shown = showsAll ? items : items.slice(0, SHOWN_AT_FIRST);
   return (
-    <>
+    <AfterFirstPaint>
       <Text variant="row" heading className="mt-2">
         {t('prescriptions.title')}
       </Text>
@@ -39,6 +40,6 @@ export function PrescriptionHistory({ customer }: { customer: Customer }): React
         />
       )}
       {items.length > 1 && <SightChart prescriptions={items} />}
-    </>
+    </AfterFirstPaint>
   );
 }

@@ -19,6 +19,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
+import { AfterFirstPaint } from './AfterFirstPaint';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -129,7 +130,9 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </CoverOpener>
-      <ToastHost />
+      <AfterFirstPaint>
+        <ToastHost />
+      </AfterFirstPaint>
     </Modal>
   );
 }

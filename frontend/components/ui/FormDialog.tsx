@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useFormState, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { Tone } from '../../constants/theme';
 import { useOnline } from '../../context/connection';
 import { Dialog } from './Dialog';
@@ -17,6 +17,13 @@ interface Props<Values extends FieldValues, Checked> {
   children: ReactNode;
 }
 
+function useIsChanged<Values extends FieldValues, Checked>(
+  control: Control<Values, unknown, Checked>,
+): boolean {
+  'use no memo'; // react-hook-form changes its state in place.
+  return Object.keys(useFormState({ control }).dirtyFields).length > 0;
+}
+
 export function FormDialog<Values extends FieldValues, Checked>({
   form,
   onSubmit,
@@ -25,14 +32,13 @@ export function FormDialog<Values extends FieldValues, Checked>({
   tone,
   ...dialog
 }: Props<Values, Checked>): ReactElement {
-  'use no memo'; // react-hook-form changes its state in place.
   const online = useOnline();
-  const { dirtyFields } = useFormState({ control: form.control });
+  const dirty = useIsChanged(form.control);
   const submit = (): void => void form.handleSubmit((values) => onSubmit(values))();
   return (
     <Dialog
       {...dialog}
-      dirty={Object.keys(dirtyFields).length > 0}
+      dirty={dirty}
       onSubmit={() => online && submit()}
       footer={<SaveButton label={saveLabel} tone={tone} busy={pending} onPress={submit} />}
     />
