@@ -1,6 +1,6 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
 import { useWide } from '../../hooks/useWide';
@@ -14,11 +14,13 @@ export function GuardedScreens(): ReactElement {
   const wide = useWide();
   useLaterScreens();
   const hasShop = Boolean(me?.shop);
+  // Under a card, a browser would drop the layout of every tab, and redo it all after each order.
+  const presentation = hasShop && Platform.OS === 'web' ? 'transparentModal' : undefined;
   return (
     <View className="flex-1 flex-row bg-gray-50" style={{ paddingLeft: left, paddingRight: right }}>
       {wide && hasShop && <SectionBar rail />}
       <View className="flex-1">
-        <Stack screenOptions={{ headerShown: false }}>
+        <Stack screenOptions={{ headerShown: false, presentation }}>
           <Stack.Protected guard={hasShop}>
             <Stack.Screen name="(tabs)" />
             <Stack.Screen name="order-editor" />

@@ -22,7 +22,8 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
   const aboveTabBar = !useWide() && onTab;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-      {/* A browser keeps other tabs in the page, where the Tab key would still reach them. */}
+      {/* A browser keeps covered screens in the page. So hidden, they are out of the Tab key's
+          reach, and keep their layout for the way back. */}
       <View
         role="main"
         className={`flex-1 bg-gray-50 web:[contain:strict] ${focused ? '' : 'web:[content-visibility:hidden]'}`}

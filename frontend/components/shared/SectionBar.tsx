@@ -1,4 +1,4 @@
-import { usePathname } from 'expo-router';
+import { useIsFocused, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,12 +22,13 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const pathname = usePathname();
+  const covered = !useIsFocused();
   const go = useGo();
   return (
     <View
       role="navigation"
       aria-label={t('common.tabs.label')}
-      className={`border-gray-200 bg-white ${rail ? 'w-24 gap-4 border-r px-2' : 'border-t'}`}
+      className={`border-gray-200 bg-white ${rail ? 'w-24 gap-4 border-r px-2' : 'border-t'} ${covered ? 'web:invisible' : ''}`}
       style={rail ? { paddingTop: insets.top + 14 } : { paddingBottom: insets.bottom }}
     >
       {rail && <Logo size={44} />}
