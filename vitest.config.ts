@@ -6,6 +6,8 @@ function project(name: string, folder: string, options = {}): TestProjectInlineC
 
 export default defineConfig({
   test: {
+    // Each holds a pool of connections to the one PostgreSQL server.
+    maxWorkers: 3,
     // Generous, so that a loaded machine slows the tests without failing them.
     testTimeout: 120_000,
     hookTimeout: 120_000,

@@ -2,7 +2,6 @@ import { execFileSync, spawnSync } from 'node:child_process';
 import { closeSync, openSync, rmSync, writeSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
-import { findOnPath } from '../../scripts/chromium.js';
 import { canStartPostgres, handToPostgres, startOwnPostgres } from './own-postgres';
 import { startServer, tempFolder } from '../support/program';
 import { openTills } from './tills';
@@ -45,11 +44,21 @@ test('on SQLite, a full disk refuses saves until space is freed', async ({ skip 
   await expectRefusalThenRecovery({ dataDir: disk.folder }, disk);
 });
 
-test.runIf(findOnPath('prlimit'))('on SQLite, so does a limit on the size of files', async () => {
+// The limit to go back to is the one that this process has, which a sandbox may have lowered.
+const usualLimit = spawnSync(
+  'prlimit',
+  [`--pid=${process.pid}`, '--fsize', '--output=SOFT', '--noheadings', '--raw'],
+  { encoding: 'utf8' },
+);
+
+test.runIf(usualLimit.status === 0)('on SQLite, so does a limit on the size of files', async () => {
   const limit = ({ pid }, bytes) => execFileSync('prlimit', [`--pid=${pid}`, `--fsize=${bytes}:`]);
   await expectRefusalThenRecovery(
     {},
-    { fill: (server) => limit(server, 2 ** 20), free: (server) => limit(server, 'unlimited') },
+    {
+      fill: (server) => limit(server, 2 ** 20),
+      free: (server) => limit(server, usualLimit.stdout.trim()),
+    },
   );
 });
 
