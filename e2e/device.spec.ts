@@ -148,6 +148,22 @@ test('the app asks no other origin for anything', async ({ page, context, server
   expect([...origins]).toEqual([server.url]);
 });
 
+test('a screen whose script did not come opens at the next try', async ({
+  page,
+  owner,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/^AsyncRequireError/);
+  await page.route('**/later-screens-*', (route) => route.abort());
+  await signIn(page, owner);
+  await section(page, 'Orders').click();
+  await expect(shown(page, 'This screen stopped working')).toBeVisible();
+
+  await page.unrouteAll();
+  await page.getByRole('button', { name: 'Retry' }).click();
+  await expect(page.getByRole('tab', { name: 'Completed' })).toBeVisible();
+});
+
 test.describe('on a Spanish device', () => {
   test.use({ locale: 'es-ES' });
 
@@ -166,6 +182,23 @@ test.describe('on a Spanish device', () => {
 
 test.describe('on a phone', () => {
   test.use({ viewport: { width: 390, height: 844 } });
+
+  test('the Tab key reaches nothing that the editor covers', async ({ page, owner }) => {
+    await orderFor(owner, 'Marta Ruiz');
+    await signIn(page, owner);
+    await section(page, 'Orders').click();
+    await page.getByRole('button', { name: 'New order' }).click();
+    await page.getByRole('searchbox', { name: 'Customer name or phone' }).focus();
+
+    const covered = page.locator('[aria-hidden=true] :focus');
+    for (let step = 0; step < 12; step++) {
+      await page.keyboard.press('Shift+Tab');
+      expect(await covered.count()).toBe(0);
+    }
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(shown(page, 'Marta Ruiz')).toBeVisible();
+    await expect(section(page, 'Orders')).toBeVisible();
+  });
 
   test('Back closes the record, and then leaves the list', async ({ page, owner }) => {
     const order = await orderFor(owner, 'Marta Ruiz');

@@ -3,7 +3,8 @@ import type { ViewProps } from 'react-native';
 
 const SAME_IN_HTML = /^(aria-|children$|role$|tabIndex$)/;
 const ONLY_ON_DEVICES = /^(accessible|accessibilityState|collapsable)$/;
-const SAME_IN_CSS = /Color$|^(width|height|(padding|margin)(Top|Bottom|Left|Right))$/;
+const SAME_IN_CSS =
+  /Color$|^(width|minWidth|height|(padding|margin|border)(Top|Bottom|Left|Right)(Width)?)$/;
 
 /** A view's props as an element takes them, or undefined if one of them needs react-native-web. */
 export function attributesOf(
