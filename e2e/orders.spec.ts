@@ -129,7 +129,7 @@ test('an order that another device delivered meanwhile is not cancelled', async 
   await moveOrder(owner, order, 'ready');
   await moveOrder(owner, order, 'delivered');
   await counter(page).confirm('Cancel order');
-  await expect(page.getByRole('alert')).toContainText('status does not allow this');
+  await expect(page.getByRole('alert')).toContainText('the order is delivered');
   await expect(page.getByRole('listitem').last()).toContainText(owner.email);
   await expect(button(page, /^(Cancel order|Record a return)/)).toHaveCount(0);
 });
