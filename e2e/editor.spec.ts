@@ -113,6 +113,27 @@ test('a whole order is entered by keyboard', async ({ page, owner }) => {
   });
 });
 
+test('a digit typed at the instant that a field takes the focus is kept', async ({
+  page,
+  owner,
+}) => {
+  const editor = await openForCustomer(page, owner);
+  await editor.addService('Lenses', '80');
+  await editor.discount.fill('5');
+  await editor.advance.focus();
+  await editor.discount.evaluate((box) => {
+    box.focus();
+    document.execCommand('insertText', false, '1');
+    return new Promise((timersRan) => setTimeout(timersRan));
+  });
+  await page.keyboard.type('2');
+  await expect(editor.discount).toHaveValue('12');
+
+  await editor.price('Lenses').click();
+  await page.keyboard.type('9');
+  await expect(editor.price('Lenses')).toHaveValue('9');
+});
+
 test('tax is rounded once and half up, as the server does', async ({ page, owner }) => {
   const editor = await openForCustomer(page, owner);
   for (const name of ['Tint', 'Polish', 'Screws']) await editor.addService(name, '10.05');

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { palette } from '../../constants/theme';
+import { selectOnFocus } from '../../utils/select-on-focus';
 import { FieldFrame, type FieldLook } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
 
@@ -30,10 +31,12 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  selectTextOnFocus,
   ...input
 }: Props): ReactElement {
   const [focused, setFocused] = useState(false);
   const submit = useSubmitOnEnter();
+  const selecting = selectTextOnFocus ? selectOnFocus : undefined;
   return (
     <FieldFrame {...{ label, hideLabel, error, hideError, hint, className, focused }}>
       {leading}
@@ -45,8 +48,10 @@ export function TextField({
         onChangeText={onChange}
         onSubmitEditing={input.multiline ? undefined : submit}
         blurOnSubmit={submit ? false : undefined}
+        selectTextOnFocus={selecting?.selectTextOnFocus}
         onFocus={(event) => {
           setFocused(true);
+          selecting?.onFocus?.(event);
           onFocus?.(event);
         }}
         onBlur={(event) => {
