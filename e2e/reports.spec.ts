@@ -12,9 +12,10 @@ import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
 import { button, chooseFromMenu, field, heading, shown } from './support/screens';
 
+// A shop's day is at most two away from this.
 const today = dayIn('UTC');
-const reportAt = (name, from = addDays(today, -1)) =>
-  `/reports?name=${name}&from=${from}&to=${addDays(today, 1)}`;
+const reportAt = (name, from = addDays(today, -2)) =>
+  `/reports?name=${name}&from=${from}&to=${addDays(today, 2)}`;
 const card = (page, name) =>
   page.getByRole('main').getByRole('tab', { name: new RegExp(`^${name} [€\\d]`) });
 const row = (page, text) => page.getByRole('row').filter({ hasText: text });
@@ -162,6 +163,30 @@ test('a backwards or over-long range says what is wrong', async ({ page, owner }
   await button(page, 'Apply').click();
   await expect(heading(page, 'Revenue by month')).toBeVisible();
   await expect(shown(page, 'Nothing in these dates')).toHaveCount(2);
+});
+
+test('a report that fails says so, and is not asked for over and over', async ({
+  page,
+  owner,
+  expectedErrors,
+}) => {
+  expectedErrors.push(/status of 500/);
+  await trade(owner);
+  const failure = { status: 500, json: { code: 'internal', message: 'The disk is full' } };
+  let asked = 0;
+  await page.route('**/reports/sales?*', (route) => {
+    asked += 1;
+    return route.fulfill(failure);
+  });
+  await signIn(page, owner, reportAt('sales'));
+  await expect(card(page, 'Doctors')).toContainText('€19.80');
+  await expect(page.getByRole('alert')).toContainText('The disk is full');
+  await expectAccessible(page);
+  expect(asked).toBeLessThan(10);
+
+  await page.unrouteAll();
+  await button(page, 'Retry').click();
+  await expect(card(page, 'Sales')).toContainText('€198.00');
 });
 
 test.describe('on a phone', () => {

@@ -31,7 +31,8 @@ interface Props {
 
 export function ReportCards({ range, open, onOpen }: Props): ReactElement {
   // The server works through reports one by one, so the open one is asked for first.
-  const answered = !useReport(open, range).isPending;
+  // Not `isPending`, which a failed report returns to each time that it is asked for again.
+  const answered = useReport(open, range).isFetched;
   return (
     <View role="tablist" className="flex-row flex-wrap gap-3">
       {REPORT_NAMES.map((name) => (
