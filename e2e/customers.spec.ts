@@ -1,8 +1,7 @@
 import { addCustomer, addDoctor, addOrder, addPrescription } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
-
-const button = (within, name) => within.getByRole('button', { name, exact: true });
+import { button } from './support/screens';
 
 test('a duplicate phone offers the existing customer, or a place in their family', async ({
   page,

@@ -13,8 +13,8 @@ import {
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/pages';
 import { printedBy } from './support/printing';
+import { button } from './support/screens';
 
-const button = (page, name) => page.getByRole('button', { name });
 const service = (description, unit_price = 1000, eye = null) => ({
   description,
   qty: 1,
@@ -71,7 +71,8 @@ test('the invoice is printed alone, whole, and as it was sold', async ({ page, o
   await owner.ok.patch('/shops/current', { tax_id: 'IE1234567T', tax_rate: 20, logo });
 
   await signIn(page, owner, `/orders?id=${order.id}`);
-  await page.waitForLoadState('networkidle');
+  // The logo is fetched apart, and then kept on the device.
+  await page.waitForFunction(() => JSON.stringify(localStorage).includes('data:image/png'));
   const { file, text, pages } = await printedBy(button(page, 'Invoice PDF'));
   expect(pages).toHaveLength(1);
   for (const part of [

@@ -1,7 +1,8 @@
 import { addItem, addOrder, moveOrder } from '../backend/testing/records';
-import { addDays, dayIn } from '../domain/days';
+import { addDays } from '../domain/days';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
+import { todayOf } from './support/people';
 import { button, heading, shown } from './support/screens';
 
 test('a new shop is shown its first steps, until its first order', async ({ page, owner }) => {
@@ -18,7 +19,7 @@ test('a new shop is shown its first steps, until its first order', async ({ page
 });
 
 test('each figure opens the orders that it counts', async ({ page, owner }) => {
-  const today = dayIn('UTC');
+  const today = todayOf(owner);
   const due = await addOrder(owner, { due_date: today });
   const late = await addOrder(owner, { due_date: addDays(today, -2) });
   const ready = await addOrder(owner, { advance: { amount: 19800, method: 'cash' } });

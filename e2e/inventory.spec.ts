@@ -2,9 +2,8 @@ import { addItem, addOrder, lineOf, stockOf } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
 import { scanWithKeys } from './support/scanner';
+import { button, textbox } from './support/screens';
 
-const button = (within, name) => within.getByRole('button', { name, exact: true });
-const field = (within, name) => within.getByRole('textbox', { name, exact: true });
 const row = (page, name) => page.getByRole('button', { name: new RegExp(`${name}.*in stock`) });
 
 test('the owner adds an item, and is told whose SKU is taken', async ({ page, owner }) => {
@@ -17,16 +16,16 @@ test('the owner adds an item, and is told whose SKU is taken', async ({ page, ow
   await expect(form.getByText('Required')).toHaveCount(3);
   await expectAccessible(page);
 
-  await field(form, 'Name').fill('Round 47');
-  await field(form, 'SKU').fill('fr-1');
-  await field(form, 'Price').fill('129,90');
-  await field(form, 'Quantity').fill('4');
-  await field(form, 'Barcode').focus();
+  await textbox(form, 'Name').fill('Round 47');
+  await textbox(form, 'SKU').fill('fr-1');
+  await textbox(form, 'Price').fill('129,90');
+  await textbox(form, 'Quantity').fill('4');
+  await textbox(form, 'Barcode').focus();
   await scanWithKeys(page, '(01)00036000291452(17)300630(10)A1');
-  await expect(field(form, 'Barcode')).toHaveValue('0036000291452');
+  await expect(textbox(form, 'Barcode')).toHaveValue('0036000291452');
   await button(form, 'Save').click();
   await expect(form.getByText('Aviator already has this SKU')).toBeVisible();
-  await field(form, 'SKU').fill('FR-2');
+  await textbox(form, 'SKU').fill('FR-2');
   await page.keyboard.press('Enter');
 
   await expect(row(page, 'Round 47')).toContainText(/€129\.90.*4 in stock/);
@@ -60,7 +59,7 @@ test('saving a form that was left open undoes no sale', async ({ page, owner }) 
   const item = await addItem(owner, { name: 'Aviator', quantity: 5 });
   await signIn(page, owner, `/inventory?id=${item.id}`);
   await button(page, 'Edit').click();
-  await field(page, 'Quantity').fill('6');
+  await textbox(page, 'Quantity').fill('6');
   const order = await addOrder(owner, { lines: [lineOf(item, 2)] });
   await owner.ok.patch(`/inventory-items/${item.id}`, { price: 12000 });
   await button(page, 'Save').click();
@@ -79,11 +78,11 @@ test('a delivery is scanned and picked, and saved once', async ({ page, owner })
   const delivery = page.getByRole('dialog', { name: 'Receive a delivery' });
   await delivery.getByRole('searchbox').fill('fr-1');
   await page.keyboard.press('Enter');
-  await field(delivery, 'Received: Aviator').fill('12');
+  await textbox(delivery, 'Received: Aviator').fill('12');
   // The focus is still in that quantity, which must not take the code for its value.
   for (const code of ['036000291452', '0036000291452']) await scanWithKeys(page, code);
-  await expect(field(delivery, 'Received: Saline')).toHaveValue('2');
-  await expect(field(delivery, 'Received: Aviator')).toHaveValue('12');
+  await expect(textbox(delivery, 'Received: Saline')).toHaveValue('2');
+  await expect(textbox(delivery, 'Received: Aviator')).toHaveValue('12');
   await expectAccessible(page);
 
   await button(delivery, 'Receive 14 units').dblclick();
@@ -141,11 +140,11 @@ test.describe('on a phone', () => {
     await row(page, 'Aviator').click();
     await button(page, 'Adjust stock').click();
     const form = page.getByRole('dialog', { name: 'Adjust stock' });
-    await field(form, 'Change in quantity').fill('-6');
+    await textbox(form, 'Change in quantity').fill('-6');
     await expect(form.getByText('Only 5 left of Aviator')).toBeVisible();
     for (let taps = 0; taps < 4; taps++) await button(form, 'Add one').click();
     await expect(form).toContainText(/Now5.*After3/);
-    await field(form, 'Note').fill('Scratched');
+    await textbox(form, 'Note').fill('Scratched');
     await expectAccessible(page);
     await button(form, 'Save').click();
 
@@ -161,12 +160,12 @@ test.describe('on a phone', () => {
     await button(page, 'Scan a barcode').click();
     await expect(page.getByText('Type the code instead')).toBeVisible();
     await expectAccessible(page);
-    await field(page, 'Type the code').fill('96385074');
+    await textbox(page, 'Type the code').fill('96385074');
     await button(page, 'Use code').click();
     await button(page, 'Add as a new item').click();
-    await expect(field(page, 'Barcode')).toHaveValue('96385074');
+    await expect(textbox(page, 'Barcode')).toHaveValue('96385074');
     for (const [name, value] of Object.entries({ Name: 'Cloth', SKU: 'AC-1', Price: '3' }))
-      await field(page, name).fill(value);
+      await textbox(page, name).fill(value);
     await button(page, 'Save').click();
     await expect(page.getByRole('heading', { name: 'Cloth' })).toBeVisible();
   });

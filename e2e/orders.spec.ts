@@ -5,10 +5,11 @@ import {
   addPrescription,
   moveOrder,
 } from '../backend/testing/records';
-import { addDays, dayIn } from '../domain/days';
+import { addDays } from '../domain/days';
 import { counter } from './support/counter';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
+import { todayOf } from './support/people';
 import { printedBy } from './support/printing';
 import { button, field, heading, shown } from './support/screens';
 
@@ -25,7 +26,7 @@ test('quick filters, days and search narrow the list, and outlast a reload', asy
 }) => {
   const zoe = await addCustomer(owner, { name: 'Zoë Ødegård', phone: '(202) 555-0143' });
   await moveOrder(owner, await addOrder(owner), 'ready');
-  await addOrder(owner, { due_date: addDays(dayIn('UTC'), -3) });
+  await addOrder(owner, { due_date: addDays(todayOf(owner), -3) });
   await delivered(owner, { customer_id: zoe.id });
   await signIn(page, owner, '/orders');
   const { rows, search, dialog } = counter(page);
@@ -92,8 +93,10 @@ test('the list pages on, and keeps up with another device', async ({ page, owner
   await rows.first().hover();
 
   const newest = await addOrder(owner, { customer_id });
-  await page.clock.fastForward(15_000);
-  await expect(row(newest)).toBeInViewport();
+  await expect(async () => {
+    await page.clock.fastForward(15_000);
+    await expect(row(newest)).toBeInViewport({ timeout: 5000 });
+  }).toPass();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
     await expect(row(first)).toBeInViewport({ timeout: 200 });
@@ -126,8 +129,12 @@ test('an order that another device delivered meanwhile is not cancelled', async 
   const order = await addOrder(owner);
   await signIn(page, staff, `/orders?id=${order.id}`);
   await button(page, 'Cancel order').click();
-  await moveOrder(owner, order, 'ready');
-  await moveOrder(owner, order, 'delivered');
+  // While the request is on its way, so that no refresh of the screen can tell it first.
+  await page.route('**/status', async (route) => {
+    await moveOrder(owner, order, 'ready');
+    await moveOrder(owner, order, 'delivered');
+    await route.fallback();
+  });
   await counter(page).confirm('Cancel order');
   await expect(page.getByRole('alert')).toContainText('the order is delivered');
   await expect(page.getByRole('listitem').last()).toContainText(owner.email);

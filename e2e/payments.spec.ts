@@ -1,8 +1,9 @@
 import { addOrder } from '../backend/testing/records';
-import { addDays, dayIn } from '../domain/days';
+import { addDays } from '../domain/days';
 import { counter } from './support/counter';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
+import { todayOf } from './support/people';
 import { button, field, shown } from './support/screens';
 
 const paymentsOf = async (client, order) =>
@@ -22,9 +23,9 @@ test('debts are listed oldest first, with their total and how late each is', asy
   owner,
 }) => {
   await addOrder(owner, { advance: { amount: 5000, method: 'card' } });
-  const late = await addOrder(owner, { due_date: addDays(dayIn('UTC'), -40) });
+  const late = await addOrder(owner, { due_date: addDays(todayOf(owner), -40) });
   await signIn(page, owner, '/payments');
-  const { rows, row, dialog, confirm } = counter(page);
+  const { rows, row, dialog } = counter(page);
   await expect(rows).toHaveText([/INV-000002.*4\d days overdue.*€198\.00/, /INV-000001.*€148\.00/]);
   await expect(shown(page, '€346.00')).toBeVisible();
 
@@ -34,7 +35,7 @@ test('debts are listed oldest first, with their total and how late each is', asy
   await expect(dialog.getByRole('alert')).toHaveText(/€8\.00 short/);
   await field(dialog, 'Cash received').fill('200');
   await expectAccessible(page);
-  await confirm('Save payment');
+  await button(dialog, 'Save payment').click();
   await expect(shown(page, 'Payment of €198.00 saved. Change: €2.00')).toBeVisible();
   await expect(rows).toHaveText([/INV-000001/]);
 });
@@ -43,18 +44,14 @@ test('Save tapped twice takes one payment', async ({ page, owner }) => {
   const order = await addOrder(owner);
   const { dialog, enter, owed } = await openAddPayment(page, owner, order);
   await enter('50', 'Cash');
-  const { promise: tapped, resolve: release } = withResolvers();
+  let release;
+  const tapped = new Promise((resolve) => (release = resolve));
   await page.route('**/payments', (route) => tapped.then(() => route.continue()));
   await button(dialog, 'Save payment').dblclick();
   release();
   await expect(owed).toHaveText('Balance€148.00');
   expect(await paymentsOf(owner, order)).toEqual([5000]);
 });
-
-function withResolvers() {
-  let resolve;
-  return { promise: new Promise((given) => (resolve = given)), resolve };
-}
 
 test('a payment whose reply is lost is taken once, after Retry', async ({ page, owner }) => {
   const order = await addOrder(owner);

@@ -2,14 +2,12 @@ import { addCustomer, addOrder, addPrescription } from '../backend/testing/recor
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
 import { printedBy } from './support/printing';
-
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const box = (page, name) => page.getByRole('textbox', { name, exact: true });
+import { button, textbox } from './support/screens';
 
 async function openForm(page, owner, customer) {
   await signIn(page, owner, `/customers?id=${customer.id}`);
   await button(page, 'Add prescription').click();
-  await expect(box(page, 'Right SPH')).toBeFocused();
+  await expect(textbox(page, 'Right SPH')).toBeFocused();
 }
 
 async function newestOnceSaved(page, owner, customer) {
@@ -24,10 +22,10 @@ test('both eyes are typed with digits, signs and Tab alone', async ({ page, owne
     await page.keyboard.type(figure);
     await page.keyboard.press('Tab');
   }
-  await expect(box(page, 'Right SPH')).toHaveValue('−2.25');
-  await expect(box(page, 'Left AXIS')).toHaveValue('005');
+  await expect(textbox(page, 'Right SPH')).toHaveValue('−2.25');
+  await expect(textbox(page, 'Left AXIS')).toHaveValue('005');
   await expectAccessible(page);
-  await box(page, 'Left SPH').press('ArrowDown');
+  await textbox(page, 'Left SPH').press('ArrowDown');
   await page.keyboard.press('Enter');
   expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
     ...{ r_sph: -2.25, r_cyl: -0.75, r_axis: 180, r_add: 1.5, r_pd: 31.5, pd: 63.5 },
@@ -43,8 +41,8 @@ test('pasted text fills the grid, says what it left out, and a doctor is added o
   await openForm(page, owner, customer);
   await page.keyboard.insertText('OD -2.25 -0.75 x 180 2Δ BI OS -2.00 DS PD 63 BVD 12');
   await expect(page.getByText('Not read: “BVD 12”')).toBeVisible();
-  await expect(box(page, 'Right prism')).toHaveValue('2.00');
-  await box(page, 'Prescription as written').fill('PD 64');
+  await expect(textbox(page, 'Right prism')).toHaveValue('2.00');
+  await textbox(page, 'Prescription as written').fill('PD 64');
 
   await page.getByRole('searchbox', { name: 'Prescribing doctor' }).fill('Dr Vance');
   await button(page, 'Add “Dr Vance” as a doctor').click();
@@ -82,11 +80,11 @@ test('a flipped sign warns beside the last prescription, and does not block', as
 
 test('an error goes once another box settles it', async ({ page, owner }) => {
   await openForm(page, owner, await addCustomer(owner));
-  await box(page, 'Right CYL').fill('-1');
+  await textbox(page, 'Right CYL').fill('-1');
   await button(page, 'Save').click();
-  await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
-  await box(page, 'Right CYL').fill('DS');
-  await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'false');
+  await expect(textbox(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
+  await textbox(page, 'Right CYL').fill('DS');
+  await expect(textbox(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'false');
 });
 
 for (const width of [390, 1280]) {
@@ -97,9 +95,9 @@ for (const width of [390, 1280]) {
     await page.setViewportSize({ width, height: 844 });
     await openForm(page, owner, await addCustomer(owner));
     for (const [part, figure] of Object.entries({ SPH: '-1,3', CYL: '-1', ADD: '5', PD: '10' })) {
-      await box(page, `Right ${part}`).fill(figure);
+      await textbox(page, `Right ${part}`).fill(figure);
     }
-    await box(page, 'Right PD').press('Enter');
+    await textbox(page, 'Right PD').press('Enter');
     const errors = page.getByRole('dialog').getByRole('alert');
     await expect(errors).toContainText([
       'Right SPH: Use steps of 0.25',
@@ -107,7 +105,7 @@ for (const width of [390, 1280]) {
       'Right ADD: Must be from 0 to 4',
       'Right PD: Use 20 to 40',
     ]);
-    await expect(box(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
+    await expect(textbox(page, 'Right AXIS')).toHaveAttribute('aria-invalid', 'true');
     for (const error of await errors.all()) {
       expect((await error.boundingBox()).width).toBeGreaterThan(300);
     }
@@ -134,7 +132,7 @@ test('a correction updates the open orders that are chosen', async ({ page, owne
   const orders = [await addOrder(owner, fields), await addOrder(owner, fields)];
   await signIn(page, owner, `/customers?id=${customer.id}`);
   await page.getByRole('button', { name: /^Correct/ }).click();
-  await box(page, 'Right SPH').fill('-125');
+  await textbox(page, 'Right SPH').fill('-125');
   await page.keyboard.press('Enter');
   await page.getByRole('switch', { name: 'INV-000002' }).click();
   await button(page, 'Update orders').click();

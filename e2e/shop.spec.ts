@@ -3,7 +3,7 @@ import { png } from '../backend/testing/pictures';
 import { addOrder } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
-import { mailedLink, newEmail } from './support/people';
+import { mailedLink, newEmail, ownAddress } from './support/people';
 import { runCli } from './support/program';
 import { button, chooseFromMenu, field, heading, shown } from './support/screens';
 
@@ -105,7 +105,7 @@ test('an invited person goes straight to Home, and is signed out when deactivate
   }
   await page.reload();
   await setActive(false);
-  await theirs.getByRole('tab', { name: 'Orders' }).click();
+  await theirs.goto('/app/orders');
   await expect(button(theirs, 'Sign in')).toBeVisible();
   await setActive(true);
   await signIn(theirs, { email, password: 'their own password' });
@@ -118,7 +118,7 @@ test('an invitation is withdrawn, and the last owner cannot step down', async ({
   owner,
 }) => {
   const email = newEmail('staff');
-  await owner.ok.post('/staff-invites', { email });
+  await owner.ok.post('/staff-invites', { email }, ownAddress());
   await signIn(page, owner, '/staff');
   await button(page, new RegExp(owner.email)).click();
   await field(page, 'Role').selectOption('staff');

@@ -7,7 +7,8 @@ import {
   PASSWORD,
   visitorOf,
 } from '../testing/accounts';
-import { SHOP_DEFAULTS, startBackend } from '../testing/backend';
+import { startBackend } from '../testing/backend';
+import { SHOP_DEFAULTS } from '../testing/records';
 import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();

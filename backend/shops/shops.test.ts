@@ -4,9 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { itemImporter } from '../imports/items';
 import { changeItem, createItem } from '../inventory/write-items';
 import { confirmedAccount } from '../testing/accounts';
-import { SHOP_DEFAULTS } from '../testing/backend';
 import { dataUrl, png } from '../testing/pictures';
-import { addCustomer, addItem, addOrder } from '../testing/records';
+import { addCustomer, addItem, addOrder, SHOP_DEFAULTS } from '../testing/records';
 import { backendForSuite } from '../testing/suite';
 import { readPicture } from './pictures';
 

@@ -1,17 +1,7 @@
 import { newId } from '../db/columns';
 import { buildServer } from '../http/server';
 import { openTestDatabase } from './database';
-
-export const SHOP_DEFAULTS = {
-  name: 'Test Optics',
-  address: '1 Test Street',
-  phone: '+1 202 555 0100',
-  currency: 'EUR',
-  tax_rate: 10,
-  invoice_prefix: 'INV-',
-  time_zone: 'UTC',
-  country: 'US',
-};
+import { SHOP_DEFAULTS } from './records';
 
 /** The real backend on an empty database. Mail is kept in `letters`. */
 export async function startBackend(settings = {}) {

@@ -2,7 +2,6 @@
 // id that its route takes, and makes the records behind them in the owner's shop.
 import { addDays, dayIn } from '@optical-shop/domain/days';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
-import { SHOP_DEFAULTS } from './backend';
 import { dataUrl, png } from './pictures';
 import {
   addCustomer,
@@ -13,6 +12,7 @@ import {
   lineOf,
   moveOrder,
   orderBody,
+  SHOP_DEFAULTS,
 } from './records';
 
 const TODAY = dayIn('UTC', new Date());

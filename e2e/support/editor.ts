@@ -1,9 +1,10 @@
 import { expect, type Page } from '@playwright/test';
+import { button as buttonIn, textbox } from './screens';
 
 /** Drives the Order Editor in English. In the phone layout, call `review` before the order's fields. */
 export function orderEditor(page: Page) {
-  const field = (name: string) => page.getByRole('textbox', { name, exact: true });
-  const button = (name: string) => page.getByRole('button', { name, exact: true });
+  const field = (name: string) => textbox(page, name);
+  const button = (name: string) => buttonIn(page, name);
   const customerSearch = page.getByRole('searchbox', { name: 'Customer name or phone' });
   const goodsSearch = page.getByRole('searchbox', { name: 'Search items or type a service' });
   const option = (name: string) => page.getByTestId('editor-option').filter({ hasText: name });

@@ -13,11 +13,13 @@ export async function signIn(page: Page, { email, password }: Credentials, path 
   if (path !== '/') await page.goto(`/app${path}`);
 }
 
-/** Fails on whatever axe rates serious or critical. */
+/** Fails on whatever axe rates serious or critical. It looks again, as a toast may be fading. */
 export async function expectAccessible(page: Page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const faults = violations
-    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-  expect(faults).toEqual([]);
+  async function faults() {
+    const { violations } = await new AxeBuilder({ page }).analyze();
+    return violations
+      .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+      .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+  }
+  await expect.poll(faults, { timeout: 60_000 }).toEqual([]);
 }

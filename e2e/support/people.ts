@@ -3,7 +3,9 @@ import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { setTimeout as pause } from 'node:timers/promises';
 import type { Me } from '@optical-shop/domain/accounts';
+import { dayIn } from '@optical-shop/domain/days';
 import { simpleParser } from 'mailparser';
+import { SHOP_DEFAULTS } from '../../backend/testing/records';
 import { connectApi, signInToApi, type ShopApi } from './api';
 import type { RunningServer } from './program';
 
@@ -55,18 +57,20 @@ export async function openAccount(server: RunningServer) {
 }
 export type Person = Awaited<ReturnType<typeof openAccount>>;
 
+/** A zone where it is about noon, so that a shop's day cannot end during its test. */
+function zoneAtNoon() {
+  const hoursBehind = new Date().getUTCHours() - 12;
+  return `Etc/GMT${hoursBehind < 0 ? '' : '+'}${hoursBehind}`;
+}
+
+export const todayOf = ({ shop }: Person) => dayIn(shop?.time_zone ?? 'UTC');
+
 /** A new shop that charges 10% on euros, and its owner. */
 export async function openShop(server: RunningServer, fields = {}) {
   const owner = await openAccount(server);
   await owner.ok.post('/shops', {
-    name: 'Test Optics',
-    address: '1 Test Street',
-    phone: '+1 202 555 0100',
-    currency: 'EUR',
-    tax_rate: 10,
-    invoice_prefix: 'INV-',
-    time_zone: 'UTC',
-    country: 'US',
+    ...SHOP_DEFAULTS,
+    time_zone: zoneAtNoon(),
     ...fields,
   });
   return signedIn(server, owner.email);

@@ -6,6 +6,9 @@ export const button = (scope: Pick<Page, 'getByRole'>, name: string | RegExp) =>
 export const field = (scope: Pick<Page, 'getByLabel'>, label: string | RegExp) =>
   scope.getByLabel(label, { exact: true }).filter({ visible: true });
 
+export const textbox = (scope: Pick<Page, 'getByRole'>, name: string) =>
+  scope.getByRole('textbox', { name, exact: true });
+
 export const heading = (page: Page, name: string | RegExp) =>
   page.getByRole('heading', { name, exact: true });
 

@@ -11,8 +11,12 @@ test.each(['phone', 'tablet'])(
     const owner = await backend.openShop();
     const doctor = await addDoctor(owner, { name: 'Dr <b>Okafor</b>', commission_pct: 12.25 });
     const item = await addItem(owner, { name: 'Aviator' });
-    await addOrder(owner, { doctor_id: doctor.id, lines: [lineOf(item, 2)], discount: 2000 });
-    await openApp('/reports', { as: owner, on });
+    const { day } = await addOrder(owner, {
+      doctor_id: doctor.id,
+      lines: [lineOf(item, 2)],
+      discount: 2000,
+    });
+    await openApp(`/reports?from=${day}&to=${day}`, { as: owner, on });
     const open = (headline) => fireEvent.press(screen.getByText(headline));
 
     expect(await screen.findByLabelText(/^Revenue by day\..*198\.00/)).toBeOnTheScreen();
