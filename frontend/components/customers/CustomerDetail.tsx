@@ -10,29 +10,26 @@ import { patchCustomer, removeCustomer } from '../../services/api/customers';
 import { addresses } from '../../utils/addresses';
 import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
 import { PrescriptionHistory } from '../prescriptions/PrescriptionHistory';
-import { Page } from '../shared/Page';
 import { Button } from '../ui/Button';
 import { FigureTile } from '../ui/FigureTile';
 import { Loaded } from '../ui/Loaded';
 import { CustomerSummary } from './CustomerSummary';
+import { PersonPage } from './PersonPage';
 import { RecentOrders } from './RecentOrders';
-import { RetireButton } from './RetireButton';
 
-export function CustomerDetail({
-  id,
-  onDeleted,
-}: {
+interface Props {
   id: string;
   onDeleted: () => void;
-}): ReactElement {
+}
+
+export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const go = useGo();
-  const [prescribing, setPrescribing] = useState(false);
 
   function page(customer: CustomerProfile): ReactElement {
-    const retire = (
-      <RetireButton
+    return (
+      <PersonPage
         person={customer}
         needed={customer.has_orders || customer.family.some(({ contact_id }) => contact_id === id)}
         deleteMessage={t('customers.deleteMessage')}
@@ -40,11 +37,7 @@ export function CustomerDetail({
         setActive={(active) => patchCustomer(id, { active }).then(keepCustomer)}
         remove={() => removeCustomer(id)}
         onDeleted={onDeleted}
-      />
-    );
-    return (
-      <Page>
-        {!customer.active && retire}
+      >
         <CustomerSummary customer={customer} />
         <View className="flex-row flex-wrap gap-3">
           {customer.active && (
@@ -55,13 +48,7 @@ export function CustomerDetail({
               onPress={() => go(addresses.orderEditor({ customer: id }))}
             />
           )}
-          <Button
-            kind="outline"
-            icon="glasses-outline"
-            className="grow"
-            label={t('prescriptions.add')}
-            onPress={() => setPrescribing(true)}
-          />
+          <AddPrescription customer={customer} />
         </View>
         <View className="flex-row flex-wrap gap-3">
           <FigureTile
@@ -79,12 +66,26 @@ export function CustomerDetail({
         </View>
         <PrescriptionHistory customer={customer} />
         <RecentOrders title={t('customers.orders')} of={{ customer: id }} />
-        {customer.active && retire}
-        {prescribing && (
-          <PrescriptionFormDialog customer={customer} onClose={() => setPrescribing(false)} />
-        )}
-      </Page>
+      </PersonPage>
     );
   }
   return <Loaded query={useCustomer(id)}>{page}</Loaded>;
+}
+
+/** It holds its own state, so that opening the form does not draw the page again. */
+function AddPrescription({ customer }: { customer: CustomerProfile }): ReactElement {
+  const { t } = useTranslation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Button
+        kind="outline"
+        icon="glasses-outline"
+        className="grow"
+        label={t('prescriptions.add')}
+        onPress={() => setOpen(true)}
+      />
+      {open && <PrescriptionFormDialog customer={customer} onClose={() => setOpen(false)} />}
+    </>
+  );
 }

@@ -23,6 +23,7 @@ import { FormDay, FormSelect, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
+import { nameField, phoneField } from './person-fields';
 
 interface Props {
   customer?: Customer;
@@ -90,14 +91,7 @@ export function CustomerFormDialog({
       pending={save.pending}
       onClose={onClose}
     >
-      <FormText
-        form={form}
-        name="name"
-        label={t('customers.name')}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-      />
+      <FormText form={form} name="name" label={t('customers.name')} autoFocus {...nameField} />
       {contactId ? (
         <Notice
           tone="blue"
@@ -111,13 +105,7 @@ export function CustomerFormDialog({
           />
         </Notice>
       ) : (
-        <FormText
-          form={form}
-          name="phone"
-          label={t('customers.phone')}
-          inputMode="tel"
-          autoComplete="off"
-        />
+        <FormText form={form} name="phone" label={t('customers.phone')} {...phoneField} />
       )}
       {taken && taken.phone === phone && (
         <Notice tone="amber" message={taken.message}>

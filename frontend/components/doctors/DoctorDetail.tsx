@@ -10,22 +10,20 @@ import { patchDoctor, removeDoctor } from '../../services/api/doctors';
 import { ContactButtons } from '../customers/ContactButtons';
 import { EditButton } from '../customers/EditButton';
 import { PersonLine } from '../customers/PersonLine';
+import { PersonPage } from '../customers/PersonPage';
 import { RecentOrders } from '../customers/RecentOrders';
-import { RetireButton } from '../customers/RetireButton';
-import { Page } from '../shared/Page';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { Loaded } from '../ui/Loaded';
 import { DoctorEarnings } from './DoctorEarnings';
 import { DoctorFormDialog } from './DoctorFormDialog';
 
-export function DoctorDetail({
-  id,
-  onDeleted,
-}: {
+interface Props {
   id: string;
   onDeleted: () => void;
-}): ReactElement {
+}
+
+export function DoctorDetail({ id, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const { locale } = useShopFormat();
   const isOwner = useIsOwner();
@@ -33,8 +31,8 @@ export function DoctorDetail({
 
   function page(doctor: Doctor): ReactElement {
     const { name, clinic, phone, registration_no, commission_pct, active } = doctor;
-    const retire = (
-      <RetireButton
+    return (
+      <PersonPage
         person={doctor}
         needed={doctor.has_orders}
         deleteMessage={t('doctors.deleteMessage')}
@@ -42,11 +40,7 @@ export function DoctorDetail({
         setActive={(next) => patchDoctor(id, { active: next }).then(keepDoctor)}
         remove={() => removeDoctor(id)}
         onDeleted={onDeleted}
-      />
-    );
-    return (
-      <Page>
-        {!active && retire}
+      >
         <Card className="gap-3">
           <PersonLine heading name={name} detail={clinic} tone={active ? 'violet' : 'gray'}>
             <EditButton tone="violet" onPress={() => setEditing(true)} />
@@ -65,9 +59,8 @@ export function DoctorDetail({
         </Card>
         {isOwner && <DoctorEarnings id={id} />}
         <RecentOrders title={t('doctors.referredOrders')} of={{ doctor: id }} />
-        {active && retire}
         {editing && <DoctorFormDialog doctor={doctor} onClose={() => setEditing(false)} />}
-      </Page>
+      </PersonPage>
     );
   }
   return <Loaded query={useDoctor(id)}>{page}</Loaded>;

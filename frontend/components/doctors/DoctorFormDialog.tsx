@@ -11,6 +11,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { useWrite } from '../../hooks/useWrite';
 import { patchDoctor, postDoctor } from '../../services/api/doctors';
 import { changedFields } from '../../utils/changed-fields';
+import { nameField, phoneField } from '../customers/person-fields';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormNumber, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -77,23 +78,10 @@ export function DoctorFormDialog({
       pending={save.pending}
       onClose={onClose}
     >
-      <FormText
-        form={form}
-        name="name"
-        label={t('doctors.name')}
-        autoFocus
-        autoCapitalize="words"
-        autoComplete="off"
-      />
+      <FormText form={form} name="name" label={t('doctors.name')} autoFocus {...nameField} />
       <FormText form={form} name="clinic" label={t('doctors.clinic')} autoCapitalize="words" />
       <Columns>
-        <FormText
-          form={form}
-          name="phone"
-          label={t('doctors.phone')}
-          inputMode="tel"
-          autoComplete="off"
-        />
+        <FormText form={form} name="phone" label={t('doctors.phone')} {...phoneField} />
         <FormText
           form={form}
           name="registration_no"

@@ -91,45 +91,36 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   );
 }
 
+const COMPARED = [
+  { figure: 'revenue', label: 'reports.revenue', icon: 'trending-up', tone: 'emerald' },
+  { figure: 'orders', label: 'reports.orders', icon: 'receipt-outline', tone: 'blue' },
+  {
+    figure: 'average_order',
+    label: 'reports.sales.average',
+    icon: 'calculator-outline',
+    tone: 'violet',
+  },
+  { figure: 'collected', label: 'reports.sales.collected', icon: 'cash-outline', tone: 'indigo' },
+] as const;
+
 function SalesTiles({ report }: { report: SalesReport }): ReactElement {
   const { t } = useTranslation();
   const { money, count, range } = useReportFormat();
   const { totals, previous, average_order } = report;
+  const now = { ...totals, average_order };
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        <FigureTile
-          icon="trending-up"
-          tone="emerald"
-          label={t('reports.revenue')}
-          value={money(totals.revenue)}
-        >
-          <Change now={totals.revenue} before={previous.revenue} />
-        </FigureTile>
-        <FigureTile
-          icon="receipt-outline"
-          tone="blue"
-          label={t('reports.orders')}
-          value={count(totals.orders)}
-        >
-          <Change now={totals.orders} before={previous.orders} />
-        </FigureTile>
-        <FigureTile
-          icon="calculator-outline"
-          tone="violet"
-          label={t('reports.sales.average')}
-          value={money(average_order)}
-        >
-          <Change now={average_order} before={previous.average_order} />
-        </FigureTile>
-        <FigureTile
-          icon="cash-outline"
-          tone="indigo"
-          label={t('reports.sales.collected')}
-          value={money(totals.collected)}
-        >
-          <Change now={totals.collected} before={previous.collected} />
-        </FigureTile>
+        {COMPARED.map(({ figure, label, ...look }) => (
+          <FigureTile
+            key={figure}
+            {...look}
+            label={t(label)}
+            value={(figure === 'orders' ? count : money)(now[figure])}
+          >
+            <Change now={now[figure]} before={previous[figure]} />
+          </FigureTile>
+        ))}
         <FigureTile
           icon="hourglass-outline"
           tone="orange"

@@ -1,8 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Topic } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../services/toasts';
+import { Page } from '../shared/Page';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
@@ -19,14 +20,19 @@ interface Props {
   onDeleted: () => void;
 }
 
-/** Deletes, deactivates or reactivates a customer or a doctor, whichever applies. */
-export function RetireButton({
-  person,
-  needed,
-  refresh,
-  onDeleted,
-  ...props
-}: Props): ReactElement {
+/** A customer's or a doctor's page. Reactivate heads it; Delete or Deactivate is at its foot. */
+export function PersonPage({ children, ...props }: Props & { children: ReactNode }): ReactElement {
+  const retire = <RetireButton {...props} />;
+  return (
+    <Page>
+      {!props.person.active && retire}
+      {children}
+      {props.person.active && retire}
+    </Page>
+  );
+}
+
+function RetireButton({ person, needed, refresh, onDeleted, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
