@@ -54,22 +54,14 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
       {result && upload && (
         <>
           <Counts result={result} isDone={stage === 'done'} />
-          {stage === 'done' ? (
+          {stage === 'done' && (
             <Notice tone="emerald" message={t(`imports.added.${kind}`, { count: result.created })}>
               <Button
                 label={t(`imports.see.${kind}`)}
                 onPress={() => go(kind === 'items' ? addresses.inventory() : addresses.customers())}
               />
             </Notice>
-          ) : (
-            <SaveButton
-              label={t(`imports.confirm.${kind}`, { count: result.created })}
-              busy={isBusy}
-              disabled={stage !== 'checked' || result.created === 0}
-              onPress={importing.confirm}
-            />
           )}
-          {stage === 'importing' && <Progress {...importing} />}
           <RowRemarks
             title={t('imports.errors')}
             hint={t('imports.errorsHint')}
@@ -85,6 +77,13 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
                 disabled={stage === 'importing'}
               />
               <FirstRows rows={result.first_rows} />
+              <SaveButton
+                label={t(`imports.confirm.${kind}`, { count: result.created })}
+                busy={isBusy}
+                disabled={stage !== 'checked' || result.created === 0}
+                onPress={importing.confirm}
+              />
+              {stage === 'importing' && <Progress {...importing} />}
             </>
           )}
           <RowRemarks title={t('imports.skipped')} remarks={result.skipped_rows} />

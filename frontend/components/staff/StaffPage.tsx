@@ -53,8 +53,16 @@ export function StaffPage(): ReactElement {
         value={view}
         onChange={setView}
         options={[
-          { value: 'members', label: t('staff.members'), count: members.items.length },
-          { value: 'invites', label: t('staff.invites'), count: invites.items.length },
+          {
+            value: 'members',
+            label: t('staff.members'),
+            count: members.query.data && members.items.length,
+          },
+          {
+            value: 'invites',
+            label: t('staff.invites'),
+            count: invites.query.data && invites.items.length,
+          },
         ]}
       />
       <View className="w-full max-w-3xl flex-1 self-center">

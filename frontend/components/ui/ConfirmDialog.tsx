@@ -40,20 +40,20 @@ export function ConfirmDialog({
       title={title}
       onClose={onClose}
       footer={
-        <View className="flex-row items-start gap-3">
+        <View className="flex-row flex-wrap items-start gap-3">
           <Button
             kind="outline"
             tone="gray"
             label={cancelLabel ?? t('common.cancel')}
             onPress={onClose}
-            className="flex-1"
+            className="min-w-[40%] grow"
           />
           <Confirm
             tone={tone}
             label={confirmLabel}
             busy={busy}
             onPress={onConfirm}
-            className="flex-1"
+            className="min-w-[40%] grow"
           />
         </View>
       }

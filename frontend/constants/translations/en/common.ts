@@ -22,7 +22,6 @@ export const common = {
   fewer: 'One fewer: {{label}}',
   flipSign: 'Switch plus and minus: {{label}}',
   readAs: 'Read as {{value}}',
-  notANumber: 'Enter a number',
   chooseDay: 'Choose a day',
   tabs: {
     label: 'Sections',

@@ -24,7 +24,6 @@ export const common: typeof english = {
   fewer: 'Uno menos: {{label}}',
   flipSign: 'Cambiar el signo: {{label}}',
   readAs: 'Se lee como {{value}}',
-  notANumber: 'Escribe un número',
   chooseDay: 'Elige un día',
   tabs: {
     label: 'Secciones',

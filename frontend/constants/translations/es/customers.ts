@@ -30,7 +30,7 @@ export const customers: typeof english = {
   phone: 'Teléfono',
   email: 'Correo',
   birthDate: 'Fecha de nacimiento',
-  bornOn: '{{day}} (edad: {{age}})',
+  bornOn: '{{day}} (edad\u00a0{{age}})',
   gender: 'Género',
   genderUnstated: 'Sin indicar',
   genders: { female: 'Mujer', male: 'Hombre', other: 'Otro' },

@@ -8,10 +8,10 @@ export const home: typeof english = {
   ready: 'Listos para recoger',
   overdue: 'Atrasados',
   lowStock: {
-    title: 'Pocas existencias',
-    none: 'Todos los artículos superan su nivel de reposición.',
+    title: 'Stock bajo',
+    none: 'Todos los artículos superan su stock mínimo.',
     all: 'Ver todos ({{total}})',
-    level: '{{sku}} · reponer con {{level}}',
+    level: '{{sku}} · mínimo {{level}}',
     out: 'Agotado',
     left_one: 'Queda {{count}}',
     left_other: 'Quedan {{count}}',
@@ -27,7 +27,7 @@ export const home: typeof english = {
     customers: 'Registra a quien atiendes',
     customersHint: 'Basta con un nombre y un teléfono.',
     orders: 'Haz la primera venta',
-    ordersHint: 'Los totales, las existencias y lo pendiente se calculan solos.',
+    ordersHint: 'Los totales, el stock y lo pendiente se calculan solos.',
     import: 'Trae una hoja de cálculo',
   },
 };

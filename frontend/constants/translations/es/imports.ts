@@ -81,7 +81,7 @@ export const imports: typeof english = {
     cost: 'Coste',
     price: 'Precio',
     quantity: 'Cantidad',
-    reorder_level: 'Nivel de reposición',
+    reorder_level: 'Stock mínimo',
   },
   exportTitle: 'Descargar los datos de la tienda',
   exportHint:
