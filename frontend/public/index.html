@@ -30,6 +30,7 @@
         z-index: 0;
       }
       button.view {
+        text-align: start;
         touch-action: manipulation;
       }
       .text {
