@@ -1,7 +1,7 @@
 import { passwordChangeSchema } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { goBack } from '../../hooks/useGo';
 import { useWrite } from '../../hooks/useWrite';

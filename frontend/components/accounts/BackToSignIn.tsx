@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 

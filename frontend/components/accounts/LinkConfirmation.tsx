@@ -1,8 +1,8 @@
 import { redeemSchema, type LinkPreview, type Redeem } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
 import { redeemLink } from '../../services/api/accounts';

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useLandingAddress } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { fetchLinkPreview } from '../../services/api/accounts';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { Notice } from '../ui/Notice';
 

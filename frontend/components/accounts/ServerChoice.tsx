@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { serverAddress, setServerAddress } from '../../services/api/server-address';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';

@@ -1,7 +1,7 @@
 import { addressSchema, credentialsSchema } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useLinkRequest, usePasswordSignIn, useSignUp, type SentMail } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useGo } from '../../hooks/useGo';

@@ -1,6 +1,6 @@
 import { signUpSchema } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useSignUp, type SentMail } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { Button } from '../ui/Button';

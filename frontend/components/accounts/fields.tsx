@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { FormText } from '../ui/form-fields';
 import { IconButton } from '../ui/IconButton';
 

@@ -6,8 +6,8 @@ import {
 } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { keepCustomer } from '../../hooks/customers';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';

@@ -1,7 +1,7 @@
 import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { usePlace } from '../../hooks/usePlace';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { genderName } from '../../utils/genders';

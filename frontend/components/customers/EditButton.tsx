@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Tone } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useWide } from '../../hooks/useWide';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';

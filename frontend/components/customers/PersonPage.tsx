@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { Topic } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';
 import { showToast } from '../../services/toasts';

@@ -1,8 +1,8 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { keepDoctor, useDoctor } from '../../hooks/doctors';
 import { afterWrite } from '../../hooks/topics';
 import { useShopFormat } from '../../hooks/useShopFormat';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useEarnings } from '../../hooks/doctors';
 import { useGo } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';

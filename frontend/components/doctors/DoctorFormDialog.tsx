@@ -1,9 +1,9 @@
 import { doctorChangeSchema, newDoctorSchema, type Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useIsOwner } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { keepDoctor } from '../../hooks/doctors';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';

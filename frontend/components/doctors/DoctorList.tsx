@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useDoctorList } from '../../hooks/doctors';
 import { onlyItemOf } from '../../hooks/usePagedList';
 import { usePlace } from '../../hooks/usePlace';

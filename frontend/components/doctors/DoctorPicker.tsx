@@ -1,6 +1,6 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { usePickerSearch } from '../../hooks/usePickerSearch';
 import { fetchDoctors } from '../../services/api/doctors';
 import { Button } from '../ui/Button';

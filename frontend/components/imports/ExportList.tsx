@@ -1,8 +1,8 @@
 import { EXPORT_NAMES, type ExportName } from '@optical-shop/domain/imports';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { shareExport } from '../../services/api/imports';
 import { showFailure } from '../../services/toasts';
 import { Button } from '../ui/Button';

@@ -1,8 +1,8 @@
 import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import type { ItemCategory } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';

@@ -1,6 +1,6 @@
 import { IMPORT_KINDS } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { Page } from '../shared/Page';

@@ -1,8 +1,8 @@
 import type { ImportKind, ImportResult } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 import { tones } from '../../constants/theme';
+import { useTranslation } from '../../context/wording';
 import { useImporting, type Importing } from '../../hooks/imports';
 import { useGo } from '../../hooks/useGo';
 import { shareTemplate } from '../../services/api/imports';

@@ -1,8 +1,8 @@
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { Card } from '../ui/Card';

@@ -1,7 +1,7 @@
 import type { DayRange, InventoryReport } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { BarChart } from '../chart/BarChart';

@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { pickLogo } from '../../services/logo-picker';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';

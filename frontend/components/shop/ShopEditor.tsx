@@ -1,8 +1,8 @@
 import { newShopSchema, type NewShop, type ShopChange } from '@optical-shop/domain/shops';
 import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAccount, useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useShopLogo } from '../../hooks/shop';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';

@@ -6,8 +6,8 @@ import {
 } from '@optical-shop/domain/shops';
 import type { ReactElement } from 'react';
 import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
+import { useTranslation } from '../../context/wording';
 import { useRegions } from '../../hooks/shop';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';

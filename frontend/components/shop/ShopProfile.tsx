@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOwner, useShop } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useRegions, useShopLogo } from '../../hooks/shop';
 import { goBack } from '../../hooks/useGo';
 import { useShopFormat } from '../../hooks/useShopFormat';

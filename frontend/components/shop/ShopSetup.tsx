@@ -1,8 +1,8 @@
 import { newShopSchema } from '@optical-shop/domain/shops';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
 import { createShop } from '../../services/api/shop';

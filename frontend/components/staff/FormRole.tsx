@@ -1,7 +1,7 @@
 import { ROLES } from '@optical-shop/domain/accounts';
 import type { ComponentProps, ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { FormSelect } from '../ui/form-fields';
 
 export function FormRole<Values extends FieldValues, Checked>(

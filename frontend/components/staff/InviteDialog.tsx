@@ -1,6 +1,6 @@
 import { newInviteSchema } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';

@@ -1,7 +1,7 @@
 import type { Invite } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useWrite } from '../../hooks/useWrite';

@@ -1,7 +1,7 @@
 import { memberChangeSchema, type Member, type MemberChange } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
 import { saveMember } from '../../services/api/staff';

@@ -1,8 +1,8 @@
 import type { Member } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAccount } from '../../context/account';
+import { useTranslation } from '../../context/wording';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
 import { usePagedList } from '../../hooks/usePagedList';
 import { fetchTickets } from '../../services/api/support';

@@ -1,7 +1,7 @@
 import type { Ticket } from '@optical-shop/domain/support';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';

@@ -1,6 +1,6 @@
 import { newTicketSchema } from '@optical-shop/domain/support';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
 import { sendTicket } from '../../services/api/support';
