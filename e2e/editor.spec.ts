@@ -45,6 +45,7 @@ for (const [layout, viewport] of Object.entries(LAYOUTS)) {
     for (const name of names) {
       await expect(editor.goodsSearch).toBeFocused();
       await page.keyboard.type(name);
+      await editor.resultsFor(name);
       await editor.option(name).click();
     }
     await expectAccessible(page);

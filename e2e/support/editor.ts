@@ -10,7 +10,12 @@ export function orderEditor(page: Page) {
   const option = (name: string) => page.getByTestId('editor-option').filter({ hasText: name });
   const saveButton = page.getByRole('button', { name: /^Save (order|as delivered)$/ });
 
+  /** Until the best sellers have made way for the results, a row could move from under the tap. */
+  const resultsFor = (text: string) =>
+    expect(option('').filter({ hasNotText: text })).toHaveCount(0);
+
   return {
+    resultsFor,
     customerSearch,
     goodsSearch,
     option,
@@ -32,10 +37,12 @@ export function orderEditor(page: Page) {
     },
     async addItem(name: string) {
       await goodsSearch.fill(name);
+      await resultsFor(name);
       await option(name).first().click();
     },
     async addService(description: string, price: string) {
       await goodsSearch.fill(description);
+      await resultsFor(description);
       await button(`Add “${description}” as a service`).click();
       await field(`Price of ${description}`).fill(price);
     },
