@@ -1,13 +1,10 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
-import { useWide } from '../../hooks/useWide';
 import { shelve, unshelve } from '../../services/draft-shelf';
 import type { Draft } from '../../utils/draft/draft';
-import { Button } from '../ui/Button';
+import { BandAction } from '../shared/BandAction';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import type { IconName } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { useOpenEditor } from './editor-context';
 
 interface Props {
@@ -20,7 +17,6 @@ interface Props {
 const Buttons = memo(function Buttons(props: Props): ReactElement {
   const { isEdit, unanswered, current, onStartBlank } = props;
   const { t } = useTranslation();
-  const wide = useWide();
   const [asking, setAsking] = useState(false);
 
   function hold(): void {
@@ -35,15 +31,10 @@ const Buttons = memo(function Buttons(props: Props): ReactElement {
     else onStartBlank();
   }
 
-  function action(icon: IconName, label: string, onPress: () => void): ReactElement {
-    const look = { icon, label, onPress };
-    return wide ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
-  }
-
   return (
     <>
-      {!isEdit && action('pause', t('editor.hold'), hold)}
-      {action('trash', t('editor.discard.action'), () => setAsking(true))}
+      {!isEdit && <BandAction icon="pause" label={t('editor.hold')} onPress={hold} />}
+      <BandAction icon="trash" label={t('editor.discard.action')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog
           writes={false}

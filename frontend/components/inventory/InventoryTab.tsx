@@ -5,11 +5,9 @@ import { useGo } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
+import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
-import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import type { IconName } from '../ui/Icon';
-import { IconButton } from '../ui/IconButton';
 import { ListAndDetail } from '../ui/ListAndDetail';
 import { DeliveryDialog } from './DeliveryDialog';
 import { ItemFormDialog } from './ItemFormDialog';
@@ -27,17 +25,19 @@ export function InventoryTab(): ReactElement {
   const closeItem = (): void => setPlace({ id: undefined });
   const covered = !wide && id !== undefined;
 
-  function action(icon: IconName, label: string, onPress: () => void): ReactElement {
-    const look = { icon, label, onPress };
-    return wide ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
-  }
   const actions = (
     <>
-      {action('cloud-upload-outline', t('inventory.import'), () =>
-        go(addresses.import({ kind: 'items' })),
-      )}
-      {action('cube-outline', t('inventory.delivery.title'), () => setDialog('delivery'))}
-      {action('add', t('inventory.addItem'), () => setDialog('item'))}
+      <BandAction
+        icon="cloud-upload-outline"
+        label={t('inventory.import')}
+        onPress={() => go(addresses.import({ kind: 'items' }))}
+      />
+      <BandAction
+        icon="cube-outline"
+        label={t('inventory.delivery.title')}
+        onPress={() => setDialog('delivery')}
+      />
+      <BandAction icon="add" label={t('inventory.addItem')} onPress={() => setDialog('item')} />
     </>
   );
 

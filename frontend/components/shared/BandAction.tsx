@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useWide } from '../../hooks/useWide';
+import { useWindowDimensions } from 'react-native';
 import { Button } from '../ui/Button';
 import type { IconName } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -10,7 +10,11 @@ interface Props {
   onPress: () => void;
 }
 
+/** An upright tablet has room for a title and three labelled buttons. */
+const LABELLED_FROM = 768;
+
 /** A band's button, which shrinks to its icon on a phone. */
 export function BandAction(look: Props): ReactElement {
-  return useWide() ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
+  const labelled = useWindowDimensions().width >= LABELLED_FROM;
+  return labelled ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
 }
