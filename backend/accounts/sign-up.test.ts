@@ -8,7 +8,7 @@ import {
   visitorOf,
 } from '../testing/accounts';
 import { startBackend } from '../testing/backend';
-import { SHOP_DEFAULTS } from '../testing/records';
+import { SHOP_DEFAULTS } from '../testing/shop-defaults';
 import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();

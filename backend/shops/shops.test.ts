@@ -5,7 +5,8 @@ import { itemImporter } from '../imports/items';
 import { changeItem, createItem } from '../inventory/write-items';
 import { confirmedAccount } from '../testing/accounts';
 import { dataUrl, png } from '../testing/pictures';
-import { addCustomer, addItem, addOrder, SHOP_DEFAULTS } from '../testing/records';
+import { addCustomer, addItem, addOrder } from '../testing/records';
+import { SHOP_DEFAULTS } from '../testing/shop-defaults';
 import { backendForSuite } from '../testing/suite';
 import { readPicture } from './pictures';
 

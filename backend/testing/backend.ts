@@ -1,7 +1,7 @@
 import { newId } from '../db/columns';
 import { buildServer } from '../http/server';
 import { openTestDatabase } from './database';
-import { SHOP_DEFAULTS } from './records';
+import { SHOP_DEFAULTS } from './shop-defaults';
 
 /** The real backend on an empty database. Mail is kept in `letters`. */
 export async function startBackend(settings = {}) {

@@ -1,17 +1,6 @@
 // Made-up records, created through the API by the client that is passed in.
 let serial = 0;
 
-export const SHOP_DEFAULTS = {
-  name: 'Test Optics',
-  address: '1 Test Street',
-  phone: '+1 202 555 0100',
-  currency: 'EUR',
-  tax_rate: 10,
-  invoice_prefix: 'INV-',
-  time_zone: 'UTC',
-  country: 'US',
-};
-
 export const addCustomer = (client, fields = {}) =>
   client.ok.post('/customers', {
     name: `Customer ${++serial}`,

@@ -12,8 +12,8 @@ import {
   lineOf,
   moveOrder,
   orderBody,
-  SHOP_DEFAULTS,
 } from './records';
+import { SHOP_DEFAULTS } from './shop-defaults';
 
 const TODAY = dayIn('UTC', new Date());
 const RANGE = { from: addDays(TODAY, -1), to: addDays(TODAY, 1) };

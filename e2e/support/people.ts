@@ -5,7 +5,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import type { Me } from '@optical-shop/domain/accounts';
 import { dayIn } from '@optical-shop/domain/days';
 import { simpleParser } from 'mailparser';
-import { SHOP_DEFAULTS } from '../../backend/testing/records';
+import { SHOP_DEFAULTS } from '../../backend/testing/shop-defaults';
 import { connectApi, signInToApi, type ShopApi } from './api';
 import type { RunningServer } from './program';
 
