@@ -12,10 +12,9 @@ import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
 import { button, chooseFromMenu, field, heading, shown } from './support/screens';
 
-// A shop's day is at most two away from this.
 const today = dayIn('UTC');
-const reportAt = (name, from = addDays(today, -2)) =>
-  `/reports?name=${name}&from=${from}&to=${addDays(today, 2)}`;
+const reportAt = (name, from = addDays(today, -1)) =>
+  `/reports?name=${name}&from=${from}&to=${addDays(today, 1)}`;
 const card = (page, name) =>
   page.getByRole('main').getByRole('tab', { name: new RegExp(`^${name} [€\\d]`) });
 const row = (page, text) => page.getByRole('row').filter({ hasText: text });
