@@ -12,7 +12,7 @@ const voidLast = (client, order) =>
 
 test('an order leaves the outstanding list when paid, and takes no more', async () => {
   const owner = await backend.openShop();
-  const later = await addOrder(owner, { due_date: '2030-02-01', deliver_now: true });
+  const later = await addOrder(owner, { due_date: '2130-02-01', deliver_now: true });
   const order = await addOrder(owner, { advance: { amount: 5000, method: 'card' } });
   await moveOrder(owner.ok, await addOrder(owner), 'cancelled');
   expect(await owner.ok.get('/payments/outstanding')).toMatchObject({

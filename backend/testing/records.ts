@@ -42,7 +42,7 @@ export const lineOf = (item, qty = 1, fields = {}) => ({
 export const orderBody = async (client, fields = {}) => ({
   customer_id: fields.customer_id ?? (await addCustomer(client)).id,
   lines: [{ description: 'Lenses', qty: 1, unit_price: 18000 }],
-  due_date: '2030-01-15',
+  due_date: '2130-01-15',
   ...fields,
 });
 
