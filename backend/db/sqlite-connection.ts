@@ -16,8 +16,8 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
     connection.pragma('synchronous = FULL');
     connection.pragma('foreign_keys = ON');
   } else {
-    // Every commit empties a reader's cache, so 2 MB serve as well as the usual 16.
-    connection.pragma('cache_size = -2000');
+    // Every commit empties a reader's cache, so the usual 16 MB would be wasted. A year sorts in 6.
+    connection.pragma('cache_size = -6000');
   }
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 400,
