@@ -148,20 +148,29 @@ test('the app asks no other origin for anything', async ({ page, context, server
   expect([...origins]).toEqual([server.url]);
 });
 
-test('a screen whose script did not come opens at the next try', async ({
-  page,
-  owner,
-  expectedErrors,
-}) => {
-  expectedErrors.push(/^AsyncRequireError/);
-  await page.route('**/later-screens-*', (route) => route.abort());
-  await signIn(page, owner);
-  await section(page, 'Orders').click();
-  await expect(shown(page, 'This screen stopped working')).toBeVisible();
+test.describe('a screen whose script did not come', () => {
+  const LATER_SCRIPT = '**/later-screens-*';
 
-  await page.unrouteAll();
-  await page.getByRole('button', { name: 'Retry' }).click();
-  await expect(page.getByRole('tab', { name: 'Completed' })).toBeVisible();
+  test.beforeEach(async ({ page, owner }) => {
+    await page.route(LATER_SCRIPT, (route) => route.abort());
+    await signIn(page, owner);
+    await section(page, 'Orders').click();
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
+  });
+
+  test('opens at the next try', async ({ page }) => {
+    await page.unroute(LATER_SCRIPT);
+    await page.getByRole('button', { name: 'Retry' }).click();
+    await expect(page.getByRole('tab', { name: 'Completed' })).toBeVisible();
+  });
+
+  test('opens by itself when the network is back', async ({ page, context }) => {
+    await context.setOffline(true);
+    await expect(shown(page, 'Not on this device yet')).toBeVisible();
+    await page.unroute(LATER_SCRIPT);
+    await context.setOffline(false);
+    await expect(page.getByRole('tab', { name: 'Completed' })).toBeVisible();
+  });
 });
 
 test.describe('on a Spanish device', () => {

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-/** The value once typing pauses. The pause is short, because searches are quick. */
+/** The value once it has held for `pauseMs`. By default that skips only a scanner's burst of keys. */
 export function useDebounced<Value>(value: Value, pauseMs = 10): Value {
   const [settled, setSettled] = useState(value);
   useEffect(() => {

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Draft } from '../../utils/draft/draft';
-import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
 import { LineList } from './LineList';
@@ -36,10 +35,8 @@ export function OrderPanel({ onSave, switchTo, onLineDone }: Props): ReactElemen
             <Form onSubmit={onLineDone} className="">
               <LineList />
             </Form>
-            <AfterFirstPaint>
-              <Terms />
-              <ForTheLab />
-            </AfterFirstPaint>
+            <Terms />
+            <ForTheLab />
           </SpotScroll>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
             <Checkout sideBySide />

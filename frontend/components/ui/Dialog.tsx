@@ -19,7 +19,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
-import { AfterFirstPaint } from './AfterFirstPaint';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -130,9 +129,7 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </CoverOpener>
-      <AfterFirstPaint>
-        <ToastHost />
-      </AfterFirstPaint>
+      <ToastHost />
     </Modal>
   );
 }

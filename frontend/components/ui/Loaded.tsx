@@ -1,4 +1,3 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { tones } from '../../constants/theme';
@@ -7,7 +6,11 @@ import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
 
-type Progress = Pick<UseQueryResult, 'error' | 'isPaused'> & { refetch: () => unknown };
+interface Progress {
+  error: { message: string; status?: number } | null;
+  isPaused: boolean;
+  refetch: () => unknown;
+}
 
 /** Stands in for data that is not here: still loading, refused, or never stored for offline use. */
 export function NotLoaded({ query }: { query: Progress }): ReactElement {
