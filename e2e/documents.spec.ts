@@ -70,9 +70,12 @@ test('the invoice is printed alone, whole, and as it was sold', async ({ page, o
   const logo = `data:image/png;base64,${readFileSync('frontend/assets/icon.png', 'base64')}`;
   await owner.ok.patch('/shops/current', { tax_id: 'IE1234567T', tax_rate: 20, logo });
 
+  // The logo is fetched apart, and here arrives only after the tap.
+  await page.route(/\/logo/, async (route) => {
+    await page.waitForFunction(() => document.activeElement?.textContent?.endsWith('Invoice PDF'));
+    await route.continue();
+  });
   await signIn(page, owner, `/orders?id=${order.id}`);
-  // The logo is fetched apart, and then kept on the device.
-  await page.waitForFunction(() => JSON.stringify(localStorage).includes('data:image/png'));
   const { file, text, pages } = await printedBy(button(page, 'Invoice PDF'));
   expect(pages).toHaveLength(1);
   for (const part of [

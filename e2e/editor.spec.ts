@@ -151,6 +151,21 @@ test('tax is rounded once and half up, as the server does', async ({ page, owner
   });
 });
 
+test('a quantity that is no whole number is pointed out, and never run together', async ({
+  page,
+  owner,
+}) => {
+  const editor = await openForCustomer(page, owner);
+  await editor.addService('Repair', '10');
+  const quantity = editor.quantity('Repair');
+  await quantity.clear();
+  await quantity.pressSequentially('1.5');
+  await expect(page.getByText('Enter a whole number')).toBeVisible();
+  await expect(editor.figure('subtotal')).toContainText('€10.00');
+  await quantity.fill('٣');
+  await expect(editor.figure('subtotal')).toContainText('€30.00');
+});
+
 test('a yen shop has no decimals', async ({ page, server }) => {
   const owner = await openShop(server, { currency: 'JPY' });
   const editor = await openForCustomer(page, owner);
@@ -241,7 +256,9 @@ test('the newest prescription and its doctor are offered, and go with their cust
   await expect(page.getByText('Dr Imani Okoye')).toBeVisible();
   await choice.selectOption(old.id);
   await expect(page.getByText('This prescription expired on')).toBeVisible();
-  await expect(editor.button('Use the newest')).toBeVisible();
+  await expect(page.getByText('Dr Imani Okoye')).toBeHidden();
+  await editor.button('Use the newest').click();
+  await expect(page.getByText('Dr Imani Okoye')).toBeVisible();
 
   await editor.button('Change customer').click();
   await editor.pickCustomer('Bo Lund');

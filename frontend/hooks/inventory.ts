@@ -1,10 +1,4 @@
-import type {
-  Item,
-  ItemChanges,
-  ItemDetail,
-  ItemFields,
-  Movement,
-} from '@optical-shop/domain/items';
+import type { Item, ItemDetail, ItemFields, Movement } from '@optical-shop/domain/items';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchBestSellers,
@@ -17,8 +11,9 @@ import {
   type ItemFilters,
 } from '../services/api/inventory';
 import { queryClient } from '../services/query-client';
+import { changedFields } from '../utils/changed-fields';
 import { useDebounced } from './useDebounced';
-import { useLiveQuery } from './useLiveQuery';
+import { awaitsAnswer, useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
 
 const SEARCH_RESULTS = 20;
@@ -60,17 +55,18 @@ export function useItemSearch(text: string): ItemSearch {
   const query = useLiveQuery(
     q ? ['items', 'search', 'picker', q] : ['items', 'best-sellers'],
     () => findItems(q),
-    { placeholderData: keepPreviousData },
+    // An earlier search is forgotten, so that its prices cannot be tapped while it is asked again.
+    { placeholderData: keepPreviousData, ...(q && { gcTime: 0 }) },
   );
   const unanswered = query.isPlaceholderData && query.isPaused;
   return {
     items: unanswered ? [] : (query.data ?? []),
-    stale: q !== text.trim() || query.isPlaceholderData || query.isPending,
+    stale: q !== text.trim() || awaitsAnswer(query),
     query,
   };
 }
 
-export function rememberItem(item: ItemDetail): void {
+export function keepItem(item: ItemDetail): void {
   queryClient.setQueryData(['items', 'one', item.id], item);
 }
 
@@ -80,10 +76,7 @@ export async function saveItemEdits(
   { quantity, ...fields }: ItemFields,
   key: string,
 ): Promise<ItemDetail> {
-  const changes: ItemChanges = Object.fromEntries(
-    Object.entries(fields).filter(([name, value]) => value !== opened[name as keyof Item]),
-  );
-  const saved = await patchItem(opened.id, changes);
+  const saved = await patchItem(opened.id, changedFields(opened, fields));
   const delta = quantity - opened.quantity;
   if (delta === 0) return saved;
   const movement = await postAdjustment({ item_id: opened.id, delta, reason: 'adjustment' }, key);

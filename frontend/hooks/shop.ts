@@ -1,18 +1,29 @@
 import type { Regions } from '@optical-shop/domain/shops';
-import { skipToken, useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useShop } from '../context/account';
 import { fetchLogo, fetchRegions } from '../services/api/shop';
+import { queryClient } from '../services/query-client';
 import { useLanguage } from './useLanguage';
+
+/** It fails at once when offline, so that printing does not wait for the connection. */
+function logoQuery(url: string | null): UseQueryOptions<string | null> {
+  return {
+    queryKey: ['shop', 'logo', url],
+    queryFn: () => (url ? fetchLogo(url) : null),
+    staleTime: 'static',
+    networkMode: 'always',
+    retry: false,
+  };
+}
 
 /** The logo as a data URL, or null when there is none or it has yet to arrive. */
 export function useShopLogo(): string | null {
-  const { logo_url } = useShop();
-  const { data } = useQuery({
-    queryKey: ['shop', 'logo', logo_url],
-    queryFn: logo_url ? () => fetchLogo(logo_url) : skipToken,
-    staleTime: 'static',
-  });
-  return data ?? null;
+  return useQuery(logoQuery(useShop().logo_url)).data ?? null;
+}
+
+/** The same once it has arrived. A document is still printed when it cannot. */
+export function loadLogo(url: string | null): Promise<string | null> {
+  return queryClient.ensureQueryData(logoQuery(url)).catch(() => null);
 }
 
 export function useRegions(): Regions | undefined {

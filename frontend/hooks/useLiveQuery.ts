@@ -32,3 +32,9 @@ export function useLiveQuery<Data>(
 ): UseQueryResult<Data> {
   return useQuery<Data>({ queryKey, queryFn, ...useLiveOptions(), ...options });
 }
+
+/** True until the server has answered this very search: a stored answer may hold old prices. */
+export function awaitsAnswer(query: UseQueryResult<unknown>): boolean {
+  const isRechecking = query.isFetching && !query.isFetchedAfterMount;
+  return query.isPlaceholderData || query.isPending || isRechecking;
+}

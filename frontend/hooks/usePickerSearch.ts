@@ -2,7 +2,7 @@ import type { Page } from '@optical-shop/domain/fields';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import type { Topic } from './topics';
 import { useDebounced } from './useDebounced';
-import { useLiveQuery } from './useLiveQuery';
+import { awaitsAnswer, useLiveQuery } from './useLiveQuery';
 
 export interface PickerSearch<Match> {
   matches: Match[];
@@ -26,7 +26,7 @@ export function usePickerSearch<Match>(
   const unanswered = !enabled || (query.isPlaceholderData && query.isPaused);
   return {
     matches: unanswered ? [] : (query.data?.items ?? []),
-    stale: enabled && (q !== text.trim() || query.isPlaceholderData || query.isPending),
+    stale: enabled && (q !== text.trim() || awaitsAnswer(query)),
     query,
   };
 }

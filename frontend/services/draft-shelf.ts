@@ -1,18 +1,20 @@
 import type { Draft } from '../utils/draft/draft';
 import { withDraftOnTop } from '../utils/draft/shelf';
-import { readDraft, saveDraft } from './drafts';
+import { readStored, userStorage } from './user-storage';
 
-const NAME = 'orders';
+const NAME = 'draft.orders';
 
 // Changes take turns, and each starts from what is stored: another browser tab may have a draft.
 let lastChange: Promise<unknown> = Promise.resolve();
 
 async function stored(): Promise<Draft[]> {
-  return (await readDraft<Draft[]>(NAME)) ?? [];
+  return (await readStored<Draft[]>(NAME)) ?? [];
 }
 
 function changeShelf(change: (shelf: Draft[]) => Draft[]): void {
-  lastChange = lastChange.then(async () => saveDraft(NAME, change(await stored())));
+  lastChange = lastChange.then(async () =>
+    userStorage.setItem(NAME, JSON.stringify(change(await stored()))),
+  );
 }
 
 export function readShelf(): Promise<Draft[]> {

@@ -36,12 +36,17 @@ function withFirstPages(data: unknown): unknown {
   return { pages: pages.slice(0, MOST_PAGES), pageParams: pageParams.slice(0, MOST_PAGES) };
 }
 
+/** The logo is fetched only once, so by its age it would be the first thing dropped. */
+function freshness({ queryKey, state }: PersistedClient['clientState']['queries'][number]): number {
+  return queryKey[1] === 'logo' ? Date.now() : state.dataUpdatedAt;
+}
+
 /** The most recently received data that fits. */
 function serialize(cache: PersistedClient): string {
   const encoder = new TextEncoder();
   let room = MOST_BYTES;
   const queries = [...cache.clientState.queries]
-    .sort((a, b) => b.state.dataUpdatedAt - a.state.dataUpdatedAt)
+    .sort((a, b) => freshness(b) - freshness(a))
     .map((query) => ({
       ...query,
       state: { ...query.state, data: withFirstPages(query.state.data) },

@@ -1,9 +1,9 @@
-import { latinDigits } from '@optical-shop/domain/decimals';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { openLink } from '../../services/links';
 import { showFailure } from '../../services/toasts';
+import { numberToDial } from '../../utils/dialling';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export function ContactButtons({ phone, international, email }: Props): ReactElement {
   const { t } = useTranslation();
-  const number = international ?? latinDigits(phone).replace(/[^\d+]/g, '');
+  const number = numberToDial(phone, international);
   const ways: [IconName, string, string | null | undefined][] = [
     ['call', t('customers.call'), `tel:${number}`],
     ['chatbubble', t('customers.message'), `sms:${number}`],

@@ -72,6 +72,7 @@ export function CustomerFormDialog({
       opened ? patchCustomer(opened.id, changedFields(opened, fields)) : postCustomer(fields, key),
     refresh: afterWrite.customer,
     form,
+    onAlreadySaved: onClose,
     onDone: finish,
     onRefused({ code, details, message }) {
       if (code !== 'duplicate_phone') return false;

@@ -57,6 +57,7 @@ export function DoctorFormDialog({
     },
     refresh: afterWrite.doctor,
     form,
+    onAlreadySaved: onClose,
     onDone(saved) {
       keepDoctor(saved);
       onSaved?.(saved);

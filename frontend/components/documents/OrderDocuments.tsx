@@ -2,9 +2,9 @@ import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
-import { usePaper } from '../../hooks/usePaper';
+import { useTranslation } from '../../context/wording';
+import { usePrinter } from '../../hooks/usePrinter';
 import { shareServerFile } from '../../services/files';
-import { printHtml, shareAsPdf } from '../../services/printing';
 import { showFailure } from '../../services/toasts';
 import { invoiceHtml } from '../../utils/documents/invoice';
 import { labTicketHtml } from '../../utils/documents/lab-ticket';
@@ -12,9 +12,9 @@ import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
 export function OrderDocuments({ order }: { order: Order }): ReactElement {
-  const paper = usePaper();
+  const { print, share } = usePrinter();
   const online = useOnline();
-  const { t } = paper;
+  const { t } = useTranslation();
   const name = `${t('documents.invoice')}-${order.order_no}`;
   const look = { kind: 'outline', tone: 'gray', className: 'grow' } as const;
   return (
@@ -24,7 +24,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           {...look}
           icon="document-text-outline"
           label={t('documents.invoicePdf')}
-          onPress={() => shareAsPdf(invoiceHtml(paper, order), `${name}.pdf`).catch(showFailure)}
+          onPress={() => share((paper) => invoiceHtml(paper, order), `${name}.pdf`)}
         />
         <Button
           {...look}
@@ -39,7 +39,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           {...look}
           icon="print-outline"
           label={t('documents.labTicket')}
-          onPress={() => printHtml(labTicketHtml(paper, order)).catch(showFailure)}
+          onPress={() => print((paper) => labTicketHtml(paper, order))}
         />
       </View>
     </Card>

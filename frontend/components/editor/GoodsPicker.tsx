@@ -3,7 +3,7 @@ import type { Service } from '@optical-shop/domain/orders';
 import { memo, useDeferredValue, useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepItem, useServiceSearch } from '../../hooks/editor/lookups';
+import { keepLineItem, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
 import type { Sellable } from '../../utils/draft/lines';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
@@ -49,7 +49,7 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
 
   function pick(option: Item | Service): void {
     if (!('id' in option)) return add({ ...option, item_id: null });
-    keepItem(option);
+    keepLineItem(option);
     add({ item_id: option.id, description: option.name, unit_price: option.price });
   }
 

@@ -37,7 +37,10 @@ export function PrescriptionChoice(props: Props): ReactElement {
 
   function choose(prescription: Prescription | undefined): void {
     const id = prescription?.id ?? null;
-    change({ prescription_id: id });
+    // The doctor who came with the last choice goes with it. One picked by hand stays.
+    const cameWithIt = doctor !== null && doctor.id === chosen?.doctor_id;
+    const leaves = cameWithIt && doctor.id !== prescription?.doctor_id;
+    change({ prescription_id: id, ...(leaves && { doctor: null }) });
     activeDoctor(prescription?.doctor_id ?? null).then(
       (prescriber) =>
         prescriber && change((now) => (now.prescription_id === id ? { doctor: prescriber } : {})),

@@ -9,7 +9,7 @@ import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { rememberItem } from '../../hooks/inventory';
+import { keepItem } from '../../hooks/inventory';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
@@ -42,7 +42,7 @@ export function AdjustStockDialog({ item, onClose }: Props): ReactElement {
     refresh: afterWrite.item,
     form,
     onDone({ quantity_after }) {
-      rememberItem({ ...item, quantity: quantity_after });
+      keepItem({ ...item, quantity: quantity_after });
       onClose();
       showToast(t('inventory.adjust.saved', { name, quantity: quantity_after }));
     },

@@ -2,7 +2,7 @@ import type { ItemDetail } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { rememberItem } from '../../hooks/inventory';
+import { keepItem } from '../../hooks/inventory';
 import { afterWrite } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';
 import { patchItem, removeItem } from '../../services/api/inventory';
@@ -28,7 +28,7 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
     send: (active: boolean) => patchItem(item.id, { active }),
     refresh: afterWrite.item,
     onDone(saved) {
-      rememberItem(saved);
+      keepItem(saved);
       close();
     },
   });

@@ -8,7 +8,7 @@ import {
 import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { useTranslation } from '../../context/wording';
-import { rememberItem, saveItemEdits } from '../../hooks/inventory';
+import { keepItem, saveItemEdits } from '../../hooks/inventory';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useWrite } from '../../hooks/useWrite';
@@ -61,7 +61,7 @@ export function ItemFormDialog({
     refresh: afterWrite.item,
     form,
     onDone(saved) {
-      rememberItem(saved);
+      keepItem(saved);
       onClose();
       onSaved?.(saved);
     },

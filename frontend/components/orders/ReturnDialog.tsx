@@ -30,6 +30,7 @@ export function ReturnDialog({
   const save = useOrderWrite({
     send: (goods: NewReturn, key) => recordReturn(order.id, goods, key),
     onDone: onClose,
+    onAlreadySaved: onClose,
   });
 
   const qtyOf = (id: string): number =>

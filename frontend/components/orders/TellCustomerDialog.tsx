@@ -6,6 +6,7 @@ import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { openLink } from '../../services/links';
 import { showErrorToast } from '../../services/toasts';
+import { numberToDial } from '../../utils/dialling';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { TextField } from '../ui/TextField';
@@ -37,7 +38,7 @@ export function TellCustomerDialog({
   );
 
   const international = order.customer_phone_e164;
-  const phone = international ?? order.customer_phone.replace(/[^\d+]/g, '');
+  const phone = numberToDial(order.customer_phone, international);
   const open = (link: (text: string) => string) => (): void =>
     void openLink(link(encodeURIComponent(message))).catch(() =>
       showErrorToast(t('orders.tell.noApp')),

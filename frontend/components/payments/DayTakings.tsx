@@ -33,8 +33,9 @@ export function DayTakings({
   const { t } = useTranslation();
   const today = useShopFormat().today();
   const asked = daySchema.safeParse(day).data;
-  const shown = asked ?? today;
   const takings = useTakings(asked);
+  // Offline, the stored “today” may be an earlier day.
+  const shown = asked ?? takings.data?.day ?? today;
   return (
     <Page>
       <View className="flex-row items-center gap-1 self-center">
@@ -47,7 +48,7 @@ export function DayTakings({
           hideLabel
           label={t('payments.date')}
           className="w-52"
-          value={day ?? today}
+          value={day ?? shown}
           max={today}
           onChange={(next) => onDay(next ?? undefined)}
         />

@@ -5,12 +5,13 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { afterWrite } from '../../hooks/topics';
-import { usePaper } from '../../hooks/usePaper';
+import { usePrinter } from '../../hooks/usePrinter';
+import { useShopFormat } from '../../hooks/useShopFormat';
 import { useWrite } from '../../hooks/useWrite';
 import { fetchOrders } from '../../services/api/orders';
 import { removePrescription } from '../../services/api/prescriptions';
-import { printHtml, shareAsPdf } from '../../services/printing';
 import { showFailure } from '../../services/toasts';
+import type { Paper } from '../../utils/documents/frame';
 import { prescriptionSheetHtml } from '../../utils/documents/prescription-sheet';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -25,14 +26,14 @@ interface Props {
 
 export function PrescriptionActions({ customer, prescription }: Props): ReactElement {
   const { t } = useTranslation();
-  const paper = usePaper();
+  const { print, share } = usePrinter();
   const [dialog, setDialog] = useState<'correct' | 'delete'>();
   const [outdated, setOutdated] = useState<OrderSummary[]>([]);
   const close = (): void => setDialog(undefined);
   const { id, date, has_orders } = prescription;
-  const day = paper.day(date);
+  const day = useShopFormat().day(date);
   const named = (action: string): string => t('prescriptions.actionOn', { action, day });
-  const sheet = (): string => prescriptionSheetHtml(paper, customer.name, prescription);
+  const sheet = (paper: Paper): string => prescriptionSheetHtml(paper, customer.name, prescription);
   const remove = useWrite({
     send: () => removePrescription(id),
     refresh: afterWrite.prescription,
@@ -57,15 +58,13 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
         icon="print-outline"
         tone="blue"
         label={named(t('prescriptions.print'))}
-        onPress={() => printHtml(sheet()).catch(showFailure)}
+        onPress={() => print(sheet)}
       />
       <IconButton
         icon="share-outline"
         tone="blue"
         label={named(t('prescriptions.share'))}
-        onPress={() =>
-          shareAsPdf(sheet(), `${t('documents.prescription')}-${date}.pdf`).catch(showFailure)
-        }
+        onPress={() => share(sheet, `${t('documents.prescription')}-${date}.pdf`)}
       />
       {!has_orders && (
         <IconButton

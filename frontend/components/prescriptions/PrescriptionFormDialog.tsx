@@ -69,6 +69,7 @@ export function PrescriptionFormDialog({
         : postPrescription(customer.id, entry, key),
     refresh: afterWrite.prescription,
     form,
+    onAlreadySaved: onClose,
     onDone(saved) {
       onSaved?.(saved);
       onClose();

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useStatement } from '../../hooks/reports';
 import { goOver } from '../../hooks/useGo';
-import { usePaper } from '../../hooks/usePaper';
+import { usePrinter } from '../../hooks/usePrinter';
 import { useReportFormat } from '../../hooks/useReportFormat';
-import { printHtml, shareAsPdf } from '../../services/printing';
-import { showFailure } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
+import type { Paper } from '../../utils/documents/frame';
 import { entryName, statementPage } from '../../utils/documents/statement';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
@@ -85,8 +84,9 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
 
 function Handover({ statement, range }: { statement: Statement; range: DayRange }): ReactElement {
   const { t } = useTranslation();
-  const paper = { ...usePaper(), ...useReportFormat() };
-  const page = (): string => statementPage(paper, statement, range);
+  const { print, share } = usePrinter();
+  const format = useReportFormat();
+  const page = (paper: Paper): string => statementPage({ ...paper, ...format }, statement, range);
   const fileName = `statement-${range.from}-${range.to}.pdf`;
   return (
     <View className="flex-row flex-wrap gap-2">
@@ -96,14 +96,14 @@ function Handover({ statement, range }: { statement: Statement; range: DayRange 
         tone="emerald"
         icon="share-outline"
         label={t('reports.statement.share')}
-        onPress={() => void shareAsPdf(page(), fileName).catch(showFailure)}
+        onPress={() => share(page, fileName)}
         className="grow"
       />
       <Button
         tone="emerald"
         icon="print"
         label={t('reports.statement.print')}
-        onPress={() => void printHtml(page()).catch(showFailure)}
+        onPress={() => print(page)}
         className="grow"
       />
     </View>

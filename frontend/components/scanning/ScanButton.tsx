@@ -1,15 +1,9 @@
 import { productCode } from '@optical-shop/domain/barcodes';
 import type { Item } from '@optical-shop/domain/items';
-import {
-  useEffect,
-  useImperativeHandle,
-  useRef,
-  useState,
-  type ReactElement,
-  type Ref,
-} from 'react';
+import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useGo } from '../../hooks/useGo';
+import { useLatest } from '../../hooks/useLatest';
 import { useKeyScanner } from '../../hooks/useKeyScanner';
 import { meaningOf, type Meaning } from '../../services/api/codes';
 import { asRefusal } from '../../services/api/refusal';
@@ -68,16 +62,13 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
   }
 
   // The answer must reach the screen as it is by then, with the lines of any scan in between.
-  const latestFollow = useRef(follow);
-  useEffect(() => {
-    latestFollow.current = follow;
-  });
+  const latestFollow = useLatest(follow);
 
   function read(scanned: string): void {
     const code = scanned.trim();
     if (code === '') return;
     meaningOf(code).then(
-      (meaning) => latestFollow.current(code, meaning),
+      (meaning) => latestFollow(code, meaning),
       (failure) => showErrorToast(asRefusal(failure).message, () => read(code)),
     );
   }

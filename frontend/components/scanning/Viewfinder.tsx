@@ -1,7 +1,8 @@
 import { CameraView, type BarcodeSettings } from 'expo-camera';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, Platform, StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useLatest } from '../../hooks/useLatest';
 import { watchForNewCodes } from '../../utils/code-repeats';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -31,10 +32,7 @@ export function Viewfinder({ ready, onCode, onFailure }: Props): ReactElement {
   const [isNew] = useState(watchForNewCodes);
   const [torch, setTorch] = useState(false);
   // In a browser the camera keeps the first handler that it was given.
-  const report = useRef(onCode);
-  useEffect(() => {
-    report.current = onCode;
-  });
+  const report = useLatest(onCode);
 
   return (
     <View className="h-64 items-center justify-center overflow-hidden rounded-xl bg-gray-900">
@@ -43,7 +41,7 @@ export function Viewfinder({ ready, onCode, onFailure }: Props): ReactElement {
           facing="back"
           enableTorch={torch}
           barcodeScannerSettings={SETTINGS}
-          onBarcodeScanned={({ data }) => isNew(data, Date.now()) && report.current(data)}
+          onBarcodeScanned={({ data }) => isNew(data, Date.now()) && report(data)}
           onMountError={onFailure}
           style={StyleSheet.absoluteFill}
         />

@@ -1,5 +1,8 @@
+import { latinDigits } from '@optical-shop/domain/decimals';
+import { say } from '@optical-shop/domain/messages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
+import { useLanguage } from '../../hooks/useLanguage';
 import type { FieldLook } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -21,18 +24,20 @@ export function Stepper({
   ...field
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const [emptied, setEmptied] = useState(false);
+  const language = useLanguage();
+  // Text that is no count stays in view, or the 5 of “1.5” would join the 1.
+  const [unread, setUnread] = useState<string>();
   const { label } = field;
 
   function change(next: number): void {
-    setEmptied(false);
+    setUnread(undefined);
     onChange(Math.min(max, Math.max(min, next)));
   }
 
   function retype(text: string): void {
-    const digits = text.replace(/\D/g, '');
-    if (digits === '') setEmptied(true);
-    else change(Number(digits));
+    const digits = latinDigits(text).trim();
+    if (/^\d+$/.test(digits)) change(Number(digits));
+    else setUnread(text);
   }
 
   return (
@@ -42,9 +47,10 @@ export function Stepper({
       inputMode="numeric"
       selectTextOnFocus
       style={{ textAlign: 'center', paddingLeft: 0, paddingRight: 0 }}
-      value={emptied ? '' : String(value)}
+      value={unread ?? String(value)}
+      error={unread ? say(language, 'not_whole') : field.error}
       onChange={retype}
-      onBlur={() => setEmptied(false)}
+      onBlur={() => setUnread(undefined)}
       leading={
         <IconButton
           icon="remove"

@@ -6,6 +6,7 @@ import { fetchServices } from '../../services/api/orders';
 import { queryClient } from '../../services/query-client';
 import { unitsByItem } from '../../utils/draft/lines';
 import { useDebounced } from '../useDebounced';
+import { awaitsAnswer } from '../useLiveQuery';
 
 const keyOf = (id: string | null): unknown[] => ['items', 'search', 'line', id];
 
@@ -15,8 +16,8 @@ export function useItemOnLine(id: string | null): Item | undefined {
     .data;
 }
 
-/** A picked item's line can then show its stock without asking again. */
-export function keepItem(item: Item): void {
+/** A picked item's line can then show its stock at once. */
+export function keepLineItem(item: Item): void {
   queryClient.setQueryData(keyOf(item.id), item);
 }
 
@@ -29,13 +30,13 @@ export function noteStock(id: string, left: number, editing: Order | null): void
 /** The shop's earlier free-text lines: the latest ones until something is typed. */
 export function useServiceSearch(text: string): { services: Service[]; stale: boolean } {
   const q = useDebounced(text.trim());
-  const { data, isPlaceholderData, isPending, isPaused } = useQuery({
+  const query = useQuery({
     queryKey: ['orders', 'search', 'services', q],
     queryFn: () => fetchServices(q),
     placeholderData: keepPreviousData,
   });
   return {
-    services: isPlaceholderData && isPaused ? [] : (data?.items ?? []),
-    stale: isPlaceholderData || isPending,
+    services: query.isPlaceholderData && query.isPaused ? [] : (query.data?.items ?? []),
+    stale: awaitsAnswer(query),
   };
 }

@@ -1,5 +1,7 @@
+import type { Page } from '@optical-shop/domain/fields';
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
-import { onlineManager } from '@tanstack/react-query';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { onlineManager, type InfiniteData } from '@tanstack/react-query';
 import { fetchCustomer } from '../../services/api/customers';
 import { fetchDoctor } from '../../services/api/doctors';
 import { fetchItem } from '../../services/api/inventory';
@@ -16,7 +18,7 @@ import {
   type Named,
 } from '../../utils/draft/draft';
 import type { TopicKey } from '../topics';
-import { keepItem } from './lookups';
+import { keepLineItem } from './lookups';
 
 /** The server's copy, or the stored one while offline. */
 function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise<Data> {
@@ -33,9 +35,20 @@ export async function activeDoctor(id: string | null): Promise<Named | null> {
   return active ? { id, name } : null;
 }
 
+/** Offline, whatever this device has seen of them. */
+function storedOffer(customerId: string): Partial<Draft> {
+  const key = ['prescriptions', 'list', customerId];
+  const newest =
+    queryClient.getQueryData<InfiniteData<Page<Prescription>>>(key)?.pages[0]?.items[0];
+  if (!newest) return {};
+  const { id, doctor_id, doctor_name } = newest;
+  const doctor = doctor_id && doctor_name ? { id: doctor_id, name: doctor_name } : null;
+  return { prescription_id: id, doctor };
+}
+
 /** The customer's newest prescription and its doctor. */
 export async function offerFor(customerId: string): Promise<Partial<Draft>> {
-  if (!onlineManager.isOnline()) return {};
+  if (!onlineManager.isOnline()) return storedOffer(customerId);
   const [newest] = (await fetchPrescriptions(customerId)).items;
   return newest ? { prescription_id: newest.id, doctor: await activeDoctor(newest.doctor_id) } : {};
 }
@@ -46,7 +59,7 @@ async function priceToday({ item_id, description }: OrderLine): Promise<number |
     return items.find((service) => service.description === description)?.unit_price;
   }
   const item = await fetchItem(item_id);
-  keepItem(item);
+  keepLineItem(item);
   return item.price;
 }
 
