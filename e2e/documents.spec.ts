@@ -115,7 +115,7 @@ test('the lab ticket has what the lab needs, no prices, and a barcode', async ({
   await signIn(page, owner, `/orders?id=${order.id}`);
   const { file, text } = await printedBy(button(page, 'Lab ticket'));
   for (const part of [
-    ...['Jan 15, 2030', 'Dr Haddad', 'Thin edges, please.', 'Panto Tortoise FR-1 1'],
+    ...['Jan 15, 2130', 'Dr Haddad', 'Thin edges, please.', 'Panto Tortoise FR-1 1'],
     'Right −2.25 −0.75 005 +1.50 31.5 1.00Δ base in',
     'Left 0.00',
     'PD 63.5 mm',

@@ -1,6 +1,6 @@
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
-import { memo, useDeferredValue, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { keepLineItem, useServiceSearch } from '../../hooks/editor/lookups';
@@ -73,8 +73,6 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
     );
   }
 
-  // The editor opens first, and its longest part follows.
-  const isPainted = useDeferredValue(true, false);
   const isBarcode = BARCODE.test(text);
   return (
     <Card
@@ -95,7 +93,7 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
         placeholder={t('editor.goods.searchHint')}
         query={query}
         onQuery={setQuery}
-        open={isPainted && !isBarcode}
+        open={!isBarcode}
         stale={!isBarcode && (stock.stale || earlier.stale)}
         options={options}
         keyOf={(option) => ('id' in option ? option.id : option.description)}
