@@ -16,5 +16,6 @@ test('a device shares the invoice as a PDF, and prints the lab ticket', async ()
   expect(jest.mocked(shareAsync).mock.lastCall[1]).toMatchObject({ mimeType: 'application/pdf' });
 
   fireEvent.press(screen.getByRole('button', { name: 'Lab ticket' }));
+  await waitFor(() => expect(printAsync).toHaveBeenCalled());
   expect(jest.mocked(printAsync).mock.lastCall[0].html).toMatch(/INV-000001.*<svg/s);
 });
