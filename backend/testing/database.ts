@@ -1,26 +1,22 @@
-import { randomBytes } from 'node:crypto';
-import { sql } from 'kysely';
 import { openDatabase, type Database } from '../db/database';
 import { migrate } from '../db/migrate';
+import { createPostgresDatabase } from './postgres';
 
-/** An empty, migrated database: in memory, or a schema of its own when TEST_ENGINE is postgres. */
+/**
+ * An empty, migrated database: in memory, or on PostgreSQL when TEST_ENGINE says so. A schema
+ * would not do, since Kysely's migrator reads every schema and fails if one is dropped meanwhile.
+ */
 export async function openTestDatabase(): Promise<Database> {
-  if (process.env.TEST_ENGINE !== 'postgres') {
-    const database = await openDatabase({ engine: 'sqlite', file: ':memory:' });
-    await migrate(database);
-    return database;
-  }
-  const schema = `test_${randomBytes(8).toString('hex')}`;
-  const url = new URL(process.env.TEST_DATABASE_URL ?? '');
-  url.searchParams.set('options', `-c search_path=${schema} -c synchronous_commit=off`);
-  const database = await openDatabase({ engine: 'postgres', url: url.href });
-  await sql`create schema ${sql.id(schema)}`.execute(database.db);
+  const postgres = process.env.TEST_ENGINE === 'postgres' ? await createPostgresDatabase() : null;
+  const database = await openDatabase(
+    postgres ? { engine: 'postgres', url: postgres.url } : { engine: 'sqlite', file: ':memory:' },
+  );
   await migrate(database);
   return {
     ...database,
     async close() {
-      await sql`drop schema ${sql.id(schema)} cascade`.execute(database.db);
       await database.close();
+      await postgres?.drop();
     },
   };
 }

@@ -3,9 +3,9 @@ import { join } from 'node:path';
 import { addDays, dayIn } from '@optical-shop/domain/days';
 import Sqlite from 'better-sqlite3';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { addCustomer } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
-import { createPostgresDatabase, ENGINES } from '../support/postgres';
 import { credentialsIn, runCli, startServer, tempFolder } from '../support/program';
 
 async function sampleShop(orders = 20) {

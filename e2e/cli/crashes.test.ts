@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { canStartPostgres, startOwnPostgres } from './own-postgres';
-import { createPostgresDatabase, ENGINES } from '../support/postgres';
 import { startServer, tempFolder } from '../support/program';
 import { openTills } from './tills';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { addItem, lineOf, stockOf } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
 import { addMember, openShop } from '../support/people';
-import { createPostgresDatabase, ENGINES } from '../support/postgres';
 import { startServer } from '../support/program';
 import { openTills } from './tills';
 
