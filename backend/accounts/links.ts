@@ -55,9 +55,10 @@ export async function sendLetter(
   try {
     await mailer.send(writeLetter(kind, language, { to, link, shop }));
   } catch (error) {
-    // The codes only: a mail server's own words can quote the address.
-    const { name, code, responseCode } = error as Record<string, unknown>;
-    request.log.error({ chore: 'mail', name, code, responseCode });
+    // Once it is connected, a mail server's own words can quote the address.
+    const { name, code, command, responseCode, message } = error as Record<string, unknown>;
+    const cause = command === 'CONN' && !responseCode ? message : undefined;
+    request.log.error({ chore: 'mail', name, code, command, responseCode, cause });
     throw new Refusal(503, 'mail_unavailable');
   }
   return { delivery: mailer.delivery };

@@ -20,7 +20,7 @@ function namesIn(folder: string): string[] {
 }
 
 /** Newest first. Dated by name, since copying a folder changes its files' own dates. */
-function dailyBackups(folder: string): { file: string; hoursOld: number }[] {
+export function dailyBackups(folder: string): { file: string; hoursOld: number }[] {
   return (
     namesIn(folder)
       .filter((name) => DAILY.test(name))

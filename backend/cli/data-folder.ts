@@ -1,4 +1,4 @@
-import { chmodSync, existsSync, mkdirSync, readdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
 import { OperatorError } from './operator-error';
@@ -24,6 +24,10 @@ const heldLocks: Sqlite.Database[] = [];
  * The lock is SQLite's own, on an empty file, so it holds even when the database is damaged.
  */
 export function claimDataFolder({ dataDir }: Settings, use: 'shared' | 'alone'): void {
+  if (statSync(dataDir, { throwIfNoEntry: false })?.isFile())
+    throw new OperatorError(
+      `${dataDir} is a file. Give --data the folder that holds the database.`,
+    );
   mkdirSync(dataDir, { recursive: true });
   // A folder with other things in it, such as /tmp, is not ours to close to others.
   if (readdirSync(dataDir).every((name) => OUR_ENTRY.test(name))) chmodSync(dataDir, 0o700);

@@ -2,6 +2,7 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import envPaths from 'env-paths';
 import { description, version } from '../../package.json';
+import { existingDatabaseFile } from './data-folder';
 import { OperatorError } from './operator-error';
 import type { Listening } from './serve';
 import { postgresUrl, readSettings } from './settings';
@@ -91,9 +92,9 @@ command('tickets [id]', 'list support tickets, or answer or close one')
   .option('--all', 'list closed tickets too')
   .action(async (id: string | undefined, { data, ...request }: Data & TicketRequest) => {
     const { runTickets } = await import('./tickets');
-    console.log(
-      await withStorage(readSettings(data), (shop) => runTickets(shop, { id, ...request })),
-    );
+    const settings = readSettings(data);
+    if (!settings.databaseUrl) existingDatabaseFile(settings);
+    console.log(await withStorage(settings, (shop) => runTickets(shop, { id, ...request })));
   });
 
 // The books, mail and backups are for this user's eyes only.

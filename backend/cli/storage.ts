@@ -2,6 +2,7 @@ import { statSync } from 'node:fs';
 import { join } from 'node:path';
 import { sql } from 'kysely';
 import { copyDatabase, datedName, refuseNewerRelease } from '../backups/copies';
+import { dailyBackups } from '../backups/daily';
 import { openDatabase, type Database } from '../db/database';
 import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
 import { claimDataFolder, databaseFile } from './data-folder';
@@ -27,6 +28,17 @@ export async function reach(
   }
 }
 
+/** An empty shop in its place would, in two weeks, push every good backup out. */
+function refuseLostDatabase(settings: Settings): void {
+  const [newest] = dailyBackups(settings.backupDir);
+  if (!newest) return;
+  throw new OperatorError(
+    `${databaseFile(settings)} is missing or empty, but it has backups.\n` +
+      `Bring the newest back with: optical-shop restore "${newest.file}" --data "${settings.dataDir}"\n` +
+      `To start an empty shop instead, move ${settings.backupDir} away.`,
+  );
+}
+
 /** The shop's database, brought up to this release's schema. */
 export async function openStorage(
   settings: Settings,
@@ -35,6 +47,7 @@ export async function openStorage(
   claimDataFolder(settings, use);
   const file = databaseFile(settings);
   const hadData = !settings.databaseUrl && statSync(file, { throwIfNoEntry: false })?.size;
+  if (!settings.databaseUrl && !hadData) refuseLostDatabase(settings);
   const { database, pending } = await reach(settings);
 
   if (pending.length < MIGRATION_NAMES.length) {

@@ -115,6 +115,22 @@ test('a ruined database is named at start, and a backup takes its place', async 
   expect((await (await shop.open()).owner.ok.get('/orders')).items).toHaveLength(20);
 });
 
+test('an emptied database that has backups is not taken for a new shop', async () => {
+  const shop = await sampleShop();
+  const backup = join(shop.dataDir, 'backups', 'daily-2020-01-01T00-00-00.000Z.sqlite');
+  await shop.cli('backup', backup);
+  writeFileSync(shop.file, '');
+  expect(await shop.cli('serve', '--port', '0')).toMatchObject(refusal(`restore "${backup}"`));
+  await shop.cli('restore', backup);
+  expect((await (await shop.open()).owner.ok.get('/orders')).items).toHaveLength(20);
+});
+
+test('a mistyped --data is named', async () => {
+  const { file } = await sampleShop();
+  expect(await runCli(['tickets', '--data', tempFolder()])).toMatchObject(refusal('no database'));
+  expect(await runCli(['serve', '--data', file])).toMatchObject(refusal('is a file'));
+});
+
 test('a database or a backup from a newer release is refused', async () => {
   const shop = await sampleShop();
   inFile(shop.file, "insert into kysely_migration values ('9999', '2999-01-01')");
