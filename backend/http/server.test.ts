@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addCustomer } from '../testing/records';
 import { backendForSuite } from '../testing/suite';
 
 const backend = backendForSuite();
@@ -13,4 +14,11 @@ test('an unknown address is refused in the asked language', async () => {
     'accept-language': 'fr, es-MX;q=0.8',
   });
   expect([status, body]).toEqual([404, { code: 'not_found', message: 'No encontrado' }]);
+});
+
+test('a request without a body may still name JSON', async () => {
+  const owner = await backend.openShop();
+  const { id } = await addCustomer(owner);
+  const answer = await owner.delete(`/customers/${id}`, { 'content-type': 'application/json' });
+  expect(answer.status).toBe(204);
 });

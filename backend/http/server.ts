@@ -19,6 +19,12 @@ export interface ServerSettings extends Services {
   log?: boolean;
 }
 
+const UPLOAD_TYPES = [
+  'application/octet-stream',
+  'text/csv',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
 export async function buildServer(settings: ServerSettings): Promise<FastifyInstance> {
   const server = Fastify({
     logger: settings.log ? { level: 'error' } : false,
@@ -39,8 +45,15 @@ export async function buildServer(settings: ServerSettings): Promise<FastifyInst
   server.setNotFoundHandler(() => {
     throw notFound();
   });
-  server.addContentTypeParser('application/octet-stream', { parseAs: 'buffer' }, (_, bytes, done) =>
+  server.addContentTypeParser(UPLOAD_TYPES, { parseAs: 'buffer' }, (_, bytes, done) =>
     done(null, bytes),
+  );
+  const parseJson = server.getDefaultJsonParser('error', 'error');
+  // Many clients name JSON on every request, also on one without a body.
+  server.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, json, done) => (json === '' ? done(null) : void parseJson(request, json, done)),
   );
 
   await server.register(cookie);

@@ -52,8 +52,8 @@ export const generalMessages = {
     es: 'Este marcador de página no procede de la lista',
   },
   bad_request: {
-    en: 'The request could not be read. Send valid JSON',
-    es: 'No se pudo leer la solicitud. Envía un JSON válido',
+    en: 'The request could not be read. Send valid JSON as application/json, or a file as application/octet-stream',
+    es: 'No se pudo leer la solicitud. Envía un JSON válido como application/json, o un archivo como application/octet-stream',
   },
   too_large: {
     en: 'The request is larger than the limit of {limit}',
