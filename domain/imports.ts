@@ -47,6 +47,7 @@ export const IMPORT_FIELDS = {
     'first_name',
     'middle_name',
     'last_name',
+    'name_suffix',
     'phone',
     'email',
     'birth_date',
@@ -54,6 +55,7 @@ export const IMPORT_FIELDS = {
     'notes',
     'active',
     ...PRESCRIPTION_COLUMNS,
+    'add',
   ],
   items: [
     'sku',
@@ -68,6 +70,8 @@ export const IMPORT_FIELDS = {
     'quantity',
     'reorder_level',
     'active',
+    'archived',
+    'status',
   ],
 } as const;
 export type ImportField<Kind extends ImportKind = ImportKind> =
@@ -91,6 +95,8 @@ export const importQuery = z.object({
   dry_run: flag,
   /** Corrections, as JSON: each header with its field, or null to leave the column out. */
   columns: optional(text(12_000).transform(parsedJson).pipe(columnsSchema)),
+  /** The name of the workbook's sheet to read. */
+  sheet: optional(text(100)),
   /** How to read dates and numbers that the file itself leaves open. */
   date_order: optional(z.enum(['day_first', 'month_first'])),
   decimal_mark: optional(z.enum(['point', 'comma'])),
@@ -111,5 +117,7 @@ export const importResultSchema = z.object({
   ),
   /** The options that would settle some of the errors. */
   undecided: z.array(z.enum(['date_order', 'decimal_mark'])),
+  /** The sheets to choose from, when several hold such a table. */
+  sheets: z.array(z.string()),
 });
 export type ImportResult = z.output<typeof importResultSchema>;

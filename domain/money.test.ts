@@ -47,6 +47,7 @@ describe('reading what people type', () => {
     ['12.5', 'JPY', 'no_decimals'],
     ['-5', 'EUR', 'negative_amount'],
     ['12k', 'EUR', 'not_an_amount'],
+    ['50¢', 'USD', 'not_an_amount'],
     ['1O', 'EUR', 'not_an_amount'],
     ['1e3', 'EUR', 'not_an_amount'],
     ['58 90', 'EUR', 'not_an_amount'],

@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import writeWorkbook from 'write-excel-file/node';
 import { addCustomer } from '../backend/testing/records';
 import { orderEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
@@ -54,4 +55,23 @@ test('unclear dates are asked about, and the customers can be exported again', a
   expect(await readFile(await (await download).path(), 'utf8')).toMatch(
     /^\ufeffname,phone.*\r\nAna Ruiz,202 555 0143,,1980-04-03/,
   );
+});
+
+test('a workbook’s sheets are imported one after another', async ({ page, owner }) => {
+  const names = ['Frames', 'Lenses'];
+  const sheets = names.map((sheet) => ({
+    sheet,
+    data: [
+      ['Name', 'Price'],
+      [sheet, 5],
+    ],
+  }));
+  await signIn(page, owner, '/import?kind=items');
+  await choose(page, 'stock.xlsx', await writeWorkbook(sheets).toBuffer());
+  for (const name of names) {
+    await page.getByLabel('Sheet to import').selectOption(name);
+    await page.getByRole('button', { name: 'Import 1 item' }).click();
+    await expect(page.getByText('1 item was added.')).toBeVisible();
+  }
+  expect((await owner.ok.get('/inventory-items')).items.map(({ name }) => name)).toEqual(names);
 });

@@ -78,6 +78,12 @@ export function assignColumns(
   });
 }
 
+export function missingFields(kind: ImportKind, columns: readonly Column[]): ImportField[] {
+  return NEEDED[kind]
+    .filter((fields) => !columns.some(({ field }) => field && fields.includes(field)))
+    .flatMap((fields) => fields.slice(0, 1));
+}
+
 /** What keeps the file as a whole from being read: a missing column, or a choice between two. */
 export function columnProblems(
   kind: ImportKind,
@@ -85,9 +91,7 @@ export function columnProblems(
 ): (Problem & { field: string })[] {
   const headersOf = (field: ImportField): string[] =>
     columns.filter((column) => column.field === field).map(({ header }) => header);
-  const missing = NEEDED[kind]
-    .filter((fields) => fields.flatMap(headersOf).length === 0)
-    .flatMap((fields) => fields.slice(0, 1));
+  const missing = missingFields(kind, columns);
   const contested = IMPORT_FIELDS[kind].filter(
     (field) => !FED_BY_SEVERAL.includes(field) && headersOf(field).length > 1,
   );

@@ -2,6 +2,7 @@ import { customerFields, phoneNumber } from '@optical-shop/domain/customers';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
 import { eyeTestDue } from '@optical-shop/domain/prescriptions';
+import { phoneKeys } from '../customers/phones';
 import { customerRow, keyedColumns } from '../customers/rows';
 import type { CustomerRow } from '../customers/tables';
 import { bit, newId } from '../db/columns';
@@ -15,12 +16,15 @@ import type { RowReader } from './row-reader';
 interface Entry {
   customer: CustomerRow;
   prescription: PrescriptionEntry | undefined;
+  /** Several phones that were typed into the form's one field are stored under one key. */
+  wholeCellKey: string | undefined;
 }
 
 const rowSchema = customerFields.extend({ phone: phoneNumber });
+const NAME_PARTS = ['first_name', 'middle_name', 'last_name', 'name_suffix'] as const;
 const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
-/** Google Contacts writes a birthday without its year as `--05-12`. */
-const YEARLESS = /^--\d\d-\d\d$/;
+/** A birthday without its year is `--05-12` in Google Contacts, and `0000-05-12` in Square. */
+const YEARLESS = /^(?:-|0000)-\d\d-\d\d$/;
 
 function phonesIn(cell: string): string[] {
   const split = (text: string, at: RegExp): string[] => {
@@ -36,18 +40,20 @@ function phonesIn(cell: string): string[] {
   );
 }
 
+function nameIn(row: RowReader): string {
+  const [first, middle, last, suffix] = NAME_PARTS.map((field) => row.text(field));
+  const whole = row.text('name');
+  const isInWhole = (part = ''): boolean =>
+    searchWords(part).every((word) => searchWords(whole ?? '').includes(word));
+  if (whole && ((first && last) || [first, middle, last].every(isInWhole))) return whole;
+  // Beside one half of a name, a column headed "Name" is the other half.
+  const parts = first ? [first, middle, last ?? whole, suffix] : [whole, middle, last, suffix];
+  return parts.filter(Boolean).join(' ');
+}
+
 function readCustomer(row: RowReader): Entry | undefined {
-  const parts = (['first_name', 'middle_name', 'last_name'] as const).flatMap((field) =>
-    row.texts(field),
-  );
-  const fullName = row.text('name');
-  // Beside a surname and no first name, a column headed "Name" is the first name.
-  const isFirstName =
-    fullName &&
-    !row.text('first_name') &&
-    !parts.every((part) => searchWords(part).every((word) => searchWords(fullName).includes(word)));
-  const name = isFirstName ? [fullName, ...parts].join(' ') : (fullName ?? parts.join(' '));
-  const [phone, ...otherPhones] = new Set(row.codes('phone').flatMap(phonesIn));
+  const phoneCells = row.codes('phone');
+  const [phone, ...otherPhones] = new Set(phoneCells.flatMap(phonesIn));
   if (phone && digitsIn(phone) > 18) row.unreadable('phone', phone);
   const [email, ...otherEmails] = new Set(
     row
@@ -58,7 +64,7 @@ function readCustomer(row: RowReader): Entry | undefined {
   const birthday = row.texts('birth_date').filter((text) => YEARLESS.test(text));
 
   const fields = row.check(rowSchema, {
-    name: name.replace(/\s+/g, ' '),
+    name: nameIn(row).replace(/\s+/g, ' '),
     phone,
     email,
     birth_date: birthday.length > 0 ? undefined : row.day('birth_date'),
@@ -77,37 +83,47 @@ function readCustomer(row: RowReader): Entry | undefined {
   );
   customer.active = active;
   if (prescription) customer.eye_test_due = eyeTestDue(prescription);
-  return { customer, prescription };
+  const [cell = ''] = phoneCells;
+  const wholeCellKey = cell === phone ? undefined : phoneKeys(cell, shop.country).key;
+  return { customer, prescription, wholeCellKey };
 }
 
-/** One person is one name on one phone, whatever the order of their names. */
+type Person = Known & Pick<CustomerRow, 'birth_date'>;
+
+/** One name on one phone, whatever the order of its words. */
 function personKey(holderId: string, foldedName: string): string {
   return `${holderId} ${foldedName.split(/[ ,]+/).sort().join(' ')}`;
 }
 
 async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
   const holders = new Map<string | null, Pick<CustomerRow, 'id' | 'phone'>>();
-  const people = new Map<string, Known>();
+  const people = new Map<string, Person[]>();
+  function remember(key: string, person: Person): void {
+    people.set(key, [...(people.get(key) ?? []), person]);
+  }
   const existing = db
     .selectFrom('customers')
-    .select(['id', 'name', 'sort_key', 'phone', 'phone_key', 'contact_id'])
+    .select(['id', 'name', 'sort_key', 'phone', 'phone_key', 'contact_id', 'birth_date'])
     .where('shop_id', '=', shop.id);
   for (const customer of await existing.execute()) {
     if (customer.phone_key !== null) holders.set(customer.phone_key, customer);
-    people.set(personKey(customer.contact_id ?? customer.id, customer.sort_key), customer);
+    remember(personKey(customer.contact_id ?? customer.id, customer.sort_key), customer);
   }
 
   const [customers, prescriptions]: [CustomerRow[], PrescriptionRow[]] = [[], []];
   return {
     rows: { customers, prescriptions },
-    admit({ customer, prescription }, row) {
+    admit({ customer, prescription, wholeCellKey }, row) {
       const { id, name, phone, email, birth_date } = customer;
-      const holder = holders.get(customer.phone_key);
+      const holder = holders.get(wholeCellKey ?? null) ?? holders.get(customer.phone_key);
       const key = personKey(holder?.id ?? id, customer.sort_key);
-      const known = people.get(key);
-      if (known) return skipAsKnown(known);
+      // A father and a son can share a name and a phone, but not a birthday.
+      const known = people
+        .get(key)
+        ?.find((other) => !birth_date || !other.birth_date || other.birth_date === birth_date);
+      if (known) return skipAsKnown(known, 'person');
 
-      people.set(key, { name, row });
+      remember(key, { name, row, birth_date });
       if (!holder) holders.set(customer.phone_key, customer);
       const inFamily =
         holder &&

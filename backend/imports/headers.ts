@@ -31,6 +31,7 @@ const CUSTOMERS: Aliases<'customers'> = {
   first_name: 'given name, forename, first, customer first name, nombre',
   middle_name: 'additional name',
   last_name: 'family name, surname, last, customer last name, apellidos, apellido',
+  name_suffix: 'suffix',
   phone:
     'mobile, mobile phone, mobile number, mobile no, cell, cell phone, phone number, phone no, phone # value, phone #, telephone, telephone number, tel, primary phone, contact number, contact no, default address phone, home phone, work phone, business phone, other phone, home, work, whatsapp, movil, celular, telefono, telefon',
   email: 'email address, email # value, email #, mail, correo, correo electronico',
@@ -47,6 +48,7 @@ const CUSTOMERS: Aliases<'customers'> = {
   ...perEye('pd', 'pd, dp, dnp'),
   ...perEye('prism', 'prism, prisma'),
   ...perEye('base', 'base'),
+  add: 'addition, near add, reading add, add ou, ou add, adicion',
   pd: 'pupillary distance, ipd, dp, dip',
   near_pd: 'pd near',
   expires_on: 'expiry, expiry date, expires, rx expiry, caducidad',
@@ -54,16 +56,16 @@ const CUSTOMERS: Aliases<'customers'> = {
 };
 
 const ITEMS: Aliases<'items'> = {
-  sku: 'variant sku, custom sku, item sku, product sku, sku code, item code, product code, stock code, code, ref, reference, manufact sku, system id, codigo, referencia',
+  sku: 'variant sku, custom sku, item sku, product sku, sku code, item code, product code, stock code, code, ref, reference, item no, stock no, stock number, inventory no, inventory number, system id, manufact sku, codigo, referencia',
   barcode:
-    'variant barcode, gtin, ean, ean 13, upc, upc ean, upc ean isbn, item number, codigo de barras',
-  name: 'item name, product name, title, item, product, model, description, nombre, articulo, producto, descripcion',
+    'variant barcode, variant barcodes, gtin, ean, ean 13, upc, upc ean, upc ean isbn, item number, codigo de barras',
+  name: 'item name, product name, title, item, product, model, description, model no, nombre, articulo, producto, descripcion',
   variant:
     'variation name, option # value, variant option one value, variant option two value, variant option three value',
   handle: 'url handle',
   category: 'type, product type, categories, reporting category, product category, categoria, tipo',
   brand: 'brand name, vendor, manufacturer, make, marca',
-  cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, coste, costo',
+  cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, wholesale price, wholesale, coste, costo',
   price:
     'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis, price *',
   quantity:
@@ -71,15 +73,20 @@ const ITEMS: Aliases<'items'> = {
   reorder_level:
     'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, low stock, stock alert count *, low stock *, reorder point *',
   active: 'activo',
+  archived: 'discontinued, archivado',
+  status: 'estado',
 };
 
 /** Headers that a wildcard above would take, and that hold something else. */
 const NOT_A_LOCATION =
-  /^(inventory|location|price) (policy|tracker|value|id|code|name|item|type|status|list|level|group|incl?|including|with|gross|vat|tax)\b/;
+  /^(inventory|location|price) (policy|tracker|value|cost|price|account|date|id|no|nr|num|number|ref|code|name|item|type|status|list|level|group|shelf|bin|rack|row|aisle|drawer|tray|incl?|including|with|gross|vat|tax)\b/;
+
+const NUMBERS: readonly ImportField[] = ['phone', 'sku', 'barcode'];
 
 /** `E-mail 1 - Value`, `Price (EUR)` and `firstName` become `e mail 1 value`, `price` and `first name`. */
 function headerWords(header: string): string {
   return foldText(header.slice(0, 200).replace(/(\p{Ll})(\p{Lu})/gu, '$1 $2'))
+    .replace(/(?<=\S) ?#\s*$/, ' no')
     .replace(/[([](?:\p{Sc}|[a-z]{3}|mm|required|optional)[)\]]/gu, '')
     .replace(/[^\p{L}\p{N}]+/gu, ' ')
     .trim();
@@ -115,5 +122,8 @@ export function meaningOf(kind: ImportKind, header: string): HeaderMeaning | und
     words.join('').replace(/\d+/, '#'),
     ...(words.length > 1 ? withLocation : []),
   ];
-  return spellings.map((spelling) => DICTIONARIES[kind].get(spelling)).find(Boolean);
+  const meaning = spellings.map((spelling) => DICTIONARIES[kind].get(spelling)).find(Boolean);
+  // "Cell No" is a phone and "SKU #" a SKU, while "Customer No" is not the customer.
+  const numbered = DICTIONARIES[kind].get(phrase.replace(/ (?:no|number)$| /g, ''));
+  return meaning ?? (numbered && NUMBERS.includes(numbered.field) ? numbered : undefined);
 }

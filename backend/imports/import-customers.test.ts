@@ -38,6 +38,35 @@ test('an address book: names apart, several phones, a birthday without a year', 
   ]);
 });
 
+test.each([
+  ['Name,First Name', 'Ruiz,Ana', 'Ana Ruiz'],
+  ['Name,Surname', 'Ana,Ruiz', 'Ana Ruiz'],
+  ['Name,First Name', 'Ana Ruiz,Ana', 'Ana Ruiz'],
+  ['Name,First Name,Last Name', 'Dr Ruiz,Ana,Ruiz', 'Dr Ruiz'],
+  ['First Name,Last Name,Name Suffix', 'Leo,Ruiz,Jr.', 'Leo Ruiz Jr.'],
+])('under %s, %s is %s', async (header, cells, name) => {
+  const { customers } = await imported(`${header},Cell #\n${cells},2025550143\n`);
+  expect(customers).toMatchObject([{ name }]);
+});
+
+test('namesakes on one phone are told apart by their birthdays', async () => {
+  const file = 'Name,Phone,DOB\nLeo,2025550143,1950-01-02\nLeo,2025550143,1980-01-02\n';
+  const { owner, created } = await imported(file);
+  expect([created, (await upload(owner.ok, 'customers', file)).created]).toEqual([2, 0]);
+});
+
+test('a customer saved with two phones in one field is known again', async () => {
+  const owner = await backend.openShop();
+  await addCustomer(owner, { phone: '202-555-0107, 202-555-0108' });
+  const file = await owner.ok.get('/exports/customers');
+  expect((await upload(owner.ok, 'customers', file)).created).toBe(0);
+});
+
+test('Square’s birthday without a year goes into the notes', async () => {
+  const { customers } = await imported('Name,Phone,Birthday\nA,2025550143,0000-09-21\n');
+  expect(customers).toMatchObject([{ birth_date: null, notes: '0000-09-21' }]);
+});
+
 test('Outlook’s ways of writing nothing are blank', async () => {
   const file =
     'First Name,Last Name,Home Phone,Mobile Phone,Birthday,Gender\nAna,Ruiz,2025550120,,0/0/00,Unspecified\n';
@@ -103,6 +132,17 @@ test('a prescription in the row is checked like the form’s', async () => {
   expect((await owner.ok.get(`/customers/${customers[0].id}/prescriptions`)).items).toMatchObject([
     { date: '2020-02-01', r_sph: -1.25, r_cyl: -0.5, r_axis: 10, l_sph: 0, pd: 63 },
   ]);
+});
+
+test.each([
+  ['31.5/32', { r_pd: 31.5, l_pd: 32 }],
+  ['60/57', { pd: 60, near_pd: 57 }],
+])('one ADD is for both eyes, and the PD %s is a pair', async (pd, pds) => {
+  const { owner, customers } = await imported(
+    `Name,Phone,R Sph,L Sph,ADD,PD\nA,2025550143,1,1,+2.00,${pd}\n`,
+  );
+  const { items } = await owner.ok.get(`/customers/${customers[0].id}/prescriptions`);
+  expect(items).toMatchObject([{ r_add: 2, l_add: 2, ...pds }]);
 });
 
 test('a known phone with another name is family, nobody is added twice, and nobody counts as new', async () => {

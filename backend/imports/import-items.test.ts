@@ -1,56 +1,10 @@
-import { zipSync } from 'fflate';
-import { describe, expect, test } from 'vitest';
-import writeWorkbook from 'write-excel-file/node';
+import { expect, test } from 'vitest';
+import { faults, importingItems } from '../testing/imports';
 import { upload } from '../testing/records';
 import { backendForSuite } from '../testing/suite';
 
 const backend = backendForSuite();
-
-async function imported(file, query, shop) {
-  const owner = await backend.openShop(shop);
-  const result = await upload(owner.ok, 'items', file, query);
-  return { owner, ...result, items: (await owner.ok.get('/inventory-items?inactive=true')).items };
-}
-const faults = ({ errors }) => errors.map(({ row, field }) => `${row} ${field}`);
-
-describe('one table, saved in many ways', () => {
-  const plain = 'SKU;Name;Price;Quantity\nF1;Étui € “chic”;12,50;3\n';
-  test.each([
-    ['semicolons and decimal commas', plain],
-    ['a byte-order mark', `\ufeff${plain}`],
-    ['UTF-16 with tabs', Buffer.from(`\ufeff${plain.replaceAll(';', '\t')}`, 'utf16le')],
-    ['Excel’s code page', Buffer.from(plain.replace('€ “chic”', '\x80 \x93chic\x94'), 'latin1')],
-    ['a title and empty rows', `Stock list, January\n\n;;;\n${plain}\n;;;\nTotal;;12,50;3\n`],
-    ['a separator line and old line ends', `sep=;\r\n${plain.replaceAll('\n', '\r')}`],
-    [
-      'other headers, in another order',
-      ' QTY , Retail Price (EUR),item_name,Item Code,Shelf\n3.0, "€ 12.50",Étui € “chic”,F1,B\n',
-    ],
-  ])('%s', async (_, file) => {
-    const { items, errors } = await imported(file);
-    expect(errors).toEqual([]);
-    expect(items).toMatchObject([
-      { sku: 'F1', name: 'Étui € “chic”', price: 1250, quantity: 3, category: 'other' },
-    ]);
-  });
-
-  test('a workbook, on a later sheet, with number cells', async () => {
-    const data = [
-      ['Price list'],
-      [],
-      ['Name', 'Price', 'UPC'],
-      ['Case', 0.1 + 0.2, 36000291452],
-      ['Cord', 1.234, null],
-    ];
-    const file = await writeWorkbook([
-      { sheet: 'Notes', data: [['Read', 'me']] },
-      { sheet: 'Stock', data },
-    ]).toBuffer();
-    const result = await imported(file);
-    expect(result.items).toMatchObject([{ price: 30, barcode: '036000291452' }]);
-    expect(faults(result)).toEqual(['5 price']);
-  });
-});
+const imported = importingItems(backend);
 
 test.each([
   [
@@ -127,7 +81,7 @@ test('a second import adds and overwrites nothing, and says why for each row', a
   const file =
     'SKU,Barcode,Name,Brand,Price,Quantity\nA1,,One,,1,5\n,036000291452,Two,,2,5\n,,Three,Acme,3,5\n,,Three,Other,3,5\na1,,Again,,9,5\n';
   const { owner, items, created, skipped_rows } = await imported(file);
-  expect([created, skipped_rows]).toEqual([4, [{ row: 6, message: 'The same as row 2' }]]);
+  expect([created, skipped_rows]).toEqual([4, [{ row: 6, message: 'Row 2 has the same SKU' }]]);
   const again = await upload(
     owner.ok,
     'items',
@@ -153,27 +107,38 @@ test('a dry run shows the columns, which can be corrected, and writes nothing', 
   });
 });
 
-const sheetOf = (xml) => Buffer.from(zipSync({ 'xl/worksheets/sheet1.xml': Buffer.from(xml) }));
 test.each([
-  ['an empty file', () => '', 422, 'empty'],
-  ['a picture', () => Buffer.from('\x89PNG\r\n\x1a\n\0\0,\x01\x02', 'latin1'), 422, 'not a CSV'],
-  ['a broken workbook', () => 'PK\x03\x04 and no more', 422, 'not a CSV'],
-  ['an open quotation mark', () => 'Name,Price\nA,1\n"B,2\nC,3\n', 422, 'after row 2'],
-  ['100,001 rows', () => `Name,Price\n${'A,1\n'.repeat(100_001)}`, 413, '100,000 rows'],
-  ['over 20 MB', () => Buffer.alloc(20 * 2 ** 20 + 1), 413, '20 MB'],
-  [
-    'a workbook that unpacks to over 20 MB',
-    () => sheetOf(' '.repeat(21 * 2 ** 20)),
-    413,
-    'Unpacked',
-  ],
-  [
-    'a workbook with one far cell',
-    () => sheetOf('<row r="99999"><c r="XFD99999"><v>1</v></c></row>'),
-    413,
-    'Unpacked',
-  ],
-])('%s is refused with its cause', async (_, file, status, cause) => {
-  const answer = await upload(await backend.openShop(), 'items', file());
-  expect([answer.status, answer.body.message]).toEqual([status, expect.stringContaining(cause)]);
+  ['Inventory No', 'sku'],
+  ['Inventory #', 'sku'],
+  ['Item #', 'sku'],
+  ['UPC #', 'barcode'],
+  ['Variant Barcodes', 'barcode'],
+  ['Wholesale Price', 'cost'],
+  ['Inventory Cost', null],
+  ['Location Shelf', null],
+])('the header %s is read as %s', async (header, field) => {
+  expect((await imported(`Name,Price,${header}\nCase,5,7\n`)).columns[header]).toBe(field);
+});
+
+test('a maker’s code that two items share does not make them one', async () => {
+  const file = 'System ID,Manufact. SKU,Item,Price\n21001,RB1,Gold,5\n21002,RB1,Black,5\n';
+  expect((await imported(file)).created).toBe(2);
+});
+
+test('a namesake is skipped with the way to tell it apart', async () => {
+  const file = 'Name,Colour,Price\nPanto,Gold,5\nPanto,Black,5\n';
+  expect((await imported(file)).skipped_rows[0].message).toContain('read it as “Variant”');
+  expect((await imported(file, { columns: '{"Colour":"variant"}' })).created).toBe(2);
+});
+
+test.each([
+  'Name,Price,Status\nA,1,In stock\nB,1,archived\n',
+  'Name,Price,Archived\nA,1,N\nB,1,Y\n',
+])('what another till had archived comes in inactive', async (file) => {
+  expect((await imported(file)).items).toMatchObject([{ active: true }, { active: false }]);
+});
+
+test('among several currency signs, only the shop’s is read', async () => {
+  const result = await imported('Name,Price\nA,$12\nB,¥1200\nC,50¢\n', {}, { currency: 'USD' });
+  expect([result.created, faults(result)]).toEqual([1, ['3 price', '4 price']]);
 });

@@ -30,10 +30,13 @@ export interface Known {
   row?: number;
 }
 
-export function skipAsKnown({ name, row }: Known): Verdict {
+export function skipAsKnown(
+  { name, row }: Known,
+  shared: 'sku' | 'barcode' | 'label' | 'person',
+): Verdict {
   return {
     skipped: row
-      ? { key: 'repeated_row', values: { row } }
+      ? { key: `repeated_${shared}`, values: { row } }
       : { key: 'already_there', values: { name } },
   };
 }

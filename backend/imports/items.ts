@@ -132,7 +132,7 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
       // Two barcodes under one name are two items, such as two colours of a frame.
       const namesake = item.barcode_key && sameLabel?.barcode_key ? undefined : sameLabel;
       const twin = entry.sku ? known.sku.get(item.sku_key) : (sameCode ?? namesake);
-      if (twin) return skipAsKnown(twin);
+      if (twin) return skipAsKnown(twin, entry.sku ? 'sku' : sameCode ? 'barcode' : 'label');
       if (sameCode)
         return {
           field: 'barcode',

@@ -7,6 +7,7 @@ import {
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
 import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
+import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import type { RowReader } from './row-reader';
 
 const FIGURES = Object.entries({
@@ -44,12 +45,22 @@ function figureOf(
   return Number.isNaN(figure) ? row.unreadable(field, text) : figure;
 }
 
+/** `31.5/32` is right and left, and `60/57` far and near. */
+function pairedPds(row: RowReader, text: string): object | undefined {
+  const { values, unread } = readPasted(`PD ${text.slice(0, 60)}`);
+  const arePds = Object.keys(values).filter((field) => field.endsWith('pd')).length === 2;
+  return arePds && unread.length === 0 ? values : row.unreadable('pd', text);
+}
+
 /** The prescription in a customer's row, if the row has any figure. */
 export function readPrescription(row: RowReader): PrescriptionEntry | undefined {
   const figures: Record<string, unknown> = {};
   for (const [field, kind] of FIGURES) {
-    const text = row.text(field);
-    if (text !== undefined) figures[field] = figureOf(row, field, kind, text);
+    const source = kind === 'add' && row.text(field) === undefined ? 'add' : field;
+    const text = row.text(source);
+    if (text === undefined) continue;
+    if (field === 'pd' && text.includes('/')) Object.assign(figures, pairedPds(row, text));
+    else figures[field] = figureOf(row, source, kind, text);
   }
   if (Object.keys(figures).length === 0) return undefined;
 

@@ -2,7 +2,7 @@ import { isUtf8 } from 'node:buffer';
 import { MAX_IMPORT_ROWS } from '@optical-shop/domain/imports';
 import { CsvError, parse } from 'csv-parse/sync';
 import { decodeBuffer } from 'encoding-sniffer';
-import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type TableRow } from './table';
+import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Table, type TableRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
 
@@ -27,7 +27,7 @@ export function readCsv(
   bytes: Buffer,
   country: string,
   score: (rows: TableRow[]) => number,
-): TableRow[] {
+): Table {
   const codePage = Object.entries(CODE_PAGES).find(([, countries]) => countries.includes(country));
   const defaultEncoding = isUtf8(bytes) ? 'utf-8' : (codePage?.[0] ?? 'windows-1252');
   // Three bytes are the byte-order mark. Excel hides a first line that names the separator.
@@ -39,7 +39,8 @@ export function readCsv(
   const scores = SEPARATORS.map((separator) =>
     score(split(text.slice(0, 2 ** 16), separator, HEADER_WITHIN)),
   );
-  return split(text, SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',');
+  const separator = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
+  return { rows: split(text, separator), separator };
 }
 
 function split(text: string, delimiter: string, firstRows?: number): TableRow[] {

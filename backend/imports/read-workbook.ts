@@ -4,23 +4,25 @@ import { zipSync } from 'fflate';
 import readWorkbookFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
 import { Refusal } from '../http/refusal';
-import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Cell, type TableRow } from './table';
+import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Cell, type Table } from './table';
 
 const MOST_PARTS = 2000;
 const MOST_CELLS = 20_000_000;
+const HIDDEN_SHEET = /<sheet\s[^<>]{0,400}state="(?:hidden|veryHidden)"[^<>]{0,400}\/>/g;
 
-/** The rows of each sheet of an xlsx file. */
-export async function readWorkbook(bytes: Buffer): Promise<TableRow[][]> {
+/** The sheets that an xlsx file shows. */
+export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
   try {
     const sheets = await readWorkbookFile(
       Buffer.from(zipSync(await checkedParts(bytes), { level: 0 })),
     );
-    return sheets.map(({ data }) =>
-      data.flatMap((row, index) => {
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
+      rows: data.flatMap((row, index) => {
         const cells = row as Cell[];
         return cells.every(isBlank) ? [] : [{ number: index + 1, cells }];
       }),
-    );
+    }));
   } catch (error) {
     throw error instanceof Refusal ? error : unreadable();
   }
@@ -41,7 +43,9 @@ async function checkedParts(bytes: Buffer): Promise<Record<string, Buffer>> {
     cells += gridSize(xml);
     if (cells > MOST_CELLS) throw tooLarge('workbook_too_large');
     // The reader gives an error cell (#N/A) as blank; as text, it can be reported.
-    parts[entry.fileName] = Buffer.from(xml.replaceAll(' t="e"', ' t="str"'));
+    parts[entry.fileName] = Buffer.from(
+      xml.replaceAll(' t="e"', ' t="str"').replace(HIDDEN_SHEET, ''),
+    );
   }
   return parts;
 }

@@ -17,6 +17,8 @@ const CELL_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
 /** What keeps a spreadsheet from taking text for a number or a formula: `'+34…` and `="036…"`. */
 const PROTECTED = /^'(\s*[\d=+\-@＝＋－＠].*)$|^="(.*)"$/s;
+/** A status column may hold anything, such as "In stock"; only these words mean something here. */
+const RETIRED = /^(?:archived|discontinued|inactiv[eoa]|descatalogad[oa])$/i;
 const KEPT_AS_WRITTEN: readonly ImportField[] = [
   'name',
   'first_name',
@@ -116,6 +118,10 @@ export class RowReader {
   amount(field: ImportField): number | undefined {
     const { currency } = this.scope.shop;
     return this.figure(field, (text, mark) => {
+      if (this.sheet.foreignSigns.some((sign) => text.includes(sign)))
+        return {
+          problem: { key: 'other_currency', values: { text: text.slice(0, 60), currency } },
+        };
       // Yen have no decimals, so a mark before three digits groups thousands.
       const isGrouped = !mark && decimalsOf(currency) === 0;
       return readAmount(
@@ -170,10 +176,17 @@ export class RowReader {
   }
 
   isActive(): boolean {
-    const text = this.text('active') ?? 'yes';
+    const isRetired = this.truth('archived') || RETIRED.test(this.text('status') ?? '');
+    return (this.truth('active') ?? true) && !isRetired;
+  }
+
+  private truth(field: ImportField): boolean | undefined {
+    const text = this.text(field);
+    if (text === undefined) return undefined;
     if (/^(?:0|false|falso|no?|inactive)$/.test(foldText(text))) return false;
-    if (!/^(?:1|true|verdadero|y|yes|si|x|active)$/.test(foldText(text)))
-      this.unreadable('active', text);
-    return true;
+    return (
+      /^(?:1|true|verdadero|y|yes|si|x|active)$/.test(foldText(text)) ||
+      this.unreadable(field, text)
+    );
   }
 }

@@ -9,7 +9,7 @@ import { columnProblems } from './columns';
 import type { Importer } from './importer';
 import { RowReader } from './row-reader';
 import { readSheet, type Sheet } from './sheet';
-import { isBlank, type TableRow } from './table';
+import { isBlank, type Cell, type TableRow } from './table';
 
 /** A file once its rows are understood, before they are compared with the shop. */
 export interface ReadFile<Entry> {
@@ -39,11 +39,19 @@ export async function readFile<Entry extends object>(
     skipped_rows: [],
     first_rows: [],
     undecided: [],
+    sheets: sheet.rivals,
   };
   const entries: ReadFile<Entry>['entries'] = [];
 
-  // A dry run still answers, so that the person can see the columns and put them right.
-  for (const { field, key, values } of columnProblems(kind, sheet.columns)) {
+  const problems = columnProblems(kind, sheet.columns);
+  if (sheet.rivals.length > 0 && !choices.sheet)
+    problems.unshift({
+      field: 'sheet',
+      key: 'several_sheets',
+      values: { names: sheet.rivals.join(', ') },
+    });
+  // A dry run still answers, so that the person can see the choices and make them.
+  for (const { field, key, values } of problems) {
     if (!choices.dry_run)
       throw new Refusal(422, 'unreadable_file', { key, values, fields: [field] });
     result.errors.push({
@@ -78,9 +86,23 @@ function misfit(
 ): { skipped: Problem } | undefined {
   if (TOTAL.test(String(cells.find((cell) => !isBlank(cell))).trim()))
     return { skipped: { key: 'total_row' } };
-  if (!sheet.isCsv || cells.slice(sheet.header.cells.length).every(isBlank)) return undefined;
-  reader.complain('row', { key: 'extra_cells' });
-  return { skipped: { key: 'extra_cells' } };
+  const slip = slipIn(sheet, cells);
+  if (slip) reader.complain('row', slip);
+  return slip && { skipped: slip };
+}
+
+function slipIn({ separator, header, columns }: Sheet, cells: Cell[]): Problem | undefined {
+  if (separator === undefined) return undefined;
+  const width = header.cells.length;
+  if (!cells.slice(width).every(isBlank)) return { key: 'extra_cells' };
+  // Two stray quotation marks, or two ditto marks, make one cell of all that lies between them.
+  const holdsRows = cells.some((cell, index) => {
+    if (typeof cell !== 'string' || !/[\r\n]/.test(cell)) return false;
+    const field = columns.find((column) => column.index === index)?.field;
+    const mayBeProse = !field || field.endsWith('notes');
+    return cell.split(separator).length >= width && (!mayBeProse || cell.endsWith(separator));
+  });
+  return holdsRows ? { key: 'swallowed_rows' } : undefined;
 }
 
 function skip(

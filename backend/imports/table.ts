@@ -10,6 +10,13 @@ export interface TableRow {
   cells: Cell[];
 }
 
+/** A CSV file with its separator, or a workbook's sheet with its name. */
+export interface Table {
+  rows: TableRow[];
+  separator?: string;
+  name?: string;
+}
+
 /** A title and notes may stand above the header, but not more than this many rows of them. */
 export const HEADER_WITHIN = 30;
 

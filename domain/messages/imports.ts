@@ -16,6 +16,14 @@ export const importMessages = {
     en: 'Unpacked, the workbook is larger than 20 MB. Save its table as CSV, or split it',
     es: 'Descomprimido, el libro supera los 20 MB. Guarda su tabla como CSV o divídelo',
   },
+  several_sheets: {
+    en: 'Several sheets hold a table: {names}. Choose a sheet, and import each in turn',
+    es: 'Varias hojas contienen una tabla: {names}. Elige una hoja e impórtalas de una en una',
+  },
+  no_such_sheet: {
+    en: 'The file has no sheet named “{name}”',
+    es: 'El archivo no tiene ninguna hoja llamada «{name}»',
+  },
   column_missing: {
     en: 'No column is read as “{field}”. Choose one, or rename its header',
     es: 'Ninguna columna se lee como «{field}». Elige una o cambia su encabezado',
@@ -27,6 +35,10 @@ export const importMessages = {
   extra_cells: {
     en: 'This row has more cells than the header. A value with the separator in it needs quotation marks',
     es: 'Esta fila tiene más celdas que el encabezado. Un valor que contiene el separador necesita comillas',
+  },
+  swallowed_rows: {
+    en: 'A quotation mark in this row joins the rows below to it. Remove the mark, and the next one',
+    es: 'Unas comillas de esta fila le unen las filas siguientes. Quítalas, y también las próximas',
   },
   cell_error: {
     en: 'The spreadsheet shows the error {text} here',
@@ -46,7 +58,23 @@ export const importMessages = {
     es: 'Una hoja de cálculo acortó este número a {text} y sus dígitos se perdieron. Vuelve a exportarlo con la columna como texto',
   },
   already_there: { en: '{name} is already in the shop', es: '{name} ya está en la tienda' },
-  repeated_row: { en: 'The same as row {row}', es: 'Igual que la fila {row}' },
+  repeated_person: {
+    en: 'Row {row} has the same name and phone',
+    es: 'La fila {row} tiene el mismo nombre y teléfono',
+  },
+  repeated_sku: { en: 'Row {row} has the same SKU', es: 'La fila {row} tiene el mismo SKU' },
+  repeated_barcode: {
+    en: 'Row {row} has the same barcode',
+    es: 'La fila {row} tiene el mismo código de barras',
+  },
+  repeated_label: {
+    en: 'Row {row} has the same name and brand. If a column such as the colour tells them apart, read it as “Variant”',
+    es: 'La fila {row} tiene el mismo nombre y marca. Si una columna como el color las distingue, léela como «Variante»',
+  },
+  other_currency: {
+    en: '“{text}” is not in the shop’s currency, {currency}',
+    es: '«{text}» no está en la moneda de la tienda, {currency}',
+  },
   barcode_of_another: {
     en: 'This barcode already belongs to {name}',
     es: 'Este código de barras ya pertenece a {name}',

@@ -22,6 +22,7 @@ export interface Importing {
   sent: number;
   pick: () => Promise<void>;
   choose: (choices: ImportQuery) => void;
+  chooseSheet: (sheet: string) => void;
   confirm: () => void;
 }
 
@@ -50,6 +51,7 @@ export function useImporting(kind: ImportKind): Importing {
 
   function tryDry(next: Upload): void {
     setSent(0);
+    setDone(false);
     // Only the latest call's `onSuccess` runs, so a slow answer cannot replace a newer one.
     check.mutate(next, { onSuccess: (outcome) => setResult(outcome) });
   }
@@ -71,11 +73,12 @@ export function useImporting(kind: ImportKind): Importing {
       const file = await pickFile();
       if (!file) return;
       setResult(undefined);
-      setDone(false);
       tryDry({ file, choices: {} });
     },
     choose: (choices) =>
       upload && tryDry({ ...upload, choices: { ...upload.choices, ...choices } }),
+    // Each sheet has its own columns and habits, so the other choices start over.
+    chooseSheet: (sheet) => upload && tryDry({ ...upload, choices: { sheet } }),
     confirm() {
       setSent(0);
       if (upload) save.run(upload);

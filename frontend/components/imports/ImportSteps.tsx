@@ -13,6 +13,7 @@ import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
+import { SelectField } from '../ui/SelectField';
 import { Text } from '../ui/Text';
 import { ColumnChoices } from './ColumnChoices';
 import { FirstRows } from './FirstRows';
@@ -24,6 +25,8 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const importing = useImporting(kind);
   const { upload, result, problem, stage } = importing;
   const isBusy = stage === 'checking' || stage === 'importing';
+  const sheets = result?.sheets ?? [];
+  const awaitsSheet = result?.errors.some(({ field }) => field === 'sheet');
   return (
     <>
       <Card title={upload?.file.name ?? t(`imports.views.${kind}`)}>
@@ -47,11 +50,26 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
             onPress={() => void shareTemplate(kind).catch(showFailure)}
           />
         </View>
+        {sheets.length > 0 && (
+          <>
+            <Text variant="small" tone="muted">
+              {t('imports.sheetHint')}
+            </Text>
+            <SelectField
+              disabled={isBusy}
+              className="w-full sm:w-56"
+              label={t('imports.sheet')}
+              options={sheets.map((name) => ({ value: name, label: name }))}
+              value={upload?.choices.sheet}
+              onChange={importing.chooseSheet}
+            />
+          </>
+        )}
         {stage === 'checking' && <Progress {...importing} />}
         {problem !== undefined && <Notice message={problem} />}
       </Card>
 
-      {result && upload && (
+      {result && upload && !awaitsSheet && (
         <>
           <Counts result={result} isDone={stage === 'done'} />
           {stage === 'done' && (
