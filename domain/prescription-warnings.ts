@@ -27,11 +27,17 @@ function minusForm(values: Refraction, side: Side): Lens | null {
   return lens && lens.cyl > 0 ? transpose(lens) : lens;
 }
 
+/** A plano eye with a quarter of cylinder has no sign to speak of. */
+function meanPower(lens: Lens): number {
+  const power = sphericalEquivalent(lens);
+  return Math.abs(power) < 0.25 ? 0 : power;
+}
+
 function oddities(values: Refraction): Slip[] {
   const slips: Slip[] = [];
   const [right, left] = SIDES.map((side) => minusForm(values, side));
   if (right && left) {
-    if (right.sph * left.sph < 0 || sphericalEquivalent(right) * sphericalEquivalent(left) < 0) {
+    if (right.sph * left.sph < 0 || meanPower(right) * meanPower(left) < 0) {
       slips.push({ kind: 'oppositeSigns' });
     }
     if ((values.r_cyl ?? 0) * (values.l_cyl ?? 0) < 0) slips.push({ kind: 'mixedCylinders' });

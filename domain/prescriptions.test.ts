@@ -109,6 +109,7 @@ describe('likely slips', () => {
 
   test('opposite signs are pointed out on a first prescription, and not again', () => {
     expect(likelySlips(eyes([1], [-1]))).toEqual([{ kind: 'oppositeSigns' }]);
+    expect(likelySlips(eyes([1, -0.5, 90], [0, -0.25, 85]))).toEqual([]);
     expect(likelySlips(eyes([1.25], [-1]), eyes([1], [-1]))).toEqual([]);
   });
 });

@@ -117,6 +117,9 @@ test('cancelling asks first, and leaves the deposit as a refund due', async ({ p
   await expect(owed).toHaveText('Refund due€50.00');
   await expect(button(page, /^(Mark|Edit|Add payment|Cancel order)/)).toHaveCount(0);
   await button(page, 'Give refund').click();
+  await expect(page.getByText(/^It was paid by: \w+ €50\.00$/)).toBeVisible();
+  await expect(page.getByRole('radio', { checked: true })).toHaveCount(0);
+  await page.getByRole('radio', { name: 'Cash' }).click();
   await confirm('Save refund');
   await expect(owed).toHaveText('Balance€0.00');
 });

@@ -40,6 +40,22 @@ test('debts are listed oldest first, with their total and how late each is', asy
   await expect(rows).toHaveText([/INV-000001/]);
 });
 
+test('cash that is short, or a stray scan, takes no payment', async ({ page, owner }) => {
+  const order = await addOrder(owner);
+  const { dialog } = await openAddPayment(page, owner, order);
+  await expect(field(dialog, 'Amount')).toBeFocused();
+  for (const received of ['5', '4006381333931']) {
+    await field(dialog, 'Cash received').fill(received);
+    await button(dialog, 'Save payment').click();
+    await expect(field(dialog, 'Cash received')).toBeFocused();
+  }
+  await field(dialog, 'Cash received').fill('5');
+  await field(dialog, 'Amount').fill('5');
+  await page.keyboard.press('Enter');
+  await expect(dialog).toHaveCount(0);
+  expect(await paymentsOf(owner, order)).toEqual([500]);
+});
+
 test('Save tapped twice takes one payment', async ({ page, owner }) => {
   const order = await addOrder(owner);
   const { dialog, enter, owed } = await openAddPayment(page, owner, order);

@@ -39,12 +39,16 @@ test('pasted text fills the grid, says what it left out, and a doctor is added o
 }) => {
   const customer = await addCustomer(owner);
   await openForm(page, owner, customer);
-  await page.keyboard.insertText('OD -2.25 -0.75 x 180 2Δ BI OS -2.00 DS PD 63 BVD 12');
+  await page.keyboard.insertText(
+    'OD -2.25 -0.75 x 180 2Δ BI OS -2.00 DS PD 63 BVD 12\nexp 2099-03-01',
+  );
   await expect(page.getByText('Not read: “BVD 12”')).toBeVisible();
   await expect(textbox(page, 'Right prism')).toHaveValue('2.00');
   await textbox(page, 'Prescription as written').fill('PD 64');
 
   await page.getByRole('searchbox', { name: 'Prescribing doctor' }).fill('Dr Vance');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Pick the doctor from the list').first()).toBeVisible();
   await button(page, 'Add “Dr Vance” as a doctor').click();
   await button(page.getByRole('dialog', { name: 'Add doctor' }), 'Save').click();
   await expect(button(page, 'Clear Prescribing doctor')).toBeVisible();
@@ -54,6 +58,7 @@ test('pasted text fills the grid, says what it left out, and a doctor is added o
     r_base: 'in',
     l_sph: -2,
     pd: 64,
+    expires_on: null,
     doctor_name: 'Dr Vance',
   });
 });

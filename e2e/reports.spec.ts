@@ -94,6 +94,26 @@ test('the inventory report shows margin, low stock and what did not sell', async
   await expect(page).toHaveURL(new RegExp(`/inventory.*id=${item.id}`));
 });
 
+test('on a phone, Back returns from a row to its report, whose axis is whole', async ({
+  page,
+  owner,
+}) => {
+  await trade(owner);
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signIn(page, owner, reportAt('customers'));
+  await row(page, 'Marchand').click();
+  await expect(page).toHaveURL(/\/customers/);
+  await button(page, 'Back').click();
+  await expect(page).toHaveURL(/\/reports/);
+
+  await page.goto(`/app${reportAt('sales')}`);
+  const tick = shown(page, '€200');
+  expect(await tick.evaluate((label) => label.scrollWidth - label.clientWidth)).toBe(0);
+  await page.getByRole('row').nth(1).click();
+  await button(page, 'This day’s payments and refunds').click();
+  await expect(page.getByTestId('takings-net')).toHaveText('Takings€50.00');
+});
+
 test('a long list is read to its end, a page of rows at a time', async ({ page, owner }) => {
   for (let number = 101; number <= 305; number++) await addItem(owner, { name: `Case ${number}` });
   await signIn(page, owner, reportAt('inventory'));
@@ -157,7 +177,9 @@ test('a backwards or over-long range says what is wrong', async ({ page, owner }
   await button(page, 'Other dates').click();
   await field(page, 'From').fill('2024-03-02');
   await field(page, 'To').fill('2024-03-01');
-  await expect(shown(page, 'The last day cannot be before the first')).toBeVisible();
+  await expect(shown(page, 'The end date is before the start date')).toBeVisible();
+  await field(page, 'To').fill('2044-03-01');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('at most 3700 days');
   await field(page, 'To').fill('2025-03-02');
   await button(page, 'Apply').click();
   await expect(heading(page, 'Revenue by month')).toBeVisible();

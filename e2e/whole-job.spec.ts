@@ -89,6 +89,7 @@ test('a whole job, from the deposit to counting the till', async ({ page, owner 
     await expect(shown(page, 'All orders are paid')).toBeVisible();
     await segment('Refunds due');
     await page.getByRole('button', { name: 'Maeve Quinn' }).click();
+    await page.getByRole('radio', { name: 'Cash' }).click();
     await confirm('Save refund');
     await expect(shown(page, 'No refunds are due')).toBeVisible();
   });

@@ -28,7 +28,6 @@ const ENGLISH = {
   tax: 'Tax',
   total: 'Total',
   payment: 'Payment',
-  voided: 'Voided payment',
   return: 'Return',
   refund: 'Refund',
   paid: 'Paid',
@@ -86,7 +85,6 @@ const WORDS: Record<Language, Words> = {
     tax: 'Impuesto',
     total: 'Total',
     payment: 'Pago',
-    voided: 'Pago anulado',
     return: 'Devolución',
     refund: 'Reembolso',
     paid: 'Pagado',
@@ -169,9 +167,9 @@ function moneyRows(words: Words, order: Order): CsvCell[][] {
     [words.taxRate, null, null, null, order.tax_rate],
     sum(words.tax, order.tax),
     sum(words.total, order.total),
-    ...order.payments.map((payment) =>
-      entry(payment.voided_at ? words.voided : words.payment, payment),
-    ),
+    ...order.payments
+      .filter(({ voided_at }) => !voided_at)
+      .map((payment) => entry(words.payment, payment)),
     ...order.returns.map(({ day, reason, amount }) => [
       words.return,
       day,

@@ -3,6 +3,10 @@ export const orderMessages = {
     en: 'Pick an item or describe the service',
     es: 'Elige un artículo o describe el servicio',
   },
+  doctor_not_picked: {
+    en: 'Pick the doctor from the list, or clear the search',
+    es: 'Elige al médico de la lista o borra la búsqueda',
+  },
   order_needs_line: { en: 'Add at least one line', es: 'Añade al menos una línea' },
   discount_above_subtotal: {
     en: 'The discount cannot be more than the subtotal',

@@ -1,4 +1,4 @@
-import { router, useNavigationContainerRef } from 'expo-router';
+import { router, useLocalSearchParams, useNavigationContainerRef } from 'expo-router';
 import { useCallback } from 'react';
 import { useAccount } from '../context/account';
 import { addresses, isTabPath, isTabRoute, type Address } from '../utils/addresses';
@@ -16,9 +16,22 @@ export function useGo(): (address: Address) => void {
   );
 }
 
+const NO_RECORD = 'list';
+
 /** Opens a record above this screen and not in its place, so that Back returns here. */
 export function goOver(address: Address): void {
-  router.push(address);
+  router.push({ ...address, params: { ...address.params, over: address.params?.id ?? NO_RECORD } });
+}
+
+/** The way back from a tab, while it still shows the record that `goOver` opened it on. */
+export function useWayBack(id?: string): (() => void) | undefined {
+  const { over } = useLocalSearchParams();
+  return over === (id ?? NO_RECORD) ? leaveTabs : undefined;
+}
+
+function leaveTabs(): void {
+  if (router.canDismiss()) router.dismiss();
+  else goBack();
 }
 
 /** After a reload or a link there is nothing to go back to, and Home stands in. */

@@ -17,6 +17,7 @@ export interface Paged<Item> {
   items: Item[];
   /** Changes when the rows are those of another search or filter. */
   shownKey: string;
+  isSearch: boolean;
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 }
 
@@ -43,7 +44,7 @@ export function usePagedList<Item>(
   const key = hashKey(queryKey);
   const [shownKey, setShownKey] = useState(key);
   if (shownKey !== key && !query.isPlaceholderData) setShownKey(key);
-  return { items, shownKey, query };
+  return { items, shownKey, isSearch: queryKey[1] === 'search', query };
 }
 
 /** The row of a list that has answered with exactly one. */

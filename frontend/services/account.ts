@@ -3,8 +3,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { api } from './api/client';
 import { acceptTokens, currentAccess, forgetAccess, revokeTokens, watchSignIn } from './api/tokens';
+import { i18n } from './language';
 import { queryClient } from './query-client';
-import { hideToast } from './toasts';
+import { hideToast, showErrorToast } from './toasts';
 import { openUserStorage, readStored, userStorage, wipeUserStorage } from './user-storage';
 
 /** Set while a sign-out has yet to reach the server. */
@@ -101,7 +102,10 @@ export async function followStoredAccount(): Promise<void> {
 
 /** Keeps the role and the shop's settings up with changes made on other devices. */
 export function watchAccount(): () => void {
-  watchSignIn({ onEnded: () => me && void signOut(), onDoubt: catchUp });
+  watchSignIn({
+    onEnded: () => me && void signOut().then(() => showErrorToast(i18n.t('common.signInEnded'))),
+    onDoubt: catchUp,
+  });
   catchUp();
   const timer = setInterval(catchUp, CHECK_EVERY_MS);
   const stopListening = onlineManager.subscribe((online) => online && catchUp());

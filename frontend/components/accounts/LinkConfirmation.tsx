@@ -9,6 +9,7 @@ import { redeemLink } from '../../services/api/accounts';
 import { openLink } from '../../services/links';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { BackToSignIn } from './BackToSignIn';
 import { Entrance } from './Entrance';
 import { FormPassword } from './fields';
 
@@ -65,6 +66,7 @@ export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
           onPress={() => void openLink(`opticalshop://link?token=${encodeURIComponent(token)}`)}
         />
       )}
+      {redeem.refusal && !me && <BackToSignIn />}
     </Entrance>
   );
 }

@@ -26,7 +26,8 @@ export interface LabelledPlot extends Plot {
   showTick: (value: number) => string;
 }
 
-const CHARACTER_WIDTH = 7.5;
+/** That of the widest characters in an amount, such as € and 4. */
+const CHARACTER_WIDTH = 8.25;
 const GAP = 8;
 
 /** About how much room the longest of these axis labels needs, in points. */

@@ -49,6 +49,7 @@ export function CustomerFormDialog({
     customer && { ...customer, phone: customer.contact_id ? null : customer.phone },
   );
   const isPhone = /^[\d\s()+./-]+$/.test(initialText);
+  const hasFullName = !isPhone && initialText.trim().includes(' ');
   const form = useCheckedForm(newCustomerSchema, {
     name: opened?.name ?? (isPhone ? '' : initialText.trim()),
     phone: opened?.phone ?? (isPhone ? initialText.trim() : ''),
@@ -92,7 +93,13 @@ export function CustomerFormDialog({
       pending={save.pending}
       onClose={onClose}
     >
-      <FormText form={form} name="name" label={t('customers.name')} autoFocus {...nameField} />
+      <FormText
+        form={form}
+        name="name"
+        label={t('customers.name')}
+        autoFocus={!hasFullName}
+        {...nameField}
+      />
       {contactId ? (
         <Notice
           tone="blue"
@@ -106,7 +113,13 @@ export function CustomerFormDialog({
           />
         </Notice>
       ) : (
-        <FormText form={form} name="phone" label={t('customers.phone')} {...phoneField} />
+        <FormText
+          form={form}
+          name="phone"
+          label={t('customers.phone')}
+          autoFocus={hasFullName}
+          {...phoneField}
+        />
       )}
       {taken && taken.phone === phone && (
         <Notice tone="amber" message={taken.message}>

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useGo, useWayBack } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
@@ -46,6 +46,7 @@ export function CustomersTab(): ReactElement {
   const [adding, setAdding] = useState<{ text?: string }>();
   const view = place.view === 'doctors' ? 'doctors' : 'customers';
   const { title, tone, icon, List, Detail, FormDialog } = VIEWS[view];
+  const wayBack = useWayBack(id);
   const covered = !useWide() && id !== undefined;
   const close = (): void => setPlace({ id: undefined });
 
@@ -81,13 +82,13 @@ export function CustomersTab(): ReactElement {
     <Screen
       title={t(title)}
       tone={tone}
-      onBack={covered ? close : undefined}
+      onBack={wayBack ?? (covered ? close : undefined)}
       actions={!covered && actions}
     >
       <ListAndDetail
         list={list}
         detail={id ? <Detail key={id} id={id} onDeleted={close} /> : null}
-        onCloseDetail={close}
+        onCloseDetail={wayBack ?? close}
         placeholder={
           <EmptyState
             icon={icon}

@@ -1,4 +1,5 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
+import { foldText } from '@optical-shop/domain/folding';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { usePickerSearch } from '../../hooks/usePickerSearch';
@@ -17,14 +18,23 @@ interface Props {
   label?: string;
   value: ChosenDoctor | null;
   onChange: (doctor: ChosenDoctor | null) => void;
+  /** The form holds the search, so that it does not save past a name that was never picked. */
+  text: string;
+  onText: (text: string) => void;
   error?: string;
 }
 
 /** Finds a doctor, or adds one without leaving the form. */
-export function DoctorPicker({ value, onChange, error, ...props }: Props): ReactElement {
+export function DoctorPicker({
+  value,
+  onChange,
+  text,
+  onText,
+  error,
+  ...props
+}: Props): ReactElement {
   const { t } = useTranslation();
   const label = props.label ?? t('doctors.doctor');
-  const [text, setText] = useState('');
   const [browsing, setBrowsing] = useState(false);
   const [adding, setAdding] = useState(false);
   const submitForm = useSubmitOnEnter();
@@ -33,7 +43,7 @@ export function DoctorPicker({ value, onChange, error, ...props }: Props): React
   const { matches, stale, query } = usePickerSearch('doctors', text, fetchDoctors, open);
 
   function choose(doctor: ChosenDoctor): void {
-    setText('');
+    onText('');
     setBrowsing(false);
     onChange({ id: doctor.id, name: doctor.name });
   }
@@ -59,7 +69,7 @@ export function DoctorPicker({ value, onChange, error, ...props }: Props): React
         label={label}
         placeholder={t('doctors.search')}
         query={text}
-        onQuery={setText}
+        onQuery={onText}
         open={open}
         stale={stale}
         options={matches}
@@ -87,7 +97,8 @@ export function DoctorPicker({ value, onChange, error, ...props }: Props): React
           )
         }
         footer={
-          open && (
+          open &&
+          !matches.some((doctor) => foldText(doctor.name) === foldText(name)) && (
             <Button
               kind="plain"
               tone="violet"

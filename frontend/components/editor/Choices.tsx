@@ -29,6 +29,7 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
 
   // Typing a price must not draw the item list again.
   const units = useSteady(unitsByItem(draft.lines));
+  const held = useSteady(unitsByItem(draft.editing?.lines ?? []));
 
   return (
     <>
@@ -37,6 +38,8 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
           customer={draft.customer}
           prescriptionId={draft.prescription_id}
           doctor={draft.doctor}
+          doctorSearch={draft.doctor_search}
+          doctorFault={faults.doctor_id}
           editing={draft.editing}
           fixed={Boolean(draft.editing ?? draft.remake)}
           missing={faults.customer_id !== undefined}
@@ -48,6 +51,7 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
         searchRef={goodsSearch}
         autoFocus={startsAtGoods}
         units={units}
+        held={held}
         onAdd={addGoods}
       />
     </>

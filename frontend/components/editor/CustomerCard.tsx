@@ -20,6 +20,8 @@ interface Props {
   customer: Named | null;
   prescriptionId: string | null;
   doctor: Named | null;
+  doctorSearch: string;
+  doctorFault: string | undefined;
   editing: Order | null;
   /** An edit or a remake stays with its order's customer. */
   fixed: boolean;
@@ -51,7 +53,7 @@ export const CustomerCard = memo(function CustomerCard(props: Props): ReactEleme
 });
 
 function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
-  const { customer, prescriptionId, doctor, editing, fixed, change } = props;
+  const { customer, editing, fixed, change } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const record = useCustomer(customer.id).data;
@@ -72,7 +74,7 @@ function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
       {record?.active === false && !editing && (
         <Notice message={say(language, 'inactive', { name: record.name })} />
       )}
-      <PrescriptionChoice {...{ customer, prescriptionId, doctor, editing, change }} />
+      <PrescriptionChoice {...props} />
     </Card>
   );
 }

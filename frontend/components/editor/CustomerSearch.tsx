@@ -1,5 +1,5 @@
 import type { Customer } from '@optical-shop/domain/customers';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useCustomerSearch } from '../../hooks/customers';
@@ -54,6 +54,12 @@ export function CustomerSearch({ missing, onPick }: Props): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
+  const [added, setAdded] = useState<Customer>();
+  // Picking moves the cursor on, which the dialog would undo while it is open.
+  const pickAdded = useEffectEvent(onPick);
+  useEffect(() => {
+    if (added && !adding) pickAdded(added);
+  }, [added, adding]);
   const { customers, stale, query: search } = useCustomerSearch(query);
   const noMatch = query.trim() !== '' && !stale && search.isSuccess && customers.length === 0;
   const failure = search.isPaused ? t('common.failure.unreachable') : search.error?.message;
@@ -92,7 +98,11 @@ export function CustomerSearch({ missing, onPick }: Props): ReactElement {
         />
       </FieldFrame>
       {adding && (
-        <CustomerFormDialog initialText={query} onSaved={onPick} onClose={() => setAdding(false)} />
+        <CustomerFormDialog
+          initialText={query}
+          onSaved={setAdded}
+          onClose={() => setAdding(false)}
+        />
       )}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { memo, useCallback, useRef, type ReactElement } from 'react';
-import { Platform, View, type TextInput } from 'react-native';
+import { View, type TextInput } from 'react-native';
 import { goBack } from '../../hooks/useGo';
-import { useWide } from '../../hooks/useWide';
+import { useHasKeyboard, useWide } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/draft';
 import { Screen } from '../shared/Screen';
 import { Choices } from './Choices';
@@ -38,8 +38,7 @@ export const EditorLayout = memo(function EditorLayout(props: Props): ReactEleme
   } = props;
   const wide = useWide();
   const goodsSearch = useRef<TextInput>(null);
-  // Elsewhere, moving the cursor would bring up a keyboard over the best sellers.
-  const hasKeyboard = wide && Platform.OS === 'web';
+  const hasKeyboard = useHasKeyboard();
   const toGoods = useCallback(() => {
     if (hasKeyboard) goodsSearch.current?.focus();
   }, [hasKeyboard]);

@@ -68,19 +68,26 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
 interface ItemProps {
   item: Item;
   onOrder: number;
+  /** Units of it that the saved order already has. */
+  held: number;
 }
 
-export const ItemOption = memo(function ItemOption({ item, onOrder }: ItemProps): ReactElement {
+export const ItemOption = memo(function ItemOption({
+  item,
+  onOrder,
+  held,
+}: ItemProps): ReactElement {
   const { t } = useTranslation();
   const { name, category, brand, sku, price, quantity } = item;
   const detail = `${brand ?? t(`common.categories.${category}`)} · ${sku}`;
-  const tone = quantity === 0 ? 'red' : isLowStock(item) ? 'amber' : 'muted';
+  const isShort = onOrder > quantity + held;
+  const tone = quantity === 0 || isShort ? 'red' : isLowStock(item) ? 'amber' : 'muted';
   return (
     <GoodsRow icon={ICONS[category]} count={onOrder} {...{ name, detail, price }}>
       <Text variant="caption" tone={tone} weight={tone === 'muted' ? 'regular' : 'semibold'}>
         {quantity === 0
           ? t('editor.goods.outOfStock')
-          : t('editor.goods.inStock', { count: quantity })}
+          : t(isShort ? 'editor.goods.onlyInStock' : 'editor.goods.inStock', { count: quantity })}
       </Text>
     </GoodsRow>
   );

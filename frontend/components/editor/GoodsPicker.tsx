@@ -25,12 +25,14 @@ interface Props {
   autoFocus: boolean;
   /** How many of each item the draft has. */
   units: Record<string, number>;
+  /** How many the saved order has, when one is being edited. */
+  held: Record<string, number>;
   onAdd: (goods: Sellable) => void;
 }
 
 /** One search for whatever can go on an order: stock items, earlier services and new ones. */
 export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement {
-  const { searchRef, autoFocus, units, onAdd } = props;
+  const { searchRef, autoFocus, units, held, onAdd } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const reader = useRef<CodeReader>(null);
@@ -64,7 +66,8 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
 
   function footer(): ReactElement | undefined {
     const { error, isPaused, data } = stock.query;
-    if (error || (isPaused && options.length === 0)) return <NotLoaded query={stock.query} />;
+    if (error || (isPaused && options.length === 0))
+      return <NotLoaded query={stock.query} isSearch={text !== ''} />;
     if (text || data?.length !== 0 || services.length > 0) return undefined;
     return (
       <Text variant="small" tone="muted">
@@ -99,7 +102,7 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
         keyOf={(option) => ('id' in option ? option.id : option.description)}
         renderOption={(option) =>
           'id' in option ? (
-            <ItemOption item={option} onOrder={units[option.id] ?? 0} />
+            <ItemOption item={option} onOrder={units[option.id] ?? 0} held={held[option.id] ?? 0} />
           ) : (
             <ServiceOption service={option} />
           )

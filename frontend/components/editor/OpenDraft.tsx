@@ -1,8 +1,11 @@
+import { day as realDay } from '@optical-shop/domain/fields';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import type { Desk } from '../../hooks/editor/useDesk';
 import { useEditor } from '../../hooks/editor/useEditor';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { useWide } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/draft';
 import { holdsWork } from '../../utils/draft/shelf';
 import { PARTY_FIELDS } from './Choices';
@@ -14,10 +17,11 @@ function titleOf({ editing, remake }: Draft, t: TFunction): string {
   return remake ? t('editor.title.remake') : t('editor.title.new');
 }
 
-function subtitleOf(draft: Draft, t: TFunction): string | undefined {
+function subtitleOf(draft: Draft, t: TFunction, dueDay: string | undefined): string | undefined {
   if (draft.remake) return t('editor.remake.of', { number: draft.remake.order_no });
   if (draft.again) return t('editor.again', { number: draft.again.order_no });
-  return holdsWork(draft) ? t('editor.notSaved') : undefined;
+  if (!holdsWork(draft)) return undefined;
+  return dueDay ? t('editor.notSavedDue', { day: dueDay }) : t('editor.notSaved');
 }
 
 interface Props extends Desk {
@@ -29,11 +33,15 @@ export function OpenDraft({ draft: opened, onHold, switchTo }: Props): ReactElem
   const [sheetOpen, setSheetOpen] = useState(opened.remake !== null);
   const editor = useEditor(opened, (field) => setSheetOpen(!PARTY_FIELDS.includes(field)));
   const { draft, pending, save } = editor;
+  const { day } = useShopFormat();
+  // In the wide layout, a few lines push the due date's field out of view.
+  const dueDate = useWide() && !draft.deliver_now && realDay.safeParse(draft.due_date).data;
+  const dueDay = dueDate ? day(dueDate) : undefined;
   return (
     <EditorContext value={editor}>
       <EditorLayout
         title={titleOf(draft, t)}
-        subtitle={subtitleOf(draft, t)}
+        subtitle={subtitleOf(draft, t, dueDay)}
         sheetTitle={draft.customer?.name ?? t('editor.order')}
         hasActions={holdsWork(draft) && !pending}
         {...{ onHold, switchTo, sheetOpen, setSheetOpen, save }}

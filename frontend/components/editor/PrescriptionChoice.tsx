@@ -20,6 +20,8 @@ interface Props {
   customer: Named;
   prescriptionId: string | null;
   doctor: Named | null;
+  doctorSearch: string;
+  doctorFault: string | undefined;
   editing: Order | null;
   change: ChangeDraft;
 }
@@ -79,6 +81,9 @@ export function PrescriptionChoice(props: Props): ReactElement {
             label={t('editor.doctor')}
             value={doctor}
             onChange={(picked) => change({ doctor: picked })}
+            text={props.doctorSearch}
+            onText={(text) => change({ doctor_search: text.trimStart() })}
+            error={props.doctorFault}
           />
         </View>
       </View>

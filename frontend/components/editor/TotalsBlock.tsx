@@ -1,3 +1,4 @@
+import { share } from '@optical-shop/domain/money';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
@@ -17,6 +18,8 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, locale } = useShopFormat();
   const { subtotal, discount, tax, total, paid, balance, refund_due } = figures;
+  // An amount stays as it is when lines are taken off, and its share shows what that means.
+  const percent = share(1000, discount, subtotal) / 10;
   const column = sideBySide ? 'flex-1 justify-between' : 'gap-0.5';
   return (
     <View className={sideBySide ? 'flex-row gap-8' : 'gap-0.5'}>
@@ -24,7 +27,11 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
         <Figure testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
         <Figure
           testID="editor-discount"
-          label={t('editor.discount')}
+          label={
+            percent > 0 && percent <= 100
+              ? t('editor.discountOf', { percent: percent.toLocaleString(locale) })
+              : t('editor.discount')
+          }
           value={discount ? `−${money(discount)}` : money(0)}
         />
         <Figure

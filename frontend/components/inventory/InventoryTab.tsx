@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useGo, useWayBack } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
@@ -23,6 +23,7 @@ export function InventoryTab(): ReactElement {
   const [dialog, setDialog] = useState<'item' | 'delivery'>();
   const closeDialog = (): void => setDialog(undefined);
   const closeItem = (): void => setPlace({ id: undefined });
+  const wayBack = useWayBack(id);
   const covered = !wide && id !== undefined;
 
   const actions = (
@@ -45,13 +46,13 @@ export function InventoryTab(): ReactElement {
     <Screen
       title={t('common.tabs.inventory')}
       tone="emerald"
-      onBack={covered ? closeItem : undefined}
+      onBack={wayBack ?? (covered ? closeItem : undefined)}
       actions={isOwner && !covered && actions}
     >
       <ListAndDetail
         list={<ItemList onAdd={() => setDialog('item')} />}
         detail={id ? <ItemPane key={id} id={id} onDeleted={closeItem} /> : null}
-        onCloseDetail={closeItem}
+        onCloseDetail={wayBack ?? closeItem}
         placeholder={
           <EmptyState
             icon="cube-outline"

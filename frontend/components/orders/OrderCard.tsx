@@ -71,7 +71,9 @@ function WhatIsOwed({ order }: { order: OrderSummary }): ReactElement | null {
     );
   return order.status === 'cancelled' ? null : (
     <Text variant="small" tone="muted">
-      {t('orders.paid')}
+      {order.returned > 0
+        ? t('orders.returnedAmount', { amount: money(order.returned) })
+        : t('orders.paid')}
     </Text>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useGo, useWayBack } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
@@ -16,12 +16,13 @@ export function OrdersTab(): ReactElement {
   const go = useGo();
   const [place, setPlace] = usePlace('orders');
   const close = (): void => setPlace({ id: undefined });
+  const wayBack = useWayBack(place.id);
   const isCovered = !useWide() && place.id !== undefined;
   return (
     <Screen
       title={t(isCovered ? 'orders.order' : 'common.tabs.orders')}
       tone="orange"
-      onBack={isCovered ? close : undefined}
+      onBack={wayBack ?? (isCovered ? close : undefined)}
       actions={
         <Button
           kind="onBand"
@@ -32,7 +33,7 @@ export function OrdersTab(): ReactElement {
       }
     >
       <ListAndDetail
-        onCloseDetail={close}
+        onCloseDetail={wayBack ?? close}
         list={<OrderList place={place} setPlace={setPlace} />}
         detail={place.id ? <OrderDetail key={place.id} id={place.id} /> : null}
         placeholder={

@@ -1,12 +1,14 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { moneyEntrySchema, type MoneyEntry } from '@optical-shop/domain/payments';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
+import { z } from 'zod';
 import { useTranslation } from '../../context/wording';
-import { useOrderWrite } from '../../hooks/orders';
+import { useOrder, useOrderWrite } from '../../hooks/orders';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { useHasKeyboard } from '../../hooks/useWide';
 import { enterMoney, type MoneyKind } from '../../services/api/payments';
 import { showToast } from '../../services/toasts';
 import { AmountField } from '../ui/AmountField';
@@ -25,6 +27,13 @@ interface Props {
   children?: ReactNode;
 }
 
+/** What was handed over is not saved. It gives the change, and must cover the amount. */
+const entrySchema = moneyEntrySchema
+  .extend({ received: z.custom<number | null>() })
+  .refine(({ method, amount, received }) => method !== 'cash' || (received ?? amount) >= amount, {
+    path: ['received'],
+  });
+
 /** Add Payment, and its mirror, a refund. Either starts out as the whole amount that is open. */
 export function MoneyDialog({
   kind,
@@ -38,16 +47,23 @@ export function MoneyDialog({
   const { money, today } = useShopFormat();
   const [openedOn] = useState(today);
   const open = kind === 'payment' ? order.balance : order.refund_due;
-  const form = useCheckedForm(moneyEntrySchema, {
+  const form = useCheckedForm(entrySchema, {
     amount: open,
-    method: 'cash',
+    // A refund cannot be voided, so its method is chosen and never assumed.
+    method: kind === 'payment' ? 'cash' : null,
+    received: null,
     paid_at: openedOn,
     note: '',
   });
+  const hasKeyboard = useHasKeyboard();
   const [amount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
-  const [received, setReceived] = useState<number | null>(null);
+  const {
+    value: received,
+    onChange: setReceived,
+    ref: receivedRef,
+  } = useController({ control: form.control, name: 'received' }).field;
   const takesCash = kind === 'payment' && method === 'cash';
-  const change = takesCash && received && amount ? received - amount : NaN;
+  const change = takesCash && received !== null && amount ? received - amount : NaN;
   const save = useOrderWrite({
     // An untouched date is left to the server, whose today counts even if this clock is wrong.
     send: (entry: MoneyEntry, key) =>
@@ -88,10 +104,36 @@ export function MoneyDialog({
           {t(`payments.${kind}.open`, { total: money(order.total) })}
         </Text>
       </View>
+      {kind === 'refund' && <HowItWasPaid orderId={order.id} />}
       <FormMethod form={form} name="method" label={t('payments.method')} hideLabel />
       <View className="flex-row items-start gap-3">
-        <FormAmount form={form} name="amount" label={t('payments.amount')} className="flex-1" />
-        {takesCash && <CashReceived value={received} onChange={setReceived} change={change} />}
+        <FormAmount
+          form={form}
+          name="amount"
+          label={t('payments.amount')}
+          autoFocus={hasKeyboard}
+          className="flex-1"
+        />
+        {takesCash && (
+          <View className="flex-1 gap-1">
+            <AmountField
+              ref={receivedRef}
+              label={t('payments.received')}
+              value={received}
+              onChange={setReceived}
+              error={change < 0 ? t('payments.short', { amount: money(-change) }) : undefined}
+            />
+            {change >= 0 && (
+              <LabelValue
+                strong
+                testID="change"
+                label={t('payments.change')}
+                value={money(change)}
+                tone="indigo"
+              />
+            )}
+          </View>
+        )}
       </View>
       <Columns>
         <FormDay form={form} name="paid_at" label={t('payments.date')} max={openedOn} />
@@ -102,32 +144,16 @@ export function MoneyDialog({
   );
 }
 
-interface CashProps {
-  value: number | null;
-  onChange: (value: number | null) => void;
-  change: number;
-}
-
-/** What was handed over is not saved: it only gives the change. */
-function CashReceived({ change, ...field }: CashProps): ReactElement {
+/** A refund goes back the way that the money came. */
+function HowItWasPaid({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
+  const payments = (useOrder(orderId).data?.payments ?? [])
+    .filter(({ voided_at }) => !voided_at)
+    .map(({ method, amount }) => `${t(`common.methods.${method}`)} ${money(amount)}`);
   return (
-    <View className="flex-1 gap-1">
-      <AmountField
-        label={t('payments.received')}
-        {...field}
-        error={change < 0 ? t('payments.short', { amount: money(-change) }) : undefined}
-      />
-      {change >= 0 && (
-        <LabelValue
-          strong
-          testID="change"
-          label={t('payments.change')}
-          value={money(change)}
-          tone="indigo"
-        />
-      )}
-    </View>
+    <Text variant="small" weight="semibold" className="text-center">
+      {t('payments.paidBy', { payments: payments.join(' · ') || '…' })}
+    </Text>
   );
 }

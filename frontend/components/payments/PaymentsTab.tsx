@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useOwing } from '../../hooks/payments';
+import { useWayBack } from '../../hooks/useGo';
 import { usePlace } from '../../hooks/usePlace';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Screen } from '../shared/Screen';
@@ -15,10 +16,11 @@ export function PaymentsTab(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useShopFormat();
   const [place, setPlace] = usePlace('payments');
+  const wayBack = useWayBack();
   const view = VIEWS.find((name) => name === place.view) ?? 'payment';
   const owing = { payment: useOwing('outstanding'), refund: useOwing('refunds-due') };
   return (
-    <Screen title={t('common.tabs.payments')} tone="indigo">
+    <Screen title={t('common.tabs.payments')} tone="indigo" onBack={wayBack}>
       <Segments
         tone="indigo"
         value={view}

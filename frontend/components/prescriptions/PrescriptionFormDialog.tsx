@@ -1,3 +1,4 @@
+import { say } from '@optical-shop/domain/messages';
 import {
   newPrescriptionSchema,
   type PrescriptionEntry,
@@ -16,6 +17,8 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { useSlips } from '../../hooks/useSlips';
 import { useWrite } from '../../hooks/useWrite';
 import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
+import { currentLanguage } from '../../services/language';
+import { showErrorToast } from '../../services/toasts';
 import { asBoxes, fillBoxes, fillFromPaste } from '../../utils/prescription-form';
 import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
@@ -61,6 +64,7 @@ export function PrescriptionFormDialog({
   const { slips, last } = useSlips(form, others);
   const { fieldState: doctorState } = useController({ control: form.control, name: 'doctor_id' });
   const [doctor, setDoctor] = useState(doctorOf(prescription));
+  const [doctorSearch, setDoctorSearch] = useState('');
   const [pasted, setPasted] = useState<string>();
   const save = useWrite({
     send: (entry: PrescriptionEntry, key) =>
@@ -76,12 +80,23 @@ export function PrescriptionFormDialog({
     },
   });
 
+  function submit(entry: PrescriptionEntry): void {
+    if (doctor || doctorSearch.trim() === '') return save.run(entry);
+    const message = say(currentLanguage(), 'doctor_not_picked');
+    form.setError('doctor_id', { message });
+    // The field may have scrolled out of view.
+    showErrorToast(message);
+  }
+
   function chooseDoctor(chosen: ChosenDoctor | null): void {
     setDoctor(chosen);
     fillBoxes(form, { doctor_id: chosen?.id ?? null });
   }
 
   function paste(text: string): void {
+    // The dates of the text that is replaced go with it.
+    const before = readPasted(pasted ?? '', dayFirst).values;
+    fillBoxes(form, { ...(before.date && { date }), ...(before.expires_on && { expires_on }) });
     setPasted(text);
     fillFromPaste(form, readPasted(text, dayFirst).values);
   }
@@ -111,7 +126,7 @@ export function PrescriptionFormDialog({
         slips.length > 0 ? t('prescriptions.saveWarned', { count: slips.length }) : undefined
       }
       form={form}
-      onSubmit={save.run}
+      onSubmit={submit}
       pending={save.pending}
       onClose={onClose}
     >
@@ -159,6 +174,8 @@ export function PrescriptionFormDialog({
               value={doctor}
               error={doctorState.error?.message}
               onChange={chooseDoctor}
+              text={doctorSearch}
+              onText={setDoctorSearch}
             />
           </Columns>
           <FormText form={form} name="notes" label={t('prescriptions.notes')} multiline />

@@ -55,7 +55,7 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
         ))}
       </View>
       {notes !== '' && (
-        <Text variant="small" tone="muted">
+        <Text variant="small" weight="semibold" className="pr-2 text-right">
           {notes}
         </Text>
       )}

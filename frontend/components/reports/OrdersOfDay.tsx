@@ -5,6 +5,7 @@ import { useOrderList } from '../../hooks/orders';
 import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { NotLoaded } from '../ui/Loaded';
 import { restOf, Table } from './Table';
@@ -21,7 +22,20 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
   const { items, query } = useOrderList({ from: sales.day, to: sales.day });
   const title = dayAs('withWeekday', sales.day);
   return (
-    <Dialog wide title={title} onClose={onClose}>
+    <Dialog
+      wide
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          kind="outline"
+          tone="indigo"
+          icon="wallet-outline"
+          label={t('reports.sales.takings')}
+          onPress={() => goOver(addresses.payments({ view: 'takings', day: sales.day }))}
+        />
+      }
+    >
       {query.data ? (
         <Table
           title={title}

@@ -6,6 +6,7 @@ import { pickLogo } from '../../services/logo-picker';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 interface Props {
   /** A data URL. */
@@ -20,6 +21,7 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
   const [problem, setProblem] = useState<'denied' | 'unreadable'>();
 
   async function choose(): Promise<void> {
+    setProblem(undefined);
     const outcome = await pickLogo().catch(() => 'unreadable' as const);
     setProblem(outcome === 'denied' || outcome === 'unreadable' ? outcome : undefined);
     if (typeof outcome === 'object') onChange?.(outcome.dataUrl);
@@ -28,6 +30,7 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
   const message = problem ? t(`shop.logo.${problem}`) : error;
   return (
     <View className="gap-3">
+      {message !== undefined && <Notice message={message} />}
       <View className="flex-row flex-wrap items-center gap-3">
         <View className="h-20 w-32 items-center justify-center rounded-lg border border-gray-200 bg-gray-50 p-1">
           {value ? (
@@ -58,7 +61,11 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
           />
         )}
       </View>
-      {message !== undefined && <Notice message={message} />}
+      {onChange && (
+        <Text variant="small" tone="muted">
+          {t('shop.logo.hint')}
+        </Text>
+      )}
     </View>
   );
 }

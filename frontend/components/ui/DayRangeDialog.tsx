@@ -1,8 +1,10 @@
 import { day } from '@optical-shop/domain/fields';
-import type { DayRange } from '@optical-shop/domain/reports';
+import { describeIssue } from '@optical-shop/domain/messages';
+import { dayRangeSchema, type DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useLanguage } from '../../hooks/useLanguage';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { RANGE_SHORTCUTS, rangesUpTo } from '../../utils/day-ranges';
 import { Button } from './Button';
@@ -18,11 +20,13 @@ interface Props extends Partial<DayRange> {
 
 export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactElement {
   const { t } = useTranslation();
+  const language = useLanguage();
   const ranges = rangesUpTo(useShopFormat().today());
   const [from, setFrom] = useState(initial.from ?? ranges.month.from);
   const [to, setTo] = useState(initial.to ?? ranges.month.to);
   const complete = [from, to].every((end) => day.safeParse(end).success);
-  const usable = complete && from <= to;
+  const [issue] = (complete && dayRangeSchema.safeParse({ from, to }).error?.issues) || [];
+  const usable = complete && !issue;
 
   function pick(range: DayRange): void {
     onPick(range);
@@ -52,7 +56,7 @@ export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactEle
           label={t('common.range.to')}
           value={to}
           onChange={(next) => setTo(next ?? '')}
-          error={complete && !usable ? t('common.range.backwards') : undefined}
+          error={issue && describeIssue(issue, language)}
         />
       </Columns>
     </Dialog>

@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { ConfirmDialog } from './ConfirmDialog';
 
@@ -10,6 +11,12 @@ export function DiscardGuard({ dirty }: { dirty: boolean }): ReactElement | null
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction>();
   usePreventRemove(dirty, ({ data }) => setLeaving(data.action));
+  useEffect(() => {
+    if (!dirty || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [dirty]);
   if (!leaving) return null;
   return (
     <ConfirmDialog

@@ -10,6 +10,8 @@ interface Props {
   tone?: InkTone;
   size?: number;
   disabled?: boolean;
+  /** -1 for a key whose job the keyboard does in the field beside it. */
+  tabIndex?: -1;
   className?: string;
 }
 
@@ -20,6 +22,7 @@ export function IconButton({
   tone,
   size = 24,
   disabled,
+  tabIndex,
   className = '',
 }: Props): ReactElement {
   return (
@@ -27,6 +30,7 @@ export function IconButton({
       role="button"
       aria-label={label}
       disabled={disabled}
+      tabIndex={tabIndex}
       onPress={() => onPress()}
       className={`min-h-11 min-w-11 items-center justify-center rounded-lg active:bg-black/10 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
     >

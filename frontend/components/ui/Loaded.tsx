@@ -13,14 +13,20 @@ interface Progress {
 }
 
 /** Stands in for data that is not here: still loading, refused, or never stored for offline use. */
-export function NotLoaded({ query }: { query: Progress }): ReactElement {
+export function NotLoaded({
+  query,
+  isSearch,
+}: {
+  query: Progress;
+  isSearch?: boolean;
+}): ReactElement {
   const { t } = useTranslation();
   if (query.isPaused)
     return (
       <EmptyState
         icon="cloud-offline"
-        title={t('common.offline.notStored')}
-        hint={t('common.offline.notStoredHint')}
+        title={t(isSearch ? 'common.offline.noSearch' : 'common.offline.notStored')}
+        hint={t(isSearch ? 'common.offline.noSearchHint' : 'common.offline.notStoredHint')}
       />
     );
   if (query.error) {

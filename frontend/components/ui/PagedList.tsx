@@ -42,7 +42,7 @@ function Gap(): ReactElement {
 }
 
 export function PagedList<Item>({
-  list: { items, shownKey, query },
+  list: { items, shownKey, isSearch, query },
   renderItem,
   selected,
   empty,
@@ -61,7 +61,7 @@ export function PagedList<Item>({
   const loadMore = useLatest(() => {
     if (answered && query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   });
-  const noRows = answered ? empty : <NotLoaded query={query} />;
+  const noRows = answered ? empty : <NotLoaded query={query} isSearch={isSearch} />;
 
   return (
     <View className="flex-1">

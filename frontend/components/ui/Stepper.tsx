@@ -55,6 +55,7 @@ export function Stepper({
         <IconButton
           icon="remove"
           tone="blue"
+          tabIndex={-1}
           label={t('common.fewer', { label })}
           disabled={value <= min}
           onPress={() => change(value - 1)}
@@ -64,6 +65,7 @@ export function Stepper({
         <IconButton
           icon="add"
           tone="blue"
+          tabIndex={-1}
           label={t('common.more', { label })}
           disabled={value >= max}
           onPress={() => change(value + 1)}

@@ -20,6 +20,7 @@ export function prescriptionTable({ t, day }: Paper, values: PrescriptionValues)
   ];
   return html`<div class="together">
     ${table([{ heading: t('documents.eye') }, ...columns], body)}
-    <p class="remarks">${[...remarks, ...dates].join(' · ')}</p>
+    <p class="remarks"><b>${remarks.join(' · ')}</b></p>
+    <p class="remarks">${dates.join(' · ')}</p>
   </div>`;
 }

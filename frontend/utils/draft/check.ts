@@ -46,6 +46,7 @@ export function checkDraft(
   for (const issue of checked.error?.issues ?? []) {
     faults[issue.path.join('.')] ??= describeIssue(issue, language);
   }
+  if (!draft.doctor && draft.doctor_search) faults.doctor_id = say(language, 'doctor_not_picked');
   Object.assign(faults, figureFaults(draft, figures, language));
   return { request: Object.keys(faults).length === 0 ? checked.data : undefined, faults };
 }

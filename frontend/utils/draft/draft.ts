@@ -36,6 +36,8 @@ export interface Draft extends DraftContents {
   /** The idempotency key: however often a draft is sent, it makes one order. */
   key: string;
   customer: Named | null;
+  /** What stands in the doctor's field while none is picked. */
+  doctor_search: string;
   /** A shortcut keeps following the total. */
   advance: Typed | 'half' | 'all';
   method: PaymentMethod;
@@ -58,6 +60,7 @@ export function blankDraft(key: string, today: string): Draft {
     customer: null,
     prescription_id: null,
     doctor: null,
+    doctor_search: '',
     lines: [],
     discount: { as: 'amount', value: null },
     due_date: addDays(today, USUAL_DAYS_TO_MAKE),
@@ -123,6 +126,7 @@ export function withCustomer(customer: Named | null): Partial<Draft> {
     customer: customer && { id: customer.id, name: customer.name },
     prescription_id: null,
     doctor: null,
+    doctor_search: '',
     r_fitting_height: null,
     l_fitting_height: null,
     again: null,

@@ -52,6 +52,12 @@ export function figuresOf(draft: Draft, shopTaxRate: number): DraftFigures {
   // A discount above the subtotal is refused at its field; meanwhile the total rests at zero.
   const { tax, total } = orderTotals(lines, Math.min(discount, subtotal), tax_rate);
   const paid = paidOn(draft, total);
-  const owing = settlement({ status: 'pending', total, paid, returned: 0, refunded: 0 });
+  const owing = settlement({
+    status: 'pending',
+    total,
+    paid: draft.editing ? paid : Math.min(paid, total),
+    returned: 0,
+    refunded: 0,
+  });
   return { subtotal, discount, tax_rate, tax, total, paid, ...owing };
 }

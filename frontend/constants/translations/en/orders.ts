@@ -88,9 +88,11 @@ export const orders = {
     restock: 'The goods go back on the shelf',
     credit: 'Credit',
   },
+  returnedAmount: '{{amount}} returned',
   prescriptionChanged: {
     title: 'Prescription changed',
     hint: 'It was corrected after this order was taken. The order still has the earlier values.',
+    corrected: 'The corrected values',
     update: 'Use the corrected values',
     keep: 'Keep the earlier values',
   },

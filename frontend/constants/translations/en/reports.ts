@@ -54,6 +54,7 @@ export const reports = {
     table: 'Day by day',
     none: 'Nothing in these dates',
     order: 'Order',
+    takings: 'This day’s payments and refunds',
     noOrders: 'No order was made on this day. Its money belongs to other days’ orders.',
   },
   inventory: {

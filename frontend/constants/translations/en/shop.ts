@@ -32,6 +32,7 @@ export const shop = {
   },
   logo: {
     label: 'The shop’s logo',
+    hint: 'A PNG or JPEG picture. It is shrunk to fit, and printed on invoices.',
     choose: 'Choose a logo',
     change: 'Change logo',
     remove: 'Remove logo',

@@ -90,9 +90,11 @@ export const orders: typeof english = {
     restock: 'Los artículos vuelven al stock',
     credit: 'Abono',
   },
+  returnedAmount: 'Devuelto: {{amount}}',
   prescriptionChanged: {
     title: 'Receta modificada',
     hint: 'Se corrigió después de tomar este pedido. El pedido conserva los valores anteriores.',
+    corrected: 'Los valores corregidos',
     update: 'Usar los valores corregidos',
     keep: 'Conservar los anteriores',
   },

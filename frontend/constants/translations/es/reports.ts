@@ -56,6 +56,7 @@ export const reports: typeof english = {
     table: 'Día a día',
     none: 'Nada en estas fechas',
     order: 'Pedido',
+    takings: 'Pagos y reembolsos de este día',
     noOrders: 'Este día no hubo pedidos. Sus importes son de pedidos de otros días.',
   },
   inventory: {

@@ -35,6 +35,7 @@ export const shop: typeof english = {
   },
   logo: {
     label: 'Logotipo de la tienda',
+    hint: 'Una imagen PNG o JPEG. Se reduce para que quepa y se imprime en las facturas.',
     choose: 'Elegir un logotipo',
     change: 'Cambiar logotipo',
     remove: 'Quitar logotipo',
