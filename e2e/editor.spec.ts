@@ -1,4 +1,10 @@
-import { addCustomer, addItem, stockOf } from '../backend/testing/records';
+import {
+  addCustomer,
+  addDoctor,
+  addItem,
+  addPrescription,
+  stockOf,
+} from '../backend/testing/records';
 import { orderEditor, savedOrderId } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';

@@ -107,7 +107,7 @@ test('on a phone, Back returns from a row to its report, whose axis is whole', a
   await expect(page).toHaveURL(/\/reports/);
 
   await page.goto(`/app${reportAt('sales')}`);
-  const tick = shown(page, '€200');
+  const tick = page.getByText('€200', { exact: true });
   expect(await tick.evaluate((label) => label.scrollWidth - label.clientWidth)).toBe(0);
   await page.getByRole('row').nth(1).click();
   await button(page, 'This day’s payments and refunds').click();
