@@ -109,7 +109,7 @@ test('on a phone, Back returns from a row to its report, whose axis is whole', a
   await page.goto(`/app${reportAt('sales')}`);
   const tick = page.getByText('€200', { exact: true });
   expect(await tick.evaluate((label) => label.scrollWidth - label.clientWidth)).toBe(0);
-  await page.getByRole('row').nth(1).click();
+  await page.getByRole('row').first().click();
   await button(page, 'This day’s payments and refunds').click();
   await expect(page.getByTestId('takings-net')).toHaveText('Takings€50.00');
 });

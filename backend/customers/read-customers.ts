@@ -3,7 +3,7 @@ import type { Page } from '@optical-shop/domain/fields';
 import { sql } from 'kysely';
 import { fetchPage, type Ordering } from '../db/paging';
 import { ofShop } from '../db/scoping';
-import { isAmong } from '../db/searching';
+import { isAmong, packIds } from '../db/searching';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
@@ -22,7 +22,7 @@ export async function listCustomers(
   if (few?.length === 0) return { items: [], next_cursor: null };
   const everyone = db.selectFrom('customers').select(['sort_key', 'id']);
   let matching = few
-    ? everyone.where(isAmong('id', few))
+    ? everyone.where(isAmong('id', packIds(few)))
     : everyone.where('shop_id', '=', shop.id).where(customerMatches(q, shop.country));
   if (!query.inactive) matching = matching.where('active', '=', 1);
   if (query.eye_test_due) matching = matching.where('eye_test_due', '<=', today);

@@ -12,13 +12,16 @@ export function holdsWords(column: string, words: readonly string[]): Expression
   return sql<SqlBool>`(${sql.join(tests, sql` and `)})`;
 }
 
-/**
- * `in` for a long list. As one value, it leaves the statement the same for lists of any length.
- * They go as the keys of an object, the one JSON shape that both engines unpack alike.
- */
-export function isAmong(column: string, ids: readonly string[]): Expression<SqlBool> {
-  const keys = `{${ids.map((id) => `${JSON.stringify(id)}:0`).join()}}`;
-  return sql<SqlBool>`${sql.ref(column)} in (select key from json_each(${keys}))`;
+/** Ids as the keys of an object, the one JSON shape that both engines unpack alike. */
+export type PackedIds = `{${string}}`;
+
+export function packIds(ids: readonly string[]): PackedIds {
+  return `{${ids.map((id) => `${JSON.stringify(id)}:0`).join()}}`;
+}
+
+/** `in` with the list as one value, which leaves the statement the same for lists of any length. */
+export function isAmong(column: string, ids: PackedIds): Expression<SqlBool> {
+  return sql<SqlBool>`${sql.ref(column)} in (select key from json_each(${ids}))`;
 }
 
 /** Folding can lengthen text many times over, and PostgreSQL limits the size of an index entry. */

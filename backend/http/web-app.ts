@@ -1,6 +1,6 @@
-import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import { notFound } from './refusal';
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
@@ -9,7 +9,8 @@ const FILE_PATH = /^\/app\/(_expo\/|assets\/|[^?]*\.\w+(\?|$))/;
 /** Adds the security headers, and the exported web app in `folder` under /app/. */
 export async function serveWebApp(server: FastifyInstance, folder: string): Promise<void> {
   const crashReports = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  await server.register(helmet, {
+  // Made once: Fastify's plugin would work the policy out again for each request.
+  const secure = helmet({
     contentSecurityPolicy: {
       // Helmet's defaults include upgrade-insecure-requests, which breaks plain HTTP in a shop.
       useDefaults: false,
@@ -30,6 +31,9 @@ export async function serveWebApp(server: FastifyInstance, folder: string): Prom
     originAgentCluster: false,
     strictTransportSecurity: { includeSubDomains: false },
   });
+  server.addHook('onRequest', (request, reply, done) =>
+    secure(request.raw, reply.raw, (error) => done(error as Error | undefined)),
+  );
 
   for (const path of ['/', '/app']) {
     server.get(path, (_, reply) => reply.redirect('/app/'));

@@ -8,8 +8,9 @@ import {
   type Totals,
 } from '@optical-shop/domain/totals';
 import { newId } from '../db/columns';
-import { insertRow } from '../db/precompiled';
+import { insertRow, precompiled } from '../db/precompiled';
 import { ofShop } from '../db/scoping';
+import { isAmong, packIds, type PackedIds } from '../db/searching';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { moveStock, unitsByItem, type Units } from '../inventory/move-stock';
@@ -77,19 +78,22 @@ export async function writeLines(
 
 type ItemOnLine = Pick<ItemRow, 'id' | 'sku' | 'name' | 'category' | 'cost' | 'active'>;
 
+const itemsAmong = precompiled((db, sought: { ids: PackedIds; shop_id: string }) =>
+  db
+    .selectFrom('inventory_items')
+    .select(['id', 'sku', 'name', 'category', 'cost', 'active'])
+    .where(isAmong('id', sought.ids))
+    .where(ofShop(sought.shop_id)),
+);
+
 async function itemsOn(
   { db, shop }: Scope,
   requests: readonly LineRequest[],
 ): Promise<Map<string, ItemOnLine>> {
   const ids = requests.flatMap(({ item_id }) => item_id ?? []);
   if (ids.length === 0) return new Map();
-  const items = await db
-    .selectFrom('inventory_items')
-    .select(['id', 'sku', 'name', 'category', 'cost', 'active'])
-    .where('id', 'in', ids)
-    .where(ofShop(shop.id))
-    .execute();
-  return new Map(items.map((item) => [item.id, item]));
+  const { rows } = await itemsAmong(db, { ids: packIds(ids), shop_id: shop.id });
+  return new Map(rows.map((item) => [item.id, item]));
 }
 
 async function moveStockByDifference(

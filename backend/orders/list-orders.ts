@@ -6,7 +6,7 @@ import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kyse
 import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
 import { fetchPage, type Ordering } from '../db/paging';
 import { ofShop } from '../db/scoping';
-import { isAmong } from '../db/searching';
+import { isAmong, packIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { ordersNumbered } from './numbers';
@@ -70,7 +70,7 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   if (few?.length === 0) return byNumber;
   if (few) {
     return (orders) =>
-      orders.or([isAmong('customer_id', few), ...(numbers.length > 0 ? [byNumber(orders)] : [])]);
+      orders.or([isAmong('customer_id', packIds(few)), ...(numbers.length > 0 ? [byNumber(orders)] : [])]);
   }
   const itsCustomer = db
     .selectFrom('customers')
