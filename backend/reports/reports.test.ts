@@ -72,6 +72,18 @@ test('margin is at the cost of the day of sale, after discount and returns', asy
   });
 });
 
+test('a best seller that came back gives its place in the top 100 to the next', async () => {
+  const owner = await backend.openShop();
+  const lines = [lineOf(await addItem(owner, { name: 'Came back' }), 2)];
+  const names = Array.from({ length: 101 }, (_, index) => `Kept ${100 + index}`);
+  for (const name of names) lines.push(lineOf(await addItem(owner, { name })));
+  const order = await addOrder(owner, { lines, deliver_now: true });
+  await giveBack(owner, order, 2, true);
+  const { rows, totals } = await read(owner, 'inventory', order.day);
+  expect(rows.map(({ name }) => name)).toEqual(names.slice(0, 100));
+  expect(totals.units_sold).toBe(101);
+});
+
 test('the low-stock and unsold lists page through everything', async () => {
   const owner = await backend.openShop();
   for (const name of ['C', 'A', 'B']) await addItem(owner, { name, quantity: 1 });
