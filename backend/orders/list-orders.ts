@@ -70,7 +70,10 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   if (few?.length === 0) return byNumber;
   if (few) {
     return (orders) =>
-      orders.or([isAmong('customer_id', packIds(few)), ...(numbers.length > 0 ? [byNumber(orders)] : [])]);
+      orders.or([
+        isAmong('customer_id', packIds(few)),
+        ...(numbers.length > 0 ? [byNumber(orders)] : []),
+      ]);
   }
   const itsCustomer = db
     .selectFrom('customers')
