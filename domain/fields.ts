@@ -2,12 +2,16 @@ import { z } from 'zod';
 import { because } from './messages';
 import { MAX_AMOUNT } from './money';
 
-/** Text that may be empty. PostgreSQL cannot store NUL, so every text field starts from this. */
+/** With the `u` flag, a whole pair of surrogates is one character, and does not match. */
+const HALF_CHARACTER = /[\ud800-\udfff]/u;
+
+/** Text that may be empty. Every text field starts from this, to keep out what PostgreSQL refuses. */
 export function anyText(longest: number): z.ZodString {
   return z
     .string()
     .max(longest)
-    .refine((value) => !value.includes('\0'), because('holds_nul'));
+    .refine((value) => !value.includes('\0'), because('holds_nul'))
+    .refine((value) => !HALF_CHARACTER.test(value), because('holds_half_character'));
 }
 
 /** Required text, trimmed. */

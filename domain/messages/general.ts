@@ -32,6 +32,10 @@ export const generalMessages = {
   one_of: { en: 'Choose one of: {choices}', es: 'Elige una opción: {choices}' },
   in_steps: { en: 'Use steps of {step}', es: 'Usa pasos de {step}' },
   holds_nul: { en: 'The text holds a NUL character', es: 'El texto contiene un carácter NUL' },
+  holds_half_character: {
+    en: 'The text holds a character that was cut in half',
+    es: 'El texto contiene un carácter cortado por la mitad',
+  },
   not_an_amount: { en: 'Enter an amount, such as 58.90', es: 'Escribe un importe, como 58,90' },
   negative_amount: { en: 'Cannot be negative', es: 'No puede ser negativo' },
   amount_too_large: { en: 'This amount is too large', es: 'Este importe es demasiado grande' },
