@@ -11,13 +11,32 @@ const intoBackend = { regex: '(^|/)backend/', message: 'The app reaches the serv
 const intoFrontend = { regex: '(^|/)frontend/', message: 'Shared code belongs in domain/.' };
 const intoNode = { regex: '^node:', message: 'domain/ does no I/O: the app runs it too.' };
 
+/** The server's floors, from the top. The areas, such as orders/, stand between the two lists. */
+const aboveAreas = ['cli', 'server', 'backups', 'sample', 'installation'];
+const belowAreas = ['http', 'mail', 'db'];
+
+function intoFloors(regex) {
+  const floors = [...aboveAreas, 'the areas', ...belowAreas].join(' → ');
+  return { regex, message: `Imports run one way: ${floors}.` };
+}
+const intoAnyOf = (folders) => intoFloors(`^(\\.\\./)+(${folders.join('|')})/`);
+const intoAllBut = (folders) => intoFloors(`^(\\.\\./)+(?!(${folders.join('|')})/)\\w+/`);
+
 function forbidImports(files, ...patterns) {
   return { files, ignores: tests, rules: { 'no-restricted-imports': ['error', { patterns }] } };
 }
 
 const importDirection = [
   forbidImports(['domain/**'], intoBackend, intoFrontend, intoNode),
-  forbidImports(['backend/**'], intoFrontend),
+  forbidImports(['backend/**'], intoFrontend, intoAnyOf(aboveAreas)),
+  ...aboveAreas.map((floor, index) =>
+    forbidImports([`backend/${floor}/**`], intoFrontend, intoAnyOf(aboveAreas.slice(0, index))),
+  ),
+  ...belowAreas.map((floor, index) =>
+    forbidImports([`backend/${floor}/**`], intoFrontend, intoAllBut(belowAreas.slice(index))),
+  ),
+  // The list of tables names each area's row types, and none of its code.
+  forbidImports(['backend/db/tables.ts'], { ...intoAllBut([]), allowTypeImports: true }),
   forbidImports(['frontend/**'], intoBackend),
   ...layers.slice(1).map((layer, index) =>
     forbidImports([`frontend/${layer}/**`], intoBackend, {

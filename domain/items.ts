@@ -42,7 +42,7 @@ export function isLowStock(item: Pick<Item, 'quantity' | 'reorder_level'>): bool
 }
 
 export const MAX_STOCK = 1_000_000;
-export const MAX_DELIVERY_LINES = 500;
+export const MAX_RECEIVED_LINES = 500;
 export const LONGEST_CODE = 200;
 
 const units = z.int().min(0).max(MAX_STOCK);
@@ -121,14 +121,14 @@ export const adjustmentSchema = z.object({
 });
 export type Adjustment = z.output<typeof adjustmentSchema>;
 
-export const deliverySchema = z.object({
+export const receivedGoodsSchema = z.object({
   lines: z
     .array(z.object({ item_id: id, qty: units.min(1) }))
     .min(1)
-    .max(MAX_DELIVERY_LINES),
+    .max(MAX_RECEIVED_LINES),
   note: optional(text(500)),
 });
-export type Delivery = z.output<typeof deliverySchema>;
+export type ReceivedGoods = z.output<typeof receivedGoodsSchema>;
 
-export const deliveryReceiptSchema = z.object({ items: z.array(itemSchema) });
-export type DeliveryReceipt = z.output<typeof deliveryReceiptSchema>;
+export const receivedTotalsSchema = z.object({ items: z.array(itemSchema) });
+export type ReceivedTotals = z.output<typeof receivedTotalsSchema>;

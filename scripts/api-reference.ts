@@ -2,7 +2,7 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import { z } from 'zod';
 import type { Route } from '../backend/http/route';
-import { ROUTE_TABLE } from '../backend/http/route-table';
+import { ROUTE_TABLE } from '../backend/server/route-table';
 
 type Shape = z.core.JSONSchema.JSONSchema;
 

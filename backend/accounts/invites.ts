@@ -1,6 +1,6 @@
 import type { Invite, NewInvite } from '@optical-shop/domain/accounts';
 import type { Page, PageQuery } from '@optical-shop/domain/fields';
-import { fetchPage } from '../db/paging';
+import { fetchPage } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { newLink, sendLetter, type Sender } from './links';
@@ -39,7 +39,7 @@ export async function mailInvite(
     await sendLetter(sender, 'invite', { to: invite.email, token, shop: shop.name });
   } catch (error) {
     const key = String(sender.request.headers['idempotency-key']);
-    await sender.services.database.write(async (db) => {
+    await sender.dependencies.database.write(async (db) => {
       await db.deleteFrom('mailed_links').where('id', '=', invite.id).execute();
       await db
         .deleteFrom('idempotency_keys')

@@ -56,7 +56,7 @@ export const linkRoutes: Route[] = [
       await countMailRequest(call);
       const { email } = call.body;
       // A letter goes either way, so that neither a delay nor a failure tells who has an account.
-      return (await userAt(call.services.database.db, email))
+      return (await userAt(call.dependencies.database.db, email))
         ? mailLink(call, newLink('reset', email))
         : sendLetter(call, 'no_account', { to: email });
     },
@@ -69,7 +69,7 @@ export const linkRoutes: Route[] = [
     status: 200,
     body: linkTokenSchema,
     answer: linkPreviewSchema,
-    run: ({ services, body }) => previewLink(services.database.db, body.token),
+    run: ({ dependencies, body }) => previewLink(dependencies.database.db, body.token),
   }),
   openRoute({
     method: 'POST',
@@ -79,7 +79,7 @@ export const linkRoutes: Route[] = [
     status: 200,
     body: redeemSchema,
     answer: signInSchema,
-    run: async ({ services, body, reply }) =>
-      handOver(reply, await redeemLink(services.database, body)),
+    run: async ({ dependencies, body, reply }) =>
+      handOver(reply, await redeemLink(dependencies.database, body)),
   }),
 ];

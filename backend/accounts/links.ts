@@ -3,7 +3,7 @@ import type { Language } from '@optical-shop/domain/messages';
 import type { FastifyRequest } from 'fastify';
 import { newId } from '../db/columns';
 import { Refusal } from '../http/refusal';
-import type { Services } from '../http/route';
+import type { Dependencies } from '../http/route';
 import { writeLetter, type LetterKind } from '../mail/letters';
 import { DAY_MS, hashOfSecret, instantIn, MINUTE_MS, newSecret } from './secrets';
 import type { LinkRow } from './tables';
@@ -40,14 +40,14 @@ export function newLink(
 }
 
 export interface Sender {
-  services: Services;
+  dependencies: Dependencies;
   request: FastifyRequest;
   language: Language;
 }
 
 /** Waits for the mail server, so never call it inside a transaction. */
 export async function sendLetter(
-  { services: { mailer, publicUrl }, request, language }: Sender,
+  { dependencies: { mailer, publicUrl }, request, language }: Sender,
   kind: LetterKind,
   { to, token, shop }: { to: string; token?: string; shop?: string },
 ): Promise<Mailed> {
@@ -69,6 +69,6 @@ export async function mailLink(
   { token, row }: ReturnType<typeof newLink>,
   kind: LetterKind = row.purpose,
 ): Promise<Mailed> {
-  await sender.services.database.db.insertInto('mailed_links').values(row).execute();
+  await sender.dependencies.database.db.insertInto('mailed_links').values(row).execute();
   return sendLetter(sender, kind, { to: row.email, token });
 }

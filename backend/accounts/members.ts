@@ -2,7 +2,7 @@ import type { Member, MemberChange } from '@optical-shop/domain/accounts';
 import type { Page, PageQuery } from '@optical-shop/domain/fields';
 import type { SelectQueryBuilder } from 'kysely';
 import { bit, type Bit } from '../db/columns';
-import { fetchPage, mapPage } from '../db/paging';
+import { fetchPage, mapPage } from '../http/paging';
 import type { Tables } from '../db/tables';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';

@@ -21,7 +21,7 @@ export const passwordRoutes: Route[] = [
     body: credentialsSchema,
     answer: signInSchema,
     async run(call) {
-      const { database } = call.services;
+      const { database } = call.dependencies;
       const user = await userAt(database.db, call.body.email);
       const right = await tryPassword(call, call.body.password, user?.password_hash);
       if (!user || !right) throw new Refusal(401, 'bad_credentials');
@@ -44,7 +44,7 @@ export const passwordRoutes: Route[] = [
     status: 204,
     body: passwordChangeSchema,
     async run(call) {
-      const { database } = call.services;
+      const { database } = call.dependencies;
       const { user_id, email, sign_in_id } = callerOf(call.request);
       const { current_password, password } = call.body;
       const stored = (await userAt(database.db, email))?.password_hash;

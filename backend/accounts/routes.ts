@@ -23,9 +23,9 @@ export const accountRoutes: Route[] = [
     status: 200,
     body: refreshSchema,
     answer: signInSchema,
-    async run({ services, body, request, reply }) {
+    async run({ dependencies, body, request, reply }) {
       const token = body?.refresh_token ?? refreshCookieOf(request);
-      const grant = token && (await services.database.write((db) => renewSignIn(db, token)));
+      const grant = token && (await dependencies.database.write((db) => renewSignIn(db, token)));
       if (!grant) throw new Refusal(401, 'not_signed_in');
       return handOver(reply, grant);
     },
@@ -37,9 +37,9 @@ export const accountRoutes: Route[] = [
     access: 'public',
     status: 204,
     body: refreshSchema,
-    async run({ services, body, request, reply }) {
+    async run({ dependencies, body, request, reply }) {
       const token = body?.refresh_token ?? refreshCookieOf(request);
-      if (token) await endSignIn(services.database.db, token);
+      if (token) await endSignIn(dependencies.database.db, token);
       dropRefreshCookie(reply);
     },
   }),
@@ -49,9 +49,9 @@ export const accountRoutes: Route[] = [
     summary: 'The account, with its role and shop once it has them',
     access: 'account',
     answer: meSchema,
-    async run({ services, request }) {
+    async run({ dependencies, request }) {
       const { user_id, email, membership } = callerOf(request);
-      const has_password = Boolean((await userAt(services.database.db, email))?.password_hash);
+      const has_password = Boolean((await userAt(dependencies.database.db, email))?.password_hash);
       return { user_id, email, has_password, role: null, shop: null, ...membership };
     },
   }),

@@ -11,7 +11,7 @@ export async function signUp(
   sender: Sender,
   { email, password }: Credentials,
 ): Promise<Grant | Mailed> {
-  const { database, trustsFirstAccount } = sender.services;
+  const { database, trustsFirstAccount } = sender.dependencies;
   const password_hash = await hashPassword(password);
   const user = { id: newId(), email, password_hash, created_at: instantIn(0) };
 

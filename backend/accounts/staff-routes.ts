@@ -24,7 +24,7 @@ export const staffRoutes: Route[] = [
     async run(scope, call) {
       const recorded = await recordInvite(scope, call.body);
       call.afterCommit(() => mailInvite(call, scope, recorded));
-      return { ...recorded.invite, delivery: call.services.mailer.delivery };
+      return { ...recorded.invite, delivery: call.dependencies.mailer.delivery };
     },
   }),
   shopRoute({

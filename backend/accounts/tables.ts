@@ -51,15 +51,3 @@ export interface AccountTables {
   /** `app_info` is JSON. */
   support_tickets: Omit<Ticket, 'app_info' | 'email'> & { app_info: string };
 }
-
-/** Each after the tables it points at. */
-export const ACCOUNT_TABLES = [
-  'shops',
-  'shop_logos',
-  'users',
-  'members',
-  'sign_ins',
-  'refresh_tokens',
-  'mailed_links',
-  'support_tickets',
-] as const;

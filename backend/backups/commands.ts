@@ -1,8 +1,8 @@
 import { existsSync, renameSync, rmSync } from 'node:fs';
 import { join, resolve } from 'node:path';
-import { claimDataFolder, databaseFile, existingDatabaseFile } from '../cli/data-folder';
-import { OperatorError } from '../cli/operator-error';
-import type { Settings } from '../cli/settings';
+import { claimDataFolder, databaseFile, existingDatabaseFile } from '../installation/data-folder';
+import { OperatorError } from '../installation/operator-error';
+import type { Settings } from '../installation/settings';
 import { checkBackup, copyDatabase, datedName } from './copies';
 
 function refusePostgres({ databaseUrl }: Settings, tool: string): void {

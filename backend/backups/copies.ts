@@ -1,7 +1,7 @@
 import { mkdirSync, renameSync, rmSync } from 'node:fs';
 import { dirname } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import { OperatorError } from '../cli/operator-error';
+import { OperatorError } from '../installation/operator-error';
 import { MIGRATION_NAMES } from '../db/migrate';
 
 /** Such as `daily-2030-01-15T09-30-00.000Z.sqlite`: names sort by age, and suit any file system. */

@@ -3,7 +3,7 @@ import { readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { promisify } from 'node:util';
-import type { Settings } from '../cli/settings';
+import type { Settings } from '../installation/settings';
 import { datedName } from './copies';
 
 const HOUR_MS = 3_600_000;

@@ -2,10 +2,10 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import envPaths from 'env-paths';
 import { description, version } from '../../package.json';
-import { existingDatabaseFile } from './data-folder';
-import { OperatorError } from './operator-error';
+import { existingDatabaseFile } from '../installation/data-folder';
+import { OperatorError } from '../installation/operator-error';
 import type { Listening } from './serve';
-import { postgresUrl, readSettings } from './settings';
+import { postgresUrl, readSettings } from '../installation/settings';
 import { withStorage } from './storage';
 import type { TicketRequest } from './tickets';
 
@@ -81,7 +81,7 @@ command('restore <file>', 'check a backup and put it in place of the database').
 
 command('move-to-postgres <url>', 'copy everything into an empty PostgreSQL database').action(
   async (url: string, { data }: Data) => {
-    const { moveToPostgres } = await import('../backups/move-to-postgres');
+    const { moveToPostgres } = await import('./move-to-postgres');
     console.log(await moveToPostgres(readSettings(data), postgresUrl('The URL', url)));
   },
 );

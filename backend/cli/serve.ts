@@ -4,14 +4,14 @@ import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
 import { describeBackups, startDailyBackups } from '../backups/daily';
-import { buildServer } from '../http/server';
-import { serveWebApp } from '../http/web-app';
+import { buildServer } from '../server/build-server';
+import { serveWebApp } from '../server/web-app';
 import { createMailer } from '../mail/mailer';
 import { serveHelp } from '../support/help';
 import { isLoopback, originsOf } from './addresses';
-import { databaseFile } from './data-folder';
-import { OperatorError } from './operator-error';
-import type { Settings } from './settings';
+import { databaseFile } from '../installation/data-folder';
+import { OperatorError } from '../installation/operator-error';
+import type { Settings } from '../installation/settings';
 import { openStorage } from './storage';
 
 export interface Listening {

@@ -3,14 +3,15 @@ import { join } from 'node:path';
 import { sql } from 'kysely';
 import { copyDatabase, datedName, refuseNewerRelease } from '../backups/copies';
 import { dailyBackups } from '../backups/daily';
-import { openDatabase, type Database } from '../db/database';
+import type { Database } from '../db/database';
+import { openDatabase } from '../db/open';
 import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
-import { claimDataFolder, databaseFile } from './data-folder';
-import { OperatorError } from './operator-error';
-import type { Settings } from './settings';
+import { claimDataFolder, databaseFile } from '../installation/data-folder';
+import { OperatorError } from '../installation/operator-error';
+import type { Settings } from '../installation/settings';
 
 /** Opens the database, and answers which migrations it still lacks. */
-export async function reach(
+export async function connect(
   settings: Settings,
 ): Promise<{ database: Database; pending: string[] }> {
   const { databaseUrl: url } = settings;
@@ -48,7 +49,7 @@ export async function openStorage(
   const file = databaseFile(settings);
   const hadData = !settings.databaseUrl && statSync(file, { throwIfNoEntry: false })?.size;
   if (!settings.databaseUrl && !hadData) refuseLostDatabase(settings);
-  const { database, pending } = await reach(settings);
+  const { database, pending } = await connect(settings);
 
   if (pending.length < MIGRATION_NAMES.length) {
     const applied = sql<{ name: string }>`select name from kysely_migration`;

@@ -1,7 +1,7 @@
 import { text } from '@optical-shop/domain/fields';
 import type { Ticket } from '@optical-shop/domain/support';
 import type { Database, Db } from '../db/database';
-import { OperatorError } from './operator-error';
+import { OperatorError } from '../installation/operator-error';
 
 export interface TicketRequest {
   /** With no id, tickets are listed. */

@@ -1,6 +1,6 @@
 import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { keyedColumns, type Reach } from './rows';
+import { keyedColumns, type PhoneSource } from './rows';
 import type { CustomerRow } from './tables';
 
 /** Rivals wait until this transaction ends. `field` names an id that came in the body. */
@@ -20,14 +20,14 @@ export async function lockCustomer(
 }
 
 /** Naming a family member as the contact means the one who holds their phone. */
-export async function reachThrough(
+export async function phoneThrough(
   scope: Scope,
   contactId: string,
   selfId?: string,
-): Promise<Reach> {
+): Promise<PhoneSource> {
   const named = await lockCustomer(scope, contactId, 'contact_id');
   if (named.id === selfId) throw invalidField('contact_id', { key: 'own_contact' });
-  if (named.contact_id !== null) return reachThrough(scope, named.contact_id, selfId);
+  if (named.contact_id !== null) return phoneThrough(scope, named.contact_id, selfId);
   return { phone: named.phone ?? '', contact_id: named.id };
 }
 

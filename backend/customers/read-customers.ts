@@ -1,8 +1,8 @@
 import type { Customer, CustomerListQuery, CustomerProfile } from '@optical-shop/domain/customers';
 import type { Page } from '@optical-shop/domain/fields';
 import { sql } from 'kysely';
-import { fetchPage, type Ordering } from '../db/paging';
-import { ofShop } from '../db/scoping';
+import { fetchPage, type Ordering } from '../http/paging';
+import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds } from '../db/searching';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -52,7 +52,7 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
     .selectAll('customers')
     .select(['contacts.phone as contact_phone', 'contacts.phone_key as contact_key'])
     .where('customers.id', 'in', ids)
-    .where(ofShop(shop.id, 'customers.shop_id'))
+    .where(unindexedShopCheck(shop.id, 'customers.shop_id'))
     .orderBy('customers.sort_key')
     .orderBy('customers.id')
     .execute();
@@ -68,7 +68,7 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
       fn.sum<number>('balance').as('balance_due'),
     ])
     .where('customer_id', 'in', ids)
-    .where(ofShop(shop.id))
+    .where(unindexedShopCheck(shop.id))
     .groupBy('customer_id')
     .execute();
 

@@ -32,8 +32,8 @@ async function rekeyCustomers({ db, shop }: Scope, country: string): Promise<voi
   const phones = new Map(customers.map(({ id, phone }) => [id, phone]));
   const holders = new Map<string, string>();
   for (const { id, name, contact_id } of customers) {
-    const reach = { phone: phones.get(contact_id ?? id) ?? '', contact_id };
-    const { phone_key, search_key } = keyedColumns(name, reach, country);
+    const phoneSource = { phone: phones.get(contact_id ?? id) ?? '', contact_id };
+    const { phone_key, search_key } = keyedColumns(name, phoneSource, country);
     if (phone_key !== null) {
       const other = holders.get(phone_key);
       if (other !== undefined) {

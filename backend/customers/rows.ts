@@ -4,7 +4,7 @@ import { phoneKeys } from './phones';
 import type { CustomerRow } from './tables';
 
 /** How a customer is reached: on a phone of their own, or on that of a contact. */
-export interface Reach {
+export interface PhoneSource {
   phone: string;
   contact_id: string | null;
 }
@@ -14,7 +14,7 @@ type Keyed = 'name' | 'sort_key' | 'search_key' | 'phone' | 'phone_key' | 'conta
 /** The columns that follow from a name and a phone. Nothing else sets them. */
 export function keyedColumns(
   name: string,
-  { phone, contact_id }: Reach,
+  { phone, contact_id }: PhoneSource,
   country: string,
 ): Pick<CustomerRow, Keyed> {
   const { key, spellings } = phoneKeys(phone, country);

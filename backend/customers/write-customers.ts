@@ -2,20 +2,20 @@ import type { CustomerChange, CustomerProfile, NewCustomer } from '@optical-shop
 import { bit, newId } from '../db/columns';
 import { invalidField, Refusal } from '../http/refusal';
 import { refuseFutureDay, type Scope } from '../http/scope';
-import { lockCustomer, passPhoneOn, reachThrough, refuseIfContact } from './family';
+import { lockCustomer, passPhoneOn, phoneThrough, refuseIfContact } from './family';
 import { phoneKeys } from './phones';
 import { readProfile } from './read-customers';
-import { customerRow, keyedColumns, type Reach } from './rows';
+import { customerRow, keyedColumns, type PhoneSource } from './rows';
 import type { CustomerRow } from './tables';
 
 export async function createCustomer(scope: Scope, fields: NewCustomer): Promise<CustomerProfile> {
   const { db, shop, now, today } = scope;
   refuseFutureDay(scope, 'birth_date', fields.birth_date);
-  const reach = fields.contact_id
-    ? await reachThrough(scope, fields.contact_id)
+  const phoneSource = fields.contact_id
+    ? await phoneThrough(scope, fields.contact_id)
     : { phone: fields.phone ?? '' };
   const entry = { id: newId(), shop_id: shop.id, created_at: now, new_on: today };
-  const row = customerRow(entry, { ...fields, ...reach }, shop.country);
+  const row = customerRow(entry, { ...fields, ...phoneSource }, shop.country);
   await db
     .insertInto('customers')
     .values(row)
@@ -33,37 +33,37 @@ export async function changeCustomer(
 ): Promise<CustomerProfile> {
   refuseFutureDay(scope, 'birth_date', change.birth_date);
   const before = await lockCustomer(scope, id);
-  const reach = await reachAfter(scope, before, change);
-  const keyed = keyedColumns(change.name ?? before.name, reach, scope.shop.country);
+  const phoneSource = await phoneAfter(scope, before, change);
+  const keyed = keyedColumns(change.name ?? before.name, phoneSource, scope.shop.country);
   await refuseTakenPhone(scope, { id, phone_key: keyed.phone_key });
   await scope.db
     .updateTable('customers')
     .set({ ...change, ...keyed, active: bit(active ?? before.active === 1), updated_at: scope.now })
     .where('id', '=', id)
     .execute();
-  if (keyed.phone !== before.phone) await passPhoneOn(scope, id, reach.phone);
+  if (keyed.phone !== before.phone) await passPhoneOn(scope, id, phoneSource.phone);
   return readProfile(scope, id);
 }
 
-async function reachAfter(
+async function phoneAfter(
   scope: Scope,
   before: CustomerRow,
   change: CustomerChange,
-): Promise<Reach> {
+): Promise<PhoneSource> {
   const { phone = before.phone } = change;
   const { contact_id = phone ? null : before.contact_id } = change;
   if (contact_id === null) {
     if (phone === null) throw invalidField('phone', { key: 'required' });
     return { phone, contact_id };
   }
-  const reach = await reachThrough(scope, contact_id, before.id);
+  const phoneSource = await phoneThrough(scope, contact_id, before.id);
   // A family member's record may come back as it was read, showing the contact's phone.
   const keyOf = (number: string): string => phoneKeys(number, scope.shop.country).key;
-  if (change.phone && keyOf(change.phone) !== keyOf(reach.phone)) {
+  if (change.phone && keyOf(change.phone) !== keyOf(phoneSource.phone)) {
     throw invalidField('phone', { key: 'phone_or_contact' });
   }
   await refuseIfContact(scope, before);
-  return reach;
+  return phoneSource;
 }
 
 async function refuseTakenPhone(

@@ -1,19 +1,8 @@
 import type { Kysely } from 'kysely';
-import { openPostgres } from './postgres';
-import { openSqlite } from './sqlite';
 import type { Tables } from './tables';
 
 export type Db = Kysely<Tables>;
 export type Engine = 'sqlite' | 'postgres';
-
-export type DatabaseLocation =
-  | {
-      engine: 'sqlite';
-      file: string;
-      /** The built `sqlite-reader` script. Without it, snapshots share the one connection. */
-      readerScript?: URL;
-    }
-  | { engine: 'postgres'; url: string };
 
 export interface Database {
   engine: Engine;
@@ -26,10 +15,4 @@ export interface Database {
   /** Tells the query planner that tables have grown. */
   refreshStatistics(): Promise<void>;
   close(): Promise<void>;
-}
-
-export async function openDatabase(location: DatabaseLocation): Promise<Database> {
-  return location.engine === 'sqlite'
-    ? openSqlite(location.file, location.readerScript)
-    : openPostgres(location.url);
 }

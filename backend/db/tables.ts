@@ -1,4 +1,4 @@
-import { ACCOUNT_TABLES, type AccountTables } from '../accounts/tables';
+import type { AccountTables } from '../accounts/tables';
 import type { CustomerRow } from '../customers/tables';
 import type { DoctorRow } from '../doctors/tables';
 import type { ItemRow, MovementRow } from '../inventory/tables';
@@ -29,7 +29,14 @@ export interface Tables extends AccountTables, OrderTables {
 
 /** Every table, each after those it points at. Customers and orders also point at their own. */
 export const TABLES = [
-  ...ACCOUNT_TABLES,
+  'shops',
+  'shop_logos',
+  'users',
+  'members',
+  'sign_ins',
+  'refresh_tokens',
+  'mailed_links',
+  'support_tickets',
   'server_secrets',
   'idempotency_keys',
   'customers',

@@ -9,7 +9,7 @@ import { sql, type SqlBool } from 'kysely';
 import { A_TO_Z } from '../customers/read-customers';
 import { personMatches } from '../customers/search';
 import { bit, newId } from '../db/columns';
-import { fetchPage, mapPage } from '../db/paging';
+import { fetchPage, mapPage } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { doctorKeys } from './rows';

@@ -2,7 +2,7 @@ import type { RefusalBody } from '@optical-shop/domain/fields';
 import { describeIssue, languageOf, type Language } from '@optical-shop/domain/messages';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
-import { refusalForFailure } from '../db/failures';
+import { refusalForFailure } from './database-failures';
 import { Refusal } from './refusal';
 
 const MOST_FIELDS = 50;

@@ -2,7 +2,7 @@ import { refusalSchema } from '@optical-shop/domain/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { FileAnswer } from './files';
 import { admit, type Caller } from './guard';
-import type { Route, Services } from './route';
+import type { Route, Dependencies } from './route';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -13,11 +13,15 @@ declare module 'fastify' {
 const USUAL_STATUS = { GET: 200, PUT: 200, PATCH: 200, POST: 201, DELETE: 204 };
 
 /** Puts a declared route on the server, behind the guard and its schemas. */
-export function mountRoute(server: FastifyInstance, services: Services, route: Route): void {
+export function mountRoute(
+  server: FastifyInstance,
+  dependencies: Dependencies,
+  route: Route,
+): void {
   const { method, url, access, params, query, body, answer } = route;
   const status = route.status ?? USUAL_STATUS[method];
   const guard = async (request: FastifyRequest): Promise<void> => {
-    request.caller = await admit(services.database.db, request, access);
+    request.caller = await admit(dependencies.database.db, request, access);
   };
   server.route({
     ...route.options,
@@ -36,7 +40,7 @@ export function mountRoute(server: FastifyInstance, services: Services, route: R
     onRequest: access === 'public' ? [] : [guard],
     async handler(request, reply) {
       void reply.code(status).header('cache-control', 'no-store');
-      const outcome = await route.handle(services, request, reply);
+      const outcome = await route.handle(dependencies, request, reply);
       if (!(outcome instanceof FileAnswer)) return reply.send(outcome ?? undefined);
       if (outcome.name)
         void reply.header('content-disposition', `attachment; filename="${outcome.name}"`);

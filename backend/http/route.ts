@@ -10,7 +10,7 @@ import { onlyOnce } from './idempotency';
 import { Refusal } from './refusal';
 import type { Scope } from './scope';
 
-export interface Services {
+export interface Dependencies {
   database: Database;
   mailer: Mailer;
   /** The configured address that mailed links are built from. */
@@ -37,7 +37,7 @@ interface Call<Params, Query, Body> {
   params: Params;
   query: Query;
   body: Body;
-  services: Services;
+  dependencies: Dependencies;
   request: FastifyRequest;
   reply: FastifyReply;
   language: Language;
@@ -47,17 +47,21 @@ type Outcome<Answer> = Promise<NoInfer<Answer> | FileAnswer>;
 
 export interface Route extends Declaration<unknown, unknown, unknown, unknown> {
   access: Access;
-  handle(services: Services, request: FastifyRequest, reply: FastifyReply): Promise<unknown>;
+  handle(
+    dependencies: Dependencies,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<unknown>;
 }
 
 function callOf<Params, Query, Body>(
-  services: Services,
+  dependencies: Dependencies,
   request: FastifyRequest,
   reply: FastifyReply,
 ): Call<Params, Query, Body> {
   const { params, query, body } = request as unknown as Call<Params, Query, Body>;
   const language = languageOf(request.headers['accept-language']);
-  return { params, query, body, services, request, reply, language };
+  return { params, query, body, dependencies, request, reply, language };
 }
 
 /** The guard has run for every route that is not public. */
@@ -94,18 +98,18 @@ export function shopRoute<Params, Query, Body, Answer = void, Prepared = undefin
     ShopWork<Call<Params, Query, Body>, Prepared, Answer>,
 ): Route {
   async function handle(
-    services: Services,
+    dependencies: Dependencies,
     request: FastifyRequest,
     reply: FastifyReply,
   ): Promise<unknown> {
-    const call = callOf<Params, Query, Body>(services, request, reply);
+    const call = callOf<Params, Query, Body>(dependencies, request, reply);
     const whose = whoseRequest(callerOf(request), call.language);
     const prepared = (await route.prepare?.(whose, call)) as Prepared;
     const tasks: (() => Promise<void>)[] = [];
     const run = (db: Db): Promise<unknown> =>
       route.run({ db, ...whose }, { prepared, afterCommit: (task) => tasks.push(task), ...call });
 
-    const { database } = services;
+    const { database } = dependencies;
     if (route.method === 'GET') return route.snapshot ? database.snapshot(run) : run(database.db);
     const answer = await database.write((db) => onlyOnce({ db, ...whose }, request, () => run(db)));
     for (const task of tasks) await task();

@@ -200,7 +200,7 @@ test.each(['EUR', 'KWD', 'JPY'])(
       l_pd: 32,
       r_prism: 2,
       r_base: 'in',
-      notes: 'Desk',
+      notes: 'OpenedDrafts',
     });
     await addItem(owner, {
       sku: '007',

@@ -1,6 +1,4 @@
 import {
-  EXPORT_NAMES,
-  IMPORT_KINDS,
   importQuery,
   importResultSchema,
   MAX_IMPORT_BYTES,
@@ -8,7 +6,6 @@ import {
 } from '@optical-shop/domain/imports';
 import { shopRoute, type Route } from '../http/route';
 import { customerImporter } from './customers';
-import { exportTable, importTemplate } from './exports';
 import type { Importer } from './importer';
 import { itemImporter } from './items';
 import { readFile, takeIn } from './run-import';
@@ -29,7 +26,7 @@ function importRoute<Entry extends object>(kind: ImportKind, importer: Importer<
         throw unreadable(body === undefined ? 'empty_file' : 'unreadable_file');
       return readFile(scope, kind, importer, body, query);
     },
-    run(scope, { prepared, query, services: { database }, afterCommit }) {
+    run(scope, { prepared, query, dependencies: { database }, afterCommit }) {
       const isDry = query.dry_run === true;
       if (!isDry && database.engine === 'sqlite') afterCommit(() => database.refreshStatistics());
       return takeIn(scope, importer, prepared, { engine: database.engine, isDry });
@@ -40,23 +37,4 @@ function importRoute<Entry extends object>(kind: ImportKind, importer: Importer<
 export const importRoutes: Route[] = [
   importRoute('customers', customerImporter),
   importRoute('items', itemImporter),
-  ...IMPORT_KINDS.map((kind) =>
-    shopRoute({
-      method: 'GET',
-      url: `/imports/${kind}/template.csv`,
-      summary: `Download a file to fill with ${kind}`,
-      access: 'owner',
-      run: (scope) => Promise.resolve(importTemplate(scope, kind)),
-    }),
-  ),
-  ...EXPORT_NAMES.map((name) =>
-    shopRoute({
-      method: 'GET',
-      url: `/exports/${name}`,
-      summary: `Download all ${name} as CSV`,
-      access: 'owner',
-      snapshot: true,
-      run: (scope) => exportTable(scope, name),
-    }),
-  ),
 ];

@@ -1,12 +1,12 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type {
   Adjustment,
-  Delivery,
-  DeliveryReceipt,
+  ReceivedGoods,
+  ReceivedTotals,
   Movement,
   MovementListQuery,
 } from '@optical-shop/domain/items';
-import { fetchPage, mapPage, type Ordering } from '../db/paging';
+import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { moveStock, unitsByItem } from './move-stock';
@@ -67,10 +67,10 @@ export async function adjustStock(scope: Scope, adjustment: Adjustment): Promise
   return { ...movement, order_no: null, created_by_email, quantity_after: item.quantity };
 }
 
-export async function receiveDelivery(
+export async function receiveGoods(
   scope: Scope,
-  { lines, note }: Delivery,
-): Promise<DeliveryReceipt> {
+  { lines, note }: ReceivedGoods,
+): Promise<ReceivedTotals> {
   const units = unitsByItem(lines);
   await moveStock(
     scope,

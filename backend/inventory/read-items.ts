@@ -3,8 +3,8 @@ import type { Page } from '@optical-shop/domain/fields';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { Item, ItemDetail, ItemListQuery } from '@optical-shop/domain/items';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage, mapPage, type Ordering } from '../db/paging';
-import { ofShop } from '../db/scoping';
+import { fetchPage, mapPage, type Ordering } from '../http/paging';
+import { unindexedShopCheck } from '../db/scoping';
 import { holdsWords } from '../db/searching';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
@@ -71,7 +71,7 @@ export async function itemsWithIds(
     .selectFrom('inventory_items')
     .selectAll()
     .where('id', 'in', ids)
-    .where(ofShop(shop.id))
+    .where(unindexedShopCheck(shop.id))
     .execute();
 }
 

@@ -3,8 +3,8 @@ import {
   adjustmentSchema,
   codeMatchSchema,
   codeQuery,
-  deliveryReceiptSchema,
-  deliverySchema,
+  receivedTotalsSchema,
+  receivedGoodsSchema,
   itemChangesSchema,
   itemDetailSchema,
   itemListQuery,
@@ -15,7 +15,7 @@ import {
 } from '@optical-shop/domain/items';
 import { shopRoute, type Route } from '../http/route';
 import { bestSellers } from './best-sellers';
-import { adjustStock, listMovements, receiveDelivery } from './movements';
+import { adjustStock, listMovements, receiveGoods } from './movements';
 import { itemWithCode, listItems, readItem } from './read-items';
 import { changeItem, createItem, deleteItem } from './write-items';
 
@@ -105,8 +105,8 @@ export const inventoryRoutes: Route[] = [
     url: '/stock-deliveries',
     summary: 'Receive a supplier’s delivery: all of its items, or none',
     access: 'owner',
-    body: deliverySchema,
-    answer: deliveryReceiptSchema,
-    run: (scope, { body }) => receiveDelivery(scope, body),
+    body: receivedGoodsSchema,
+    answer: receivedTotalsSchema,
+    run: (scope, { body }) => receiveGoods(scope, body),
   }),
 ];

@@ -9,7 +9,7 @@ import {
 } from '@optical-shop/domain/totals';
 import { newId } from '../db/columns';
 import { insertRow, precompiled } from '../db/precompiled';
-import { ofShop } from '../db/scoping';
+import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds, type PackedIds } from '../db/searching';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -83,7 +83,7 @@ const itemsAmong = precompiled((db, sought: { ids: PackedIds; shop_id: string })
     .selectFrom('inventory_items')
     .select(['id', 'sku', 'name', 'category', 'cost', 'active'])
     .where(isAmong('id', sought.ids))
-    .where(ofShop(sought.shop_id)),
+    .where(unindexedShopCheck(sought.shop_id)),
 );
 
 async function itemsOn(

@@ -4,8 +4,8 @@ import type { OrderSummary } from '@optical-shop/domain/orders';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
-import { fetchPage, type Ordering } from '../db/paging';
-import { ofShop } from '../db/scoping';
+import { fetchPage, type Ordering } from '../http/paging';
+import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
@@ -49,7 +49,7 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   const { q, order_no } = query;
   const hasOwnIndex = Boolean(query.customer_id ?? query.doctor_id ?? query.prescription_id);
   const inShop: Condition = (orders) =>
-    hasOwnIndex ? ofShop(shop.id) : orders('shop_id', '=', shop.id);
+    hasOwnIndex ? unindexedShopCheck(shop.id) : orders('shop_id', '=', shop.id);
   const typed = order_no ?? q;
   if (!typed) return inShop;
 

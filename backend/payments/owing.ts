@@ -1,7 +1,7 @@
 import type { PageQuery } from '@optical-shop/domain/fields';
 import type { OwingPage } from '@optical-shop/domain/orders';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { fetchPage, type Ordering } from '../db/paging';
+import { fetchPage, type Ordering } from '../http/paging';
 import { count, sum } from '../db/sums';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';

@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@optical-shop/domain/fields';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { sql, type SqlBool } from 'kysely';
-import { fetchPage, mapPage, type Ordering } from '../db/paging';
+import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import type { PrescriptionRow } from './tables';

@@ -6,7 +6,7 @@ import {
   type InventoryReportQuery,
 } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
-import { narrowToPage, pageFrom, type Ordering } from '../db/paging';
+import { narrowToPage, pageFrom, type Ordering } from '../http/paging';
 import { sum } from '../db/sums';
 import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';

@@ -2,7 +2,7 @@ import type { ItemCategory } from '@optical-shop/domain/items';
 import type { Eye } from '@optical-shop/domain/orders';
 import { SERVICES, type Offer } from './catalogue';
 import type { Chance } from './chance';
-import type { Examination } from './sight';
+import type { Examination } from './patron';
 import type { Shelves, Stocked } from './stock';
 
 export interface BasketLine {

@@ -1,22 +1,14 @@
 import { addDays } from '@optical-shop/domain/days';
 import { foldText } from '@optical-shop/domain/folding';
 import { customerRow } from '../customers/rows';
-import type { CustomerRow } from '../customers/tables';
 import { doctorKeys } from '../doctors/rows';
 import type { DoctorRow } from '../doctors/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
-import { NAME_STOCKS, nameIn, OTHER_SCRIPTS, someHousehold, type Household } from './names';
-import type { Examination } from './sight';
+import { NAME_STOCKS, nameIn, OTHER_SCRIPTS, someHousehold } from './names';
+import type { Patron } from './patron';
 
 export const COUNTRY = 'IE';
-
-export interface Patron {
-  row: CustomerRow;
-  household: Household;
-  birthDate: string;
-  lastExamination?: Examination;
-}
 
 const CLINICS = [
   'Harbour Eye Clinic',

@@ -9,8 +9,9 @@ import { orderMoments, sampleCalendar } from './calendar';
 import { SERVICES } from './catalogue';
 import { chanceFrom } from './chance';
 import { liveOrder } from './order-life';
-import { addDoctors, COUNTRY, newPatron, samplePhone, type Patron } from './people';
-import { currentExamination, type Examination } from './sight';
+import { addDoctors, COUNTRY, newPatron, samplePhone } from './people';
+import type { Examination, Patron } from './patron';
+import { currentExamination } from './sight';
 import { stockShelves } from './stock';
 import { takeOrder, TERMS } from './take-order';
 

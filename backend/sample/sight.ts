@@ -4,21 +4,7 @@ import type { DoctorRow } from '../doctors/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import type { Chance } from './chance';
-import type { Patron } from './people';
-
-interface EyeSight {
-  sph: number;
-  cyl: number;
-  axis: number | null;
-  pd: number;
-}
-
-export interface Examination {
-  id: string;
-  doctor: DoctorRow | null;
-  eyes: [right: EyeSight, left: EyeSight];
-  values: PrescriptionValues;
-}
+import type { Examination, EyeSight, Patron } from './patron';
 
 const RETEST_DAYS = 500;
 

@@ -20,10 +20,10 @@ export const shopRoutes: Route[] = [
     access: 'account',
     body: newShopSchema,
     answer: shopSchema,
-    run({ services, request, body }) {
+    run({ dependencies, request, body }) {
       const caller = callerOf(request);
       const [user, now] = [{ id: caller.user_id }, new Date().toISOString()];
-      return services.database.write((db) =>
+      return dependencies.database.write((db) =>
         onlyOnce({ db, user, now }, request, () => openShop(db, caller, body, now)),
       ) as Promise<Shop>;
     },

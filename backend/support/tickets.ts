@@ -1,7 +1,7 @@
 import type { Page, PageQuery } from '@optical-shop/domain/fields';
 import type { NewTicket, Ticket } from '@optical-shop/domain/support';
 import { newId } from '../db/columns';
-import { fetchPage, mapPage } from '../db/paging';
+import { fetchPage, mapPage } from '../http/paging';
 import type { Scope } from '../http/scope';
 
 export async function openTicket(

@@ -1,5 +1,5 @@
 import { newId } from '../db/columns';
-import { buildServer } from '../http/server';
+import { buildServer } from '../server/build-server';
 import { openTestDatabase } from './database';
 import { SHOP_DEFAULTS } from './shop-defaults';
 

@@ -1,4 +1,5 @@
-import { openDatabase, type Database } from '../db/database';
+import type { Database } from '../db/database';
+import { openDatabase } from '../db/open';
 import { migrate } from '../db/migrate';
 import { createPostgresDatabase } from './postgres';
 

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { z } from 'zod';
-import { ROUTE_TABLE } from '../http/route-table';
+import { ROUTE_TABLE } from '../server/route-table';
 import { ROUTE_EXAMPLES } from './route-examples';
 
 export const ROUTES = ROUTE_TABLE.map((route) => ({

@@ -4,7 +4,7 @@ import * as SecureStore from 'expo-secure-store';
 import { backend, currentAddress, network, openApp, quitApp, setOnline } from '../testing/app';
 import { signIn, whoIsSignedIn } from './account';
 import { api } from './api/client';
-import { readShelf, shelve } from './draft-shelf';
+import { readDrafts, storeDraft } from './draft-storage';
 import { queryClient } from './query-client';
 
 /** Through a mailed link, which gives a real refresh token. */
@@ -52,13 +52,13 @@ test('five requests without an access token share one renewal', async () => {
 
 test('a deactivated member is signed out at their next request', async () => {
   const { owner, staff } = await openAsStaff();
-  shelve({ key: 'k', customer: { name: 'Marta' }, lines: [{}] });
-  expect(await readShelf()).toHaveLength(1);
+  storeDraft({ key: 'k', customer: { name: 'Marta' }, lines: [{}] });
+  expect(await readDrafts()).toHaveLength(1);
   await owner.ok.patch(`/members/${staff.user_id}`, { active: false });
 
   await expect(api.get('/orders')).rejects.toMatchObject({ status: 401 });
   await reaches('/sign-in');
-  expect(await readShelf()).toEqual([]);
+  expect(await readDrafts()).toEqual([]);
 });
 
 test('an owner who becomes staff loses the cached reports', async () => {

@@ -7,19 +7,19 @@ export interface InOrdersPlace {
   setPlace: (change: Place<'orders'>) => void;
 }
 
-export type Shelf = OrderSegment | 'all';
+export type ListSegment = OrderSegment | 'all';
 
 /** A report's row names days, a doctor or a customer, and means their orders of every status. */
-export function shelfOf(place: Place<'orders'>): Shelf {
+export function listSegmentOf(place: Place<'orders'>): ListSegment {
   const isFromReport = place.from ?? place.doctor ?? place.customer;
-  const named = [...ORDER_SEGMENTS, 'all' as const].find((shelf) => shelf === place.segment);
+  const named = [...ORDER_SEGMENTS, 'all' as const].find((shown) => shown === place.segment);
   return named ?? (isFromReport ? 'all' : 'pending');
 }
 
 export function filtersOf(place: Place<'orders'>): Partial<OrderListQuery> {
-  const shelf = shelfOf(place);
+  const shown = listSegmentOf(place);
   return {
-    segment: shelf === 'all' ? undefined : shelf,
+    segment: shown === 'all' ? undefined : shown,
     ready: place.ready ? true : undefined,
     due: (['today', 'overdue'] as const).find((due) => due === place.due),
     from: place.from,

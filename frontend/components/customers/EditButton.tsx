@@ -13,10 +13,10 @@ interface Props {
 /** Beside a person's name. On a phone it is the icon alone, which leaves the name the width. */
 export function EditButton({ tone = 'blue', onPress }: Props): ReactElement {
   const { t } = useTranslation();
-  const look = { icon: 'pencil', label: t('common.edit'), tone, onPress } as const;
+  const common = { icon: 'pencil', label: t('common.edit'), tone, onPress } as const;
   return useWide() ? (
-    <Button kind="outline" {...look} />
+    <Button kind="outline" {...common} />
   ) : (
-    <IconButton size={20} className="border border-gray-300" {...look} />
+    <IconButton size={20} className="border border-gray-300" {...common} />
   );
 }

@@ -52,8 +52,8 @@ export function DoctorFormDialog({
   const save = useWrite({
     send({ commission_from, ...fields }: z.output<typeof doctorForm>, key) {
       if (!opened) return postDoctor(fields, key);
-      const reach = mayBackdate && backdating && { commission_from };
-      return patchDoctor(opened.id, { ...changedFields(opened, fields), ...reach });
+      const backdated = mayBackdate && backdating && { commission_from };
+      return patchDoctor(opened.id, { ...changedFields(opened, fields), ...backdated });
     },
     refresh: afterWrite.doctor,
     form,

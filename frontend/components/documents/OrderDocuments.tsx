@@ -16,18 +16,18 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
   const online = useOnline();
   const { t } = useTranslation();
   const name = `${t('documents.invoice')}-${order.order_no}`;
-  const look = { kind: 'outline', tone: 'gray', className: 'grow' } as const;
+  const common = { kind: 'outline', tone: 'gray', className: 'grow' } as const;
   return (
     <Card title={t('documents.title')}>
       <View className="flex-row flex-wrap gap-2">
         <Button
-          {...look}
+          {...common}
           icon="document-text-outline"
           label={t('documents.invoicePdf')}
           onPress={() => share((paper) => invoiceHtml(paper, order), `${name}.pdf`)}
         />
         <Button
-          {...look}
+          {...common}
           icon="grid-outline"
           label={t('documents.invoiceCsv')}
           disabled={!online}
@@ -36,7 +36,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           }
         />
         <Button
-          {...look}
+          {...common}
           icon="print-outline"
           label={t('documents.labTicket')}
           onPress={() => print((paper) => labTicketHtml(paper, order))}

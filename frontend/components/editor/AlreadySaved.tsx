@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { unshelve } from '../../services/draft-shelf';
+import { forgetDraft } from '../../services/draft-storage';
 import type { Draft } from '../../utils/draft/draft';
 import { carriedInto } from '../../utils/draft/merge';
 import { newKey } from '../../utils/new-key';
@@ -25,7 +25,7 @@ export function AlreadySaved({ orderId, switchTo }: Props): ReactElement {
   const { draft, figures, finish } = useOpenEditor();
 
   function continueAs(next: Draft): void {
-    unshelve(draft);
+    forgetDraft(draft);
     switchTo(next);
   }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { AdvanceFields } from './AdvanceFields';
-import { lightOn, Spot } from './Spot';
+import { requestFor, ScrollTarget } from './ScrollTarget';
 import { TotalsBlock } from './TotalsBlock';
 import { useOpenEditor } from './editor-context';
 
@@ -10,9 +10,9 @@ interface Props {
 
 /** The totals and the advance. An order that is being edited takes payments on its own page. */
 export function Checkout({ sideBySide }: Props): ReactElement {
-  const { draft, figures, faults, spotlight, change } = useOpenEditor();
+  const { draft, figures, faults, scrollRequest, change } = useOpenEditor();
   return (
-    <Spot light={lightOn(spotlight, 'advance')} className="gap-2">
+    <ScrollTarget request={requestFor(scrollRequest, 'advance')} className="gap-2">
       <TotalsBlock figures={figures} sideBySide={sideBySide} />
       {!draft.editing && (
         <AdvanceFields
@@ -24,6 +24,6 @@ export function Checkout({ sideBySide }: Props): ReactElement {
           change={change}
         />
       )}
-    </Spot>
+    </ScrollTarget>
   );
 }

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/useGo';
-import { shelve, unshelve } from '../../services/draft-shelf';
+import { storeDraft, forgetDraft } from '../../services/draft-storage';
 import type { Draft } from '../../utils/draft/draft';
 import { BandAction } from '../shared/BandAction';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -20,13 +20,13 @@ const Buttons = memo(function Buttons(props: Props): ReactElement {
   const [asking, setAsking] = useState(false);
 
   function hold(): void {
-    shelve(current());
+    storeDraft(current());
     onStartBlank();
   }
 
   function discard(): void {
     setAsking(false);
-    unshelve(current());
+    forgetDraft(current());
     if (isEdit) goBack();
     else onStartBlank();
   }

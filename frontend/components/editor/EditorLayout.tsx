@@ -4,13 +4,13 @@ import { goBack } from '../../hooks/useGo';
 import { useHasKeyboard, useWide } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/draft';
 import { Screen } from '../shared/Screen';
-import { Choices } from './Choices';
+import { CustomerAndGoods } from './CustomerAndGoods';
 import { DraftActions } from './DraftActions';
 import { OnHold } from './OnHold';
 import { OrderPanel } from './OrderPanel';
 import { OrderPill } from './OrderPill';
 import { OrderSheet } from './OrderSheet';
-import { SpotScroll } from './Spot';
+import { TargetScrollView } from './ScrollTarget';
 
 interface Props {
   title: string;
@@ -53,15 +53,15 @@ export const EditorLayout = memo(function EditorLayout(props: Props): ReactEleme
       actions={hasActions && <DraftActions onStartBlank={() => switchTo()} />}
     >
       <View className="flex-1 flex-row">
-        <SpotScroll style={{ flex: 1 }} className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
+        <TargetScrollView style={{ flex: 1 }} className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
           {onHold.length > 0 && <OnHold drafts={onHold} onResume={switchTo} />}
-          <Choices
+          <CustomerAndGoods
             goodsSearch={goodsSearch}
             hasKeyboard={hasKeyboard}
             onCustomer={toGoods}
             onUnpriced={openSheet}
           />
-        </SpotScroll>
+        </TargetScrollView>
         {wide ? (
           <OrderPanel onSave={save} switchTo={switchTo} onLineDone={toGoods} />
         ) : (

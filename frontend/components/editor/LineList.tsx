@@ -6,12 +6,12 @@ import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { LineRow } from './LineRow';
-import { lightOn, Spot } from './Spot';
+import { requestFor, ScrollTarget } from './ScrollTarget';
 import { useOpenEditor } from './editor-context';
 
 export function LineList(): ReactElement {
   const { t } = useTranslation();
-  const { draft, faults, spotlight, change } = useOpenEditor();
+  const { draft, faults, scrollRequest, change } = useOpenEditor();
   // After an unanswered save, what is missing from the shelf may be this very order's.
   const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
   const held = unitsByItem(draft.editing?.lines ?? []);
@@ -34,14 +34,17 @@ export function LineList(): ReactElement {
           wanted={wanted[line.item_id ?? ''] ?? 0}
           held={held[line.item_id ?? ''] ?? 0}
           fault={faults[`lines.${index}.unit_price`]}
-          light={lightOn(spotlight, `lines.${index}`)}
+          request={requestFor(scrollRequest, `lines.${index}`)}
           change={change}
         />
       ))}
       {faults.lines && (
-        <Spot light={spotlight?.field === 'lines' ? spotlight : undefined} className="px-4 pt-3">
+        <ScrollTarget
+          request={scrollRequest?.field === 'lines' ? scrollRequest : undefined}
+          className="px-4 pt-3"
+        >
           <Notice message={faults.lines} />
-        </Spot>
+        </ScrollTarget>
       )}
     </View>
   );

@@ -6,7 +6,7 @@ import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useItemOnLine } from '../../hooks/editor/lookups';
-import type { Spotlight } from '../../hooks/editor/useEditor';
+import type { ScrollRequest } from '../../hooks/editor/useEditor';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLatest } from '../../hooks/useLatest';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -19,7 +19,7 @@ import { IconButton } from '../ui/IconButton';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
-import { Spot } from './Spot';
+import { ScrollTarget } from './ScrollTarget';
 
 /** A browser then skips the lines that are scrolled out of view. */
 const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_103px] web:[content-visibility:auto]';
@@ -54,12 +54,12 @@ interface Props {
   /** Units of it that the saved order already has. */
   held: number;
   fault: string | undefined;
-  light: Spotlight | undefined;
+  request: ScrollRequest | undefined;
   change: ChangeDraft;
 }
 
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { line, wanted, held, fault, light, change } = props;
+  const { line, wanted, held, fault, request, change } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { money } = useShopFormat();
@@ -68,10 +68,10 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   const problem = item && stockProblem(item, wanted, held);
   const name = line.description;
 
-  const asksForPrice = light !== undefined && line.unit_price === null;
+  const asksForPrice = request !== undefined && line.unit_price === null;
   useEffect(() => {
     if (asksForPrice) price.current?.focus();
-  }, [asksForPrice, light]);
+  }, [asksForPrice, request]);
 
   const set = useLatest((changes: Partial<DraftLine>) =>
     change(({ lines }) => ({ lines: withLine(lines, { ...line, ...changes }) })),
@@ -82,8 +82,8 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   );
 
   return (
-    <Spot
-      light={light}
+    <ScrollTarget
+      request={request}
       testID="order-line"
       className={`border-b border-gray-200 px-4 pb-2 pt-0.5 ${PAINTED_IN_VIEW}`}
     >
@@ -134,6 +134,6 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
           <EyeKeys name={name} eye={line.eye} set={set} />
         </View>
       </FieldFrame>
-    </Spot>
+    </ScrollTarget>
   );
 });

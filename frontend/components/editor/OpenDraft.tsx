@@ -2,13 +2,13 @@ import { day as realDay } from '@optical-shop/domain/fields';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import type { Desk } from '../../hooks/editor/useDesk';
+import type { OpenedDrafts } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useWide } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/draft';
-import { holdsWork } from '../../utils/draft/shelf';
-import { PARTY_FIELDS } from './Choices';
+import { holdsWork } from '../../utils/draft/stored-drafts';
+import { PARTY_FIELDS } from './CustomerAndGoods';
 import { EditorContext } from './editor-context';
 import { EditorLayout } from './EditorLayout';
 
@@ -24,7 +24,7 @@ function subtitleOf(draft: Draft, t: TFunction, dueDay: string | undefined): str
   return dueDay ? t('editor.notSavedDue', { day: dueDay }) : t('editor.notSaved');
 }
 
-interface Props extends Desk {
+interface Props extends OpenedDrafts {
   switchTo: (draft?: Draft) => void;
 }
 

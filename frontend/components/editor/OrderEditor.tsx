@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useDesk } from '../../hooks/editor/useDesk';
+import { useOpenDraft } from '../../hooks/editor/useOpenDraft';
 import { goBack } from '../../hooks/useGo';
 import { Screen } from '../shared/Screen';
 import { NotLoaded } from '../ui/Loaded';
@@ -8,11 +8,12 @@ import { OpenDraft } from './OpenDraft';
 
 export function OrderEditor(): ReactElement {
   const { t } = useTranslation();
-  const { desk, switchTo } = useDesk();
-  if (desk.data) return <OpenDraft key={desk.data.draft.key} {...desk.data} switchTo={switchTo} />;
+  const { opened, switchTo } = useOpenDraft();
+  if (opened.data)
+    return <OpenDraft key={opened.data.draft.key} {...opened.data} switchTo={switchTo} />;
   return (
     <Screen title={t('editor.order')} tone="orange" onBack={goBack}>
-      <NotLoaded query={desk} />
+      <NotLoaded query={opened} />
     </Screen>
   );
 }

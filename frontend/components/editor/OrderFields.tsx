@@ -5,7 +5,7 @@ import { TextField } from '../ui/TextField';
 import { DiscountField } from './DiscountField';
 import { DueDate } from './DueDate';
 import { LabFields } from './LabFields';
-import { lightOn, Spot } from './Spot';
+import { requestFor, ScrollTarget } from './ScrollTarget';
 import { useOpenEditor } from './editor-context';
 
 export function RemakeReason(): ReactElement | null {
@@ -14,7 +14,7 @@ export function RemakeReason(): ReactElement | null {
   const { remake } = editor.draft;
   if (!remake) return null;
   return (
-    <Spot light={lightOn(editor.spotlight, 'remake')} className="px-4 pt-3">
+    <ScrollTarget request={requestFor(editor.scrollRequest, 'remake')} className="px-4 pt-3">
       <Notice tone="blue" message={t('editor.remake.hint')}>
         <TextField
           label={t('editor.remake.reason')}
@@ -23,27 +23,30 @@ export function RemakeReason(): ReactElement | null {
           error={editor.faults['remake.reason']}
         />
       </Notice>
-    </Spot>
+    </ScrollTarget>
   );
 }
 
 export function Terms(): ReactElement {
-  const { draft, faults, spotlight, change } = useOpenEditor();
+  const { draft, faults, scrollRequest, change } = useOpenEditor();
   return (
-    <Spot light={lightOn(spotlight, 'discount', 'due_date')} className="gap-2 px-4 py-3">
+    <ScrollTarget
+      request={requestFor(scrollRequest, 'discount', 'due_date')}
+      className="gap-2 px-4 py-3"
+    >
       <DiscountField discount={draft.discount} fault={faults.discount} change={change} />
       {!draft.deliver_now && (
         <DueDate value={draft.due_date} fault={faults.due_date} change={change} />
       )}
-    </Spot>
+    </ScrollTarget>
   );
 }
 
 export function ForTheLab(): ReactElement {
-  const { draft, faults, spotlight, change } = useOpenEditor();
+  const { draft, faults, scrollRequest, change } = useOpenEditor();
   return (
-    <Spot
-      light={lightOn(spotlight, 'r_fitting_height', 'l_fitting_height', 'notes')}
+    <ScrollTarget
+      request={requestFor(scrollRequest, 'r_fitting_height', 'l_fitting_height', 'notes')}
       className="gap-3 border-t border-gray-200 px-4 py-3"
     >
       <LabFields
@@ -55,6 +58,6 @@ export function ForTheLab(): ReactElement {
         notesFault={faults.notes}
         change={change}
       />
-    </Spot>
+    </ScrollTarget>
   );
 }

@@ -7,7 +7,7 @@ import { Checkout } from './Checkout';
 import { LineList } from './LineList';
 import { ForTheLab, RemakeReason, Terms } from './OrderFields';
 import { SaveBar } from './SaveBar';
-import { SpotScroll } from './Spot';
+import { TargetScrollView } from './ScrollTarget';
 
 // The lines take all the height that is left. With the keyboard up, the whole panel scrolls.
 const LINES = { height: 200, flexGrow: 1 };
@@ -30,14 +30,14 @@ export function OrderPanel({ onSave, switchTo, onLineDone }: Props): ReactElemen
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
         <Form onSubmit={onSave} className="grow">
-          <SpotScroll style={LINES}>
+          <TargetScrollView style={LINES}>
             <RemakeReason />
             <Form onSubmit={onLineDone} className="">
               <LineList />
             </Form>
             <Terms />
             <ForTheLab />
-          </SpotScroll>
+          </TargetScrollView>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
             <Checkout sideBySide />
             <SaveBar switchTo={switchTo} />

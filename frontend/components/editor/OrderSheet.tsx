@@ -11,7 +11,7 @@ import { useOpenEditor } from './editor-context';
 import { LineList } from './LineList';
 import { ForTheLab, RemakeReason, Terms } from './OrderFields';
 import { SaveBar } from './SaveBar';
-import { SpotScroll } from './Spot';
+import { TargetScrollView } from './ScrollTarget';
 
 function Total(): ReactElement {
   const { t } = useTranslation();
@@ -41,7 +41,7 @@ export function OrderSheet({ title, onSave, switchTo, onClose }: Props): ReactEl
         </>
       }
     >
-      <SpotScroll style={{ flexShrink: 1 }}>
+      <TargetScrollView style={{ flexShrink: 1 }}>
         <RemakeReason />
         <Form className="">
           <LineList />
@@ -51,7 +51,7 @@ export function OrderSheet({ title, onSave, switchTo, onClose }: Props): ReactEl
           <Checkout />
         </View>
         <ForTheLab />
-      </SpotScroll>
+      </TargetScrollView>
     </Dialog>
   );
 }

@@ -7,7 +7,7 @@ import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { SwitchField } from '../ui/SwitchField';
 import { AlreadySaved } from './AlreadySaved';
-import { Overtaken } from './Overtaken';
+import { ChangedElsewhere } from './ChangedElsewhere';
 import { useOpenEditor } from './editor-context';
 
 interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
@@ -48,7 +48,7 @@ export function SaveBar({ switchTo }: { switchTo: (draft: Draft) => void }): Rea
 
   const sellNow = draft.editing || draft.remake ? null : draft.deliver_now;
   const controls = <SaveControls {...{ sellNow, pending, save, change }} />;
-  if (draft.editing) return <Overtaken began={draft.editing}>{controls}</Overtaken>;
+  if (draft.editing) return <ChangedElsewhere began={draft.editing}>{controls}</ChangedElsewhere>;
   return (
     <>
       {draft.unanswered && !pending && <Notice tone="amber" message={t('editor.unanswered')} />}

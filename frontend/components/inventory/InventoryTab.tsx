@@ -9,7 +9,7 @@ import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
 import { EmptyState } from '../ui/EmptyState';
 import { ListAndDetail } from '../ui/ListAndDetail';
-import { DeliveryDialog } from './DeliveryDialog';
+import { ReceiveGoodsDialog } from './ReceiveGoodsDialog';
 import { ItemFormDialog } from './ItemFormDialog';
 import { ItemList } from './ItemList';
 import { ItemPane } from './ItemPane';
@@ -64,7 +64,7 @@ export function InventoryTab(): ReactElement {
       {dialog === 'item' && (
         <ItemFormDialog onSaved={(item) => setPlace({ id: item.id })} onClose={closeDialog} />
       )}
-      {dialog === 'delivery' && <DeliveryDialog onClose={closeDialog} />}
+      {dialog === 'delivery' && <ReceiveGoodsDialog onClose={closeDialog} />}
     </Screen>
   );
 }

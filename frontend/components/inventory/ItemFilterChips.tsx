@@ -31,8 +31,8 @@ export function ItemFilterChips({ filters, onChange, choosing }: Props): ReactEl
       {shown.map(({ name, value, label }) => {
         const selected = filters[name] === value;
         const toggle = (): void => onChange({ [name]: selected ? undefined : value });
-        const look = choosing ? { selected, onPress: toggle } : { onRemove: toggle };
-        return <Chip key={label} label={label} {...look} />;
+        const behaviour = choosing ? { selected, onPress: toggle } : { onRemove: toggle };
+        return <Chip key={label} label={label} {...behaviour} />;
       })}
     </View>
   );

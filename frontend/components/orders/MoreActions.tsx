@@ -22,18 +22,18 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
   const close = (): void => setDialog(undefined);
   const hasGoodsOut =
     takesReturns(order.status) && order.lines.some((line) => line.returned_qty < line.qty);
-  const look = { quiet: true, kind: 'outline', className: 'grow' } as const;
+  const common = { quiet: true, kind: 'outline', className: 'grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
       <SaveButton
-        {...look}
+        {...common}
         icon="repeat"
         label={t('orders.again')}
         onPress={() => go(addresses.orderEditor({ again: order.id }))}
       />
       {order.status !== 'cancelled' && (
         <SaveButton
-          {...look}
+          {...common}
           icon="construct"
           label={t('orders.remake')}
           onPress={() => go(addresses.orderEditor({ remake: order.id }))}
@@ -41,7 +41,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
       )}
       {isOwner && hasGoodsOut && (
         <SaveButton
-          {...look}
+          {...common}
           icon="return-down-back"
           label={t('orders.return.title')}
           onPress={() => setDialog('return')}
@@ -49,7 +49,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
       )}
       {mayMove(order.status, 'cancelled') && (
         <SaveButton
-          {...look}
+          {...common}
           tone="red"
           icon="close-circle"
           label={t('orders.cancel.action')}

@@ -4,7 +4,7 @@ import { useOrderList } from '../../hooks/orders';
 import { useGo } from '../../hooks/useGo';
 import { useSteady } from '../../hooks/useSteady';
 import { addresses } from '../../utils/addresses';
-import { filtersOf, shelfOf, type InOrdersPlace } from '../../utils/order-filters';
+import { filtersOf, listSegmentOf, type InOrdersPlace } from '../../utils/order-filters';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { OrderCard } from './OrderCard';
@@ -32,7 +32,7 @@ export function OrderList({ place, setPlace }: InOrdersPlace): ReactElement {
 function NoOrders({ place, setPlace }: InOrdersPlace): ReactElement {
   const { t } = useTranslation();
   const go = useGo();
-  const shelf = shelfOf(place);
+  const shown = listSegmentOf(place);
   const { segment: _, ...narrowing } = filtersOf(place);
   if (Object.values(narrowing).some(Boolean)) {
     const searchAll = {
@@ -45,7 +45,7 @@ function NoOrders({ place, setPlace }: InOrdersPlace): ReactElement {
         icon="search"
         title={t('orders.noMatch')}
         hint={t('orders.noMatchHint')}
-        action={place.q && shelf !== 'all' ? searchAll : undefined}
+        action={place.q && shown !== 'all' ? searchAll : undefined}
       />
     );
   }
@@ -53,8 +53,8 @@ function NoOrders({ place, setPlace }: InOrdersPlace): ReactElement {
   return (
     <EmptyState
       icon="receipt"
-      title={t(`orders.none.${shelf}`)}
-      action={shelf === 'cancelled' ? undefined : takeOne}
+      title={t(`orders.none.${shown}`)}
+      action={shown === 'cancelled' ? undefined : takeOne}
     />
   );
 }

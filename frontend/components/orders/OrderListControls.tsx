@@ -7,7 +7,7 @@ import { useDoctor } from '../../hooks/doctors';
 import { useOrderCounts } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { Place } from '../../utils/addresses';
-import { shelfOf, type InOrdersPlace, type Shelf } from '../../utils/order-filters';
+import { listSegmentOf, type InOrdersPlace, type ListSegment } from '../../utils/order-filters';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 import { Segments } from '../ui/Segments';
@@ -21,10 +21,11 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
   const { day, locale } = useShopFormat();
   const counts = useOrderCounts().data;
   const [isPickingDays, setPickingDays] = useState(false);
-  const shelf = shelfOf(place);
-  const stay = (change: Place<'orders'>): void => setPlace({ ...change, segment: shelf });
+  const shown = listSegmentOf(place);
+  const stay = (change: Place<'orders'>): void => setPlace({ ...change, segment: shown });
 
-  const shelves: Shelf[] = shelf === 'all' ? [...ORDER_SEGMENTS, 'all'] : [...ORDER_SEGMENTS];
+  const segments: ListSegment[] =
+    shown === 'all' ? [...ORDER_SEGMENTS, 'all'] : [...ORDER_SEGMENTS];
   const quickFilters = [
     { name: 'ready', isOn: Boolean(place.ready), change: { ready: 'true' } },
     { name: 'due_today', isOn: place.due === 'today', change: { due: 'today' } },
@@ -38,18 +39,18 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
     <>
       <Segments
         tone="orange"
-        value={shelf}
+        value={shown}
         onChange={(segment) => setPlace({ ...WHOLE_SHELF, segment })}
-        options={shelves.map((value) => ({
+        options={segments.map((value) => ({
           value,
-          label: t(`orders.shelves.${value}`),
+          label: t(`orders.segments.${value}`),
           count: value === 'all' ? undefined : counts?.[value].toLocaleString(locale),
         }))}
       />
       <View className="gap-2 px-4 pt-3">
         <OrderSearch place={place} setPlace={setPlace} onFilter={() => setPickingDays(true)} />
         <View className="flex-row flex-wrap gap-2">
-          {shelf === 'pending' &&
+          {shown === 'pending' &&
             quickFilters.map(({ name, isOn, change }) => (
               <Chip
                 key={name}

@@ -10,10 +10,10 @@ import {
   type FigureName,
   type PrescriptionForm,
 } from '../../utils/prescription-form';
-import { TextField, type TextFieldLook } from '../ui/TextField';
+import { TextField, type TextFieldProps } from '../ui/TextField';
 import { PadKey } from './PadKey';
 
-interface Props extends TextFieldLook {
+interface Props extends TextFieldProps {
   form: PrescriptionForm;
   name: FigureName;
   /** Far more than one figure arrived at once. */
@@ -24,7 +24,7 @@ const ARROWS: Partial<Record<string, 1 | -1>> = { ArrowUp: 1, ArrowDown: -1 };
 const LONGEST_FIGURE = 9;
 
 /** Keeps what is typed until the box is left, and then shows how it was read: -125 as −1.25. */
-export function FigureBox({ form, name, onPaste, ...look }: Props): ReactElement {
+export function FigureBox({ form, name, onPaste, ...props }: Props): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control: form.control, name });
   const input = useRef<TextInput>(null);
@@ -58,13 +58,13 @@ export function FigureBox({ form, name, onPaste, ...look }: Props): ReactElement
   const signKey = (
     <PadKey
       text="+/−"
-      label={t('common.flipSign', { label: look['aria-label'] ?? look.label })}
+      label={t('common.flipSign', { label: props['aria-label'] ?? props.label })}
       onPress={flipSign}
     />
   );
   return (
     <TextField
-      {...look}
+      {...props}
       ref={(box) => {
         input.current = box;
         field.ref(box);

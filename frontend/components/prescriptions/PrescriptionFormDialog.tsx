@@ -14,7 +14,7 @@ import { usePrescriptions } from '../../hooks/prescriptions';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { useSlips } from '../../hooks/useSlips';
+import { usePrescriptionWarnings } from '../../hooks/usePrescriptionWarnings';
 import { useWrite } from '../../hooks/useWrite';
 import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
 import { currentLanguage } from '../../services/language';
@@ -61,7 +61,7 @@ export function PrescriptionFormDialog({
   const opened = { ...asBoxes(prescription ?? {}), date, expires_on };
   const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
   const others = usePrescriptions(customer.id).items.filter(({ id }) => id !== prescription?.id);
-  const { slips, last } = useSlips(form, others);
+  const { slips, last } = usePrescriptionWarnings(form, others);
   const { fieldState: doctorState } = useController({ control: form.control, name: 'doctor_id' });
   const [doctor, setDoctor] = useState(doctorOf(prescription));
   const [doctorSearch, setDoctorSearch] = useState('');

@@ -111,10 +111,10 @@ function SalesTiles({ report }: { report: SalesReport }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
-        {COMPARED.map(({ figure, label, ...look }) => (
+        {COMPARED.map(({ figure, label, ...props }) => (
           <FigureTile
             key={figure}
-            {...look}
+            {...props}
             label={t(label)}
             value={(figure === 'orders' ? count : money)(now[figure])}
           >

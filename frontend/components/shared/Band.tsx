@@ -9,7 +9,7 @@ import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ProfileMenu } from './ProfileMenu';
 
-export interface BandLook {
+export interface BandProps {
   title: string;
   subtitle?: string;
   tone?: Tone;
@@ -17,7 +17,7 @@ export interface BandLook {
   onBack?: () => void;
 }
 
-export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandLook): ReactElement {
+export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandProps): ReactElement {
   const { t } = useTranslation();
   const { top } = useSafeAreaInsets();
   const { me } = useAccount();

@@ -14,7 +14,7 @@ interface Props {
 const LABELLED_FROM = 768;
 
 /** A band's button, which shrinks to its icon on a phone. */
-export function BandAction(look: Props): ReactElement {
+export function BandAction(props: Props): ReactElement {
   const labelled = useWindowDimensions().width >= LABELLED_FROM;
-  return labelled ? <Button kind="onBand" {...look} /> : <IconButton tone="white" {...look} />;
+  return labelled ? <Button kind="onBand" {...props} /> : <IconButton tone="white" {...props} />;
 }

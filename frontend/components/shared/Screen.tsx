@@ -4,11 +4,11 @@ import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
 import { isTabRoute } from '../../utils/addresses';
-import { Band, type BandLook } from './Band';
+import { Band, type BandProps } from './Band';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
 
-interface Props extends BandLook {
+interface Props extends BandProps {
   children: ReactNode;
   scroll?: boolean;
   /** Stays in view below the content, and above the keyboard. */

@@ -6,9 +6,9 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useTypedFigure, type Figure } from '../../hooks/useTypedFigure';
 import { Text } from './Text';
-import { TextField, type TextFieldLook } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface Props extends TextFieldLook {
+interface Props extends TextFieldProps {
   /** In minor units. */
   value: Figure | undefined;
   onChange: (value: Figure) => void;

@@ -11,7 +11,7 @@ const KINDS = {
   onBand: 'min-h-11 bg-black/25 px-3 active:bg-black/40',
 };
 
-export interface ButtonLook {
+export interface ButtonProps {
   label: string;
   onPress: () => void;
   kind?: keyof typeof KINDS;
@@ -33,7 +33,7 @@ export function Button({
   busy = false,
   className = '',
   accessibilityLabel,
-}: ButtonLook): ReactElement {
+}: ButtonProps): ReactElement {
   const ink = kind === 'solid' || kind === 'onBand' ? 'white' : tone;
   return (
     <Pressable

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Button, type ButtonLook } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -8,7 +8,7 @@ interface Props {
   icon: IconName;
   title: string;
   hint?: string;
-  action?: ButtonLook;
+  action?: ButtonProps;
 }
 
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {

@@ -4,7 +4,7 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 /** What every field takes. */
-export interface FieldLook {
+export interface FieldProps {
   label: string;
   hideLabel?: boolean;
   error?: string;
@@ -12,7 +12,7 @@ export interface FieldLook {
   className?: string;
 }
 
-interface Props extends FieldLook {
+interface Props extends FieldProps {
   focused?: boolean;
   hideError?: boolean;
   /** For controls that draw their own borders. */

@@ -2,7 +2,7 @@ import { PAYMENT_METHODS, type PaymentMethod } from '@optical-shop/domain/paymen
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { FieldFrame, type FieldLook } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
@@ -14,7 +14,7 @@ export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
   other: 'ellipsis-horizontal',
 };
 
-interface Props extends FieldLook {
+interface Props extends FieldProps {
   value: PaymentMethod | null | undefined;
   onChange: (method: PaymentMethod) => void;
   /** One row of four, where height is short. */

@@ -6,9 +6,9 @@ import { useTranslation } from '../../context/wording';
 import { useTypedFigure, type Figure } from '../../hooks/useTypedFigure';
 import { deviceLocale } from '../../services/language';
 import { Text } from './Text';
-import { TextField, type TextFieldLook } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
-interface Props extends TextFieldLook {
+interface Props extends TextFieldProps {
   value: Figure | undefined;
   onChange: (value: Figure) => void;
   decimal?: boolean;

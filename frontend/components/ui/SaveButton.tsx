@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
-import { Button, type ButtonLook } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
-interface Props extends Omit<ButtonLook, 'label'> {
+interface Props extends Omit<ButtonProps, 'label'> {
   label?: string;
   /** Leaves out the reason while offline, where a neighbour already gives it. */
   quiet?: boolean;

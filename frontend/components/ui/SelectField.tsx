@@ -6,14 +6,14 @@ import { useTranslation } from '../../context/wording';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { FieldButton } from './FieldButton';
-import { FieldFrame, type FieldLook } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 
-export interface SelectLook<Value> extends FieldLook {
+export interface SelectProps<Value> extends FieldProps {
   options: readonly { value: Value; label: string }[];
   disabled?: boolean;
 }
 
-interface Props<Value> extends SelectLook<Value> {
+interface Props<Value> extends SelectProps<Value> {
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }

@@ -3,11 +3,11 @@ import { say } from '@optical-shop/domain/messages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
-import type { FieldLook } from './FieldFrame';
+import type { FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
 
-interface Props extends FieldLook {
+interface Props extends FieldProps {
   value: number;
   onChange: (value: number) => void;
   min?: number;

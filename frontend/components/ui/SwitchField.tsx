@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { FieldFrame, type FieldLook } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
 
-interface Props extends FieldLook {
+interface Props extends FieldProps {
   value: boolean | null | undefined;
   onChange: (value: boolean) => void;
   disabled?: boolean;

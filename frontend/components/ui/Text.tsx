@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText } from 'react-native';
 import { fonts, inkOf, textVariants } from '../../constants/theme';
-import type { TextLook } from './text-props';
+import type { TextProps } from './text-props';
 
 export function Text({
   variant = 'body',
@@ -11,7 +11,7 @@ export function Text({
   heading,
   style,
   ...text
-}: TextLook): ReactElement {
+}: TextProps): ReactElement {
   const { fontSize, lineHeight } = textVariants[variant];
   const look = {
     fontSize,

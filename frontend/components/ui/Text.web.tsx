@@ -1,13 +1,13 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { textVariants } from '../../constants/theme';
-import type { TextLook } from './text-props';
+import type { TextProps } from './text-props';
 
 // A browser keeps a box as wide as its longest word, where a device breaks the word. Only long
 // words may give way, so that amounts and labels stay whole in a tight row.
 const LONG_WORD = /\p{L}\S{13,40}\p{L}/u;
 
 /** A bare element with classes from tailwind.config.js, since a screen has hundreds of them. */
-export function Text(props: TextLook): ReactElement {
+export function Text(props: TextProps): ReactElement {
   'use no memo'; // Its props are new whenever it is drawn.
   const { variant = 'body', tone = 'plain', heading, numberOfLines: lines = 0, children } = props;
   const words = [children].flat().filter((child) => typeof child === 'string');

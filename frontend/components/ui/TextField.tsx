@@ -2,10 +2,10 @@ import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { palette } from '../../constants/theme';
 import { selectOnFocus } from '../../utils/select-on-focus';
-import { FieldFrame, type FieldLook } from './FieldFrame';
+import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
 
-export interface TextFieldLook extends FieldLook, Omit<TextInputProps, 'value' | 'onChange'> {
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'onChange'> {
   /** The box is marked, and its message is shown elsewhere. */
   hideError?: boolean;
   leading?: ReactNode;
@@ -13,7 +13,7 @@ export interface TextFieldLook extends FieldLook, Omit<TextInputProps, 'value' |
   ref?: Ref<TextInput>;
 }
 
-interface Props extends TextFieldLook {
+interface Props extends TextFieldProps {
   value: string | null | undefined;
   onChange: (text: string) => void;
 }

@@ -1,17 +1,17 @@
 import type { ComponentProps, ReactElement, RefCallback } from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { AmountField } from './AmountField';
-import type { DayLook } from './day-field-props';
+import type { DayFieldOptions } from './day-field-props';
 import { DayField } from './DayField';
-import type { FieldLook } from './FieldFrame';
+import type { FieldProps } from './FieldFrame';
 import { MethodTiles } from './MethodTiles';
 import { NumberField } from './NumberField';
-import { SelectField, type SelectLook } from './SelectField';
+import { SelectField, type SelectProps } from './SelectField';
 import { SwitchField } from './SwitchField';
-import { TextField, type TextFieldLook } from './TextField';
+import { TextField, type TextFieldProps } from './TextField';
 
 /** A field's own props, with a form's field in place of `value` and `onChange`. */
-type Bound<Values extends FieldValues, Checked, Look> = Omit<Look, 'value' | 'onChange'> & {
+type Bound<Values extends FieldValues, Checked, Props> = Omit<Props, 'value' | 'onChange'> & {
   form: { control: Control<Values, unknown, Checked> };
   name: Path<Values>;
 };
@@ -36,20 +36,20 @@ function useBinding<Value, Values extends FieldValues, Checked>({
 function lookOf<Props extends { form: unknown; name: string }>({
   form,
   name,
-  ...look
+  ...props
 }: Props): Omit<Props, 'form' | 'name'> {
-  return look;
+  return props;
 }
 
 export function FormText<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, TextFieldLook>,
+  props: Bound<Values, Checked, TextFieldProps>,
 ): ReactElement {
   const [binding, ref] = useBinding<string, Values, Checked>(props);
   return <TextField ref={ref} {...lookOf(props)} {...binding} />;
 }
 
 export function FormAmount<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, TextFieldLook>,
+  props: Bound<Values, Checked, TextFieldProps>,
 ): ReactElement {
   const [binding, ref] = useBinding<number | null, Values, Checked>(props);
   return <AmountField ref={ref} {...lookOf(props)} {...binding} />;
@@ -63,28 +63,28 @@ export function FormNumber<Values extends FieldValues, Checked>(
 }
 
 export function FormSelect<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, SelectLook<string>>,
+  props: Bound<Values, Checked, SelectProps<string>>,
 ): ReactElement {
   const [binding] = useBinding<string, Values, Checked>(props);
   return <SelectField {...lookOf(props)} {...binding} />;
 }
 
 export function FormDay<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, DayLook>,
+  props: Bound<Values, Checked, DayFieldOptions>,
 ): ReactElement {
   const [binding] = useBinding<string | null, Values, Checked>(props);
   return <DayField {...lookOf(props)} {...binding} />;
 }
 
 export function FormSwitch<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, FieldLook>,
+  props: Bound<Values, Checked, FieldProps>,
 ): ReactElement {
   const [binding] = useBinding<boolean, Values, Checked>(props);
   return <SwitchField {...lookOf(props)} {...binding} />;
 }
 
 export function FormMethod<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, FieldLook>,
+  props: Bound<Values, Checked, FieldProps>,
 ): ReactElement {
   const [binding] = useBinding<ComponentProps<typeof MethodTiles>['value'], Values, Checked>(props);
   return <MethodTiles {...lookOf(props)} {...binding} />;

@@ -1,9 +1,9 @@
-import type { TextProps } from 'react-native';
+import type { TextProps as NativeTextProps } from 'react-native';
 import type { InkTone, TextVariant, Weight } from '../../constants/theme';
 
 /** What both twins of `Text` take. */
-export interface TextLook extends Pick<
-  TextProps,
+export interface TextProps extends Pick<
+  NativeTextProps,
   | 'children'
   | 'className'
   | 'style'

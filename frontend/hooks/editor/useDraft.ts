@@ -1,5 +1,5 @@
 import { useMemo, useRef, useState } from 'react';
-import { shelve } from '../../services/draft-shelf';
+import { storeDraft } from '../../services/draft-storage';
 import type { ChangeDraft, Draft } from '../../utils/draft/draft';
 
 export interface DraftHandle {
@@ -22,7 +22,7 @@ export function useDraft(opened: Draft): [Draft, DraftHandle] {
         const changes = typeof change === 'function' ? change(latest.current) : change;
         latest.current = { ...latest.current, ...changes };
         setDraft(latest.current);
-        shelve(latest.current);
+        storeDraft(latest.current);
       },
       current: () => latest.current,
       setLocked(next) {

@@ -3,7 +3,7 @@ import type { Order } from '@optical-shop/domain/orders';
 import { useEffect, useState } from 'react';
 import { createOrder, editOrder, fetchOrder } from '../../services/api/orders';
 import { asRefusal, type Refusal } from '../../services/api/refusal';
-import { shelve, unshelve } from '../../services/draft-shelf';
+import { storeDraft, forgetDraft } from '../../services/draft-storage';
 import { hideToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { blankDraft, contentsOf, type Draft } from '../../utils/draft/draft';
@@ -49,9 +49,9 @@ export function useDraftSave(
 
   function finish(orderId: string): void {
     setLocked(true);
-    unshelve(draft);
+    forgetDraft(draft);
     // The next New order starts blank, and leaves the drafts on hold where they are.
-    if (!draft.editing) shelve(blankDraft(newKey(), today()));
+    if (!draft.editing) storeDraft(blankDraft(newKey(), today()));
     go(addresses.orders({ id: orderId }));
   }
 

@@ -16,7 +16,7 @@ import { useDraft } from './useDraft';
 import { useDraftSave, type DraftSave } from './useDraftSave';
 
 /** Where the person should look next. A new object asks again for the same place. */
-export interface Spotlight {
+export interface ScrollRequest {
   field: string;
   reason: 'added' | 'fault';
 }
@@ -25,7 +25,7 @@ export interface Editor extends Omit<DraftSave, 'send'> {
   draft: Draft;
   figures: DraftFigures;
   faults: Faults;
-  spotlight: Spotlight | undefined;
+  scrollRequest: ScrollRequest | undefined;
   change: ChangeDraft;
   current: () => Draft;
   add: (goods: Sellable) => void;
@@ -41,14 +41,14 @@ export function useEditor(opened: Draft, onFault: (field: string) => void): Edit
   const { today } = useShopFormat();
   const [draft, handle] = useDraft(opened);
   const { change, current } = handle;
-  const [spotlight, setSpotlight] = useState<Spotlight>();
+  const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
   const [triedToSave, setTriedToSave] = useState(false);
   const figures = figuresOf(draft, useShop().tax_rate);
   const check = (): ReturnType<typeof checkDraft> =>
     checkDraft(draft, figures, { today: today(), language });
 
   function pointAt(field: string): void {
-    setSpotlight({ field, reason: 'fault' });
+    setScrollRequest({ field, reason: 'fault' });
     onFault(field);
   }
 
@@ -79,11 +79,11 @@ export function useEditor(opened: Draft, onFault: (field: string) => void): Edit
       const lines = withLine(current().lines, line);
       if (lines.length > MAX_LINES) return showErrorToast(t('editor.full', { limit: MAX_LINES }));
       change({ lines });
-      setSpotlight({ field: `lines.${lines.indexOf(line)}`, reason: 'added' });
+      setScrollRequest({ field: `lines.${lines.indexOf(line)}`, reason: 'added' });
     },
     [change, current, t],
   );
 
   const faults = triedToSave ? check().faults : figureFaults(draft, figures, language);
-  return { ...saving, draft, figures, faults, spotlight, change, current, add, save };
+  return { ...saving, draft, figures, faults, scrollRequest, change, current, add, save };
 }

@@ -2,8 +2,8 @@ import type { Page } from '@optical-shop/domain/fields';
 import type {
   Adjustment,
   CodeMatch,
-  Delivery,
-  DeliveryReceipt,
+  ReceivedGoods,
+  ReceivedTotals,
   Item,
   ItemChanges,
   ItemDetail,
@@ -54,6 +54,6 @@ export function postAdjustment(adjustment: Adjustment, key: string): Promise<Mov
   return api.post('/stock-movements', adjustment, key);
 }
 
-export function postDelivery(delivery: Delivery, key: string): Promise<DeliveryReceipt> {
+export function postReceivedGoods(delivery: ReceivedGoods, key: string): Promise<ReceivedTotals> {
   return api.post('/stock-deliveries', delivery, key);
 }

@@ -3,7 +3,7 @@ import { againOf, blankDraft, editOf, remakeOf, withCustomer, withSellNow } from
 import { discountAs, figuresOf } from './figures';
 import { lineFor, stockProblem, withLine } from './lines';
 import { carriedInto, mergedWith } from './merge';
-import { draftAt, draftsOnHold, withDraftOnTop } from './shelf';
+import { draftAt, draftsOnHold, withDraftOnTop } from './stored-drafts';
 
 const TODAY = '2030-01-10';
 const ana = { id: 'ana', name: 'Ana' };
@@ -183,29 +183,29 @@ describe('an outdated edit', () => {
   });
 });
 
-describe('the shelf', () => {
+describe('stored orders', () => {
   const first = draftOf([line('Frame', 100)], { key: 'first' });
   const second = draftOf([], { key: 'second', customer: { id: 'bo', name: 'Bo' } });
   const order = orderOf([line('Frame', 100)]);
 
   test('another draft leaves the first on hold', () => {
-    const shelf = withDraftOnTop([first], second);
-    expect(draftAt(shelf, {})).toBe(second);
-    expect(draftAt(shelf, { customer: 'ana' })).toBe(first);
-    expect(draftsOnHold(shelf, second)).toEqual([first]);
+    const drafts = withDraftOnTop([first], second);
+    expect(draftAt(drafts, {})).toBe(second);
+    expect(draftAt(drafts, { customer: 'ana' })).toBe(first);
+    expect(draftsOnHold(drafts, second)).toEqual([first]);
   });
 
   test('a blank draft on top keeps the others on hold, and goes when covered', () => {
-    const shelf = withDraftOnTop([first], blank());
-    expect(draftAt(shelf, {})).toBeUndefined();
-    expect(withDraftOnTop(shelf, second)).toEqual([second, first]);
+    const drafts = withDraftOnTop([first], blank());
+    expect(draftAt(drafts, {})).toBeUndefined();
+    expect(withDraftOnTop(drafts, second)).toEqual([second, first]);
   });
 
   test('an edit is kept only while it differs, and opens only for its order', () => {
     const edit = editOf(order, blank());
     expect(withDraftOnTop([first], edit)).toEqual([first]);
-    const shelf = withDraftOnTop([first], { ...edit, notes: 'Rush' });
-    expect(draftAt(shelf, { edit: 'o1' }).notes).toBe('Rush');
-    expect(draftAt(shelf, {})).toBe(first);
+    const drafts = withDraftOnTop([first], { ...edit, notes: 'Rush' });
+    expect(draftAt(drafts, { edit: 'o1' }).notes).toBe('Rush');
+    expect(draftAt(drafts, {})).toBe(first);
   });
 });

@@ -108,7 +108,7 @@ export const editor = {
     carry: 'Carry my changes into {{number}}',
     separate: 'Keep this as a separate order for {{name}}',
   },
-  overtaken: {
+  changedElsewhere: {
     changed:
       'This order was changed on another device ({{parts}}). What you typed is still here. Combine the two, check the result, and save.',
     combine: 'Combine with my changes',

@@ -4,7 +4,7 @@ export const orders = {
   takeOne: 'Take an order',
   pickOne: 'Choose an order',
   pickOneHint: 'Its lines, payments and history show here.',
-  shelves: {
+  segments: {
     pending: 'Pending',
     completed: 'Completed',
     cancelled: 'Cancelled',

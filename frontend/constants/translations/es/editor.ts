@@ -112,7 +112,7 @@ export const editor: typeof english = {
     carry: 'Pasar mis cambios a {{number}}',
     separate: 'Seguir como pedido aparte para {{name}}',
   },
-  overtaken: {
+  changedElsewhere: {
     changed:
       'Este pedido se modificó en otro dispositivo ({{parts}}). Lo que escribiste sigue aquí. Combina ambos, revisa el resultado y guarda.',
     combine: 'Combinar con mis cambios',

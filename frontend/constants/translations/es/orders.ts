@@ -6,7 +6,7 @@ export const orders: typeof english = {
   takeOne: 'Tomar un pedido',
   pickOne: 'Elige un pedido',
   pickOneHint: 'Aquí verás sus líneas, pagos e historial.',
-  shelves: {
+  segments: {
     pending: 'Pendientes',
     completed: 'Completados',
     cancelled: 'Cancelados',

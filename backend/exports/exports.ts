@@ -4,7 +4,7 @@ import {
   type ImportKind,
 } from '@optical-shop/domain/imports';
 import { sql, type SelectQueryBuilder } from 'kysely';
-import { ofShop } from '../db/scoping';
+import { unindexedShopCheck } from '../db/scoping';
 import { CSV_BATCH, csvFile, csvTable } from '../http/csv';
 import type { FileAnswer } from '../http/files';
 import type { Scope } from '../http/scope';
@@ -112,7 +112,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
           'customers.active',
           ...PRESCRIPTION,
         ])
-        .where(ofShop(shop.id, 'customers.shop_id'));
+        .where(unindexedShopCheck(shop.id, 'customers.shop_id'));
       // Those who hold a phone come first, so that an import finds them before their families.
       return (['is', 'is not'] as const).map((test) =>
         oldestFirst(all.where('customers.contact_id', test, null), 'customers'),
@@ -126,14 +126,16 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
             .leftJoin('doctors', 'doctors.id', 'rx.doctor_id')
             .selectAll('rx')
             .select(['customers.name as customer', 'doctors.name as doctor', ...PRESCRIPTION])
-            .where(ofShop(shop.id, 'rx.shop_id')),
+            .where(unindexedShopCheck(shop.id, 'rx.shop_id')),
           'rx',
         ),
       ];
     case 'doctors':
     case 'items': {
       const table = name === 'items' ? 'inventory_items' : 'doctors';
-      return [oldestFirst(db.selectFrom(table).selectAll().where(ofShop(shop.id)), table)];
+      return [
+        oldestFirst(db.selectFrom(table).selectAll().where(unindexedShopCheck(shop.id)), table),
+      ];
     }
     case 'orders': {
       const lines = sql<string>`(select string_agg(qty || ' × ' || description, '; ' order by position) from order_lines where order_id = orders.id)`;
@@ -144,7 +146,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
             .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
             .selectAll('orders')
             .select(['customers.name as customer', 'doctors.name as doctor', lines.as('lines')])
-            .where(ofShop(shop.id, 'orders.shop_id')),
+            .where(unindexedShopCheck(shop.id, 'orders.shop_id')),
           'orders',
         ),
       ];
@@ -164,7 +166,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
               'customers.name as customer',
               'users.email as entered_by',
             ])
-            .where(ofShop(shop.id, 'entries.shop_id')),
+            .where(unindexedShopCheck(shop.id, 'entries.shop_id')),
           'entries',
         ),
       );

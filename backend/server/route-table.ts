@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accountRoutes } from '../accounts/routes';
 import { customerRoutes } from '../customers/routes';
 import { doctorRoutes } from '../doctors/routes';
+import { exportRoutes } from '../exports/routes';
 import { importRoutes } from '../imports/routes';
 import { inventoryRoutes } from '../inventory/routes';
 import { orderRoutes } from '../orders/routes';
@@ -11,7 +12,7 @@ import { prescriptionRoutes } from '../prescriptions/routes';
 import { reportRoutes } from '../reports/routes';
 import { shopRoutes } from '../shops/routes';
 import { supportRoutes } from '../support/routes';
-import { openRoute, type Route } from './route';
+import { openRoute, type Route } from '../http/route';
 
 const health = openRoute({
   method: 'GET',
@@ -19,8 +20,8 @@ const health = openRoute({
   summary: 'Whether the server and its database answer',
   access: 'public',
   answer: z.object({ status: z.literal('ok') }),
-  async run({ services }) {
-    await sql`select 1`.execute(services.database.db);
+  async run({ dependencies }) {
+    await sql`select 1`.execute(dependencies.database.db);
     return { status: 'ok' as const };
   },
 });
@@ -39,4 +40,5 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...paymentRoutes,
   ...reportRoutes,
   ...importRoutes,
+  ...exportRoutes,
 ];

@@ -1,37 +1,37 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useCallback, useState } from 'react';
-import { readShelf, shelve } from '../../services/draft-shelf';
+import { readDrafts, storeDraft } from '../../services/draft-storage';
 import { blankDraft, type Draft } from '../../utils/draft/draft';
-import { draftAt, draftsOnHold } from '../../utils/draft/shelf';
+import { draftAt, draftsOnHold } from '../../utils/draft/stored-drafts';
 import { newKey } from '../../utils/new-key';
 import { usePlace } from '../usePlace';
 import { useShopFormat } from '../useShopFormat';
 import { startDraft } from './start-draft';
 
-export interface Desk {
+export interface OpenedDrafts {
   draft: Draft;
   onHold: Draft[];
 }
 
-interface DeskControls {
-  desk: UseQueryResult<Desk>;
-  /** Opens this draft, or a blank one. The one that was open stays on the shelf. */
+interface DraftControls {
+  opened: UseQueryResult<OpenedDrafts>;
+  /** Opens this draft, or a blank one. The one that was open stays stored. */
   switchTo: (draft?: Draft) => void;
 }
 
 /** Opens the draft that the address asks for: an unfinished one if there is one, else a new one. */
-export function useDesk(): DeskControls {
+export function useOpenDraft(): DraftControls {
   const [place, setPlace] = usePlace('orderEditor');
   const { today } = useShopFormat();
   const [switches, setSwitches] = useState(0);
 
-  const desk = useQuery({
-    queryKey: ['desk', 'search', place, switches],
+  const opened = useQuery({
+    queryKey: ['open-draft', 'search', place, switches],
     async queryFn() {
-      const shelf = await readShelf();
+      const drafts = await readDrafts();
       const draft =
-        draftAt(shelf, place) ?? (await startDraft(place, blankDraft(newKey(), today())));
-      return { draft, onHold: draftsOnHold(shelf, draft) };
+        draftAt(drafts, place) ?? (await startDraft(place, blankDraft(newKey(), today())));
+      return { draft, onHold: draftsOnHold(drafts, draft) };
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -41,12 +41,12 @@ export function useDesk(): DeskControls {
 
   const switchTo = useCallback(
     (draft = blankDraft(newKey(), today())) => {
-      shelve(draft);
+      storeDraft(draft);
       const edit = draft.editing?.id;
       setPlace({ edit, customer: undefined, again: undefined, remake: undefined });
       setSwitches((count) => count + 1);
     },
     [setPlace, today],
   );
-  return { desk, switchTo };
+  return { opened, switchTo };
 }

@@ -1,7 +1,7 @@
 import { anyText, type Page, type PageQuery } from '@optical-shop/domain/fields';
 import { sql, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { z } from 'zod';
-import { invalidField } from '../http/refusal';
+import { invalidField } from './refusal';
 
 export interface Ordering {
   /** Columns that together are unique and never null. The query selects each under its own name. */

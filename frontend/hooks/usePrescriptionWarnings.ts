@@ -9,7 +9,7 @@ import { useDebounced } from './useDebounced';
 const PAUSE_MS = 400;
 
 /** The likely slips in a form, against the last of the other prescriptions (newest first) before it. */
-export function useSlips(
+export function usePrescriptionWarnings(
   form: PrescriptionForm,
   others: Prescription[],
 ): { slips: Slip[]; last?: Prescription } {

@@ -16,7 +16,7 @@ interface Props extends Arrival {
   onRecount: (qty: number) => void;
 }
 
-export function DeliveryLine({ item, qty, onRecount }: Props): ReactElement {
+export function ReceivedLine({ item, qty, onRecount }: Props): ReactElement {
   const { t } = useTranslation();
   const { name, sku, quantity } = item;
   return (

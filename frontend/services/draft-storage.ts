@@ -1,5 +1,5 @@
 import type { Draft } from '../utils/draft/draft';
-import { withDraftOnTop } from '../utils/draft/shelf';
+import { withDraftOnTop } from '../utils/draft/stored-drafts';
 import { readStored, userStorage } from './user-storage';
 
 const NAME = 'draft.orders';
@@ -11,20 +11,20 @@ async function stored(): Promise<Draft[]> {
   return (await readStored<Draft[]>(NAME)) ?? [];
 }
 
-function changeShelf(change: (shelf: Draft[]) => Draft[]): void {
+function changeDrafts(change: (drafts: Draft[]) => Draft[]): void {
   lastChange = lastChange.then(async () =>
     userStorage.setItem(NAME, JSON.stringify(change(await stored()))),
   );
 }
 
-export function readShelf(): Promise<Draft[]> {
+export function readDrafts(): Promise<Draft[]> {
   return lastChange.then(stored);
 }
 
-export function shelve(draft: Draft): void {
-  changeShelf((shelf) => withDraftOnTop(shelf, draft));
+export function storeDraft(draft: Draft): void {
+  changeDrafts((drafts) => withDraftOnTop(drafts, draft));
 }
 
-export function unshelve({ key }: Draft): void {
-  changeShelf((shelf) => shelf.filter((draft) => draft.key !== key));
+export function forgetDraft({ key }: Draft): void {
+  changeDrafts((drafts) => drafts.filter((draft) => draft.key !== key));
 }

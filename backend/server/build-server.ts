@@ -5,15 +5,15 @@ import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
 import type { z } from 'zod';
 import type { Db } from '../db/database';
-import { compiled } from './compiled';
-import { answerError } from './errors';
+import { compiled } from '../http/compiled';
+import { answerError } from '../http/errors';
 import { startHousekeeping } from './housekeeping';
-import { mountRoute } from './mount';
-import { notFound } from './refusal';
-import type { Services } from './route';
+import { mountRoute } from '../http/mount';
+import { notFound } from '../http/refusal';
+import type { Dependencies } from '../http/route';
 import { ROUTE_TABLE } from './route-table';
 
-export interface ServerSettings extends Services {
+export interface ServerSettings extends Dependencies {
   trustProxy?: FastifyServerOptions['trustProxy'];
   /** Logs faults only, and never a request's address, headers or body. */
   log?: boolean;

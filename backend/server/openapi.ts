@@ -6,12 +6,12 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
-import { mountRoute } from './mount';
-import type { Services } from './route';
+import { mountRoute } from '../http/mount';
+import type { Dependencies } from '../http/route';
 import { ROUTE_TABLE } from './route-table';
 
 /** Read off a server that never listens, so that the real one starts without these libraries. */
-export async function describeApi(services: Services): Promise<object> {
+export async function describeApi(dependencies: Dependencies): Promise<object> {
   const server = Fastify().setValidatorCompiler(validatorCompiler);
   await server.setSerializerCompiler(serializerCompiler).register(swagger, {
     openapi: {
@@ -21,7 +21,7 @@ export async function describeApi(services: Services): Promise<object> {
     },
     transform: jsonSchemaTransform,
   });
-  for (const route of ROUTE_TABLE) mountRoute(server, services, route);
+  for (const route of ROUTE_TABLE) mountRoute(server, dependencies, route);
   await server.ready();
   return server.swagger();
 }

@@ -16,7 +16,7 @@ interface Props {
 }
 
 /** Watches the order under an edit, and says so when another device has changed or closed it. */
-export function Overtaken({ began, children }: Props): ReactNode {
+export function ChangedElsewhere({ began, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { draft, change, finish, pending } = useOpenEditor();
   const latest = useOrder(began.id).data ?? began;
@@ -32,7 +32,7 @@ export function Overtaken({ began, children }: Props): ReactNode {
   );
   if (!isOpen(latest.status)) {
     const closed = latest.status === 'cancelled' ? 'cancelled' : 'delivered';
-    return <Notice message={t(`editor.overtaken.${closed}`)}>{giveUp}</Notice>;
+    return <Notice message={t(`editor.changedElsewhere.${closed}`)}>{giveUp}</Notice>;
   }
   if (latest.version <= began.version) return children;
 
@@ -41,9 +41,12 @@ export function Overtaken({ began, children }: Props): ReactNode {
     t(`editor.parts.${part}`),
   );
   return (
-    <Notice tone="amber" message={t('editor.overtaken.changed', { parts: names.join(', ') })}>
+    <Notice
+      tone="amber"
+      message={t('editor.changedElsewhere.changed', { parts: names.join(', ') })}
+    >
       <Button
-        label={t('editor.overtaken.combine')}
+        label={t('editor.changedElsewhere.combine')}
         onPress={() => change(mergedWith(draft, began, latest))}
       />
       {giveUp}

@@ -8,9 +8,9 @@ import {
   type ReactNode,
 } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { Spotlight } from '../../hooks/editor/useEditor';
+import type { ScrollRequest } from '../../hooks/editor/useEditor';
 
-const Reveal = createContext<(spot: View) => void>(() => undefined);
+const Reveal = createContext<(target: View) => void>(() => undefined);
 
 interface ScrollProps {
   children: ReactNode;
@@ -19,15 +19,15 @@ interface ScrollProps {
   className?: string;
 }
 
-/** Scrolls just far enough to show a `Spot` inside it when the spotlight falls there. */
-export function SpotScroll({ children, style, className }: ScrollProps): ReactElement {
+/** Scrolls just far enough to show a `ScrollTarget` inside it when it is asked to. */
+export function TargetScrollView({ children, style, className }: ScrollProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
   const frame = useRef<View>(null);
   const offset = useRef(0);
 
-  const reveal = useCallback((spot: View) => {
+  const reveal = useCallback((target: View) => {
     frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-      spot.measureInWindow((_left, top, _spotWidth, height) => {
+      target.measureInWindow((_left, top, _targetWidth, height) => {
         const above = top - frameTop;
         const below = Math.max(above + height - frameHeight, 0);
         scroll.current?.scrollTo({ y: offset.current + Math.min(above, below), animated: false });
@@ -54,30 +54,30 @@ export function SpotScroll({ children, style, className }: ScrollProps): ReactEl
   );
 }
 
-/** The spotlight, if it is on one of these fields or on a part of one. */
-export function lightOn(
-  spotlight: Spotlight | undefined,
+/** The request, if it is for one of these fields or for a part of one. */
+export function requestFor(
+  scrollRequest: ScrollRequest | undefined,
   ...fields: string[]
-): Spotlight | undefined {
-  const isOn = fields.some((field) => `${spotlight?.field}.`.startsWith(`${field}.`));
-  return isOn ? spotlight : undefined;
+): ScrollRequest | undefined {
+  const isOn = fields.some((field) => `${scrollRequest?.field}.`.startsWith(`${field}.`));
+  return isOn ? scrollRequest : undefined;
 }
 
-interface SpotProps {
-  light: Spotlight | undefined;
+interface TargetProps {
+  request: ScrollRequest | undefined;
   children: ReactNode;
   className?: string;
   testID?: string;
 }
 
-export function Spot({ light, ...view }: SpotProps): ReactElement {
+export function ScrollTarget({ request, ...view }: TargetProps): ReactElement {
   const reveal = useContext(Reveal);
-  const spot = useRef<View>(null);
+  const target = useRef<View>(null);
   useEffect(() => {
-    if (!light) return;
+    if (!request) return;
     // A frame later, when a new line or message has been laid out.
-    const frame = requestAnimationFrame(() => spot.current && reveal(spot.current));
+    const frame = requestAnimationFrame(() => target.current && reveal(target.current));
     return () => cancelAnimationFrame(frame);
-  }, [light, reveal]);
-  return <View ref={spot} collapsable={false} {...view} />;
+  }, [request, reveal]);
+  return <View ref={target} collapsable={false} {...view} />;
 }

@@ -6,7 +6,7 @@ import { unitsByItem, type Sellable } from '../../utils/draft/lines';
 import { CustomerCard } from './CustomerCard';
 import { useOpenEditor } from './editor-context';
 import { GoodsPicker } from './GoodsPicker';
-import { lightOn, Spot } from './Spot';
+import { requestFor, ScrollTarget } from './ScrollTarget';
 
 export const PARTY_FIELDS = ['customer_id', 'prescription_id', 'doctor_id'];
 
@@ -19,8 +19,13 @@ interface Props {
 }
 
 /** Whom the order is for, and what can go on it. */
-export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Props): ReactElement {
-  const { draft, faults, spotlight, change, add } = useOpenEditor();
+export function CustomerAndGoods({
+  goodsSearch,
+  hasKeyboard,
+  onCustomer,
+  onUnpriced,
+}: Props): ReactElement {
+  const { draft, faults, scrollRequest, change, add } = useOpenEditor();
   const [startsAtGoods] = useState(hasKeyboard && draft.customer !== null && !draft.remake);
   const addGoods = useLatest((goods: Sellable) => {
     add(goods);
@@ -33,7 +38,7 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
 
   return (
     <>
-      <Spot light={lightOn(spotlight, ...PARTY_FIELDS)}>
+      <ScrollTarget request={requestFor(scrollRequest, ...PARTY_FIELDS)}>
         <CustomerCard
           customer={draft.customer}
           prescriptionId={draft.prescription_id}
@@ -46,7 +51,7 @@ export function Choices({ goodsSearch, hasKeyboard, onCustomer, onUnpriced }: Pr
           change={change}
           onChosen={onCustomer}
         />
-      </Spot>
+      </ScrollTarget>
       <GoodsPicker
         searchRef={goodsSearch}
         autoFocus={startsAtGoods}

@@ -1,16 +1,16 @@
-import { MAX_DELIVERY_LINES, type Delivery, type Item } from '@optical-shop/domain/items';
+import { MAX_RECEIVED_LINES, type ReceivedGoods, type Item } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { afterWrite } from '../../hooks/topics';
 import { useWrite } from '../../hooks/useWrite';
-import { postDelivery } from '../../services/api/inventory';
+import { postReceivedGoods } from '../../services/api/inventory';
 import { showErrorToast, showToast } from '../../services/toasts';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
 import { SaveButton } from '../ui/SaveButton';
 import { TextField } from '../ui/TextField';
-import { DeliveryLine, type Arrival } from './DeliveryLine';
-import { DeliverySearch } from './DeliverySearch';
+import { ReceivedLine, type Arrival } from './ReceivedLine';
+import { ReceivedItemSearch } from './ReceivedItemSearch';
 
 /** The latest item goes to the top, where the person scanning can see it. */
 function withOneMore(arrivals: readonly Arrival[], item: Item): Arrival[] {
@@ -18,13 +18,13 @@ function withOneMore(arrivals: readonly Arrival[], item: Item): Arrival[] {
   return [{ item, qty: (earlier?.qty ?? 0) + 1 }, ...arrivals.filter((other) => other !== earlier)];
 }
 
-export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
   const [arrivals, setArrivals] = useState<Arrival[]>([]);
   const [note, setNote] = useState('');
   const count = arrivals.reduce((sum, { qty }) => sum + qty, 0);
   const save = useWrite({
-    send: (delivery: Delivery, key) => postDelivery(delivery, key),
+    send: (delivery: ReceivedGoods, key) => postReceivedGoods(delivery, key),
     refresh: afterWrite.item,
     onDone() {
       onClose();
@@ -34,8 +34,8 @@ export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactEleme
   });
 
   function add(item: Item): void {
-    if (withOneMore(arrivals, item).length > MAX_DELIVERY_LINES)
-      showErrorToast(t('inventory.delivery.full', { limit: MAX_DELIVERY_LINES }));
+    if (withOneMore(arrivals, item).length > MAX_RECEIVED_LINES)
+      showErrorToast(t('inventory.delivery.full', { limit: MAX_RECEIVED_LINES }));
     else setArrivals((now) => withOneMore(now, item));
   }
 
@@ -65,7 +65,7 @@ export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactEleme
         />
       }
     >
-      <DeliverySearch onItem={add} />
+      <ReceivedItemSearch onItem={add} />
       {count === 0 && (
         <EmptyState
           icon="cube-outline"
@@ -74,7 +74,7 @@ export function DeliveryDialog({ onClose }: { onClose: () => void }): ReactEleme
         />
       )}
       {arrivals.map((arrival) => (
-        <DeliveryLine
+        <ReceivedLine
           key={arrival.item.id}
           {...arrival}
           onRecount={(qty) => recount(arrival.item, qty)}

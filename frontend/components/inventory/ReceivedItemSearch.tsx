@@ -8,7 +8,7 @@ import { Text } from '../ui/Text';
 
 const SHOWN = 6;
 
-export function DeliverySearch({ onItem }: { onItem: (item: Item) => void }): ReactElement {
+export function ReceivedItemSearch({ onItem }: { onItem: (item: Item) => void }): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { items, stale } = useItemSearch(text);

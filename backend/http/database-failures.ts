@@ -1,4 +1,4 @@
-import { Refusal } from '../http/refusal';
+import { Refusal } from './refusal';
 
 // SQLite's codes, PostgreSQL's SQLSTATEs, and the system's own.
 const DISK_FULL = /^(SQLITE_(FULL|IOERR_(WRITE|FSYNC|SHMSIZE))|53100|ENOSPC|EDQUOT)/;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { existingDatabaseFile } from '../cli/data-folder';
-import { OperatorError } from '../cli/operator-error';
-import type { Settings } from '../cli/settings';
-import { openStorage, reach } from '../cli/storage';
+import { existingDatabaseFile } from '../installation/data-folder';
+import { OperatorError } from '../installation/operator-error';
+import type { Settings } from '../installation/settings';
+import { openStorage, connect } from './storage';
 import { bulkLoad, type InsertRows } from '../db/bulk-load';
 import type { Db } from '../db/database';
 import { migrate } from '../db/migrate';
@@ -17,7 +17,7 @@ export async function moveToPostgres(settings: Settings, url: string): Promise<s
   existingDatabaseFile(settings);
   // Alone, because a sale made during the copy would be left behind.
   const source = await openStorage({ ...settings, databaseUrl: undefined }, 'alone');
-  const { database: target } = await reach({ ...settings, databaseUrl: url });
+  const { database: target } = await connect({ ...settings, databaseUrl: url });
   await refuseUnlessEmpty(target.db);
   await migrate(target);
 

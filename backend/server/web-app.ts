@@ -1,7 +1,7 @@
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import helmet from 'helmet';
-import { notFound } from './refusal';
+import { notFound } from '../http/refusal';
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
 const FILE_PATH = /^\/app\/(_expo\/|assets\/|[^?]*\.\w+(\?|$))/;

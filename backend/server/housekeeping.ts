@@ -1,7 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { forgetExpiredTokens } from '../accounts/pruning';
 import type { Database } from '../db/database';
-import { forgetOldKeys } from './idempotency';
+import { forgetOldKeys } from '../http/idempotency';
 
 const EVERY_MS = 3_600_000;
 

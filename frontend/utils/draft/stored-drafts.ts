@@ -1,0 +1,34 @@
+import type { Place } from '../addresses';
+import { contentsOf, isBlank, type Draft } from './draft';
+import { changedParts } from './merge';
+
+// `drafts` is every unfinished draft on this device, the one last worked on first.
+
+export function holdsWork(draft: Draft): boolean {
+  if (draft.editing) return changedParts(contentsOf(draft.editing), draft).length > 0;
+  return !isBlank(draft);
+}
+
+/** A blank draft stays only while it is on top, where it keeps the others from reopening. */
+export function withDraftOnTop(drafts: readonly Draft[], draft: Draft): Draft[] {
+  const others = drafts.filter((other) => other.key !== draft.key && holdsWork(other));
+  return draft.editing && !holdsWork(draft) ? others : [draft, ...others];
+}
+
+/** The unfinished draft that this address asks for, if there is one. */
+export function draftAt(drafts: readonly Draft[], place: Place<'orderEditor'>): Draft | undefined {
+  if (place.edit) return drafts.find((draft) => draft.editing?.id === place.edit);
+  if (place.remake) return drafts.find((draft) => draft.remake?.order_id === place.remake);
+  if (place.again) return drafts.find((draft) => draft.again?.order_id === place.again);
+  const newOrders = drafts.filter((draft) => !draft.editing);
+  if (place.customer) {
+    return newOrders.find((draft) => draft.customer?.id === place.customer && !draft.remake);
+  }
+  return newOrders.slice(0, 1).find(holdsWork);
+}
+
+/** The new orders that wait while `open` is worked on. */
+export function draftsOnHold(drafts: readonly Draft[], open: Draft): Draft[] {
+  if (open.editing) return [];
+  return drafts.filter((draft) => draft.key !== open.key && !draft.editing && holdsWork(draft));
+}
