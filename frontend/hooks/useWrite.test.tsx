@@ -67,6 +67,21 @@ test('Retry after a lost reply saves once', async () => {
   expect(await payments()).toMatchObject([{ amount: 5000 }]);
 });
 
+test('Retry sends the form as it stands, checked afresh', async () => {
+  const payments = await openPaymentForm();
+  type('50');
+  jest.spyOn(api, 'post').mockRejectedValueOnce(new Error('It failed'));
+  press('Save');
+  await screen.findByRole('button', { name: 'Retry' });
+  type('');
+  press('Retry');
+  await waitFor(() => expect(screen.getByLabelText('Amount').props['aria-invalid']).toBe(true));
+  type('30');
+  press('Retry');
+  await screen.findByText('Closed');
+  expect(await payments()).toMatchObject([{ amount: 3000 }]);
+});
+
 test('a change after a lost reply is not saved as a second payment', async () => {
   const payments = await openPaymentForm();
   type('50');

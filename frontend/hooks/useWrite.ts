@@ -6,6 +6,7 @@ import { asRefusal, type Refusal } from '../services/api/refusal';
 import { hideToast, showErrorToast } from '../services/toasts';
 import { newKey } from '../utils/new-key';
 import { refreshTopics, type Topic } from './topics';
+import { submitUnderWay } from './useSubmit';
 
 type FormErrors<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
 
@@ -37,6 +38,7 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
   const { t } = useTranslation();
   const key = useRef<string>(undefined);
   const sending = useRef(false);
+  const retry = useRef<() => void>(undefined);
 
   function settle(): void {
     key.current = undefined;
@@ -54,7 +56,7 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
     if (refusal.status === 409) refreshTopics(options.refresh ?? []);
     if (options.onRefused?.(refusal, input)) return;
     if (options.form && markFields(options.form, refusal)) return;
-    showErrorToast(refusal.message, refusal.isWorthRetrying ? () => run(input) : undefined);
+    showErrorToast(refusal.message, refusal.isWorthRetrying ? retry.current : undefined);
   }
 
   const mutation = useMutation({
@@ -73,6 +75,8 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
   function run(input: Input): void {
     if (sending.current) return;
     sending.current = true;
+    // A form may be corrected before Retry is tapped, so its old values are never sent again.
+    retry.current = submitUnderWay() ?? (options.form ? undefined : () => run(input));
     hideToast();
     mutation.mutate(input);
   }

@@ -32,6 +32,10 @@ export function hideToast(): void {
   Toast.hide();
 }
 
+export function withdrawRetry(onRetry: () => void): void {
+  if (latest?.toast.props?.onRetry === onRetry) hideToast();
+}
+
 /** A dialog shows its own toasts. When it closes they move down, but a Retry goes with its form. */
 export function handToastDown(): void {
   const left = (latest?.until ?? 0) - Date.now();

@@ -4,6 +4,7 @@ import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { goBack } from '../../hooks/useGo';
+import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { savePassword } from '../../services/api/accounts';
 import { showToast } from '../../services/toasts';
@@ -27,7 +28,7 @@ export function AccountPage(): ReactElement {
       await reloadMe();
     },
   });
-  const submit = (): void => void form.handleSubmit(save.run)();
+  const submit = useFormSubmit(form, save.run);
   const task = me?.has_password ? 'change' : 'set';
   return (
     <Screen

@@ -12,6 +12,7 @@ import { keepCustomer } from '../../hooks/customers';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { fetchCustomer, patchCustomer, postCustomer } from '../../services/api/customers';
 import { showFailure } from '../../services/toasts';
@@ -81,8 +82,11 @@ export function CustomerFormDialog({
       return true;
     },
   });
-  const joinFamily = (contact_id: string): void =>
-    void form.handleSubmit((fields) => save.run({ ...fields, phone: null, contact_id }))();
+  const joinFamily = useFormSubmit(form, (fields) =>
+    save.run(
+      taken && taken.phone === phone ? { ...fields, phone: null, contact_id: taken.id } : fields,
+    ),
+  );
   const genders = [...new Set([...GENDERS, ...(opened?.gender ? [opened.gender] : [])])];
 
   return (
@@ -135,7 +139,7 @@ export function CustomerFormDialog({
               kind="outline"
               className="grow"
               label={t('customers.addAsFamily')}
-              onPress={() => joinFamily(taken.id)}
+              onPress={joinFamily}
             />
           </View>
         </Notice>

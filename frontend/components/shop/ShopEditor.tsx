@@ -7,6 +7,7 @@ import { useShopLogo } from '../../hooks/shop';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { goBack, useGo } from '../../hooks/useGo';
+import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { saveShop } from '../../services/api/shop';
 import { showToast } from '../../services/toasts';
@@ -48,7 +49,7 @@ export function ShopEditor(): ReactElement {
   /** Only what was edited, so that a form left open undoes nobody's change. */
   const edited = (values: NewShop): ShopChange =>
     Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
-  const submit = (): void => void form.handleSubmit((values) => save.run(edited(values)))();
+  const submit = useFormSubmit(form, (values) => save.run(edited(values)));
   return (
     <Screen
       title={t('common.menu.shopProfile')}

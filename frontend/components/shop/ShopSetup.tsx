@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { createShop } from '../../services/api/shop';
 import { currencyOfCountry, deviceRegion } from '../../services/device-region';
@@ -47,7 +48,7 @@ export function ShopSetup(): ReactElement {
     last.current = form.getValues();
   }, [country, form]);
 
-  const submit = (): void => void form.handleSubmit(save.run)();
+  const submit = useFormSubmit(form, save.run);
   return (
     <Screen
       title={t('shop.setup.title')}

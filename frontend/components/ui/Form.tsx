@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { useLatest } from '../../hooks/useLatest';
+import { useSubmit } from '../../hooks/useSubmit';
 
 const Submit = createContext<(() => void) | undefined>(undefined);
 
@@ -18,7 +18,7 @@ interface Props {
 
 export function Form({ onSubmit, children, className = 'gap-4' }: Props): ReactElement {
   // One function for the form's life, or every keystroke would draw every field again.
-  const submit = useLatest(onSubmit);
+  const submit = useSubmit(onSubmit);
   return (
     <Submit value={onSubmit && submit}>
       <View className={className}>{children}</View>

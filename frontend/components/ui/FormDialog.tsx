@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import type { Tone } from '../../constants/theme';
 import { useOnline } from '../../context/connection';
+import { useFormSubmit } from '../../hooks/useSubmit';
 import { Dialog } from './Dialog';
 import { SaveButton } from './SaveButton';
 
@@ -34,7 +35,7 @@ export function FormDialog<Values extends FieldValues, Checked>({
 }: Props<Values, Checked>): ReactElement {
   const online = useOnline();
   const dirty = useIsChanged(form.control);
-  const submit = (): void => void form.handleSubmit((values) => onSubmit(values))();
+  const submit = useFormSubmit(form, onSubmit);
   return (
     <Dialog
       {...dialog}

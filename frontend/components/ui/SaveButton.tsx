@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
+import { useSubmit } from '../../hooks/useSubmit';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -16,14 +17,21 @@ export function SaveButton({
   label,
   quiet,
   disabled,
+  onPress,
   className = '',
   ...button
 }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
+  const submit = useSubmit(disabled ? undefined : onPress);
   return (
     <View className={`gap-1 ${className}`}>
-      <Button label={label ?? t('common.save')} disabled={disabled || !online} {...button} />
+      <Button
+        label={label ?? t('common.save')}
+        disabled={disabled || !online}
+        onPress={submit}
+        {...button}
+      />
       {!online && !quiet && (
         <Text variant="small" weight="semibold" tone="red" className="text-center">
           {t('common.offline.connectToSave')}
