@@ -41,6 +41,18 @@ export function isLowStock(item: Pick<Item, 'quantity' | 'reorder_level'>): bool
   return item.quantity <= item.reorder_level;
 }
 
+export interface Units {
+  item_id: string | null;
+  qty: number;
+}
+
+/** Lines of the same item count together against its stock. */
+export function unitsByItem(lines: readonly Units[]): Record<string, number> {
+  const units: Record<string, number> = {};
+  for (const { item_id, qty } of lines) if (item_id) units[item_id] = (units[item_id] ?? 0) + qty;
+  return units;
+}
+
 export const MAX_STOCK = 1_000_000;
 export const MAX_RECEIVED_LINES = 500;
 export const LONGEST_CODE = 200;

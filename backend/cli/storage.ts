@@ -61,7 +61,9 @@ export async function openStorage(
     copyDatabase(file, copy);
     console.log(`Updating the database. A copy from before is kept as ${copy}`);
   }
-  await migrate(database);
+  const isUpgrade = pending.length < MIGRATION_NAMES.length;
+  await migrate(database, { progress: isUpgrade ? (step) => console.log(`  ${step}`) : undefined });
+  if (isUpgrade) await database.refreshStatistics();
   return database;
 }
 

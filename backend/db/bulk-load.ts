@@ -1,5 +1,6 @@
 import { sql, type Insertable } from 'kysely';
 import type { Database, Db } from './database';
+import { checkForeignKeys, withoutForeignKeys } from './foreign-keys';
 import { insertRows } from './insert-rows';
 import type { Tables } from './tables';
 
@@ -14,35 +15,26 @@ export type InsertRows = <Table extends keyof Tables>(
  * foreign keys are checked, and indexes built, once at the end, which is several times faster.
  */
 export async function bulkLoad<Result>(
-  { engine, db: outside, write, refreshStatistics }: Database,
+  database: Database,
   work: (insert: InsertRows, db: Db) => Promise<Result>,
 ): Promise<Result> {
-  // SQLite ignores these switches inside a transaction.
-  const setPragmas = async (...pragmas: string[]): Promise<void> => {
-    if (engine !== 'sqlite') return;
-    for (const pragma of pragmas) await sql.raw(`pragma ${pragma}`).execute(outside);
-  };
-  await setPragmas(
-    'foreign_keys = off',
-    'temp_store = memory',
-    'cache_size = -131072',
-    'threads = 2',
-  );
-  try {
-    const result = await write(async (db) => {
+  const { engine } = database;
+  if (engine === 'sqlite') await database.runScript(database.db, ROOM_TO_SORT);
+  const result = await withoutForeignKeys(database, () =>
+    database.write(async (db) => {
       const { rows: parts } = await SET_ASIDE[engine].execute(db);
       for (const { removal } of parts) await sql.raw(removal).execute(db);
       const loaded = await work((table, rows) => insertRows(db, engine, table, rows), db);
       for (const { creation } of parts) await sql.raw(creation).execute(db);
-      if (engine === 'sqlite') await checkForeignKeys(db);
+      await checkForeignKeys(database, db);
       return loaded;
-    });
-    await refreshStatistics();
-    return result;
-  } finally {
-    await setPragmas('foreign_keys = on');
-  }
+    }),
+  );
+  await database.refreshStatistics();
+  return result;
 }
+
+const ROOM_TO_SORT = 'pragma temp_store = memory; pragma cache_size = -131072; pragma threads = 2';
 
 /** For each engine, a query for what slows a load: how to remove each part, and put it back. */
 const SET_ASIDE = {
@@ -59,9 +51,3 @@ const SET_ASIDE = {
     from pg_constraint
     where contype = 'f' and connamespace = (select oid from pg_namespace where nspname = current_schema())`,
 };
-
-async function checkForeignKeys(db: Db): Promise<void> {
-  const check = sql<{ table: string }>`select "table" from pragma_foreign_key_check limit 1`;
-  const [orphan] = (await check.execute(db)).rows;
-  if (orphan) throw new Error(`A row of ${orphan.table} points at a row that does not exist`);
-}

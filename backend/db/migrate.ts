@@ -1,26 +1,52 @@
-import { Migrator, sql, type Migration } from 'kysely';
-import type { Database } from './database';
-import { firstRelease } from './migrations/0001';
-import { COLUMN_TYPES, type SchemaChange } from './migrations/column-types';
+import { Migrator, sql, type Kysely, type Migration as KyselyMigration } from 'kysely';
+import type { Database, Db } from './database';
+import { checkForeignKeys, withoutForeignKeys } from './foreign-keys';
+import { MIGRATIONS } from './migrations';
+import { COLUMN_TYPES } from './migrations/column-types';
+import type { MigrationTools } from './migrations/migration';
+import { replaceChecks } from './migrations/replace-checks';
 
-/** A released migration never changes: add the next number instead. */
-const CHANGES: Record<string, SchemaChange> = { '0001': firstRelease };
-export const MIGRATION_NAMES = Object.keys(CHANGES);
+export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 
-function migratorFor({ db, engine }: Database, schema?: string): Migrator {
-  const migrationOf = (change: SchemaChange): Migration => ({
-    async up(transaction) {
-      const statements = change(COLUMN_TYPES[engine], engine).split(/;\s*$/m);
-      for (const statement of statements.filter((part) => part.trim() !== '')) {
-        await sql.raw(statement).execute(transaction);
-      }
-    },
-  });
-  const migrations = Object.fromEntries(
-    Object.entries(CHANGES).map(([name, change]) => [name, migrationOf(change)]),
+const NO_TIME_LIMITS = `
+  set local statement_timeout = 0;
+  set local idle_in_transaction_session_timeout = 0`;
+
+interface Options {
+  progress?: MigrationTools['progress'];
+  migrations?: typeof MIGRATIONS;
+}
+
+async function migratorFor(
+  database: Database,
+  { progress = () => undefined, migrations = MIGRATIONS }: Options = {},
+): Promise<Migrator> {
+  const { engine } = database;
+  const steps = Object.entries(migrations).map(
+    ([name, migration], index, all): [string, KyselyMigration] => [
+      name,
+      {
+        async up(db: Db) {
+          if (engine === 'postgres') await database.runScript(db, NO_TIME_LIMITS);
+          progress(`Step ${index + 1} of ${all.length}`);
+          await migration({
+            db: db as unknown as Kysely<unknown>,
+            engine,
+            types: COLUMN_TYPES[engine],
+            run: (script) => database.runScript(db, script),
+            replaceChecks: (table, changes) => replaceChecks(database, db, table, changes),
+            progress,
+          });
+          if (index === all.length - 1) await checkForeignKeys(database, db);
+        },
+      },
+    ],
   );
-  const provider = { getMigrations: () => Promise.resolve(migrations) };
-  return new Migrator({ db, provider, migrationTableSchema: schema });
+  return new Migrator({
+    db: database.db,
+    provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
+    migrationTableSchema: await ownSchema(database),
+  });
 }
 
 /** Kysely would otherwise take a migration table in any other schema for ours. */
@@ -31,11 +57,13 @@ async function ownSchema({ db, engine }: Database): Promise<string | undefined> 
 }
 
 export async function pendingMigrations(database: Database): Promise<string[]> {
-  const all = await migratorFor(database, await ownSchema(database)).getMigrations();
+  const all = await (await migratorFor(database)).getMigrations();
   return all.filter(({ executedAt }) => !executedAt).map(({ name }) => name);
 }
 
-export async function migrate(database: Database): Promise<void> {
-  const { error } = await migratorFor(database, await ownSchema(database)).migrateToLatest();
+/** Runs every pending step in one transaction, so a crash leaves the old format whole. */
+export async function migrate(database: Database, options?: Options): Promise<void> {
+  const migrator = await migratorFor(database, options);
+  const { error } = await withoutForeignKeys(database, () => migrator.migrateToLatest());
   if (error) throw error as Error;
 }

@@ -27,6 +27,9 @@ export async function openPostgres(url: string): Promise<Database> {
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
         .execute(work),
+    async runScript(transaction, script) {
+      await sql.raw(script).execute(transaction);
+    },
     async refreshStatistics() {
       await sql`analyze`.execute(db);
     },

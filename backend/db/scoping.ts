@@ -4,6 +4,9 @@ import { sql, type Expression, type SqlBool } from 'kysely';
  * A shop check that no index can serve, for a query that has a better one. Until it has statistics,
  * SQLite believes that a shop is ten rows, and would read all of one to find a few ids.
  */
-export function unindexedShopCheck(shopId: string, column = 'shop_id'): Expression<SqlBool> {
+export function unindexedShopCheck(
+  shopId: string | Expression<string>,
+  column = 'shop_id',
+): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} || '' = ${shopId}`;
 }

@@ -20,7 +20,10 @@ export function packIds(ids: readonly string[]): PackedIds {
 }
 
 /** `in` with the list as one value, which leaves the statement the same for lists of any length. */
-export function isAmong(column: string, ids: PackedIds): Expression<SqlBool> {
+export function isAmong(
+  column: string,
+  ids: PackedIds | Expression<PackedIds>,
+): Expression<SqlBool> {
   return sql<SqlBool>`${sql.ref(column)} in (select key from json_each(${ids}))`;
 }
 

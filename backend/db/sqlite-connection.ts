@@ -3,6 +3,7 @@ import { LRUCache } from 'lru-cache';
 
 export interface SqliteConnection {
   prepare(sql: string): Sqlite.Statement;
+  exec(script: string): void;
   readonly inTransaction: boolean;
   close(): void;
 }
@@ -27,6 +28,7 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
   });
   return {
     prepare: (sql) => statements.memo(sql),
+    exec: (script) => void connection.exec(script),
     get inTransaction() {
       return connection.inTransaction;
     },

@@ -48,6 +48,7 @@ export function openSqlite(file: string, readerScript?: URL): Database {
     db,
     write: (work) => db.transaction().execute(work),
     snapshot: (work) => (reader ?? db).transaction().execute(work),
+    runScript: async (_, script) => connection.exec(script),
     async refreshStatistics() {
       // 0x10002 samples every table that has outgrown its statistics, and no others.
       await sql`pragma optimize = 0x10002`.execute(db);

@@ -2,7 +2,7 @@ import type { AccessClaims, Role } from '@optical-shop/domain/accounts';
 import type { Shop } from '@optical-shop/domain/shops';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { Refusal } from './refusal';
 
 /** `account` is anyone signed in, even before Shop Setup; `member` is the owner or staff. */
@@ -15,7 +15,7 @@ export interface Caller {
   membership: { role: Role; shop: Shop } | null;
 }
 
-const signedInAs = precompiled((db, { sid }: { sid: string }) =>
+const signedInAs = preparedQuery((db, parameter: Parameter<{ sid: string }>) =>
   db
     .selectFrom('sign_ins')
     .innerJoin('users', 'users.id', 'sign_ins.user_id')
@@ -23,7 +23,7 @@ const signedInAs = precompiled((db, { sid }: { sid: string }) =>
     .leftJoin('shops', 'shops.id', 'members.shop_id')
     .selectAll('shops')
     .select(['sign_ins.user_id', 'users.email', 'members.role', 'members.active'])
-    .where('sign_ins.id', '=', sid),
+    .where('sign_ins.id', '=', parameter('sid')),
 );
 
 /** The one sign-in guard. Role and `active` come from the database, never from the token. */

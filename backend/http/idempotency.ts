@@ -3,7 +3,7 @@ import { text } from '@optical-shop/domain/fields';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Db } from '../db/database';
-import { precompiled } from '../db/precompiled';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
 import type { Tables } from '../db/tables';
 import { Refusal } from './refusal';
 import type { Scope } from './scope';
@@ -13,20 +13,27 @@ const headerSchema = z.object({ 'idempotency-key': text(200).optional() });
 
 type KeyRow = Tables['idempotency_keys'];
 
-const claimKey = precompiled(
-  (db, { user_id, path, key, request_hash, created_at }: Omit<KeyRow, 'answer'>) =>
-    db
-      .insertInto('idempotency_keys')
-      .values({ user_id, path, key, request_hash, created_at })
-      .onConflict((conflict) => conflict.doNothing()),
+const claimKey = preparedQuery((db, parameter: Parameter<Omit<KeyRow, 'answer'>>) =>
+  db
+    .insertInto('idempotency_keys')
+    .values({
+      user_id: parameter('user_id'),
+      path: parameter('path'),
+      key: parameter('key'),
+      request_hash: parameter('request_hash'),
+      created_at: parameter('created_at'),
+    })
+    .onConflict((conflict) => conflict.doNothing()),
 );
 
-const keepAnswer = precompiled(
-  (db, { user_id, path, key, answer }: Omit<KeyRow, 'request_hash' | 'created_at'>) =>
+const keepAnswer = preparedQuery(
+  (db, parameter: Parameter<Omit<KeyRow, 'request_hash' | 'created_at'>>) =>
     db
       .updateTable('idempotency_keys')
-      .set({ answer })
-      .where((where) => where.and({ user_id, path, key })),
+      .set({ answer: parameter('answer') })
+      .where('user_id', '=', parameter('user_id'))
+      .where('path', '=', parameter('path'))
+      .where('key', '=', parameter('key')),
 );
 
 /**

@@ -1,5 +1,5 @@
 import type { MovementReason } from '@optical-shop/domain/items';
-import { insertRow, precompiled } from '../db/precompiled';
+import { insertRow, preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import type { MovementRow } from './tables';
@@ -14,27 +14,14 @@ export interface StockChange {
   held?: number;
 }
 
-export interface Units {
-  item_id: string | null;
-  qty: number;
-}
-
-export function unitsByItem(lines: readonly Units[]): Map<string, number> {
-  const units = new Map<string, number>();
-  for (const { item_id, qty } of lines) {
-    if (item_id) units.set(item_id, (units.get(item_id) ?? 0) + qty);
-  }
-  return units;
-}
-
-const changeQuantity = precompiled(
-  (db, change: StockChange & { shop_id: string; needed: number }) =>
+const changeQuantity = preparedQuery(
+  (db, parameter: Parameter<StockChange & { shop_id: string; needed: number }>) =>
     db
       .updateTable('inventory_items')
-      .set((item) => ({ quantity: item('quantity', '+', change.delta) }))
-      .where('id', '=', change.item_id)
-      .where('shop_id', '=', change.shop_id)
-      .where('quantity', '>=', change.needed),
+      .set((item) => ({ quantity: item('quantity', '+', parameter('delta')) }))
+      .where('id', '=', parameter('item_id'))
+      .where('shop_id', '=', parameter('shop_id'))
+      .where('quantity', '>=', parameter('needed')),
 );
 
 /** The only way a quantity changes. Give it one change for each item. */

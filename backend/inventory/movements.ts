@@ -1,15 +1,16 @@
 import type { Page } from '@optical-shop/domain/fields';
-import type {
-  Adjustment,
-  ReceivedGoods,
-  ReceivedTotals,
-  Movement,
-  MovementListQuery,
+import {
+  unitsByItem,
+  type Adjustment,
+  type ReceivedGoods,
+  type ReceivedTotals,
+  type Movement,
+  type MovementListQuery,
 } from '@optical-shop/domain/items';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { moveStock, unitsByItem } from './move-stock';
+import { moveStock } from './move-stock';
 import { itemsWithIds, presentItem } from './read-items';
 import { refuseOverstock } from './stock-limits';
 
@@ -71,7 +72,7 @@ export async function receiveGoods(
   scope: Scope,
   { lines, note }: ReceivedGoods,
 ): Promise<ReceivedTotals> {
-  const units = unitsByItem(lines);
+  const units = new Map(Object.entries(unitsByItem(lines)));
   await moveStock(
     scope,
     [...units].map(([item_id, delta]) => ({ item_id, delta, reason: 'purchase', note })),

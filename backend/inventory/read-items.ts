@@ -9,6 +9,7 @@ import { holdsWords } from '../db/searching';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { IS_LOW_STOCK } from './low-stock';
 import type { ItemRow } from './tables';
 
 const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
@@ -30,7 +31,7 @@ export async function listItems(scope: Scope, query: ItemListQuery): Promise<Pag
   let items = itemsOf(scope);
   if (!query.inactive) items = items.where('active', '=', sql.lit(1 as const));
   if (category) items = items.where('category', '=', category);
-  if (query.low_stock) items = items.whereRef('quantity', '<=', 'reorder_level');
+  if (query.low_stock) items = items.where(IS_LOW_STOCK);
   if (barcode) items = items.where('barcode_key', '=', barcodeKey(barcode));
   if (q) items = items.where(holdsWords('search_key', wordsOf(q)));
   return mapPage(await fetchPage(items, A_TO_Z, query), (row) => presentItem(scope, row));

@@ -1,6 +1,6 @@
 import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
-import { insertRow } from '../db/precompiled';
+import { insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
 import { derivedColumns } from './change-order';

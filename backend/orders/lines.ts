@@ -1,3 +1,4 @@
+import { unitsByItem, type Units } from '@optical-shop/domain/items';
 import type { LineRequest, OrderContents } from '@optical-shop/domain/order-requests';
 import type { OrderLine } from '@optical-shop/domain/orders';
 import {
@@ -8,12 +9,12 @@ import {
   type Totals,
 } from '@optical-shop/domain/totals';
 import { newId } from '../db/columns';
-import { insertRow, precompiled } from '../db/precompiled';
+import { insertRow, preparedQuery, type Parameter } from '../db/prepared-query';
 import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds, type PackedIds } from '../db/searching';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { moveStock, unitsByItem, type Units } from '../inventory/move-stock';
+import { moveStock } from '../inventory/move-stock';
 import type { ItemRow } from '../inventory/tables';
 import { refuseInactive } from './parties';
 import { rememberServices } from './services';
@@ -78,12 +79,12 @@ export async function writeLines(
 
 type ItemOnLine = Pick<ItemRow, 'id' | 'sku' | 'name' | 'category' | 'cost' | 'active'>;
 
-const itemsAmong = precompiled((db, sought: { ids: PackedIds; shop_id: string }) =>
+const itemsAmong = preparedQuery((db, parameter: Parameter<{ ids: PackedIds; shop_id: string }>) =>
   db
     .selectFrom('inventory_items')
     .select(['id', 'sku', 'name', 'category', 'cost', 'active'])
-    .where(isAmong('id', sought.ids))
-    .where(unindexedShopCheck(sought.shop_id)),
+    .where(isAmong('id', parameter('ids')))
+    .where(unindexedShopCheck(parameter('shop_id'))),
 );
 
 async function itemsOn(
@@ -103,9 +104,9 @@ async function moveStockByDifference(
   lines: readonly LineRow[],
 ): Promise<void> {
   const [had, wants] = [unitsByItem(earlier), unitsByItem(lines)];
-  const changes = [...new Set([...had.keys(), ...wants.keys()])].map((item_id) => {
-    const held = had.get(item_id) ?? 0;
-    const delta = held - (wants.get(item_id) ?? 0);
+  const changes = Object.keys({ ...had, ...wants }).map((item_id) => {
+    const held = had[item_id] ?? 0;
+    const delta = held - (wants[item_id] ?? 0);
     return { item_id, order_id, held, delta, reason: delta < 0 ? 'sale' : 'return' } as const;
   });
   await moveStock(scope, changes);
@@ -117,7 +118,7 @@ export async function putBackOnShelf(
   lines: readonly Units[],
   reason: 'cancel' | 'return',
 ): Promise<void> {
-  const changes = [...unitsByItem(lines)].map(([item_id, delta]) => ({
+  const changes = Object.entries(unitsByItem(lines)).map(([item_id, delta]) => ({
     item_id,
     delta,
     order_id,

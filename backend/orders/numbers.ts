@@ -1,18 +1,18 @@
 import { foldText } from '@optical-shop/domain/folding';
 import { orderNoOf } from '@optical-shop/domain/shops';
-import { precompiled } from '../db/precompiled';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import type { OrderRow } from './tables';
 
-const countOneMore = precompiled((db, shop: { id: string }) =>
+const countOneMore = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
   db
     .updateTable('shops')
     .set((row) => ({
       next_invoice_no: row('next_invoice_no', '+', 1),
       orders_taken: row('orders_taken', '+', 1),
     }))
-    .where('id', '=', shop.id)
+    .where('id', '=', parameter('id'))
     .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency']),
 );
 

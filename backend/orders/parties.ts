@@ -1,6 +1,6 @@
 import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
 import type { Bit, ShopRow } from '../db/columns';
-import { precompiled } from '../db/precompiled';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { CUSTOMER_ON_ORDER } from './customer-on-order';
@@ -11,13 +11,13 @@ export function refuseInactive(field: string, name: string, active: Bit): void {
   if (!active) throw invalidField(field, { key: 'inactive', values: { name } });
 }
 
-const customerOnOrder = precompiled((db, { id, shop_id }: ShopRow) =>
+const customerOnOrder = preparedQuery((db, parameter: Parameter<ShopRow>) =>
   db
     .selectFrom('customers')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
     .select([...CUSTOMER_ON_ORDER, 'customers.active'])
-    .where('customers.id', '=', id)
-    .where('customers.shop_id', '=', shop_id),
+    .where('customers.id', '=', parameter('id'))
+    .where('customers.shop_id', '=', parameter('shop_id')),
 );
 
 export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<CustomerOnOrder> {

@@ -2,7 +2,7 @@ import { showAmount } from '@optical-shop/domain/money';
 import { mayVoid } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { MoneyEntry, Payment } from '@optical-shop/domain/payments';
-import { insertRow } from '../db/precompiled';
+import { insertRow } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, refuseFutureDay, type Scope } from '../http/scope';
 import { changeOrder } from '../orders/change-order';

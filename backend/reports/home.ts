@@ -2,6 +2,7 @@ import { addDays } from '@optical-shop/domain/days';
 import type { Home } from '@optical-shop/domain/reports';
 import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
+import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { lowStockItems } from '../inventory/read-items';
 import { countOpenOrders } from '../orders/counts';
 import { sumOwing } from '../payments/owing';
@@ -15,7 +16,7 @@ export async function home(scope: Scope): Promise<Home> {
   const low = db
     .selectFrom('inventory_items')
     .where('shop_id', '=', shop.id)
-    .whereRef('quantity', '<=', 'reorder_level')
+    .where(IS_LOW_STOCK)
     .where('active', '=', 1);
   const has = async (table: 'inventory_items' | 'customers' | 'orders'): Promise<boolean> =>
     Boolean(

@@ -10,6 +10,7 @@ import { narrowToPage, pageFrom, type Ordering } from '../http/paging';
 import { sum } from '../db/sums';
 import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
+import { IS_LOW_STOCK } from '../inventory/low-stock';
 import type { ItemRow } from '../inventory/tables';
 import { totalsOf, within } from './counted';
 
@@ -54,7 +55,7 @@ function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
     select item.id as item_id, sort_key, category, quantity,
       quantity * item.cost as stock_value,
       ${sum('sold.qty')} as units_sold,
-      case when active = 1 and quantity <= reorder_level then 1 else 0 end as low_stock,
+      case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end as low_stock,
       ${sum('net_total')} as sales,
       ${sum(sql`net_total - sold.qty * unit_cost`)} as margin,
       case when ${unsold} then 1 else 0 end as unsold,

@@ -4,15 +4,14 @@ import { migrate } from '../db/migrate';
 import { createPostgresDatabase } from './postgres';
 
 /**
- * An empty, migrated database: in memory, or on PostgreSQL when TEST_ENGINE says so. A schema
+ * A database with no tables: in memory, or on PostgreSQL when TEST_ENGINE says so. A schema
  * would not do, since Kysely's migrator reads every schema and fails if one is dropped meanwhile.
  */
-export async function openTestDatabase(): Promise<Database> {
+export async function openEmptyDatabase(): Promise<Database> {
   const postgres = process.env.TEST_ENGINE === 'postgres' ? await createPostgresDatabase() : null;
   const database = await openDatabase(
     postgres ? { engine: 'postgres', url: postgres.url } : { engine: 'sqlite', file: ':memory:' },
   );
-  await migrate(database);
   return {
     ...database,
     async close() {
@@ -20,4 +19,10 @@ export async function openTestDatabase(): Promise<Database> {
       await postgres?.drop();
     },
   };
+}
+
+export async function openTestDatabase(): Promise<Database> {
+  const database = await openEmptyDatabase();
+  await migrate(database);
+  return database;
 }

@@ -1,6 +1,6 @@
 import type { Engine } from '../database';
 
-interface ColumnTypes {
+export interface ColumnTypes {
   /** Text that is compared or sorted: ids, days, instants and folded keys, in byte order. */
   key: string;
   bytes: string;
@@ -11,5 +11,5 @@ export const COLUMN_TYPES: Record<Engine, ColumnTypes> = {
   postgres: { key: 'text collate "C"', bytes: 'bytea' },
 };
 
-/** SQL for both engines. Each statement ends a line with a semicolon. */
+/** SQL for both engines. */
 export type SchemaChange = (types: ColumnTypes, engine: Engine) => string;

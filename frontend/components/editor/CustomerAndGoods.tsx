@@ -1,8 +1,9 @@
+import { unitsByItem } from '@optical-shop/domain/items';
 import { useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
 import { useSteady } from '../../hooks/useSteady';
-import { unitsByItem, type Sellable } from '../../utils/draft/lines';
+import type { Sellable } from '../../utils/draft/lines';
 import { CustomerCard } from './CustomerCard';
 import { useOpenEditor } from './editor-context';
 import { GoodsPicker } from './GoodsPicker';

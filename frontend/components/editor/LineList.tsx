@@ -1,7 +1,7 @@
+import { unitsByItem } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { unitsByItem } from '../../utils/draft/lines';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';

@@ -1,10 +1,9 @@
-import type { Item } from '@optical-shop/domain/items';
+import { unitsByItem, type Item } from '@optical-shop/domain/items';
 import type { Order, Service } from '@optical-shop/domain/orders';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchItem } from '../../services/api/inventory';
 import { fetchServices } from '../../services/api/orders';
 import { queryClient } from '../../services/query-client';
-import { unitsByItem } from '../../utils/draft/lines';
 import { useDebounced } from '../useDebounced';
 import { awaitsAnswer } from '../useLiveQuery';
 

@@ -37,15 +37,6 @@ export function withLine(lines: readonly DraftLine[], line: DraftLine): DraftLin
   return known ? lines.map((old) => (old.key === line.key ? line : old)) : [...lines, line];
 }
 
-/** Lines of the same item count together against its stock. */
-export function unitsByItem(
-  lines: readonly Pick<DraftLine, 'item_id' | 'qty'>[],
-): Record<string, number> {
-  const units: Record<string, number> = {};
-  for (const { item_id, qty } of lines) if (item_id) units[item_id] = (units[item_id] ?? 0) + qty;
-  return units;
-}
-
 /** What the server will say to `wanted` units, for an order that already has `held` of them. */
 export function stockProblem(
   item: Pick<Item, 'name' | 'quantity' | 'active'>,

@@ -1,0 +1,7 @@
+import { firstRelease } from './0001';
+import type { Migration } from './migration';
+
+/** In the order in which they run. A released one never changes: add the next number instead. */
+export const MIGRATIONS: Record<string, Migration> = {
+  '0001': ({ run, types, engine }) => run(firstRelease(types, engine)),
+};
