@@ -50,5 +50,5 @@ test('staff see low stock, and no revenue', async ({ page, owner, staff }) => {
   await expect(button(page, /^Aviator/)).toContainText('1 left');
   await expectAccessible(page);
   await button(page, /^Aviator/).click();
-  await expect(page).toHaveURL(new RegExp(`/inventory.*id=${item.id}`));
+  await expect(page).toHaveURL(new RegExp(`/inventory/${item.id}`));
 });

@@ -66,7 +66,7 @@ test('saving a form that was left open undoes no sale', async ({ page, owner }) 
   await expect(row(page, 'Aviator')).toContainText(/€120\.00.*4 in stock/);
 
   await page.getByRole('button', { name: /Sale INV-000001/ }).click();
-  await expect(page).toHaveURL(new RegExp(`/orders\\?id=${order.id}`));
+  await expect(page).toHaveURL(new RegExp(`/orders/${order.id}`));
 });
 
 test('a delivery is scanned and picked, and saved once', async ({ page, owner }) => {
@@ -128,7 +128,7 @@ test('a scanner opens an item or a ticket, and staff see no cost', async ({
 
   await page.getByRole('searchbox').focus();
   await scanWithKeys(page, order.order_no);
-  await expect(page).toHaveURL(new RegExp(`/orders\\?id=${order.id}`));
+  await expect(page).toHaveURL(new RegExp(`/orders/${order.id}`));
 });
 
 test.describe('on a phone', () => {

@@ -72,7 +72,7 @@ test('the sales report adds up, and a day opens its orders', async ({ page, owne
   await expect(page.getByRole('dialog').getByRole('rowheader')).toHaveText([/INV-000001/, 'Total']);
   await expectAccessible(page);
   await row(page, order.order_no).click();
-  await expect(page).toHaveURL(new RegExp(`/orders.*id=${order.id}`));
+  await expect(page).toHaveURL(new RegExp(`/orders/${order.id}`));
   await page.goBack();
   await button(page.getByRole('dialog'), 'Close').click();
   await expect(button(page, 'Last 7 days')).toHaveAttribute('aria-pressed', 'true');
@@ -91,7 +91,7 @@ test('the inventory report shows margin, low stock and what did not sell', async
   await page.getByRole('tab', { name: 'Low stock' }).click();
   await expect(page.getByRole('rowheader')).toHaveText([/Aviator/]);
   await row(page, 'Aviator').click();
-  await expect(page).toHaveURL(new RegExp(`/inventory.*id=${item.id}`));
+  await expect(page).toHaveURL(new RegExp(`/inventory/${item.id}`));
 });
 
 test('on a phone, Back returns from a row to its report, whose axis is whole', async ({
@@ -151,7 +151,7 @@ test('a doctor’s statement names orders and returns, and no patient', async ({
 
   await button(page, 'Close').click();
   await row(page, 'Dr Okafor').getByRole('rowheader').click();
-  await expect(page).toHaveURL(new RegExp(`/customers.*id=${doctor.id}`));
+  await expect(page).toHaveURL(new RegExp(`/customers/${doctor.id}`));
 });
 
 test('the customer report downloads as a file that Excel reads safely', async ({ page, owner }) => {
@@ -168,7 +168,7 @@ test('the customer report downloads as a file that Excel reads safely', async ({
   expect(file).toContain('Étui Marchand,1,198.00');
   expect(file).toContain("'=1+1");
   await row(page, 'Marchand').click();
-  await expect(page).toHaveURL(new RegExp(`/customers.*id=${customer.id}`));
+  await expect(page).toHaveURL(new RegExp(`/customers/${customer.id}`));
 });
 
 test('a backwards or over-long range says what is wrong', async ({ page, owner }) => {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Screen } from '../components/shared/Screen';
 import { EmptyState } from '../components/ui/EmptyState';
 import { useTranslation } from '../context/wording';
-import { useLandingAddress } from '../hooks/useGo';
+import { useLandingAddress } from '../hooks/navigation';
 
 export default function NoSuchPage(): ReactElement {
   const { t } = useTranslation();

@@ -4,7 +4,7 @@ import { backend, currentAddress, openApp, routeFiles } from './app';
 
 const addressOf = (file) =>
   file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '').replace('/link', '/link?token=unknown');
-const screens = routeFiles.keys().filter((file) => !/_layout|\+|shop-setup/.test(file));
+const screens = routeFiles.keys().filter((file) => !/_layout|\+|\[id\]|shop-setup/.test(file));
 
 describe.each(['phone', 'tablet'])('on a %s', (on) => {
   test.each(screens)('%s draws', async (file) => {

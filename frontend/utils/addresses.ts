@@ -1,10 +1,10 @@
 import type { Href } from 'expo-router';
 
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
-interface Places {
+interface ParamNames {
   customers: 'id' | 'q' | 'view' | 'inactive' | 'due';
   orders: 'id' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
-  payments: 'view' | 'day';
+  payments: 'view' | 'day' | 'back';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
   orderEditor: 'customer' | 'edit' | 'again' | 'remake';
   reports: 'name' | 'from' | 'to' | 'doctor';
@@ -12,20 +12,31 @@ interface Places {
   link: 'token';
 }
 
-export type PlaceName = keyof Places;
-export type Place<Name extends PlaceName> = Partial<Record<Places[Name], string>>;
+export type ScreenName = keyof ParamNames;
+export type ListName = 'customers' | 'orders' | 'inventory';
+export type ScreenParams<Name extends ScreenName> = Partial<Record<ParamNames[Name], string>>;
 export type Address = Extract<Href, { pathname: string }>;
 
-function at<Name extends PlaceName = never>(pathname: string): (params?: Place<Name>) => Address {
+function at<Name extends ScreenName = never>(
+  pathname: string,
+): (params?: ScreenParams<Name>) => Address {
   return (params) => ({ pathname, params });
+}
+
+/** With an `id`, this is the record's own route, which keeps the list's filters. */
+function listAt<Name extends ListName>(pathname: string): (params?: ScreenParams<Name>) => Address {
+  return (params?: ScreenParams<ListName>) => ({
+    pathname: params?.id ? `${pathname}/[id]` : pathname,
+    params,
+  });
 }
 
 export const addresses = {
   home: at('/'),
-  customers: at<'customers'>('/customers'),
-  orders: at<'orders'>('/orders'),
+  customers: listAt<'customers'>('/customers'),
+  orders: listAt<'orders'>('/orders'),
   payments: at<'payments'>('/payments'),
-  inventory: at<'inventory'>('/inventory'),
+  inventory: listAt<'inventory'>('/inventory'),
   orderEditor: at<'orderEditor'>('/order-editor'),
   reports: at<'reports'>('/reports'),
   import: at<'import'>('/import'),
@@ -48,4 +59,8 @@ export function isTabPath(pathname: string): boolean {
 /** The same question about a route's name, which is its file's. */
 export function isTabRoute(name: string | undefined): boolean {
   return name === 'index' || isTabPath(`/${name}`);
+}
+
+export function isRecordRoute(name: string): boolean {
+  return name.endsWith('/[id]');
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { savePassword } from '../../services/api/accounts';

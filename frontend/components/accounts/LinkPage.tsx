@@ -2,8 +2,8 @@ import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useLandingAddress } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { useLandingAddress } from '../../hooks/navigation';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { fetchLinkPreview } from '../../services/api/accounts';
 import { Button } from '../ui/Button';
 import { NotLoaded } from '../ui/Loaded';
@@ -14,7 +14,7 @@ import { LinkConfirmation } from './LinkConfirmation';
 /** Where a mailed link leads. Nothing is used up until a tap, since mail scanners open links too. */
 export function LinkPage(): ReactElement {
   const { t } = useTranslation();
-  const [{ token }] = usePlace('link');
+  const [{ token }] = useScreenParams('link');
   const landing = useLandingAddress();
   const [used, setUsed] = useState<string>();
   const preview = useQuery({

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useLinkRequest, usePasswordSignIn, useSignUp, type SentMail } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -14,7 +14,7 @@ import { MailNotice } from './MailNotice';
 
 export function SignInPage(): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const form = useCheckedForm(credentialsSchema, { email: '', password: '' });
   const [mail, setMail] = useState<SentMail>();
   const byPassword = usePasswordSignIn();
@@ -74,12 +74,12 @@ export function SignInPage(): ReactElement {
         <Button
           kind="plain"
           label={t('accounts.signIn.forgot')}
-          onPress={() => go(addresses.forgotPassword())}
+          onPress={() => navigate(addresses.forgotPassword())}
         />
         <Button
           kind="plain"
           label={t('accounts.signIn.newHere')}
-          onPress={() => go(addresses.signUp())}
+          onPress={() => navigate(addresses.signUp())}
         />
       </View>
     </Entrance>

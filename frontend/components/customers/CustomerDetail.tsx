@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { keepCustomer, useCustomer } from '../../hooks/customers';
 import { afterWrite } from '../../hooks/topics';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { patchCustomer, removeCustomer } from '../../services/api/customers';
 import { addresses } from '../../utils/addresses';
@@ -25,7 +25,7 @@ interface Props {
 export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
 
   function page(customer: CustomerProfile): ReactElement {
     return (
@@ -45,7 +45,7 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
               icon="cart"
               className="grow"
               label={t('customers.newOrder')}
-              onPress={() => go(addresses.orderEditor({ customer: id }))}
+              onPress={() => navigate(addresses.orderEditor({ customer: id }))}
             />
           )}
           <AddPrescription customer={customer} />

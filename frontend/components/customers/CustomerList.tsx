@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useCustomerList } from '../../hooks/customers';
 import { onlyItemOf } from '../../hooks/usePagedList';
-import { usePlace } from '../../hooks/usePlace';
+import { useListParams } from '../../hooks/useScreenParams';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { CustomerCard } from './CustomerCard';
@@ -10,14 +10,14 @@ import { PeopleSearch } from './PeopleSearch';
 
 export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [place, setPlace] = usePlace('customers');
-  const q = place.q?.trim().slice(0, 100) || undefined;
+  const [params, setParams] = useListParams('customers');
+  const q = params.q?.trim().slice(0, 100) || undefined;
   const list = useCustomerList({
     q,
-    inactive: place.inactive ? true : undefined,
-    eye_test_due: place.due ? true : undefined,
+    inactive: params.inactive ? true : undefined,
+    eye_test_due: params.due ? true : undefined,
   });
-  const why = q ? 'noMatch' : place.due ? 'noneDue' : 'empty';
+  const why = q ? 'noMatch' : params.due ? 'noneDue' : 'empty';
   return (
     <>
       <PeopleSearch
@@ -32,12 +32,12 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
             icon={q ? 'search' : 'people'}
             title={t(`customers.${why}.title`)}
             hint={t(`customers.${why}.hint`)}
-            action={place.due ? undefined : { label: t('common.add'), onPress: () => onAdd(q) }}
+            action={params.due ? undefined : { label: t('common.add'), onPress: () => onAdd(q) }}
           />
         }
-        selected={place.id}
+        selected={params.id}
         renderItem={(customer, selected) => (
-          <CustomerCard customer={customer} selected={selected} onSelect={setPlace} />
+          <CustomerCard customer={customer} selected={selected} onSelect={setParams} />
         )}
       />
     </>

@@ -2,7 +2,7 @@ import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { usePlace } from '../../hooks/usePlace';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { genderName } from '../../utils/genders';
 import { Badge } from '../ui/Badge';
@@ -24,7 +24,7 @@ function ageOn(today: string, born: string): number {
 export function CustomerSummary({ customer }: { customer: CustomerProfile }): ReactElement {
   const { t } = useTranslation();
   const { day, today } = useShopFormat();
-  const [, setPlace] = usePlace('customers');
+  const [, setParams] = useListParams('customers');
   const [dialog, setDialog] = useState<'edit' | 'family'>();
   const close = (): void => setDialog(undefined);
   const {
@@ -79,7 +79,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
             key={member.id}
             icon="person"
             label={member.name}
-            onPress={() => setPlace({ id: member.id })}
+            onPress={() => setParams({ id: member.id })}
           />
         ))}
         <Button
@@ -92,14 +92,14 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
       {dialog === 'edit' && (
         <CustomerFormDialog
           customer={customer}
-          onSaved={({ id }) => setPlace({ id })}
+          onSaved={({ id }) => setParams({ id })}
           onClose={close}
         />
       )}
       {dialog === 'family' && (
         <CustomerFormDialog
           relative={customer}
-          onSaved={({ id }) => setPlace({ id })}
+          onSaved={({ id }) => setParams({ id })}
           onClose={close}
         />
       )}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useGo, useWayBack } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { useNavigate } from '../../hooks/navigation';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
 import { DoctorDetail } from '../doctors/DoctorDetail';
@@ -40,15 +40,14 @@ const UNFILTERED = { id: undefined, q: undefined, inactive: undefined, due: unde
 
 export function CustomersTab(): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const isOwner = useIsOwner();
-  const [{ id, ...place }, setPlace] = usePlace('customers');
+  const [{ id, ...params }, setParams, back] = useListParams('customers');
   const [adding, setAdding] = useState<{ text?: string }>();
-  const view = place.view === 'doctors' ? 'doctors' : 'customers';
+  const view = params.view === 'doctors' ? 'doctors' : 'customers';
   const { title, tone, icon, List, Detail, FormDialog } = VIEWS[view];
-  const wayBack = useWayBack(id);
   const covered = !useWide() && id !== undefined;
-  const close = (): void => setPlace({ id: undefined });
+  const close = (): void => setParams({ id: undefined });
 
   const actions = (
     <>
@@ -56,7 +55,7 @@ export function CustomersTab(): ReactElement {
         <BandAction
           icon="cloud-upload-outline"
           label={t('customers.import')}
-          onPress={() => go(addresses.import({ kind: 'customers' }))}
+          onPress={() => navigate(addresses.import({ kind: 'customers' }))}
         />
       )}
       <BandAction icon="add" label={t(`${view}.add`)} onPress={() => setAdding({})} />
@@ -72,23 +71,18 @@ export function CustomersTab(): ReactElement {
           label: t(VIEWS[value].title),
         }))}
         onChange={(next) =>
-          next !== view && setPlace({ ...UNFILTERED, view: next === 'doctors' ? next : undefined })
+          next !== view && setParams({ ...UNFILTERED, view: next === 'doctors' ? next : undefined })
         }
       />
       <List onAdd={(text) => setAdding({ text })} />
     </>
   );
   return (
-    <Screen
-      title={t(title)}
-      tone={tone}
-      onBack={wayBack ?? (covered ? close : undefined)}
-      actions={!covered && actions}
-    >
+    <Screen title={t(title)} tone={tone} onBack={back} actions={!covered && actions}>
       <ListAndDetail
         list={list}
         detail={id ? <Detail key={id} id={id} onDeleted={close} /> : null}
-        onCloseDetail={wayBack ?? close}
+        onBack={back}
         placeholder={
           <EmptyState
             icon={icon}
@@ -100,7 +94,7 @@ export function CustomersTab(): ReactElement {
       {adding && (
         <FormDialog
           initialText={adding.text}
-          onSaved={(saved: { id: string }) => setPlace({ id: saved.id })}
+          onSaved={(saved: { id: string }) => setParams({ id: saved.id })}
           onClose={() => setAdding(undefined)}
         />
       )}

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { usePlace } from '../../hooks/usePlace';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useSearchText } from '../../hooks/useSearchText';
 import { Chip } from '../ui/Chip';
 import { SearchBar } from '../ui/SearchBar';
@@ -18,10 +18,10 @@ interface Props {
 /** The search box and filters above customers or doctors. Both live in the address. */
 export function PeopleSearch({ label, filters, onlyMatch }: Props): ReactElement {
   const { t } = useTranslation();
-  const [place, setPlace] = usePlace('customers');
-  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
+  const [params, setParams] = useListParams('customers');
+  const [text, setText] = useSearchText(params.q, (q) => setParams({ q }));
   const [choosing, setChoosing] = useState(false);
-  const active = filters.filter((name) => place[name]);
+  const active = filters.filter((name) => params[name]);
   const shown = choosing ? filters : active;
   return (
     <View className="gap-2 px-4 pt-4">
@@ -29,7 +29,7 @@ export function PeopleSearch({ label, filters, onlyMatch }: Props): ReactElement
         label={label}
         value={text}
         onChange={setText}
-        onSubmit={(typed) => onlyMatch && typed === place.q && setPlace({ id: onlyMatch.id })}
+        onSubmit={(typed) => onlyMatch && typed === params.q && setParams({ id: onlyMatch.id })}
         onFilter={() => setChoosing(!choosing)}
         filtered={choosing || active.length > 0}
       />
@@ -39,8 +39,8 @@ export function PeopleSearch({ label, filters, onlyMatch }: Props): ReactElement
             <Chip
               key={name}
               label={t(FILTER_NAMES[name])}
-              onPress={() => setPlace({ [name]: 'true' })}
-              onRemove={place[name] ? () => setPlace({ [name]: undefined }) : undefined}
+              onPress={() => setParams({ [name]: 'true' })}
+              onRemove={params[name] ? () => setParams({ [name]: undefined }) : undefined}
             />
           ))}
         </View>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrderList } from '../../hooks/orders';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { OrderCard } from '../orders/OrderCard';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
@@ -17,7 +17,7 @@ interface Props {
 /** The newest few orders of a customer or a doctor, with a way to the rest. */
 export function RecentOrders({ title, of }: Props): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const { items, query } = useOrderList({
     customer_id: of.customer,
     doctor_id: of.doctor,
@@ -34,14 +34,14 @@ export function RecentOrders({ title, of }: Props): ReactElement {
         <OrderCard
           key={order.id}
           order={order}
-          onPress={() => go(addresses.orders({ ...of, segment: 'all', id: order.id }))}
+          onPress={() => navigate(addresses.orders({ ...of, segment: 'all', id: order.id }))}
         />
       ))}
       {query.hasNextPage && (
         <Button
           kind="outline"
           label={t('customers.allOrders')}
-          onPress={() => go(addresses.orders({ ...of, segment: 'all' }))}
+          onPress={() => navigate(addresses.orders({ ...of, segment: 'all' }))}
         />
       )}
     </AfterFirstPaint>

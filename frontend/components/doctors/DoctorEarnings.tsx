@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useEarnings } from '../../hooks/doctors';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function DoctorEarnings({ id }: { id: string }): ReactElement {
   const { t } = useTranslation();
   const { money, locale } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Loaded query={useEarnings(id)}>
       {({ orders, revenue, commission }) => (
@@ -48,7 +48,7 @@ export function DoctorEarnings({ id }: { id: string }): ReactElement {
               tone="violet"
               icon="document-text-outline"
               label={t('doctors.statement')}
-              onPress={() => go(addresses.reports({ name: 'doctors', doctor: id }))}
+              onPress={() => navigate(addresses.reports({ name: 'doctors', doctor: id }))}
             />
           </View>
         </>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useDoctorList } from '../../hooks/doctors';
 import { onlyItemOf } from '../../hooks/usePagedList';
-import { usePlace } from '../../hooks/usePlace';
+import { useListParams } from '../../hooks/useScreenParams';
 import { PeopleSearch } from '../customers/PeopleSearch';
 import { PersonLine } from '../customers/PersonLine';
 import { Badge } from '../ui/Badge';
@@ -12,9 +12,9 @@ import { PagedList } from '../ui/PagedList';
 
 export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [place, setPlace] = usePlace('customers');
-  const q = place.q?.trim().slice(0, 100) || undefined;
-  const list = useDoctorList({ q, inactive: place.inactive ? true : undefined });
+  const [params, setParams] = useListParams('customers');
+  const q = params.q?.trim().slice(0, 100) || undefined;
+  const list = useDoctorList({ q, inactive: params.inactive ? true : undefined });
   const why = q ? 'noMatch' : 'empty';
   return (
     <>
@@ -34,7 +34,7 @@ export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): React
           />
         }
         renderItem={({ id, name, clinic, phone, active }) => (
-          <Card selected={id === place.id} onPress={() => setPlace({ id })}>
+          <Card selected={id === params.id} onPress={() => setParams({ id })}>
             <PersonLine name={name} detail={clinic ?? phone} tone={active ? 'violet' : 'gray'}>
               {!active && <Badge label={t('customers.inactive')} />}
             </PersonLine>

@@ -7,7 +7,7 @@ import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { offerFor } from '../../hooks/editor/start-draft';
 import { useLanguage } from '../../hooks/useLanguage';
-import { usePlace } from '../../hooks/usePlace';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { showFailure } from '../../services/toasts';
 import { withCustomer, type ChangeDraft, type Named } from '../../utils/draft/draft';
 import { Button } from '../ui/Button';
@@ -32,12 +32,12 @@ interface Props {
 
 export const CustomerCard = memo(function CustomerCard(props: Props): ReactElement {
   const { customer, missing, change, onChosen } = props;
-  const [, setPlace] = usePlace('orderEditor');
+  const [, setParams] = useScreenParams('orderEditor');
 
   function choose(chosen: Customer): void {
     change(withCustomer(chosen));
     // Or a reload would open a draft for the customer that the address named.
-    setPlace({ customer: undefined, again: undefined });
+    setParams({ customer: undefined, again: undefined });
     onChosen();
     offerFor(chosen.id).then(
       (offer) =>

@@ -1,6 +1,6 @@
 import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { storeDraft, forgetDraft } from '../../services/draft-storage';
 import type { Draft } from '../../utils/draft/draft';
 import { BandAction } from '../shared/BandAction';

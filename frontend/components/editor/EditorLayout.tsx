@@ -1,6 +1,6 @@
 import { memo, useCallback, useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { useHasKeyboard, useWide } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/draft';
 import { Screen } from '../shared/Screen';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOpenDraft } from '../../hooks/editor/useOpenDraft';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { Screen } from '../shared/Screen';
 import { NotLoaded } from '../ui/Loaded';
 import { OpenDraft } from './OpenDraft';

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -20,7 +20,7 @@ const STEPS = [
 export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
   const { t } = useTranslation();
   const owner = useIsOwner();
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Card title={t('home.steps.title')}>
       <View>
@@ -28,7 +28,7 @@ export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
           <Pressable
             key={name}
             role="button"
-            onPress={() => go(address)}
+            onPress={() => navigate(address)}
             className="min-h-16 flex-row items-center gap-3 border-t border-gray-100 py-2 active:bg-gray-100"
           >
             <View
@@ -51,7 +51,7 @@ export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
           kind="outline"
           icon="document-attach-outline"
           label={t('home.steps.import')}
-          onPress={() => go(addresses.import())}
+          onPress={() => navigate(addresses.import())}
         />
       )}
     </Card>

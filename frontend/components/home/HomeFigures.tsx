@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
-import { addresses, type Place } from '../../utils/addresses';
+import { addresses, type ScreenParams } from '../../utils/addresses';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { Icon, type IconName } from '../ui/Icon';
@@ -14,9 +14,9 @@ import { Text } from '../ui/Text';
 export function HomeFigures({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const { money, count } = useReportFormat();
-  const go = useGo();
-  const openPending = (filter?: Place<'orders'>) => () =>
-    go(addresses.orders({ segment: 'pending', ...filter }));
+  const navigate = useNavigate();
+  const openPending = (filter?: ScreenParams<'orders'>) => () =>
+    navigate(addresses.orders({ segment: 'pending', ...filter }));
   return (
     <>
       <View className="flex-row flex-wrap gap-3">
@@ -39,7 +39,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
           tone="indigo"
           label={t('home.unpaid')}
           value={money(home.unpaid_total)}
-          onPress={() => go(addresses.payments())}
+          onPress={() => navigate(addresses.payments())}
         />
       </View>
       {home.has.orders && (

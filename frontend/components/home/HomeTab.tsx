@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useHome } from '../../hooks/reports';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { Screen } from '../shared/Screen';
@@ -19,7 +19,7 @@ import { WeekOfSales } from './WeekOfSales';
 export function HomeTab(): ReactElement {
   const { t } = useTranslation();
   const { dayAs, today } = useReportFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const query = useHome();
   const date = dayAs('spelledOut', today());
   return (
@@ -28,7 +28,11 @@ export function HomeTab(): ReactElement {
         <Text variant="row" className="shrink">
           {date.charAt(0).toUpperCase() + date.slice(1)}
         </Text>
-        <Button icon="add" label={t('home.newOrder')} onPress={() => go(addresses.orderEditor())} />
+        <Button
+          icon="add"
+          label={t('home.newOrder')}
+          onPress={() => navigate(addresses.orderEditor())}
+        />
       </View>
       <Loaded query={query}>
         {(home) => (

@@ -2,7 +2,7 @@ import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { Badge } from '../ui/Badge';
@@ -14,7 +14,7 @@ import { Text } from '../ui/Text';
 export function LowStockAlerts({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const { count } = useReportFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   if (home.low_stock_count === 0) {
     return (
       <Card title={t('home.lowStock.title')}>
@@ -31,7 +31,7 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
     <Button
       kind="plain"
       label={t('home.lowStock.all', { total: count(home.low_stock_count) })}
-      onPress={() => go(addresses.inventory({ low_stock: 'true' }))}
+      onPress={() => navigate(addresses.inventory({ low_stock: 'true' }))}
       className="-my-2 -mr-3"
     />
   );
@@ -42,7 +42,7 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
           <Pressable
             key={id}
             role="button"
-            onPress={() => go(addresses.inventory({ id, low_stock: 'true' }))}
+            onPress={() => navigate(addresses.inventory({ id, low_stock: 'true' }))}
             className="min-h-[52px] flex-row items-center gap-3 border-t border-gray-100 py-1 active:bg-gray-100"
           >
             <View className="flex-1">

@@ -2,7 +2,7 @@ import { sumOf } from '@optical-shop/domain/money';
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BarChart } from '../chart/BarChart';
@@ -13,9 +13,9 @@ import { Text } from '../ui/Text';
 export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): ReactElement {
   const { t } = useTranslation();
   const { dayAs, money, tally } = useReportFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const openReport = (): void =>
-    go(addresses.reports({ name: 'sales', from: week[0]?.day, to: week.at(-1)?.day }));
+    navigate(addresses.reports({ name: 'sales', from: week[0]?.day, to: week.at(-1)?.day }));
   const total = money(sumOf(week.map(({ revenue }) => revenue)));
   return (
     <Card

@@ -1,8 +1,8 @@
 import { IMPORT_KINDS } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { goBack } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { goBack } from '../../hooks/navigation';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { Page } from '../shared/Page';
 import { Screen } from '../shared/Screen';
 import { Segments } from '../ui/Segments';
@@ -13,14 +13,14 @@ const VIEWS = [...IMPORT_KINDS, 'export'] as const;
 
 export function ImportExport(): ReactElement {
   const { t } = useTranslation();
-  const [place, setPlace] = usePlace('import');
-  const view = VIEWS.find((kind) => kind === place.kind) ?? 'customers';
+  const [params, setParams] = useScreenParams('import');
+  const view = VIEWS.find((kind) => kind === params.kind) ?? 'customers';
   return (
     <Screen title={t('imports.title')} tone="gray" onBack={goBack}>
       <Segments
         options={VIEWS.map((value) => ({ value, label: t(`imports.views.${value}`) }))}
         value={view}
-        onChange={(kind) => setPlace({ kind })}
+        onChange={(kind) => setParams({ kind })}
       />
       <Page>{view === 'export' ? <ExportList /> : <ImportSteps key={view} kind={view} />}</Page>
     </Screen>

@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useImporting, type Importing } from '../../hooks/imports';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { shareTemplate } from '../../services/api/imports';
 import { showFailure } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
@@ -21,7 +21,7 @@ import { RowRemarks } from './RowRemarks';
 
 export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const importing = useImporting(kind);
   const { upload, result, problem, stage } = importing;
   const isBusy = stage === 'checking' || stage === 'importing';
@@ -76,7 +76,9 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
             <Notice tone="emerald" message={t(`imports.added.${kind}`, { count: result.created })}>
               <Button
                 label={t(`imports.see.${kind}`)}
-                onPress={() => go(kind === 'items' ? addresses.inventory() : addresses.customers())}
+                onPress={() =>
+                  navigate(kind === 'items' ? addresses.inventory() : addresses.customers())
+                }
               />
             </Notice>
           )}

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useGo, useWayBack } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { useNavigate } from '../../hooks/navigation';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
 import { BandAction } from '../shared/BandAction';
@@ -16,14 +16,13 @@ import { ItemPane } from './ItemPane';
 
 export function InventoryTab(): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const wide = useWide();
   const isOwner = useIsOwner();
-  const [{ id }, setPlace] = usePlace('inventory');
+  const [{ id }, setParams, back] = useListParams('inventory');
   const [dialog, setDialog] = useState<'item' | 'delivery'>();
   const closeDialog = (): void => setDialog(undefined);
-  const closeItem = (): void => setPlace({ id: undefined });
-  const wayBack = useWayBack(id);
+  const closeItem = (): void => setParams({ id: undefined });
   const covered = !wide && id !== undefined;
 
   const actions = (
@@ -31,7 +30,7 @@ export function InventoryTab(): ReactElement {
       <BandAction
         icon="cloud-upload-outline"
         label={t('inventory.import')}
-        onPress={() => go(addresses.import({ kind: 'items' }))}
+        onPress={() => navigate(addresses.import({ kind: 'items' }))}
       />
       <BandAction
         icon="cube-outline"
@@ -46,13 +45,13 @@ export function InventoryTab(): ReactElement {
     <Screen
       title={t('common.tabs.inventory')}
       tone="emerald"
-      onBack={wayBack ?? (covered ? closeItem : undefined)}
+      onBack={back}
       actions={isOwner && !covered && actions}
     >
       <ListAndDetail
         list={<ItemList onAdd={() => setDialog('item')} />}
         detail={id ? <ItemPane key={id} id={id} onDeleted={closeItem} /> : null}
-        onCloseDetail={wayBack ?? closeItem}
+        onBack={back}
         placeholder={
           <EmptyState
             icon="cube-outline"
@@ -62,7 +61,7 @@ export function InventoryTab(): ReactElement {
         }
       />
       {dialog === 'item' && (
-        <ItemFormDialog onSaved={(item) => setPlace({ id: item.id })} onClose={closeDialog} />
+        <ItemFormDialog onSaved={(item) => setParams({ id: item.id })} onClose={closeDialog} />
       )}
       {dialog === 'delivery' && <ReceiveGoodsDialog onClose={closeDialog} />}
     </Screen>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useItemList } from '../../hooks/inventory';
-import { usePlace } from '../../hooks/usePlace';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useSearchText } from '../../hooks/useSearchText';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { EmptyState } from '../ui/EmptyState';
@@ -19,20 +19,20 @@ const LOOKS_LIKE_A_CODE = /^(?=.*\d)\S{6,}$/;
 export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
-  const [place, setPlace] = usePlace('inventory');
-  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
+  const [params, setParams] = useListParams('inventory');
+  const [text, setText] = useSearchText(params.q, (q) => setParams({ q }));
   const [choosing, setChoosing] = useState(false);
   const reader = useRef<CodeReader>(null);
-  const q = place.q?.trim().slice(0, 100) || undefined;
+  const q = params.q?.trim().slice(0, 100) || undefined;
   const filters = {
-    category: ITEM_CATEGORIES.find((category) => category === place.category),
-    low_stock: place.low_stock && 'true',
-    inactive: place.inactive && 'true',
+    category: ITEM_CATEGORIES.find((category) => category === params.category),
+    low_stock: params.low_stock && 'true',
+    inactive: params.inactive && 'true',
   };
   const list = useItemList({ ...filters, q });
 
   function open(item: Item): void {
-    setPlace({ id: item.id });
+    setParams({ id: item.id });
   }
 
   /** Enter opens a search's only result, and otherwise ends a code that has none in view. */
@@ -73,12 +73,12 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
           filtered={choosing || Object.values(filters).some(Boolean)}
           trailing={<ScanButton ref={reader} onItem={open} />}
         />
-        <ItemFilterChips filters={filters} onChange={setPlace} choosing={choosing} />
+        <ItemFilterChips filters={filters} onChange={setParams} choosing={choosing} />
       </View>
       <PagedList
         list={list}
         empty={empty}
-        selected={place.id}
+        selected={params.id}
         renderItem={(item, selected) => (
           <ItemCard item={item} selected={selected} onPress={() => open(item)} />
         )}

@@ -2,7 +2,7 @@ import type { Movement } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Card } from '../ui/Card';
@@ -12,13 +12,13 @@ import { Text } from '../ui/Text';
 export function MovementCard({ movement }: { movement: Movement }): ReactElement {
   const { t } = useTranslation();
   const { instant } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const { delta, order_id, order_no, note } = movement;
   const tone = delta > 0 ? 'emerald' : 'red';
   return (
     <Card
       className="flex-row items-center gap-3"
-      onPress={order_id ? () => go(addresses.orders({ id: order_id })) : undefined}
+      onPress={order_id ? () => navigate(addresses.orders({ id: order_id })) : undefined}
     >
       <Icon name={delta > 0 ? 'add-circle' : 'remove-circle'} size={24} tone={tone} />
       <View className="flex-1">

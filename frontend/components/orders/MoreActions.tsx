@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useMoveOrder } from '../../hooks/orders';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -16,7 +16,7 @@ import { ReturnDialog } from './ReturnDialog';
 
 export function MoreActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const isOwner = useIsOwner();
   const [dialog, setDialog] = useState<'cancel' | 'return'>();
   const close = (): void => setDialog(undefined);
@@ -29,14 +29,14 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
         {...common}
         icon="repeat"
         label={t('orders.again')}
-        onPress={() => go(addresses.orderEditor({ again: order.id }))}
+        onPress={() => navigate(addresses.orderEditor({ again: order.id }))}
       />
       {order.status !== 'cancelled' && (
         <SaveButton
           {...common}
           icon="construct"
           label={t('orders.remake')}
-          onPress={() => go(addresses.orderEditor({ remake: order.id }))}
+          onPress={() => navigate(addresses.orderEditor({ remake: order.id }))}
         />
       )}
       {isOwner && hasGoodsOut && (

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
 import { useMoveOrder } from '../../hooks/orders';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { MoneyDialog } from '../payments/MoneyDialog';
 import { Button } from '../ui/Button';
@@ -17,7 +17,7 @@ import { TellCustomerDialog } from './TellCustomerDialog';
 /** What usually happens to an order next. Only what the status table allows is shown. */
 export function NextActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const online = useOnline();
   const move = useMoveOrder(order.id);
   const [dialog, setDialog] = useState<'deliver' | 'payment' | 'refund' | 'tell'>();
@@ -69,7 +69,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
             kind="outline"
             icon="create"
             label={t('common.edit')}
-            onPress={() => go(addresses.orderEditor({ edit: order.id }))}
+            onPress={() => navigate(addresses.orderEditor({ edit: order.id }))}
           />
         )}
         <Button

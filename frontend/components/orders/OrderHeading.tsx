@@ -3,7 +3,7 @@ import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
@@ -16,7 +16,7 @@ import { StatusBadge } from './StatusBadge';
 export function OrderHeading({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { day } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <Card className="gap-3">
       <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
@@ -36,7 +36,7 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
       <View className="flex-row flex-wrap items-center gap-3">
         <Pressable
           role="link"
-          onPress={() => go(addresses.customers({ id: order.customer_id }))}
+          onPress={() => navigate(addresses.customers({ id: order.customer_id }))}
           className="min-h-11 shrink grow flex-row items-center gap-3 rounded-lg active:bg-gray-100"
         >
           <Avatar name={order.customer_name} />

@@ -6,8 +6,8 @@ import { useCustomer } from '../../hooks/customers';
 import { useDoctor } from '../../hooks/doctors';
 import { useOrderCounts } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { Place } from '../../utils/addresses';
-import { listSegmentOf, type InOrdersPlace, type ListSegment } from '../../utils/order-filters';
+import type { ScreenParams } from '../../utils/addresses';
+import { listSegmentOf, type OrdersParamsProps, type ListSegment } from '../../utils/order-filters';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 import { Segments } from '../ui/Segments';
@@ -16,22 +16,22 @@ import { OrderSearch } from './OrderSearch';
 /** Takes off the quick filters, which only pending orders have. */
 export const WHOLE_SHELF = { ready: undefined, due: undefined };
 
-export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElement {
+export function OrderListControls({ params, setParams }: OrdersParamsProps): ReactElement {
   const { t } = useTranslation();
   const { day, locale } = useShopFormat();
   const counts = useOrderCounts().data;
   const [isPickingDays, setPickingDays] = useState(false);
-  const shown = listSegmentOf(place);
-  const stay = (change: Place<'orders'>): void => setPlace({ ...change, segment: shown });
+  const shown = listSegmentOf(params);
+  const stay = (change: ScreenParams<'orders'>): void => setParams({ ...change, segment: shown });
 
   const segments: ListSegment[] =
     shown === 'all' ? [...ORDER_SEGMENTS, 'all'] : [...ORDER_SEGMENTS];
   const quickFilters = [
-    { name: 'ready', isOn: Boolean(place.ready), change: { ready: 'true' } },
-    { name: 'due_today', isOn: place.due === 'today', change: { due: 'today' } },
-    { name: 'overdue', isOn: place.due === 'overdue', change: { due: 'overdue' } },
+    { name: 'ready', isOn: Boolean(params.ready), change: { ready: 'true' } },
+    { name: 'due_today', isOn: params.due === 'today', change: { due: 'today' } },
+    { name: 'overdue', isOn: params.due === 'overdue', change: { due: 'overdue' } },
   ] as const;
-  const days = [...new Set([place.from, place.to])]
+  const days = [...new Set([params.from, params.to])]
     .flatMap((end) => (end && Date.parse(end) ? day(end) : []))
     .join(' – ');
 
@@ -40,7 +40,7 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
       <Segments
         tone="orange"
         value={shown}
-        onChange={(segment) => setPlace({ ...WHOLE_SHELF, segment })}
+        onChange={(segment) => setParams({ ...WHOLE_SHELF, segment })}
         options={segments.map((value) => ({
           value,
           label: t(`orders.segments.${value}`),
@@ -48,7 +48,7 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
         }))}
       />
       <View className="gap-2 px-4 pt-3">
-        <OrderSearch place={place} setPlace={setPlace} onFilter={() => setPickingDays(true)} />
+        <OrderSearch params={params} setParams={setParams} onFilter={() => setPickingDays(true)} />
         <View className="flex-row flex-wrap gap-2">
           {shown === 'pending' &&
             quickFilters.map(({ name, isOn, change }) => (
@@ -69,18 +69,18 @@ export function OrderListControls({ place, setPlace }: InOrdersPlace): ReactElem
               onRemove={() => stay({ from: undefined, to: undefined })}
             />
           )}
-          {place.doctor && (
-            <DoctorChip id={place.doctor} onRemove={() => stay({ doctor: undefined })} />
+          {params.doctor && (
+            <DoctorChip id={params.doctor} onRemove={() => stay({ doctor: undefined })} />
           )}
-          {place.customer && (
-            <CustomerChip id={place.customer} onRemove={() => stay({ customer: undefined })} />
+          {params.customer && (
+            <CustomerChip id={params.customer} onRemove={() => stay({ customer: undefined })} />
           )}
         </View>
       </View>
       {isPickingDays && (
         <DayRangeDialog
-          from={place.from}
-          to={place.to}
+          from={params.from}
+          to={params.to}
           onPick={stay}
           onClose={() => setPickingDays(false)}
         />

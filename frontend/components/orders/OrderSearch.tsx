@@ -3,18 +3,18 @@ import { useTranslation } from '../../context/wording';
 import { useSearchText } from '../../hooks/useSearchText';
 import { meaningOf } from '../../services/api/codes';
 import { showFailure } from '../../services/toasts';
-import type { InOrdersPlace } from '../../utils/order-filters';
+import type { OrdersParamsProps } from '../../utils/order-filters';
 import { ScanButton } from '../scanning/ScanButton';
 import { SearchBar } from '../ui/SearchBar';
 
-interface Props extends InOrdersPlace {
+interface Props extends OrdersParamsProps {
   onFilter: () => void;
 }
 
 /** The search box. A lab ticket opens its order, whether the camera reads it or it is typed here. */
-export function OrderSearch({ place, setPlace, onFilter }: Props): ReactElement {
+export function OrderSearch({ params, setParams, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
-  const [text, setText] = useSearchText(place.q, (q) => setPlace({ q }));
+  const [text, setText] = useSearchText(params.q, (q) => setParams({ q }));
 
   // Any other text was a search, and stays one.
   async function openIfTicket(code: string): Promise<void> {
@@ -22,7 +22,7 @@ export function OrderSearch({ place, setPlace, onFilter }: Props): ReactElement 
     const meaning = await meaningOf(code);
     if (meaning.kind !== 'order') return;
     setText('');
-    setPlace({ id: meaning.orderId, q: undefined });
+    setParams({ id: meaning.orderId, q: undefined });
   }
 
   return (
@@ -32,8 +32,8 @@ export function OrderSearch({ place, setPlace, onFilter }: Props): ReactElement 
       onChange={setText}
       onSubmit={(typed) => openIfTicket(typed.trim()).catch(showFailure)}
       onFilter={onFilter}
-      filtered={Boolean(place.from ?? place.to)}
-      trailing={<ScanButton onOrder={(id) => setPlace({ id })} />}
+      filtered={Boolean(params.from ?? params.to)}
+      trailing={<ScanButton onOrder={(id) => setParams({ id })} />}
     />
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useGo, useWayBack } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { useNavigate } from '../../hooks/navigation';
+import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
 import { Screen } from '../shared/Screen';
@@ -13,29 +13,27 @@ import { OrderList } from './OrderList';
 
 export function OrdersTab(): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
-  const [place, setPlace] = usePlace('orders');
-  const close = (): void => setPlace({ id: undefined });
-  const wayBack = useWayBack(place.id);
-  const isCovered = !useWide() && place.id !== undefined;
+  const navigate = useNavigate();
+  const [params, setParams, back] = useListParams('orders');
+  const isCovered = !useWide() && params.id !== undefined;
   return (
     <Screen
       title={t(isCovered ? 'orders.order' : 'common.tabs.orders')}
       tone="orange"
-      onBack={wayBack ?? (isCovered ? close : undefined)}
+      onBack={back}
       actions={
         <Button
           kind="onBand"
           icon="add"
           label={t('orders.new')}
-          onPress={() => go(addresses.orderEditor())}
+          onPress={() => navigate(addresses.orderEditor())}
         />
       }
     >
       <ListAndDetail
-        onCloseDetail={wayBack ?? close}
-        list={<OrderList place={place} setPlace={setPlace} />}
-        detail={place.id ? <OrderDetail key={place.id} id={place.id} /> : null}
+        onBack={back}
+        list={<OrderList params={params} setParams={setParams} />}
+        detail={params.id ? <OrderDetail key={params.id} id={params.id} /> : null}
         placeholder={
           <EmptyState icon="receipt" title={t('orders.pickOne')} hint={t('orders.pickOneHint')} />
         }

@@ -1,7 +1,7 @@
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
@@ -12,7 +12,7 @@ import { LabelValue } from '../ui/LabelValue';
 export function WorkDetails({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { day, locale } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const { prescription, remake } = order;
   const height = (mm: number | null): string | null =>
     mm === null ? null : `${mm.toLocaleString(locale)} mm`;
@@ -46,7 +46,7 @@ export function WorkDetails({ order }: { order: Order }): ReactElement {
           icon="link"
           className="self-start"
           label={label}
-          onPress={() => go(addresses.orders({ id }))}
+          onPress={() => navigate(addresses.orders({ id }))}
         />
       ))}
     </Card>

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useTakings } from '../../hooks/payments';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Page } from '../shared/Page';
@@ -69,7 +69,7 @@ export function DayTakings({
 function Figures({ takings }: { takings: Takings }): ReactElement {
   const { t } = useTranslation();
   const { money, instant } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const [count, setCount] = useState(ENTRIES_AT_A_TIME);
   const { entries } = takings;
   if (entries.length === 0) return <EmptyState icon="cash" title={t('payments.takings.none')} />;
@@ -105,7 +105,7 @@ function Figures({ takings }: { takings: Takings }): ReactElement {
             <Pressable
               key={entry.id}
               role="link"
-              onPress={() => go(addresses.orders({ id: entry.order_id }))}
+              onPress={() => navigate(addresses.orders({ id: entry.order_id }))}
               className="border-t border-gray-200 pt-2 active:bg-gray-100"
             >
               <MoneyRow

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Owing } from '../../hooks/payments';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { MoneyKind } from '../../services/api/payments';
 import { addresses } from '../../utils/addresses';
@@ -21,14 +21,14 @@ import { MoneyDialog } from './MoneyDialog';
 export function OwingOrders({ kind, list }: { kind: MoneyKind; list: Owing }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const go = useGo();
+  const navigate = useNavigate();
   const [tapped, setTapped] = useState<OrderSummary>();
   // The dialog follows the list, and outlives its row when a lost reply had in fact settled it.
   const order = list.items.find(({ id }) => id === tapped?.id) ?? tapped;
 
   function openOrder(id: string): void {
     setTapped(undefined);
-    go(addresses.orders({ id }));
+    navigate(addresses.orders({ id }));
   }
 
   return (

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useOwing } from '../../hooks/payments';
-import { useWayBack } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { goBack } from '../../hooks/navigation';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Screen } from '../shared/Screen';
 import { Segments } from '../ui/Segments';
@@ -15,16 +15,19 @@ const VIEWS = ['payment', 'refund', 'takings'] as const;
 export function PaymentsTab(): ReactElement {
   const { t } = useTranslation();
   const { locale } = useShopFormat();
-  const [place, setPlace] = usePlace('payments');
-  const wayBack = useWayBack();
-  const view = VIEWS.find((name) => name === place.view) ?? 'payment';
+  const [params, setParams] = useScreenParams('payments');
+  const view = VIEWS.find((name) => name === params.view) ?? 'payment';
   const owing = { payment: useOwing('outstanding'), refund: useOwing('refunds-due') };
   return (
-    <Screen title={t('common.tabs.payments')} tone="indigo" onBack={wayBack}>
+    <Screen
+      title={t('common.tabs.payments')}
+      tone="indigo"
+      onBack={params.back ? goBack : undefined}
+    >
       <Segments
         tone="indigo"
         value={view}
-        onChange={(next) => setPlace({ view: next, day: undefined })}
+        onChange={(next) => setParams({ view: next, day: undefined })}
         options={VIEWS.map((value) => ({
           value,
           label: t(`payments.${value}.list`),
@@ -32,7 +35,7 @@ export function PaymentsTab(): ReactElement {
         }))}
       />
       {view === 'takings' ? (
-        <DayTakings day={place.day} onDay={(day) => setPlace({ day })} />
+        <DayTakings day={params.day} onDay={(day) => setParams({ day })} />
       ) : (
         <View className="w-full max-w-5xl flex-1 self-center">
           <OwingOrders key={view} kind={view} list={owing[view]} />

@@ -1,10 +1,10 @@
 import { share, sumOf } from '@optical-shop/domain/money';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
-import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BarChart } from '../chart/BarChart';
@@ -65,7 +65,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
           tone="indigo"
           label={t('reports.customers.owed')}
           value={money(sumOf(Object.values(owed)))}
-          onPress={() => goOver(addresses.payments())}
+          onPress={() => router.push(addresses.payments({ back: 'true' }))}
         />
       </View>
       <AfterFirstPaint>
@@ -92,7 +92,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
             rows={rows}
             totals={{ orders: all('orders'), spend: all('spend') }}
             empty={t('reports.customers.none')}
-            onOpen={({ customer_id }) => goOver(addresses.customers({ id: customer_id }))}
+            onOpen={({ customer_id }) => router.navigate(addresses.customers({ id: customer_id }))}
           />
           {rows.length === TOP_ROWS && <Note>{t('reports.table.top', { shown: TOP_ROWS })}</Note>}
         </Card>

@@ -1,11 +1,11 @@
 import type { DayRange } from '@optical-shop/domain/reports';
 import { useIsFocused } from 'expo-router';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
-import { goOver } from '../../hooks/useGo';
-import { usePlace } from '../../hooks/usePlace';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BarChart } from '../chart/BarChart';
@@ -22,7 +22,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
   const { t } = useTranslation();
   const query = useReport('doctors', range);
   const { money, count, tally } = useReportFormat();
-  const [{ doctor }, setPlace] = usePlace('reports');
+  const [{ doctor }, setParams] = useScreenParams('reports');
   const focused = useIsFocused();
   if (!query.data) return <NotLoaded query={query} />;
   const { rows, totals } = query.data;
@@ -79,7 +79,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
             totals={totals}
             empty={t('reports.doctors.none')}
             onOpen={({ doctor_id }) =>
-              goOver(addresses.customers({ view: 'doctors', id: doctor_id }))
+              router.navigate(addresses.customers({ view: 'doctors', id: doctor_id }))
             }
             action={({ doctor_id, name }) => (
               <Button
@@ -88,7 +88,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
                 icon="document-text-outline"
                 label={t('reports.statement.title')}
                 accessibilityLabel={t('reports.statement.of', { name })}
-                onPress={() => setPlace({ doctor: doctor_id })}
+                onPress={() => setParams({ doctor: doctor_id })}
               />
             )}
           />
@@ -98,7 +98,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
         <StatementDialog
           doctorId={doctor}
           range={range}
-          onClose={() => setPlace({ doctor: undefined })}
+          onClose={() => setParams({ doctor: undefined })}
         />
       )}
     </>

@@ -1,8 +1,8 @@
 import type { SalesReport } from '@optical-shop/domain/reports';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrderList } from '../../hooks/orders';
-import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
@@ -32,7 +32,9 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
           tone="indigo"
           icon="wallet-outline"
           label={t('reports.sales.takings')}
-          onPress={() => goOver(addresses.payments({ view: 'takings', day: sales.day }))}
+          onPress={() =>
+            router.push(addresses.payments({ view: 'takings', day: sales.day, back: 'true' }))
+          }
         />
       }
     >
@@ -54,7 +56,9 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
           more={restOf(query, sales.orders)}
           empty={t('reports.sales.noOrders')}
           onOpen={({ id }) =>
-            goOver(addresses.orders({ id, segment: 'all', from: sales.day, to: sales.day }))
+            router.navigate(
+              addresses.orders({ id, segment: 'all', from: sales.day, to: sales.day }),
+            )
           }
         />
       ) : null}

@@ -3,9 +3,9 @@ import { dayRangeSchema, REPORT_NAMES } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { useLanguage } from '../../hooks/useLanguage';
-import { usePlace } from '../../hooks/usePlace';
+import { useScreenParams } from '../../hooks/useScreenParams';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { rangesUpTo } from '../../utils/day-ranges';
 import { Screen } from '../shared/Screen';
@@ -30,11 +30,11 @@ export function ReportsPage(): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
   const format = useReportFormat();
-  const [place, setPlace] = usePlace('reports');
-  const name = REPORT_NAMES.find((known) => known === place.name) ?? 'sales';
+  const [params, setParams] = useScreenParams('reports');
+  const name = REPORT_NAMES.find((known) => known === params.name) ?? 'sales';
   const { month } = rangesUpTo(format.today());
   const { data: range, error } = dayRangeSchema.safeParse(
-    { from: place.from ?? month.from, to: place.to ?? month.to },
+    { from: params.from ?? month.from, to: params.to ?? month.to },
     { error: (issue) => describeIssue(issue, language) },
   );
   const Figures = FIGURES[name];
@@ -46,10 +46,10 @@ export function ReportsPage(): ReactElement {
       onBack={goBack}
       scroll
     >
-      <RangeChoice range={range} onPick={setPlace} />
+      <RangeChoice range={range} onPick={setParams} />
       {range ? (
         <>
-          <ReportCards range={range} open={name} onOpen={(next) => setPlace({ name: next })} />
+          <ReportCards range={range} open={name} onOpen={(next) => setParams({ name: next })} />
           <View className="mt-2 flex-row items-center justify-between gap-3">
             <Text variant="heading" heading className="shrink">
               {t(`reports.titles.${name}`)}

@@ -1,9 +1,9 @@
 import type { DayRange, Statement } from '@optical-shop/domain/reports';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useStatement } from '../../hooks/reports';
-import { goOver } from '../../hooks/useGo';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
@@ -73,7 +73,9 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
               rows={rows}
               totals={{ amount: totals.revenue }}
               empty={t('reports.doctors.none')}
-              onOpen={({ order_id }) => goOver(addresses.orders({ id: order_id, segment: 'all' }))}
+              onOpen={({ order_id }) =>
+                router.navigate(addresses.orders({ id: order_id, segment: 'all' }))
+              }
             />
           </>
         )}

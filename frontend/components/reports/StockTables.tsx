@@ -1,8 +1,8 @@
 import { TOP_ROWS, type DayRange, type InventoryReport } from '@optical-shop/domain/reports';
+import { router } from 'expo-router';
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useStockView } from '../../hooks/reports';
-import { goOver } from '../../hooks/useGo';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import type { StockRow, StockView } from '../../services/api/reports';
 import { addresses } from '../../utils/addresses';
@@ -104,7 +104,7 @@ function ItemTable({ figures, ...table }: ItemTableProps): ReactElement {
         detail: ({ sku }) => sku,
       }}
       columns={figures.map((of) => ({ of, ...columns[of] }))}
-      onOpen={({ item_id }) => goOver(addresses.inventory({ id: item_id }))}
+      onOpen={({ item_id }) => router.navigate(addresses.inventory({ id: item_id }))}
     />
   );
 }

@@ -2,7 +2,7 @@ import { productCode } from '@optical-shop/domain/barcodes';
 import type { Item } from '@optical-shop/domain/items';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { useLatest } from '../../hooks/useLatest';
 import { useKeyScanner } from '../../hooks/useKeyScanner';
 import { meaningOf, type Meaning } from '../../services/api/codes';
@@ -38,7 +38,7 @@ type Step = { at: 'camera'; counted: Item[] } | { at: 'unknown' | 'newItem'; cod
 /** Everything from a code, whether from the camera, a scanner or the keyboard, to what it means. */
 export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Props): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const [step, setStep] = useState<Step>();
   const close = (): void => setStep(undefined);
   const openCamera = (): void => setStep({ at: 'camera', counted: [] });
@@ -49,7 +49,7 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
       receiving && now?.at === 'camera' ? { ...now, counted: [...now.counted, item] } : undefined,
     );
     if (onItem) onItem(item);
-    else go(addresses.inventory({ id: item.id }));
+    else navigate(addresses.inventory({ id: item.id }));
   }
 
   function follow(code: string, meaning: Meaning): void {
@@ -58,7 +58,7 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
     if (receiving) return showErrorToast(t('scanning.ticketNotItem'));
     close();
     if (onOrder) onOrder(meaning.orderId);
-    else go(addresses.orders({ id: meaning.orderId }));
+    else navigate(addresses.orders({ id: meaning.orderId }));
   }
 
   // The answer must reach the screen as it is by then, with the lines of any scan in between.

@@ -3,7 +3,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useGo, useLandingAddress } from '../../hooks/useGo';
+import { useNavigate, useLandingAddress } from '../../hooks/navigation';
 import { reportCrash } from '../../services/crash-reports';
 import { queryClient } from '../../services/query-client';
 import { Button } from '../ui/Button';
@@ -11,7 +11,7 @@ import { EmptyState } from '../ui/EmptyState';
 
 export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const landing = useLandingAddress();
   useEffect(() => reportCrash(error), [error]);
 
@@ -22,7 +22,7 @@ export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement 
   }
 
   function goHome(): void {
-    go(landing);
+    navigate(landing);
     drawAgain();
   }
 

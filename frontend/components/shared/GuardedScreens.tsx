@@ -23,6 +23,9 @@ export function GuardedScreens(): ReactElement {
         <Stack screenOptions={{ headerShown: false, presentation }}>
           <Stack.Protected guard={hasShop}>
             <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="customers/[id]" />
+            <Stack.Screen name="orders/[id]" />
+            <Stack.Screen name="inventory/[id]" />
             <Stack.Screen name="order-editor" />
             <Stack.Screen name="shop-profile" />
             <Stack.Screen name="support" />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { signOut } from '../../services/account';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
@@ -24,7 +24,7 @@ const ENTRIES = [
 
 export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const entries = ENTRIES.filter(({ ownerOnly }) => me.shop && (me.role === 'owner' || !ownerOnly));
   return (
     <Dialog
@@ -61,7 +61,7 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
             aria-label={t(`common.menu.${name}`)}
             onPress={() => {
               onClose();
-              go(addresses[name]());
+              navigate(addresses[name]());
             }}
             className="min-h-14 flex-row items-center gap-3 border-b border-gray-200 active:bg-gray-100"
           >

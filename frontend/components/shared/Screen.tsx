@@ -3,10 +3,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
-import { isTabRoute } from '../../utils/addresses';
+import { isRecordRoute, isTabRoute } from '../../utils/addresses';
 import { Band, type BandProps } from './Band';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
+import { SectionBar } from './SectionBar';
 
 interface Props extends BandProps {
   children: ReactNode;
@@ -18,8 +19,8 @@ interface Props extends BandProps {
 export function Screen({ children, scroll, footer, ...band }: Props): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const onTab = isTabRoute(useRoute().name);
-  const aboveTabBar = !useWide() && onTab;
+  const { name } = useRoute();
+  const aboveTabBar = !useWide() && (isTabRoute(name) || isRecordRoute(name));
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       {/* A browser keeps covered screens in the page. So hidden, they are out of the Tab key's
@@ -34,6 +35,7 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
         {scroll ? <Page>{children}</Page> : <View className="flex-1">{children}</View>}
         {footer ? <View className="border-t border-gray-200 bg-white p-4">{footer}</View> : null}
       </View>
+      {aboveTabBar && isRecordRoute(name) && <SectionBar />}
     </KeyboardAvoidingView>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
-import { useGo } from '../../hooks/useGo';
+import { useNavigate } from '../../hooks/navigation';
 import { addresses, TABS } from '../../utils/addresses';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,9 +21,9 @@ const ICONS = {
 export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const pathname = usePathname();
+  const section = usePathname().split('/')[1] || 'home';
   const covered = !useIsFocused();
-  const go = useGo();
+  const navigate = useNavigate();
   return (
     <View
       role="navigation"
@@ -34,7 +34,7 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
       {rail && <Logo size={44} />}
       <View role="tablist" className={rail ? 'gap-1' : 'flex-row'}>
         {TABS.map((tab) => {
-          const active = addresses[tab]().pathname === pathname;
+          const active = tab === section;
           const tone = active ? 'blue' : 'muted';
           const label = t(`common.tabs.${tab}`);
           return (
@@ -43,7 +43,7 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
               role="tab"
               aria-label={label}
               aria-selected={active}
-              onPress={() => go(addresses[tab]())}
+              onPress={() => navigate(addresses[tab]())}
               className={`items-center justify-center gap-0.5 active:bg-gray-100 ${rail ? 'min-h-16 rounded-xl' : 'min-h-14 flex-1'} ${rail && active ? 'bg-blue-100' : 'bg-white'}`}
             >
               <Icon name={ICONS[tab]} size={24} tone={tone} />

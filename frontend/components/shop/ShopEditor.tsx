@@ -6,7 +6,7 @@ import { useTranslation } from '../../context/wording';
 import { useShopLogo } from '../../hooks/shop';
 import { afterWrite } from '../../hooks/topics';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { goBack, useGo } from '../../hooks/useGo';
+import { goBack, useNavigate } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { useWrite } from '../../hooks/useWrite';
 import { saveShop } from '../../services/api/shop';
@@ -21,7 +21,7 @@ import { ShopFields } from './ShopFields';
 export function ShopEditor(): ReactElement {
   'use no memo'; // react-hook-form changes its state in place.
   const { t } = useTranslation();
-  const go = useGo();
+  const navigate = useNavigate();
   const shop = useShop();
   const { reloadMe } = useAccount();
   const form = useCheckedForm(newShopSchema, shop);
@@ -43,8 +43,8 @@ export function ShopEditor(): ReactElement {
   useEffect(() => form.reset(shop, { keepDirtyValues: true, keepErrors: true }), [form, shop]);
   // After the render in which the guard has let go.
   useEffect(() => {
-    if (saved) go(addresses.home());
-  }, [saved, go]);
+    if (saved) navigate(addresses.home());
+  }, [saved, navigate]);
 
   /** Only what was edited, so that a form left open undoes nobody's change. */
   const edited = (values: NewShop): ShopChange =>

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useIsOwner, useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useRegions, useShopLogo } from '../../hooks/shop';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Screen } from '../shared/Screen';
 import { Card } from '../ui/Card';

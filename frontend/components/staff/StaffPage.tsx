@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { usePagedList } from '../../hooks/usePagedList';
 import { fetchInvites, fetchMembers } from '../../services/api/staff';
 import { MailNotice } from '../accounts/MailNotice';

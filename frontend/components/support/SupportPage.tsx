@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { goBack } from '../../hooks/useGo';
+import { goBack } from '../../hooks/navigation';
 import { usePagedList } from '../../hooks/usePagedList';
 import { fetchTickets } from '../../services/api/support';
 import { openLink } from '../../services/links';

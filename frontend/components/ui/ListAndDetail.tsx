@@ -1,30 +1,33 @@
-import { useFocusEffect } from 'expo-router';
+import { useFocusEffect, useRoute } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Platform, View } from 'react-native';
 import { useWide } from '../../hooks/useWide';
+import { isRecordRoute } from '../../utils/addresses';
+import { AfterFirstPaint } from './AfterFirstPaint';
 
 interface Props {
   list: ReactNode;
   /** Null while nothing is selected. */
   detail: ReactNode;
   placeholder?: ReactNode;
-  onCloseDetail: () => void;
+  onBack?: () => void;
 }
 
 /** Side by side when wide. On a phone the detail takes the list's place, and the list waits. */
-export function ListAndDetail({ list, detail, placeholder, onCloseDetail }: Props): ReactElement {
+export function ListAndDetail({ list, detail, placeholder, onBack }: Props): ReactElement {
   const wide = useWide();
+  const recordFirst = isRecordRoute(useRoute().name);
   const covered = !wide && Boolean(detail);
 
   useFocusEffect(
     useCallback(() => {
       if (!covered || Platform.OS !== 'android') return;
       const listener = BackHandler.addEventListener('hardwareBackPress', () => {
-        onCloseDetail();
+        onBack?.();
         return true;
       });
       return () => listener.remove();
-    }, [covered, onCloseDetail]),
+    }, [covered, onBack]),
   );
 
   return (
@@ -37,7 +40,7 @@ export function ListAndDetail({ list, detail, placeholder, onCloseDetail }: Prop
             : `flex-1 ${covered ? 'web:invisible' : ''}`
         }
       >
-        {list}
+        {recordFirst ? <AfterFirstPaint>{list}</AfterFirstPaint> : list}
       </View>
       {(wide || covered) && (
         <View className={wide ? 'flex-1' : 'absolute inset-0 bg-gray-50'}>

@@ -8,7 +8,7 @@ import { fetchItem } from '../../services/api/inventory';
 import { fetchOrder, fetchServices } from '../../services/api/orders';
 import { fetchPrescriptions } from '../../services/api/prescriptions';
 import { queryClient } from '../../services/query-client';
-import type { Place } from '../../utils/addresses';
+import type { ScreenParams } from '../../utils/addresses';
 import {
   againOf,
   editOf,
@@ -68,8 +68,11 @@ function orderWithId(id: string): Promise<Order> {
 }
 
 /** A new draft for what the editor's address names. */
-export async function startDraft(place: Place<'orderEditor'>, blank: Draft): Promise<Draft> {
-  const { edit, again, remake, customer } = place;
+export async function startDraft(
+  params: ScreenParams<'orderEditor'>,
+  blank: Draft,
+): Promise<Draft> {
+  const { edit, again, remake, customer } = params;
   if (edit) return editOf(await orderWithId(edit), blank);
 
   const repeated = remake ?? again;

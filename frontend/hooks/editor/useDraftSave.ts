@@ -10,7 +10,7 @@ import { blankDraft, contentsOf, type Draft } from '../../utils/draft/draft';
 import { changedParts } from '../../utils/draft/merge';
 import { newKey } from '../../utils/new-key';
 import { useOrderWrite } from '../orders';
-import { useGo } from '../useGo';
+import { useNavigate } from '../navigation';
 import { useShopFormat } from '../useShopFormat';
 import type { DraftHandle } from './useDraft';
 
@@ -42,7 +42,7 @@ export function useDraftSave(
   { change, setLocked }: DraftHandle,
   onRefused: (refusal: Refusal) => boolean,
 ): DraftSave {
-  const go = useGo();
+  const navigate = useNavigate();
   const { today } = useShopFormat();
   const [savedAs, setSavedAs] = useState<string>();
   const [retryable, setRetryable] = useState(false);
@@ -52,7 +52,8 @@ export function useDraftSave(
     forgetDraft(draft);
     // The next New order starts blank, and leaves the drafts on hold where they are.
     if (!draft.editing) storeDraft(blankDraft(newKey(), today()));
-    go(addresses.orders({ id: orderId }));
+    // In the Orders tab, and not above the editor, or a day's orders would pile up there.
+    navigate({ ...addresses.orders(), params: { id: orderId } });
   }
 
   const write = useOrderWrite({

@@ -4,7 +4,7 @@ import { readDrafts, storeDraft } from '../../services/draft-storage';
 import { blankDraft, type Draft } from '../../utils/draft/draft';
 import { draftAt, draftsOnHold } from '../../utils/draft/stored-drafts';
 import { newKey } from '../../utils/new-key';
-import { usePlace } from '../usePlace';
+import { useScreenParams } from '../useScreenParams';
 import { useShopFormat } from '../useShopFormat';
 import { startDraft } from './start-draft';
 
@@ -21,16 +21,16 @@ interface DraftControls {
 
 /** Opens the draft that the address asks for: an unfinished one if there is one, else a new one. */
 export function useOpenDraft(): DraftControls {
-  const [place, setPlace] = usePlace('orderEditor');
+  const [params, setParams] = useScreenParams('orderEditor');
   const { today } = useShopFormat();
   const [switches, setSwitches] = useState(0);
 
   const opened = useQuery({
-    queryKey: ['open-draft', 'search', place, switches],
+    queryKey: ['open-draft', 'search', params, switches],
     async queryFn() {
       const drafts = await readDrafts();
       const draft =
-        draftAt(drafts, place) ?? (await startDraft(place, blankDraft(newKey(), today())));
+        draftAt(drafts, params) ?? (await startDraft(params, blankDraft(newKey(), today())));
       return { draft, onHold: draftsOnHold(drafts, draft) };
     },
     networkMode: 'always',
@@ -43,10 +43,10 @@ export function useOpenDraft(): DraftControls {
     (draft = blankDraft(newKey(), today())) => {
       storeDraft(draft);
       const edit = draft.editing?.id;
-      setPlace({ edit, customer: undefined, again: undefined, remake: undefined });
+      setParams({ edit, customer: undefined, again: undefined, remake: undefined });
       setSwitches((count) => count + 1);
     },
-    [setPlace, today],
+    [setParams, today],
   );
   return { opened, switchTo };
 }

@@ -1,4 +1,4 @@
-import type { Place } from '../addresses';
+import type { ScreenParams } from '../addresses';
 import { contentsOf, isBlank, type Draft } from './draft';
 import { changedParts } from './merge';
 
@@ -16,13 +16,16 @@ export function withDraftOnTop(drafts: readonly Draft[], draft: Draft): Draft[] 
 }
 
 /** The unfinished draft that this address asks for, if there is one. */
-export function draftAt(drafts: readonly Draft[], place: Place<'orderEditor'>): Draft | undefined {
-  if (place.edit) return drafts.find((draft) => draft.editing?.id === place.edit);
-  if (place.remake) return drafts.find((draft) => draft.remake?.order_id === place.remake);
-  if (place.again) return drafts.find((draft) => draft.again?.order_id === place.again);
+export function draftAt(
+  drafts: readonly Draft[],
+  params: ScreenParams<'orderEditor'>,
+): Draft | undefined {
+  if (params.edit) return drafts.find((draft) => draft.editing?.id === params.edit);
+  if (params.remake) return drafts.find((draft) => draft.remake?.order_id === params.remake);
+  if (params.again) return drafts.find((draft) => draft.again?.order_id === params.again);
   const newOrders = drafts.filter((draft) => !draft.editing);
-  if (place.customer) {
-    return newOrders.find((draft) => draft.customer?.id === place.customer && !draft.remake);
+  if (params.customer) {
+    return newOrders.find((draft) => draft.customer?.id === params.customer && !draft.remake);
   }
   return newOrders.slice(0, 1).find(holdsWork);
 }
