@@ -28,7 +28,9 @@ const signedInAs = preparedQuery((db, parameter: Parameter<{ sid: string }>) =>
 
 /** The one sign-in guard. Role and `active` come from the database, never from the token. */
 export async function admit(db: Db, request: FastifyRequest, access: Access): Promise<Caller> {
-  const { sid } = claimsOf(request);
+  const { sid } = await request.jwtVerify<AccessClaims>().catch(() => {
+    throw new Refusal(401, 'not_signed_in');
+  });
   const [row] = (await signedInAs(db, { sid })).rows;
   if (!row || row.active === 0) throw new Refusal(401, 'not_signed_in');
 
@@ -36,13 +38,4 @@ export async function admit(db: Db, request: FastifyRequest, access: Access): Pr
   if (!role && access !== 'account') throw new Refusal(403, 'no_shop');
   if (role !== 'owner' && access === 'owner') throw new Refusal(403, 'owner_only');
   return { user_id, email, sign_in_id: sid, membership: role && { role, shop: shop as Shop } };
-}
-
-function claimsOf(request: FastifyRequest): AccessClaims {
-  try {
-    const token = /^Bearer (.+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    return request.server.jwt.verify<AccessClaims>(token ?? '');
-  } catch {
-    throw new Refusal(401, 'not_signed_in');
-  }
 }

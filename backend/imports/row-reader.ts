@@ -4,7 +4,7 @@ import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import { describeIssue, say, type Problem } from '@optical-shop/domain/messages';
 import { decimalsOf, readAmount } from '@optical-shop/domain/money';
 import type { z } from 'zod';
-import { compiled } from '../http/compiled';
+import { compiled } from './compiled';
 import type { Scope } from '../http/scope';
 import { readDay } from './days';
 import type { Sheet } from './sheet';

@@ -3,9 +3,9 @@ import cookie from '@fastify/cookie';
 import jwt from '@fastify/jwt';
 import rateLimit from '@fastify/rate-limit';
 import Fastify, { type FastifyInstance, type FastifyServerOptions } from 'fastify';
+import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Db } from '../db/database';
-import { compiled } from '../http/compiled';
 import { answerError } from '../http/errors';
 import { startHousekeeping } from './housekeeping';
 import { mountRoute } from '../http/mount';
@@ -32,15 +32,12 @@ export async function buildServer(settings: ServerSettings): Promise<FastifyInst
     frameworkErrors: answerError,
   });
   server.decorateRequest('caller', null);
+  // The type provider's own compiler drops the refused input, by which a message is chosen.
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {
     const { error, data: value } = schema.safeParse(data, { reportInput: true });
     return error ? { error } : { value };
   });
-  server.setSerializerCompiler<z.ZodType>(({ schema }) => (data) => {
-    const { error, data: value } = compiled(schema).safeParse(data);
-    if (error) throw new TypeError('The answer does not fit its schema', { cause: error });
-    return JSON.stringify(value);
-  });
+  server.setSerializerCompiler(serializerCompiler);
   server.setErrorHandler(answerError);
   server.setNotFoundHandler(() => {
     throw notFound();

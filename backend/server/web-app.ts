@@ -1,6 +1,6 @@
+import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-import helmet from 'helmet';
 import { notFound } from '../http/refusal';
 
 const NAMED_BY_CONTENT = /[.-][0-9a-f]{32}[.@]/;
@@ -9,8 +9,7 @@ const FILE_PATH = /^\/app\/(_expo\/|assets\/|[^?]*\.\w+(\?|$))/;
 /** Adds the security headers, and the exported web app in `folder` under /app/. */
 export async function serveWebApp(server: FastifyInstance, folder: string): Promise<void> {
   const crashReports = process.env.EXPO_PUBLIC_SENTRY_DSN;
-  // Made once: Fastify's plugin would work the policy out again for each request.
-  const secure = helmet({
+  await server.register(helmet, {
     contentSecurityPolicy: {
       // Helmet's defaults include upgrade-insecure-requests, which breaks plain HTTP in a shop.
       useDefaults: false,
@@ -31,9 +30,6 @@ export async function serveWebApp(server: FastifyInstance, folder: string): Prom
     originAgentCluster: false,
     strictTransportSecurity: { includeSubDomains: false },
   });
-  server.addHook('onRequest', (request, reply, done) =>
-    secure(request.raw, reply.raw, (error) => done(error as Error | undefined)),
-  );
 
   for (const path of ['/', '/app']) {
     server.get(path, (_, reply) => reply.redirect('/app/'));
