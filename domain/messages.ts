@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountMessages } from './messages/accounts';
 import { customerMessages } from './messages/customers';
+import { documentMessages } from './messages/documents';
 import { generalMessages } from './messages/general';
 import { importMessages } from './messages/imports';
 import { inventoryMessages } from './messages/inventory';
@@ -18,6 +19,7 @@ const catalogue = {
   ...orderMessages,
   ...reportMessages,
   ...importMessages,
+  ...documentMessages,
 } satisfies Record<string, Record<Language, string>>;
 
 export type MessageKey = keyof typeof catalogue;

@@ -82,8 +82,8 @@ test('the invoice is printed alone, whole, and as it was sold', async ({ page, o
     ...['Test Optics', '1 Test Street', 'Tax ID IE1234567T', 'INV-000001', 'Siobhán O’Brien'],
     'Panto Tortoise FR-1 1 €120.00 €120.00',
     'Subtotal €420.00 Discount -€20.00 Tax 10% €40.00 Total €440.00',
-    'Returned -€125.71 Paid -€440.00 Refunded €100.00 Refund due €25.71',
-    ...['Payment Cash €340.00', 'Return 1 × Panto Tortoise €125.71', 'Refund Card €100.00'],
+    'Returned -€125.71 Present total €314.29 Paid €440.00 Refunded -€100.00 Refund due €25.71',
+    ...['Payment Cash €340.00', 'Return 1 × Panto Tortoise -€125.71', 'Refund Card -€100.00'],
     'Right −2.25 −0.75 005 +1.50 31.5',
   ]) {
     expect(text).toContain(part);
@@ -96,13 +96,16 @@ test('60 lines in several scripts run over pages, and stay as typed', async ({ p
   const names = ['镜框', 'Оправа', 'إطار', '<b>x</b>', '$t(common.save) & {{id}}'];
   const rest = Array.from({ length: 54 }, (_, index) => `Part ${index + 1} of the order`);
   const lines = [...names, 'W'.repeat(150), ...rest].map((name) => service(name));
-  const order = await addOrder(owner, { lines });
+  const customer = await addCustomer(owner, { name: `O'Brien "</style>\\ & Co` });
+  const order = await addOrder(owner, { lines, customer_id: customer.id });
   await signIn(page, owner, `/orders?id=${order.id}`);
 
   const { text, pages } = await printedBy(button(page, 'Invoice PDF'));
   for (const name of [...names, ...rest]) expect(text).toContain(name);
   expect(text.match(/W/g)).toHaveLength(150);
   expect(pages.length).toBeGreaterThan(1);
+  expect(pages[0]).not.toContain('·');
+  expect(pages[1]).toContain(`Invoice INV-000001 · ${customer.name}`);
   expect(pages[1]).toContain('Description Qty Unit price Amount');
   expect(pages[1]).toMatch(new RegExp(`2 ?/ ?${pages.length} ?$`));
   expect(pages.at(-1)).toContain(

@@ -10,6 +10,7 @@ import {
 import { addDays, dayIn } from '../domain/days';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
+import { printedBy } from './support/printing';
 import { button, chooseFromMenu, field, heading, shown } from './support/screens';
 
 const today = dayIn('UTC');
@@ -144,10 +145,9 @@ test('a doctor’s statement names orders and returns, and no patient', async ({
   await expect(cellsOf(page, '(return)')).toHaveText(['-€99.00', '10%']);
   await expectAccessible(page);
   expect(await exported(page, page.getByRole('dialog'))).toContain('INV-000001,return,-99.00,10');
-  await button(page, 'Print').click();
-  const paper = page.frameLocator('#print-frame').locator('body');
-  await expect(paper).toContainText(/Dr Okafor.*€9\.90.*INV-000001 \(return\)/s);
-  await expect(paper).not.toContainText('Marchand');
+  const { text } = await printedBy(button(page, 'Print'));
+  expect(text).toMatch(/Dr Okafor.*€9\.90.*INV-000001 \(return\)/s);
+  expect(text).not.toContain('Marchand');
 
   await button(page, 'Close').click();
   await row(page, 'Dr Okafor').getByRole('rowheader').click();

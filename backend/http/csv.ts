@@ -2,12 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { open, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import type { Cell } from '@optical-shop/domain/documents/model';
 import { amountAsDecimal } from '@optical-shop/domain/money';
 import { stringify } from 'csv-stringify/sync';
 import { FileAnswer } from './files';
 
-/** A string is someone's text; a figure is a number, an amount in minor units, or a lens power. */
-export type CsvCell = string | number | { amount: number } | { power: number } | null;
+export type CsvCell = Cell;
 /** The columns of a table, in order, and the kind of figure in each. */
 export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'power' | 'plain' };
 export type Records<Row> = Iterable<Row> | AsyncIterable<Row>;
@@ -27,8 +27,10 @@ function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): stri
     quoted_match: /[\r\n;\t]/,
     cast: {
       string: (text) => (FORMULA_START.test(text) ? `'${text}` : text),
-      object: ({ amount, power }) =>
-        typeof power === 'number' ? power.toFixed(2) : amountAsDecimal(amount as number, currency),
+      object: ({ amount, figure }) =>
+        typeof figure === 'string'
+          ? figure.replace('−', '-')
+          : amountAsDecimal(amount as number, currency),
     },
   });
 }
@@ -56,7 +58,7 @@ async function* tableText<Row extends object>(
     const value = (record[header] ?? null) as string | number | boolean | null;
     if (typeof value === 'boolean') return String(value);
     if (typeof value !== 'number' || columns[header] === 'plain') return value;
-    return columns[header] === 'amount' ? { amount: value } : { power: value };
+    return columns[header] === 'amount' ? { amount: value } : { figure: value.toFixed(2) };
   };
   yield BYTE_ORDER_MARK;
   const rows: CsvCell[][] = [headers];

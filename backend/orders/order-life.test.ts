@@ -1,4 +1,3 @@
-import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import {
   addCustomer,
@@ -162,30 +161,4 @@ test('returns credit their share, never more than was sold, and exactly the tota
     ],
   });
   expect(await stockOf(owner, item)).toBe(3);
-});
-
-test('the invoice as CSV holds the shop, the lines, the money and the prescription', async () => {
-  const owner = await backend.openShop({ tax_id: 'X123' });
-  const customer = await addCustomer(owner, { name: '=1+1' });
-  const order = await addOrder(owner, {
-    customer_id: customer.id,
-    prescription_id: (await addPrescription(owner, customer)).id,
-    lines: [{ description: 'Étui, "rojo"', qty: 2, unit_price: 9000 }],
-    advance: { amount: 5000, method: 'card' },
-  });
-  const { body, headers } = await owner.get(`/orders/${order.id}/invoice.csv`);
-  expect(headers['content-disposition']).toContain('Invoice-INV-000001.csv');
-  expect(body[0]).toBe('\ufeff');
-  expect(parse(body, { bom: true }).map((row) => row.filter(Boolean).join('|'))).toEqual(
-    expect.arrayContaining([
-      'Tax ID|X123',
-      expect.stringMatching(/^Customer\|'=1\+1/),
-      'Étui, "rojo"|2|90.00|180.00',
-      'Tax rate %|10',
-      'Total|198.00',
-      `Payment|${order.day}|Card|50.00`,
-      'Balance|148.00',
-      'Right|-1.25',
-    ]),
-  );
 });

@@ -1,3 +1,4 @@
+import { invoice } from '@optical-shop/domain/documents/invoice';
 import { idParams } from '@optical-shop/domain/fields';
 import {
   newOrderSchema,
@@ -14,11 +15,11 @@ import {
   orderSchema,
   servicePageSchema,
 } from '@optical-shop/domain/orders';
+import { documentCsv } from '../http/document-csv';
 import { shopRoute, type Route } from '../http/route';
 import { countOrders } from './counts';
 import { createOrder } from './create-order';
 import { editOrder, followPrescription } from './edit-order';
-import { invoiceCsv } from './invoice-csv';
 import { listOrders } from './list-orders';
 import { readOrder } from './read-order';
 import { recordReturn } from './returns';
@@ -102,7 +103,10 @@ export const orderRoutes: Route[] = [
     summary: 'Download an invoice as CSV',
     access: 'member',
     params: idParams,
-    run: async (scope, { params }) => invoiceCsv(scope, await readOrder(scope, params.id)),
+    async run(scope, { params }) {
+      const order = await readOrder(scope, params.id);
+      return documentCsv(scope, (reader) => invoice(reader, order));
+    },
   }),
   shopRoute({
     method: 'GET',

@@ -1,38 +1,39 @@
+import type { Reader, ShopDocument } from '@optical-shop/domain/documents/model';
 import { useShop } from '../context/account';
-import { useTranslation } from '../context/wording';
-import { printHtml, shareAsPdf } from '../services/printing';
+import { printPages, shareAsPdf } from '../services/printing';
 import { showFailure } from '../services/toasts';
-import type { Paper } from '../utils/documents/frame';
+import { PAGE_SIZES, type Paper } from '../utils/documents/paper';
+import { printout, type Printout } from '../utils/documents/printout';
 import { loadLogo, useShopLogo } from './shop';
 import { useLanguage } from './useLanguage';
 import { useShopFormat } from './useShopFormat';
 
-type Template = (paper: Paper) => string;
+type Describe = (reader: Reader) => ShopDocument;
 
 interface Printer {
-  print: (template: Template) => void;
-  share: (template: Template, fileName: string) => void;
+  print: (describe: Describe) => void;
+  /** As a PDF, named after the document's title and reference. */
+  share: (describe: Describe) => void;
 }
 
-/** Prints or shares a document on the shop's paper. */
-export function usePrinter(): Printer {
-  const { t } = useTranslation();
-  const [shop, format, language, logo] = [useShop(), useShopFormat(), useLanguage(), useShopLogo()];
+/** Prints or shares a document. */
+export function usePrinter(paper: Paper = 'a4'): Printer {
+  const [shop, language, logo] = [useShop(), useLanguage(), useShopLogo()];
+  const { locale, day } = useShopFormat();
+  const reader = { shop, language, locale, day };
 
-  async function write(template: Template): Promise<string> {
-    return template({
-      ...format,
-      shop,
-      language,
-      t,
-      logo: logo ?? (await loadLogo(shop.logo_url)),
-    });
+  async function draw(document: ShopDocument): Promise<Printout> {
+    const size = PAGE_SIZES[paper];
+    return printout(reader, document, { size, logo: logo ?? (await loadLogo(shop.logo_url)) });
   }
   return {
-    print: (template) => void write(template).then(printHtml).catch(showFailure),
-    share: (template, fileName) =>
-      void write(template)
-        .then((html) => shareAsPdf(html, fileName))
-        .catch(showFailure),
+    print: (describe) => void draw(describe(reader)).then(printPages).catch(showFailure),
+    share(describe) {
+      const document = describe(reader);
+      const name = [document.title, document.reference].filter(Boolean).join('-');
+      draw(document)
+        .then((pages) => shareAsPdf(pages, `${name}.pdf`))
+        .catch(showFailure);
+    },
   };
 }

@@ -1,28 +1,51 @@
-const FRAME_ID = 'print-frame';
+import { PAGE_RULES_ID } from '../utils/documents/print-styles';
+import type { Printout } from '../utils/documents/printout';
 
-/** Prints from a hidden frame, so that the paper holds the document and not the screen. */
-export async function printHtml(html: string): Promise<void> {
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = document.createElement('iframe');
-  frame.id = FRAME_ID;
-  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
-  frame.srcdoc = html;
-  await new Promise((loaded) => {
-    frame.onload = loaded;
-    document.body.append(frame);
-  });
-  frame.contentWindow?.addEventListener('afterprint', () =>
-    setTimeout(() => frame.remove(), 60_000),
-  );
-  frame.contentWindow?.print();
+const AREA_ID = 'print-area';
+
+const IN_PLACE_OF_THE_APP = `
+#${AREA_ID} { display: none }
+@media print {
+  html, body { height: auto !important; overflow: visible !important; background: none !important }
+  body > :not(#${AREA_ID}) { display: none !important }
+  #${AREA_ID} { all: initial; display: block }
+}`;
+
+function removeArea(): void {
+  document.getElementById(AREA_ID)?.remove();
+}
+
+/**
+ * Prints from the page itself: asked to print a frame, Chrome and Firefox on a tablet print the
+ * screen. A shadow root keeps the app's styles and the document's apart.
+ */
+export async function printPages({ html }: Printout): Promise<void> {
+  removeArea();
+  const printed = new DOMParser().parseFromString(html, 'text/html');
+  const rules = document.createElement('style');
+  const pageRules = printed.getElementById(PAGE_RULES_ID)?.textContent;
+  rules.textContent = `${pageRules}${IN_PLACE_OF_THE_APP}`;
+  const area = document.createElement('div');
+  area.id = AREA_ID;
+  area.append(rules);
+  const content = area.attachShadow({ mode: 'closed' });
+  content.append(printed.documentElement);
+  document.body.append(area);
+  await Promise.allSettled(Array.from(content.querySelectorAll('img'), (logo) => logo.decode()));
+
+  window.print();
+  // A tablet's dialog reads the page again for each choice in it, long after `afterprint`.
+  for (const backInTheApp of ['pointerdown', 'keydown']) {
+    window.addEventListener(backInTheApp, removeArea, { once: true, capture: true });
+  }
 }
 
 /** The browser's print dialog saves the PDF, and names it after the page's title. */
-export async function shareAsPdf(html: string, fileName: string): Promise<void> {
+export async function shareAsPdf(printout: Printout, fileName: string): Promise<void> {
   const { title } = document;
   document.title = fileName.replace(/\.pdf$/, '');
   try {
-    await printHtml(html);
+    await printPages(printout);
   } finally {
     document.title = title;
   }

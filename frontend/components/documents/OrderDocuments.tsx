@@ -1,3 +1,6 @@
+import { invoice } from '@optical-shop/domain/documents/invoice';
+import { labTicket } from '@optical-shop/domain/documents/lab-ticket';
+import { say } from '@optical-shop/domain/messages';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -6,16 +9,14 @@ import { useTranslation } from '../../context/wording';
 import { usePrinter } from '../../hooks/usePrinter';
 import { shareServerFile } from '../../services/files';
 import { showFailure } from '../../services/toasts';
-import { invoiceHtml } from '../../utils/documents/invoice';
-import { labTicketHtml } from '../../utils/documents/lab-ticket';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 
 export function OrderDocuments({ order }: { order: Order }): ReactElement {
   const { print, share } = usePrinter();
   const online = useOnline();
-  const { t } = useTranslation();
-  const name = `${t('documents.invoice')}-${order.order_no}`;
+  const { t, language } = useTranslation();
+  const name = `${say(language, 'doc_invoice')}-${order.order_no}`;
   const common = { kind: 'outline', tone: 'gray', className: 'grow' } as const;
   return (
     <Card title={t('documents.title')}>
@@ -24,7 +25,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           {...common}
           icon="document-text-outline"
           label={t('documents.invoicePdf')}
-          onPress={() => share((paper) => invoiceHtml(paper, order), `${name}.pdf`)}
+          onPress={() => share((reader) => invoice(reader, order))}
         />
         <Button
           {...common}
@@ -39,7 +40,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           {...common}
           icon="print-outline"
           label={t('documents.labTicket')}
-          onPress={() => print((paper) => labTicketHtml(paper, order))}
+          onPress={() => print((reader) => labTicket(reader, order))}
         />
       </View>
     </Card>

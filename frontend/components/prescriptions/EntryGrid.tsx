@@ -1,8 +1,8 @@
+import { EYE_PARTS } from '@optical-shop/domain/documents/prescription';
 import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { EYE_PARTS } from '../../utils/prescription-cells';
 import { stepFigure, stepOf, type PrescriptionForm } from '../../utils/prescription-form';
 import { Text } from '../ui/Text';
 import { FigureBox } from './FigureBox';

@@ -1,3 +1,5 @@
+import type { Reader, ShopDocument } from '@optical-shop/domain/documents/model';
+import { prescriptionSheet } from '@optical-shop/domain/documents/prescription';
 import type { Customer } from '@optical-shop/domain/customers';
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
@@ -11,8 +13,6 @@ import { useWrite } from '../../hooks/useWrite';
 import { fetchOrders } from '../../services/api/orders';
 import { removePrescription } from '../../services/api/prescriptions';
 import { showFailure } from '../../services/toasts';
-import type { Paper } from '../../utils/documents/frame';
-import { prescriptionSheetHtml } from '../../utils/documents/prescription-sheet';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
@@ -33,7 +33,8 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
   const { id, date, has_orders } = prescription;
   const day = useShopFormat().day(date);
   const named = (action: string): string => t('prescriptions.actionOn', { action, day });
-  const sheet = (paper: Paper): string => prescriptionSheetHtml(paper, customer.name, prescription);
+  const sheet = (reader: Reader): ShopDocument =>
+    prescriptionSheet(reader, customer.name, prescription);
   const remove = useWrite({
     send: () => removePrescription(id),
     refresh: afterWrite.prescription,
@@ -64,7 +65,7 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
         icon="share-outline"
         tone="blue"
         label={named(t('prescriptions.share'))}
-        onPress={() => share(sheet, `${t('documents.prescription')}-${date}.pdf`)}
+        onPress={() => share(sheet)}
       />
       {!has_orders && (
         <IconButton

@@ -1,14 +1,14 @@
+import { prescriptionCells } from '@optical-shop/domain/documents/prescription';
 import type { Refraction } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { prescriptionCells } from '../../utils/prescription-cells';
 import { Text } from '../ui/Text';
 
 /** A prescription to read, laid out as on paper. */
 export function PrescriptionGrid({ values }: { values: Refraction }): ReactElement {
-  const { t } = useTranslation();
-  const { headings, rows, remarks } = prescriptionCells(t, values);
+  const { t, language } = useTranslation();
+  const { headings, rows, remarks } = prescriptionCells(language, values);
   const prisms = rows.flatMap(({ eye, prism }) =>
     prism ? t('prescriptions.remarks.prism', { eye, prism }) : [],
   );
@@ -34,7 +34,7 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
             key={side}
             accessible
             role="group"
-            aria-label={`${eye}: ${cells.map((cell, at) => `${headings[at]} ${cell}`).join(', ')}`}
+            aria-label={`${eye}: ${cells.map((cell, at) => `${headings[at]} ${cell ?? '—'}`).join(', ')}`}
             className="flex-row items-center border-t border-gray-200 p-2"
           >
             <Text variant="small" weight="semibold" tone="muted" className="w-10">
@@ -48,7 +48,7 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
                 figure
                 className="flex-1 text-right"
               >
-                {cell}
+                {cell ?? '—'}
               </Text>
             ))}
           </View>

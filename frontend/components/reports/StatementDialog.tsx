@@ -1,3 +1,4 @@
+import type { ShopDocument } from '@optical-shop/domain/documents/model';
 import type { DayRange, Statement } from '@optical-shop/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -7,8 +8,7 @@ import { useStatement } from '../../hooks/reports';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
-import type { Paper } from '../../utils/documents/frame';
-import { entryName, statementPage } from '../../utils/documents/statement';
+import { entryName, statementDocument } from '../../utils/documents/statement';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { LabelValue } from '../ui/LabelValue';
@@ -88,8 +88,8 @@ function Handover({ statement, range }: { statement: Statement; range: DayRange 
   const { t } = useTranslation();
   const { print, share } = usePrinter();
   const format = useReportFormat();
-  const page = (paper: Paper): string => statementPage({ ...paper, ...format }, statement, range);
-  const fileName = `statement-${range.from}-${range.to}.pdf`;
+  const page = (): ShopDocument =>
+    statementDocument({ ...format, t }, statement, format.range(range));
   return (
     <View className="flex-row flex-wrap gap-2">
       <ExportButton name="doctors" range={range} doctorId={statement.doctor.id} className="grow" />
@@ -98,7 +98,7 @@ function Handover({ statement, range }: { statement: Statement; range: DayRange 
         tone="emerald"
         icon="share-outline"
         label={t('reports.statement.share')}
-        onPress={() => share(page, fileName)}
+        onPress={() => share(page)}
         className="grow"
       />
       <Button

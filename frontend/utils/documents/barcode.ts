@@ -5,10 +5,6 @@ const BAR_MM = 0.33;
 /** Scanners need this many bars' width of blank paper on each side. */
 const QUIET_ZONE = 10;
 
-export function fitsBarcode(text: string): boolean {
-  return /^[ -~]+$/.test(text);
-}
-
 /** Code 128, drawn as SVG so that it prints sharply. */
 export function barcode(text: string): Markup {
   const { data } = new CODE128(text, {}).encode();

@@ -1,43 +1,94 @@
 import { palette } from '../../constants/theme';
-import { html } from './markup';
+import { html, type Markup } from './markup';
+import type { PageSize } from './paper';
 
 const { blue, gray, red } = palette;
 
-// No backgrounds, which printers leave out, and the device's own fonts, which cover its scripts.
-// The page's own top and bottom lines take the place of the browser's, which show the address.
-export const PRINT_STYLES = html`<style>
-@page {
-  margin: 16mm;
-  @top-center { content: '' }
-  @bottom-right { content: counter(page) ' / ' counter(pages); font: 8pt sans-serif; color: ${gray[600]} }
+/** Marks the rules that only count in the top document. */
+export const PAGE_RULES_ID = 'page-rules';
+
+/** For inside a CSS string: nothing in it can end the string or its style element. */
+function cssText(text: string): string {
+  return text.replace(/[\s"'\\<>&]/g, (sign) => `\\${sign.charCodeAt(0).toString(16)} `);
 }
+
+/** The page's own top and bottom lines take the place of the browser's, which show the address. */
+export function pageStyles({ width, height, margin, isRoll }: PageSize, running: string): Markup {
+  const small = `font: 8pt sans-serif; color: ${isRoll ? 'black' : gray[600]}`;
+  return html`<style id="${PAGE_RULES_ID}">
+@page {
+  size: ${width}mm ${height}mm;
+  margin: 16mm ${margin}mm ${margin}mm;
+  @top-left { content: '${cssText(running)}'; ${small} }
+  @bottom-right { content: ${isRoll ? html`''` : html`counter(page) ' / ' counter(pages)`}; ${small} }
+}
+@page :first { margin-top: ${margin}mm; @top-left { content: '' } }
+</style>`;
+}
+
+// No backgrounds, which printers leave out, and the device's own fonts, which cover its scripts.
+const COMMON = html`
 * { box-sizing: border-box; margin: 0 }
-body { font: 10pt/1.45 system-ui, 'Noto Sans', sans-serif; color: ${gray[800]} }
+body { font: 10pt/1.45 system-ui, 'Noto Sans', sans-serif }
 bdi { overflow-wrap: anywhere; white-space: pre-line }
+h2 { break-after: avoid }
+tr, .entry, .together, .small { break-inside: avoid }
+.shop, .sum, .warning { font-weight: 700 }
+.figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
+.totals p, .entry { display: flex; flex-wrap: wrap; column-gap: 1.5mm }
+.amount { margin-left: auto }
+.barcode { display: block; max-width: 100% }
+`;
+
+const SHEET = html`
+body { color: ${gray[800]} }
 header { display: flex; justify-content: space-between; gap: 10mm; padding-bottom: 5mm; border-bottom: 2pt solid ${blue[600]} }
 header img { max-width: 32mm; max-height: 22mm }
 .letterhead { display: flex; align-items: flex-start; gap: 5mm }
-.shop { font-size: 15pt; font-weight: 700; line-height: 1.25 }
+.shop { font-size: 15pt; line-height: 1.25 }
 .heading { flex: none; max-width: 50%; text-align: right }
 h1 { font-size: 20pt; line-height: 1.2; color: ${blue[700]} }
 h2, dt, th { font-size: 8.5pt; font-weight: 600; color: ${gray[600]} }
-h2 { font-size: 11pt; color: ${blue[700]}; break-after: avoid }
-section, dl, .warning { margin-top: 6mm }
-dl { display: flex; flex-wrap: wrap; gap: 3mm 12mm }
+h2 { font-size: 11pt; color: ${blue[700]} }
+section, dl { margin-top: 6mm }
+dl { display: flex; flex-wrap: wrap; gap: 3mm 10mm }
 dd { font-size: 11pt; font-weight: 600 }
 table { width: 100%; border-collapse: collapse }
 th, td { padding: 1.4mm 2mm; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${gray[200]} }
 th { border-bottom: 1pt solid ${gray[400]} }
 tr > :first-child { padding-left: 0 }
 tr > :last-child { padding-right: 0 }
-tr, .together { break-inside: avoid }
-.figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }
-.sum td { font-size: 11.5pt; font-weight: 700; border-top: 1pt solid ${gray[800]}; border-bottom: 0 }
+.sum td, p.sum { font-size: 11.5pt; border-top: 1pt solid ${gray[800]}; border-bottom: 0 }
 .totals { width: 80mm; margin: 4mm 0 0 auto }
-.totals td { padding-top: 1.1mm; padding-bottom: 1.1mm; border-bottom: 0 }
+.totals p { padding: 1.1mm 0 }
 .large td { font-size: 13pt; font-weight: 600 }
 .remarks { margin-top: 2mm }
-.quiet { font-size: 9pt; color: ${gray[600]} }
-.warning { padding: 3mm 4mm; font-size: 12pt; font-weight: 700; color: ${red[700]}; border: 1.5pt solid }
-.barcode { display: block; max-width: 100%; margin: 2mm 0 0 auto }
-</style>`;
+.large .remarks { font-weight: 600 }
+.quiet, .small { font-size: 9pt; color: ${gray[600]} }
+.warning { padding: 3mm 4mm; font-size: 12pt; color: ${red[700]}; border: 1.5pt solid }
+.barcode { margin: 2mm 0 0 auto }
+`;
+
+// All black: a thermal printer turns grey and colour into scattered dots.
+const ROLL = html`
+body { font-size: 8.5pt; line-height: 1.3; color: black }
+header, .small { text-align: center }
+header img { max-width: 60%; max-height: 16mm }
+.shop, h1 { font-size: 12pt }
+h2 { font-size: 9pt }
+.heading { margin-top: 2mm }
+section, dl, .totals { margin-top: 2mm; padding-top: 2mm; border-top: 0.75pt dashed }
+dl div { display: flex; flex-wrap: wrap; column-gap: 2mm }
+dd { margin-left: auto; text-align: right; font-weight: 600 }
+.entry { padding: 0.6mm 0 }
+.entry .alone { width: 100%; font-weight: 600 }
+p.sum { padding: 0.6mm 0; font-size: 10pt }
+.large .entry { column-gap: 3mm }
+.large .figure { font-size: 10.5pt; font-weight: 700 }
+.warning { padding: 2mm; border: 1.5pt solid }
+.barcode { margin: 2mm auto 0 }
+`;
+
+export function contentStyles({ isRoll }: PageSize): Markup {
+  return html`<style>${COMMON}${isRoll ? ROLL : SHEET}</style>`;
+}

@@ -1,10 +1,11 @@
-import type { DayRange, Statement } from '@optical-shop/domain/reports';
+import { present, table, type ShopDocument } from '@optical-shop/domain/documents/model';
+import type { Statement } from '@optical-shop/domain/reports';
 import type { TFunction } from 'i18next';
-import { printedPage, section, table, type Paper } from './frame';
 
-interface StatementPaper extends Paper {
+interface Wording {
+  t: TFunction;
+  day: (day: string) => string;
   rate: (percent: number) => string;
-  range: (range: DayRange) => string;
 }
 
 export function entryName(t: TFunction, { kind, order_no }: Statement['rows'][number]): string {
@@ -12,57 +13,57 @@ export function entryName(t: TFunction, { kind, order_no }: Statement['rows'][nu
 }
 
 /** It leaves the shop, so it names orders and no patient. */
-export function statementPage(
-  paper: StatementPaper,
+export function statementDocument(
+  { t, day, rate }: Wording,
   { doctor, rows, rates, totals }: Statement,
-  range: DayRange,
-): string {
-  const { t, money, day, rate } = paper;
-  const figure = (heading: string): { heading: string; figure: true } => ({
-    heading,
-    figure: true,
-  });
-  const byRate = table(
-    [
+  period: string,
+): ShopDocument {
+  const byRate = table({
+    title: t('reports.doctors.commission'),
+    columns: [
       { heading: t('reports.statement.rate') },
-      figure(t('reports.orders')),
-      figure(t('reports.revenue')),
-      figure(t('reports.doctors.commission')),
+      { heading: t('reports.orders'), kind: 'figure' },
+      { heading: t('reports.revenue'), kind: 'figure' },
+      { heading: t('reports.doctors.commission'), kind: 'figure' },
     ],
-    rates.map((row) => [
+    rows: rates.map((row) => [
       rate(row.commission_pct),
       row.orders,
-      money(row.revenue),
-      money(row.commission),
+      { amount: row.revenue },
+      { amount: row.commission },
     ]),
-    [t('reports.table.total'), totals.orders, money(totals.revenue), money(totals.commission)],
-  );
-  const byOrder = table(
-    [
+    sums: [
+      t('reports.table.total'),
+      totals.orders,
+      { amount: totals.revenue },
+      { amount: totals.commission },
+    ],
+  });
+  const byOrder = table({
+    title: t('reports.doctors.referred'),
+    columns: [
       { heading: t('reports.sales.day') },
       { heading: t('reports.sales.order') },
-      figure(t('reports.statement.rate')),
-      figure(t('reports.statement.amount')),
+      { heading: t('reports.statement.rate'), kind: 'figure' },
+      { heading: t('reports.statement.amount'), kind: 'figure' },
     ],
-    rows.map((row) => [
+    rows: rows.map((row) => [
       day(row.day),
       entryName(t, row),
-      rate(row.commission_pct),
-      money(row.amount),
+      { figure: rate(row.commission_pct) },
+      { amount: row.amount },
     ]),
-    [t('reports.table.total'), '', '', money(totals.revenue)],
-  );
-  return printedPage(paper, {
+    sums: [t('reports.table.total'), null, null, { amount: totals.revenue }],
+  });
+  return {
     title: t('reports.statement.document'),
-    reference: paper.range(range),
+    reference: period,
+    subject: doctor.name,
     facts: [
       [t('reports.doctors.doctor'), doctor.name],
       [t('reports.statement.clinic'), doctor.clinic],
       [t('reports.statement.registration'), doctor.registration_no],
     ],
-    body: [
-      section(t('reports.doctors.commission'), byRate),
-      section(t('reports.doctors.referred'), byOrder),
-    ],
-  });
+    blocks: present([byRate, byOrder]),
+  };
 }

@@ -1,0 +1,18 @@
+export type Paper = 'a4' | 'letter' | '80mm' | '58mm';
+
+/** In millimetres. */
+export interface PageSize {
+  width: number;
+  height: number;
+  margin: number;
+  isRoll: boolean;
+}
+
+// A roll's margins leave the 72 or 48 mm that its printer can reach. CSS has no endless page, so
+// it is given A4's length.
+export const PAGE_SIZES: Record<Paper, PageSize> = {
+  a4: { width: 210, height: 297, margin: 16, isRoll: false },
+  letter: { width: 215.9, height: 279.4, margin: 16, isRoll: false },
+  '80mm': { width: 80, height: 297, margin: 4, isRoll: true },
+  '58mm': { width: 58, height: 297, margin: 5, isRoll: true },
+};
