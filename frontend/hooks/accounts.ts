@@ -1,7 +1,21 @@
-import type { Credentials, Mailed } from '@optical-shop/domain/accounts';
+import type {
+  Credentials,
+  LinkPreview,
+  Mailed,
+  PasswordChange,
+  Redeem,
+} from '@optical-shop/domain/accounts';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { signIn } from '../services/account';
-import { askForLink, sendCredentials, sendSignUp } from '../services/api/accounts';
-import { useWrite, type Write } from './useWrite';
+import {
+  askForLink,
+  fetchLinkPreview,
+  redeemLink,
+  savePassword,
+  sendCredentials,
+  sendSignUp,
+} from '../services/api/accounts';
+import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 /** A letter that is on its way. */
 export interface SentMail extends Mailed {
@@ -39,4 +53,27 @@ export function useLinkRequest(
     onDone: (answer, { email }) => onMailed({ ...answer, email }),
     onRefused: shownInline,
   });
+}
+
+export function useLinkPreview(token: string, enabled: boolean): UseQueryResult<LinkPreview> {
+  return useQuery({
+    // A 'search' is never stored on the device, and this key holds a secret.
+    queryKey: ['link', 'search', token],
+    queryFn: () => fetchLinkPreview(token),
+    enabled,
+    staleTime: 'static',
+    networkMode: 'always',
+    retry: false,
+  });
+}
+
+export function useRedeemLink(token: string, handlers: WriteHandlers): Write<Redeem> {
+  return useWrite({
+    ...handlers,
+    send: async (values: Redeem) => signIn(await redeemLink({ ...values, token })),
+  });
+}
+
+export function useSavePassword(handlers: WriteHandlers): Write<PasswordChange> {
+  return useWrite({ ...handlers, send: savePassword });
 }

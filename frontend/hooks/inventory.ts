@@ -1,4 +1,11 @@
-import type { Item, ItemDetail, ItemFields, Movement } from '@optical-shop/domain/items';
+import type {
+  Adjustment,
+  Item,
+  ItemDetail,
+  ItemFields,
+  Movement,
+  ReceivedGoods,
+} from '@optical-shop/domain/items';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchBestSellers,
@@ -8,13 +15,17 @@ import {
   fetchMovements,
   patchItem,
   postAdjustment,
+  postItem,
+  postReceivedGoods,
   type ItemFilters,
 } from '../services/api/inventory';
 import { queryClient } from '../services/query-client';
 import { changedFields } from '../utils/changed-fields';
+import { afterWrite } from './topics';
 import { useDebounced } from './useDebounced';
 import { awaitsAnswer, useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
+import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 const SEARCH_RESULTS = 20;
 
@@ -71,7 +82,7 @@ export function keepItem(item: ItemDetail): void {
 }
 
 /** Sends only what was changed since the form opened, so that it undoes nothing done meanwhile. */
-export async function saveItemEdits(
+async function saveItemEdits(
   opened: Item,
   { quantity, ...fields }: ItemFields,
   key: string,
@@ -81,4 +92,25 @@ export async function saveItemEdits(
   if (delta === 0) return saved;
   const movement = await postAdjustment({ item_id: opened.id, delta, reason: 'adjustment' }, key);
   return { ...saved, quantity: movement.quantity_after };
+}
+
+export function useSaveItem(
+  opened: Item | undefined,
+  handlers: WriteHandlers<ItemDetail>,
+): Write<ItemFields> {
+  return useWrite({
+    ...handlers,
+    send: (fields: ItemFields, key) =>
+      opened ? saveItemEdits(opened, fields, key) : postItem(fields, key),
+    refresh: afterWrite.item,
+    keep: keepItem,
+  });
+}
+
+export function useAdjustStock(handlers: WriteHandlers<Movement>): Write<Adjustment> {
+  return useWrite({ ...handlers, send: postAdjustment, refresh: afterWrite.item });
+}
+
+export function useReceiveGoods(handlers: WriteHandlers): Write<ReceivedGoods> {
+  return useWrite({ ...handlers, send: postReceivedGoods, refresh: afterWrite.item });
 }

@@ -1,19 +1,22 @@
+import type { NewReturn } from '@optical-shop/domain/order-requests';
 import type { OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { FieldValues } from 'react-hook-form';
+import { meaningOf } from '../services/api/codes';
 import {
   fetchOrder,
   fetchOrderCounts,
   fetchOrders,
+  followPrescription,
   moveOrder,
+  recordReturn,
   type OrderFilters,
 } from '../services/api/orders';
 import { queryClient } from '../services/query-client';
 import { afterWrite } from './topics';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
-import { useWrite, type Write } from './useWrite';
+import { useWrite, type Write, type WriteHandlers, type WriteOptions } from './useWrite';
 
 export function useOrder(id: string): UseQueryResult<Order> {
   return useLiveQuery(['orders', 'one', id], () => fetchOrder(id));
@@ -34,21 +37,8 @@ export function keepOrder(order: Order): void {
   queryClient.setQueryData(['orders', 'one', order.id], order);
 }
 
-type OrderWrite<Input, Values extends FieldValues> = Parameters<
-  typeof useWrite<Input, Order, Values>
->[0];
-
-export function useOrderWrite<Input, Values extends FieldValues = FieldValues>(
-  write: OrderWrite<Input, Values>,
-): Write<Input> {
-  return useWrite<Input, Order, Values>({
-    ...write,
-    refresh: afterWrite.order,
-    onDone(order, input) {
-      keepOrder(order);
-      return write.onDone?.(order, input);
-    },
-  });
+export function useOrderWrite<Input>(write: WriteOptions<Input, Order>): Write<Input> {
+  return useWrite({ ...write, refresh: afterWrite.order, keep: keepOrder });
 }
 
 /** `onOver` runs once the move is made, or can no longer be because another device got there first. */
@@ -60,4 +50,35 @@ export function useMoveOrder(id: string, onOver?: () => void): Write<OrderStatus
       if (code === 'invalid_status') onOver?.();
     },
   });
+}
+
+export function useRecordReturn(id: string, handlers: WriteHandlers<Order>): Write<NewReturn> {
+  return useOrderWrite<NewReturn>({
+    ...handlers,
+    send: (goods, key) => recordReturn(id, goods, key),
+  });
+}
+
+/** For each order, whether it takes its corrected prescription or keeps the values it has. */
+export function useFollowPrescription(
+  onDone?: () => void,
+): Write<{ id: string; update: boolean }[]> {
+  return useWrite({
+    async send(orders, key) {
+      for (const { id, update } of orders) keepOrder(await followPrescription(id, update, key));
+    },
+    refresh: afterWrite.order,
+    onDone,
+  });
+}
+
+/** The open orders that still carry a prescription's values from before its correction. */
+export async function findOutdatedOrders(prescriptionId: string): Promise<OrderSummary[]> {
+  const open = await fetchOrders({ prescription_id: prescriptionId, segment: 'pending' });
+  return open.items.filter((order) => order.prescription_changed);
+}
+
+export async function findOrderByTicket(code: string): Promise<string | undefined> {
+  const meaning = await meaningOf(code);
+  return meaning.kind === 'order' ? meaning.orderId : undefined;
 }

@@ -1,6 +1,14 @@
+import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
-import { fetchPrescriptions } from '../services/api/prescriptions';
+import {
+  fetchPrescriptions,
+  patchPrescription,
+  postPrescription,
+  removePrescription,
+} from '../services/api/prescriptions';
+import { afterWrite } from './topics';
 import { usePagedList, type Paged } from './usePagedList';
+import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 /** Newest first. */
 export function usePrescriptions(customerId: string | undefined): Paged<Prescription> {
@@ -11,4 +19,22 @@ export function usePrescriptions(customerId: string | undefined): Paged<Prescrip
   );
   // A list keeps its last rows while the next load, and these would be someone else's.
   return list.query.isPlaceholderData ? { ...list, items: [] } : list;
+}
+
+/** Corrects the prescription `id`, or without one adds to the customer's. */
+export function useSavePrescription(
+  customerId: string,
+  id: string | undefined,
+  handlers: WriteHandlers<Prescription>,
+): Write<PrescriptionEntry> {
+  return useWrite<PrescriptionEntry, Prescription>({
+    ...handlers,
+    send: (entry, key) =>
+      id ? patchPrescription(id, entry) : postPrescription(customerId, entry, key),
+    refresh: afterWrite.prescription,
+  });
+}
+
+export function useRemovePrescription(id: string, onDone: () => void): Write<void> {
+  return useWrite({ send: () => removePrescription(id), refresh: afterWrite.prescription, onDone });
 }

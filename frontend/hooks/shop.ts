@@ -1,9 +1,11 @@
-import type { Regions } from '@optical-shop/domain/shops';
+import type { NewShop, Regions, ShopChange } from '@optical-shop/domain/shops';
 import { useQuery, type UseQueryOptions } from '@tanstack/react-query';
 import { useShop } from '../context/account';
-import { fetchLogo, fetchRegions } from '../services/api/shop';
+import { createShop, fetchLogo, fetchRegions, saveShop } from '../services/api/shop';
 import { queryClient } from '../services/query-client';
+import { afterWrite } from './topics';
 import { useLanguage } from './useLanguage';
+import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 /** It fails at once when offline, so that printing does not wait for the connection. */
 function logoQuery(url: string | null): UseQueryOptions<string | null> {
@@ -29,4 +31,12 @@ export function loadLogo(url: string | null): Promise<string | null> {
 export function useRegions(): Regions | undefined {
   const queryKey = ['shop', 'regions', useLanguage()];
   return useQuery({ queryKey, queryFn: fetchRegions, staleTime: Infinity }).data;
+}
+
+export function useCreateShop(handlers: WriteHandlers): Write<NewShop> {
+  return useWrite({ ...handlers, send: createShop });
+}
+
+export function useSaveShop(handlers: WriteHandlers): Write<ShopChange> {
+  return useWrite({ ...handlers, send: saveShop, refresh: [...afterWrite.shop, 'customers'] });
 }

@@ -1,6 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
-import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from '../context/wording';
 import { asRefusal, type Refusal } from '../services/api/refusal';
 import { hideToast, showErrorToast } from '../services/toasts';
@@ -8,20 +7,30 @@ import { newKey } from '../utils/new-key';
 import { refreshTopics, type Topic } from './topics';
 import { submitUnderWay } from './useSubmit';
 
-type FormErrors<Values extends FieldValues> = Pick<UseFormReturn<Values>, 'getValues' | 'setError'>;
+/** Any react-hook-form form, whatever its fields are named. */
+interface FormErrors {
+  getValues: (name: never) => unknown;
+  setError: (name: never, error: { message: string }, how: { shouldFocus: boolean }) => void;
+}
 
-interface WriteOptions<Input, Result, Values extends FieldValues> {
-  send: (input: Input, idempotencyKey: string) => Promise<Result>;
-  refresh?: readonly Topic[];
+/** A component's part in a write. The area's hook adds the request. */
+export interface WriteHandlers<Result = unknown, Input = unknown> {
   onDone?: (result: Result, input: Input) => unknown;
   /** The form that shows the server's complaints about its fields. */
-  form?: FormErrors<Values>;
+  form?: FormErrors;
   /** Answers true when the caller shows this refusal itself. */
   onRefused?: (refusal: Refusal, input: Input) => boolean | void;
   /** A key that outlives the screen, such as a draft's. */
   idempotencyKey?: string;
   /** An earlier attempt, whose reply was lost, took effect with other values than these. */
   onAlreadySaved?: (existingId: string | undefined) => void;
+}
+
+export interface WriteOptions<Input, Result> extends WriteHandlers<Result, Input> {
+  send: (input: Input, idempotencyKey: string) => Promise<Result>;
+  refresh?: readonly Topic[];
+  /** Puts the answer in the cache. */
+  keep?: (result: Result) => void;
 }
 
 export interface Write<Input> {
@@ -32,8 +41,8 @@ export interface Write<Input> {
 }
 
 /** Every write goes through here, and takes effect once however often it is tapped or retried. */
-export function useWrite<Input = void, Result = unknown, Values extends FieldValues = FieldValues>(
-  options: WriteOptions<Input, Result, Values>,
+export function useWrite<Input = void, Result = unknown>(
+  options: WriteOptions<Input, Result>,
 ): Write<Input> {
   const { t } = useTranslation();
   const key = useRef<string>(undefined);
@@ -64,6 +73,7 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
       options.send(input, options.idempotencyKey ?? (key.current ??= newKey())),
     onSuccess: async (result, input) => {
       settle();
+      options.keep?.(result);
       await options.onDone?.(result, input);
     },
     onError: (error, input) => explain(asRefusal(error), input),
@@ -85,15 +95,12 @@ export function useWrite<Input = void, Result = unknown, Values extends FieldVal
   return { run, pending: mutation.isPending, refusal, reset: mutation.reset };
 }
 
-function markFields<Values extends FieldValues>(
-  form: FormErrors<Values>,
-  refusal: Refusal,
-): boolean {
+function markFields(form: FormErrors, refusal: Refusal): boolean {
   const known = Object.entries(refusal.fields).filter(
-    ([name]) => form.getValues(name as Path<Values>) !== undefined,
+    ([name]) => form.getValues(name as never) !== undefined,
   );
   known.forEach(([name, message], index) =>
-    form.setError(name as Path<Values>, { message }, { shouldFocus: index === 0 }),
+    form.setError(name as never, { message }, { shouldFocus: index === 0 }),
   );
   return known.length > 0;
 }

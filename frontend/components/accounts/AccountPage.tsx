@@ -2,11 +2,10 @@ import { passwordChangeSchema } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useSavePassword } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { goBack } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
-import { useWrite } from '../../hooks/useWrite';
-import { savePassword } from '../../services/api/accounts';
 import { showToast } from '../../services/toasts';
 import { Screen } from '../shared/Screen';
 import { Card } from '../ui/Card';
@@ -19,8 +18,7 @@ export function AccountPage(): ReactElement {
   const { t } = useTranslation();
   const { me, reloadMe } = useAccount();
   const form = useCheckedForm(passwordChangeSchema, { current_password: '', password: '' });
-  const save = useWrite({
-    send: savePassword,
+  const save = useSavePassword({
     form,
     async onDone() {
       form.reset();

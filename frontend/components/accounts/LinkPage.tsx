@@ -1,10 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
 import { Redirect, router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
+import { useLinkPreview } from '../../hooks/accounts';
 import { useLandingAddress } from '../../hooks/navigation';
 import { useScreenParams } from '../../hooks/useScreenParams';
-import { fetchLinkPreview } from '../../services/api/accounts';
 import { Button } from '../ui/Button';
 import { NotLoaded } from '../ui/Loaded';
 import { Notice } from '../ui/Notice';
@@ -17,15 +16,7 @@ export function LinkPage(): ReactElement {
   const [{ token }] = useScreenParams('link');
   const landing = useLandingAddress();
   const [used, setUsed] = useState<string>();
-  const preview = useQuery({
-    // A 'search' is never stored on the device, and this key holds a secret.
-    queryKey: ['link', 'search', token],
-    queryFn: () => fetchLinkPreview(token ?? ''),
-    enabled: Boolean(token) && used !== token,
-    staleTime: 'static',
-    networkMode: 'always',
-    retry: false,
-  });
+  const preview = useLinkPreview(token ?? '', Boolean(token) && used !== token);
 
   if (!token || used === token) return <Redirect href={landing} />;
   if (preview.data) {

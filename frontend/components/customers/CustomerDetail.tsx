@@ -2,11 +2,9 @@ import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepCustomer, useCustomer } from '../../hooks/customers';
-import { afterWrite } from '../../hooks/topics';
+import { useCustomer } from '../../hooks/customers';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { patchCustomer, removeCustomer } from '../../services/api/customers';
 import { addresses } from '../../utils/addresses';
 import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
 import { PrescriptionHistory } from '../prescriptions/PrescriptionHistory';
@@ -33,9 +31,7 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
         person={customer}
         needed={customer.has_orders || customer.family.some(({ contact_id }) => contact_id === id)}
         deleteMessage={t('customers.deleteMessage')}
-        refresh={afterWrite.customer}
-        setActive={(active) => patchCustomer(id, { active }).then(keepCustomer)}
-        remove={() => removeCustomer(id)}
+        kind="customer"
         onDeleted={onDeleted}
       >
         <CustomerSummary customer={customer} />

@@ -2,21 +2,16 @@ import {
   newCustomerSchema,
   type Customer,
   type CustomerProfile,
-  type NewCustomer,
 } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepCustomer } from '../../hooks/customers';
-import { afterWrite } from '../../hooks/topics';
+import { loadCustomer, useSaveCustomer } from '../../hooks/customers';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useFormSubmit } from '../../hooks/useSubmit';
-import { useWrite } from '../../hooks/useWrite';
-import { fetchCustomer, patchCustomer, postCustomer } from '../../services/api/customers';
 import { showFailure } from '../../services/toasts';
-import { changedFields } from '../../utils/changed-fields';
 import { GENDERS, genderName } from '../../utils/genders';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
@@ -64,15 +59,11 @@ export function CustomerFormDialog({
   const [taken, setTaken] = useState<{ phone: typeof phone; id: string; message: string }>();
 
   function finish(result: CustomerProfile): void {
-    keepCustomer(result);
     onSaved?.(result);
     onClose();
   }
 
-  const save = useWrite({
-    send: (fields: NewCustomer, key) =>
-      opened ? patchCustomer(opened.id, changedFields(opened, fields)) : postCustomer(fields, key),
-    refresh: afterWrite.customer,
+  const save = useSaveCustomer(opened, {
     form,
     onAlreadySaved: onClose,
     onDone: finish,
@@ -132,7 +123,7 @@ export function CustomerFormDialog({
               kind="outline"
               className="grow"
               label={t('customers.openExisting')}
-              onPress={() => fetchCustomer(taken.id).then(finish, showFailure)}
+              onPress={() => loadCustomer(taken.id).then(finish, showFailure)}
             />
             <SaveButton
               quiet

@@ -1,7 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from '../../context/wording';
-import type { Topic } from '../../hooks/topics';
-import { useWrite } from '../../hooks/useWrite';
+import { useRemove, useSetActive } from '../../hooks/useRetire';
 import { showToast } from '../../services/toasts';
 import { Page } from '../shared/Page';
 import { Button } from '../ui/Button';
@@ -10,13 +9,11 @@ import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 
 interface Props {
-  person: { name: string; active: boolean };
+  kind: 'customer' | 'doctor';
+  person: { id: string; name: string; active: boolean };
   /** Orders or family members depend on the record, which can then only be deactivated. */
   needed: boolean;
   deleteMessage: string;
-  refresh: readonly Topic[];
-  setActive: (active: boolean) => Promise<unknown>;
-  remove: () => Promise<void>;
   onDeleted: () => void;
 }
 
@@ -32,19 +29,15 @@ export function PersonPage({ children, ...props }: Props & { children: ReactNode
   );
 }
 
-function RetireButton({ person, needed, refresh, onDeleted, ...props }: Props): ReactElement {
+function RetireButton({ kind, person, needed, deleteMessage, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
-  const { name, active } = person;
-  const activate = useWrite({ send: props.setActive, refresh, onDone: close });
-  const remove = useWrite({
-    send: props.remove,
-    refresh,
-    onDone() {
-      onDeleted();
-      showToast(t('customers.retire.deleted', { name }));
-    },
+  const { id, name, active } = person;
+  const activate = useSetActive(kind, id, close);
+  const remove = useRemove(kind, id, () => {
+    onDeleted();
+    showToast(t('customers.retire.deleted', { name }));
   });
 
   if (!active) {
@@ -76,7 +69,7 @@ function RetireButton({ person, needed, refresh, onDeleted, ...props }: Props): 
           title={t(needed ? 'customers.retire.deactivateTitle' : 'customers.retire.deleteTitle', {
             name,
           })}
-          message={needed ? t('customers.retire.deactivateMessage') : props.deleteMessage}
+          message={needed ? t('customers.retire.deactivateMessage') : deleteMessage}
           confirmLabel={label}
           busy={activate.pending || remove.pending}
           onConfirm={() => (needed ? activate.run(false) : remove.run())}

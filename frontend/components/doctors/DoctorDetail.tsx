@@ -3,10 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { keepDoctor, useDoctor } from '../../hooks/doctors';
-import { afterWrite } from '../../hooks/topics';
+import { useDoctor } from '../../hooks/doctors';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { patchDoctor, removeDoctor } from '../../services/api/doctors';
 import { ContactButtons } from '../customers/ContactButtons';
 import { EditButton } from '../customers/EditButton';
 import { PersonLine } from '../customers/PersonLine';
@@ -36,9 +34,7 @@ export function DoctorDetail({ id, onDeleted }: Props): ReactElement {
         person={doctor}
         needed={doctor.has_orders}
         deleteMessage={t('doctors.deleteMessage')}
-        refresh={afterWrite.doctor}
-        setActive={(next) => patchDoctor(id, { active: next }).then(keepDoctor)}
-        remove={() => removeDoctor(id)}
+        kind="doctor"
         onDeleted={onDeleted}
       >
         <Card className="gap-3">

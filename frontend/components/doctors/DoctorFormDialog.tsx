@@ -1,16 +1,11 @@
 import { doctorChangeSchema, newDoctorSchema, type Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import type { z } from 'zod';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { keepDoctor } from '../../hooks/doctors';
-import { afterWrite } from '../../hooks/topics';
+import { useSaveDoctor } from '../../hooks/doctors';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { useWrite } from '../../hooks/useWrite';
-import { patchDoctor, postDoctor } from '../../services/api/doctors';
-import { changedFields } from '../../utils/changed-fields';
 import { nameField, phoneField } from '../customers/person-fields';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormNumber, FormText } from '../ui/form-fields';
@@ -49,17 +44,10 @@ export function DoctorFormDialog({
   const [backdating, setBackdating] = useState(false);
   const mayBackdate =
     useIsOwner() && opened?.has_orders && (percent ?? 0) !== opened.commission_pct;
-  const save = useWrite({
-    send({ commission_from, ...fields }: z.output<typeof doctorForm>, key) {
-      if (!opened) return postDoctor(fields, key);
-      const backdated = mayBackdate && backdating && { commission_from };
-      return patchDoctor(opened.id, { ...changedFields(opened, fields), ...backdated });
-    },
-    refresh: afterWrite.doctor,
+  const save = useSaveDoctor(opened, {
     form,
     onAlreadySaved: onClose,
     onDone(saved) {
-      keepDoctor(saved);
       onSaved?.(saved);
       onClose();
     },
@@ -75,7 +63,9 @@ export function DoctorFormDialog({
       title={t(opened ? 'doctors.edit' : 'doctors.add')}
       tone="violet"
       form={form}
-      onSubmit={save.run}
+      onSubmit={({ commission_from, ...fields }) =>
+        save.run({ ...fields, ...(mayBackdate && backdating && { commission_from }) })
+      }
       pending={save.pending}
       onClose={onClose}
     >

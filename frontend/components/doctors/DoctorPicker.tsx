@@ -2,8 +2,7 @@ import type { Doctor } from '@optical-shop/domain/doctors';
 import { foldText } from '@optical-shop/domain/folding';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { usePickerSearch } from '../../hooks/usePickerSearch';
-import { fetchDoctors } from '../../services/api/doctors';
+import { useDoctorSearch } from '../../hooks/doctors';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { useSubmitOnEnter } from '../ui/Form';
@@ -40,7 +39,7 @@ export function DoctorPicker({
   const submitForm = useSubmitOnEnter();
   const name = text.trim();
   const open = value === null && (browsing || name !== '');
-  const { matches, stale, query } = usePickerSearch('doctors', text, fetchDoctors, open);
+  const { matches, stale, query } = useDoctorSearch(text, open);
 
   function choose(doctor: ChosenDoctor): void {
     onText('');

@@ -1,10 +1,8 @@
 import { EXPORT_NAMES, type ExportName } from '@optical-shop/domain/imports';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { shareExport } from '../../services/api/imports';
-import { showFailure } from '../../services/toasts';
+import { useExport } from '../../hooks/downloads';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -25,10 +23,7 @@ export function ExportList(): ReactElement {
 
 function ExportRow({ name }: { name: ExportName }): ReactElement {
   const { t } = useTranslation();
-  const download = useMutation({
-    mutationFn: () => shareExport(name),
-    onError: (error) => showFailure(error),
-  });
+  const download = useExport(name);
   const label = t(`imports.exports.${name}`);
   return (
     <View className="flex-row items-center justify-between gap-3 border-t border-gray-200 pt-2">
@@ -38,8 +33,8 @@ function ExportRow({ name }: { name: ExportName }): ReactElement {
         icon="download"
         label="CSV"
         accessibilityLabel={t('imports.download', { name: label })}
-        busy={download.isPending}
-        onPress={() => download.mutate()}
+        busy={download.pending}
+        onPress={download.start}
       />
     </View>
   );

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
+import { useTemplate } from '../../hooks/downloads';
 import { useImporting, type Importing } from '../../hooks/imports';
 import { useNavigate } from '../../hooks/navigation';
-import { shareTemplate } from '../../services/api/imports';
 import { showFailure } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
@@ -21,6 +21,7 @@ import { RowRemarks } from './RowRemarks';
 
 export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation();
+  const template = useTemplate(kind);
   const navigate = useNavigate();
   const importing = useImporting(kind);
   const { upload, result, problem, stage } = importing;
@@ -47,7 +48,7 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
             kind="plain"
             icon="download"
             label={t('imports.template')}
-            onPress={() => void shareTemplate(kind).catch(showFailure)}
+            onPress={template.start}
           />
         </View>
         {sheets.length > 0 && (

@@ -2,18 +2,14 @@ import {
   ADJUSTMENT_REASONS,
   adjustmentSchema,
   MAX_STOCK,
-  type Adjustment,
   type ItemDetail,
 } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepItem } from '../../hooks/inventory';
-import { afterWrite } from '../../hooks/topics';
+import { keepItem, useAdjustStock } from '../../hooks/inventory';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { postAdjustment } from '../../services/api/inventory';
 import { showToast } from '../../services/toasts';
 import { FormNumber, FormSelect, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -37,9 +33,7 @@ export function AdjustStockDialog({ item, onClose }: Props): ReactElement {
   });
   const delta = useWatch({ control: form.control, name: 'delta' }) || 0;
   const after = quantity + delta;
-  const save = useWrite({
-    send: (adjustment: Adjustment, key) => postAdjustment(adjustment, key),
-    refresh: afterWrite.item,
+  const save = useAdjustStock({
     form,
     onDone({ quantity_after }) {
       keepItem({ ...item, quantity: quantity_after });

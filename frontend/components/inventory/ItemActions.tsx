@@ -2,10 +2,7 @@ import type { ItemDetail } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepItem } from '../../hooks/inventory';
-import { afterWrite } from '../../hooks/topics';
-import { useWrite } from '../../hooks/useWrite';
-import { patchItem, removeItem } from '../../services/api/inventory';
+import { useRemove, useSetActive } from '../../hooks/useRetire';
 import { showToast } from '../../services/toasts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -24,21 +21,10 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
   const [dialog, setDialog] = useState<'edit' | 'adjust' | 'retire'>();
   const close = (): void => setDialog(undefined);
   const { name } = item;
-  const setActive = useWrite({
-    send: (active: boolean) => patchItem(item.id, { active }),
-    refresh: afterWrite.item,
-    onDone(saved) {
-      keepItem(saved);
-      close();
-    },
-  });
-  const remove = useWrite({
-    send: () => removeItem(item.id),
-    refresh: afterWrite.item,
-    onDone() {
-      onDeleted();
-      showToast(t('inventory.retire.deleted'));
-    },
+  const setActive = useSetActive('item', item.id, close);
+  const remove = useRemove('item', item.id, () => {
+    onDeleted();
+    showToast(t('inventory.retire.deleted'));
   });
   const retire = item.has_orders
     ? {

@@ -1,18 +1,10 @@
 import { productCode } from '@optical-shop/domain/barcodes';
-import {
-  ITEM_CATEGORIES,
-  itemFieldsSchema,
-  type Item,
-  type ItemFields,
-} from '@optical-shop/domain/items';
+import { ITEM_CATEGORIES, itemFieldsSchema, type Item } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { useTranslation } from '../../context/wording';
-import { keepItem, saveItemEdits } from '../../hooks/inventory';
-import { afterWrite } from '../../hooks/topics';
+import { useSaveItem } from '../../hooks/inventory';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { postItem } from '../../services/api/inventory';
 import { ScanDialog } from '../scanning/ScanDialog';
 import { Columns } from '../ui/Columns';
 import { FormAmount, FormNumber, FormSelect, FormText } from '../ui/form-fields';
@@ -55,13 +47,9 @@ export function ItemFormDialog({
     itemForm,
     opened ?? { ...BLANK, barcode, category: 'frame', quantity: 0 },
   );
-  const save = useWrite({
-    send: (fields: ItemFields, key) =>
-      opened ? saveItemEdits(opened, fields, key) : postItem(fields, key),
-    refresh: afterWrite.item,
+  const save = useSaveItem(opened, {
     form,
     onDone(saved) {
-      keepItem(saved);
       onClose();
       onSaved?.(saved);
     },

@@ -1,9 +1,7 @@
-import { MAX_RECEIVED_LINES, type ReceivedGoods, type Item } from '@optical-shop/domain/items';
+import { MAX_RECEIVED_LINES, type Item } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { afterWrite } from '../../hooks/topics';
-import { useWrite } from '../../hooks/useWrite';
-import { postReceivedGoods } from '../../services/api/inventory';
+import { useReceiveGoods } from '../../hooks/inventory';
 import { showErrorToast, showToast } from '../../services/toasts';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
@@ -23,9 +21,7 @@ export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactE
   const [arrivals, setArrivals] = useState<Arrival[]>([]);
   const [note, setNote] = useState('');
   const count = arrivals.reduce((sum, { qty }) => sum + qty, 0);
-  const save = useWrite({
-    send: (delivery: ReceivedGoods, key) => postReceivedGoods(delivery, key),
-    refresh: afterWrite.item,
+  const save = useReceiveGoods({
     onDone() {
       onClose();
       showToast(t('inventory.delivery.saved', { count }));

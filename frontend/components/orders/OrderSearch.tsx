@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
+import { findOrderByTicket } from '../../hooks/orders';
 import { useSearchText } from '../../hooks/useSearchText';
-import { meaningOf } from '../../services/api/codes';
 import { showFailure } from '../../services/toasts';
 import type { OrdersParamsProps } from '../../utils/order-filters';
 import { ScanButton } from '../scanning/ScanButton';
@@ -19,10 +19,10 @@ export function OrderSearch({ params, setParams, onFilter }: Props): ReactElemen
   // Any other text was a search, and stays one.
   async function openIfTicket(code: string): Promise<void> {
     if (!/\d$/.test(code)) return;
-    const meaning = await meaningOf(code);
-    if (meaning.kind !== 'order') return;
+    const id = await findOrderByTicket(code);
+    if (!id) return;
     setText('');
-    setParams({ id: meaning.orderId, q: undefined });
+    setParams({ id, q: undefined });
   }
 
   return (

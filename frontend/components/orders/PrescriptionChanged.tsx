@@ -2,9 +2,8 @@ import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useOrderWrite } from '../../hooks/orders';
+import { useFollowPrescription } from '../../hooks/orders';
 import { usePrescriptions } from '../../hooks/prescriptions';
-import { followPrescription } from '../../services/api/orders';
 import { PrescriptionGrid } from '../prescriptions/PrescriptionGrid';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
@@ -12,9 +11,7 @@ import { Text } from '../ui/Text';
 
 export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const decide = useOrderWrite({
-    send: (update: boolean, key) => followPrescription(order.id, update, key),
-  });
+  const decide = useFollowPrescription();
   const corrected = usePrescriptions(order.customer_id).items.find(
     ({ id }) => id === order.prescription_id,
   );
@@ -38,7 +35,7 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
           tone="amber"
           label={t('orders.prescriptionChanged.update')}
           busy={decide.pending}
-          onPress={() => decide.run(true)}
+          onPress={() => decide.run([{ id: order.id, update: true }])}
         />
         <SaveButton
           quiet
@@ -46,7 +43,7 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
           kind="outline"
           tone="amber"
           label={t('orders.prescriptionChanged.keep')}
-          onPress={() => decide.run(false)}
+          onPress={() => decide.run([{ id: order.id, update: false }])}
         />
       </View>
     </Notice>

@@ -1,14 +1,13 @@
-import { newReturnSchema, type NewReturn } from '@optical-shop/domain/order-requests';
+import { newReturnSchema } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
 import { returnedCredit, settlement } from '@optical-shop/domain/totals';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useOrderWrite } from '../../hooks/orders';
+import { useRecordReturn } from '../../hooks/orders';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { recordReturn } from '../../services/api/orders';
 import { FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { LabelValue } from '../ui/LabelValue';
@@ -27,11 +26,7 @@ export function ReturnDialog({
   const { money } = useShopFormat();
   const form = useCheckedForm(newReturnSchema, { lines: [], restock: true, reason: '' });
   const { field: chosen, fieldState } = useController({ control: form.control, name: 'lines' });
-  const save = useOrderWrite({
-    send: (goods: NewReturn, key) => recordReturn(order.id, goods, key),
-    onDone: onClose,
-    onAlreadySaved: onClose,
-  });
+  const save = useRecordReturn(order.id, { onDone: onClose, onAlreadySaved: onClose });
 
   const qtyOf = (id: string): number =>
     chosen.value.find(({ line_id }) => line_id === id)?.qty ?? 0;

@@ -1,15 +1,16 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
-import { moneyEntrySchema, type MoneyEntry } from '@optical-shop/domain/payments';
+import { moneyEntrySchema } from '@optical-shop/domain/payments';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '../../context/wording';
-import { useOrder, useOrderWrite } from '../../hooks/orders';
+import { useOrder } from '../../hooks/orders';
+import { useEnterMoney } from '../../hooks/payments';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useHasKeyboard } from '../../hooks/useWide';
-import { enterMoney, type MoneyKind } from '../../services/api/payments';
+import type { MoneyKind } from '../../services/api/payments';
 import { showToast } from '../../services/toasts';
 import { AmountField } from '../ui/AmountField';
 import { Columns } from '../ui/Columns';
@@ -64,15 +65,7 @@ export function MoneyDialog({
   } = useController({ control: form.control, name: 'received' }).field;
   const takesCash = kind === 'payment' && method === 'cash';
   const change = takesCash && received !== null && amount ? received - amount : NaN;
-  const save = useOrderWrite({
-    // An untouched date is left to the server, whose today counts even if this clock is wrong.
-    send: (entry: MoneyEntry, key) =>
-      enterMoney(
-        order.id,
-        kind,
-        { ...entry, paid_at: entry.paid_at === openedOn ? null : entry.paid_at },
-        key,
-      ),
+  const save = useEnterMoney(order.id, kind, {
     form,
     onAlreadySaved: onClose,
     onDone(_, entry) {
@@ -89,7 +82,10 @@ export function MoneyDialog({
       tone="indigo"
       saveLabel={saveLabel ?? t(`payments.${kind}.save`)}
       form={form}
-      onSubmit={save.run}
+      // An untouched date is left to the server, whose today counts even if this clock is wrong.
+      onSubmit={(entry) =>
+        save.run({ ...entry, paid_at: entry.paid_at === openedOn ? null : entry.paid_at })
+      }
       pending={save.pending}
       onClose={onClose}
     >

@@ -1,10 +1,9 @@
 import { voidingSchema, type Payment } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useOrderWrite } from '../../hooks/orders';
+import { useVoidPayment } from '../../hooks/payments';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { voidPayment } from '../../services/api/payments';
 import { FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Text } from '../ui/Text';
@@ -19,11 +18,7 @@ export function VoidDialog({
   const { t } = useTranslation();
   const amount = useShopFormat().money(payment.amount);
   const form = useCheckedForm(voidingSchema, { reason: '' });
-  const save = useOrderWrite({
-    send: (reason: string, key) => voidPayment(payment.id, reason, key),
-    form,
-    onDone: onClose,
-  });
+  const save = useVoidPayment(payment.id, { form, onDone: onClose });
   return (
     <FormDialog
       title={t('payments.void.title', { amount })}

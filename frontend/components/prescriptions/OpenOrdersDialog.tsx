@@ -1,10 +1,7 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { keepOrder } from '../../hooks/orders';
-import { afterWrite } from '../../hooks/topics';
-import { useWrite } from '../../hooks/useWrite';
-import { followPrescription } from '../../services/api/orders';
+import { useFollowPrescription } from '../../hooks/orders';
 import { showToast } from '../../services/toasts';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SwitchField } from '../ui/SwitchField';
@@ -19,15 +16,9 @@ export function OpenOrdersDialog({ orders, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [kept, setKept] = useState<Partial<Record<string, boolean>>>({});
   const updatesAny = orders.some(({ id }) => !kept[id]);
-  const settle = useWrite({
-    async send(_: void, key) {
-      for (const { id } of orders) keepOrder(await followPrescription(id, !kept[id], key));
-    },
-    refresh: afterWrite.order,
-    onDone() {
-      onClose();
-      if (updatesAny) showToast(t('prescriptions.openOrders.done'));
-    },
+  const settle = useFollowPrescription(() => {
+    onClose();
+    if (updatesAny) showToast(t('prescriptions.openOrders.done'));
   });
   return (
     <ConfirmDialog
@@ -39,7 +30,7 @@ export function OpenOrdersDialog({ orders, onClose }: Props): ReactElement {
         updatesAny ? 'prescriptions.openOrders.confirm' : 'prescriptions.openOrders.keep',
       )}
       busy={settle.pending}
-      onConfirm={settle.run}
+      onConfirm={() => settle.run(orders.map(({ id }) => ({ id, update: !kept[id] })))}
       onClose={onClose}
     >
       {orders.map(({ id, order_no, status }) => (

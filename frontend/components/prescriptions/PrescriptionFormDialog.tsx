@@ -10,13 +10,10 @@ import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { usePrescriptions } from '../../hooks/prescriptions';
-import { afterWrite } from '../../hooks/topics';
+import { usePrescriptions, useSavePrescription } from '../../hooks/prescriptions';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { usePrescriptionWarnings } from '../../hooks/usePrescriptionWarnings';
-import { useWrite } from '../../hooks/useWrite';
-import { patchPrescription, postPrescription } from '../../services/api/prescriptions';
 import { currentLanguage } from '../../services/language';
 import { showErrorToast } from '../../services/toasts';
 import { asBoxes, fillBoxes, fillFromPaste } from '../../utils/prescription-form';
@@ -66,12 +63,7 @@ export function PrescriptionFormDialog({
   const [doctor, setDoctor] = useState(doctorOf(prescription));
   const [doctorSearch, setDoctorSearch] = useState('');
   const [pasted, setPasted] = useState<string>();
-  const save = useWrite({
-    send: (entry: PrescriptionEntry, key) =>
-      prescription
-        ? patchPrescription(prescription.id, entry)
-        : postPrescription(customer.id, entry, key),
-    refresh: afterWrite.prescription,
+  const save = useSavePrescription(customer.id, prescription?.id, {
     form,
     onAlreadySaved: onClose,
     onDone(saved) {

@@ -1,9 +1,8 @@
 import type { DayRange, ReportName } from '@optical-shop/domain/reports';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
-import { exportReport } from '../../services/api/reports';
-import { showFailure } from '../../services/toasts';
+import { useReportExport } from '../../hooks/downloads';
 import { Button } from '../ui/Button';
 
 interface Props {
@@ -16,24 +15,16 @@ interface Props {
 export function ExportButton({ name, range, doctorId, className }: Props): ReactElement {
   const { t } = useTranslation();
   const online = useOnline();
-  const [busy, setBusy] = useState(false);
-
-  function send(): void {
-    setBusy(true);
-    void exportReport(name, range, doctorId)
-      .catch(showFailure)
-      .finally(() => setBusy(false));
-  }
-
+  const download = useReportExport(name, range, doctorId);
   return (
     <Button
       kind="outline"
       tone="emerald"
       icon="download-outline"
       label={t('reports.exportCsv')}
-      busy={busy}
+      busy={download.pending}
       disabled={!online}
-      onPress={send}
+      onPress={download.start}
       className={className}
     />
   );

@@ -3,13 +3,10 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useAccount, useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { useShopLogo } from '../../hooks/shop';
-import { afterWrite } from '../../hooks/topics';
+import { useSaveShop, useShopLogo } from '../../hooks/shop';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { goBack, useNavigate } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
-import { useWrite } from '../../hooks/useWrite';
-import { saveShop } from '../../services/api/shop';
 import { showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { Screen } from '../shared/Screen';
@@ -27,9 +24,7 @@ export function ShopEditor(): ReactElement {
   const form = useCheckedForm(newShopSchema, shop);
   const { dirtyFields } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(false);
-  const save = useWrite({
-    send: saveShop,
-    refresh: [...afterWrite.shop, 'customers'],
+  const save = useSaveShop({
     form,
     async onDone() {
       await reloadMe();

@@ -3,10 +3,9 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useCreateShop } from '../../hooks/shop';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useFormSubmit } from '../../hooks/useSubmit';
-import { useWrite } from '../../hooks/useWrite';
-import { createShop } from '../../services/api/shop';
 import { currencyOfCountry, deviceRegion } from '../../services/device-region';
 import { Screen } from '../shared/Screen';
 import { Form } from '../ui/Form';
@@ -28,8 +27,7 @@ export function ShopSetup(): ReactElement {
   const { t } = useTranslation();
   const { reloadMe } = useAccount();
   const form = useCheckedForm(newShopSchema, { ...BLANK, ...deviceRegion() });
-  const save = useWrite({
-    send: createShop,
+  const save = useCreateShop({
     form,
     onDone: reloadMe,
     // An invitation was accepted in another tab meanwhile.

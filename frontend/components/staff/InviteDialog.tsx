@@ -2,9 +2,8 @@ import { newInviteSchema } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
+import { useSendInvite } from '../../hooks/staff';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { sendInvite } from '../../services/api/staff';
 import { FormEmail } from '../accounts/fields';
 import { FormDialog } from '../ui/FormDialog';
 import { FormRole } from './FormRole';
@@ -17,7 +16,7 @@ interface Props {
 export function InviteDialog({ onSent, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const form = useCheckedForm(newInviteSchema, { email: '', role: 'staff' });
-  const send = useWrite({ send: sendInvite, refresh: ['staff'], form, onDone: onSent });
+  const send = useSendInvite({ form, onDone: onSent });
   return (
     <FormDialog
       title={t('staff.inviteTitle')}

@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
+import { useSendInvite, useWithdrawInvite } from '../../hooks/staff';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { useWrite } from '../../hooks/useWrite';
-import { sendInvite, withdrawInvite } from '../../services/api/staff';
 import { Avatar } from '../ui/Avatar';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -22,12 +21,8 @@ export function InviteRow({ invite, onSent }: Props): ReactElement {
   const { instant } = useShopFormat();
   const { id, email, role, expires_at } = invite;
   const [asking, setAsking] = useState(false);
-  const resend = useWrite({ send: sendInvite, refresh: ['staff'], onDone: onSent });
-  const withdraw = useWrite({
-    send: withdrawInvite,
-    refresh: ['staff'],
-    onDone: () => setAsking(false),
-  });
+  const resend = useSendInvite({ onDone: onSent });
+  const withdraw = useWithdrawInvite(() => setAsking(false));
   const expired = expires_at < new Date().toISOString();
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3">

@@ -1,10 +1,9 @@
-import { memberChangeSchema, type Member, type MemberChange } from '@optical-shop/domain/accounts';
+import { memberChangeSchema, type Member } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useSaveMember } from '../../hooks/staff';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { saveMember } from '../../services/api/staff';
 import { FormSwitch } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
@@ -22,14 +21,7 @@ export function MemberDialog({
   const { me, reloadMe } = useAccount();
   const isMe = me?.user_id === member.user_id;
   const form = useCheckedForm(memberChangeSchema, { role: member.role, active: member.active });
-  const save = useWrite({
-    // Only what was edited, so that a dialog left open undoes no other owner's change.
-    send: ({ role, active }: MemberChange) =>
-      saveMember(member.user_id, {
-        role: role === member.role ? undefined : role,
-        active: active === member.active ? undefined : active,
-      }),
-    refresh: ['staff'],
+  const save = useSaveMember(member, {
     onRefused: ({ code }) => code === 'last_owner',
     onDone() {
       onClose();

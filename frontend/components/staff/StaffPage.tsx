@@ -4,8 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { goBack } from '../../hooks/navigation';
-import { usePagedList } from '../../hooks/usePagedList';
-import { fetchInvites, fetchMembers } from '../../services/api/staff';
+import { useInvites, useMembers } from '../../hooks/staff';
 import { MailNotice } from '../accounts/MailNotice';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
@@ -19,8 +18,8 @@ import { MemberRow } from './MemberRow';
 
 export function StaffPage(): ReactElement {
   const { t } = useTranslation();
-  const members = usePagedList(['staff', 'members'], fetchMembers);
-  const invites = usePagedList(['staff', 'invites'], fetchInvites);
+  const members = useMembers();
+  const invites = useInvites();
   const [view, setView] = useState<'members' | 'invites'>('members');
   const [inviting, setInviting] = useState(false);
   const [editing, setEditing] = useState<Member>();

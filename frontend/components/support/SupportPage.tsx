@@ -2,8 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/navigation';
-import { usePagedList } from '../../hooks/usePagedList';
-import { fetchTickets } from '../../services/api/support';
+import { useTickets } from '../../hooks/support';
 import { openLink } from '../../services/links';
 import { showFailure } from '../../services/toasts';
 import { Screen } from '../shared/Screen';
@@ -15,7 +14,7 @@ import { TicketDialog } from './TicketDialog';
 
 export function SupportPage(): ReactElement {
   const { t } = useTranslation();
-  const tickets = usePagedList(['support', 'tickets'], fetchTickets);
+  const tickets = useTickets();
   const [writing, setWriting] = useState(false);
   return (
     <Screen title={t('common.menu.support')} tone="gray" onBack={goBack}>

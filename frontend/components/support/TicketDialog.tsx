@@ -1,9 +1,8 @@
 import { newTicketSchema } from '@optical-shop/domain/support';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
+import { useSendTicket } from '../../hooks/support';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { sendTicket } from '../../services/api/support';
 import { appInfo } from '../../services/app-info';
 import { FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -13,13 +12,7 @@ export function TicketDialog({ onClose }: { onClose: () => void }): ReactElement
   const { t } = useTranslation();
   const [app_info] = useState(appInfo);
   const form = useCheckedForm(newTicketSchema, { subject: '', message: '', app_info });
-  const send = useWrite({
-    send: sendTicket,
-    refresh: ['support'],
-    form,
-    onDone: onClose,
-    onAlreadySaved: onClose,
-  });
+  const send = useSendTicket({ form, onDone: onClose, onAlreadySaved: onClose });
   return (
     <FormDialog
       title={t('support.newTicket')}
