@@ -46,7 +46,11 @@ export const passwordChangeSchema = z.object({
 export type PasswordChange = z.output<typeof passwordChangeSchema>;
 
 /** `outbox` means that the server has no SMTP, and shows the link in its terminal. */
-export const mailedSchema = z.object({ delivery: z.enum(['smtp', 'outbox']) });
+export const mailedSchema = z.object({
+  delivery: z.enum(['smtp', 'outbox']),
+  /** Sign-up is closed, so a letter leaves only if the address has an account. */
+  only_if_known: z.literal(true).optional(),
+});
 export type Mailed = z.output<typeof mailedSchema>;
 
 const LINK_PURPOSES = ['confirm', 'magic', 'reset', 'invite'] as const;
@@ -62,6 +66,8 @@ export const linkPreviewSchema = z.object({
   email: z.string(),
   shop_name: z.string().nullable(),
   has_password: z.boolean(),
+  /** A password was given at sign-up, but this link leaves the account without one. */
+  drops_password: z.boolean(),
 });
 export type LinkPreview = z.output<typeof linkPreviewSchema>;
 

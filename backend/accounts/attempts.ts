@@ -14,8 +14,12 @@ interface Exchange {
 /** Counted across routes, so they belong to the server and not to one route. */
 const limitsByServer = new WeakMap<FastifyInstance, Record<'mail' | 'passwords', Limit>>();
 
-function accountAndAddress({ ip, caller, body }: FastifyRequest): string {
-  return `${caller?.email ?? (body as { email: string }).email} ${normalizeIP(ip)}`;
+/** Guesses count against one stored password, so choosing a new one lifts a lock-out. */
+const guessedAt = new WeakMap<FastifyRequest, string>();
+
+function guesserAndTarget(request: FastifyRequest): string {
+  const email = request.caller?.email ?? (request.body as { email: string }).email;
+  return `${email} ${normalizeIP(request.ip)} ${guessedAt.get(request) ?? ''}`;
 }
 
 async function count(
@@ -29,7 +33,7 @@ async function count(
     passwords: server.createRateLimit({
       max: 10,
       timeWindow: 15 * MINUTE_MS,
-      keyGenerator: accountAndAddress,
+      keyGenerator: guesserAndTarget,
     }),
   };
   limitsByServer.set(server, limits);
@@ -48,7 +52,10 @@ export async function tryPassword(
   exchange: Exchange,
   password: string,
   stored?: string | null,
+  isConfirmed = true,
 ): Promise<boolean> {
+  // Anyone can replace an unconfirmed password, and a lifted lock-out would show that they had.
+  if (stored && isConfirmed) guessedAt.set(exchange.request, stored);
   await count('passwords', exchange, false);
   const right = await isPassword(password, stored);
   await count('passwords', exchange, !right);

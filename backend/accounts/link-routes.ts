@@ -10,6 +10,7 @@ import {
 import { z } from 'zod';
 import { openRoute, type Route } from '../http/route';
 import { countMailRequest } from './attempts';
+import { isSignUpClosed, mailKnownAddress, refuseClosedSignUp } from './closed-sign-up';
 import { handOver } from './handover';
 import { mailLink, newLink, sendLetter } from './links';
 import { previewLink, redeemLink } from './redeem';
@@ -27,6 +28,7 @@ export const linkRoutes: Route[] = [
     answer: z.union([mailedSchema, signInSchema]),
     async run(call) {
       await countMailRequest(call);
+      await refuseClosedSignUp(call.dependencies.database.db, call.dependencies);
       const outcome = await signUp(call, call.body);
       return 'delivery' in outcome ? outcome : handOver(call.reply.code(201), outcome);
     },
@@ -34,14 +36,17 @@ export const linkRoutes: Route[] = [
   openRoute({
     method: 'POST',
     url: '/auth/magic-link',
-    summary: 'Mail a link that signs in, or signs a new address up',
+    summary: 'Mail a link that signs in, or signs a new address up where sign-up is open',
     access: 'public',
     status: 202,
     body: addressSchema,
     answer: mailedSchema,
     async run(call) {
       await countMailRequest(call);
-      return mailLink(call, newLink('magic', call.body.email));
+      const { dependencies, body } = call;
+      return (await isSignUpClosed(dependencies.database.db, dependencies))
+        ? mailKnownAddress(call, 'magic', body.email)
+        : mailLink(call, newLink('magic', body.email));
     },
   }),
   openRoute({
@@ -55,8 +60,11 @@ export const linkRoutes: Route[] = [
     async run(call) {
       await countMailRequest(call);
       const { email } = call.body;
+      const { db } = call.dependencies.database;
+      if (await isSignUpClosed(db, call.dependencies))
+        return mailKnownAddress(call, 'reset', email);
       // A letter goes either way, so that neither a delay nor a failure tells who has an account.
-      return (await userAt(call.dependencies.database.db, email))
+      return (await userAt(db, email))
         ? mailLink(call, newLink('reset', email))
         : sendLetter(call, 'no_account', { to: email });
     },
@@ -74,7 +82,8 @@ export const linkRoutes: Route[] = [
   openRoute({
     method: 'POST',
     url: '/auth/redeem',
-    summary: 'Use a mailed link, once. A reset needs the new password',
+    summary:
+      'Use a mailed link, once. A reset needs the new password; an account with none may set one',
     access: 'public',
     status: 200,
     body: redeemSchema,

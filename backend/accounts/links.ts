@@ -45,15 +45,13 @@ export interface Sender {
   language: Language;
 }
 
-/** Waits for the mail server, so never call it inside a transaction. */
-export async function sendLetter(
-  { dependencies: { mailer, publicUrl }, request, language }: Sender,
-  kind: LetterKind,
-  { to, token, shop }: { to: string; token?: string; shop?: string },
-): Promise<Mailed> {
-  const link = token && `${publicUrl()}/app/link?token=${token}`;
+/** Turns a failure of the mail server into a refusal, and logs it without anyone's address. */
+export async function reachingMail(
+  { request }: Sender,
+  exchange: () => Promise<void> | undefined,
+): Promise<void> {
   try {
-    await mailer.send(writeLetter(kind, language, { to, link, shop }));
+    await exchange();
   } catch (error) {
     // Once it is connected, a mail server's own words can quote the address.
     const { name, code, command, responseCode, message } = error as Record<string, unknown>;
@@ -61,6 +59,18 @@ export async function sendLetter(
     request.log.error({ chore: 'mail', name, code, command, responseCode, cause });
     throw new Refusal(503, 'mail_unavailable');
   }
+}
+
+/** Waits for the mail server, so never call it inside a transaction. */
+export async function sendLetter(
+  sender: Sender,
+  kind: LetterKind,
+  { to, token, shop }: { to: string; token?: string; shop?: string },
+): Promise<Mailed> {
+  const { mailer, publicUrl } = sender.dependencies;
+  const link = token && `${publicUrl()}/app/link?token=${token}`;
+  const letter = writeLetter(kind, sender.language, { to, link, shop });
+  await reachingMail(sender, () => mailer.send(letter));
   return { delivery: mailer.delivery };
 }
 

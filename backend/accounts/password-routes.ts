@@ -23,9 +23,10 @@ export const passwordRoutes: Route[] = [
     async run(call) {
       const { database } = call.dependencies;
       const user = await userAt(database.db, call.body.email);
-      const right = await tryPassword(call, call.body.password, user?.password_hash);
+      const isConfirmed = Boolean(user?.verified_at);
+      const right = await tryPassword(call, call.body.password, user?.password_hash, isConfirmed);
       if (!user || !right) throw new Refusal(401, 'bad_credentials');
-      if (!user.verified_at) throw new Refusal(403, 'email_unverified');
+      if (!isConfirmed) throw new Refusal(403, 'email_unverified');
 
       const grant = await database.write(async (db) => {
         // A reset may have committed while the old password was being checked.

@@ -12,16 +12,20 @@ export async function previewLink(db: Db, token: string): Promise<LinkPreview> {
   const link = await db
     .selectFrom('mailed_links as links')
     .leftJoin('shops', 'shops.id', 'links.shop_id')
-    .leftJoin('users', (join) =>
-      join.onRef('users.email', '=', 'links.email').on('users.verified_at', 'is not', null),
-    )
-    .select(['purpose', 'links.email', 'shops.name as shop_name', 'users.password_hash'])
+    .leftJoin('users', 'users.email', 'links.email')
+    .select(['purpose', 'links.email', 'shops.name as shop_name', 'users.verified_at'])
+    .select(['users.password_hash as stored', 'links.password_hash as carried'])
     .where('token_hash', '=', hashOfSecret(token))
     .where('expires_at', '>', instantIn(0))
     .executeTakeFirst();
   if (!link) throw new Refusal(401, 'link_expired');
-  const { password_hash, ...preview } = link;
-  return { ...preview, has_password: password_hash !== null };
+  const { verified_at, stored, carried, ...preview } = link;
+  const [kept, passedOver] = verified_at ? [stored, carried] : [carried, stored];
+  return {
+    ...preview,
+    has_password: Boolean(verified_at && stored),
+    drops_password: Boolean(passedOver && !kept),
+  };
 }
 
 /** A refusal rolls back, and so leaves the link unused. */
@@ -41,7 +45,7 @@ export async function redeemLink(database: Database, { token, password }: Redeem
 
     if (!user.verified_at) user = await verify(db, user, link.password_hash);
     if (link.shop_id && link.role) await joinShop(db, user, link.shop_id, link.role);
-    if (chosen && (purpose === 'reset' || (purpose === 'invite' && !user.password_hash))) {
+    if (chosen && (purpose === 'reset' || !user.password_hash)) {
       await replacePassword(db, user, chosen);
     }
     return startSignIn(db, user.id);

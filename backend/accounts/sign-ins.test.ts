@@ -137,6 +137,20 @@ describe('attempt limits', () => {
     expect((await post('/auth/sign-in', { email, password })).status).toBe(200);
   });
 
+  test('a reset lifts the lock-out, and a stranger’s sign-up does not', async () => {
+    const { email, post } = await confirmedAccount(backend);
+    const signIn = async (address) =>
+      (await post('/auth/sign-in', { email: address, password: 'a new password' })).status;
+    for (const address of [email, newEmail()]) {
+      await Promise.all(Array.from({ length: 10 }, () => signIn(address)));
+      await post('/auth/sign-up', { email: address, password });
+      expect(await signIn(address)).toBe(429);
+    }
+    await post('/auth/password-reset', { email });
+    await post('/auth/redeem', { token: mailedToken(backend, email), password: 'a new password' });
+    expect(await signIn(email)).toBe(200);
+  });
+
   test('right passwords are not counted', async () => {
     const { email, post } = await confirmedAccount(backend);
     const burst = Array.from({ length: 12 }, () => post('/auth/sign-in', { email, password }));

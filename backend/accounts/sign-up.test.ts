@@ -117,6 +117,26 @@ describe('signing up', () => {
     expect((await post('/auth/sign-in', { email, password })).status).toBe(401);
   });
 
+  test('whose password a link drops is told at each link, and may set one there', async () => {
+    const [post, email] = [visitorOf(backend), newEmail()];
+    const drops = async (token) => (await post('/auth/link', { token })).body.drops_password;
+    await post('/auth/sign-up', { email, password: 'a stranger’s' });
+    const confirmation = mailedToken(backend, email);
+    await post('/auth/magic-link', { email });
+    const magic = mailedToken(backend, email);
+    expect([await drops(confirmation), await drops(magic)]).toEqual([false, true]);
+
+    await post('/auth/redeem', { token: magic });
+    expect(await drops(confirmation)).toBe(true);
+    await post('/auth/redeem', { token: confirmation, password });
+    expect((await post('/auth/sign-in', { email, password })).status).toBe(200);
+
+    await post('/auth/magic-link', { email });
+    expect(await drops(mailedToken(backend, email))).toBe(false);
+    await post('/auth/redeem', { token: mailedToken(backend, email), password: 'not asked for' });
+    expect((await post('/auth/sign-in', { email, password })).status).toBe(200);
+  });
+
   test('on a local server verifies the very first account at once, and no other', async () => {
     const local = await startBackend({ trustsFirstAccount: true });
     onTestFinished(local.close);

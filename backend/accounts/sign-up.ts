@@ -1,6 +1,7 @@
 import type { Credentials, Mailed } from '@optical-shop/domain/accounts';
 import { newId } from '../db/columns';
 import type { Db } from '../db/database';
+import { oneAtATime } from '../db/one-at-a-time';
 import { mailLink, newLink, type Sender } from './links';
 import { hashPassword } from './passwords';
 import { instantIn } from './secrets';
@@ -44,10 +45,6 @@ export async function signUp(
 }
 
 async function hasAccounts(db: Db): Promise<boolean> {
-  // An empty table has no row to lock, so rivals for first place queue on the server's secret.
-  await db
-    .updateTable('server_secrets')
-    .set((row) => ({ value: row.ref('value') }))
-    .execute();
+  await oneAtATime(db);
   return (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined;
 }

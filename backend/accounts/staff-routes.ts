@@ -9,7 +9,7 @@ import { id, idParams, pageOf, pageQuery } from '@optical-shop/domain/fields';
 import { z } from 'zod';
 import { shopRoute, type Route } from '../http/route';
 import { countMailRequest } from './attempts';
-import { listInvites, mailInvite, recordInvite, withdrawInvite } from './invites';
+import { draftInvite, listInvites, mailInvite, withdrawInvite } from './invites';
 import { changeMember, listMembers } from './members';
 
 export const staffRoutes: Route[] = [
@@ -19,12 +19,12 @@ export const staffRoutes: Route[] = [
     summary: 'Mail an invitation to join the shop',
     access: 'owner',
     body: newInviteSchema,
-    answer: inviteSchema.extend(mailedSchema.shape),
+    answer: inviteSchema.extend({ delivery: mailedSchema.shape.delivery }),
     prepare: (_, call) => countMailRequest(call),
     async run(scope, call) {
-      const recorded = await recordInvite(scope, call.body);
-      call.afterCommit(() => mailInvite(call, scope, recorded));
-      return { ...recorded.invite, delivery: call.dependencies.mailer.delivery };
+      const drafted = await draftInvite(scope, call.body);
+      call.afterCommit(() => mailInvite(call, scope, drafted));
+      return { ...drafted.invite, delivery: call.dependencies.mailer.delivery };
     },
   }),
   shopRoute({

@@ -17,6 +17,8 @@ export interface Dependencies {
   publicUrl: () => string;
   /** No SMTP, loopback only and no PUBLIC_URL: the very first account needs no confirmation. */
   trustsFirstAccount: boolean;
+  /** SMTP and no OPEN_SIGN_UP: once a real shop exists, newcomers need an invitation. */
+  keepsToOneShop?: boolean;
 }
 
 interface Declaration<Params, Query, Body, Answer> {

@@ -1,40 +1,19 @@
-import { once } from 'node:events';
 import { mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { simpleParser } from 'mailparser';
-import { SMTPServer } from 'smtp-server';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { newEmail, PASSWORD as password, visitorOf } from '../testing/accounts';
 import { startBackend } from '../testing/backend';
+import { startSmtp } from '../testing/smtp';
 import { writeLetter } from './letters';
 import { createMailer } from './mailer';
 
-/** Our backend on a real SMTP server on loopback, which can be told to refuse or to stay silent. */
+/** Our backend on a real SMTP server. */
 async function withSmtp(patienceMs = 60_000) {
-  const smtp = { inbox: [], mood: 'willing' };
-  const server = new SMTPServer({
-    disabledCommands: ['STARTTLS'],
-    allowInsecureAuth: true,
-    disableReverseLookup: true,
-    closeTimeout: 1,
-    onConnect: (_, proceed) => smtp.mood === 'silent' || proceed(),
-    onAuth: ({ username, password: secret }, _, done) =>
-      secret === 'p@ss' ? done(null, { user: username }) : done(new Error('Wrong password')),
-    onRcptTo: (_to, _, done) => done(smtp.mood === 'refusing' ? new Error('No') : undefined),
-    async onData(stream, { envelope }, done) {
-      smtp.inbox.push({
-        ...(await simpleParser(stream)),
-        recipients: envelope.rcptTo.map(({ address }) => address),
-      });
-      done();
-    },
-  });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  const smtpUrl = `smtp://shop:p%40ss@127.0.0.1:${server.server.address().port}`;
+  const { smtp, smtpUrl, stopSmtp } = await startSmtp();
   const mailer = createMailer({ smtpUrl, from: 'Shop <shop@example.com>', patienceMs });
   const backend = await startBackend({ mailer, log: false });
-  const stopSmtp = () => new Promise((stopped) => server.close(stopped));
   onTestFinished(() => Promise.all([backend.close(), stopSmtp()]));
   return { smtp, backend, stopSmtp, post: visitorOf(backend) };
 }
@@ -83,6 +62,19 @@ describe('by SMTP', () => {
       expect(await post('/auth/password-reset', { email: newEmail() })).toMatchObject(unavailable);
     },
   );
+
+  test('an invitation that could not be sent again still works as it was', async () => {
+    const [{ smtp, backend, post }, email] = [await withSmtp(), newEmail()];
+    const owner = await backend.openShop();
+    const { id } = await owner.ok.post('/staff-invites', { email });
+    smtp.mood = 'refusing';
+    const again = () => owner.post('/staff-invites', { email, role: 'owner' });
+    const answers = await Promise.all([again(), again()]);
+    expect(answers.map(({ status }) => status)).toEqual([503, 503]);
+    expect((await owner.ok.get('/staff-invites')).items).toMatchObject([{ id, role: 'staff' }]);
+    const [, token] = /token=(\S+)/.exec(smtp.inbox[0].text);
+    expect((await post('/auth/redeem', { token })).status).toBe(200);
+  });
 
   test('an invitation that was refused is not listed, and its retry is sent', async () => {
     const [{ smtp, backend }, email] = [await withSmtp(), newEmail()];

@@ -1,6 +1,7 @@
 import { mkdir, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { Mailed } from '@optical-shop/domain/accounts';
+import type { Transporter } from 'nodemailer';
 import { newId } from '../db/columns';
 
 export interface Letter {
@@ -11,8 +12,10 @@ export interface Letter {
   link?: string;
 }
 
-export interface Mailer extends Mailed {
+export interface Mailer extends Pick<Mailed, 'delivery'> {
   send(letter: Letter): Promise<void>;
+  /** Connects and signs in to the mail server, if there is one, and sends nothing. */
+  greet?(): Promise<void>;
 }
 
 interface MailSettings {
@@ -29,7 +32,12 @@ export function createMailer(settings: MailSettings): Mailer {
   const { smtpUrl, outboxDir, announce, patienceMs = 10_000 } = settings;
   const from = settings.from ?? 'Optical Shop <optical-shop@localhost>';
   if (smtpUrl) {
-    return { delivery: 'smtp', send: (letter) => sendBySmtp(smtpUrl, from, letter, patienceMs) };
+    return {
+      delivery: 'smtp',
+      send: ({ to, subject, text }) =>
+        bySmtp(smtpUrl, patienceMs, (smtp) => smtp.sendMail({ from, to, subject, text })),
+      greet: () => bySmtp(smtpUrl, patienceMs, (smtp) => smtp.verify()),
+    };
   }
   return {
     delivery: 'outbox',
@@ -53,23 +61,22 @@ async function unwrappedMessage(from: string, { to, subject, text }: Letter): Pr
   return `${headers}\r\n\r\n${text.replaceAll('\n', '\r\n')}\r\n`;
 }
 
-async function sendBySmtp(
+async function bySmtp(
   url: string,
-  from: string,
-  { to, subject, text }: Letter,
   patienceMs: number,
+  exchange: (transport: Transporter) => Promise<unknown>,
 ): Promise<void> {
   const { createTransport } = await import('nodemailer');
-  const sending = createTransport({
+  const transport = createTransport({
     url,
     connectionTimeout: patienceMs,
     greetingTimeout: patienceMs,
     socketTimeout: patienceMs,
-  }).sendMail({ from, to, subject, text });
+  });
   // nodemailer's limits are for each step, and several slow steps add up.
   const tooLate = new Promise<never>((_, reject) => {
     const deadline = AbortSignal.timeout(patienceMs);
     deadline.onabort = () => reject(deadline.reason as Error);
   });
-  await Promise.race([sending, tooLate]);
+  await Promise.race([exchange(transport), tooLate]);
 }

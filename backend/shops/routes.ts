@@ -5,6 +5,8 @@ import {
   shopSchema,
   type Shop,
 } from '@optical-shop/domain/shops';
+import { refuseClosedSignUp } from '../accounts/closed-sign-up';
+import { oneAtATime } from '../db/one-at-a-time';
 import { onlyOnce } from '../http/idempotency';
 import { callerOf, openRoute, shopRoute, type Route } from '../http/route';
 import { changeShop } from './change-shop';
@@ -24,7 +26,11 @@ export const shopRoutes: Route[] = [
       const caller = callerOf(request);
       const [user, now] = [{ id: caller.user_id }, new Date().toISOString()];
       return dependencies.database.write((db) =>
-        onlyOnce({ db, user, now }, request, () => openShop(db, caller, body, now)),
+        onlyOnce({ db, user, now }, request, async () => {
+          await oneAtATime(db);
+          if (!caller.membership) await refuseClosedSignUp(db, dependencies);
+          return openShop(db, caller, body, now);
+        }),
       ) as Promise<Shop>;
     },
   }),

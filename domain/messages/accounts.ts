@@ -35,6 +35,18 @@ export const accountMessages = {
     en: 'The e-mail could not be sent, because the mail server is not answering or turned it down. Check the address and try again in a moment',
     es: 'No se pudo enviar el correo: el servidor de correo no responde o lo rechazó. Revisa la dirección y vuelve a intentarlo en un momento',
   },
+  sign_up_closed: {
+    en: 'This server already has its shop. To work there, ask its owner for an invitation',
+    es: 'Este servidor ya tiene su tienda. Para trabajar en ella, pide una invitación a su propietario',
+  },
+  https_required: {
+    en: 'This server now takes only encrypted connections. Open {page} in this device’s browser, and follow its steps',
+    es: 'Este servidor ya solo acepta conexiones cifradas. Abre {page} en el navegador de este dispositivo y sigue sus pasos',
+  },
+  too_slow: {
+    en: 'The request did not arrive in time, and nothing was saved. Check the connection and try again',
+    es: 'La solicitud no llegó a tiempo y no se guardó nada. Revisa la conexión y vuelve a intentarlo',
+  },
   has_shop: {
     en: 'This account already belongs to a shop',
     es: 'Esta cuenta ya pertenece a una tienda',

@@ -32,6 +32,8 @@ export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
     form,
   });
   const submit = (): void => void form.handleSubmit(redeem.run)();
+  const offersPassword =
+    purpose !== 'reset' && (link.drops_password || (purpose === 'invite' && !link.has_password));
   const mayHaveApp = Platform.OS === 'web' && navigator.maxTouchPoints > 0;
   return (
     <Entrance
@@ -45,7 +47,10 @@ export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
       {purpose === 'reset' && (
         <FormPassword form={form} name="password" label={t('accounts.newPassword')} isNew />
       )}
-      {purpose === 'invite' && !link.has_password && (
+      {offersPassword && link.drops_password && (
+        <Notice tone="blue" message={t('accounts.link.passwordDropped')} />
+      )}
+      {offersPassword && (
         <FormPassword
           form={form}
           name="password"

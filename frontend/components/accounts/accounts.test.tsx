@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { getItemAsync } from 'expo-secure-store';
-import { confirmedAccount, mailedToken, PASSWORD } from '../../../backend/testing/accounts';
+import {
+  confirmedAccount,
+  mailedToken,
+  newEmail,
+  PASSWORD,
+} from '../../../backend/testing/accounts';
 import { serverAddress, setServerAddress } from '../../services/api/server-address';
 import { backend, currentAddress, openApp } from '../../testing/app';
 
@@ -30,6 +35,18 @@ test('a mailed link that opens the installed app signs in after a tap', async ()
   await openApp(`/link?token=${mailedToken(backend, email)}`);
   await press('Sign in');
   await waitFor(() => expect(currentAddress()).toBe('/'));
+});
+
+test('a link that drops the sign-up’s password says so, and takes one', async () => {
+  const account = { email: newEmail(), password: PASSWORD };
+  await backend.anonymous.ok.post('/auth/sign-up', account);
+  await backend.anonymous.ok.post('/auth/magic-link', account);
+  await openApp(`/link?token=${mailedToken(backend, account.email)}`);
+  expect(await screen.findByText(/^The password given at sign-up was not kept/)).toBeOnTheScreen();
+  await type('Password (optional)', PASSWORD);
+  await press('Sign in');
+  await screen.findByLabelText('Shop name');
+  expect((await backend.anonymous.post('/auth/sign-in', account)).status).toBe(200);
 });
 
 test('the server’s address is set on the sign-in screen', async () => {

@@ -9,6 +9,8 @@ export const accounts = {
   backToSignIn: 'Back to sign-in',
   mailed: {
     smtp: 'We sent a message to {{email}}. It holds the next step, and may land in spam.',
+    ifKnown:
+      'If {{email}} has an account here, a message is on its way and may land in spam. If not, ask the shop’s owner for an invitation.',
     outbox:
       'This server sends no e-mail. The message for {{email}} is in its outbox folder, and the link is shown in the window where the server runs.',
   },
@@ -49,6 +51,8 @@ export const accounts = {
     },
     optionalPassword: 'Password (optional)',
     optionalPasswordHint: 'At least 8 characters. Without one, you sign in by a mailed link.',
+    passwordDropped:
+      'The password given at sign-up was not kept, because its confirmation was not the first link used. You can set one now.',
     otherAccount: 'This signs {{email}} out on this device.',
     openApp: 'Open in the installed app',
     carryOn: 'Continue',

@@ -11,6 +11,8 @@ export const accounts: typeof english = {
   backToSignIn: 'Volver al inicio de sesión',
   mailed: {
     smtp: 'Enviamos un mensaje a {{email}} con el siguiente paso. Puede llegar como correo no deseado.',
+    ifKnown:
+      'Si {{email}} tiene una cuenta aquí, recibirá un mensaje, quizá como correo no deseado. Si no, pide una invitación al propietario de la tienda.',
     outbox:
       'Este servidor no envía correos. El mensaje para {{email}} está en su carpeta outbox, y el enlace aparece en la ventana donde se ejecuta el servidor.',
   },
@@ -51,6 +53,8 @@ export const accounts: typeof english = {
     },
     optionalPassword: 'Contraseña (opcional)',
     optionalPasswordHint: 'Al menos 8 caracteres. Sin ella, entrarás con un enlace por correo.',
+    passwordDropped:
+      'La contraseña del registro no se guardó, porque su confirmación no fue el primer enlace usado. Puedes elegir una ahora.',
     otherAccount: 'Esto cerrará la sesión de {{email}} en este dispositivo.',
     openApp: 'Abrir en la aplicación instalada',
     carryOn: 'Continuar',
