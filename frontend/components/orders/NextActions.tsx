@@ -23,6 +23,8 @@ export function NextActions({ order }: { order: Order }): ReactElement {
   const [dialog, setDialog] = useState<'deliver' | 'payment' | 'refund' | 'tell'>();
   const close = (): void => setDialog(undefined);
   const write = { quiet: true, className: 'grow' };
+  // Money is the main action only once the order has no step left.
+  const money = { ...write, kind: isOpen(order.status) ? 'outline' : 'solid' } as const;
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
@@ -47,7 +49,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
         )}
         {order.balance > 0 && (
           <SaveButton
-            {...write}
+            {...money}
             tone="indigo"
             icon="cash"
             label={t('payments.payment.title')}
@@ -56,7 +58,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
         )}
         {order.refund_due > 0 && (
           <SaveButton
-            {...write}
+            {...money}
             tone="amber"
             icon="arrow-undo"
             label={t('payments.refund.title')}
@@ -67,6 +69,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
           <SaveButton
             {...write}
             kind="outline"
+            tone="gray"
             icon="create"
             label={t('common.edit')}
             onPress={() => navigate(addresses.orderEditor({ edit: order.id }))}
@@ -75,6 +78,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
         <Button
           className="grow"
           kind="outline"
+          tone="gray"
           icon="chatbubble"
           label={t('orders.tell.title')}
           onPress={() => setDialog('tell')}
