@@ -25,6 +25,9 @@ export const itemSchema = z.object({
   /** Left out for staff. */
   cost: z.number().optional(),
   price: z.number(),
+  /** Null for the standard rate. */
+  tax_rate_id: z.string().nullable(),
+  tax_code: z.string().nullable(),
   quantity: z.number(),
   reorder_level: z.number(),
   active: z.boolean(),
@@ -67,6 +70,9 @@ export const itemFieldsSchema = z.object({
   brand: optional(text(100)),
   cost: amount,
   price: amount,
+  tax_rate_id: optional(id),
+  /** What the tax office calls this kind of goods, such as an HSN code. */
+  tax_code: optional(text(20)),
   quantity: units,
   reorder_level: units,
 });

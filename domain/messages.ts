@@ -7,6 +7,7 @@ import { importMessages } from './messages/imports';
 import { inventoryMessages } from './messages/inventory';
 import { orderMessages } from './messages/orders';
 import { reportMessages } from './messages/reports';
+import { taxMessages } from './messages/taxes';
 
 const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -18,6 +19,7 @@ const catalogue = {
   ...inventoryMessages,
   ...orderMessages,
   ...reportMessages,
+  ...taxMessages,
   ...importMessages,
   ...documentMessages,
 } satisfies Record<string, Record<Language, string>>;

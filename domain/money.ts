@@ -38,6 +38,19 @@ export function sumOf(amounts: readonly number[]): number {
   return amounts.reduce((sum, amount) => sum + amount, 0);
 }
 
+/** Parts in proportion to `weights`. Rounding the running sum makes them add up to the amount. */
+export function shareOut(amount: number, weights: readonly number[]): number[] {
+  if (amount === 0) return weights.map(() => 0);
+  const whole = sumOf(weights);
+  let [running, given] = [0, 0];
+  return weights.map((weight) => {
+    const before = given;
+    running += weight;
+    given = share(amount, running, whole);
+    return given - before;
+  });
+}
+
 const SIGN = String.raw`(?:[A-Z]{0,3}\p{Sc}|kr\.?|zł|kč|ft|lei|rs\.?|rp|rm|r|s?fr\.?|s/\.?|円|元)`;
 
 /** Reads an amount as people type it. Without a locale, a lone `1,234` is refused as ambiguous. */

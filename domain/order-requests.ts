@@ -17,11 +17,17 @@ const lineRequestSchema = z
     description: optional(text(300)),
     qty,
     unit_price: amount,
+    discount: amount.nullish(),
+    tax_rate_id: optional(id),
     eye: optional(z.enum(EYES)),
   })
   .refine((line) => Boolean(line.item_id ?? line.description), {
     path: ['description'],
     ...because('line_needs_description'),
+  })
+  .refine((line) => !line.discount || line.discount <= line.qty * line.unit_price, {
+    path: ['discount'],
+    ...because('discount_above_line'),
   });
 export type LineRequest = z.output<typeof lineRequestSchema>;
 
@@ -34,6 +40,8 @@ const orderContents = z.object({
     .max(MAX_LINES)
     .refine((lines) => lines.length > 0, because('order_needs_line')),
   discount: amount.default(0),
+  /** The total that the person saw. If the order comes to another, nothing is saved. */
+  expected_total: amount.nullish(),
   due_date: day,
   notes: optional(text(2000)),
   r_fitting_height: fittingHeight,

@@ -4,6 +4,7 @@ import { ITEM_CATEGORIES } from './items';
 import { ORDER_STATUSES } from './order-status';
 import { paymentSchema, refundSchema } from './payments';
 import { prescriptionValuesSchema } from './prescriptions';
+import { rateFigureSchema, taxesSchema } from './tax-rates';
 
 export const EYES = ['right', 'left'] as const;
 export type Eye = (typeof EYES)[number];
@@ -52,7 +53,18 @@ const orderLineSchema = z.object({
   description: z.string(),
   qty: z.number(),
   unit_price: z.number(),
+  discount: z.number(),
   line_total: z.number(),
+  /** The rate that applies: the one chosen, or else the item's, or null for the standard one. */
+  tax_rate_id: z.string().nullable(),
+  tax_rate_chosen: z.boolean(),
+  /** The item's rate when it came onto the order, which applies unless another is chosen. */
+  item_tax_rate_id: z.string().nullable(),
+  tax_rate: z.number(),
+  tax_code: z.string().nullable(),
+  /** After the line's part of the order's discount. */
+  net: z.number(),
+  tax: z.number(),
   eye: z.enum(EYES).nullable(),
   returned_qty: z.number(),
 });
@@ -82,7 +94,19 @@ const statusEventSchema = z.object({
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
 
+const partySchema = z.object({
+  name: z.string(),
+  address: z.string().nullable(),
+  tax_id: z.string().nullable(),
+});
+
 export const orderSchema = orderSummarySchema.extend({
+  prices_include_tax: z.boolean(),
+  /** The figure of each rate as the order first used it, which an edit goes on using. */
+  tax_rates: z.array(rateFigureSchema),
+  taxes: taxesSchema,
+  seller: partySchema,
+  buyer: partySchema,
   /** The phone with its country code, as WhatsApp needs it; null when it does not parse. */
   customer_phone_e164: z.string().nullable(),
   doctor_name: z.string().nullable(),
@@ -118,7 +142,11 @@ export const orderCountsSchema = z.object({
 });
 export type OrderCounts = z.output<typeof orderCountsSchema>;
 
-/** A free-text line that the shop has sold before, with its last price. */
-const serviceSchema = z.object({ description: z.string(), unit_price: z.number() });
+/** A free-text line that the shop has sold before, with its last price and rate. */
+const serviceSchema = z.object({
+  description: z.string(),
+  unit_price: z.number(),
+  tax_rate_id: z.string().nullable(),
+});
 export type Service = z.output<typeof serviceSchema>;
 export const servicePageSchema = pageOf(serviceSchema);

@@ -4,13 +4,30 @@ import { anyText, optional, percentage, text } from './fields';
 import { because } from './messages';
 import { isCurrency } from './money';
 
-export const newShopSchema = z.object({
+export const PAPERS = ['a4', 'letter', '80mm', '58mm'] as const;
+export type Paper = (typeof PAPERS)[number];
+
+const LETTER_COUNTRIES = 'BZ CA CL CO CR GT MX NI PA PH PR SV US VE'.split(' ');
+
+export function usualPaperIn(country: string): Paper {
+  return LETTER_COUNTRIES.includes(country) ? 'letter' : 'a4';
+}
+
+const shopFields = z.object({
   name: text(120),
   address: text(500),
   phone: text(40),
   tax_id: optional(text(60)),
   currency: text(10).toUpperCase().refine(isCurrency, because('unknown_currency')),
   tax_rate: percentage(3),
+  prices_include_tax: z.boolean().optional(),
+  /** What documents call the tax, such as VAT. */
+  tax_name: optional(text(20)),
+  /** With both named, as CGST and SGST are, documents print each tax as two halves. */
+  tax_first_half: optional(text(20)),
+  tax_second_half: optional(text(20)),
+  paper: z.enum(PAPERS).optional(),
+  invoice_footer: optional(text(1000)),
   invoice_prefix: anyText(12).trim(),
   next_invoice_no: z.int().min(1).max(999_999_999).optional(),
   time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
@@ -22,9 +39,22 @@ export const newShopSchema = z.object({
     z.string().refine((url) => /^data:[\w/+.-]*;base64,/.test(url), because('not_a_picture')),
   ),
 });
+
+type Half = 'tax_first_half' | 'tax_second_half';
+
+/** The half of the tax that has no name while the other has one. */
+export function unnamedHalf(shop: Partial<Record<Half, string | null>>): Half | null {
+  if (Boolean(shop.tax_first_half) === Boolean(shop.tax_second_half)) return null;
+  return shop.tax_first_half ? 'tax_second_half' : 'tax_first_half';
+}
+
+export const newShopSchema = shopFields.superRefine((shop, context) => {
+  const half = unnamedHalf(shop);
+  if (half) context.addIssue({ code: 'custom', path: [half], ...because('both_halves') });
+});
 export type NewShop = z.output<typeof newShopSchema>;
 
-export const shopChangeSchema = newShopSchema.partial();
+export const shopChangeSchema = shopFields.partial();
 export type ShopChange = z.output<typeof shopChangeSchema>;
 
 const choices = z.array(z.object({ value: z.string(), label: z.string() }));
@@ -41,6 +71,12 @@ export const shopSchema = z.object({
   tax_id: z.string().nullable(),
   currency: z.string(),
   tax_rate: z.number(),
+  prices_include_tax: z.boolean(),
+  tax_name: z.string().nullable(),
+  tax_first_half: z.string().nullable(),
+  tax_second_half: z.string().nullable(),
+  paper: z.enum(PAPERS),
+  invoice_footer: z.string().nullable(),
   invoice_prefix: z.string(),
   next_invoice_no: z.number(),
   logo_url: z.string().nullable(),

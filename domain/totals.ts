@@ -5,6 +5,8 @@ import type { OrderStatus } from './order-status';
 export interface PricedLine {
   qty: number;
   unit_price: number;
+  /** The line's own discount, as an amount. */
+  discount?: number;
 }
 
 export interface Totals {
@@ -15,7 +17,7 @@ export interface Totals {
 }
 
 export function lineTotal(line: PricedLine): number {
-  return line.qty * line.unit_price;
+  return line.qty * line.unit_price - (line.discount ?? 0);
 }
 
 /** The editor's live figures and the server's stored ones. Tax is rounded once for the order. */
@@ -40,25 +42,15 @@ export function totalsProblem(totals: Totals, advance = 0): (Problem & { field: 
   return null;
 }
 
-/** Each line's total less its part of the discount. Together they make subtotal − discount. */
-export function netLineTotals(lines: readonly PricedLine[], totals: Totals): number[] {
-  let running = 0;
-  let discounted = 0;
-  return lines.map((line) => {
-    running += lineTotal(line);
-    const before = discounted;
-    discounted = share(totals.discount, running, totals.subtotal);
-    return lineTotal(line) - (discounted - before);
-  });
-}
-
 /** The credit for every unit returned so far. Returning everything credits exactly the total. */
 export function returnedCredit(
   totals: Pick<Totals, 'subtotal' | 'total'>,
-  lines: readonly { returned_qty: number; unit_price: number }[],
+  lines: readonly { returned_qty: number; qty: number; net: number; tax: number }[],
 ): number {
-  const value = sumOf(lines.map((line) => line.returned_qty * line.unit_price));
-  return share(totals.total, value, totals.subtotal);
+  return Math.min(
+    totals.total,
+    sumOf(lines.map((line) => share(line.net + line.tax, line.returned_qty, line.qty))),
+  );
 }
 
 export interface OrderMoney {

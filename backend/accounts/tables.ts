@@ -1,8 +1,8 @@
 import type { LinkPurpose, Role } from '@optical-shop/domain/accounts';
-import type { Shop } from '@optical-shop/domain/shops';
 import type { Ticket } from '@optical-shop/domain/support';
 import type { Generated } from 'kysely';
 import type { Bit } from '../db/columns';
+import type { StoredShop } from '../db/stored-shop';
 
 export interface LinkRow {
   id: string;
@@ -20,7 +20,7 @@ export interface LinkRow {
 }
 
 export interface AccountTables {
-  shops: Shop & { is_sample: Generated<Bit>; orders_taken: Generated<number> };
+  shops: StoredShop & { is_sample: Generated<Bit>; orders_taken: Generated<number> };
   shop_logos: { shop_id: string; media_type: string; content: Buffer };
   users: {
     id: string;

@@ -29,11 +29,13 @@ export function customerRow(
   fields: NewCustomer & { phone: string },
   country: string,
 ): CustomerRow {
-  const { name, phone, contact_id = null } = fields;
+  const { name, phone, contact_id = null, address = null, tax_id = null } = fields;
   const { email = null, birth_date = null, gender = null, notes = null } = fields;
   // Not led by a spread: Node 20 would give each row a shape of its own, which slows an import.
   return {
     email,
+    address,
+    tax_id,
     birth_date,
     gender,
     notes,

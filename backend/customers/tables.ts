@@ -10,6 +10,8 @@ export interface CustomerRow extends ShopRow {
   phone_key: string | null;
   contact_id: string | null;
   email: string | null;
+  address: string | null;
+  tax_id: string | null;
   birth_date: string | null;
   gender: string | null;
   notes: string | null;

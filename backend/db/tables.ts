@@ -5,6 +5,7 @@ import type { ItemRow, MovementRow } from '../inventory/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentRow, RefundRow } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
+import type { TaxRateRow } from '../taxes/tables';
 
 export interface Tables extends AccountTables, OrderTables {
   server_secrets: { name: string; value: string };
@@ -21,6 +22,7 @@ export interface Tables extends AccountTables, OrderTables {
   customer_search: Pick<CustomerRow, 'id' | 'shop_id' | 'search_key'>;
   doctors: DoctorRow;
   prescriptions: PrescriptionRow;
+  tax_rates: TaxRateRow;
   inventory_items: ItemRow;
   stock_movements: MovementRow;
   payments: PaymentRow;
@@ -42,6 +44,7 @@ export const TABLES = [
   'customers',
   'doctors',
   'prescriptions',
+  'tax_rates',
   'inventory_items',
   'orders',
   'order_lines',

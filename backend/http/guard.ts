@@ -3,6 +3,7 @@ import type { Shop } from '@optical-shop/domain/shops';
 import type { FastifyRequest } from 'fastify';
 import type { Db } from '../db/database';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
+import { presentShop, type StoredShop } from '../db/stored-shop';
 import { Refusal } from './refusal';
 
 /** `account` is anyone signed in, even before Shop Setup; `member` is the owner or staff. */
@@ -37,5 +38,10 @@ export async function admit(db: Db, request: FastifyRequest, access: Access): Pr
   const { user_id, email, role, active: _, ...shop } = row;
   if (!role && access !== 'account') throw new Refusal(403, 'no_shop');
   if (role !== 'owner' && access === 'owner') throw new Refusal(403, 'owner_only');
-  return { user_id, email, sign_in_id: sid, membership: role && { role, shop: shop as Shop } };
+  return {
+    user_id,
+    email,
+    sign_in_id: sid,
+    membership: role && { role, shop: presentShop(shop as StoredShop) },
+  };
 }

@@ -123,6 +123,8 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
       const item: ItemRow = {
         ...fields,
         ...itemKeys(fields),
+        tax_rate_id: null,
+        tax_code: null,
         id: newId(),
         shop_id: shop.id,
         created_at: now,

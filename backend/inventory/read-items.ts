@@ -19,7 +19,9 @@ export function presentItem({ user }: Scope, row: ItemRow): Item {
   const { id, sku, barcode, name, category, brand, price, quantity, reorder_level } = row;
   const cost = user.role === 'owner' ? row.cost : undefined;
   const active = row.active === 1;
-  return { id, sku, barcode, name, category, brand, cost, price, quantity, reorder_level, active };
+  const labels = { id, sku, barcode, name, category, brand };
+  const { tax_rate_id, tax_code } = row;
+  return { cost, price, tax_rate_id, tax_code, quantity, reorder_level, active, ...labels };
 }
 
 function itemsOf({ db, shop }: Scope): SelectQueryBuilder<Tables, 'inventory_items', ItemRow> {

@@ -13,6 +13,9 @@ export interface ItemRow extends ShopRow {
   brand: string | null;
   cost: number;
   price: number;
+  /** Null for the standard rate. */
+  tax_rate_id: string | null;
+  tax_code: string | null;
   /** Always the sum of the item's movements. */
   quantity: number;
   reorder_level: number;

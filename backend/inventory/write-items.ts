@@ -3,6 +3,7 @@ import { bit, newId } from '../db/columns';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { holdCurrency } from '../shops/lock-shop';
+import { storedRateId } from '../taxes/tax-rates';
 import { itemKeys } from './item-keys';
 import { moveStock } from './move-stock';
 import { itemWithKey, presentItem, readItem } from './read-items';
@@ -15,6 +16,8 @@ export async function createItem(scope: Scope, fields: ItemFields): Promise<Item
   const row: ItemRow = {
     ...labelled,
     ...itemKeys(labelled),
+    tax_rate_id: await storedRateId(scope, fields.tax_rate_id),
+    tax_code: fields.tax_code ?? null,
     id: newId(),
     shop_id: scope.shop.id,
     active: 1,
@@ -40,6 +43,7 @@ export async function changeItem(
   { active, ...changes }: ItemChanges,
 ): Promise<ItemDetail> {
   await holdCurrency(scope);
+  if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
   const merged = { ...(await lockItem(scope, id)), ...changes };
   const keys = itemKeys(merged);
   await refuseTwin(scope, { ...merged, ...keys });

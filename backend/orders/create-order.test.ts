@@ -152,7 +152,7 @@ test('a remake is linked both ways, and its free line is not the price suggested
     { id: remake.id, order_no: 'INV-000002' },
   ]);
   expect((await owner.ok.get('/services?q=PROG')).items).toEqual([
-    { description: 'Progressive 1.67', unit_price: 21000 },
+    { description: 'Progressive 1.67', unit_price: 21000, tax_rate_id: null },
   ]);
 });
 

@@ -1,34 +1,47 @@
 import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
+import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
 import { derivedColumns } from './change-order';
-import { checkedTotals, writeLines } from './lines';
+import { writeLines } from './lines';
 import { takeNumber } from './numbers';
-import { orderingCustomer, prescriptionCopy, referral, remakeLink } from './parties';
-import { presentOrder } from './present';
+import { orderingCustomer, partyColumns, prescriptionCopy, referral, remakeLink } from './parties';
+import { presentLine, presentOrder } from './present';
+import { checkTotals, priceContents } from './price-contents';
 import { recordMoves } from './status';
 import type { OrderRow } from './tables';
 
 /** Number, lines, stock and advance, all in the caller's one transaction. */
-export async function createOrder(scope: Scope, request: NewOrder): Promise<Order> {
+export async function createOrder(caller: Scope, request: NewOrder): Promise<Order> {
   const { customer_id, advance, deliver_now } = request;
+  // The shop's lock comes before any other, in every write that takes it.
+  const { shop, ...numbering } = await takeNumber(caller);
+  const scope = { ...caller, shop };
   const customer = await orderingCustomer(scope, customer_id);
   const { doctor_name, ...doctor } = await referral(scope, request.doctor_id ?? null);
   const { remake_of_no, ...remake } = await remakeLink(scope, request.remake ?? null, customer_id);
   const prescription = await prescriptionCopy(scope, request.prescription_id ?? null, customer_id);
-  const numbering = await takeNumber(scope);
+  const terms = {
+    prices_include_tax: bit(shop.prices_include_tax),
+    tax_rate: shop.tax_rate,
+    tax_rates: '[]',
+    ...newEntry(scope),
+  };
+  const priced = await priceContents(scope, terms, request);
+  checkTotals(scope, priced.columns, request.expected_total, advance?.amount);
 
   const columns = {
     customer_id,
-    ...newEntry(scope),
+    ...terms,
     ...numbering,
+    ...partyColumns(shop, { name: customer.customer_name, ...customer }),
     ...doctor,
     ...prescription,
     ...remake,
     ...labColumns(request),
-    ...checkedTotals(request, numbering.tax_rate, advance?.amount),
+    ...priced.columns,
     day: scope.today,
     status: deliver_now ? 'delivered' : 'pending',
     completed_at: deliver_now ? scope.now : null,
@@ -39,12 +52,13 @@ export async function createOrder(scope: Scope, request: NewOrder): Promise<Orde
   } as const;
   const order: OrderRow = Object.assign(columns, derivedColumns(columns));
   await insertRow(scope.db, 'orders', order);
+  await writeLines(scope, order, priced.lines);
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(
     { doctor_name, remake_of_no, created_by_email: scope.user.email, ...order, ...customer },
     {
-      lines: await writeLines(scope, order, request.lines),
+      lines: priced.lines.map((line) => presentLine(line, priced.labels[line.position])),
       payments: advance ? [await enterPayment(scope, order.id, advance)] : [],
       status_events: deliver_now
         ? await recordMoves(scope, order.id, 'pending', ['ready', 'delivered'])

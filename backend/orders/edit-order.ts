@@ -5,11 +5,12 @@ import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { changeOrder } from './change-order';
 import { labColumns } from './create-order';
-import { checkedTotals, linesOf, writeLines } from './lines';
+import { linesOf, writeLines } from './lines';
 import { orderingCustomer, prescriptionCopy, referral } from './parties';
+import { checkTotals, priceContents } from './price-contents';
 import type { OrderRow } from './tables';
 
-/** The order keeps its tax rate, and its copies of a doctor or prescription that stays. */
+/** The order keeps its tax rates, and its copies of a doctor or prescription that stays. */
 export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Order> {
   return changeOrder(scope, id, async (order) => {
     refuseClosed(order);
@@ -24,16 +25,19 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
     const { doctor_id = null, prescription_id = null } = edit;
     const { commission_pct } =
       doctor_id === order.doctor_id ? order : await referral(scope, doctor_id);
+    const earlier = await linesOf(scope, id);
+    const priced = await priceContents(scope, order, edit, earlier);
+    checkTotals(scope, priced.columns, edit.expected_total);
     const changes = {
       ...labColumns(edit),
-      ...checkedTotals(edit, order.tax_rate),
+      ...priced.columns,
       ...(prescription_id !== order.prescription_id &&
         (await prescriptionCopy(scope, prescription_id, order.customer_id))),
       doctor_id,
       commission_pct,
       version: order.version + 1,
     };
-    await writeLines(scope, { ...order, ...changes }, edit.lines, await linesOf(scope, id));
+    await writeLines(scope, order, priced.lines, earlier);
     return changes;
   });
 }

@@ -1,8 +1,9 @@
 import { foldText } from '@optical-shop/domain/folding';
-import { orderNoOf } from '@optical-shop/domain/shops';
+import { orderNoOf, type Shop } from '@optical-shop/domain/shops';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { presentShop } from '../db/stored-shop';
 import type { OrderRow } from './tables';
 
 const countOneMore = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
@@ -13,20 +14,20 @@ const countOneMore = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
       orders_taken: row('orders_taken', '+', 1),
     }))
     .where('id', '=', parameter('id'))
-    .returning(['next_invoice_no', 'invoice_prefix', 'tax_rate', 'currency']),
+    .returningAll(),
 );
 
-/** Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. */
-export async function takeNumber({
-  db,
-  shop,
-}: Scope): Promise<Pick<OrderRow, 'number' | 'order_no' | 'tax_rate'>> {
-  const { next_invoice_no, invoice_prefix, tax_rate, currency } = found(
-    (await countOneMore(db, shop)).rows[0],
-  );
-  if (currency !== shop.currency) throw new Refusal(409, 'changed_meanwhile');
-  const number = next_invoice_no - 1;
-  return { number, order_no: orderNoOf(invoice_prefix, number), tax_rate };
+/**
+ * Locks the shop until the commit, so numbers have no twins, and a rollback leaves no gap. It also
+ * answers the shop as it is under that lock, whose terms the order takes.
+ */
+export async function takeNumber(
+  scope: Scope,
+): Promise<Pick<OrderRow, 'number' | 'order_no'> & { shop: Shop }> {
+  const shop = presentShop(found((await countOneMore(scope.db, scope.shop)).rows[0]));
+  if (shop.currency !== scope.shop.currency) throw new Refusal(409, 'changed_meanwhile');
+  const number = shop.next_invoice_no - 1;
+  return { number, order_no: orderNoOf(shop.invoice_prefix, number), shop };
 }
 
 const spelled = (text: string): string => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');

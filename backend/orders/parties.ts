@@ -1,4 +1,6 @@
 import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
+import type { Shop } from '@optical-shop/domain/shops';
+import type { CustomerRow } from '../customers/tables';
 import type { Bit, ShopRow } from '../db/columns';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, invalidField } from '../http/refusal';
@@ -15,16 +17,33 @@ const customerOnOrder = preparedQuery((db, parameter: Parameter<ShopRow>) =>
   db
     .selectFrom('customers')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
-    .select([...CUSTOMER_ON_ORDER, 'customers.active'])
+    .select([...CUSTOMER_ON_ORDER, 'customers.active', 'customers.address', 'customers.tax_id'])
     .where('customers.id', '=', parameter('id'))
     .where('customers.shop_id', '=', parameter('shop_id')),
 );
 
-export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<CustomerOnOrder> {
+type Buyer = Pick<CustomerRow, 'address' | 'tax_id'> & CustomerOnOrder;
+
+export async function orderingCustomer({ db, shop }: Scope, id: string): Promise<Buyer> {
   const [row] = (await customerOnOrder(db, { id, shop_id: shop.id })).rows;
   const { active, ...customer } = found(row, 'customer_id');
   refuseInactive('customer_id', customer.customer_name, active);
   return customer;
+}
+
+type Party = Pick<CustomerRow, 'name' | 'address' | 'tax_id'>;
+type PartyColumns = Pick<OrderRow, `${'seller' | 'buyer'}_${keyof Party}`>;
+
+/** The order's own copy of whom its invoice names. */
+export function partyColumns(seller: Pick<Shop, keyof Party>, buyer: Party): PartyColumns {
+  return {
+    seller_name: seller.name,
+    seller_address: seller.address,
+    seller_tax_id: seller.tax_id,
+    buyer_name: buyer.name,
+    buyer_address: buyer.address,
+    buyer_tax_id: buyer.tax_id,
+  };
 }
 
 /** The doctor, and the commission as it stands today, which the order keeps. */

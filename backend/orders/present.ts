@@ -1,7 +1,9 @@
-import type { Order, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
+import type { Order, OrderLine, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
 import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import { taxesOf } from '@optical-shop/domain/pricing';
+import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
-import type { OrderRow, OrderTables } from './tables';
+import type { LineRow, OrderRow, OrderTables } from './tables';
 
 export interface CustomerOnOrder {
   customer_name: string;
@@ -41,11 +43,21 @@ export function presentOrder(head: OrderHead, parts: OrderParts): Order {
     ...head,
     ...parts,
     ...shownDifferently(head),
+    prices_include_tax: head.prices_include_tax === 1,
+    tax_rates: JSON.parse(head.tax_rates) as RateFigure[],
+    taxes: taxesOf(parts.lines),
+    seller: { name: head.seller_name, address: head.seller_address, tax_id: head.seller_tax_id },
+    buyer: { name: head.buyer_name, address: head.buyer_address, tax_id: head.buyer_tax_id },
     prescription: JSON.parse(head.prescription ?? 'null') as PrescriptionValues | null,
     remake: remake_of
       ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }
       : null,
   };
+}
+
+export function presentLine(row: LineRow, item?: Pick<OrderLine, 'sku' | 'category'>): OrderLine {
+  const { sku = null, category = null } = item ?? {};
+  return { sku, category, ...row, tax_rate_chosen: row.tax_rate_chosen === 1 };
 }
 
 export type WithAuthor<Row> = Row & { created_by_email: string };

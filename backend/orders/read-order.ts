@@ -6,6 +6,7 @@ import type { Scope } from '../http/scope';
 import { CUSTOMER_ON_ORDER } from './customer-on-order';
 import {
   presentEvent,
+  presentLine,
   presentOrder,
   presentSummary,
   type OrderParts,
@@ -52,15 +53,16 @@ export async function readOrder(scope: Scope, id: string): Promise<Order> {
 }
 
 async function readParts(db: Db, id: string): Promise<OrderParts> {
+  const lines = await db
+    .selectFrom('order_lines')
+    .leftJoin('inventory_items as items', 'items.id', 'order_lines.item_id')
+    .selectAll('order_lines')
+    .select(['items.sku', 'items.category'])
+    .where('order_id', '=', id)
+    .orderBy('position')
+    .execute();
   return {
-    lines: await db
-      .selectFrom('order_lines')
-      .leftJoin('inventory_items as items', 'items.id', 'order_lines.item_id')
-      .selectAll('order_lines')
-      .select(['items.sku', 'items.category'])
-      .where('order_id', '=', id)
-      .orderBy('position')
-      .execute(),
+    lines: lines.map((line) => presentLine(line, line)),
     payments: await entriesOf(db, 'payments', id),
     refunds: await entriesOf(db, 'refunds', id),
     returns: await readReturns(db, id),

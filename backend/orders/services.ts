@@ -7,7 +7,7 @@ import type { LineRow } from './tables';
 
 const SUGGESTIONS = 8;
 
-/** Notes the price of each free-text line that is new or repriced. */
+/** Notes the price and the rate of each free-text line that is new or repriced. */
 export async function rememberServices(
   { db, shop, now }: Scope,
   lines: readonly LineRow[],
@@ -15,7 +15,10 @@ export async function rememberServices(
 ): Promise<void> {
   const isUnchanged = (line: LineRow): boolean =>
     earlier.some(
-      (old) => old.description === line.description && old.unit_price === line.unit_price,
+      (old) =>
+        old.description === line.description &&
+        old.unit_price === line.unit_price &&
+        old.tax_rate_id === line.tax_rate_id,
     );
   const byKey = new Map(
     lines
@@ -25,11 +28,14 @@ export async function rememberServices(
   if (byKey.size === 0) return;
   const services = [...byKey]
     .sort(([a], [b]) => (a < b ? -1 : 1))
-    .map(([search_key, { description, unit_price }]) => ({
+    .map(([search_key, { description, unit_price, tax_rate_id }]) => ({
       shop_id: shop.id,
       search_key,
       description,
       unit_price,
+      // Null unless the shop still has it: an order can go on using a rate that was deleted.
+      tax_rate_id:
+        tax_rate_id && db.selectFrom('tax_rates').select('id').where('id', '=', tax_rate_id),
       last_sold_at: now,
     }));
   await db
@@ -39,6 +45,7 @@ export async function rememberServices(
       conflict.columns(['shop_id', 'search_key']).doUpdateSet((row) => ({
         description: row.ref('excluded.description'),
         unit_price: row.ref('excluded.unit_price'),
+        tax_rate_id: row.ref('excluded.tax_rate_id'),
         last_sold_at: now,
       })),
     )
@@ -48,7 +55,7 @@ export async function rememberServices(
 export async function suggestServices({ db, shop }: Scope, query: string): Promise<Page<Service>> {
   const items = await db
     .selectFrom('services')
-    .select(['description', 'unit_price'])
+    .select(['description', 'unit_price', 'tax_rate_id'])
     .where('shop_id', '=', shop.id)
     .where(holdsWords('search_key', searchWords(query)))
     .orderBy('last_sold_at', 'desc')

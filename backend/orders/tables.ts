@@ -1,5 +1,5 @@
 import type { OrderSegment, OrderStatus } from '@optical-shop/domain/order-status';
-import type { Eye, OrderSummary } from '@optical-shop/domain/orders';
+import type { OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import type { Authored, Bit, ShopRow } from '../db/columns';
 
 export interface OrderRow extends Omit<
@@ -11,6 +11,15 @@ export interface OrderRow extends Omit<
   /** Follows from `status`; stored so that each list has an index. */
   segment: OrderSegment;
   commission_pct: number;
+  prices_include_tax: Bit;
+  /** The order's own copy of each rate that it has used, as JSON. */
+  tax_rates: string;
+  seller_name: string;
+  seller_address: string;
+  seller_tax_id: string | null;
+  buyer_name: string;
+  buyer_address: string | null;
+  buyer_tax_id: string | null;
   /** The order's own copy of the prescription's values, as JSON. */
   prescription: string | null;
   prescription_changed: Bit;
@@ -21,19 +30,10 @@ export interface OrderRow extends Omit<
   remake_reason: string | null;
 }
 
-export interface LineRow extends ShopRow {
-  order_id: string;
+export interface LineRow extends ShopRow, Omit<OrderLine, 'sku' | 'category' | 'tax_rate_chosen'> {
   position: number;
-  item_id: string | null;
-  description: string;
-  qty: number;
-  unit_price: number;
-  line_total: number;
-  /** `line_total` less the line's part of the discount, before tax. */
-  net_total: number;
+  tax_rate_chosen: Bit;
   unit_cost: number;
-  eye: Eye | null;
-  returned_qty: number;
   /** The order's day, and null once it is cancelled, so that reports need no join. */
   sold_on: string | null;
 }
@@ -47,6 +47,7 @@ export interface OrderTables {
     search_key: string;
     description: string;
     unit_price: number;
+    tax_rate_id: string | null;
     last_sold_at: string;
   };
   status_events: ShopRow &

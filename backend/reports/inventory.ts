@@ -39,7 +39,7 @@ const A_TO_Z: Ordering = { by: { sort_key: 'text', item_id: 'text' }, direction:
  * what came back in it. Goods that did not go back on the shelf keep their cost.
  */
 function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
-  const credit = sql`(2 * line.net_total * back.qty + line.qty) / (2 * line.qty)`;
+  const credit = sql`(2 * line.net * back.qty + line.qty) / (2 * line.qty)`;
   const unsold = sql`quantity > 0 and count(sold.qty) = 0`;
   // Item by item, which reads both indexes in their own order and sorts nothing.
   return sql`with returned as (
@@ -56,8 +56,8 @@ function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
       quantity * item.cost as stock_value,
       ${sum('sold.qty')} as units_sold,
       case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end as low_stock,
-      ${sum('net_total')} as sales,
-      ${sum(sql`net_total - sold.qty * unit_cost`)} as margin,
+      ${sum('net')} as sales,
+      ${sum(sql`net - sold.qty * unit_cost`)} as margin,
       case when ${unsold} then 1 else 0 end as unsold,
       case when ${unsold} then quantity * item.cost else 0 end as unsold_value
     from inventory_items as item

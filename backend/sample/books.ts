@@ -12,6 +12,7 @@ export interface Books {
   shop_id: string;
   ownerId: string;
   staffIds: string[];
+  higherRateId: string;
   chance: Chance;
   calendar: Calendar;
   /** An id that sorts as if it had been made at that moment. */
@@ -36,7 +37,7 @@ export function openBooks(insert: InsertRows, chance: Chance, calendar: Calendar
   const random = randomBytes(16);
   let seq = 0;
   const idAt: Books['idAt'] = ({ ms }) => v7({ msecs: ms, seq: seq++, random });
-  const [shop_id, ownerId, ...staffIds] = [v7(), v7(), v7(), v7()];
+  const [shop_id, higherRateId, ownerId, ...staffIds] = [v7(), v7(), v7(), v7(), v7()];
   const everyone = [...staffIds, ownerId];
 
   function add(table: keyof Tables, row: object): void {
@@ -45,7 +46,7 @@ export function openBooks(insert: InsertRows, chance: Chance, calendar: Calendar
   }
 
   return {
-    ...{ shop_id, ownerId, staffIds, chance, calendar, idAt, add },
+    ...{ shop_id, higherRateId, ownerId, staffIds, chance, calendar, idAt, add },
     enter(table, moment, fields, created_by = chance.favour(everyone)) {
       const row = { id: idAt(moment), shop_id, created_by, created_at: moment.instant, ...fields };
       add(table, row);

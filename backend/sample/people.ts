@@ -72,6 +72,10 @@ export function newPatron(books: Books, known: readonly Patron[], moment: Moment
     phone,
     contact_id: contact?.row.id ?? null,
     email: !contact && chance.happens(0.6) ? `${mailbox(name)}${known.length}@example.com` : null,
+    ...(chance.happens(0.05) && {
+      address: `${1 + (known.length % 90)} Sample Road, Sampletown`,
+      tax_id: `SAMPLE-${1_000_000 + known.length}`,
+    }),
     birth_date: chance.happens(0.8) ? birthDate : null,
     gender: chance.happens(0.7) ? (isWoman ? 'female' : 'male') : null,
     notes: chance.happens(0.06) ? chance.pick(NOTES) : null,

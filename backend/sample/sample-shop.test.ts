@@ -26,6 +26,9 @@ test.each([
   ["orders where status = 'cancelled' and refunded > 0"],
   ["orders where status = 'delivered' and balance > 0"],
   ['orders where returned > 0'],
+  ['orders where buyer_tax_id is not null'],
+  ['order_lines where discount > 0'],
+  ['order_lines where tax_rate_id is not null'],
   ['payments where voided_at is not null'],
   ['customers where contact_id is not null'],
   ['(select 1 from prescriptions group by customer_id having count(*) > 2) as histories'],
@@ -48,8 +51,8 @@ test.each(
       where refunded <> ${sum('amount', 'refunds where order_id = o.id')}`,
     'returned equals the returns': `orders o
       where returned <> ${sum('amount', 'order_returns where order_id = o.id')}`,
-    'the lines make the subtotal': `orders o
-      where subtotal - discount <> ${sum('net_total', 'order_lines where order_id = o.id')}`,
+    'the lines make the total': `orders o
+      where total <> ${sum('net + tax', 'order_lines where order_id = o.id')}`,
     'numbers have no gap': `shops s
       where next_invoice_no <> 1 + (select count(*) from orders where shop_id = s.id)`,
     'the last event is the status': `orders o where status <> coalesce((

@@ -13,7 +13,8 @@ import { addDoctors, COUNTRY, newPatron, samplePhone } from './people';
 import type { Examination, Patron } from './patron';
 import { currentExamination } from './sight';
 import { stockShelves } from './stock';
-import { takeOrder, TERMS } from './take-order';
+import { takeOrder } from './take-order';
+import { HIGHER_RATE, TERMS } from './terms';
 
 export interface SampleSignIn {
   email: string;
@@ -43,13 +44,10 @@ export async function addSampleShop(
   return { email: `owner@${domain}`, staffEmail: `counter@${domain}`, password };
 }
 
-function addShop({ add, shop_id, calendar }: Books, orders: number): void {
+function addShop({ add, shop_id, higherRateId, calendar }: Books, orders: number): void {
   add('shops', {
     id: shop_id,
-    name: 'Sample Opticians',
-    address: '12 Example Street, Sampletown',
     phone: samplePhone(999_999),
-    tax_id: 'SAMPLE-0000001',
     currency: 'EUR',
     ...TERMS,
     next_invoice_no: orders + 1,
@@ -59,6 +57,7 @@ function addShop({ add, shop_id, calendar }: Books, orders: number): void {
     is_sample: 1,
     created_at: calendar.opening.instant,
   });
+  add('tax_rates', { id: higherRateId, shop_id, ...HIGHER_RATE });
   for (const [description, unit_price] of Object.values(SERVICES).flat()) {
     const search_key = foldedKey(description);
     const last_sold_at = calendar.opening.instant;
@@ -98,7 +97,7 @@ async function trade(books: Books, orders: number): Promise<void> {
     if (isNew) patrons.push(patron);
     const examine = (): Examination => currentExamination(books, patron, doctors, moment);
     const basket = fillBasket(chance, shelves, examine);
-    liveOrder(books, takeOrder(books, number, patron.row.id, basket, moment));
+    liveOrder(books, takeOrder(books, number, patron.row, basket, moment));
     if (number % ORDERS_PER_FLUSH === 0) await books.flush();
   }
 

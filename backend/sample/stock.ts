@@ -6,6 +6,7 @@ import type { ItemRow, MovementRow } from '../inventory/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import { PRODUCT_RANGES, type ProductRange } from './catalogue';
+import { AT_HIGHER_RATE } from './terms';
 
 export interface Stocked {
   row: ItemRow;
@@ -42,6 +43,8 @@ function newItem(books: Books, range: ProductRange, serial: number): ItemRow {
     category: range.category,
     cost: percentOf(price, chance.between(32, 55)),
     price,
+    tax_rate_id: AT_HIGHER_RATE.includes(range.category) ? books.higherRateId : null,
+    tax_code: null,
     quantity: 0,
     reorder_level: range.reorderLevel,
     active: 1,

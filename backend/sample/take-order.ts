@@ -1,14 +1,17 @@
 import { addDays } from '@optical-shop/domain/days';
-import { percentOf, sumOf } from '@optical-shop/domain/money';
-import { lineTotal, netLineTotals, orderTotals } from '@optical-shop/domain/totals';
+import { percentOf } from '@optical-shop/domain/money';
+import { priceOrder, subtotalOf } from '@optical-shop/domain/pricing';
+import { lineTotal } from '@optical-shop/domain/totals';
 import { orderNoOf } from '@optical-shop/domain/shops';
+import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
+import type { CustomerRow } from '../customers/tables';
+import { partyColumns } from '../orders/parties';
 import type { LineRow, OrderRow } from '../orders/tables';
 import type { Basket } from './baskets';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import { sell, type Stocked } from './stock';
-
-export const TERMS = { tax_rate: 13.5, invoice_prefix: 'INV-' };
+import { HIGHER_RATE, TERMS } from './terms';
 
 const LAB_NOTES = [
   'Thin edges, please.',
@@ -27,15 +30,34 @@ export interface Sale {
 export function takeOrder(
   books: Books,
   number: number,
-  customer_id: string,
+  customer: CustomerRow,
   basket: Basket,
   moment: Moment,
 ): Sale {
   const { chance } = books;
   const { examination, daysToMake } = basket;
   const percentOff = chance.happens(0.2) ? chance.pick([5, 10, 15]) : 0;
-  const discount = percentOf(sumOf(basket.lines.map(lineTotal)), percentOff);
-  const totals = orderTotals(basket.lines, discount, TERMS.tax_rate);
+  const rates = [
+    { id: STANDARD_RATE, rate: TERMS.tax_rate },
+    { id: books.higherRateId, rate: HIGHER_RATE.rate },
+  ];
+  const rated = basket.lines.map((line) => ({
+    discount:
+      line.item?.row.category === 'frame' && chance.happens(0.1)
+        ? percentOf(lineTotal(line), 25)
+        : 0,
+    tax_rate: line.item?.row.tax_rate_id ? HIGHER_RATE.rate : TERMS.tax_rate,
+    ...line,
+  }));
+  const {
+    lines: priced,
+    taxes,
+    ...totals
+  } = priceOrder({
+    lines: rated,
+    discount: percentOf(subtotalOf(rated), percentOff),
+    prices_include_tax: true,
+  });
   const goesToLab = basket.lines.some(({ eye }) => eye);
   const height = goesToLab ? chance.between(18, 24) : null;
 
@@ -44,12 +66,15 @@ export function takeOrder(
     order_no: orderNoOf(TERMS.invoice_prefix, number),
     status: 'pending',
     segment: 'pending',
-    customer_id,
+    customer_id: customer.id,
+    ...partyColumns(TERMS, customer),
     doctor_id: examination?.doctor?.id ?? null,
     commission_pct: examination?.doctor?.commission_pct ?? 0,
     day: moment.day,
     due_date: addDays(moment.day, daysToMake),
+    prices_include_tax: TERMS.prices_include_tax,
     tax_rate: TERMS.tax_rate,
+    tax_rates: JSON.stringify(rates.filter(({ rate }) => taxes.some((at) => at.rate === rate))),
     paid: 0,
     returned: 0,
     refunded: 0,
@@ -68,27 +93,25 @@ export function takeOrder(
     ...totals,
   });
 
-  const netTotals = netLineTotals(basket.lines, totals);
-  const lines = basket.lines.map((line, position) => {
-    const { item, description, qty, unit_price, eye } = line;
+  const lines = priced.map(({ item, ...line }, position) => {
+    const tax_rate_id = item?.row.tax_rate_id ?? null;
     const row: LineRow = {
       id: books.idAt(moment),
       shop_id: order.shop_id,
       order_id: order.id,
       position,
       item_id: item?.row.id ?? null,
-      description,
-      qty,
-      unit_price,
-      line_total: lineTotal(line),
-      net_total: netTotals[position] ?? 0,
+      tax_rate_id,
+      tax_rate_chosen: 0,
+      item_tax_rate_id: tax_rate_id,
+      tax_code: null,
       unit_cost: item?.row.cost ?? 0,
-      eye,
+      ...line,
       returned_qty: 0,
       sold_on: order.day,
     };
     books.add('order_lines', row);
-    if (item) sell(books, item, qty, moment, order.id);
+    if (item) sell(books, item, row.qty, moment, order.id);
     return { row, item };
   });
   return { order, lines, moment, daysToMake };

@@ -12,6 +12,7 @@ import { prescriptionRoutes } from '../prescriptions/routes';
 import { reportRoutes } from '../reports/routes';
 import { shopRoutes } from '../shops/routes';
 import { supportRoutes } from '../support/routes';
+import { taxRoutes } from '../taxes/routes';
 import { openRoute, type Route } from '../http/route';
 
 const health = openRoute({
@@ -31,6 +32,7 @@ export const ROUTE_TABLE: readonly Route[] = [
   health,
   ...accountRoutes,
   ...shopRoutes,
+  ...taxRoutes,
   ...supportRoutes,
   ...customerRoutes,
   ...doctorRoutes,

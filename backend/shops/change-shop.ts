@@ -1,7 +1,8 @@
 import { decimalsOf, MAX_AMOUNT } from '@optical-shop/domain/money';
-import type { Shop, ShopChange } from '@optical-shop/domain/shops';
+import { unnamedHalf, type Shop, type ShopChange } from '@optical-shop/domain/shops';
 import { sql, type RawBuilder } from 'kysely';
 import { rekeyPhones } from '../customers/rekey-phones';
+import { bit } from '../db/columns';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from './lock-shop';
@@ -16,11 +17,13 @@ export async function changeShop(scope: Scope, { logo, ...change }: ShopChange):
     const values = { next: before.next_invoice_no };
     throw invalidField('next_invoice_no', { key: 'invoice_no_lowered', values });
   }
+  const half = unnamedHalf(after);
+  if (half) throw invalidField(half, { key: 'both_halves' });
   if (after.currency !== before.currency)
     await changeCurrency(scope, before.currency, after.currency);
   await scope.db
     .updateTable('shops')
-    .set({ name: before.name, ...change })
+    .set({ ...change, prices_include_tax: bit(after.prices_include_tax) })
     .where('id', '=', before.id)
     .execute();
   if (after.country !== before.country) await rekeyPhones(scope, after.country);

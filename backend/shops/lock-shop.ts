@@ -1,15 +1,17 @@
 import type { Shop } from '@optical-shop/domain/shops';
 import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { presentShop } from '../db/stored-shop';
 
 /** Holds the shop until the commit, and answers it as it is now. Saving an order waits for it. */
-export function lockShop({ db, shop }: Scope): Promise<Shop> {
-  return db
+export async function lockShop({ db, shop }: Scope): Promise<Shop> {
+  const row = await db
     .updateTable('shops')
-    .set((row) => ({ name: row.ref('name') }))
+    .set((same) => ({ name: same.ref('name') }))
     .where('id', '=', shop.id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  return presentShop(row);
 }
 
 /** For writing prices: the currency that the request began under lasts until the commit. */

@@ -1,5 +1,5 @@
-import type { NewShop, Shop } from '@optical-shop/domain/shops';
-import { newId } from '../db/columns';
+import { usualPaperIn, type NewShop, type Shop } from '@optical-shop/domain/shops';
+import { bit, newId } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Caller } from '../http/guard';
 import { Refusal } from '../http/refusal';
@@ -15,13 +15,22 @@ export async function openShop(
   refuseUnknownCountry(details.country);
   const shop = {
     tax_id: null,
+    prices_include_tax: false,
+    tax_name: null,
+    tax_first_half: null,
+    tax_second_half: null,
+    paper: usualPaperIn(details.country),
+    invoice_footer: null,
     next_invoice_no: 1,
     ...details,
     id: newId(),
     logo_url: null,
     created_at,
   };
-  await db.insertInto('shops').values(shop).execute();
+  await db
+    .insertInto('shops')
+    .values({ ...shop, prices_include_tax: bit(shop.prices_include_tax) })
+    .execute();
   const joined = await db
     .insertInto('members')
     .values({

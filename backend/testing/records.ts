@@ -62,3 +62,6 @@ export const upload = (client, kind, file, query = {}) =>
   client.post(`/imports/${kind}?${new URLSearchParams(query)}`, Buffer.from(file), {
     'content-type': 'application/octet-stream',
   });
+
+export const addTaxRate = (client, fields = {}) =>
+  client.ok.post('/tax-rates', { name: `Rate ${++serial}`, rate: 5, ...fields });

@@ -9,6 +9,7 @@ import {
   addItem,
   addOrder,
   addPrescription,
+  addTaxRate,
   lineOf,
   moveOrder,
   orderBody,
@@ -28,13 +29,21 @@ const on =
 const fixed = (request) => () => request;
 const sightOf = async (owner) => addPrescription(owner, await addCustomer(owner));
 
+const rateId = async (owner) => ({ tax_rate_id: (await addTaxRate(owner)).id });
+
 async function fullOrder(owner) {
   const customer = await addCustomer(owner);
   return orderBody(owner, {
     customer_id: customer.id,
     prescription_id: (await addPrescription(owner, customer)).id,
     doctor_id: (await addDoctor(owner)).id,
-    lines: [lineOf(await addItem(owner), 1, { description: 'Frame', eye: 'left' })],
+    lines: [
+      lineOf(await addItem(owner), 1, {
+        description: 'Frame',
+        eye: 'left',
+        ...(await rateId(owner)),
+      }),
+    ],
   });
 }
 const soldOrder = async (owner, fields = {}) =>
@@ -117,12 +126,26 @@ const people = {
 const itemId = async (owner) => ({ item_id: (await addItem(owner)).id });
 
 const stock = {
-  'POST /inventory-items': () => ({
-    body: { sku: crypto.randomUUID(), name: 'Frame', price: 100, cost: 50, quantity: 1 },
+  'POST /inventory-items': async (owner) => ({
+    body: {
+      sku: crypto.randomUUID(),
+      name: 'Frame',
+      price: 100,
+      cost: 50,
+      quantity: 1,
+      ...(await rateId(owner)),
+    },
   }),
+  'POST /inventory-items/tax-rate': async (owner) => ({
+    body: { category: 'frame', ...(await rateId(owner)) },
+  }),
+  'POST /tax-rates': () => ({ body: { name: crypto.randomUUID(), rate: 4 } }),
+  'PATCH /tax-rates/:id': on(addTaxRate, { body: { name: 'Reduced', rate: 4 } }),
+  'DELETE /tax-rates/:id': on(addTaxRate),
   'GET /inventory-items/lookup': async (owner) => ({ query: { code: (await addItem(owner)).sku } }),
   'GET /inventory-items/:id': on(addItem),
-  'PATCH /inventory-items/:id': on(addItem, { body: { price: 1 } }),
+  'PATCH /inventory-items/:id': async (owner) =>
+    at(await addItem(owner), { body: { price: 1, ...(await rateId(owner)) } }),
   'DELETE /inventory-items/:id': on(addItem),
   'GET /stock-movements': async (owner) => ({ query: await itemId(owner) }),
   'POST /stock-movements': async (owner) => ({

@@ -1,0 +1,19 @@
+import type { ItemCategory } from '@optical-shop/domain/items';
+
+/** The sample shop's own terms. Its rates are invented, and are no country's. */
+export const TERMS = {
+  name: 'Sample Opticians',
+  address: '12 Example Street, Sampletown',
+  tax_id: 'SAMPLE-0000001',
+  tax_rate: 13.5,
+  prices_include_tax: 1,
+  tax_name: 'VAT',
+  paper: 'a4',
+  invoice_prefix: 'INV-',
+  invoice_footer: 'Frames and lenses are guaranteed against faults for two years.',
+} as const;
+
+export const HIGHER_RATE = { name: 'Higher', rate: 21 };
+
+/** Goods that correct nobody's sight. */
+export const AT_HIGHER_RATE: readonly ItemCategory[] = ['solution', 'accessory', 'other'];
