@@ -5,7 +5,14 @@ import { install } from './install.js';
 
 // npm passes a signal on to the shell that it runs us in, and some shells die without telling us.
 const shell = process.ppid;
-setInterval(() => process.ppid !== shell && process.emit('SIGTERM'), 200).unref();
+let isOrphan = false;
+const watch = setInterval(() => {
+  // One turn late, so that a hang-up that took the shell is heard first.
+  if (isOrphan) process.emit('SIGTERM');
+  isOrphan = process.ppid !== shell;
+}, 200).unref();
+// A terminal that closes takes npm and the shell with it, and the shop carries on.
+process.on('SIGHUP', () => clearInterval(watch));
 
 await install();
 await buildServer();

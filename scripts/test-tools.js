@@ -10,6 +10,7 @@ function isRootOnDebian() {
 
 /**
  * A browser, and what the tests of printed documents need: a PDF reader, and fonts for any script.
+ * The HTTPS test needs tools for a network of its own, and to install a certificate.
  * @returns {void}
  */
 export function installTestTools() {
@@ -20,6 +21,9 @@ export function installTestTools() {
   }
   const missing = Object.entries({
     chromium: findChromium(),
+    curl: findOnPath('curl'),
+    iproute2: findOnPath('ip'),
+    'libnss3-tools': findOnPath('certutil'),
     'poppler-utils': findOnPath('pdftotext'),
     'fonts-noto-core': existsSync('/usr/share/doc/fonts-noto-core'),
     'fonts-noto-cjk': existsSync('/usr/share/doc/fonts-noto-cjk'),

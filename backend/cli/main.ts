@@ -19,6 +19,7 @@ Settings, read from the environment:
   SMTP_URL      the mail server; unset means that mail is kept in the data folder
   MAIL_FROM     the sender of that mail
   PUBLIC_URL    the address in mailed links; by default the one that serve prints
+  OPEN_SIGN_UP  1 lets a server with SMTP_URL take more shops after its first
   BACKUP_DIR    where daily backups go; by default inside the data folder`;
 
 function wholeNumber(least: number, most: number): (text: string) => number {
@@ -49,6 +50,7 @@ function command(usage: string, summary: string): Command {
 command('serve', 'serve the API and the web app')
   .option('--port <port>', 'the port; 0 takes any free one', wholeNumber(0, 65_535), 4280)
   .option('--host <host>', "0.0.0.0 lets the shop's other devices in", notEmpty, '127.0.0.1')
+  .option('--plain-http', 'serve the network unencrypted, for a proxy on another machine')
   .option('--demo', 'serve a small sample shop from a folder of its own')
   .action(async (flags: Data & Listening & { demo?: true }) => {
     const settings = readSettings(flags.data);

@@ -1,28 +1,34 @@
-import { Kysely, PostgresDialect, sql } from 'kysely';
+import { sql } from 'kysely';
 import type { Database } from './database';
-import type { Tables } from './tables';
+import type { PoolLimits } from './postgres-pool';
 
-export async function openPostgres(url: string): Promise<Database> {
-  const { default: pg } = await import('pg');
-  const { default: cursor } = await import('pg-cursor');
-  // Amounts and their sums arrive as text unless told otherwise.
-  const types = new pg.TypeOverrides();
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+/** The app waits 15 s, and so hears of each of these. */
+const TILLS: PoolLimits = {
+  size: 10,
+  queue: 10_000,
+  timeouts: { idleTransaction: 8000, statement: 12_000, silence: 14_000 },
+};
+/** Reports and exports take turns, so that they never use a sale's connection. */
+const LONG_READS: PoolLimits = {
+  size: 2,
+  queue: 120_000,
+  // An export is one statement, however many rows it sends.
+  timeouts: { idleTransaction: 60_000, statement: 600_000, silence: 60_000 },
+};
 
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
-  // A restart of PostgreSQL breaks every connection. The query under way reports it, and the pool
-  // reconnects; an error event that nobody hears would end the process.
-  const ignore = (): void => undefined;
-  pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
-
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor }) });
+/** A migration or a bulk load takes as long as it takes, so only serving has timeouts. */
+export async function openPostgres(url: string, purpose?: 'serving'): Promise<Database> {
+  const { openPool } = await import('./postgres-pool');
+  const open = (limits: PoolLimits): ReturnType<typeof openPool> =>
+    openPool(url, purpose === 'serving' ? limits : { ...limits, timeouts: undefined });
+  const [tills, longReads] = [open(TILLS), open(LONG_READS)];
+  const { db } = tills;
   return {
     engine: 'postgres',
     db,
     write: (work) => db.transaction().execute(work),
     snapshot: (work) =>
-      db
+      longReads.db
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
@@ -33,6 +39,8 @@ export async function openPostgres(url: string): Promise<Database> {
     async refreshStatistics() {
       await sql`analyze`.execute(db);
     },
-    close: () => db.destroy(),
+    async close() {
+      await Promise.all([tills.close(), longReads.close()]);
+    },
   };
 }

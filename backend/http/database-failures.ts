@@ -2,7 +2,7 @@ import { Refusal } from './refusal';
 
 // SQLite's codes, PostgreSQL's SQLSTATEs, and the system's own.
 const DISK_FULL = /^(SQLITE_(FULL|IOERR_(WRITE|FSYNC|SHMSIZE))|53100|ENOSPC|EDQUOT)/;
-const UNAVAILABLE = /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)|08|53|57P|ECONN|EPIPE|ETIMEDOUT)/;
+const UNAVAILABLE = /^(SQLITE_(BUSY|IOERR|CANTOPEN|READONLY)|08|25P03|53|57|ECONN|EPIPE|ETIMEDOUT)/;
 const LOST_CONNECTION = /^Connection terminated|not queryable|timeout exceeded when trying/;
 const LOST_RACE = /^(SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY|FOREIGNKEY)|2350[35]|40P01|40001)/;
 

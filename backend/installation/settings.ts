@@ -9,6 +9,8 @@ export interface Settings {
   mailFrom?: string;
   /** An origin, with no trailing slash. */
   publicUrl?: string;
+  /** A server that sends mail goes on taking new shops after its first. */
+  openSignUp?: boolean;
 }
 
 /** The value is never quoted in the error, since a URL can hold a password. */
@@ -34,6 +36,11 @@ function publicUrl(value: string): string {
   throw new OperatorError(`PUBLIC_URL must have nothing after the host and port: ${url.origin}`);
 }
 
+function isOn(name: string, value = ''): boolean {
+  if (['', '0', '1'].includes(value)) return value === '1';
+  throw new OperatorError(`${name} must be 1 or 0.`);
+}
+
 /** An empty variable counts as unset. */
 export function readSettings(data: string, env = process.env): Settings {
   return {
@@ -41,6 +48,7 @@ export function readSettings(data: string, env = process.env): Settings {
     backupDir: env.BACKUP_DIR ? resolve(env.BACKUP_DIR) : resolve(data, 'backups'),
     databaseUrl: env.DATABASE_URL ? postgresUrl('DATABASE_URL', env.DATABASE_URL) : undefined,
     smtpUrl: env.SMTP_URL ? smtpUrl(env.SMTP_URL) : undefined,
+    openSignUp: isOn('OPEN_SIGN_UP', env.OPEN_SIGN_UP),
     mailFrom: env.MAIL_FROM || undefined,
     publicUrl: env.PUBLIC_URL ? publicUrl(env.PUBLIC_URL) : undefined,
   };

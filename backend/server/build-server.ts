@@ -7,6 +7,8 @@ import { serializerCompiler } from 'fastify-type-provider-zod';
 import type { z } from 'zod';
 import type { Db } from '../db/database';
 import { answerError } from '../http/errors';
+import { print } from '../installation/output';
+import { LONGEST_REQUEST_MS, refuseSlowBodies } from './body-deadline';
 import { startHousekeeping } from './housekeeping';
 import { mountRoute } from '../http/mount';
 import { notFound } from '../http/refusal';
@@ -27,10 +29,12 @@ const UPLOAD_TYPES = [
 
 export async function buildServer(settings: ServerSettings): Promise<FastifyInstance> {
   const server = Fastify({
-    logger: settings.log ? { level: 'error' } : false,
+    logger: settings.log ? { level: 'error', stream: { write: print } } : false,
     trustProxy: settings.trustProxy ?? false,
     frameworkErrors: answerError,
+    requestTimeout: LONGEST_REQUEST_MS,
   });
+  refuseSlowBodies(server);
   server.decorateRequest('caller', null);
   // The type provider's own compiler drops the refused input, by which a message is chosen.
   server.setValidatorCompiler<z.ZodType>(({ schema }) => (data) => {

@@ -5,14 +5,15 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-const BUILT_CLI = fileURLToPath(new URL('../../dist/server/cli.js', import.meta.url));
+export const BUILT_CLI = fileURLToPath(new URL('../../dist/server/cli.js', import.meta.url));
 
 /** The developer's own settings must never point a test at a real database or mail server. */
-const NO_SETTINGS = {
+export const NO_SETTINGS = {
   DATABASE_URL: '',
   SMTP_URL: '',
   MAIL_FROM: '',
   PUBLIC_URL: '',
+  OPEN_SIGN_UP: '',
   BACKUP_DIR: '',
 };
 
@@ -32,8 +33,9 @@ export function removeTempFolders(): void {
 }
 process.on('exit', removeTempFolders);
 
-function launch(args: string[], env: Env, cli = BUILT_CLI) {
-  const child = spawn(process.execPath, [cli, ...args], {
+function launch(args: string[], env: Env, cli = BUILT_CLI, through: string[] = []) {
+  const [program = '', ...rest] = [...through, process.execPath, cli, ...args];
+  const child = spawn(program, rest, {
     env: { ...process.env, ...NO_SETTINGS, ...env },
   });
   const printed = { stdout: '', stderr: '' };
@@ -58,13 +60,15 @@ interface ServerOptions {
   env?: Env;
   /** Another build's cli.js. */
   cli?: string;
+  /** A command that turns into the server, such as `nohup`. */
+  through?: string[];
 }
 
 /** Starts the built server on a free port, and resolves once it listens. */
 export async function startServer(options: ServerOptions = {}) {
-  const { dataDir = tempFolder(), flags = [], env = {}, cli } = options;
+  const { dataDir = tempFolder(), flags = [], env = {}, cli, through } = options;
   const args = ['serve', '--port', '0', '--data', dataDir, ...flags];
-  const { child, printed, ended } = launch(args, env, cli);
+  const { child, printed, ended } = launch(args, env, cli, through);
   const output = () => printed.stdout + printed.stderr;
   const url = await new Promise<string>((resolve, reject) => {
     child.stdout.on('data', () => {

@@ -58,7 +58,7 @@ test('the server’s address is set on the sign-in screen', async () => {
   expect(await screen.findByText(/^Enter an address such as/)).toBeOnTheScreen();
   await type('Server address', 'shop.test:4280');
   await press('Save');
-  expect(await screen.findByText('Server: http://shop.test:4280')).toBeOnTheScreen();
+  expect(await screen.findByText('Server: https://shop.test:4280')).toBeOnTheScreen();
   await setServerAddress(before);
 });
 

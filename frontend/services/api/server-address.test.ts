@@ -1,7 +1,7 @@
 import { serverAddress, setServerAddress } from './server-address';
 
 test.each([
-  ['192.168.1.20:4280', 'http://192.168.1.20:4280'],
+  ['192.168.1.20:4280', 'https://192.168.1.20:4280'],
   [' http://192.168.1.20:4280/app/ ', 'http://192.168.1.20:4280'],
   ['Shop.Example.com/', 'https://shop.example.com'],
 ])('%s is read as %s', async (typed, address) => {

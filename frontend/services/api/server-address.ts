@@ -13,13 +13,12 @@ export function serverAddress(): string {
 
 /** Takes `192.168.1.20:4280` or a full address, and answers false for anything else. */
 export async function setServerAddress(text: string): Promise<boolean> {
-  const parts = /^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(:\d{1,5})?)(?:\/(?:app\b.*)?)?$/i.exec(
+  const parts = /^(https?:\/\/)?((?:[\w.-]+|\[[\da-f:]+\])(?::\d{1,5})?)(?:\/(?:app\b.*)?)?$/i.exec(
     text.trim(),
   );
   if (!parts) return false;
-  const [, scheme, host, port] = parts;
-  // A port with no scheme is how a server on the shop's own network is written.
-  address = `${scheme ?? (port ? 'http://' : 'https://')}${host}`.toLowerCase();
+  const [, scheme = 'https://', host] = parts;
+  address = `${scheme}${host}`.toLowerCase();
   await AsyncStorage.setItem(CHOICE, address);
   return true;
 }

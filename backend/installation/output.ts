@@ -1,0 +1,12 @@
+/** How much may wait for a reader that has stopped reading. */
+const LONGEST_BACKLOG = 2 ** 20;
+
+/** For a running server, which must neither wait for its output nor hoard it. */
+export function print(line: string): void {
+  if (process.stdout.writableLength < LONGEST_BACKLOG) process.stdout.write(`${line.trimEnd()}\n`);
+}
+
+/** A closed pipe, a full disk or a terminal that has gone then loses lines, and nothing else. */
+export function surviveLostOutput(): void {
+  for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+}
