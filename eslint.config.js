@@ -12,7 +12,7 @@ const intoFrontend = { regex: '(^|/)frontend/', message: 'Shared code belongs in
 const intoNode = { regex: '^node:', message: 'domain/ does no I/O: the app runs it too.' };
 
 /** The server's floors, from the top. The areas, such as orders/, stand between the two lists. */
-const aboveAreas = ['cli', 'server', 'backups', 'sample', 'installation'];
+const aboveAreas = ['cli', 'network', 'server', 'backups', 'sample', 'installation'];
 const belowAreas = ['http', 'mail', 'db'];
 
 function intoFloors(regex) {

@@ -51,7 +51,6 @@ export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Pr
     max: size,
     connectionTimeoutMillis: queue,
     keepAlive: true,
-    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- the pool does await it
     onConnect: prepare,
   }).on('error', ignore);
 

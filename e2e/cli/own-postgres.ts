@@ -23,7 +23,7 @@ export function handToPostgres(folder: string) {
   if (isRoot) spawnSync('chown', ['postgres', folder]);
 }
 
-async function freePort() {
+export async function freePort() {
   const probe = createServer().listen(0, '127.0.0.1');
   await once(probe, 'listening');
   const { port } = probe.address() as AddressInfo;
