@@ -92,6 +92,12 @@ export const itemChangesSchema = itemFieldsSchema
   .partial();
 export type ItemChanges = z.output<typeof itemChangesSchema>;
 
+/** What an item's form saves: its changed fields and the change to its quantity, together. */
+export const itemEditSchema = itemChangesSchema.extend({
+  delta: z.int().min(-MAX_STOCK).max(MAX_STOCK).default(0),
+});
+export type ItemEdit = z.output<typeof itemEditSchema>;
+
 export const itemListQuery = pageQuery.extend({
   q: searchText,
   category: optional(z.enum(ITEM_CATEGORIES)),

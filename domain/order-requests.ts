@@ -59,7 +59,14 @@ export type NewOrder = z.output<typeof newOrderSchema>;
 export const orderEditSchema = orderContents.extend({ version: z.int().min(0) });
 export type OrderEdit = z.output<typeof orderEditSchema>;
 
-export const statusMoveSchema = z.object({ to: z.enum(ORDER_STATUSES) });
+export const statusMoveSchema = z.object({
+  to: z.enum(ORDER_STATUSES),
+  /** What the person was shown. The move is refused if the order says otherwise by now. */
+  seen: z
+    .object({ balance: z.int(), refund_due: z.int(), prescription_changed: z.boolean() })
+    .optional(),
+});
+export type StatusMove = z.output<typeof statusMoveSchema>;
 
 /** The answer to "Prescription changed": take the corrected values, or keep the order's own. */
 export const prescriptionChoiceSchema = z.object({ update: z.boolean() });

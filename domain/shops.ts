@@ -29,7 +29,7 @@ const shopFields = z.object({
   paper: z.enum(PAPERS).optional(),
   invoice_footer: optional(text(1000)),
   invoice_prefix: anyText(12).trim(),
-  next_invoice_no: z.int().min(1).max(999_999_999).optional(),
+  next_invoice_no: z.int().min(1).optional(),
   time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
   country: text(10)
     .toUpperCase()
@@ -48,9 +48,16 @@ export function unnamedHalf(shop: Partial<Record<Half, string | null>>): Half | 
   return shop.tax_first_half ? 'tax_second_half' : 'tax_first_half';
 }
 
-export const newShopSchema = shopFields.superRefine((shop, context) => {
+export const shopProfileSchema = shopFields.superRefine((shop, context) => {
   const half = unnamedHalf(shop);
   if (half) context.addIssue({ code: 'custom', path: [half], ...because('both_halves') });
+});
+
+/** Orders may carry the next number past this, and the profile is then still valid. */
+export const HIGHEST_INVOICE_NO_SET = 999_999_999;
+
+export const newShopSchema = shopProfileSchema.safeExtend({
+  next_invoice_no: z.int().min(1).max(HIGHEST_INVOICE_NO_SET).optional(),
 });
 export type NewShop = z.output<typeof newShopSchema>;
 

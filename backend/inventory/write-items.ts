@@ -1,4 +1,4 @@
-import type { ItemChanges, ItemDetail, ItemFields } from '@optical-shop/domain/items';
+import type { ItemDetail, ItemEdit, ItemFields } from '@optical-shop/domain/items';
 import { bit, newId } from '../db/columns';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -40,14 +40,16 @@ export async function createItem(scope: Scope, fields: ItemFields): Promise<Item
 export async function changeItem(
   scope: Scope,
   id: string,
-  { active, ...changes }: ItemChanges,
+  { active, delta = 0, ...changes }: Partial<ItemEdit>,
 ): Promise<ItemDetail> {
   await holdCurrency(scope);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
   const merged = { ...(await lockItem(scope, id)), ...changes };
   const keys = itemKeys(merged);
   await refuseTwin(scope, { ...merged, ...keys });
-  if (changes.cost) refuseOverstock('cost', merged);
+  const stocked = { ...merged, quantity: merged.quantity + delta };
+  if (changes.cost || delta > 0) refuseOverstock(changes.cost ? 'cost' : 'quantity', stocked);
+  await moveStock(scope, [{ item_id: id, delta, reason: 'adjustment' }]);
   await scope.db
     .updateTable('inventory_items')
     .set({ ...changes, ...keys, active: active === undefined ? undefined : bit(active) })

@@ -77,7 +77,7 @@ export const orderRoutes: Route[] = [
     summary: 'Mark an order ready, delivered or cancelled',
     body: statusMoveSchema,
     status: 200,
-    run: (scope, { params, body }) => moveOrder(scope, params.id, body.to),
+    run: (scope, { params, body }) => moveOrder(scope, params.id, body),
   }),
   shopRoute({
     ...onOneOrder,

@@ -1,4 +1,5 @@
 import { say } from '@optical-shop/domain/messages';
+import type { StatusMove } from '@optical-shop/domain/order-requests';
 import { isOpen, mayMove, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order, StatusEvent } from '@optical-shop/domain/orders';
 import { Refusal } from '../http/refusal';
@@ -6,15 +7,25 @@ import { newEntry, type Scope } from '../http/scope';
 import { changeOrder } from './change-order';
 import { linesOf, putBackOnShelf } from './lines';
 import { presentEvent } from './present';
+import type { OrderRow } from './tables';
 
 export function barredBy({ language }: Scope, status: OrderStatus): Refusal {
   const values = { status: say(language, `status_${status}`) };
   return new Refusal(409, 'invalid_status', { values, details: { status } });
 }
 
-export function moveOrder(scope: Scope, id: string, to: OrderStatus): Promise<Order> {
+function isAsSeen(order: OrderRow, seen: NonNullable<StatusMove['seen']>): boolean {
+  return (
+    order.balance === seen.balance &&
+    order.refund_due === seen.refund_due &&
+    Boolean(order.prescription_changed) === seen.prescription_changed
+  );
+}
+
+export function moveOrder(scope: Scope, id: string, { to, seen }: StatusMove): Promise<Order> {
   return changeOrder(scope, id, async (order) => {
     if (!mayMove(order.status, to)) throw barredBy(scope, order.status);
+    if (seen && !isAsSeen(order, seen)) throw new Refusal(409, 'changed_meanwhile');
     await recordMoves(scope, id, order.status, [to]);
     if (to === 'cancelled') {
       await putBackOnShelf(scope, id, await linesOf(scope, id), 'cancel');

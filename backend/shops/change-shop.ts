@@ -1,5 +1,10 @@
 import { decimalsOf, MAX_AMOUNT } from '@optical-shop/domain/money';
-import { unnamedHalf, type Shop, type ShopChange } from '@optical-shop/domain/shops';
+import {
+  HIGHEST_INVOICE_NO_SET,
+  unnamedHalf,
+  type Shop,
+  type ShopChange,
+} from '@optical-shop/domain/shops';
 import { sql, type RawBuilder } from 'kysely';
 import { rekeyPhones } from '../customers/rekey-phones';
 import { bit } from '../db/columns';
@@ -19,6 +24,11 @@ export async function changeShop(scope: Scope, { logo, ...change }: ShopChange):
   }
   const half = unnamedHalf(after);
   if (half) throw invalidField(half, { key: 'both_halves' });
+  if (after.next_invoice_no > Math.max(before.next_invoice_no, HIGHEST_INVOICE_NO_SET))
+    throw invalidField('next_invoice_no', {
+      key: 'at_most',
+      values: { limit: HIGHEST_INVOICE_NO_SET },
+    });
   if (after.currency !== before.currency)
     await changeCurrency(scope, before.currency, after.currency);
   await scope.db

@@ -76,6 +76,15 @@ describe('the profile', () => {
     });
   });
 
+  test('keeps a number that orders carried past the limit, and sets none beyond it', async () => {
+    const owner = await backend.openShop({ next_invoice_no: 999_999_999 });
+    await addOrder(owner);
+    expect((await change(owner, { next_invoice_no: 1_000_000_000 })).status).toBe(200);
+    expect((await change(owner, { next_invoice_no: 1_000_000_001 })).body.fields).toEqual({
+      next_invoice_no: expect.stringContaining('at most'),
+    });
+  });
+
   test('reads stored phones anew when the country changes', async () => {
     const owner = await backend.openShop({ country: 'US' });
     const customer = await addCustomer(owner, { phone: '020 7946 0958' });

@@ -13,9 +13,9 @@ import {
   fetchItemByCode,
   fetchItemPage,
   fetchMovements,
-  patchItem,
   postAdjustment,
   postItem,
+  postItemEdit,
   postReceivedGoods,
   type ItemFilters,
 } from '../services/api/inventory';
@@ -82,16 +82,13 @@ export function keepItem(item: ItemDetail): void {
 }
 
 /** Sends only what was changed since the form opened, so that it undoes nothing done meanwhile. */
-async function saveItemEdits(
+function saveItemEdits(
   opened: Item,
   { quantity, ...fields }: ItemFields,
   key: string,
 ): Promise<ItemDetail> {
-  const saved = await patchItem(opened.id, changedFields(opened, fields));
   const delta = quantity - opened.quantity;
-  if (delta === 0) return saved;
-  const movement = await postAdjustment({ item_id: opened.id, delta, reason: 'adjustment' }, key);
-  return { ...saved, quantity: movement.quantity_after };
+  return postItemEdit(opened.id, { ...changedFields(opened, fields), delta }, key);
 }
 
 export function useSaveItem(

@@ -1,5 +1,4 @@
-import type { NewReturn } from '@optical-shop/domain/order-requests';
-import type { OrderStatus } from '@optical-shop/domain/order-status';
+import type { NewReturn, StatusMove } from '@optical-shop/domain/order-requests';
 import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { meaningOf } from '../services/api/codes';
@@ -42,12 +41,14 @@ export function useOrderWrite<Input>(write: WriteOptions<Input, Order>): Write<I
 }
 
 /** `onOver` runs once the move is made, or can no longer be because another device got there first. */
-export function useMoveOrder(id: string, onOver?: () => void): Write<OrderStatus> {
+export function useMoveOrder(id: string, onOver?: () => void): Write<StatusMove> {
   return useOrderWrite({
-    send: (to: OrderStatus, key) => moveOrder(id, to, key),
+    send: (move: StatusMove, key) => moveOrder(id, move, key),
     onDone: onOver,
-    onRefused({ code }) {
+    onRefused({ code }, { seen }) {
       if (code === 'invalid_status') onOver?.();
+      // A caller that says what it showed also says when that has changed.
+      return code === 'changed_meanwhile' && seen !== undefined;
     },
   });
 }

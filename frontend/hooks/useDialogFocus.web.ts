@@ -9,7 +9,7 @@ function handBack(opener: Element | null): void {
   const movedOn =
     isField(activeElement) ||
     (activeElement !== document.body && dialogOf(activeElement) !== dialogOf(opener));
-  if (!movedOn && opener instanceof HTMLElement) opener.focus();
+  if (!movedOn && opener instanceof HTMLElement) opener.focus({ preventScroll: true });
 }
 
 /**

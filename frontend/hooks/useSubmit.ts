@@ -6,6 +6,10 @@ import { useLatest } from './useLatest';
 type Submit = () => void;
 
 let underWay: Submit | undefined;
+const gone = new WeakSet<Submit>();
+
+/** Its control has left the screen, and no longer follows what is typed. */
+export const isGone = (submit: Submit): boolean => gone.has(submit);
 
 /** The submit that is starting a write at this moment. That write's Retry runs it again. */
 export const submitUnderWay = (): Submit | undefined => underWay;
@@ -27,7 +31,13 @@ function useRepeatable(handler: (itself: Submit) => unknown): Submit {
     const itself = (): void => latest(itself);
     return itself;
   });
-  useEffect(() => () => withdrawRetry(submit), [submit]);
+  useEffect(() => {
+    gone.delete(submit);
+    return () => {
+      gone.add(submit);
+      withdrawRetry(submit);
+    };
+  }, [submit]);
   return submit;
 }
 

@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from '../context/wording';
 import { asRefusal, type Refusal } from '../services/api/refusal';
-import { hideToast, showErrorToast } from '../services/toasts';
+import { hideErrorToast, showErrorToast } from '../services/toasts';
 import { newKey } from '../utils/new-key';
 import { refreshTopics, type Topic } from './topics';
-import { submitUnderWay } from './useSubmit';
+import { isGone, submitUnderWay } from './useSubmit';
 
 /** Any react-hook-form form, whatever its fields are named. */
 interface FormErrors {
@@ -65,7 +65,8 @@ export function useWrite<Input = void, Result = unknown>(
     if (refusal.status === 409) refreshTopics(options.refresh ?? []);
     if (options.onRefused?.(refusal, input)) return;
     if (options.form && markFields(options.form, refusal)) return;
-    showErrorToast(refusal.message, refusal.isWorthRetrying ? retry.current : undefined);
+    const again = refusal.isWorthRetrying ? retry.current : undefined;
+    showErrorToast(refusal.message, again && !isGone(again) ? again : undefined);
   }
 
   const mutation = useMutation({
@@ -87,7 +88,7 @@ export function useWrite<Input = void, Result = unknown>(
     sending.current = true;
     // A form may be corrected before Retry is tapped, so its old values are never sent again.
     retry.current = submitUnderWay() ?? (options.form ? undefined : () => run(input));
-    hideToast();
+    hideErrorToast();
     mutation.mutate(input);
   }
 

@@ -1,7 +1,19 @@
-import { followStoredAccount } from './account';
+import { followStoredAccount, onAccountChange, whoIsSignedIn } from './account';
+import { disownHistory, watchHistory } from './browser-history';
 import { i18n } from './language';
 
+function disownHistoryOnSignOut(): void {
+  let wasSignedIn = whoIsSignedIn() !== null;
+  onAccountChange(() => {
+    const isSignedIn = whoIsSignedIn() !== null;
+    if (wasSignedIn && !isSignedIn) disownHistory();
+    wasSignedIn = isSignedIn;
+  });
+}
+
 export function prepareHost(): void {
+  watchHistory();
+  disownHistoryOnSignOut();
   const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
   declareLanguage();
   i18n.on('languageChanged', declareLanguage);

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { addItem } from '../../backend/testing/records';
 import { backend, network, openApp, quitApp } from '../testing/app';
+import { Refusal } from './api/refusal';
 import { queryClient } from './query-client';
 
 const storedCache = async () => (await AsyncStorage.getItem('user.cache')) ?? '';
@@ -46,4 +47,25 @@ test('a damaged store is dropped, and the app opens', async () => {
   await openApp('/', { as: await backend.openShop() });
   quiet.forEach((spy) => spy.mockRestore());
   expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+});
+
+test('a list whose refresh failed stays in the offline copy, and a deleted record does not', async () => {
+  await openApp('/', { as: await backend.openShop() });
+  for (const status of [500, 404]) {
+    const queryKey = ['items', `failed-${status}`];
+    const queryFn = () => Promise.reject(new Refusal(status, { code: 'failed', message: 'No' }));
+    queryClient.setQueryData(queryKey, ['Aviator']);
+    await queryClient.prefetchQuery({ queryKey, queryFn });
+  }
+  queryClient.setQueryData(['items', 'afterwards'], []);
+  await waitFor(async () => expect(await storedCache()).toContain('afterwards'));
+
+  await quitApp();
+  network.down = true;
+  await openApp('/');
+  expect(queryClient.getQueryState(['items', 'failed-500'])).toMatchObject({
+    status: 'success',
+    data: ['Aviator'],
+  });
+  expect(queryClient.getQueryData(['items', 'failed-404'])).toBeUndefined();
 });

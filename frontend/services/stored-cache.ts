@@ -15,14 +15,17 @@ const MOST_PAGES = 4;
 const KEPT_MS = 30 * 24 * 60 * 60 * 1000;
 /** Storing takes a while, so it waits until the tap that brought the data has been answered. */
 const STORE_AFTER_MS = 300;
+const ANSWERED = { status: 'success', error: null, fetchFailureReason: null };
 
 /** Each keystroke of a search is a query, and they would crowd out the lists themselves. */
 function isSearch(key: QueryKey): boolean {
   return key[1] === 'search' || key.some((part) => (part as { q?: string } | null)?.q);
 }
 
+/** A refresh that failed leaves the last answer good, unless the record is gone or forbidden. */
 function isKept({ queryKey, state }: Query): boolean {
-  return state.status === 'success' && !isSearch(queryKey);
+  const isRefused = state.error !== null && !state.error.isWorthRetrying;
+  return state.data !== undefined && !isRefused && !isSearch(queryKey);
 }
 
 function changesWhatIsKept(event: QueryCacheNotifyEvent): boolean {
@@ -49,7 +52,7 @@ function serialize(cache: PersistedClient): string {
     .sort((a, b) => freshness(b) - freshness(a))
     .map((query) => ({
       ...query,
-      state: { ...query.state, data: withFirstPages(query.state.data) },
+      state: { ...query.state, ...ANSWERED, data: withFirstPages(query.state.data) },
     }))
     .filter((query) => {
       const bytes = encoder.encode(JSON.stringify(query)).length;

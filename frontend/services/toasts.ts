@@ -2,7 +2,7 @@ import Toast, { type ToastShowParams } from 'react-native-toast-message';
 import { asRefusal } from './api/refusal';
 
 const SHOWN_MS = 3000;
-const ERROR_SHOWN_MS = 8000;
+const LONG_SHOWN_MS = 8000;
 const RETRY_SHOWN_MS = 20_000;
 
 let latest: { toast: ToastShowParams; until: number } | undefined;
@@ -12,14 +12,15 @@ function show(toast: ToastShowParams, visibilityTime: number): void {
   Toast.show({ ...toast, visibilityTime });
 }
 
-export function showToast(message: string): void {
-  show({ type: 'success', text1: message }, SHOWN_MS);
+/** A `lasting` message has a figure to act on, such as the change to give. */
+export function showToast(message: string, { lasting = false } = {}): void {
+  show({ type: 'success', text1: message }, lasting ? LONG_SHOWN_MS : SHOWN_MS);
 }
 
 export function showErrorToast(message: string, onRetry?: () => void): void {
   show(
     { type: 'error', text1: message, props: { onRetry } },
-    onRetry ? RETRY_SHOWN_MS : ERROR_SHOWN_MS,
+    onRetry ? RETRY_SHOWN_MS : LONG_SHOWN_MS,
   );
 }
 
@@ -30,6 +31,11 @@ export function showFailure(error: unknown): void {
 export function hideToast(): void {
   latest = undefined;
   Toast.hide();
+}
+
+/** A new attempt outdates the last one's failure, and not the news of an earlier success. */
+export function hideErrorToast(): void {
+  if (latest?.toast.type === 'error') hideToast();
 }
 
 export function withdrawRetry(onRetry: () => void): void {

@@ -3,6 +3,7 @@ import { useTranslation } from '../../context/wording';
 import { useCustomerList } from '../../hooks/customers';
 import { onlyItemOf } from '../../hooks/usePagedList';
 import { useListParams } from '../../hooks/useScreenParams';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { CustomerCard } from './CustomerCard';
@@ -27,6 +28,15 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
       />
       <PagedList
         list={list}
+        header={
+          q && !params.inactive && list.items.length === 0 ? (
+            <InactiveMatches
+              topic="customers"
+              text={q}
+              onShow={() => setParams({ inactive: 'true' })}
+            />
+          ) : null
+        }
         empty={
           <EmptyState
             icon={q ? 'search' : 'people'}

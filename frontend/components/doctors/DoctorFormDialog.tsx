@@ -86,7 +86,7 @@ export function DoctorFormDialog({
         label={t('doctors.commissionPct')}
         hint={t('doctors.commissionHint')}
         placeholder="0"
-        decimal
+        percent
       />
       {mayBackdate && (
         <SwitchField label={t('doctors.backdate')} value={backdating} onChange={backdate} />

@@ -7,6 +7,7 @@ import { PeopleSearch } from '../customers/PeopleSearch';
 import { PersonLine } from '../customers/PersonLine';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 
@@ -25,6 +26,15 @@ export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): React
       />
       <PagedList
         list={list}
+        header={
+          q && !params.inactive && list.items.length === 0 ? (
+            <InactiveMatches
+              topic="doctors"
+              text={q}
+              onShow={() => setParams({ inactive: 'true' })}
+            />
+          ) : null
+        }
         empty={
           <EmptyState
             icon={q ? 'search' : 'medkit'}

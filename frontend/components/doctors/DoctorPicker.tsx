@@ -3,6 +3,7 @@ import { foldText } from '@optical-shop/domain/folding';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useDoctorSearch } from '../../hooks/doctors';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { Button } from '../ui/Button';
 import { FieldFrame } from '../ui/FieldFrame';
 import { useSubmitOnEnter } from '../ui/Form';
@@ -109,6 +110,7 @@ export function DoctorPicker({
           )
         }
       />
+      {open && !stale && matches.length === 0 && <InactiveMatches topic="doctors" text={name} />}
       {adding && (
         <DoctorFormDialog initialText={name} onSaved={choose} onClose={() => setAdding(false)} />
       )}

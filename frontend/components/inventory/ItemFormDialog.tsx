@@ -41,7 +41,7 @@ export function ItemFormDialog({
 }: Props): ReactElement {
   const { t } = useTranslation();
   // The item as it was when the form opened, whatever is sold while it stays open.
-  const [opened] = useState(item);
+  const [opened, setOpened] = useState(item);
   const [scanning, setScanning] = useState(false);
   const form = useCheckedForm(
     itemForm,
@@ -54,6 +54,15 @@ export function ItemFormDialog({
       onSaved?.(saved);
     },
     onAlreadySaved: onClose,
+    onRefused({ code, details }) {
+      if (code !== 'insufficient_stock' || !opened) return false;
+      // The person is now told the quantity, so the next attempt counts from it.
+      const quantity = Number(details.left);
+      setOpened({ ...opened, quantity });
+      const message = t('inventory.soldMeanwhile', { quantity });
+      form.setError('quantity', { message }, { shouldFocus: true });
+      return true;
+    },
   });
 
   function takeBarcode(code: string): void {

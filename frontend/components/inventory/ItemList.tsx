@@ -7,6 +7,7 @@ import { useItemList } from '../../hooks/inventory';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useSearchText } from '../../hooks/useSearchText';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { SearchBar } from '../ui/SearchBar';
@@ -77,6 +78,15 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
       </View>
       <PagedList
         list={list}
+        header={
+          q && !params.inactive && list.items.length === 0 ? (
+            <InactiveMatches
+              topic="items"
+              text={q}
+              onShow={() => setParams({ inactive: 'true' })}
+            />
+          ) : null
+        }
         empty={empty}
         selected={params.id}
         renderItem={(item, selected) => (

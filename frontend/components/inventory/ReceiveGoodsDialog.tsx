@@ -21,6 +21,7 @@ export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactE
   const [arrivals, setArrivals] = useState<Arrival[]>([]);
   const [note, setNote] = useState('');
   const count = arrivals.reduce((sum, { qty }) => sum + qty, 0);
+  const unread = arrivals.find(({ qty }) => Number.isNaN(qty));
   const save = useReceiveGoods({
     onDone() {
       onClose();
@@ -40,7 +41,7 @@ export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactE
     setArrivals((now) =>
       now
         .map((old) => (old.item.id === item.id ? { item, qty } : old))
-        .filter((arrival) => arrival.qty > 0),
+        .filter((arrival) => arrival.qty !== 0),
     );
   }
 
@@ -49,7 +50,7 @@ export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactE
     <Dialog
       wide
       title={t('inventory.delivery.title')}
-      dirty={count > 0 || note !== ''}
+      dirty={arrivals.length > 0 || note !== ''}
       onClose={onClose}
       footer={
         <SaveButton
@@ -57,7 +58,11 @@ export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactE
           label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
           disabled={count === 0}
           busy={save.pending}
-          onPress={() => save.run({ lines, note })}
+          onPress={() =>
+            unread
+              ? showErrorToast(t('inventory.delivery.unread', { name: unread.item.name }))
+              : save.run({ lines, note })
+          }
         />
       }
     >

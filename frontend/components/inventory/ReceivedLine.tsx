@@ -12,7 +12,7 @@ export interface Arrival {
 }
 
 interface Props extends Arrival {
-  /** Zero takes the line off. */
+  /** Zero takes the line off, and NaN is a count that cannot be read. */
   onRecount: (qty: number) => void;
 }
 
@@ -24,7 +24,11 @@ export function ReceivedLine({ item, qty, onRecount }: Props): ReactElement {
       <View className="flex-1">
         <Text variant="row">{name}</Text>
         <Text variant="small" tone="muted" figure>
-          {t('inventory.delivery.stockChange', { sku, before: quantity, after: quantity + qty })}
+          {t('inventory.delivery.stockChange', {
+            sku,
+            before: quantity,
+            after: quantity + (qty || 0),
+          })}
         </Text>
       </View>
       <Stepper

@@ -1,64 +1,81 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useMoveOrder } from '../../hooks/orders';
+import { useMoveOrder, useOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { MoneyDialog } from '../payments/MoneyDialog';
 import { Dialog } from '../ui/Dialog';
+import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 
-/** Always asks: delivery cannot be undone, and its button appears where "Mark ready" just was. */
-export function DeliverDialog({
-  order,
-  onClose,
-}: {
+/** What stands between an order and a plain hand-over. */
+const standingOf = ({ balance, refund_due }: Order): 'payment' | 'refund' | 'settled' =>
+  balance > 0 ? 'payment' : refund_due > 0 ? 'refund' : 'settled';
+
+interface Props {
   order: Order;
   onClose: () => void;
-}): ReactElement {
+}
+
+/** Always asks: delivery cannot be undone, and its button appears where "Mark ready" just was. */
+export function DeliverDialog({ order: listed, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const balance = useShopFormat().money(order.balance);
+  const { money } = useShopFormat();
+  // Asks the server afresh as the dialog opens.
+  const order = useOrder(listed.id).data ?? listed;
   const move = useMoveOrder(order.id, onClose);
-  const [isPaying, setPaying] = useState(false);
-  const deliver = (): void => move.run('delivered');
-  const owes = order.balance > 0;
+  /** The order as it was shown when the person chose to settle it first. */
+  const [settling, setSettling] = useState<Order>();
+  const standing = standingOf(order);
+  const isPlain = standing === 'settled' && !order.prescription_changed;
+  const words = { name: order.customer_name, amount: money(order.balance + order.refund_due) };
+
+  function deliver({ balance, refund_due, prescription_changed }: Order, settled = 0): void {
+    const less = (open: number): number => Math.max(open - settled, 0);
+    const seen = { balance: less(balance), refund_due: less(refund_due), prescription_changed };
+    move.run({ to: 'delivered', seen });
+  }
+
+  const kind = settling?.refund_due ? 'refund' : 'payment';
   return (
     <Dialog
       title={t('orders.markDelivered')}
       onClose={onClose}
       footer={
         <>
-          {owes && (
+          {standing !== 'settled' && (
             <SaveButton
               quiet
               tone="indigo"
-              label={t('orders.deliver.takeFirst', { balance })}
-              onPress={() => setPaying(true)}
+              label={t(`orders.deliver.${standing}.first`, words)}
+              onPress={() => setSettling(order)}
             />
           )}
           <SaveButton
-            kind={owes ? 'outline' : 'solid'}
+            kind={isPlain ? 'solid' : 'outline'}
             tone="emerald"
-            label={t(owes ? 'orders.deliver.unpaid' : 'orders.deliver.confirm')}
+            label={t(`orders.deliver.${standing}.confirm`)}
             busy={move.pending}
-            onPress={deliver}
+            onPress={() => deliver(order)}
           />
         </>
       }
     >
-      <Text>
-        {t(owes ? 'orders.deliver.owes' : 'orders.deliver.settled', {
-          name: order.customer_name,
-          balance,
-        })}
-      </Text>
-      {isPaying && (
+      {move.refusal?.code === 'changed_meanwhile' && (
+        <Notice message={t('orders.deliver.changed')} />
+      )}
+      {order.prescription_changed && (
+        <Notice tone="amber" message={t('orders.deliver.prescriptionChanged')} />
+      )}
+      <Text>{t(`orders.deliver.${standing}.message`, words)}</Text>
+      {settling && (
         <MoneyDialog
-          kind="payment"
+          kind={kind}
           order={order}
-          saveLabel={t('orders.deliver.payAndDeliver')}
-          onSaved={deliver}
-          onClose={() => setPaying(false)}
+          saveLabel={t(`orders.deliver.${kind}.andDeliver`)}
+          onSaved={(amount) => deliver(settling, amount)}
+          onClose={() => setSettling(undefined)}
         />
       )}
     </Dialog>

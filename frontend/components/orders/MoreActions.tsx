@@ -74,7 +74,7 @@ function CancelDialog({ order, onClose }: { order: Order; onClose: () => void })
       confirmLabel={t('orders.cancel.action')}
       cancelLabel={t('orders.cancel.keep')}
       busy={move.pending}
-      onConfirm={() => move.run('cancelled')}
+      onConfirm={() => move.run({ to: 'cancelled' })}
       onClose={onClose}
     >
       {refund_due > 0 && (

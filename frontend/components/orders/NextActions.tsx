@@ -35,7 +35,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
             icon="glasses"
             label={t('orders.markReady')}
             busy={move.pending}
-            onPress={() => move.run('ready')}
+            onPress={() => move.run({ to: 'ready' })}
           />
         )}
         {mayMove(order.status, 'delivered') && (

@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
+import type { ScrollView } from 'react-native';
 import { useOrder } from '../../hooks/orders';
 import { OrderDocuments } from '../documents/OrderDocuments';
 import { OrderMoney } from '../payments/OrderMoney';
@@ -14,10 +15,17 @@ import { PrescriptionChanged } from './PrescriptionChanged';
 import { WorkDetails } from './WorkDetails';
 
 export function OrderDetail({ id }: { id: string }): ReactElement {
+  const query = useOrder(id);
+  const page = useRef<ScrollView>(null);
+  // Cancelling and returning are at the foot of the page, and the refund that they leave is at its top.
+  const refundDue = query.data?.refund_due;
+  useEffect(() => {
+    if (refundDue) page.current?.scrollTo({ y: 0, animated: false });
+  }, [refundDue]);
   return (
-    <Loaded query={useOrder(id)}>
+    <Loaded query={query}>
       {(order) => (
-        <Page>
+        <Page ref={page}>
           {order.prescription_changed && <PrescriptionChanged order={order} />}
           <OrderHeading order={order} />
           <OrderLines order={order} />

@@ -33,11 +33,14 @@ export function ReturnDialog({
   const choose = (id: string, qty: number): void =>
     chosen.onChange([
       ...chosen.value.filter(({ line_id }) => line_id !== id),
-      ...(qty > 0 ? [{ line_id: id, qty }] : []),
+      ...(qty !== 0 ? [{ line_id: id, qty }] : []),
     ]);
   const returned = returnedCredit(
     order,
-    order.lines.map((line) => ({ ...line, returned_qty: line.returned_qty + qtyOf(line.id) })),
+    order.lines.map((line) => ({
+      ...line,
+      returned_qty: line.returned_qty + (qtyOf(line.id) || 0),
+    })),
   );
   const { balance, refund_due } = settlement({ ...order, returned });
 
@@ -75,7 +78,13 @@ export function ReturnDialog({
             />
           </View>
         ))}
-      {fieldState.error && <Notice message={t('orders.return.pickSomething')} />}
+      {fieldState.error && (
+        <Notice
+          message={t(
+            chosen.value.length > 0 ? 'orders.return.checkCounts' : 'orders.return.pickSomething',
+          )}
+        />
+      )}
       <FormText form={form} name="reason" label={t('orders.reason')} />
       <FormSwitch form={form} name="restock" label={t('orders.return.restock')} />
       <LabelValue

@@ -48,9 +48,9 @@ export function DayTakings({
           hideLabel
           label={t('payments.date')}
           className="w-52"
-          value={day ?? shown}
+          value={shown}
           max={today}
-          onChange={(next) => onDay(next ?? undefined)}
+          onChange={(next) => next && daySchema.safeParse(next).success && onDay(next)}
         />
         <IconButton
           icon="chevron-forward"

@@ -23,7 +23,7 @@ interface Props {
   kind: MoneyKind;
   order: OrderSummary;
   onClose: () => void;
-  onSaved?: () => void;
+  onSaved?: (amount: number) => void;
   saveLabel?: string;
   children?: ReactNode;
 }
@@ -70,9 +70,11 @@ export function MoneyDialog({
     onAlreadySaved: onClose,
     onDone(_, entry) {
       const saved = t(`payments.${kind}.saved`, { amount: money(entry.amount) });
-      showToast(change > 0 ? `${saved}. ${t('payments.change')}: ${money(change)}` : saved);
+      if (change > 0)
+        showToast(`${saved}. ${t('payments.change')}: ${money(change)}`, { lasting: true });
+      else showToast(saved);
       onClose();
-      onSaved?.();
+      onSaved?.(entry.amount);
     },
   });
 

@@ -14,9 +14,10 @@ const VIEWS = ['payment', 'refund', 'takings'] as const;
 
 export function PaymentsTab(): ReactElement {
   const { t } = useTranslation();
-  const { locale } = useShopFormat();
+  const { locale, today } = useShopFormat();
   const [params, setParams] = useScreenParams('payments');
   const view = VIEWS.find((name) => name === params.view) ?? 'payment';
+  const isAnotherDay = (params.day ?? today()) !== today();
   const owing = { payment: useOwing('outstanding'), refund: useOwing('refunds-due') };
   return (
     <Screen
@@ -30,7 +31,9 @@ export function PaymentsTab(): ReactElement {
         onChange={(next) => setParams({ view: next, day: undefined })}
         options={VIEWS.map((value) => ({
           value,
-          label: t(`payments.${value}.list`),
+          label: t(
+            value === 'takings' && isAnotherDay ? 'payments.takings.net' : `payments.${value}.list`,
+          ),
           count: value === 'takings' ? undefined : owing[value].sums?.count.toLocaleString(locale),
         }))}
       />

@@ -4,6 +4,7 @@ import { Platform, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
 import { useWide } from '../../hooks/useWide';
+import { noticesTaps } from '../../services/last-tap';
 import { useLaterScreens } from './deferred';
 import { SectionBar } from './SectionBar';
 
@@ -17,7 +18,11 @@ export function GuardedScreens(): ReactElement {
   // Under a card, a browser would drop the layout of every tab, and redo it all after each order.
   const presentation = hasShop && Platform.OS === 'web' ? 'transparentModal' : undefined;
   return (
-    <View className="flex-1 flex-row bg-gray-50" style={{ paddingLeft: left, paddingRight: right }}>
+    <View
+      {...noticesTaps}
+      className="flex-1 flex-row bg-gray-50"
+      style={{ paddingLeft: left, paddingRight: right }}
+    >
       {wide && hasShop && <SectionBar rail />}
       <View className="flex-1">
         <Stack screenOptions={{ headerShown: false, presentation }}>

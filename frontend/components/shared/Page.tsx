@@ -1,11 +1,15 @@
-import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import type { ComponentProps, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Scroller } from '../ui/Scroller';
 
 /** A padded column that scrolls, and stays readable on a very wide screen. */
-export function Page({ children }: { children: ReactNode }): ReactElement {
+export function Page({
+  ref,
+  children,
+}: Pick<ComponentProps<typeof Scroller>, 'ref' | 'children'>): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" tabIndex={0} className="flex-1">
+    <Scroller ref={ref} tabIndex={0} className="flex-1">
       <View className="w-full max-w-5xl gap-3 self-center p-4">{children}</View>
-    </ScrollView>
+    </Scroller>
   );
 }

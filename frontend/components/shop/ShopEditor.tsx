@@ -1,5 +1,10 @@
-import { newShopSchema, type NewShop, type ShopChange } from '@optical-shop/domain/shops';
-import { useEffect, useState, type ReactElement } from 'react';
+import {
+  orderNoOf,
+  shopProfileSchema,
+  type NewShop,
+  type ShopChange,
+} from '@optical-shop/domain/shops';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useAccount, useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
@@ -10,10 +15,14 @@ import { useFormSubmit } from '../../hooks/useSubmit';
 import { showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { Screen } from '../shared/Screen';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Form } from '../ui/Form';
 import { SaveButton } from '../ui/SaveButton';
 import { ShopFields } from './ShopFields';
+
+/** A skipped number can never be used, so a jump this long is asked about. */
+const LARGE_JUMP = 1000;
 
 export function ShopEditor(): ReactElement {
   'use no memo'; // react-hook-form changes its state in place.
@@ -21,9 +30,11 @@ export function ShopEditor(): ReactElement {
   const navigate = useNavigate();
   const shop = useShop();
   const { reloadMe } = useAccount();
-  const form = useCheckedForm(newShopSchema, shop);
+  const form = useCheckedForm(shopProfileSchema, shop);
   const { dirtyFields } = useFormState({ control: form.control });
   const [saved, setSaved] = useState(false);
+  const [jumpTo, setJumpTo] = useState<number>();
+  const agreedJump = useRef<number>(undefined);
   const save = useSaveShop({
     form,
     async onDone() {
@@ -44,7 +55,19 @@ export function ShopEditor(): ReactElement {
   /** Only what was edited, so that a form left open undoes nobody's change. */
   const edited = (values: NewShop): ShopChange =>
     Object.fromEntries(Object.entries(values).filter(([name]) => name in dirtyFields));
-  const submit = useFormSubmit(form, (values) => save.run(edited(values)));
+  const submit = useFormSubmit(form, (values) => {
+    const change = edited(values);
+    const next = change.next_invoice_no ?? 0;
+    if (next - shop.next_invoice_no >= LARGE_JUMP && next !== agreedJump.current) setJumpTo(next);
+    else save.run(change);
+  });
+
+  function agreeToJump(): void {
+    agreedJump.current = jumpTo;
+    setJumpTo(undefined);
+    submit();
+  }
+
   return (
     <Screen
       title={t('common.menu.shopProfile')}
@@ -58,6 +81,19 @@ export function ShopEditor(): ReactElement {
       <Form onSubmit={submit} className="gap-3">
         <ShopFields form={form} savedLogo={useShopLogo()} />
       </Form>
+      {jumpTo !== undefined && (
+        <ConfirmDialog
+          tone="amber"
+          title={t('shop.jump.title')}
+          message={t('shop.jump.message', {
+            from: orderNoOf(shop.invoice_prefix, shop.next_invoice_no),
+            to: orderNoOf(form.getValues('invoice_prefix').trim(), jumpTo),
+          })}
+          confirmLabel={t('shop.jump.confirm')}
+          onConfirm={agreeToJump}
+          onClose={() => setJumpTo(undefined)}
+        />
+      )}
       <DiscardGuard dirty={!saved && Object.keys(dirtyFields).length > 0} />
     </Screen>
   );

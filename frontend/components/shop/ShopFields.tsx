@@ -65,7 +65,7 @@ export function ShopFields({ form, savedLogo = null }: Props): ReactElement {
             name="tax_rate"
             label={t('shop.fields.tax_rate')}
             hint={t('shop.hints.tax_rate')}
-            decimal
+            percent
           />
           <FormText
             form={form}

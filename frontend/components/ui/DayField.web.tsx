@@ -7,6 +7,8 @@ import { IconButton } from './IconButton';
 
 // Without a latest day, the browser takes years of six digits.
 const LATEST = '2199-12-31';
+/** Stands for a day with a part missing, which the browser reports as blank. No schema takes it. */
+const UNFINISHED = 'unfinished';
 
 export function DayField({
   value,
@@ -18,21 +20,45 @@ export function DayField({
 }: DayFieldProps): ReactElement {
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
+  const [cleared, setCleared] = useState(0);
   const submit = useSubmitOnEnter();
+  // The box keeps what is typed, or a value that arrives late would undo the next keystroke.
+  const [typed, setTyped] = useState<string>();
   const { label, error } = field;
+
+  function retype(day: string): void {
+    setTyped(day);
+    onChange(day || null);
+  }
+
+  function finish(box: HTMLInputElement): void {
+    setTyped(undefined);
+    if (box.validity.badInput) onChange(UNFINISHED);
+    else if (value === UNFINISHED) onChange(null);
+  }
+
   return (
     <FieldFrame {...field} focused={focused}>
       <input
+        // Only a new box is rid of an unfinished day.
+        key={cleared}
         type="date"
         aria-label={label}
         aria-invalid={Boolean(error)}
-        value={value ?? ''}
+        value={typed ?? (value === UNFINISHED ? '' : (value ?? ''))}
         min={min}
         max={max}
-        onChange={(event) => onChange(event.target.value || null)}
-        onKeyDown={(event) => event.key === 'Enter' && submit?.()}
+        onChange={(event) => retype(event.target.value)}
+        onKeyDown={(event) => {
+          if (event.key !== 'Enter') return;
+          finish(event.currentTarget);
+          submit?.();
+        }}
         onFocus={() => setFocused(true)}
-        onBlur={() => setFocused(false)}
+        onBlur={(event) => {
+          setFocused(false);
+          finish(event.currentTarget);
+        }}
         className="min-h-11 min-w-0 flex-1 bg-transparent px-3 font-regular text-[16px] text-gray-800"
       />
       {clearable && Boolean(value) && (
@@ -40,7 +66,10 @@ export function DayField({
           icon="close-circle"
           size={20}
           label={t('common.clear', { label })}
-          onPress={() => onChange(null)}
+          onPress={() => {
+            setCleared(cleared + 1);
+            onChange(null);
+          }}
         />
       )}
     </FieldFrame>

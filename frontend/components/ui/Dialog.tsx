@@ -12,16 +12,18 @@ import {
   Modal,
   Platform,
   Pressable,
-  ScrollView,
   useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
+import { useBackGuard } from '../../hooks/useBackGuard';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
+import { Scroller } from './Scroller';
+import { TapShield } from './TapShield';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 
@@ -70,6 +72,11 @@ export function Dialog({
   }, [coverOpener]);
   const { onShow } = useDialogFocus();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
+  useBackGuard({
+    dirty: Boolean(dirty),
+    shown: onScreen,
+    onBack: () => (dirty ? setAsking(true) : onClose()),
+  });
   // Asked in place: iOS cannot close two stacked dialogs in one go.
   const bottom = asking ? (
     <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />
@@ -108,11 +115,11 @@ export function Dialog({
                 <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
               </View>
               {scroll ? (
-                <ScrollView keyboardShouldPersistTaps="handled" className="shrink grow-0">
+                <Scroller className="shrink grow-0">
                   <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
                     {children}
                   </Form>
-                </ScrollView>
+                </Scroller>
               ) : (
                 <Form onSubmit={onSubmit} className="shrink">
                   {children}
@@ -129,6 +136,7 @@ export function Dialog({
           </View>
         </KeyboardAvoidingView>
       </CoverOpener>
+      <TapShield />
       <ToastHost />
     </Modal>
   );

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -10,6 +10,8 @@ export interface FieldProps {
   error?: string;
   hint?: string;
   className?: string;
+  /** The whole field, with its label and its error. */
+  frameRef?: Ref<View>;
 }
 
 interface Props extends FieldProps {
@@ -40,13 +42,14 @@ export function FieldFrame({
   className = '',
   focused,
   bare,
+  frameRef,
   children,
 }: Props): ReactElement {
   const colour = error ? 'border-red-600' : focused ? 'border-blue-600' : 'border-gray-400';
   // The focused border is thicker, and the padding makes up for it so that nothing moves.
   const box = `min-h-12 flex-row items-center rounded-lg bg-white ${colour} ${focused ? 'border-2 p-0' : 'border p-px'}`;
   return (
-    <View className={`gap-1 ${className}`}>
+    <View className={`gap-1 ${className}`} {...(frameRef && { ref: frameRef, collapsable: false })}>
       {!hideLabel && (
         <Text variant="small" weight="semibold">
           {label}

@@ -12,18 +12,31 @@ interface Props extends TextFieldProps {
   value: Figure | undefined;
   onChange: (value: Figure) => void;
   decimal?: boolean;
+  /** A percentage, which may be typed with its sign. */
+  percent?: boolean;
   /** Adds a +/− key, because the iOS number pad has no minus. */
   signed?: boolean;
 }
 
 const WHOLE = /^[+-]?\d+$/;
 const DECIMAL = /^[+-]?(\d+\.?\d*|\.\d+)$/;
+const PERCENT_SIGN = /^\s*[%％٪]|[%％٪]\s*$/;
 
-export function NumberField({ value, onChange, decimal, signed, ...field }: Props): ReactElement {
+export function NumberField({
+  value,
+  onChange,
+  percent,
+  decimal = percent,
+  signed,
+  ...field
+}: Props): ReactElement {
   const { t } = useTranslation();
   const [text, retype] = useTypedFigure(value, onChange, {
     read(typed) {
-      const figure = latinDigits(typed).trim().replace(',', '.').replace('−', '-');
+      const figure = latinDigits(percent ? typed.replace(PERCENT_SIGN, '') : typed)
+        .trim()
+        .replace(',', '.')
+        .replace('−', '-');
       // `1,000` in a count is refused, where reading it as 1 would pass unnoticed.
       const readable = (decimal || !/\.\d{3}/.test(figure) ? DECIMAL : WHOLE).test(figure);
       return readable ? Number(figure) : NaN;

@@ -1,11 +1,22 @@
-import type { ComponentProps, ReactElement, RefCallback } from 'react';
+import {
+  use,
+  useImperativeHandle,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type RefCallback,
+  type RefObject,
+} from 'react';
 import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { View } from 'react-native';
+import { bringToView } from '../../utils/bring-to-view';
 import { AmountField } from './AmountField';
 import type { DayFieldOptions } from './day-field-props';
 import { DayField } from './DayField';
 import type { FieldProps } from './FieldFrame';
 import { MethodTiles } from './MethodTiles';
 import { NumberField } from './NumberField';
+import { NearestScroller } from './Scroller';
 import { SelectField, type SelectProps } from './SelectField';
 import { SwitchField } from './SwitchField';
 import { TextField, type TextFieldProps } from './TextField';
@@ -31,6 +42,18 @@ function useBinding<Value, Values extends FieldValues, Checked>({
   const { field, fieldState } = useController({ control: form.control, name });
   const { value, onChange, ref } = field;
   return [{ value: value as Value, onChange, error: fieldState.error?.message ?? error }, ref];
+}
+
+/** The same for a field that is not typed in, which the form then scrolls to. */
+function useFrame(ref: RefCallback<unknown>): RefObject<View | null> {
+  const frame = useRef<View>(null);
+  const scroller = use(NearestScroller);
+  useImperativeHandle(
+    ref,
+    () => ({ focus: () => frame.current && bringToView(frame.current, scroller?.current) }),
+    [scroller],
+  );
+  return frame;
 }
 
 function lookOf<Props extends { form: unknown; name: string }>({
@@ -65,15 +88,15 @@ export function FormNumber<Values extends FieldValues, Checked>(
 export function FormSelect<Values extends FieldValues, Checked>(
   props: Bound<Values, Checked, SelectProps<string>>,
 ): ReactElement {
-  const [binding] = useBinding<string, Values, Checked>(props);
-  return <SelectField {...lookOf(props)} {...binding} />;
+  const [binding, ref] = useBinding<string, Values, Checked>(props);
+  return <SelectField frameRef={useFrame(ref)} {...lookOf(props)} {...binding} />;
 }
 
 export function FormDay<Values extends FieldValues, Checked>(
   props: Bound<Values, Checked, DayFieldOptions>,
 ): ReactElement {
-  const [binding] = useBinding<string | null, Values, Checked>(props);
-  return <DayField {...lookOf(props)} {...binding} />;
+  const [binding, ref] = useBinding<string | null, Values, Checked>(props);
+  return <DayField frameRef={useFrame(ref)} {...lookOf(props)} {...binding} />;
 }
 
 export function FormSwitch<Values extends FieldValues, Checked>(
@@ -86,6 +109,8 @@ export function FormSwitch<Values extends FieldValues, Checked>(
 export function FormMethod<Values extends FieldValues, Checked>(
   props: Bound<Values, Checked, FieldProps>,
 ): ReactElement {
-  const [binding] = useBinding<ComponentProps<typeof MethodTiles>['value'], Values, Checked>(props);
-  return <MethodTiles {...lookOf(props)} {...binding} />;
+  const [binding, ref] = useBinding<ComponentProps<typeof MethodTiles>['value'], Values, Checked>(
+    props,
+  );
+  return <MethodTiles frameRef={useFrame(ref)} {...lookOf(props)} {...binding} />;
 }

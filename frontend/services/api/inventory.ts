@@ -7,6 +7,7 @@ import type {
   Item,
   ItemChanges,
   ItemDetail,
+  ItemEdit,
   ItemFields,
   Movement,
 } from '@optical-shop/domain/items';
@@ -40,6 +41,10 @@ export function postItem(fields: ItemFields, key: string): Promise<ItemDetail> {
 
 export function patchItem(id: string, changes: ItemChanges): Promise<ItemDetail> {
   return api.patch(itemPath(id), changes);
+}
+
+export function postItemEdit(id: string, edit: ItemEdit, key: string): Promise<ItemDetail> {
+  return api.post(`${itemPath(id)}/edits`, edit, key);
 }
 
 export function removeItem(id: string): Promise<void> {

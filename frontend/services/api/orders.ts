@@ -4,8 +4,8 @@ import type {
   NewReturn,
   OrderEdit,
   OrderListQuery,
+  StatusMove,
 } from '@optical-shop/domain/order-requests';
-import type { OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order, OrderCounts, OrderSummary, Service } from '@optical-shop/domain/orders';
 import { api } from './client';
 
@@ -25,8 +25,8 @@ export const createOrder = (order: NewOrder, key: string): Promise<Order> =>
 export const editOrder = (id: string, edit: OrderEdit): Promise<Order> =>
   api.put(`/orders/${id}`, edit);
 
-export const moveOrder = (id: string, to: OrderStatus, key: string): Promise<Order> =>
-  api.post(`/orders/${id}/status`, { to }, key);
+export const moveOrder = (id: string, move: StatusMove, key: string): Promise<Order> =>
+  api.post(`/orders/${id}/status`, move, key);
 
 export const followPrescription = (id: string, update: boolean, key: string): Promise<Order> =>
   api.post(`/orders/${id}/prescription`, { update }, key);

@@ -63,6 +63,7 @@ export const common = {
     lastMonth: 'Last month',
     year: 'This year',
   },
+  inactiveMatches: { found: 'Only inactive records match: {{names}}', show: 'Show them' },
   discard: { question: 'Discard what you typed?', confirm: 'Discard', keep: 'Keep editing' },
   signInEnded: 'You were signed out. Your sign-in ran out, or your password or access was changed.',
   offline: {

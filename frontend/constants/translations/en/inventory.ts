@@ -26,6 +26,8 @@ export const inventory = {
     stockValue: 'Stock value',
     note: 'Note',
   },
+  soldMeanwhile:
+    'The stock fell to {{quantity}} meanwhile. Nothing was saved: check the quantity, and save again',
   hints: {
     openingQuantity: 'What is on the shelf now',
     changedQuantity: 'A change is recorded as an adjustment',
@@ -60,6 +62,7 @@ export const inventory = {
     saved: '{{name}}: {{quantity}} in stock',
   },
   delivery: {
+    unread: 'Correct the count of {{name}} first',
     title: 'Receive a delivery',
     emptyTitle: 'Nothing counted yet',
     stockChange: '{{sku}} · Stock {{before}} → {{after}}',

@@ -67,12 +67,27 @@ export const orders = {
   remake: 'Remake',
   reason: 'Reason',
   deliver: {
-    owes: '{{name}} still owes {{balance}}. A delivered order can be paid later, but not edited.',
-    settled: 'Hand the order to {{name}}? A delivered order cannot be edited.',
-    takeFirst: 'Take {{balance}} first',
-    unpaid: 'Deliver with the balance open',
-    confirm: 'Deliver',
-    payAndDeliver: 'Save payment and deliver',
+    payment: {
+      message:
+        '{{name}} still owes {{amount}}. A delivered order can be paid later, but not edited.',
+      first: 'Take {{amount}} first',
+      confirm: 'Deliver with the balance open',
+      andDeliver: 'Save payment and deliver',
+    },
+    refund: {
+      message:
+        '{{name}} is due a refund of {{amount}}. A delivered order can be refunded later, but not edited.',
+      first: 'Refund {{amount}} first',
+      confirm: 'Deliver with the refund open',
+      andDeliver: 'Save refund and deliver',
+    },
+    settled: {
+      message: 'Hand the order to {{name}}? A delivered order cannot be edited.',
+      confirm: 'Deliver',
+    },
+    changed: 'The order changed a moment ago, so it was not delivered. Check it again.',
+    prescriptionChanged:
+      'The prescription changed after this order was taken, and the order still has the old figures. Check the lenses before you hand them over.',
   },
   cancel: {
     action: 'Cancel order',
@@ -84,6 +99,7 @@ export const orders = {
   return: {
     title: 'Record a return',
     save: 'Save return',
+    checkCounts: 'Correct the counts that are marked.',
     pickSomething: 'Choose how many of each line came back.',
     restock: 'The goods go back on the shelf',
     credit: 'Credit',

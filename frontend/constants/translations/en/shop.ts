@@ -30,6 +30,12 @@ export const shop = {
     invoice_prefix: 'The next order will be {{number}}',
     next_invoice_no: 'Raise it to carry on from a paper book',
   },
+  jump: {
+    title: 'Skip these invoice numbers?',
+    message:
+      'The next order will be {{to}} instead of {{from}}. The number cannot be lowered again.',
+    confirm: 'Skip and save',
+  },
   logo: {
     label: 'The shop’s logo',
     hint: 'A PNG or JPEG picture. It is shrunk to fit, and printed on invoices.',

@@ -70,6 +70,7 @@ export const common: typeof english = {
     lastMonth: 'El mes pasado',
     year: 'Este año',
   },
+  inactiveMatches: { found: 'Solo coinciden registros inactivos: {{names}}', show: 'Mostrarlos' },
   discard: {
     question: '¿Descartar lo que has escrito?',
     confirm: 'Descartar',

@@ -28,6 +28,8 @@ export const inventory: typeof english = {
     stockValue: 'Valor del stock',
     note: 'Nota',
   },
+  soldMeanwhile:
+    'El stock bajó a {{quantity}} mientras tanto. No se guardó nada: revisa la cantidad y guarda de nuevo',
   hints: {
     openingQuantity: 'Lo que hay ahora en la tienda',
     changedQuantity: 'Un cambio se registra como ajuste',
@@ -66,6 +68,7 @@ export const inventory: typeof english = {
     saved: '{{name}}: {{quantity}} en stock',
   },
   delivery: {
+    unread: 'Corrige antes la cantidad de {{name}}',
     title: 'Recibir mercancía',
     emptyTitle: 'Aún no has contado nada',
     stockChange: '{{sku}} · Stock {{before}} → {{after}}',

@@ -69,12 +69,27 @@ export const orders: typeof english = {
   remake: 'Rehacer',
   reason: 'Motivo',
   deliver: {
-    owes: '{{name}} aún debe {{balance}}. Un pedido entregado se puede pagar después, pero no editar.',
-    settled: '¿Entregar el pedido a {{name}}? Un pedido entregado no se puede editar.',
-    takeFirst: 'Cobrar antes {{balance}}',
-    unpaid: 'Entregar con saldo pendiente',
-    confirm: 'Entregar',
-    payAndDeliver: 'Guardar el pago y entregar',
+    payment: {
+      message:
+        '{{name}} aún debe {{amount}}. Un pedido entregado se puede pagar después, pero no editar.',
+      first: 'Cobrar antes {{amount}}',
+      confirm: 'Entregar con saldo pendiente',
+      andDeliver: 'Guardar el pago y entregar',
+    },
+    refund: {
+      message:
+        'Hay que reembolsar {{amount}} a {{name}}. Un pedido entregado se puede reembolsar después, pero no editar.',
+      first: 'Reembolsar antes {{amount}}',
+      confirm: 'Entregar con reembolso pendiente',
+      andDeliver: 'Guardar el reembolso y entregar',
+    },
+    settled: {
+      message: '¿Entregar el pedido a {{name}}? Un pedido entregado no se puede editar.',
+      confirm: 'Entregar',
+    },
+    changed: 'El pedido cambió hace un momento y no se ha entregado. Revísalo de nuevo.',
+    prescriptionChanged:
+      'La receta cambió después de tomar este pedido, que conserva los valores anteriores. Revisa las lentes antes de entregarlas.',
   },
   cancel: {
     action: 'Cancelar pedido',
@@ -86,6 +101,7 @@ export const orders: typeof english = {
   return: {
     title: 'Registrar devolución',
     save: 'Guardar devolución',
+    checkCounts: 'Corrige las cantidades marcadas.',
     pickSomething: 'Indica cuántas unidades de cada línea se devuelven.',
     restock: 'Los artículos vuelven al stock',
     credit: 'Abono',

@@ -33,6 +33,12 @@ export const shop: typeof english = {
     invoice_prefix: 'El próximo pedido será {{number}}',
     next_invoice_no: 'Súbelo para continuar un talonario en papel',
   },
+  jump: {
+    title: '¿Saltar estos números de factura?',
+    message:
+      'El próximo pedido será {{to}} en lugar de {{from}}. El número no se podrá bajar después.',
+    confirm: 'Saltar y guardar',
+  },
   logo: {
     label: 'Logotipo de la tienda',
     hint: 'Una imagen PNG o JPEG. Se reduce para que quepa y se imprime en las facturas.',
