@@ -8,6 +8,7 @@ import { inventoryMessages } from './messages/inventory';
 import { orderMessages } from './messages/orders';
 import { reportMessages } from './messages/reports';
 import { taxMessages } from './messages/taxes';
+import { upkeepMessages } from './messages/upkeep';
 
 const LANGUAGES = ['en', 'es'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -21,6 +22,7 @@ const catalogue = {
   ...reportMessages,
   ...taxMessages,
   ...importMessages,
+  ...upkeepMessages,
   ...documentMessages,
 } satisfies Record<string, Record<Language, string>>;
 

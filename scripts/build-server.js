@@ -15,7 +15,11 @@ export function buildServer() {
     rmSync(join(root, 'dist/server'), { recursive: true, force: true });
     await esbuild.build({
       absWorkingDir: root,
-      entryPoints: { cli: 'backend/cli/main.ts', 'sqlite-reader': 'backend/db/sqlite-reader.ts' },
+      entryPoints: {
+        cli: 'backend/cli/main.ts',
+        'sqlite-reader': 'backend/db/sqlite-reader.ts',
+        'backup-job': 'backend/backups/job-process.ts',
+      },
       outdir: 'dist/server',
       bundle: true,
       // Each command is a chunk of its own, and loads only the libraries it uses.

@@ -20,7 +20,12 @@ export interface LinkRow {
 }
 
 export interface AccountTables {
-  shops: StoredShop & { is_sample: Generated<Bit>; orders_taken: Generated<number> };
+  shops: StoredShop & {
+    is_sample: Generated<Bit>;
+    orders_taken: Generated<number>;
+    /** What the clock is held against. It lags the shop's last write by a few minutes at most. */
+    newest_entry_at: Generated<string | null>;
+  };
   shop_logos: { shop_id: string; media_type: string; content: Buffer };
   users: {
     id: string;
@@ -28,6 +33,8 @@ export interface AccountTables {
     email: string;
     /** Until the address is verified, it only tells a wrong password from a missing confirmation. */
     password_hash: string | null;
+    /** Tells a restore which of two passwords is the later. */
+    password_set_at: Generated<string | null>;
     verified_at: string | null;
     created_at: string;
   };

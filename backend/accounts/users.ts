@@ -26,7 +26,12 @@ export async function replacePassword(
   password_hash: string,
   keptSignIn?: string,
 ): Promise<void> {
-  await db.updateTable('users').set({ password_hash }).where('id', '=', id).execute();
+  const password_set_at = new Date().toISOString();
+  await db
+    .updateTable('users')
+    .set({ password_hash, password_set_at })
+    .where('id', '=', id)
+    .execute();
   await endSignInsOf(db, id, keptSignIn);
   await db
     .deleteFrom('mailed_links')

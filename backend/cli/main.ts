@@ -3,6 +3,7 @@ import { Command, InvalidArgumentError, Option } from 'commander';
 import envPaths from 'env-paths';
 import { description, version } from '../../package.json';
 import { existingDatabaseFile } from '../installation/data-folder';
+import { refuseAbortingNode } from '../installation/node-version';
 import { OperatorError } from '../installation/operator-error';
 import type { Listening } from './serve';
 import { postgresUrl, readSettings } from '../installation/settings';
@@ -70,14 +71,14 @@ command('demo', 'add a sample shop with five years of orders')
 command('backup <file>', 'write a consistent copy of the database, while the shop works').action(
   async (file: string, { data }: Data) => {
     const { backUp } = await import('../backups/commands');
-    console.log(backUp(readSettings(data), file));
+    console.log(await backUp(readSettings(data), file));
   },
 );
 
 command('restore <file>', 'check a backup and put it in place of the database').action(
   async (file: string, { data }: Data) => {
     const { restore } = await import('../backups/commands');
-    console.log(restore(readSettings(data), file));
+    console.log(await restore(readSettings(data), file));
   },
 );
 
@@ -85,6 +86,13 @@ command('move-to-postgres <url>', 'copy everything into an empty PostgreSQL data
   async (url: string, { data }: Data) => {
     const { moveToPostgres } = await import('./move-to-postgres');
     console.log(await moveToPostgres(readSettings(data), postgresUrl('The URL', url)));
+  },
+);
+
+command('undo-move [url]', 'go back to the SQLite file, as it was when it was moved').action(
+  async (url: string | undefined, { data }: Data) => {
+    const { undoMove } = await import('./undo-move');
+    console.log(await undoMove(readSettings(data), url && postgresUrl('The URL', url)));
   },
 );
 
@@ -103,6 +111,7 @@ command('tickets [id]', 'list support tickets, or answer or close one')
 process.umask(0o077);
 
 try {
+  refuseAbortingNode();
   await program.parseAsync();
 } catch (error) {
   // What the system or the database refuses carries a code and says why. Anything else is our fault.

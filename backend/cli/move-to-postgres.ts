@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { existingDatabaseFile } from '../installation/data-folder';
+import { markMoved, unmarkMoved } from '../installation/moved';
 import { OperatorError } from '../installation/operator-error';
 import type { Settings } from '../installation/settings';
 import { openStorage, connect } from './storage';
@@ -29,13 +30,18 @@ export async function moveToPostgres(settings: Settings, url: string): Promise<s
       await copyTable(source.db, table, insert);
       lines.push(`${String(await compareTable(source.db, db, table)).padStart(9)} ${table}`);
     }
+    // Before the commit, so that no crash leaves both in use.
+    await markMoved(source.db, url);
     return lines;
+  }).catch(async (error: unknown) => {
+    await unmarkMoved(source.db);
+    throw error;
   });
   await Promise.all([source.close(), target.close()]);
   return [
     ...report,
     'Every count and sum agrees. Set DATABASE_URL to that database and start the server.',
-    'The SQLite database is left as it was.',
+    'The SQLite file is kept, and marked so that nothing serves it by mistake.',
   ].join('\n');
 }
 

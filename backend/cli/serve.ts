@@ -3,7 +3,9 @@ import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
 import type { FastifyInstance } from 'fastify';
-import { describeBackups, startDailyBackups } from '../backups/daily';
+import { keepBackups } from '../backups/keeper';
+import { describeBackups } from '../backups/status';
+import { holdWritesOnLateClock } from '../clock/clock';
 import { buildServer } from '../server/build-server';
 import { serveWebApp } from '../server/web-app';
 import { createMailer } from '../mail/mailer';
@@ -35,11 +37,13 @@ export async function serve(
   surviveLostOutput();
   const database = await openForServing(settings);
   const ownHttps = !plainHttp && !isLoopback(host);
+  const backups = settings.databaseUrl ? undefined : keepBackups(settings, database.db);
   const outboxDir = join(settings.dataDir, 'outbox');
   const origins = (): [string, ...string[]] => originsOf(listener, ownHttps);
 
   const server = await buildServer({
     database,
+    backups,
     mailer: createMailer({
       smtpUrl: settings.smtpUrl,
       from: settings.mailFrom,
@@ -52,6 +56,7 @@ export async function serve(
     trustProxy: 'loopback',
     log: true,
   });
+  holdWritesOnLateClock(server, database.db);
   await serveWebApp(server, fileURLToPath(new URL('../web', import.meta.url)));
   serveHelp(server, fileURLToPath(new URL('../../docs/guide', import.meta.url)));
   const describeHttps =
@@ -60,7 +65,7 @@ export async function serve(
   await listen(server, { host, port });
   const listener = server.server.address() as AddressInfo;
   const forTablets = describeHttps ? await describeHttps() : [];
-  const backups = settings.databaseUrl ? null : startDailyBackups(settings);
+  backups?.start();
   stopOnSignal(server, async () => {
     await backups?.stop(GRACE_MS);
     await database.close();

@@ -1,12 +1,15 @@
 import { statSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname } from 'node:path';
 import { sql } from 'kysely';
-import { copyDatabase, datedName, refuseNewerRelease } from '../backups/copies';
-import { dailyBackups } from '../backups/daily';
+import { refuseNewerRelease } from '../backups/checks';
+import { localFolder } from '../backups/folder';
+import { dailyBackups, ownTag } from '../backups/rotation';
+import { saveBeforeMigration } from '../backups/save';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
 import { claimDataFolder, databaseFile } from '../installation/data-folder';
+import { refuseMoved } from '../installation/moved';
 import { OperatorError } from '../installation/operator-error';
 import type { Settings } from '../installation/settings';
 
@@ -31,12 +34,14 @@ export async function connect(
 
 /** An empty shop in its place would, in two weeks, push every good backup out. */
 function refuseLostDatabase(settings: Settings): void {
-  const [newest] = dailyBackups(settings.backupDir);
+  const backups = dailyBackups(settings.backupDir, localFolder(settings));
+  const ours = ownTag(settings);
+  const newest = backups.find(({ tag }) => tag === ours) ?? backups[0];
   if (!newest) return;
   throw new OperatorError(
     `${databaseFile(settings)} is missing or empty, but it has backups.\n` +
       `Bring the newest back with: optical-shop restore "${newest.file}" --data "${settings.dataDir}"\n` +
-      `To start an empty shop instead, move ${settings.backupDir} away.`,
+      `To start an empty shop instead, move ${dirname(newest.file)} away, or give it another BACKUP_DIR.`,
   );
 }
 
@@ -49,16 +54,17 @@ export async function openStorage(
   const file = databaseFile(settings);
   const hadData = !settings.databaseUrl && statSync(file, { throwIfNoEntry: false })?.size;
   if (!settings.databaseUrl && !hadData) refuseLostDatabase(settings);
+  if (hadData) refuseMoved(file);
   const { database, pending } = await connect(settings);
 
   if (pending.length < MIGRATION_NAMES.length) {
     const applied = sql<{ name: string }>`select name from kysely_migration`;
     refuseNewerRelease('This database', (await applied.execute(database.db)).rows);
   }
-  if (pending.length === 0) return database;
+  const [first] = pending;
+  if (!first) return database;
   if (hadData) {
-    const copy = join(settings.backupDir, datedName(`before-migration-${pending[0]}`));
-    copyDatabase(file, copy);
+    const copy = await saveBeforeMigration(settings, first);
     console.log(`Updating the database. A copy from before is kept as ${copy}`);
   }
   const isUpgrade = pending.length < MIGRATION_NAMES.length;

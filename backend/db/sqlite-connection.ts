@@ -15,6 +15,8 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
     connection.pragma('journal_mode = WAL');
     // WAL's default, NORMAL, can lose the last commits in a power cut.
     connection.pragma('synchronous = FULL');
+    // On macOS a plain sync stops at the drive's cache. Elsewhere this does nothing.
+    connection.pragma('fullfsync = ON');
     connection.pragma('foreign_keys = ON');
   } else {
     // Every commit empties a reader's cache, so the usual 16 MB would be wasted. A year sorts in 6.

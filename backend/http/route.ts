@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+import type { BackupStatus } from '@optical-shop/domain/backups';
 import { todayIn } from '@optical-shop/domain/days';
 import { languageOf, type Language } from '@optical-shop/domain/messages';
 import type { FastifyReply, FastifyRequest, RouteShorthandOptions } from 'fastify';
@@ -10,9 +12,18 @@ import { onlyOnce } from './idempotency';
 import { Refusal } from './refusal';
 import type { Scope } from './scope';
 
+export interface Backups {
+  status(): Promise<BackupStatus>;
+  /** A fresh, checked copy of the database. */
+  download(): Promise<Readable>;
+  noteDownloaded(): void;
+}
+
 export interface Dependencies {
   database: Database;
   mailer: Mailer;
+  /** There are none on PostgreSQL. */
+  backups?: Backups;
   /** The configured address that mailed links are built from. */
   publicUrl: () => string;
   /** No SMTP, loopback only and no PUBLIC_URL: the very first account needs no confirmation. */
@@ -72,10 +83,10 @@ export function callerOf(request: FastifyRequest): Caller {
   return request.caller;
 }
 
-/** A route outside any shop, which opens its own transactions. */
+/** A route outside any shop's data, which opens its own transactions. */
 export function openRoute<Params, Query, Body, Answer = void>(
   route: Declaration<Params, Query, Body, Answer> & {
-    access: 'public' | 'account';
+    access: Access;
     run: (call: Call<Params, Query, Body>) => Outcome<Answer>;
   },
 ): Route {

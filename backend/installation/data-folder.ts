@@ -14,7 +14,7 @@ export function existingDatabaseFile(settings: Settings): string {
   throw new OperatorError(`There is no database in ${settings.dataDir}. Check --data.`);
 }
 
-const OUR_ENTRY = /\.sqlite|^(in-use\.lock|outbox|https|backups|demo)$/;
+const OUR_ENTRY = /\.sqlite|^(in-use\.lock|outbox|https|backups(\.json)?|demo)$/;
 
 /** The garbage collector would close a lock that nothing points at. */
 const heldLocks: Sqlite.Database[] = [];

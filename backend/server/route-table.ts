@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
 import { z } from 'zod';
 import { accountRoutes } from '../accounts/routes';
+import { backupRoutes } from '../backups/routes';
+import { clockRoutes } from '../clock/routes';
 import { customerRoutes } from '../customers/routes';
 import { doctorRoutes } from '../doctors/routes';
 import { exportRoutes } from '../exports/routes';
@@ -33,6 +35,8 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...accountRoutes,
   ...shopRoutes,
   ...taxRoutes,
+  ...backupRoutes,
+  ...clockRoutes,
   ...supportRoutes,
   ...customerRoutes,
   ...doctorRoutes,

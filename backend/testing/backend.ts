@@ -2,6 +2,7 @@ import { newId } from '../db/columns';
 import { buildServer } from '../server/build-server';
 import { openTestDatabase } from './database';
 import { SHOP_DEFAULTS } from './shop-defaults';
+import { standInBackups } from './upkeep';
 
 /** The real backend on an empty database. Mail is kept in `letters`. */
 export async function startBackend(settings = {}) {
@@ -12,6 +13,7 @@ export async function startBackend(settings = {}) {
     mailer: { delivery: 'outbox', send: async (letter) => void letters.push(letter) },
     publicUrl: () => 'http://shop.test',
     trustsFirstAccount: false,
+    backups: standInBackups,
     log: true,
     ...settings,
   });

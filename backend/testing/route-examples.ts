@@ -15,6 +15,7 @@ import {
   orderBody,
 } from './records';
 import { SHOP_DEFAULTS } from './shop-defaults';
+import { upkeepExamples } from './upkeep';
 
 const TODAY = dayIn('UTC', new Date());
 const RANGE = { from: addDays(TODAY, -1), to: addDays(TODAY, 1) };
@@ -213,6 +214,7 @@ export const ROUTE_EXAMPLES = {
   ...orders,
   ...reports,
   ...imports,
+  ...upkeepExamples,
 };
 
 /** A shop with one of everything that a list or a report could show. */

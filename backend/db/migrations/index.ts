@@ -1,9 +1,11 @@
 import { firstRelease } from './0001';
 import { taxByLine } from './0002-tax';
+import { upkeep } from './0003-upkeep';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
 export const MIGRATIONS: Record<string, Migration> = {
   '0001': ({ run, types, engine }) => run(firstRelease(types, engine)),
   '0002': taxByLine,
+  '0003': upkeep,
 };

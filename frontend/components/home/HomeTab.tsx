@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShop } from '../../context/account';
+import { useIsOwner, useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useHome } from '../../hooks/reports';
 import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
+import { BackupWarning } from '../backups/BackupWarning';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
@@ -21,6 +22,7 @@ export function HomeTab(): ReactElement {
   const { dayAs, today } = useReportFormat();
   const navigate = useNavigate();
   const query = useHome();
+  const isOwner = useIsOwner();
   const date = dayAs('spelledOut', today());
   return (
     <Screen title={t('common.tabs.home')} subtitle={useShop().name} tone="blue" scroll>
@@ -38,6 +40,7 @@ export function HomeTab(): ReactElement {
         {(home) => (
           <>
             <HomeFigures home={home} />
+            {isOwner && <BackupWarning isEmpty={!Object.values(home.has).includes(true)} />}
             <Columns>
               {home.has.orders ? (
                 home.week && <WeekOfSales week={home.week} />

@@ -15,6 +15,7 @@ import { scanning } from './scanning';
 import { shop } from './shop';
 import { staff } from './staff';
 import { support } from './support';
+import { upkeep } from './upkeep';
 
 export const en = {
   accounts,
@@ -34,4 +35,5 @@ export const en = {
   shop,
   staff,
   support,
+  upkeep,
 };
