@@ -1,65 +1,85 @@
-import { gtinOf } from '@optical-shop/domain/barcodes';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
+import { useTranslation } from '../context/wording';
+import { showErrorToast } from '../services/toasts';
+import { isScan, type Burst } from '../utils/scans';
 
 /** A scanner types faster than this, and a person does not. */
 const KEY_GAP_MS = 80;
-const SHORTEST_CODE = 3;
-const SHORTEST_CODE_IN_A_FIELD = 12;
 
 type Field = HTMLInputElement | HTMLTextAreaElement;
 
-interface Burst {
+interface Keys {
   text: string;
+  firstKeyAt: number;
   lastKeyAt: number;
   /** The field that the keys went into, and what it held before. */
   field?: Field;
   before?: string;
 }
 
-function startBurst({ target, timeStamp }: KeyboardEvent): Burst {
+function startBurst({ target, timeStamp }: KeyboardEvent): Keys {
   const isField = target instanceof HTMLInputElement || target instanceof HTMLTextAreaElement;
   return {
     text: '',
+    firstKeyAt: timeStamp,
     lastKeyAt: timeStamp,
     ...(isField && { field: target, before: target.value }),
   };
 }
 
-/** In a field only a product's number is taken for a scan, since other text may be meant for it. */
-function isScan({ text, field }: Burst): boolean {
-  if (!field) return text.length >= SHORTEST_CODE;
-  return text.length >= SHORTEST_CODE_IN_A_FIELD && gtinOf(text) !== null;
+function kindOf(field: Field | undefined): Burst['into'] {
+  if (!field) return 'nothing';
+  const isFigure = ['numeric', 'decimal'].includes(field.inputMode) || field.type === 'date';
+  return isFigure ? 'figure' : 'text';
 }
 
 /** Sets the value past React's own setter, which would hide the change from it. */
-function takeOutOfField({ field, before }: Burst): void {
+function takeOutOfField({ field, before }: Keys): void {
   if (!field) return;
   Reflect.set(Object.getPrototypeOf(field) as object, 'value', before, field);
   field.dispatchEvent(new Event('input', { bubbles: true }));
 }
 
+/** For each listener, the number of dialogs that are open while a scan is its own. */
+const listening = new Set<{ dialogsOpen: number }>();
+
 /**
  * Hears a USB or Bluetooth scanner that types a code and Enter, while the screen is in view and
- * has `dialogsOpen` dialogs over it.
+ * has `dialogsOpen` dialogs over it. Under any other dialog the scan is refused.
  */
 export function useKeyScanner(onCode: (code: string) => void, dialogsOpen: number): void {
+  const { t } = useTranslation();
   const focused = useIsFocused();
-  const report = useEffectEvent(onCode);
+
+  const submit = useEffectEvent((event: KeyboardEvent, keys: Keys) => {
+    const open = document.querySelectorAll('[aria-modal="true"]').length;
+    const covered = open !== dialogsOpen;
+    if (covered && [...listening].some((other) => other.dialogsOpen === open)) return;
+    const { text } = keys;
+    const tookMs = event.timeStamp - keys.firstKeyAt;
+    if (!isScan({ text, tookMs, into: kindOf(keys.field) }, covered)) return;
+    event.preventDefault();
+    event.stopPropagation();
+    takeOutOfField(keys);
+    if (covered) showErrorToast(t('scanning.covered', { code: text }));
+    else onCode(text);
+  });
 
   useEffect(() => {
     if (!focused) return;
-    let burst: Burst | undefined;
+    const listener = { dialogsOpen };
+    listening.add(listener);
+    return () => void listening.delete(listener);
+  }, [focused, dialogsOpen]);
+
+  useEffect(() => {
+    if (!focused) return;
+    let burst: Keys | undefined;
     function hear(event: KeyboardEvent): void {
       if (burst && event.timeStamp - burst.lastKeyAt > KEY_GAP_MS) burst = undefined;
       if (event.key === 'Enter') {
-        const uncovered = document.querySelectorAll('[aria-modal="true"]').length === dialogsOpen;
-        if (burst && uncovered && isScan(burst)) {
-          event.preventDefault();
-          event.stopPropagation();
-          takeOutOfField(burst);
-          report(burst.text);
-        }
+        if (burst) submit(event, burst);
         burst = undefined;
       } else if (event.key?.length === 1 && !event.repeat) {
         burst ??= startBurst(event);
@@ -72,5 +92,5 @@ export function useKeyScanner(onCode: (code: string) => void, dialogsOpen: numbe
     }
     window.addEventListener('keydown', hear, true);
     return () => window.removeEventListener('keydown', hear, true);
-  }, [focused, dialogsOpen]);
+  }, [focused]);
 }

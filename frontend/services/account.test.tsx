@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as SecureStore from 'expo-secure-store';
 import { backend, currentAddress, network, openApp, quitApp, setOnline } from '../testing/app';
+import { blankDraft } from '../utils/draft/draft';
 import { signIn, whoIsSignedIn } from './account';
 import { api } from './api/client';
 import { readDrafts, storeDraft } from './draft-storage';
@@ -52,13 +53,13 @@ test('five requests without an access token share one renewal', async () => {
 
 test('a deactivated member is signed out at their next request', async () => {
   const { owner, staff } = await openAsStaff();
-  storeDraft({ key: 'k', customer: { name: 'Marta' }, lines: [{}] });
-  expect(await readDrafts()).toHaveLength(1);
+  await storeDraft({ ...blankDraft('k', '2030-01-10'), customer: { id: 'm', name: 'Marta' } });
+  expect((await readDrafts()).drafts).toHaveLength(1);
   await owner.ok.patch(`/members/${staff.user_id}`, { active: false });
 
   await expect(api.get('/orders')).rejects.toMatchObject({ status: 401 });
   await reaches('/sign-in');
-  expect(await readDrafts()).toEqual([]);
+  expect((await readDrafts()).drafts).toEqual([]);
 });
 
 test('an owner who becomes staff loses the cached reports', async () => {

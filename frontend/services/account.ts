@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { api } from './api/client';
 import { acceptTokens, currentAccess, forgetAccess, revokeTokens, watchSignIn } from './api/tokens';
+import { forgetAllDrafts, setDraftOwner } from './draft-storage';
 import { i18n } from './language';
 import { queryClient } from './query-client';
 import { hideToast, showErrorToast } from './toasts';
@@ -26,6 +27,7 @@ export function onAccountChange(listener: () => void): () => void {
 
 function announce(next: Me | null): void {
   me = replaceEqualDeep(me, next);
+  setDraftOwner(me);
   listeners.forEach((listener) => listener());
 }
 
@@ -71,10 +73,15 @@ async function sendSignOut(): Promise<void> {
   await AsyncStorage.removeItem(UNSENT_SIGN_OUT);
 }
 
-export async function signOut(): Promise<void> {
+/** The person's drafts stay, for when they sign in again. */
+async function endSignIn(): Promise<void> {
   forgetAccess();
   await Promise.all([forgetUser(), AsyncStorage.setItem(UNSENT_SIGN_OUT, 'yes')]);
   catchUp();
+}
+
+export async function signOut(): Promise<void> {
+  await Promise.all([forgetAllDrafts(), endSignIn()]);
 }
 
 /** A failure here is the network's, and the next call makes up for it. */
@@ -103,7 +110,7 @@ export async function followStoredAccount(): Promise<void> {
 /** Keeps the role and the shop's settings up with changes made on other devices. */
 export function watchAccount(): () => void {
   watchSignIn({
-    onEnded: () => me && void signOut().then(() => showErrorToast(i18n.t('common.signInEnded'))),
+    onEnded: () => me && void endSignIn().then(() => showErrorToast(i18n.t('common.signInEnded'))),
     onDoubt: catchUp,
   });
   catchUp();

@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import type { ChangeDraft, Draft } from '../../utils/draft/draft';
+import type { ChangeDraft } from '../../utils/draft/draft';
+import type { Draft } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
 import { MethodTiles } from '../ui/MethodTiles';
 import { Text } from '../ui/Text';
@@ -16,7 +17,7 @@ interface Props extends Pick<Draft, 'advance' | 'method' | 'deliver_now'> {
   change: ChangeDraft;
 }
 
-export const AdvanceFields = memo(function AdvanceFields(props: Props): ReactElement {
+export function AdvanceFields(props: Props): ReactElement {
   const { advance, method, deliver_now, shortcutAmount, fault, change } = props;
   const { t } = useTranslation();
   const label = t(deliver_now ? 'editor.advance.paidNow' : 'editor.advance.label');
@@ -55,4 +56,4 @@ export const AdvanceFields = memo(function AdvanceFields(props: Props): ReactEle
       )}
     </>
   );
-});
+}

@@ -4,8 +4,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { forgetDraft } from '../../services/draft-storage';
-import type { Draft } from '../../utils/draft/draft';
 import { carriedInto } from '../../utils/draft/merge';
 import { newKey } from '../../utils/new-key';
 import { Button } from '../ui/Button';
@@ -15,19 +13,13 @@ import { useOpenEditor } from './editor-context';
 
 interface Props {
   orderId: string;
-  switchTo: (draft: Draft) => void;
 }
 
 /** The draft was changed after a save that got no answer, and that save had made the order. */
-export function AlreadySaved({ orderId, switchTo }: Props): ReactElement {
+export function AlreadySaved({ orderId }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const { draft, figures, finish } = useOpenEditor();
-
-  function continueAs(next: Draft): void {
-    forgetDraft(draft);
-    switchTo(next);
-  }
+  const { draft, figures, finish, dropFor } = useOpenEditor();
 
   function explain(saved: Order): ReactElement {
     const sameCustomer = saved.customer_id === draft.customer?.id;
@@ -43,13 +35,13 @@ export function AlreadySaved({ orderId, switchTo }: Props): ReactElement {
         {sameCustomer && isOpen(saved.status) && (
           <Button
             label={t('editor.alreadySaved.carry', facts)}
-            onPress={() => continueAs(carriedInto(saved, draft, newKey()))}
+            onPress={() => dropFor(carriedInto(saved, draft, newKey()))}
           />
         )}
         {!sameCustomer && (
           <Button
             label={t('editor.alreadySaved.separate', { name: draft.customer?.name })}
-            onPress={() => continueAs({ ...draft, key: newKey(), unanswered: false })}
+            onPress={() => dropFor({ ...draft, key: newKey(), unanswered: false })}
           />
         )}
         <Button

@@ -1,16 +1,16 @@
 import { isOpen } from '@optical-shop/domain/order-status';
-import type { Order } from '@optical-shop/domain/orders';
 import type { ReactNode } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { contentsOf } from '../../utils/draft/draft';
 import { changedParts, mergedWith } from '../../utils/draft/merge';
+import type { EditedOrder } from '../../utils/draft/schema';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useOpenEditor } from './editor-context';
 
 interface Props {
-  began: Order;
+  began: EditedOrder;
   /** Shown while the edit's copy of the order is still the latest. */
   children: ReactNode;
 }
@@ -19,8 +19,8 @@ interface Props {
 export function ChangedElsewhere({ began, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { draft, change, finish, pending } = useOpenEditor();
-  const latest = useOrder(began.id).data ?? began;
-  if (pending) return children;
+  const latest = useOrder(began.id).data;
+  if (pending || !latest) return children;
 
   const giveUp = (
     <Button

@@ -14,6 +14,7 @@ export const PARTY_FIELDS = ['customer_id', 'prescription_id', 'doctor_id'];
 interface Props {
   goodsSearch: RefObject<TextInput | null>;
   hasKeyboard: boolean;
+  underSheet: boolean;
   onCustomer: () => void;
   /** A service was added whose price has yet to be typed. */
   onUnpriced: () => void;
@@ -23,6 +24,7 @@ interface Props {
 export function CustomerAndGoods({
   goodsSearch,
   hasKeyboard,
+  underSheet,
   onCustomer,
   onUnpriced,
 }: Props): ReactElement {
@@ -43,12 +45,14 @@ export function CustomerAndGoods({
         <CustomerCard
           customer={draft.customer}
           prescriptionId={draft.prescription_id}
+          awaitsPrescription={draft.awaits_prescription && !draft.editing && !draft.unanswered}
+          prescriptionFault={faults.prescription_id}
           doctor={draft.doctor}
           doctorSearch={draft.doctor_search}
           doctorFault={faults.doctor_id}
           editing={draft.editing}
           fixed={Boolean(draft.editing ?? draft.remake)}
-          missing={faults.customer_id !== undefined}
+          fault={faults.customer_id}
           change={change}
           onChosen={onCustomer}
         />
@@ -56,6 +60,7 @@ export function CustomerAndGoods({
       <GoodsPicker
         searchRef={goodsSearch}
         autoFocus={startsAtGoods}
+        underSheet={underSheet}
         units={units}
         held={held}
         onAdd={addGoods}

@@ -1,8 +1,9 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { ChangeDraft, Draft } from '../../utils/draft/draft';
+import type { ChangeDraft } from '../../utils/draft/draft';
+import type { Draft } from '../../utils/draft/schema';
 import { discountAs } from '../../utils/draft/figures';
 import { AmountField } from '../ui/AmountField';
 import { NumberField } from '../ui/NumberField';
@@ -15,7 +16,7 @@ interface Props {
   change: ChangeDraft;
 }
 
-export const DiscountField = memo(function DiscountField(props: Props): ReactElement {
+export function DiscountField(props: Props): ReactElement {
   const { discount, fault, change } = props;
   const { t } = useTranslation();
   const { currency } = useShopFormat();
@@ -45,4 +46,4 @@ export const DiscountField = memo(function DiscountField(props: Props): ReactEle
       />
     </View>
   );
-});
+}

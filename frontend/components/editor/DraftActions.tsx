@@ -1,39 +1,28 @@
-import { memo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/navigation';
-import { storeDraft, forgetDraft } from '../../services/draft-storage';
-import type { Draft } from '../../utils/draft/draft';
 import { BandAction } from '../shared/BandAction';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { useOpenEditor } from './editor-context';
 
-interface Props {
-  isEdit: boolean;
-  unanswered: boolean;
-  current: () => Draft;
-  onStartBlank: () => void;
-}
-
-const Buttons = memo(function Buttons(props: Props): ReactElement {
-  const { isEdit, unanswered, current, onStartBlank } = props;
+/** The band's buttons: put the draft on hold, or discard it. */
+export function DraftActions(): ReactElement {
+  const { draft, holdFor, dropFor, discard } = useOpenEditor();
   const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
+  const isEdit = draft.editing !== null;
+  const { unanswered } = draft;
 
-  function hold(): void {
-    storeDraft(current());
-    onStartBlank();
-  }
-
-  function discard(): void {
+  function confirm(): void {
     setAsking(false);
-    forgetDraft(current());
-    if (isEdit) goBack();
-    else onStartBlank();
+    if (!isEdit) return dropFor();
+    discard();
+    goBack();
   }
 
   return (
     <>
-      {!isEdit && <BandAction icon="pause" label={t('editor.hold')} onPress={hold} />}
+      {!isEdit && <BandAction icon="pause" label={t('editor.hold')} onPress={() => holdFor()} />}
       <BandAction icon="trash" label={t('editor.discard.action')} onPress={() => setAsking(true)} />
       {asking && (
         <ConfirmDialog
@@ -42,22 +31,10 @@ const Buttons = memo(function Buttons(props: Props): ReactElement {
           message={unanswered ? t('editor.discard.unanswered') : undefined}
           confirmLabel={t('common.discard.confirm')}
           cancelLabel={t('common.discard.keep')}
-          onConfirm={discard}
+          onConfirm={confirm}
           onClose={() => setAsking(false)}
         />
       )}
     </>
-  );
-});
-
-/** The band's buttons: put the draft on hold, or discard it. */
-export function DraftActions({ onStartBlank }: Pick<Props, 'onStartBlank'>): ReactElement {
-  const { draft, current } = useOpenEditor();
-  return (
-    <Buttons
-      isEdit={draft.editing !== null}
-      unanswered={draft.unanswered}
-      {...{ current, onStartBlank }}
-    />
   );
 }

@@ -1,5 +1,5 @@
 import { addDays } from '@optical-shop/domain/days';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -20,7 +20,7 @@ interface Props {
   change: ChangeDraft;
 }
 
-export const DueDate = memo(function DueDate({ value, fault, change }: Props): ReactElement {
+export function DueDate({ value, fault, change }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useShopFormat().today();
   return (
@@ -45,4 +45,4 @@ export const DueDate = memo(function DueDate({ value, fault, change }: Props): R
       </View>
     </View>
   );
-});
+}

@@ -1,8 +1,7 @@
-import { memo, useCallback, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { goBack } from '../../hooks/navigation';
 import { useHasKeyboard, useWide } from '../../hooks/useWide';
-import type { Draft } from '../../utils/draft/draft';
 import { Screen } from '../shared/Screen';
 import { CustomerAndGoods } from './CustomerAndGoods';
 import { DraftActions } from './DraftActions';
@@ -11,37 +10,26 @@ import { OrderPanel } from './OrderPanel';
 import { OrderPill } from './OrderPill';
 import { OrderSheet } from './OrderSheet';
 import { TargetScrollView } from './ScrollTarget';
+import { StorageNotices } from './StorageNotices';
 
 interface Props {
   title: string;
   subtitle: string | undefined;
   sheetTitle: string;
   hasActions: boolean;
-  onHold: Draft[];
   sheetOpen: boolean;
   setSheetOpen: (open: boolean) => void;
-  switchTo: (draft?: Draft) => void;
   save: () => void;
 }
 
-export const EditorLayout = memo(function EditorLayout(props: Props): ReactElement {
-  const {
-    title,
-    subtitle,
-    sheetTitle,
-    hasActions,
-    onHold,
-    sheetOpen,
-    setSheetOpen,
-    switchTo,
-    save,
-  } = props;
+export function EditorLayout(props: Props): ReactElement {
+  const { title, subtitle, sheetTitle, hasActions, sheetOpen, setSheetOpen, save } = props;
   const wide = useWide();
   const goodsSearch = useRef<TextInput>(null);
   const hasKeyboard = useHasKeyboard();
-  const toGoods = useCallback(() => {
+  const toGoods = (): void => {
     if (hasKeyboard) goodsSearch.current?.focus();
-  }, [hasKeyboard]);
+  };
   const openSheet = (): void => setSheetOpen(true);
 
   return (
@@ -50,32 +38,29 @@ export const EditorLayout = memo(function EditorLayout(props: Props): ReactEleme
       subtitle={subtitle}
       tone="orange"
       onBack={goBack}
-      actions={hasActions && <DraftActions onStartBlank={() => switchTo()} />}
+      actions={hasActions && <DraftActions />}
     >
       <View className="flex-1 flex-row">
         <TargetScrollView style={{ flex: 1 }} className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
-          {onHold.length > 0 && <OnHold drafts={onHold} onResume={switchTo} />}
+          <StorageNotices />
+          <OnHold />
           <CustomerAndGoods
             goodsSearch={goodsSearch}
             hasKeyboard={hasKeyboard}
+            underSheet={!wide && sheetOpen}
             onCustomer={toGoods}
             onUnpriced={openSheet}
           />
         </TargetScrollView>
         {wide ? (
-          <OrderPanel onSave={save} switchTo={switchTo} onLineDone={toGoods} />
+          <OrderPanel onSave={save} onLineDone={toGoods} />
         ) : (
           <OrderPill onPress={openSheet} />
         )}
       </View>
       {!wide && sheetOpen && (
-        <OrderSheet
-          title={sheetTitle}
-          onSave={save}
-          switchTo={switchTo}
-          onClose={() => setSheetOpen(false)}
-        />
+        <OrderSheet title={sheetTitle} onSave={save} onClose={() => setSheetOpen(false)} />
       )}
     </Screen>
   );
-});
+}

@@ -1,11 +1,14 @@
+import { barcodeKey, skuKey } from '@optical-shop/domain/barcodes';
+import { searchWords } from '@optical-shop/domain/folding';
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
-import { memo, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { keepLineItem, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
 import type { Sellable } from '../../utils/draft/lines';
+import { isLikeACode } from '../../utils/scans';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -14,15 +17,25 @@ import { SearchPicker } from '../ui/SearchPicker';
 import { Text } from '../ui/Text';
 import { ItemOption, ServiceOption } from './GoodsOptions';
 
-/** One word with a digit in it. */
-const LIKE_A_CODE = /^\S*\d\S*$/;
 /** Looked up whole: as a search, a barcode could match a part of another item's. */
 const BARCODE = /^(\d{8}|\(01\)|\])\S*$/;
 const SERVICES_SHOWN = 4;
 
+function hasCode({ barcode, sku }: Item, code: string): boolean {
+  return (
+    (barcode !== null && barcodeKey(barcode) === barcodeKey(code)) || skuKey(sku) === skuKey(code)
+  );
+}
+
+function isNamed(option: Item | Service, word: string): boolean {
+  const words = searchWords('id' in option ? option.name : option.description);
+  return searchWords(word).every((part) => words.includes(part));
+}
+
 interface Props {
   searchRef: RefObject<TextInput | null>;
   autoFocus: boolean;
+  underSheet: boolean;
   /** How many of each item the draft has. */
   units: Record<string, number>;
   /** How many the saved order has, when one is being edited. */
@@ -31,8 +44,8 @@ interface Props {
 }
 
 /** One search for whatever can go on an order: stock items, earlier services and new ones. */
-export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement {
-  const { searchRef, autoFocus, units, held, onAdd } = props;
+export function GoodsPicker(props: Props): ReactElement {
+  const { searchRef, autoFocus, underSheet, units, held, onAdd } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const reader = useRef<CodeReader>(null);
@@ -40,27 +53,43 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
   const stock = useItemSearch(text);
   const earlier = useServiceSearch(text);
   const services = earlier.services.slice(0, SERVICES_SHOWN);
-  const options = [...stock.items, ...services];
+  const isBarcode = BARCODE.test(text);
+  const exact = stock.items.filter((item) => hasCode(item, text));
+  const options = isBarcode ? exact : [...stock.items, ...services];
+  const stale = stock.stale || earlier.stale;
 
-  function add(goods: Sellable): void {
+  /** A model's number finds the frame that is named for it, but never a longer code. */
+  function isCode(typed: string): boolean {
+    const [first] = typed === query && !stale ? options : [];
+    return isLikeACode(typed) && !(first && (first === exact[0] || isNamed(first, typed)));
+  }
+
+  function add(option: Item | Service): void {
+    if (!('id' in option)) return onAdd({ ...option, item_id: null });
+    keepLineItem(option);
+    onAdd({ item_id: option.id, description: option.name, unit_price: option.price });
+  }
+
+  function clearSearch(): void {
     // Someone who typed goes on typing; someone who taps best sellers gets no keyboard.
     if (text) searchRef.current?.focus();
     setQuery('');
-    onAdd(goods);
   }
 
   function pick(option: Item | Service): void {
-    if (!('id' in option)) return add({ ...option, item_id: null });
-    keepLineItem(option);
-    add({ item_id: option.id, description: option.name, unit_price: option.price });
+    clearSearch();
+    add(option);
   }
 
-  const addService = (): void => add({ item_id: null, description: text, unit_price: null });
+  function addService(): void {
+    clearSearch();
+    onAdd({ item_id: null, description: text, unit_price: null });
+  }
 
-  function submitUnmatched(): void {
-    if (LIKE_A_CODE.test(text)) {
+  function submitUnmatched(typed: string): void {
+    if (isLikeACode(typed)) {
       setQuery('');
-      reader.current?.read(text);
+      reader.current?.read(typed);
     } else if (text) addService();
   }
 
@@ -68,6 +97,8 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
     const { error, isPaused, data } = stock.query;
     if (error || (isPaused && options.length === 0))
       return <NotLoaded query={stock.query} isSearch={text !== ''} />;
+    if (isBarcode && !stale && exact.length === 0)
+      return <Text tone="muted">{t('editor.goods.unknownCode')}</Text>;
     if (text || data?.length !== 0 || services.length > 0) return undefined;
     return (
       <Text variant="small" tone="muted">
@@ -76,7 +107,6 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
     );
   }
 
-  const isBarcode = BARCODE.test(text);
   return (
     <Card
       title={t('editor.goods.title')}
@@ -96,8 +126,9 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
         placeholder={t('editor.goods.searchHint')}
         query={query}
         onQuery={setQuery}
-        open={!isBarcode}
-        stale={!isBarcode && (stock.stale || earlier.stale)}
+        open
+        stale={stale}
+        isCode={isCode}
         options={options}
         keyOf={(option) => ('id' in option ? option.id : option.description)}
         renderOption={(option) =>
@@ -109,10 +140,10 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
         }
         onPick={pick}
         onSubmit={submitUnmatched}
-        trailing={<ScanButton ref={reader} activeOnly onItem={pick} />}
+        trailing={<ScanButton ref={reader} activeOnly underDialog={underSheet} onItem={add} />}
         footer={
           <>
-            {text !== '' && (
+            {text !== '' && !isBarcode && exact.length === 0 && (
               <Button
                 kind="outline"
                 icon="create-outline"
@@ -126,4 +157,4 @@ export const GoodsPicker = memo(function GoodsPicker(props: Props): ReactElement
       />
     </Card>
   );
-});
+}

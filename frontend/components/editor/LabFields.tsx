@@ -1,7 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import type { ChangeDraft, Draft } from '../../utils/draft/draft';
+import type { ChangeDraft } from '../../utils/draft/draft';
+import type { Draft } from '../../utils/draft/schema';
 import { NumberField } from '../ui/NumberField';
 import { TextField } from '../ui/TextField';
 
@@ -13,7 +14,7 @@ interface Props extends Pick<Draft, 'notes' | 'r_fitting_height' | 'l_fitting_he
 }
 
 /** What the lab ticket says besides the lines and the prescription. */
-export const LabFields = memo(function LabFields({ change, ...lab }: Props): ReactElement {
+export function LabFields({ change, ...lab }: Props): ReactElement {
   const { t } = useTranslation();
   const height = { decimal: true, placeholder: 'mm', className: 'flex-1' };
   return (
@@ -43,4 +44,4 @@ export const LabFields = memo(function LabFields({ change, ...lab }: Props): Rea
       />
     </>
   );
-});
+}

@@ -33,7 +33,8 @@ export function LineList(): ReactElement {
           line={line}
           wanted={wanted[line.item_id ?? ''] ?? 0}
           held={held[line.item_id ?? ''] ?? 0}
-          fault={faults[`lines.${index}.unit_price`]}
+          priceFault={faults[`lines.${index}.unit_price`]}
+          fault={faults[`lines.${index}.item_id`]}
           request={requestFor(scrollRequest, `lines.${index}`)}
           change={change}
         />

@@ -10,9 +10,10 @@ import type { ScrollRequest } from '../../hooks/editor/useEditor';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLatest } from '../../hooks/useLatest';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { ChangeDraft, DraftLine } from '../../utils/draft/draft';
+import type { ChangeDraft } from '../../utils/draft/draft';
 import { priced } from '../../utils/draft/figures';
 import { stockProblem, withLine } from '../../utils/draft/lines';
+import type { DraftLine } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
 import { FieldFrame } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
@@ -29,10 +30,7 @@ interface EyeProps extends Pick<DraftLine, 'eye'> {
   set: (changes: Partial<DraftLine>) => void;
 }
 
-// Typing a price leaves the line's other controls as they are drawn.
-const Quantity = memo(Stepper);
-const RemoveKey = memo(IconButton);
-const EyeKeys = memo(function EyeKeys({ name, eye, set }: EyeProps): ReactElement {
+function EyeKeys({ name, eye, set }: EyeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <KeyPair
@@ -45,7 +43,7 @@ const EyeKeys = memo(function EyeKeys({ name, eye, set }: EyeProps): ReactElemen
       onPress={(pressed) => set({ eye: pressed === eye ? null : pressed })}
     />
   );
-});
+}
 
 interface Props {
   line: DraftLine;
@@ -53,13 +51,15 @@ interface Props {
   wanted: number;
   /** Units of it that the saved order already has. */
   held: number;
+  priceFault: string | undefined;
   fault: string | undefined;
   request: ScrollRequest | undefined;
   change: ChangeDraft;
 }
 
+// The compiler does not keep a list's rows apart, and an order may have two hundred.
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { line, wanted, held, fault, request, change } = props;
+  const { line, wanted, held, priceFault, fault, request, change } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const { money } = useShopFormat();
@@ -94,7 +94,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         <Text variant="row" figure>
           {money(lineTotal(priced(line)))}
         </Text>
-        <RemoveKey
+        <IconButton
           icon="trash-outline"
           size={20}
           label={t('common.remove', { label: name })}
@@ -106,10 +106,10 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         bare
         hideLabel
         label={name}
-        error={problem && say(language, problem.key, problem.values)}
+        error={fault ?? (problem && say(language, problem.key, problem.values))}
       >
         <View className="flex-row items-start gap-2">
-          <Quantity
+          <Stepper
             hideLabel
             label={t('editor.line.quantity', { name })}
             max={MAX_QTY}
@@ -123,7 +123,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
             placeholder={t('editor.line.priceHint')}
             value={line.unit_price}
             onChange={(unit_price) => set({ unit_price })}
-            error={fault}
+            error={priceFault}
             trailing={
               <Text variant="small" tone="muted" className="hidden pr-3 sm:flex">
                 {t('editor.line.each')}

@@ -2,22 +2,23 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useStoredDrafts } from '../../hooks/editor/useStoredDrafts';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { Draft } from '../../utils/draft/draft';
 import { figuresOf } from '../../utils/draft/figures';
+import { draftsOnHold } from '../../utils/draft/stored-drafts';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
-
-interface Props {
-  drafts: Draft[];
-  onResume: (draft: Draft) => void;
-}
+import { useOpenEditor } from './editor-context';
 
 /** Unfinished orders, for when one customer is still choosing and the next is at the counter. */
-export function OnHold({ drafts, onResume }: Props): ReactElement {
+export function OnHold(): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const { tax_rate } = useShop();
+  const { draft: open, holdFor } = useOpenEditor();
+  const stored = useStoredDrafts();
+  const drafts = draftsOnHold(stored?.drafts ?? [], open);
+  if (drafts.length === 0) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <Text variant="small" weight="semibold" tone="amber">
@@ -26,9 +27,10 @@ export function OnHold({ drafts, onResume }: Props): ReactElement {
       {drafts.map((draft) => (
         <Chip
           key={draft.key}
-          icon="play"
+          icon={stored?.saving.includes(draft.key) ? 'cloud-upload' : 'play'}
+          disabled={stored?.saving.includes(draft.key)}
           label={`${draft.customer?.name ?? t('editor.noCustomer')} · ${money(figuresOf(draft, tax_rate).total)}`}
-          onPress={() => onResume(draft)}
+          onPress={() => holdFor(draft)}
         />
       ))}
     </View>

@@ -2,11 +2,11 @@ import { day as realDay } from '@optical-shop/domain/fields';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import type { OpenedDrafts } from '../../hooks/editor/useOpenDraft';
+import type { SwitchDraft } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useWide } from '../../hooks/useWide';
-import type { Draft } from '../../utils/draft/draft';
+import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
 import { PARTY_FIELDS } from './CustomerAndGoods';
 import { EditorContext } from './editor-context';
@@ -24,17 +24,20 @@ function subtitleOf(draft: Draft, t: TFunction, dueDay: string | undefined): str
   return dueDay ? t('editor.notSavedDue', { day: dueDay }) : t('editor.notSaved');
 }
 
-interface Props extends OpenedDrafts {
-  switchTo: (draft?: Draft) => void;
+interface Props {
+  opened: Draft;
+  switchTo: SwitchDraft;
 }
 
-export function OpenDraft({ draft: opened, onHold, switchTo }: Props): ReactElement {
+export function OpenDraft({ opened, switchTo }: Props): ReactElement {
   const { t } = useTranslation();
   const [sheetOpen, setSheetOpen] = useState(opened.remake !== null);
-  const editor = useEditor(opened, (field) => setSheetOpen(!PARTY_FIELDS.includes(field)));
+  const editor = useEditor(opened, switchTo, (field) =>
+    setSheetOpen(!PARTY_FIELDS.includes(field)),
+  );
   const { draft, pending, save } = editor;
   const { day } = useShopFormat();
-  // In the wide layout, a few lines push the due date's field out of view.
+  // In the wide layout, many lines push the due date's field out of view.
   const dueDate = useWide() && !draft.deliver_now && realDay.safeParse(draft.due_date).data;
   const dueDay = dueDate ? day(dueDate) : undefined;
   return (
@@ -44,7 +47,7 @@ export function OpenDraft({ draft: opened, onHold, switchTo }: Props): ReactElem
         subtitle={subtitleOf(draft, t, dueDay)}
         sheetTitle={draft.customer?.name ?? t('editor.order')}
         hasActions={holdsWork(draft) && !pending}
-        {...{ onHold, switchTo, sheetOpen, setSheetOpen, save }}
+        {...{ sheetOpen, setSheetOpen, save }}
       />
     </EditorContext>
   );

@@ -10,7 +10,7 @@ export function OrderEditor(): ReactElement {
   const { t } = useTranslation();
   const { opened, switchTo } = useOpenDraft();
   if (opened.data)
-    return <OpenDraft key={opened.data.draft.key} {...opened.data} switchTo={switchTo} />;
+    return <OpenDraft key={opened.data.key} opened={opened.data} switchTo={switchTo} />;
   return (
     <Screen title={t('editor.order')} tone="orange" onBack={goBack}>
       <NotLoaded query={opened} />

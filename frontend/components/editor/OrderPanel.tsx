@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import type { Draft } from '../../utils/draft/draft';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
 import { LineList } from './LineList';
@@ -14,13 +13,12 @@ const LINES = { height: 200, flexGrow: 1 };
 
 interface Props {
   onSave: () => void;
-  switchTo: (draft: Draft) => void;
   /** Enter in a line goes on to the next item, rather than saving half an order. */
   onLineDone: () => void;
 }
 
 /** The order in the wide layout, with its totals, advance and Save always in view. */
-export function OrderPanel({ onSave, switchTo, onLineDone }: Props): ReactElement {
+export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
     <View
@@ -40,7 +38,7 @@ export function OrderPanel({ onSave, switchTo, onLineDone }: Props): ReactElemen
           </TargetScrollView>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
             <Checkout sideBySide />
-            <SaveBar switchTo={switchTo} />
+            <SaveBar />
           </View>
         </Form>
       </ScrollView>

@@ -14,7 +14,7 @@ interface Props {
 export function OrderPill({ onPress }: Props): ReactElement {
   const editor = useOpenEditor();
   const { t } = useTranslation();
-  const count = sumOf(editor.draft.lines.map((line) => line.qty));
+  const count = sumOf(editor.draft.lines.map((line) => line.qty || 0));
   const total = useShopFormat().money(editor.figures.total);
   return (
     <Pressable

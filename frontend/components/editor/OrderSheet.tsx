@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { Draft } from '../../utils/draft/draft';
 import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/Form';
 import { LabelValue } from '../ui/LabelValue';
@@ -22,12 +21,11 @@ function Total(): ReactElement {
 interface Props {
   title: string;
   onSave: () => void;
-  switchTo: (draft: Draft) => void;
   onClose: () => void;
 }
 
 /** The order in the phone layout, opened from the pill. */
-export function OrderSheet({ title, onSave, switchTo, onClose }: Props): ReactElement {
+export function OrderSheet({ title, onSave, onClose }: Props): ReactElement {
   return (
     <Dialog
       title={title}
@@ -37,7 +35,7 @@ export function OrderSheet({ title, onSave, switchTo, onClose }: Props): ReactEl
       footer={
         <>
           <Total />
-          <SaveBar switchTo={switchTo} />
+          <SaveBar />
         </>
       }
     >

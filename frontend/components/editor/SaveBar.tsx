@@ -1,8 +1,8 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Editor } from '../../hooks/editor/useEditor';
-import { withSellNow, type Draft } from '../../utils/draft/draft';
+import { withSellNow } from '../../utils/draft/draft';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { SwitchField } from '../ui/SwitchField';
@@ -15,7 +15,7 @@ interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
   sellNow: boolean | null;
 }
 
-const SaveControls = memo(function SaveControls(props: ControlProps): ReactElement {
+function SaveControls(props: ControlProps): ReactElement {
   const { sellNow, pending, save, change } = props;
   const { t } = useTranslation();
   return (
@@ -38,13 +38,13 @@ const SaveControls = memo(function SaveControls(props: ControlProps): ReactEleme
       />
     </View>
   );
-});
+}
 
 /** Save, or in its place whatever must be settled before the draft can be saved. */
-export function SaveBar({ switchTo }: { switchTo: (draft: Draft) => void }): ReactElement {
+export function SaveBar(): ReactElement {
   const { t } = useTranslation();
   const { draft, change, save, pending, savedAs } = useOpenEditor();
-  if (savedAs) return <AlreadySaved orderId={savedAs} switchTo={switchTo} />;
+  if (savedAs) return <AlreadySaved orderId={savedAs} />;
 
   const sellNow = draft.editing || draft.remake ? null : draft.deliver_now;
   const controls = <SaveControls {...{ sellNow, pending, save, change }} />;

@@ -1,12 +1,10 @@
 import { share } from '@optical-shop/domain/money';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { DraftFigures } from '../../utils/draft/figures';
 import { LabelValue } from '../ui/LabelValue';
-
-const Figure = memo(LabelValue);
 
 interface Props {
   figures: DraftFigures;
@@ -24,8 +22,8 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   return (
     <View className={sideBySide ? 'flex-row gap-8' : 'gap-0.5'}>
       <View className={column}>
-        <Figure testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
-        <Figure
+        <LabelValue testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
+        <LabelValue
           testID="editor-discount"
           label={
             percent > 0 && percent <= 100
@@ -34,22 +32,22 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
           }
           value={discount ? `−${money(discount)}` : money(0)}
         />
-        <Figure
+        <LabelValue
           testID="editor-tax"
           label={t('editor.tax', { rate: figures.tax_rate.toLocaleString(locale) })}
           value={money(tax)}
         />
       </View>
       <View className={column}>
-        <Figure
+        <LabelValue
           strong
           testID="editor-total"
           tone="emerald"
           label={t('editor.total')}
           value={money(total)}
         />
-        <Figure testID="editor-paid" label={t('editor.paid')} value={money(paid)} />
-        <Figure
+        <LabelValue testID="editor-paid" label={t('editor.paid')} value={money(paid)} />
+        <LabelValue
           testID="editor-balance"
           tone={refund_due ? 'amber' : undefined}
           label={t(refund_due ? 'editor.refundDue' : 'editor.balance')}

@@ -2,6 +2,7 @@ import type { Item } from '@optical-shop/domain/items';
 import { useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useItemSearch } from '../../hooks/inventory';
+import { isLikeACode } from '../../utils/scans';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { SearchPicker } from '../ui/SearchPicker';
 import { Text } from '../ui/Text';
@@ -22,6 +23,7 @@ export function ReceivedItemSearch({ onItem }: { onItem: (item: Item) => void })
       onQuery={setText}
       options={items.slice(0, SHOWN)}
       stale={stale}
+      isCode={isLikeACode}
       keyOf={(item) => item.id}
       renderOption={({ name, sku, quantity }) => (
         <>

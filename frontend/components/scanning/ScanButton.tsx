@@ -3,11 +3,8 @@ import type { Item } from '@optical-shop/domain/items';
 import { useImperativeHandle, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
-import { useLatest } from '../../hooks/useLatest';
+import { useCodeReader } from '../../hooks/useCodeReader';
 import { useKeyScanner } from '../../hooks/useKeyScanner';
-import { meaningOf, type Meaning } from '../../services/api/codes';
-import { asRefusal } from '../../services/api/refusal';
-import { showErrorToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { ItemFormDialog } from '../inventory/ItemFormDialog';
 import { Button } from '../ui/Button';
@@ -30,51 +27,58 @@ interface Props {
   activeOnly?: boolean;
   /** For a delivery, which is in a dialog: the camera stays on, and a new item starts without stock. */
   receiving?: boolean;
+  /** A dialog over the screen takes scans too, as the order's sheet does. */
+  underDialog?: boolean;
   ref?: Ref<CodeReader>;
 }
 
-type Step = { at: 'camera'; counted: Item[] } | { at: 'unknown' | 'newItem'; code: string };
+type Step = { at: 'camera' } | { at: 'newItem'; code: string };
 
 /** Everything from a code, whether from the camera, a scanner or the keyboard, to what it means. */
-export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Props): ReactElement {
+export function ScanButton(props: Props): ReactElement {
+  const { onItem, onOrder, activeOnly, receiving, underDialog, ref } = props;
   const { t } = useTranslation();
   const navigate = useNavigate();
   const [step, setStep] = useState<Step>();
+  const [counted, setCounted] = useState<Item[]>([]);
   const close = (): void => setStep(undefined);
-  const openCamera = (): void => setStep({ at: 'camera', counted: [] });
+  const { read, misses, dismiss } = useCodeReader({ onItem: takeItem, onOrder: takeOrder });
+  const showsMisses = misses.length > 0 && step?.at !== 'newItem';
 
-  function takeItem(item: Item): void {
-    if (activeOnly && !item.active) return showErrorToast(t('scanning.inactive', item));
-    setStep((now) =>
-      receiving && now?.at === 'camera' ? { ...now, counted: [...now.counted, item] } : undefined,
-    );
+  function takeItem(item: Item): string | void {
+    if (activeOnly && !item.active) return t('scanning.inactive', item);
+    if (!receiving) setStep((now) => (now?.at === 'camera' ? undefined : now));
+    // Where items are collected, a later scan must not hide that an earlier one was not taken.
+    if (!activeOnly && !receiving) dismiss();
+    if (showsMisses || (receiving && step)) setCounted((items) => [...items, item]);
     if (onItem) onItem(item);
     else navigate(addresses.inventory({ id: item.id }));
   }
 
-  function follow(code: string, meaning: Meaning): void {
-    if (meaning.kind === 'item') return takeItem(meaning.item);
-    if (meaning.kind === 'unknown') return setStep({ at: 'unknown', code });
-    if (receiving) return showErrorToast(t('scanning.ticketNotItem'));
-    close();
-    if (onOrder) onOrder(meaning.orderId);
-    else navigate(addresses.orders({ id: meaning.orderId }));
+  function takeOrder(orderId: string): string | void {
+    if (receiving) return t('scanning.ticketNotItem');
+    closeAll();
+    if (onOrder) onOrder(orderId);
+    else navigate(addresses.orders({ id: orderId }));
   }
 
-  // The answer must reach the screen as it is by then, with the lines of any scan in between.
-  const latestFollow = useLatest(follow);
+  function closeAll(): void {
+    close();
+    dismiss();
+    setCounted([]);
+  }
 
-  function read(scanned: string): void {
-    const code = scanned.trim();
-    if (code === '') return;
-    meaningOf(code).then(
-      (meaning) => latestFollow(code, meaning),
-      (failure) => showErrorToast(asRefusal(failure).message, () => read(code)),
-    );
+  function openCamera(): void {
+    closeAll();
+    setStep({ at: 'camera' });
   }
 
   useImperativeHandle(ref, () => ({ read }));
-  useKeyScanner(read, receiving ? 1 : 0);
+  const showsCamera = step?.at === 'camera' && !showsMisses;
+  useKeyScanner(
+    read,
+    [receiving ?? underDialog, showsCamera || showsMisses].filter(Boolean).length,
+  );
 
   return (
     <>
@@ -85,29 +89,36 @@ export function ScanButton({ onItem, onOrder, activeOnly, receiving, ref }: Prop
         onPress={openCamera}
         className="h-12 w-12 border border-gray-300 bg-white"
       />
-      {step?.at === 'camera' && (
+      {showsCamera && (
         <ScanDialog
           onCode={read}
-          onClose={close}
-          footer={receiving && <Button kind="outline" label={t('common.done')} onPress={close} />}
+          onClose={closeAll}
+          footer={
+            receiving && <Button kind="outline" label={t('common.done')} onPress={closeAll} />
+          }
         >
-          <LastCounted items={step.counted} />
+          <LastCounted items={counted} />
         </ScanDialog>
       )}
-      {step?.at === 'unknown' && (
+      {showsMisses && (
         <UnknownCodeDialog
-          code={step.code}
-          onAdd={() => setStep({ ...step, at: 'newItem' })}
+          misses={misses}
+          onAdd={(code) => setStep({ at: 'newItem', code })}
           onScanAgain={openCamera}
-          onClose={close}
-        />
+          onClose={closeAll}
+        >
+          <LastCounted items={counted} />
+        </UnknownCodeDialog>
       )}
       {step?.at === 'newItem' && (
         <ItemFormDialog
           barcode={productCode(step.code)}
           withoutStock={receiving}
-          onSaved={takeItem}
-          onClose={close}
+          onSaved={(item) => void takeItem(item)}
+          onClose={() => {
+            dismiss(step.code);
+            close();
+          }}
         />
       )}
     </>

@@ -1,32 +1,47 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import type { Miss } from '../../hooks/useCodeReader';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
 
 interface Props {
-  code: string;
-  onAdd: () => void;
+  misses: Miss[];
+  onAdd: (code: string) => void;
   onScanAgain: () => void;
   onClose: () => void;
+  /** What became of the scans since. */
+  children?: ReactNode;
 }
 
-export function UnknownCodeDialog({ code, onAdd, onScanAgain, onClose }: Props): ReactElement {
+/** Every scan that came to nothing since it was last closed. */
+export function UnknownCodeDialog(props: Props): ReactElement {
+  const { misses, onAdd, onScanAgain, onClose, children } = props;
   const { t } = useTranslation();
   const isOwner = useIsOwner();
-  const footer = (
-    <>
-      {isOwner && <Button icon="add" label={t('scanning.unknown.add')} onPress={onAdd} />}
-      <Button kind="outline" label={t('scanning.unknown.again')} onPress={onScanAgain} />
-    </>
-  );
+  const allUnknown = misses.every(({ reason }) => !reason);
   return (
-    <Dialog title={t('scanning.unknown.title')} onClose={onClose} footer={footer}>
-      <Text variant="heading" figure numberOfLines={4} selectable>
-        {code}
-      </Text>
-      <Text>{t(isOwner ? 'scanning.unknown.forOwner' : 'scanning.unknown.forStaff')}</Text>
+    <Dialog
+      title={t(allUnknown ? 'scanning.unknown.title' : 'scanning.notTaken')}
+      onClose={onClose}
+      footer={<Button kind="outline" label={t('scanning.unknown.again')} onPress={onScanAgain} />}
+    >
+      {misses.map(({ code, reason }) => (
+        <View key={code} className="gap-2">
+          <Text variant="heading" figure numberOfLines={4} selectable>
+            {code}
+          </Text>
+          <Text>
+            {reason ?? t(isOwner ? 'scanning.unknown.forOwner' : 'scanning.unknown.forStaff')}
+          </Text>
+          {isOwner && !reason && (
+            <Button icon="add" label={t('scanning.unknown.add')} onPress={() => onAdd(code)} />
+          )}
+        </View>
+      ))}
+      {children}
     </Dialog>
   );
 }

@@ -4,14 +4,13 @@ import { Pressable, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
-import { signOut } from '../../services/account';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
-import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { LanguageChoice } from './LanguageChoice';
+import { SignOutButton } from './SignOutButton';
 
 const ENTRIES = [
   { name: 'reports', icon: 'bar-chart', tone: 'emerald', ownerOnly: true },
@@ -27,19 +26,7 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
   const navigate = useNavigate();
   const entries = ENTRIES.filter(({ ownerOnly }) => me.shop && (me.role === 'owner' || !ownerOnly));
   return (
-    <Dialog
-      title={t('common.menu.title')}
-      onClose={onClose}
-      footer={
-        <Button
-          kind="outline"
-          tone="red"
-          icon="log-out-outline"
-          label={t('common.menu.signOut')}
-          onPress={() => void signOut()}
-        />
-      }
-    >
+    <Dialog title={t('common.menu.title')} onClose={onClose} footer={<SignOutButton />}>
       <View className="flex-row items-center gap-3">
         <Avatar name={me.email} />
         <View className="flex-1">

@@ -20,6 +20,8 @@ interface Props<Option> {
   onPick: (option: Option) => void;
   /** Enter was pressed and there is nothing to pick. */
   onSubmit?: (text: string) => void;
+  /** Text that Enter submits at once, as a scanner needs. Only the arrows pick an option for it. */
+  isCode?: (text: string) => boolean;
   open?: boolean;
   /** The options answer an earlier text, so Enter waits for the right ones. */
   stale?: boolean;
@@ -40,6 +42,7 @@ export function SearchPicker<Option>({
   renderOption,
   onPick,
   onSubmit,
+  isCode,
   open = query.trim() !== '',
   stale = false,
   footer,
@@ -49,7 +52,7 @@ export function SearchPicker<Option>({
   const [awaited, setAwaited] = useState<string>();
   const shown = open ? options : [];
   // Suggestions for an empty search are picked on purpose only, never by a stray Enter.
-  const first = query.trim() === '' ? -1 : 0;
+  const first = query.trim() === '' || isCode?.(query) ? -1 : 0;
   const active = Math.min(
     cursor.query === query && cursor.index > 0 ? cursor.index - 1 : first,
     shown.length - 1,
@@ -78,6 +81,13 @@ export function SearchPicker<Option>({
     setCursor({ query, index: ((Math.max(active + step, -1) + shown.length) % shown.length) + 1 });
   }
 
+  function submit(text: string): void {
+    const arrowed = text === query && active >= 0;
+    if (isCode?.(text) && !arrowed) onSubmit?.(text);
+    else if (stale || text !== query) setAwaited(text);
+    else pickActive();
+  }
+
   function retype(text: string): void {
     setAwaited(undefined);
     onQuery(text);
@@ -90,7 +100,7 @@ export function SearchPicker<Option>({
         value={query}
         onChange={retype}
         onKeyPress={moveCursor}
-        onSubmit={(text) => (stale || text !== query ? setAwaited(text) : pickActive())}
+        onSubmit={submit}
       />
       {shown.length > 0 && (
         <View className="overflow-hidden rounded-lg border border-gray-200 bg-white">

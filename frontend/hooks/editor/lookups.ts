@@ -1,9 +1,10 @@
 import { unitsByItem, type Item } from '@optical-shop/domain/items';
-import type { Order, Service } from '@optical-shop/domain/orders';
+import type { Service } from '@optical-shop/domain/orders';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { fetchItem } from '../../services/api/inventory';
 import { fetchServices } from '../../services/api/orders';
 import { queryClient } from '../../services/query-client';
+import type { EditedOrder } from '../../utils/draft/schema';
 import { useDebounced } from '../useDebounced';
 import { awaitsAnswer } from '../useLiveQuery';
 
@@ -21,7 +22,7 @@ export function keepLineItem(item: Item): void {
 }
 
 /** Takes in the server's "Only N left", whose N includes what the saved order already has. */
-export function noteStock(id: string, left: number, editing: Order | null): void {
+export function noteStock(id: string, left: number, editing: EditedOrder | null): void {
   const quantity = left - (unitsByItem(editing?.lines ?? [])[id] ?? 0);
   queryClient.setQueryData<Item>(keyOf(id), (item) => item && { ...item, quantity });
 }

@@ -1,7 +1,6 @@
-import type { Page } from '@optical-shop/domain/fields';
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
-import { onlineManager, type InfiniteData } from '@tanstack/react-query';
+import { onlineManager } from '@tanstack/react-query';
 import { fetchCustomer } from '../../services/api/customers';
 import { fetchDoctor } from '../../services/api/doctors';
 import { fetchItem } from '../../services/api/inventory';
@@ -9,14 +8,8 @@ import { fetchOrder, fetchServices } from '../../services/api/orders';
 import { fetchPrescriptions } from '../../services/api/prescriptions';
 import { queryClient } from '../../services/query-client';
 import type { ScreenParams } from '../../utils/addresses';
-import {
-  againOf,
-  editOf,
-  remakeOf,
-  withCustomer,
-  type Draft,
-  type Named,
-} from '../../utils/draft/draft';
+import { againOf, editOf, remakeOf, withCustomer } from '../../utils/draft/draft';
+import type { Draft, Named } from '../../utils/draft/schema';
 import type { TopicKey } from '../topics';
 import { keepLineItem } from './lookups';
 
@@ -29,28 +22,28 @@ function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise
 }
 
 /** An inactive doctor cannot be put on a new order, so none is offered. */
-export async function activeDoctor(id: string | null): Promise<Named | null> {
+async function activeDoctor(id: string | null): Promise<Named | null> {
   if (!id) return null;
   const { name, active } = await latest(['doctors', 'one', id], () => fetchDoctor(id));
   return active ? { id, name } : null;
 }
 
-/** Offline, whatever this device has seen of them. */
-function storedOffer(customerId: string): Partial<Draft> {
-  const key = ['prescriptions', 'list', customerId];
-  const newest =
-    queryClient.getQueryData<InfiniteData<Page<Prescription>>>(key)?.pages[0]?.items[0];
-  if (!newest) return {};
-  const { id, doctor_id, doctor_name } = newest;
-  const doctor = doctor_id && doctor_name ? { id: doctor_id, name: doctor_name } : null;
-  return { prescription_id: id, doctor };
+/** Offline, nobody can say whether the doctor is still active, and Save will tell. */
+export async function prescriberOf({
+  doctor_id: id,
+  doctor_name: name,
+}: Prescription): Promise<Named | null> {
+  if (onlineManager.isOnline()) return activeDoctor(id);
+  return id && name ? { id, name } : null;
 }
 
-/** The customer's newest prescription and its doctor. */
-export async function offerFor(customerId: string): Promise<Partial<Draft>> {
-  if (!onlineManager.isOnline()) return storedOffer(customerId);
+/** Filled in before the editor opens, so that merely opening it leaves no draft behind. */
+async function newestPrescription(customerId: string): Promise<Partial<Draft>> {
+  if (!onlineManager.isOnline()) return {};
   const [newest] = (await fetchPrescriptions(customerId)).items;
-  return newest ? { prescription_id: newest.id, doctor: await activeDoctor(newest.doctor_id) } : {};
+  if (!newest) return {};
+  const doctor = await prescriberOf(newest);
+  return { prescription_id: newest.id, awaits_prescription: false, doctor };
 }
 
 async function priceToday({ item_id, description }: OrderLine): Promise<number | undefined> {
@@ -87,7 +80,7 @@ export async function startDraft(
   if (!customer) return blank;
   const [named, offer] = await Promise.all([
     latest(['customers', 'one', customer], () => fetchCustomer(customer)),
-    offerFor(customer),
+    newestPrescription(customer),
   ]);
   return { ...blank, ...withCustomer(named), ...offer };
 }

@@ -1,18 +1,22 @@
 import type { NewOrder } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
-import { useEffect, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTranslation } from '../../context/wording';
 import { createOrder, editOrder, fetchOrder } from '../../services/api/orders';
 import { asRefusal, type Refusal } from '../../services/api/refusal';
-import { storeDraft, forgetDraft } from '../../services/draft-storage';
-import { hideToast } from '../../services/toasts';
+import { markBeingSaved, replaceDraft } from '../../services/draft-storage';
+import { hideToast, showErrorToast, showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
-import { blankDraft, contentsOf, type Draft } from '../../utils/draft/draft';
-import { changedParts } from '../../utils/draft/merge';
+import { blankDraft, contentsOf } from '../../utils/draft/draft';
+import { changedParts, asSent } from '../../utils/draft/merge';
+import type { Draft, EditedOrder } from '../../utils/draft/schema';
 import { newKey } from '../../utils/new-key';
-import { useOrderWrite } from '../orders';
 import { useNavigate } from '../navigation';
+import { useOrderWrite } from '../orders';
 import { useShopFormat } from '../useShopFormat';
 import type { DraftHandle } from './useDraft';
+import { refreshStoredDrafts } from './useStoredDrafts';
 
 export interface DraftSave {
   send: (request: NewOrder) => void;
@@ -24,14 +28,13 @@ export interface DraftSave {
 }
 
 /** An edit whose reply was lost comes back as outdated, with the order already as it asks. */
-async function sendEdit(draft: Draft, began: Order, request: NewOrder): Promise<Order> {
+async function sendEdit(draft: Draft, began: EditedOrder, request: NewOrder): Promise<Order> {
   try {
     return await editOrder(began.id, { ...request, version: began.version });
   } catch (error) {
     if (asRefusal(error).code !== 'stale_version') throw error;
     const latest = await fetchOrder(began.id);
-    const sent: Draft = { ...draft, discount: { as: 'amount', value: request.discount } };
-    if (changedParts(contentsOf(latest), sent).length > 0) throw error;
+    if (changedParts(contentsOf(latest), asSent(draft, request)).length > 0) throw error;
     return latest;
   }
 }
@@ -39,21 +42,49 @@ async function sendEdit(draft: Draft, began: Order, request: NewOrder): Promise<
 /** `onRefused` answers true when the editor shows the refusal itself. */
 export function useDraftSave(
   draft: Draft,
-  { change, setLocked }: DraftHandle,
+  { change, current, setLocked }: DraftHandle,
   onRefused: (refusal: Refusal) => boolean,
 ): DraftSave {
+  const { t } = useTranslation();
   const navigate = useNavigate();
   const { today } = useShopFormat();
   const [savedAs, setSavedAs] = useState<string>();
-  const [retryable, setRetryable] = useState(false);
+  const [finishedAs, setFinishedAs] = useState<string>();
+
+  // A slow answer may find the person on another screen, or with the next customer.
+  const focused = useIsFocused();
+  const inView = useRef(focused);
+  useEffect(() => {
+    inView.current = focused;
+    return () => void (inView.current = false);
+  }, [focused]);
+
+  // In the Orders tab, and not above the editor, or a day's orders would pile up there.
+  const show = (id: string): void => navigate({ ...addresses.orders(), params: { id } });
+  const showOnReturn = useEffectEvent(show);
+  useEffect(() => {
+    if (focused && finishedAs) showOnReturn(finishedAs);
+  }, [focused, finishedAs]);
 
   function finish(orderId: string): void {
     setLocked(true);
-    forgetDraft(draft);
     // The next New order starts blank, and leaves the drafts on hold where they are.
-    if (!draft.editing) storeDraft(blankDraft(newKey(), today()));
-    // In the Orders tab, and not above the editor, or a day's orders would pile up there.
-    navigate({ ...addresses.orders(), params: { id: orderId } });
+    replaceDraft(draft, draft.editing ? undefined : blankDraft(newKey(), today()));
+    if (inView.current) show(orderId);
+    else setFinishedAs(orderId);
+  }
+
+  function answered(): void {
+    markBeingSaved(draft, false);
+    if (!inView.current) refreshStoredDrafts();
+  }
+
+  function reportUnsaved(reason: string): void {
+    const name = draft.customer?.name;
+    const number = draft.editing?.order_no;
+    showErrorToast(
+      t(number ? 'editor.late.editFailed' : 'editor.late.failed', { name, number, reason }),
+    );
   }
 
   const write = useOrderWrite({
@@ -61,26 +92,33 @@ export function useDraftSave(
     send(request: NewOrder, key) {
       // Noted first, so that it also holds after a reload in the middle of the save.
       change({ unanswered: !draft.editing });
-      setRetryable(false);
       setLocked(true);
+      markBeingSaved(draft, true);
       return draft.editing ? sendEdit(draft, draft.editing, request) : createOrder(request, key);
     },
-    onDone: (order) => finish(order.id),
+    onDone({ id, order_no, customer_name }) {
+      if (!inView.current)
+        showToast(t('editor.late.saved', { number: order_no, name: customer_name }));
+      finish(id);
+      answered();
+    },
     onRefused(refusal) {
       setLocked(false);
-      setRetryable(refusal.isWorthRetrying);
-      if (!refusal.isWorthRetrying) change({ unanswered: false });
-      return onRefused(refusal);
+      const outcome = refusal.isWorthRetrying ? {} : { unanswered: false };
+      if (inView.current) change(outcome);
+      else replaceDraft(draft, { ...current(), ...outcome });
+      answered();
+      if (inView.current) return onRefused(refusal);
+      reportUnsaved(refusal.message);
+      return true;
     },
     onAlreadySaved(orderId) {
-      hideToast();
+      if (inView.current) hideToast();
       setLocked(false);
       setSavedAs(orderId);
+      answered();
     },
   });
-
-  // The toast's Retry sends the draft as it was, so it goes when the draft changes or closes.
-  useEffect(() => (retryable ? hideToast : undefined), [retryable, draft]);
 
   return { send: write.run, pending: write.pending, savedAs, finish };
 }

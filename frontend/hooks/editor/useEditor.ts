@@ -1,19 +1,24 @@
 import { MAX_LINES } from '@optical-shop/domain/order-requests';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import type { Refusal } from '../../services/api/refusal';
+import { forgetDraft } from '../../services/draft-storage';
 import { showErrorToast } from '../../services/toasts';
-import { checkDraft, figureFaults, type Faults } from '../../utils/draft/check';
-import type { ChangeDraft, Draft } from '../../utils/draft/draft';
+import { checkDraft, figureFaults, recordsOn, type Faults } from '../../utils/draft/check';
+import type { ChangeDraft } from '../../utils/draft/draft';
 import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
 import { lineFor, withLine, type Sellable } from '../../utils/draft/lines';
-import { useLatest } from '../useLatest';
+import type { Draft } from '../../utils/draft/schema';
+import { holdsWork } from '../../utils/draft/stored-drafts';
+import { refreshTopics } from '../topics';
 import { useLanguage } from '../useLanguage';
+import { useLatest } from '../useLatest';
 import { useShopFormat } from '../useShopFormat';
 import { noteStock } from './lookups';
 import { useDraft } from './useDraft';
 import { useDraftSave, type DraftSave } from './useDraftSave';
+import type { SwitchDraft } from './useOpenDraft';
 
 /** Where the person should look next. A new object asks again for the same place. */
 export interface ScrollRequest {
@@ -26,23 +31,34 @@ export interface Editor extends Omit<DraftSave, 'send'> {
   figures: DraftFigures;
   faults: Faults;
   scrollRequest: ScrollRequest | undefined;
+  /** The device could not store the draft. */
+  unstored: boolean;
   change: ChangeDraft;
-  current: () => Draft;
   add: (goods: Sellable) => void;
   save: () => void;
+  /** Puts the draft on hold, and opens this one or a blank one. */
+  holdFor: SwitchDraft;
+  /** Drops the draft, and opens this one or a blank one. */
+  dropFor: SwitchDraft;
+  discard: () => void;
 }
 
 /** The editor shows these as a notice of their own, once the order has been read again. */
-const OVERTAKEN = ['stale_version', 'order_closed'];
+const CHANGED_ELSEWHERE = ['stale_version', 'order_closed'];
 
-export function useEditor(opened: Draft, onFault: (field: string) => void): Editor {
+export function useEditor(
+  opened: Draft,
+  switchTo: SwitchDraft,
+  onFault: (field: string) => void,
+): Editor {
   const { t } = useTranslation();
   const language = useLanguage();
   const { today } = useShopFormat();
-  const [draft, handle] = useDraft(opened);
+  const { draft, handle, unstored } = useDraft(opened);
   const { change, current } = handle;
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
   const [triedToSave, setTriedToSave] = useState(false);
+  const [deletedIds, setDeletedIds] = useState<string[]>([]);
   const figures = figuresOf(draft, useShop().tax_rate);
   const check = (): ReturnType<typeof checkDraft> =>
     checkDraft(draft, figures, { today: today(), language });
@@ -61,7 +77,11 @@ export function useEditor(opened: Draft, onFault: (field: string) => void): Edit
     }
     const [field] = Object.keys(fields);
     if (field) pointAt(field);
-    return OVERTAKEN.includes(code);
+    const deleted = code === 'not_found' && recordsOn(draft).find((one) => one.field === field);
+    if (!deleted) return CHANGED_ELSEWHERE.includes(code);
+    setDeletedIds((ids) => [...ids, deleted.id]);
+    refreshTopics(['prescriptions', 'items']);
+    return true;
   }
 
   const { send, ...saving } = useDraftSave(draft, handle, explain);
@@ -73,17 +93,33 @@ export function useEditor(opened: Draft, onFault: (field: string) => void): Edit
     else pointAt(Object.keys(faults)[0] ?? '');
   });
 
-  const add = useCallback(
-    (goods: Sellable) => {
-      const line = lineFor(current(), goods);
-      const lines = withLine(current().lines, line);
-      if (lines.length > MAX_LINES) return showErrorToast(t('editor.full', { limit: MAX_LINES }));
-      change({ lines });
-      setScrollRequest({ field: `lines.${lines.indexOf(line)}`, reason: 'added' });
-    },
-    [change, current, t],
-  );
+  const add = useLatest((goods: Sellable) => {
+    if (handle.isLocked()) return showErrorToast(t('editor.tooLate', { name: goods.description }));
+    const line = lineFor(current(), goods);
+    const lines = withLine(current().lines, line);
+    if (lines.length > MAX_LINES) return showErrorToast(t('editor.full', { limit: MAX_LINES }));
+    change({ lines });
+    setScrollRequest({ field: `lines.${lines.indexOf(line)}`, reason: 'added' });
+  });
 
-  const faults = triedToSave ? check().faults : figureFaults(draft, figures, language);
-  return { ...saving, draft, figures, faults, scrollRequest, change, current, add, save };
+  const holdFor = useLatest(async (next?: Draft) => {
+    const isSafe = handle.isLocked() || !holdsWork(current()) || (await handle.store());
+    if (isSafe) switchTo(next);
+    else showErrorToast(t('editor.notHeld'));
+  });
+  const discard = useLatest(() => forgetDraft(current()));
+  const dropFor = useLatest((next?: Draft) => {
+    discard();
+    switchTo(next);
+  });
+
+  const deleted = recordsOn(draft)
+    .filter(({ id }) => deletedIds.includes(id))
+    .map(({ field, kind, name }) => [field, t(`editor.deleted.${kind}`, { name })] as const);
+  const faults = {
+    ...(triedToSave ? check().faults : figureFaults(draft, figures, language)),
+    ...Object.fromEntries(deleted),
+  };
+  const actions = { change, add, save, holdFor, dropFor, discard };
+  return { ...saving, ...actions, draft, figures, faults, scrollRequest, unstored };
 }

@@ -1,26 +1,20 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { useCallback, useState } from 'react';
-import { readDrafts, storeDraft } from '../../services/draft-storage';
-import { blankDraft, type Draft } from '../../utils/draft/draft';
-import { draftAt, draftsOnHold } from '../../utils/draft/stored-drafts';
+import { useState } from 'react';
+import { isBeingSaved, readDrafts, storeDraft } from '../../services/draft-storage';
+import { blankDraft } from '../../utils/draft/draft';
+import type { Draft } from '../../utils/draft/schema';
+import { draftAt } from '../../utils/draft/stored-drafts';
 import { newKey } from '../../utils/new-key';
+import { useLatest } from '../useLatest';
 import { useScreenParams } from '../useScreenParams';
 import { useShopFormat } from '../useShopFormat';
 import { startDraft } from './start-draft';
 
-export interface OpenedDrafts {
-  draft: Draft;
-  onHold: Draft[];
-}
-
-interface DraftControls {
-  opened: UseQueryResult<OpenedDrafts>;
-  /** Opens this draft, or a blank one. The one that was open stays stored. */
-  switchTo: (draft?: Draft) => void;
-}
+/** Opens this draft, or a blank one. The one that was open stays stored. */
+export type SwitchDraft = (draft?: Draft) => void;
 
 /** Opens the draft that the address asks for: an unfinished one if there is one, else a new one. */
-export function useOpenDraft(): DraftControls {
+export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: SwitchDraft } {
   const [params, setParams] = useScreenParams('orderEditor');
   const { today } = useShopFormat();
   const [switches, setSwitches] = useState(0);
@@ -28,10 +22,9 @@ export function useOpenDraft(): DraftControls {
   const opened = useQuery({
     queryKey: ['open-draft', 'search', params, switches],
     async queryFn() {
-      const drafts = await readDrafts();
-      const draft =
-        draftAt(drafts, params) ?? (await startDraft(params, blankDraft(newKey(), today())));
-      return { draft, onHold: draftsOnHold(drafts, draft) };
+      const unfinished = draftAt((await readDrafts()).drafts, params);
+      if (unfinished && !isBeingSaved(unfinished)) return unfinished;
+      return startDraft(params, blankDraft(newKey(), today()));
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -39,14 +32,16 @@ export function useOpenDraft(): DraftControls {
     placeholderData: keepPreviousData,
   });
 
-  const switchTo = useCallback(
-    (draft = blankDraft(newKey(), today())) => {
-      storeDraft(draft);
-      const edit = draft.editing?.id;
-      setParams({ edit, customer: undefined, again: undefined, remake: undefined });
-      setSwitches((count) => count + 1);
-    },
-    [setParams, today],
-  );
+  const switchTo = useLatest((chosen?: Draft) => {
+    const draft = chosen ?? blankDraft(newKey(), today());
+    void storeDraft(draft);
+    setParams({
+      edit: draft.editing?.id,
+      customer: undefined,
+      again: undefined,
+      remake: undefined,
+    });
+    setSwitches((count) => count + 1);
+  });
   return { opened, switchTo };
 }

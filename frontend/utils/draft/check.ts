@@ -2,7 +2,7 @@ import { percentage } from '@optical-shop/domain/fields';
 import { describeIssue, say, type Language } from '@optical-shop/domain/messages';
 import { newOrderSchema, type NewOrder } from '@optical-shop/domain/order-requests';
 import { totalsProblem } from '@optical-shop/domain/totals';
-import type { Draft } from './draft';
+import type { Draft } from './schema';
 import type { DraftFigures } from './figures';
 
 /** A message for each field at fault, under the name that the server gives the field. */
@@ -19,6 +19,27 @@ export function figureFaults(draft: Draft, figures: DraftFigures, language: Lang
   }
   const problem = totalsProblem(figures, draft.editing ? 0 : figures.paid);
   return problem ? { [problem.field]: say(language, problem.key) } : {};
+}
+
+interface NamedRecord {
+  /** The request's field that names it. */
+  field: string;
+  kind: 'customer' | 'prescription' | 'doctor' | 'item';
+  id: string;
+  name?: string;
+}
+
+/** The records that a draft names, any of which may have been deleted while it was on hold. */
+export function recordsOn({ customer, prescription_id, doctor, lines }: Draft): NamedRecord[] {
+  const records: (NamedRecord | '' | null)[] = [
+    customer && { field: 'customer_id', kind: 'customer', ...customer },
+    prescription_id && { field: 'prescription_id', kind: 'prescription', id: prescription_id },
+    doctor && { field: 'doctor_id', kind: 'doctor', ...doctor },
+    ...lines.map(({ item_id: id, description: name }, index) => {
+      return id ? ({ field: `lines.${index}.item_id`, kind: 'item', id, name } as const) : null;
+    }),
+  ];
+  return records.flatMap((record) => record || []);
 }
 
 function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown {

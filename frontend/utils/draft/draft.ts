@@ -1,94 +1,35 @@
 import { addDays } from '@optical-shop/domain/days';
-import type { Eye, Order } from '@optical-shop/domain/orders';
-import type { PaymentMethod } from '@optical-shop/domain/payments';
-
-/** null is a blank field, and NaN a text that cannot be read. */
-type Typed = number | null;
-
-export interface DraftLine {
-  /** Tells the lines of one draft apart, and is never sent. */
-  key: number;
-  item_id: string | null;
-  description: string;
-  qty: number;
-  unit_price: Typed;
-  eye: Eye | null;
-}
-
-export interface Named {
-  id: string;
-  name: string;
-}
-
-/** What an edit can change. */
-export interface DraftContents {
-  prescription_id: string | null;
-  doctor: Named | null;
-  lines: DraftLine[];
-  discount: { as: 'amount' | 'percent'; value: Typed };
-  due_date: string | null;
-  notes: string;
-  r_fitting_height: Typed;
-  l_fitting_height: Typed;
-}
-
-export interface Draft extends DraftContents {
-  /** The idempotency key: however often a draft is sent, it makes one order. */
-  key: string;
-  customer: Named | null;
-  /** What stands in the doctor's field while none is picked. */
-  doctor_search: string;
-  /** A shortcut keeps following the total. */
-  advance: Typed | 'half' | 'all';
-  method: PaymentMethod;
-  deliver_now: boolean;
-  /** The order that is being edited, as it was when the edit began. */
-  editing: Order | null;
-  again: { order_id: string; order_no: string } | null;
-  remake: { order_id: string; order_no: string; reason: string } | null;
-  /** It was sent and no answer came, so its order may exist. */
-  unanswered: boolean;
-}
+import type { Order } from '@optical-shop/domain/orders';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
+import {
+  draftLineSchema,
+  draftSchema,
+  editedOrderSchema,
+  type Draft,
+  type DraftContents,
+  type DraftLine,
+  type EditedOrder,
+  type Named,
+} from './schema';
 
 export type ChangeDraft = (change: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
 
 export const USUAL_DAYS_TO_MAKE = 7;
 
 export function blankDraft(key: string, today: string): Draft {
-  return {
-    key,
-    customer: null,
-    prescription_id: null,
-    doctor: null,
-    doctor_search: '',
-    lines: [],
-    discount: { as: 'amount', value: null },
-    due_date: addDays(today, USUAL_DAYS_TO_MAKE),
-    notes: '',
-    r_fitting_height: null,
-    l_fitting_height: null,
-    advance: null,
-    method: 'cash',
-    deliver_now: false,
-    editing: null,
-    again: null,
-    remake: null,
-    unanswered: false,
-  };
+  return draftSchema.parse({ key, due_date: addDays(today, USUAL_DAYS_TO_MAKE) });
 }
 
 export function isBlank(draft: Draft): boolean {
   return !draft.customer && draft.lines.length === 0 && draft.notes === '';
 }
 
-export function contentsOf(order: Order): DraftContents {
+export function contentsOf(order: EditedOrder): DraftContents {
   const { prescription_id, doctor_id, due_date, r_fitting_height, l_fitting_height } = order;
   return {
     prescription_id,
     doctor: doctor_id ? { id: doctor_id, name: order.doctor_name ?? '' } : null,
-    lines: order.lines.map(({ item_id, description, qty, unit_price, eye }, key) => {
-      return { key, item_id, description, qty, unit_price, eye };
-    }),
+    lines: order.lines.map((line, key) => draftLineSchema.parse({ ...line, key })),
     discount: { as: 'amount', value: order.discount || null },
     due_date,
     notes: order.notes ?? '',
@@ -99,11 +40,11 @@ export function contentsOf(order: Order): DraftContents {
 
 export function editOf(order: Order, blank: Draft): Draft {
   const customer = { id: order.customer_id, name: order.customer_name };
-  return { ...blank, ...contentsOf(order), customer, editing: order };
+  return { ...blank, ...contentsOf(order), customer, editing: editedOrderSchema.parse(order) };
 }
 
 /** The same job once more. The old discount and due date belonged to the old sale. */
-function repeatOf(order: Order, blank: Draft, priceOf: (line: DraftLine) => Typed): Draft {
+function repeatOf(order: Order, blank: Draft, priceOf: (line: DraftLine) => number | null): Draft {
   const copy = editOf(order, blank);
   const lines = copy.lines.map((line) => ({ ...line, unit_price: priceOf(line) }));
   return { ...copy, lines, discount: blank.discount, due_date: blank.due_date, editing: null };
@@ -120,17 +61,45 @@ export function remakeOf(order: Order, blank: Draft): Draft {
   return { ...repeatOf(order, blank, () => 0), remake };
 }
 
-/** Nothing measured or prescribed for one person may stay on another's order. */
-export function withCustomer(customer: Named | null): Partial<Draft> {
+export function withCustomer({ id, name }: Named): Partial<Draft> {
+  return { customer: { id, name }, awaits_prescription: true };
+}
+
+/** Nothing measured, prescribed or noted for one person may stay on another's order. */
+export const WITHOUT_CUSTOMER: Partial<Draft> = {
+  customer: null,
+  prescription_id: null,
+  doctor: null,
+  doctor_by_hand: false,
+  doctor_search: '',
+  r_fitting_height: null,
+  l_fitting_height: null,
+  notes: '',
+  again: null,
+};
+
+type Prescribed = Pick<Prescription, 'id' | 'doctor_id'> | undefined;
+
+/** The doctor who came with the last prescription goes with it. Any other stays. */
+export function withPrescription(draft: Draft, last: Prescribed, next: Prescribed): Partial<Draft> {
+  const { doctor } = draft;
+  const cameWithIt = !draft.doctor_by_hand && doctor?.id === last?.doctor_id;
   return {
-    customer: customer && { id: customer.id, name: customer.name },
-    prescription_id: null,
-    doctor: null,
-    doctor_search: '',
-    r_fitting_height: null,
-    l_fitting_height: null,
-    again: null,
+    prescription_id: next?.id ?? null,
+    awaits_prescription: false,
+    doctor: cameWithIt && doctor?.id !== next?.doctor_id ? null : doctor,
+    doctor_by_hand: doctor !== null && !cameWithIt,
   };
+}
+
+/** A prescription's doctor only ever fills an empty field. */
+export function withPrescriber(
+  draft: Draft,
+  prescriptionId: string,
+  doctor: Named | null,
+): Partial<Draft> {
+  const isFree = !draft.doctor && draft.doctor_search === '';
+  return doctor && isFree && draft.prescription_id === prescriptionId ? { doctor } : {};
 }
 
 /** Goods that leave at once are paid in full, unless an amount was already chosen. */

@@ -1,6 +1,6 @@
 import { amountAsDecimal, percentOf, readAmount, share } from '@optical-shop/domain/money';
 import { orderTotals, settlement, type PricedLine, type Totals } from '@optical-shop/domain/totals';
-import type { Draft, DraftLine } from './draft';
+import type { Draft, DraftLine } from './schema';
 
 export interface DraftFigures extends Totals {
   tax_rate: number;
@@ -16,7 +16,7 @@ function orZero(typed: number | null): number {
 }
 
 export function priced({ qty, unit_price }: DraftLine): PricedLine {
-  return { qty, unit_price: orZero(unit_price) };
+  return { qty: orZero(qty), unit_price: orZero(unit_price) };
 }
 
 function discountAmount({ discount }: Draft, lines: PricedLine[]): number {

@@ -1,7 +1,7 @@
 import type { Item } from '@optical-shop/domain/items';
 import type { Problem } from '@optical-shop/domain/messages';
 import { MAX_QTY } from '@optical-shop/domain/order-requests';
-import type { Draft, DraftLine } from './draft';
+import { draftLineSchema, type Draft, type DraftLine } from './schema';
 
 /** A stock item or a free-text service, on its way to a draft. */
 export type Sellable = Pick<DraftLine, 'item_id' | 'description' | 'unit_price'>;
@@ -22,13 +22,13 @@ export function lineFor({ lines, remake }: Draft, goods: Sellable): DraftLine {
   if (untagged) return { ...untagged, qty: untagged.qty + 1 };
 
   const taken = same.length === 1 ? same[0]?.eye : null;
-  return {
+  return draftLineSchema.parse({
     ...goods,
     key: nextLineKey(lines),
     qty: 1,
     unit_price: remake ? 0 : goods.unit_price,
     eye: taken ? ({ right: 'left', left: 'right' } as const)[taken] : null,
-  };
+  });
 }
 
 /** Replaces the line that has this key, or adds it at the end. */

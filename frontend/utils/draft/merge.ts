@@ -1,27 +1,50 @@
-import type { Order } from '@optical-shop/domain/orders';
-import { contentsOf, type Draft, type DraftContents, type DraftLine } from './draft';
+import type { OrderContents } from '@optical-shop/domain/order-requests';
+import { contentsOf } from './draft';
 import { nextLineKey } from './lines';
+import {
+  contentsSchema,
+  draftLineSchema,
+  editedOrderSchema,
+  type Draft,
+  type DraftContents,
+  type DraftLine,
+  type EditedOrder,
+  type TypedDiscount,
+} from './schema';
 
 export type Part = keyof DraftContents;
 
-function lineFacts({ item_id, description, qty, unit_price, eye }: DraftLine): string {
-  return JSON.stringify([item_id, description, qty, unit_price, eye]);
+const PARTS = contentsSchema.keyof().options;
+const LINE_FIELDS = draftLineSchema.omit({ key: true }).keyof().options;
+
+const differ = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) !== JSON.stringify(other);
+
+const discountFacts = ({ as, value }: TypedDiscount): unknown => (value ? [as, value] : null);
+
+function lineFacts(line: DraftLine): unknown[] {
+  return LINE_FIELDS.map((field) => line[field]);
 }
 
+/** Without the differences that change nothing on the order. */
 function factsOf(contents: DraftContents): Record<Part, unknown> {
-  const { prescription_id, due_date, r_fitting_height, l_fitting_height, discount } = contents;
   return {
-    lines: contents.lines.map(lineFacts).join(),
-    discount: discount.value ? `${discount.as} ${discount.value}` : null,
+    ...contents,
+    lines: contents.lines.map(lineFacts),
+    discount: discountFacts(contents.discount),
     doctor: contents.doctor?.id,
     notes: contents.notes.trim(),
-    ...{ prescription_id, due_date, r_fitting_height, l_fitting_height },
   };
 }
 
 export function changedParts(before: DraftContents, after: DraftContents): Part[] {
   const [old, fresh] = [factsOf(before), factsOf(after)];
-  return (Object.keys(old) as Part[]).filter((part) => old[part] !== fresh[part]);
+  return PARTS.filter((part) => differ(old[part], fresh[part]));
+}
+
+/** A percentage is saved as its amount. */
+export function asSent(draft: Draft, request: OrderContents): DraftContents {
+  return { ...draft, discount: { as: 'amount', value: request.discount } };
 }
 
 /** Saving gives lines new ids, so a line is known by its goods, its eye, and which such line it is. */
@@ -36,9 +59,8 @@ function byGoods(lines: readonly DraftLine[]): Map<string, DraftLine> {
 }
 
 function mergeLine(base: DraftLine, mine: DraftLine, theirs: DraftLine): DraftLine {
-  const { qty } = mine.qty === base.qty ? theirs : mine;
-  const { unit_price } = mine.unit_price === base.unit_price ? theirs : mine;
-  return { ...mine, qty, unit_price };
+  const untouched = LINE_FIELDS.filter((field) => !differ(base[field], mine[field]));
+  return { ...mine, ...Object.fromEntries(untouched.map((field) => [field, theirs[field]])) };
 }
 
 function mergeLines(base: DraftLine[], mine: DraftLine[], theirs: DraftLine[]): DraftLine[] {
@@ -47,7 +69,7 @@ function mergeLines(base: DraftLine[], mine: DraftLine[], theirs: DraftLine[]): 
     const [old, other] = [was.get(name), there.get(name)];
     if (!old) return line;
     if (other) return mergeLine(old, line, other);
-    return lineFacts(old) === lineFacts(line) ? [] : line;
+    return differ(lineFacts(old), lineFacts(line)) ? line : [];
   });
   const added = [...there].filter(([name]) => !was.has(name) && !here.has(name));
   const firstKey = nextLineKey(mine);
@@ -55,15 +77,16 @@ function mergeLines(base: DraftLine[], mine: DraftLine[], theirs: DraftLine[]): 
 }
 
 /** Moves an edit onto the latest copy of its order. Where both changed a thing, the edit wins. */
-export function mergedWith(draft: Draft, began: Order, latest: Order): Draft {
+export function mergedWith(draft: Draft, began: EditedOrder, latest: EditedOrder): Draft {
   const [base, theirs] = [contentsOf(began), contentsOf(latest)];
   const mine = Object.fromEntries(changedParts(base, draft).map((part) => [part, draft[part]]));
   const lines = mergeLines(base.lines, draft.lines, theirs.lines);
-  return { ...draft, ...theirs, ...mine, lines, editing: latest };
+  return { ...draft, ...theirs, ...mine, lines, editing: editedOrderSchema.parse(latest) };
 }
 
 /** Turns a draft whose first version was saved after all into an edit of that order. */
-export function carriedInto(saved: Order, draft: Draft, key: string): Draft {
+export function carriedInto(saved: EditedOrder, draft: Draft, key: string): Draft {
   const startingOnly = { advance: null, deliver_now: false, again: null, remake: null };
-  return { ...draft, ...startingOnly, key, editing: saved, unanswered: false };
+  const editing = editedOrderSchema.parse(saved);
+  return { ...draft, ...startingOnly, key, editing, unanswered: false };
 }

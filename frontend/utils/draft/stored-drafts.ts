@@ -1,6 +1,7 @@
 import type { ScreenParams } from '../addresses';
-import { contentsOf, isBlank, type Draft } from './draft';
+import { contentsOf, isBlank } from './draft';
 import { changedParts } from './merge';
+import type { Draft } from './schema';
 
 // `drafts` is every unfinished draft on this device, the one last worked on first.
 

@@ -6,6 +6,32 @@ export const editor = {
   notSaved: 'Not saved yet',
   hold: 'Hold',
   onHold: 'On hold',
+  notHeld: 'The order could not be put on hold, so it stays open.',
+  unstored:
+    'This device’s storage is full, so this order is not being kept. Save it before you close the app.',
+  unreadable: {
+    message_one: 'An unfinished order on this device could not be opened.',
+    message_other: '{{count}} unfinished orders on this device could not be opened.',
+    remains: 'This much can be read: {{remains}}.',
+  },
+  signOut: {
+    question: 'Signing out discards what is not saved on this device: {{orders}}.',
+    unreadable: 'an order that could not be opened',
+    confirm: 'Discard and sign out',
+    keep: 'Stay signed in',
+  },
+  late: {
+    saved: '{{number}} for {{name}} is saved',
+    failed: 'The order for {{name}} is still on hold under New order. {{reason}}',
+    editFailed: 'Your changes to {{number}} are still waiting under its Edit. {{reason}}',
+  },
+  tooLate: '{{name}} was not added, because the order was already being saved.',
+  deleted: {
+    customer: '{{name}} has been deleted. Change the customer.',
+    prescription: 'This prescription has been deleted. Choose another, or None.',
+    doctor: '{{name}} has been deleted. Clear the doctor, or pick another.',
+    item: '{{name}} has been deleted from Inventory. Remove this line.',
+  },
   noCustomer: 'No customer yet',
   discard: {
     action: 'Discard',
@@ -31,6 +57,7 @@ export const editor = {
     add: 'Add prescription',
     expired: 'This prescription expired on {{day}}.',
     older: 'There is a newer prescription, from {{day}}.',
+    leftOut: 'This order has no prescription. The customer has one from {{day}}.',
     useNewest: 'Use the newest',
   },
   doctor: 'Referring doctor',
@@ -45,6 +72,7 @@ export const editor = {
     onOrder: '{{count}} on this order',
     soldBefore: 'Service · last price',
     addService: 'Add “{{text}}” as a service',
+    unknownCode: 'No item on sale has this code.',
     noItems: 'Type a service or a made-to-order lens above. Items from Inventory show here.',
   },
   noLines: 'Nothing on this order yet',

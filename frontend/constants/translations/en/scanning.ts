@@ -11,6 +11,8 @@ export const scanning = {
   counted: 'Counted: {{name}} × {{times}}',
   inactive: '{{name}} is inactive, and cannot be put on an order',
   ticketNotItem: 'That is an order’s ticket, not an item',
+  covered: '{{code}} was not read. Close this dialog, and scan it again.',
+  notTaken: 'Scan not taken',
   unknown: {
     title: 'Unknown code',
     forOwner: 'No item or order has this code.',

@@ -8,6 +8,33 @@ export const editor: typeof english = {
   notSaved: 'Sin guardar',
   hold: 'Aparcar',
   onHold: 'Aparcados',
+  notHeld: 'No se pudo aparcar el pedido, así que sigue abierto.',
+  unstored:
+    'El almacenamiento de este dispositivo está lleno y el pedido no se conserva. Guárdalo antes de cerrar la aplicación.',
+  unreadable: {
+    message_one: 'No se pudo abrir un pedido sin terminar de este dispositivo.',
+    message_other: 'No se pudieron abrir {{count}} pedidos sin terminar de este dispositivo.',
+    remains: 'Esto es lo que se puede leer: {{remains}}.',
+  },
+  signOut: {
+    question:
+      'Al cerrar sesión se descarta lo que no está guardado en este dispositivo: {{orders}}.',
+    unreadable: 'un pedido que no se pudo abrir',
+    confirm: 'Descartar y cerrar sesión',
+    keep: 'Seguir en la sesión',
+  },
+  late: {
+    saved: '{{number}} de {{name}} está guardado',
+    failed: 'El pedido de {{name}} sigue aparcado en Nuevo pedido. {{reason}}',
+    editFailed: 'Tus cambios en {{number}} siguen esperando en Editar. {{reason}}',
+  },
+  tooLate: '{{name}} no se añadió porque el pedido ya se estaba guardando.',
+  deleted: {
+    customer: 'Se ha eliminado a {{name}}. Cambia de cliente.',
+    prescription: 'Esta receta se ha eliminado. Elige otra o Ninguna.',
+    doctor: 'Se ha eliminado a {{name}}. Quita el médico o elige otro.',
+    item: '{{name}} se ha eliminado del inventario. Quita esta línea.',
+  },
   noCustomer: 'Aún sin cliente',
   discard: {
     action: 'Descartar',
@@ -33,6 +60,7 @@ export const editor: typeof english = {
     add: 'Añadir receta',
     expired: 'Esta receta caducó el {{day}}.',
     older: 'Hay una receta más reciente, del {{day}}.',
+    leftOut: 'Este pedido no lleva receta. El cliente tiene una del {{day}}.',
     useNewest: 'Usar la última',
   },
   doctor: 'Médico que deriva',
@@ -47,6 +75,7 @@ export const editor: typeof english = {
     onOrder: '{{count}} en este pedido',
     soldBefore: 'Servicio · último precio',
     addService: 'Añadir «{{text}}» como servicio',
+    unknownCode: 'Ningún artículo a la venta tiene este código.',
     noItems:
       'Escribe arriba un servicio o una lente por encargo. Aquí aparecen los artículos del inventario.',
   },

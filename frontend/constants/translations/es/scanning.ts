@@ -13,6 +13,8 @@ export const scanning: typeof english = {
   counted: 'Contado: {{name}} × {{times}}',
   inactive: '{{name}} está inactivo y no se puede añadir a un pedido',
   ticketNotItem: 'Es la ficha de un pedido, no un artículo',
+  covered: '{{code}} no se leyó. Cierra este diálogo y escanéalo de nuevo.',
+  notTaken: 'Lectura no aceptada',
   unknown: {
     title: 'Código desconocido',
     forOwner: 'Ningún artículo ni pedido tiene este código.',
