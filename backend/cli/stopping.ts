@@ -25,6 +25,6 @@ export function stopOnSignal(server: FastifyInstance, cleanUp: () => Promise<voi
   // Ctrl+C can arrive twice: from the terminal, and passed on by npm.
   const stopOnce = (): void => void (stopping ??= stop());
   process.on('SIGINT', stopOnce).on('SIGTERM', stopOnce);
-  // Node undoes what nohup sets, so a hang-up is ignored here. Windows ends the process regardless.
-  process.on('SIGHUP', process.platform === 'win32' ? stopOnce : () => undefined);
+  // Windows ends a process soon after its window closes, whatever it does.
+  if (process.platform === 'win32') process.on('SIGHUP', stopOnce);
 }

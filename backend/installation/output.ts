@@ -9,4 +9,6 @@ export function print(line: string): void {
 /** A closed pipe, a full disk or a terminal that has gone then loses lines, and nothing else. */
 export function surviveLostOutput(): void {
   for (const stream of [process.stdout, process.stderr]) stream.on('error', () => undefined);
+  // Node undoes what nohup sets, so the hang-up has to be ignored here.
+  process.on('SIGHUP', () => undefined);
 }

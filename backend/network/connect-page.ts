@@ -32,7 +32,7 @@ export async function connectPage(
 ): Promise<string> {
   const { renderSVG } = await import('uqr');
   const words = CONNECT_WORDING[language];
-  const here = `http://${place}${CONNECT_PATH}`;
+  const here = `http://${place}`;
   const devices = Object.entries(words.devices).map(
     ([device, steps]) =>
       `<h3>${device}</h3><ol>${steps.map((step) => `<li>${step}</li>`).join('')}</ol>`,
