@@ -75,7 +75,10 @@ const entryFields = z.object({
   notes: optional(anyText(2000).trim()),
 });
 
-export const prescriptionChangeSchema = entryFields.partial();
+export const prescriptionChangeSchema = entryFields.partial().extend({
+  /** The values that the change replaces. It is refused if someone has changed one of them since. */
+  was: entryFields.partial().optional(),
+});
 export type PrescriptionChange = z.output<typeof prescriptionChangeSchema>;
 export type PrescriptionEntry = PrescriptionValues & { doctor_id: string | null };
 
@@ -105,6 +108,32 @@ export const newPrescriptionSchema = entryFields
     const entry = withBlanks(typed);
     return Object.assign(entry, settledPd(entry));
   });
+
+const PDS: string[] = ['r_pd', 'l_pd', 'pd'];
+
+/** Only what differs is sent, so that a correction made meanwhile to another box stays. */
+export function changeBetween(
+  before: PrescriptionEntry,
+  entry: PrescriptionEntry,
+  known = before,
+): PrescriptionChange {
+  const differing = FIELDS.filter((field) => entry[field] !== before[field]);
+  const hasPd = differing.some((field) => PDS.includes(field));
+  const fields = FIELDS.filter((field) =>
+    PDS.includes(field) ? hasPd : differing.includes(field),
+  );
+  const picked = (values: PrescriptionEntry): PrescriptionChange =>
+    Object.fromEntries(fields.map((field) => [field, values[field]]));
+  return { ...picked(entry), was: picked(known) };
+}
+
+/** Whether a box that the change touches holds neither what was seen in it nor what it is to hold. */
+export function isOutdatedChange(now: PrescriptionEntry, change: PrescriptionChange): boolean {
+  return FIELDS.some((field) => {
+    const was = change.was?.[field];
+    return was !== undefined && now[field] !== was && now[field] !== change[field];
+  });
+}
 
 type Pds = Pick<Refraction, 'r_pd' | 'l_pd' | 'pd'>;
 const isWholePd = (figure: number | null): figure is number => figure !== null && figure > 40;

@@ -3,7 +3,11 @@ import { SIDES, type Refraction, type Side } from './prescriptions';
 
 export type Slip =
   | { kind: 'eyesSwapped' | 'oppositeSigns' | 'mixedCylinders' | 'unequalAdds'; side?: undefined }
-  | { kind: 'signFlipped' | 'axisTurned' | 'bigChange' | 'sphereBlank' | 'axisAlone'; side: Side };
+  | {
+      kind:
+        'signFlipped' | 'signCorrected' | 'axisTurned' | 'bigChange' | 'sphereBlank' | 'axisAlone';
+      side: Side;
+    };
 
 const BIG_CHANGE = 2;
 /** Two axes are at most 90° apart, so this is "about 90°". */
@@ -20,6 +24,17 @@ export function likelySlips(values: Refraction, last?: Refraction): Slip[] {
   const isNew = ({ kind, side }: Slip): boolean =>
     !known.some((slip) => slip.kind === kind && slip.side === side);
   return [...changesSince(last, values), ...oddities(values).filter(isNew)];
+}
+
+/** A correction that turns a sign over is usually right, but a retyped figure loses its minus. */
+export function flippedSigns(saved: Refraction, values: Refraction): Slip[] {
+  const isOpposite = (field: `${Side}_${'sph' | 'cyl'}`): boolean =>
+    (saved[field] ?? 0) * (values[field] ?? 0) < 0;
+  return SIDES.filter((side) => {
+    const [was, is] = [minusForm(saved, side), minusForm(values, side)];
+    const isSameLens = was?.sph === is?.sph && was?.cyl === is?.cyl;
+    return !isSameLens && (isOpposite(`${side}_sph`) || isOpposite(`${side}_cyl`));
+  }).map((side) => ({ kind: 'signCorrected', side }));
 }
 
 function minusForm(values: Refraction, side: Side): Lens | null {

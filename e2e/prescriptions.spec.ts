@@ -138,7 +138,9 @@ test('a correction updates the open orders that are chosen', async ({ page, owne
   await signIn(page, owner, `/customers?id=${customer.id}`);
   await page.getByRole('button', { name: /^Correct/ }).click();
   await textbox(page, 'Right SPH').fill('-125');
-  await page.keyboard.press('Enter');
+  await button(page, 'Save with 1 warning').click();
+  await expect(page.getByLabel('Corrected values')).toContainText('−1.25');
+  await expect(page.getByLabel('On this order now')).toContainText(['+1.25', '+1.25']);
   await page.getByRole('switch', { name: 'INV-000002' }).click();
   await button(page, 'Update orders').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
@@ -148,4 +150,63 @@ test('a correction updates the open orders that are chosen', async ({ page, owne
     { prescription: { r_sph: -1.25 }, prescription_changed: false },
     { prescription: { r_sph: 1.25 }, prescription_changed: false },
   ]);
+});
+
+test('Enter checks for slips first, and on a phone the warning is in view', async ({
+  page,
+  owner,
+}) => {
+  await page.setViewportSize({ width: 390, height: 600 });
+  const customer = await addCustomer(owner);
+  await addPrescription(owner, customer, { r_sph: -1.75 });
+  await openForm(page, owner, customer);
+  // With the clock stopped, the pause after typing never ends.
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.keyboard.type('175');
+  await page.keyboard.press('Enter');
+  await expect(page.getByText('Right eye: the sign is the opposite')).toBeInViewport();
+  await page.clock.resume();
+  expect((await owner.ok.get(`/customers/${customer.id}/prescriptions`)).items).toHaveLength(1);
+  await page.keyboard.press('Enter');
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({ r_sph: 1.75 });
+});
+
+async function openCorrection(page, owner, fields) {
+  const customer = await addCustomer(owner);
+  const { id } = await addPrescription(owner, customer, fields);
+  await signIn(page, owner, `/customers?id=${customer.id}`);
+  await page.getByRole('button', { name: /^Correct/ }).click();
+  await expect(textbox(page, 'Right SPH')).toBeFocused();
+  return { customer, elsewhere: (change) => owner.ok.patch(`/prescriptions/${id}`, change) };
+}
+
+test('corrections on two devices both stay, or the second is told', async ({ page, owner }) => {
+  const { customer, elsewhere } = await openCorrection(page, owner, {});
+  await elsewhere({ r_sph: -2, l_sph: -3 });
+  await textbox(page, 'Notes').fill('Checked');
+  await textbox(page, 'Left SPH').fill('-175');
+  await button(page, 'Save').click();
+  await expect(page.getByText('Someone has just corrected the same boxes')).toBeVisible();
+  await expect(page.getByRole('dialog').getByLabel(/^Left: SPH −3.00/)).toBeVisible();
+  await button(page, 'Save').click();
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
+    r_sph: -2,
+    l_sph: -1.75,
+    notes: 'Checked',
+  });
+});
+
+test('pasted text changes only the boxes that it fills', async ({ page, owner }) => {
+  const kept = { pd: 63, r_prism: 2, r_base: 'in' };
+  const { customer } = await openCorrection(page, owner, kept);
+  await page.keyboard.insertText('OD -2.00 OS -2.25');
+  await textbox(page, 'Left SPH').fill('-250');
+  await textbox(page, 'Prescription as written').fill('OD -1.75 OS -2.25');
+  await button(page, 'Save').click();
+  expect(await newestOnceSaved(page, owner, customer)).toMatchObject({
+    ...kept,
+    r_sph: -1.75,
+    l_sph: -2.5,
+  });
 });

@@ -1,4 +1,5 @@
 import {
+  isOutdatedChange,
   newPrescriptionSchema,
   type PrescriptionChange,
   type PrescriptionEntry,
@@ -36,6 +37,7 @@ export async function correctPrescription(
   change: PrescriptionChange,
 ): Promise<Prescription> {
   const before = await readLocked(scope, id);
+  if (isOutdatedChange(before, change)) throw new Refusal(409, 'prescription_edited');
   const entry = newPrescriptionSchema.parse({
     ...before,
     ...outdatedPd(before, change),

@@ -27,6 +27,10 @@ export const customerMessages = {
     en: 'An order uses this prescription, so it cannot be deleted',
     es: 'Un pedido usa esta receta, así que no se puede eliminar',
   },
+  prescription_edited: {
+    en: 'Someone has just corrected the same boxes. Check their values, then save again to replace them',
+    es: 'Alguien acaba de corregir las mismas casillas. Revisa sus valores y guarda de nuevo para sustituirlos',
+  },
   figure_out_of_range: {
     en: 'Must be from {least} to {most}',
     es: 'Debe estar entre {least} y {most}',

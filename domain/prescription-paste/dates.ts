@@ -1,32 +1,51 @@
 import { day } from '../fields';
 import { fill, type Sheet } from './sheet';
 
-const MONTHS = 'jan|ene feb mar apr|abr may jun jul aug|ago sep oct nov dec|dic'.split(' ');
+const MONTHS = (
+  'jan|ene feb|fev mar apr|abr|avr may|mai jun|juin jul|juil aug|ago|aou sep|set oct|okt|out nov ' +
+  'dec|dic|dez'
+).split(' ');
 const MONTH = `(?:${MONTHS.join('|')})[a-z]*\\.?`;
 const ISSUED =
-  '(?:(?:exam|test|rx|issue) )?date|dated|prescribed|issued|fecha|recetada|prescrita|emitida';
+  '(?:(?:exam|test|rx|issue) )?date(?: of (?:exam|examination|test|issue))?|dated|prescribed|issued' +
+  '|fecha|recetada|prescrita|emitida|fait|datum|vom|ausgestellt|data';
 const EXPIRES =
-  '(?:expiry|expiration|exp\\.?) date|expir[a-z]*|exp|valid (?:until|to|through)|(?:fecha de )?(?:caducidad|vencimiento)|caduca|vence|valida hasta';
-const BORN = 'dob|d\\.o\\.b|born|date of birth|birth ?date|(?:fecha de )?nacimiento';
+  '(?:expiry|expiration|exp\\.?) date|(?:date (?:of |d.))?expir[a-z]*|exp' +
+  '|(?:valid|good) (?:until|till?|to|through|thru)|(?:fecha de )?(?:caducidad|vencimiento)|caduca' +
+  '|vence|valid[ao] (?:hasta|ate)|valable jusqu.au|gultig bis|(?:data de )?validade';
+const OTHER =
+  'dob|d\\.o\\.b|born|date of birth|birth ?date|(?:fecha de )?nacimiento' +
+  '|(?:next|last|recall|due|order|print)[a-z ]{0,12}date';
 
 const DATE = new RegExp(
-  `(?:\\b(?:(${BORN})|(${EXPIRES})|(${ISSUED}))(?: on| el)?[\\s:.]*|^|(?<![\\w+.,/-]))` +
-    `(\\d{4}-\\d\\d-\\d\\d|\\d\\d?([/.-])\\d\\d?\\5(?:\\d{4}|\\d\\d)` +
-    `|\\d\\d?(?:st|nd|rd|th)?(?: de |[ -])${MONTH}(?: de |,? |-)\\d{4}|${MONTH} \\d\\d?(?:st|nd|rd|th)?,? \\d{4})(?!\\d)`,
+  `(\\b(?:(${OTHER})|(${EXPIRES})|(${ISSUED}))(?: (?:on|el|le|am|em))?[\\s:.]*|^|[^\\w+.,/-])` +
+    `(\\d{4}-\\d\\d-\\d\\d|\\d\\d?([/.-])\\d\\d?\\6(?:\\d{4}|\\d\\d)` +
+    `|\\d\\d?(?:st|nd|rd|th|er|\\.)?(?: de |[ -])${MONTH}(?: de |,? |-)\\d{4}|${MONTH} \\d\\d?(?:st|nd|rd|th)?,? \\d{4})(?!\\d)`,
   'g',
 );
+
+/** A date with no label that is older than this is somebody's birthday. */
+const OLDEST_UNLABELLED = '2015';
 
 /** Reads the dates, and gives the text back with spaces in their place. */
 export function takeDates(sheet: Sheet, plain: string, dayFirst: boolean): string {
   let rest = plain;
   for (const match of plain.matchAll(DATE)) {
-    const [whole, born, expires, issued, written = ''] = match;
+    const [whole, lead = '', other, expires, issued, written = ''] = match;
+    const isLabelled = Boolean(other ?? expires ?? issued);
     // Without a label, 2/1/90 may as well be a sphere, a cylinder and an axis.
-    if (!born && !expires && !issued && !/\d{4}/.test(written)) continue;
-    const span = { start: match.index, end: match.index + whole.length };
-    const read = born ? undefined : readDay(sheet, written, dayFirst);
-    if (!read || !fill(sheet, [expires ? 'expires_on' : 'date'], read)) sheet.unread.push(span);
-    rest = rest.slice(0, span.start) + ' '.repeat(whole.length) + rest.slice(span.end);
+    if (!isLabelled && !/\d{4}/.test(written)) continue;
+    const start = match.index + (isLabelled ? 0 : lead.length);
+    const end = match.index + whole.length;
+    const opensText =
+      !isLabelled &&
+      plain.slice(0, start).trim() === '' &&
+      (/\d{4}/.exec(written)?.[0] ?? '') >= OLDEST_UNLABELLED;
+    const read = (expires ?? issued ?? opensText) && readDay(sheet, written, dayFirst);
+    if (!read || !fill(sheet, [expires ? 'expires_on' : 'date'], read))
+      sheet.unreadDates.push({ start, end });
+    else if (opensText) sheet.assumed.add('unlabelledDate');
+    rest = rest.slice(0, start) + ' '.repeat(end - start) + rest.slice(end);
   }
   return rest;
 }

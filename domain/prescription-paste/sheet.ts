@@ -1,9 +1,10 @@
 import { fitsRange, type FigureKind } from '../prescription-entry';
 import { readFigure } from '../prescription-figures';
 import type { PrescriptionValues, Side } from '../prescriptions';
-import type { Part, Token } from './tokens';
+import type { Token } from './tokens';
+import type { Part } from './vocabulary';
 
-/** A reading that the text leaves open, and that the person is told about. */
+/** What the person is told about the reading, besides what was left unread. */
 export type Assumption =
   | 'addForBoth'
   | 'unlabelledAdd'
@@ -11,15 +12,26 @@ export type Assumption =
   | 'looseSign'
   | 'cylinderAlone'
   | 'axisFirst'
+  | 'secondPrescription'
+  | 'unlabelledDate'
   | 'dayOrder';
 
 type Field = Exclude<keyof PrescriptionValues, 'notes'>;
 
+export interface Span {
+  start: number;
+  end: number;
+}
+
 /** What has been read so far. */
 export interface Sheet {
   values: Partial<Pick<PrescriptionValues, Field>>;
-  unread: { start: number; end: number }[];
+  /** The tokens that went into a box. All other figures and words are quoted. */
+  used: Set<Token>;
+  unreadDates: Span[];
   assumed: Set<Assumption>;
+  /** The text has dashes as punctuation, so one that stands apart from a power may be no minus. */
+  hasIdleDashes: boolean;
 }
 
 /** Fills the fields, unless one already says something else: nothing is ever overwritten. */
@@ -30,35 +42,34 @@ export function fill(sheet: Sheet, fields: Field[], value: string | number): boo
   return true;
 }
 
-/** Puts a figure in its box for these eyes, or among what was not read. */
-export function place(sheet: Sheet, token: Token, part: Part | undefined, sides: Side[]): void {
-  if (!part || part === 'base' || !placeFigure(sheet, token.text, part, sides))
-    sheet.unread.push(token);
+/** Puts a figure in its box for these eyes, if its sign is certain and it is in range. */
+export function place(sheet: Sheet, token: Token, part: Part, sides: Side[]): void {
+  if (token.type === 'figure' && placeFigure(sheet, token, part, sides)) sheet.used.add(token);
 }
 
-function placeFigure(
-  sheet: Sheet,
-  text: string,
-  part: Exclude<Part, 'base'>,
-  sides: Side[],
-): boolean {
-  const figure = text.replace('^', '');
+function placeFigure(sheet: Sheet, token: Token, part: Part, sides: Side[]): boolean {
+  const isPower = part === 'sph' || part === 'cyl';
+  const text = isPower ? token.text : token.text.replace(/^- /, '');
   const put = (kind: FigureKind, fields: Field[]): boolean => {
-    const value = readFigure(kind, figure);
+    const value = readFigure(kind, text);
     return fitsRange(kind, value) && fill(sheet, fields, value);
   };
+  if (part === 'bc' || part === 'dia') return false;
   if (part === 'near_pd') return put('pd', ['near_pd']);
   const fields = sides.map((side) => `${side}_${part}` as const);
   if (part === 'pd') return put('eye_pd', fields) || put('pd', ['pd']);
-  if (!put(part, fields)) return false;
-
-  if ((part === 'sph' || part === 'cyl') && readFigure(part, figure) !== 0) {
-    if (!/^[+-]/.test(figure)) sheet.assumed.add('noSign');
-    if (figure.startsWith('- ')) sheet.assumed.add('looseSign');
+  if (part === 'prism') {
+    const bases = sides.map((side) => `${side}_base` as const);
+    return put(part, fields) && (!token.prismBase || fill(sheet, bases, token.prismBase));
   }
-  return true;
-}
+  if (!isPower || readFigure(part, text) === 0) return put(part, fields);
 
-export function isAxisLike({ text }: Token): boolean {
-  return /^\d{1,3}(?: ?°)?$/.test(text);
+  const isLoose = text.startsWith('- ');
+  if (!/^[+-]/.test(text) || (isLoose && sheet.hasIdleDashes)) {
+    if (sides.length > 0 && fitsRange(part, readFigure(part, text))) sheet.assumed.add('noSign');
+    return false;
+  }
+  if (!put(part, fields)) return false;
+  if (isLoose) sheet.assumed.add('looseSign');
+  return true;
 }

@@ -1,4 +1,4 @@
-import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
+import { changeBetween, type PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import {
   fetchPrescriptions,
@@ -21,16 +21,24 @@ export function usePrescriptions(customerId: string | undefined): Paged<Prescrip
   return list.query.isPlaceholderData ? { ...list, items: [] } : list;
 }
 
-/** Corrects the prescription `id`, or without one adds to the customer's. */
+interface Saving {
+  entry: PrescriptionEntry;
+  /** The stored values that the person knows of, and so may replace. */
+  known?: Prescription;
+}
+
+/** Corrects the prescription that was `seen`, or without one adds to the customer's. */
 export function useSavePrescription(
   customerId: string,
-  id: string | undefined,
+  seen: Prescription | undefined,
   handlers: WriteHandlers<Prescription>,
-): Write<PrescriptionEntry> {
-  return useWrite<PrescriptionEntry, Prescription>({
+): Write<Saving> {
+  return useWrite<Saving, Prescription>({
     ...handlers,
-    send: (entry, key) =>
-      id ? patchPrescription(id, entry) : postPrescription(customerId, entry, key),
+    send: ({ entry, known }, key) =>
+      seen
+        ? patchPrescription(seen.id, changeBetween(seen, entry, known))
+        : postPrescription(customerId, entry, key),
     refresh: afterWrite.prescription,
   });
 }

@@ -40,18 +40,17 @@ export function fillBoxes(form: PrescriptionForm, values: Partial<TypedPrescript
   if (flagged.length > 0) void form.trigger(flagged);
 }
 
-/** Pasted powers replace the whole grid. Anything less, such as a PD alone, leaves the rest be. */
-export function fillFromPaste(form: PrescriptionForm, values: Pasted['values']): void {
-  const { date, expires_on, ...figures } = values;
-  const boxes = asBoxes(figures);
-  const names = Object.keys(figures);
-  if (names.some((name) => /_(?:sph|cyl)$/.test(name))) fillBoxes(form, boxes);
-  else {
-    const { r_pd, l_pd, pd } = boxes;
-    const hasPd = names.some((name) => /^(?:[rl]_)?pd$/.test(name));
-    fillBoxes(form, { ...figures, ...(hasPd && { r_pd, l_pd, pd }) });
-  }
-  fillBoxes(form, { ...(date && { date }), ...(expires_on && { expires_on }) });
+/** The boxes that a text fills, and no others. */
+export function pastedBoxes(values: Pasted['values']): Partial<TypedPrescription> {
+  const { r_pd, l_pd, pd } = asBoxes(values);
+  // A PD for both eyes and the two halves are one figure in two forms, so either replaces the other.
+  const hasWholePd = values.pd !== undefined || (r_pd !== null && l_pd !== null);
+  return {
+    ...(values.r_cyl === 0 && { r_axis: null }),
+    ...(values.l_cyl === 0 && { l_axis: null }),
+    ...values,
+    ...(hasWholePd && { r_pd, l_pd, pd }),
+  };
 }
 
 /** How far a step key or an arrow moves a figure. */

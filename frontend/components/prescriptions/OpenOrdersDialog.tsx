@@ -1,18 +1,22 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
+import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useFollowPrescription } from '../../hooks/orders';
+import { useFollowPrescription, useOrder } from '../../hooks/orders';
 import { showToast } from '../../services/toasts';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SwitchField } from '../ui/SwitchField';
+import { CaptionedGrid } from './CaptionedGrid';
 
 interface Props {
   orders: OrderSummary[];
+  corrected: PrescriptionValues;
   onClose: () => void;
 }
 
 /** After a correction: which of the open orders take the new values. */
-export function OpenOrdersDialog({ orders, onClose }: Props): ReactElement {
+export function OpenOrdersDialog({ orders, corrected, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const [kept, setKept] = useState<Partial<Record<string, boolean>>>({});
   const updatesAny = orders.some(({ id }) => !kept[id]);
@@ -33,15 +37,26 @@ export function OpenOrdersDialog({ orders, onClose }: Props): ReactElement {
       onConfirm={() => settle.run(orders.map(({ id }) => ({ id, update: !kept[id] })))}
       onClose={onClose}
     >
+      <CaptionedGrid caption={t('prescriptions.openOrders.corrected')} values={corrected} />
       {orders.map(({ id, order_no, status }) => (
-        <SwitchField
-          key={id}
-          label={order_no}
-          hint={status === 'ready' ? t('prescriptions.openOrders.readyNote') : undefined}
-          value={!kept[id]}
-          onChange={(update) => setKept({ ...kept, [id]: !update })}
-        />
+        <View key={id} className="gap-1">
+          <SwitchField
+            label={order_no}
+            hint={status === 'ready' ? t('prescriptions.openOrders.readyNote') : undefined}
+            value={!kept[id]}
+            onChange={(update) => setKept({ ...kept, [id]: !update })}
+          />
+          <HeldValues orderId={id} />
+        </View>
       ))}
     </ConfirmDialog>
   );
+}
+
+/** Each order has a copy of its own, which may be older than the last correction. */
+function HeldValues({ orderId }: { orderId: string }): ReactElement | null {
+  const { t } = useTranslation();
+  const values = useOrder(orderId).data?.prescription;
+  if (!values) return null;
+  return <CaptionedGrid caption={t('prescriptions.openOrders.held')} values={values} />;
 }

@@ -28,7 +28,7 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
   const { t } = useTranslation();
   const { print, share } = usePrinter();
   const [dialog, setDialog] = useState<'correct' | 'delete'>();
-  const [outdated, setOutdated] = useState<OrderSummary[]>([]);
+  const [outdated, setOutdated] = useState<{ orders: OrderSummary[]; corrected: Prescription }>();
   const close = (): void => setDialog(undefined);
   const { id, date, has_orders } = prescription;
   const day = useShopFormat().day(date);
@@ -41,9 +41,9 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
     onDone: close,
   });
 
-  async function findOutdatedOrders(): Promise<void> {
+  async function findOutdatedOrders(corrected: Prescription): Promise<void> {
     const open = await fetchOrders({ prescription_id: id, segment: 'pending' });
-    setOutdated(open.items.filter((order) => order.prescription_changed));
+    setOutdated({ orders: open.items.filter((order) => order.prescription_changed), corrected });
   }
 
   return (
@@ -79,7 +79,7 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
         <PrescriptionFormDialog
           customer={customer}
           prescription={prescription}
-          onSaved={(saved) => saved.has_orders && findOutdatedOrders().catch(showFailure)}
+          onSaved={(saved) => saved.has_orders && findOutdatedOrders(saved).catch(showFailure)}
           onClose={close}
         />
       )}
@@ -93,8 +93,8 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
           onClose={close}
         />
       )}
-      {outdated.length > 0 && (
-        <OpenOrdersDialog orders={outdated} onClose={() => setOutdated([])} />
+      {outdated && outdated.orders.length > 0 && (
+        <OpenOrdersDialog {...outdated} onClose={() => setOutdated(undefined)} />
       )}
     </View>
   );

@@ -3,30 +3,32 @@ import {
   newPrescriptionSchema,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
-import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { usePrescriptions, useSavePrescription } from '../../hooks/prescriptions';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { usePastedPrescription } from '../../hooks/usePastedPrescription';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { usePrescriptionWarnings } from '../../hooks/usePrescriptionWarnings';
 import { currentLanguage } from '../../services/language';
 import { showErrorToast } from '../../services/toasts';
-import { asBoxes, fillBoxes, fillFromPaste } from '../../utils/prescription-form';
+import { asBoxes, fillBoxes } from '../../utils/prescription-form';
 import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Chip } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
+import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { CaptionedGrid } from './CaptionedGrid';
 import { EntryGrid } from './EntryGrid';
 import { FoldedFields } from './FoldedFields';
 import { PasteBox } from './PasteBox';
+import { PrescriptionGrid } from './PrescriptionGrid';
 import { SlipWarnings } from './SlipWarnings';
 
 interface Props {
@@ -36,8 +38,6 @@ interface Props {
   onSaved?: (prescription: Prescription) => void;
   onClose: () => void;
 }
-
-const MONTH_FIRST_COUNTRIES = ['US', 'PH', 'PR'];
 
 function doctorOf(prescription: Prescription | undefined): ChosenDoctor | null {
   return prescription?.doctor_id
@@ -52,18 +52,24 @@ export function PrescriptionFormDialog({
   onClose,
 }: Props): ReactElement {
   const { t } = useTranslation();
-  const { today } = useShopFormat();
-  const dayFirst = !MONTH_FIRST_COUNTRIES.includes(useShop().country);
+  const { today, day } = useShopFormat();
+  // The list behind the dialog goes on refreshing, but the form holds what was there at first.
+  const [seen] = useState(prescription);
   const { date = today(), expires_on = null, doctor_id = null, notes } = prescription ?? {};
   const opened = { ...asBoxes(prescription ?? {}), date, expires_on };
   const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
   const others = usePrescriptions(customer.id).items.filter(({ id }) => id !== prescription?.id);
-  const { slips, last } = usePrescriptionWarnings(form, others);
+  const { slips, last, revealsMore } = usePrescriptionWarnings(form, others, seen);
   const { fieldState: doctorState } = useController({ control: form.control, name: 'doctor_id' });
   const [doctor, setDoctor] = useState(doctorOf(prescription));
   const [doctorSearch, setDoctorSearch] = useState('');
-  const [pasted, setPasted] = useState<string>();
-  const save = useSavePrescription(customer.id, prescription?.id, {
+  const { pasted, paste } = usePastedPrescription(form);
+  const [conflict, setConflict] = useState<string>();
+  const save = useSavePrescription(customer.id, seen, {
+    onRefused({ code, message }) {
+      if (code === 'prescription_edited') setConflict(message);
+      return code === 'prescription_edited';
+    },
     form,
     onAlreadySaved: onClose,
     onDone(saved) {
@@ -73,7 +79,9 @@ export function PrescriptionFormDialog({
   });
 
   function submit(entry: PrescriptionEntry): void {
-    if (doctor || doctorSearch.trim() === '') return save.run(entry);
+    if (revealsMore(entry)) return;
+    if (doctor || doctorSearch.trim() === '')
+      return save.run({ entry, known: conflict ? prescription : seen });
     const message = say(currentLanguage(), 'doctor_not_picked');
     form.setError('doctor_id', { message });
     // The field may have scrolled out of view.
@@ -83,14 +91,6 @@ export function PrescriptionFormDialog({
   function chooseDoctor(chosen: ChosenDoctor | null): void {
     setDoctor(chosen);
     fillBoxes(form, { doctor_id: chosen?.id ?? null });
-  }
-
-  function paste(text: string): void {
-    // The dates of the text that is replaced go with it.
-    const before = readPasted(pasted ?? '', dayFirst).values;
-    fillBoxes(form, { ...(before.date && { date }), ...(before.expires_on && { expires_on }) });
-    setPasted(text);
-    fillFromPaste(form, readPasted(text, dayFirst).values);
   }
 
   function copyRightEye(): void {
@@ -117,6 +117,16 @@ export function PrescriptionFormDialog({
       saveLabel={
         slips.length > 0 ? t('prescriptions.saveWarned', { count: slips.length }) : undefined
       }
+      notice={
+        <>
+          {conflict && prescription && (
+            <Notice tone="amber" message={conflict}>
+              <PrescriptionGrid values={prescription} />
+            </Notice>
+          )}
+          {slips.length > 0 && <SlipWarnings slips={slips} />}
+        </>
+      }
       form={form}
       onSubmit={submit}
       pending={save.pending}
@@ -130,13 +140,11 @@ export function PrescriptionFormDialog({
           <Chip
             icon="clipboard-outline"
             label={t('prescriptions.paste.open')}
-            onPress={() => setPasted('')}
+            onPress={() => paste('')}
           />
         )}
       </View>
-      {pasted !== undefined && (
-        <PasteBox text={pasted} reading={readPasted(pasted, dayFirst)} onChange={paste} />
-      )}
+      {pasted && <PasteBox {...pasted} onChange={paste} />}
       <EntryGrid form={form} onPaste={paste}>
         <View className="flex-row flex-wrap gap-2">
           <Chip icon="arrow-down" label={t('prescriptions.sameAsRight')} onPress={copyRightEye} />
@@ -149,8 +157,11 @@ export function PrescriptionFormDialog({
           )}
         </View>
       </EntryGrid>
-      {slips.length > 0 ? (
-        <SlipWarnings slips={slips} last={last} />
+      {slips.length > 0 && last ? (
+        <CaptionedGrid
+          caption={t('prescriptions.lastOne', { day: day(last.date) })}
+          values={last}
+        />
       ) : (
         <Text variant="caption" tone="muted">
           {t('prescriptions.typingHint')}

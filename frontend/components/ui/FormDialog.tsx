@@ -13,6 +13,8 @@ interface Props<Values extends FieldValues, Checked> {
   onClose: () => void;
   pending?: boolean;
   saveLabel?: string;
+  /** Stands above Save, and so is in view however the form is scrolled. */
+  notice?: ReactNode;
   tone?: Tone;
   wide?: boolean;
   children: ReactNode;
@@ -30,6 +32,7 @@ export function FormDialog<Values extends FieldValues, Checked>({
   onSubmit,
   pending,
   saveLabel,
+  notice,
   tone,
   ...dialog
 }: Props<Values, Checked>): ReactElement {
@@ -41,7 +44,12 @@ export function FormDialog<Values extends FieldValues, Checked>({
       {...dialog}
       dirty={dirty}
       onSubmit={() => online && submit()}
-      footer={<SaveButton label={saveLabel} tone={tone} busy={pending} onPress={submit} />}
+      footer={
+        <>
+          {notice}
+          <SaveButton label={saveLabel} tone={tone} busy={pending} onPress={submit} />
+        </>
+      }
     />
   );
 }

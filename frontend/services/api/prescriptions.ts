@@ -1,5 +1,8 @@
 import type { Page } from '@optical-shop/domain/fields';
-import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
+import type {
+  PrescriptionChange,
+  PrescriptionEntry,
+} from '@optical-shop/domain/prescription-entry';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { api } from './client';
 
@@ -15,7 +18,7 @@ export const postPrescription = (
   key: string,
 ): Promise<Prescription> => api.post(`/customers/${customerId}/prescriptions`, entry, key);
 
-export const patchPrescription = (id: string, entry: PrescriptionEntry): Promise<Prescription> =>
-  api.patch(`/prescriptions/${id}`, entry);
+export const patchPrescription = (id: string, change: PrescriptionChange): Promise<Prescription> =>
+  api.patch(`/prescriptions/${id}`, change);
 
 export const removePrescription = (id: string): Promise<void> => api.delete(`/prescriptions/${id}`);

@@ -33,6 +33,7 @@ export const prescriptions = {
   slips: {
     eyesSwapped: 'The eyes look swapped since the last prescription.',
     signFlipped: '{{eye}}: the sign is the opposite of last time.',
+    signCorrected: '{{eye}}: a sign is the opposite of the one that was saved.',
     axisTurned: '{{eye}}: the axis has turned by about 90°. Check it, and the sign of CYL.',
     bigChange: '{{eye}}: the power has changed by more than 2 D.',
     oppositeSigns: 'One eye is plus and the other minus.',
@@ -52,10 +53,13 @@ export const prescriptions = {
     assumed: {
       addForBoth: 'One ADD was given, and was put in both eyes.',
       unlabelledAdd: 'The figure after the axis was taken as ADD.',
-      noSign: 'A power without a sign was taken as plus.',
+      noSign: 'A power whose sign is not clear was left out. Put + or − right before it.',
       looseSign: 'A dash before a power was taken as minus.',
       cylinderAlone: 'A single power before an axis was taken as CYL.',
       axisFirst: 'The figures were taken in the order AXIS, CYL, SPH.',
+      secondPrescription:
+        'There are two prescriptions. Only one was read: check that it is the right one.',
+      unlabelledDate: 'The date at the top was taken as the prescription’s.',
       dayOrder: 'The day and month could be either way round. Check the date.',
     },
   },
@@ -78,6 +82,8 @@ export const prescriptions = {
     title: 'Update the open orders?',
     message:
       'These orders still hold the values from before the correction. One that you switch off keeps them.',
+    corrected: 'Corrected values',
+    held: 'On this order now',
     later: 'Decide later',
     confirm: 'Update orders',
     keep: 'Keep their values',

@@ -39,6 +39,7 @@ export const prescriptions: typeof english = {
   slips: {
     eyesSwapped: 'Los ojos parecen intercambiados respecto a la última receta.',
     signFlipped: '{{eye}}: el signo es el contrario al de la última vez.',
+    signCorrected: '{{eye}}: un signo es el contrario al que estaba guardado.',
     axisTurned: '{{eye}}: el eje ha girado unos 90°. Revísalo, y también el signo del CIL.',
     bigChange: '{{eye}}: la graduación ha cambiado más de 2 D.',
     oppositeSigns: 'Un ojo es positivo y el otro negativo.',
@@ -57,10 +58,12 @@ export const prescriptions: typeof english = {
     assumed: {
       addForBoth: 'Había una sola adición y se puso en ambos ojos.',
       unlabelledAdd: 'La cifra que sigue al eje se tomó como adición.',
-      noSign: 'Una potencia sin signo se tomó como positiva.',
+      noSign: 'Se omitió una potencia sin signo claro. Pon + o − justo delante.',
       looseSign: 'Un guion delante de una potencia se tomó como signo menos.',
       cylinderAlone: 'Una sola potencia delante del eje se tomó como CIL.',
       axisFirst: 'Las cifras se tomaron en el orden EJE, CIL, ESF.',
+      secondPrescription: 'Hay dos recetas. Solo se leyó una: comprueba que sea la correcta.',
+      unlabelledDate: 'La fecha del principio se tomó como la de la receta.',
       dayOrder: 'El día y el mes podrían estar al revés. Revisa la fecha.',
     },
   },
@@ -83,6 +86,8 @@ export const prescriptions: typeof english = {
     title: '¿Actualizar los pedidos abiertos?',
     message:
       'Estos pedidos aún tienen los valores anteriores a la corrección. El que desmarques los conservará.',
+    corrected: 'Valores corregidos',
+    held: 'Ahora en este pedido',
     later: 'Decidir más tarde',
     confirm: 'Actualizar pedidos',
     keep: 'Conservar sus valores',
