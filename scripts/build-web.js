@@ -4,18 +4,23 @@ import { brotliCompressSync, gzipSync } from 'node:zlib';
 import { fingerprint, root, run, whenOutdated } from './steps.js';
 
 /**
- * Exports the app with Expo's command line, which is kept from calling out.
+ * The environment for Expo's command line, which is kept from calling out.
+ * @returns {Record<string, string>}
+ */
+export function expoSettings() {
+  // Metro caches in the temporary folder, where two checkouts would read each other's output.
+  const cache = join(root, '.cache/metro');
+  mkdirSync(cache, { recursive: true });
+  return { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', TMPDIR: cache };
+}
+
+/**
  * @param {string} flags
  * @returns {void}
  */
 export function expoExport(flags) {
-  // Metro caches in the temporary folder, where two checkouts would read each other's output.
-  const cache = join(root, '.cache/metro');
-  mkdirSync(cache, { recursive: true });
-  run(`npx --no -- expo export ${flags}`, {
-    folder: 'frontend',
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', NODE_ENV: 'production', TMPDIR: cache },
-  });
+  const env = { ...expoSettings(), NODE_ENV: 'production' };
+  run(`npx --no -- expo export ${flags}`, { folder: 'frontend', env });
 }
 
 /**

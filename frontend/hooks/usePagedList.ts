@@ -6,7 +6,7 @@ import {
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { TopicKey } from './topics';
 import { useLiveOptions } from './useLiveQuery';
 
@@ -40,7 +40,7 @@ export function usePagedList<Item>(
   });
   // Offline, the rows of the last search would stay for good, under another search's name.
   const pages = query.isPlaceholderData && query.isPaused ? undefined : query.data?.pages;
-  const items = useMemo(() => pages?.flatMap((page) => page.items) ?? [], [pages]);
+  const items = pages?.flatMap((page) => page.items) ?? [];
   const key = hashKey(queryKey);
   const [shownKey, setShownKey] = useState(key);
   if (shownKey !== key && !query.isPlaceholderData) setShownKey(key);

@@ -17,7 +17,7 @@
       #root {
         display: flex;
       }
-      /* React Native's defaults, for the bare elements of View, Pressable, Text and Icon. */
+      /* React Native's defaults, for the bare elements of Box, Tappable, Text and Icon. */
       .view {
         display: flex;
         flex-direction: column;

@@ -4,6 +4,7 @@ import type { Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { scaleFor } from '../../utils/reports/scale';
+import { Box } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import type { Bar } from './plot';
@@ -41,12 +42,12 @@ export function BarChart({
 
   if (bars.every(({ value }) => value === 0)) {
     return (
-      <View className="min-h-40 grow items-center justify-center gap-2">
+      <Box className="min-h-40 grow items-center justify-center gap-2">
         <Icon name="bar-chart-outline" size={40} tone="faint" />
         <Text variant="small" tone="muted" className="text-center">
           {empty}
         </Text>
-      </View>
+      </Box>
     );
   }
 
@@ -60,7 +61,7 @@ export function BarChart({
   const read = chosen ?? bars.reduce((highest, bar) => (bar.value > highest.value ? bar : highest));
   const Plot = sideways ? SidewaysPlot : UprightPlot;
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <View accessible testID="chart-reading">
         <Text variant="small" tone="muted" numberOfLines={1}>
           {chosen ? read.name : t('reports.chart.highest', { name: read.name })}
@@ -86,6 +87,6 @@ export function BarChart({
           showTick={unit === 'money' ? format.roundMoney : show}
         />
       </View>
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { palette, tones } from '../../constants/theme';
+import { Box } from '../ui/Box';
 import type { Plot } from './plot';
 
 /** Shares of the plot, in percent: a lone bar stays slim, and a tiny value stays visible. */
@@ -47,7 +48,7 @@ export function BarField({
   }
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
         {scale.ticks.map((tick) => (
           <Line key={tick} {...lineAt(tick)} stroke={palette.gray[tick === 0 ? 400 : 200]} />
@@ -62,7 +63,7 @@ export function BarField({
           />
         ))}
       </Svg>
-      <View className={sideways ? 'flex-1' : 'flex-1 flex-row'}>
+      <Box className={sideways ? 'flex-1' : 'flex-1 flex-row'}>
         {bars.map(({ key }) => (
           <Pressable
             key={key}
@@ -73,7 +74,7 @@ export function BarField({
             className="flex-1"
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { AxisLabel } from './AxisLabel';
 import { BarField } from './BarField';
 import { widthOf, type LabelledPlot } from './plot';
@@ -16,19 +17,19 @@ export function SidewaysPlot({ width, showTick, ...plot }: LabelledPlot): ReactE
   const step = (width - namesWidth - labelWidth / 2) / (ticks.length - 1);
   const every = Math.max(1, Math.ceil(labelWidth / step));
   return (
-    <View className="flex-row" style={{ paddingRight: labelWidth / 2 - 8 }}>
-      <View className="pr-2" style={{ width: namesWidth }}>
+    <Box className="flex-row" style={{ paddingRight: labelWidth / 2 - 8 }}>
+      <Box className="pr-2" style={{ width: namesWidth }}>
         {bars.map(({ key, name }) => (
-          <View key={key} className="justify-center" style={{ height: LANE_HEIGHT }}>
+          <Box key={key} className="justify-center" style={{ height: LANE_HEIGHT }}>
             <AxisLabel lines={2}>{name}</AxisLabel>
-          </View>
+          </Box>
         ))}
-      </View>
-      <View className="flex-1">
-        <View style={{ height: bars.length * LANE_HEIGHT }}>
+      </Box>
+      <Box className="flex-1">
+        <Box style={{ height: bars.length * LANE_HEIGHT }}>
           <BarField {...plot} sideways />
-        </View>
-        <View className="h-6">
+        </Box>
+        <Box className="h-6">
           {ticks
             .filter((_, index) => index % every === 0)
             .map(({ tick, label }) => (
@@ -44,8 +45,8 @@ export function SidewaysPlot({ width, showTick, ...plot }: LabelledPlot): ReactE
                 <AxisLabel>{label}</AxisLabel>
               </View>
             ))}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }

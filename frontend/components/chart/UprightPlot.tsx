@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { AxisLabel } from './AxisLabel';
 import { BarField } from './BarField';
 import { widthOf, type LabelledPlot } from './plot';
@@ -23,16 +24,16 @@ export function UprightPlot({ width, showTick, ...plot }: LabelledPlot): ReactEl
       ({ index, left }) => lane > 0 && index % every === 0 && left + nameWidth <= width + OVERHANG,
     );
   return (
-    <View className="pt-2">
-      <View className="flex-row" style={{ height: HEIGHT }}>
-        <View className="-my-2 items-end justify-between pr-2" style={{ width: axisWidth }}>
+    <Box className="pt-2">
+      <Box className="flex-row" style={{ height: HEIGHT }}>
+        <Box className="-my-2 items-end justify-between pr-2" style={{ width: axisWidth }}>
           {ticks.map((tick) => (
             <AxisLabel key={tick}>{tick}</AxisLabel>
           ))}
-        </View>
+        </Box>
         <BarField {...plot} />
-      </View>
-      <View className="h-6">
+      </Box>
+      <Box className="h-6">
         {labels.map(({ name, index, left }) => (
           <View
             key={index}
@@ -42,7 +43,7 @@ export function UprightPlot({ width, showTick, ...plot }: LabelledPlot): ReactEl
             <AxisLabel>{name}</AxisLabel>
           </View>
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { Customer } from '@optical-shop/domain/customers';
-import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { PersonLine } from './PersonLine';
@@ -11,14 +11,10 @@ import { PersonLine } from './PersonLine';
 interface Props {
   customer: Customer;
   selected: boolean;
-  onSelect: (place: { id: string }) => void;
+  onSelect: (params: { id: string }) => void;
 }
 
-export const CustomerCard = memo(function CustomerCard({
-  customer,
-  selected,
-  onSelect,
-}: Props): ReactElement {
+export function CustomerCard({ customer, selected, onSelect }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const { id, name, phone, active, order_count: count, balance_due } = customer;
@@ -27,7 +23,7 @@ export const CustomerCard = memo(function CustomerCard({
       <PersonLine name={name} detail={phone} tone={active ? 'blue' : 'gray'}>
         {!active && <Badge label={t('customers.inactive')} />}
       </PersonLine>
-      <View className="flex-row flex-wrap justify-between gap-x-3 border-t border-gray-200 pt-2">
+      <Box className="flex-row flex-wrap justify-between gap-x-3 border-t border-gray-200 pt-2">
         <Text variant="small" tone="muted">
           {count > 0 ? t('customers.orderCount', { count }) : t('customers.noOrders')}
         </Text>
@@ -36,7 +32,7 @@ export const CustomerCard = memo(function CustomerCard({
             {t('customers.owes', { amount: money(balance_due) })}
           </Text>
         )}
-      </View>
+      </Box>
     </Card>
   );
-});
+}

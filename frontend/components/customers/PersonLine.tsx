@@ -1,8 +1,8 @@
 import { withoutTitle } from '@optical-shop/domain/doctors';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { Avatar } from '../ui/Avatar';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -17,9 +17,9 @@ interface Props {
 export function PersonLine({ name, detail, tone, heading, children }: Props): ReactElement {
   const numberOfLines = heading ? undefined : 2;
   return (
-    <View className="flex-row items-center gap-3">
+    <Box className="flex-row items-center gap-3">
       <Avatar name={withoutTitle(name)} tone={tone} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant={heading ? 'heading' : 'row'} heading={heading} numberOfLines={numberOfLines}>
           {name}
         </Text>
@@ -28,8 +28,8 @@ export function PersonLine({ name, detail, tone, heading, children }: Props): Re
             {detail}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import { isLowStock, type Item } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { StockBadge } from './StockBadge';
@@ -20,26 +20,26 @@ export function ItemCard({ item, selected, onPress }: Props): ReactElement {
   const low = item.active && isLowStock(item);
   return (
     <Card selected={selected} onPress={onPress} edge={low ? 'amber' : undefined}>
-      <View className="flex-row items-start gap-3">
-        <View className="flex-1">
+      <Box className="flex-row items-start gap-3">
+        <Box className="flex-1">
           <Text variant="row" numberOfLines={2}>
             {item.name}
           </Text>
           <Text variant="small" tone="gray" numberOfLines={1}>
             {[item.sku, item.brand].filter(Boolean).join(' · ')}
           </Text>
-        </View>
+        </Box>
         <Text variant="row" tone="emerald" figure>
           {money(item.price)}
         </Text>
-      </View>
-      <View className="flex-row flex-wrap items-center gap-2">
+      </Box>
+      <Box className="flex-row flex-wrap items-center gap-2">
         <Badge tone="blue" label={t(`common.categories.${item.category}`)} />
         <StockBadge item={item} />
         <Text variant="small" weight="semibold" tone={low ? 'amber' : 'gray'} className="ml-auto">
           {t('inventory.inStock', { quantity: item.quantity })}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 }

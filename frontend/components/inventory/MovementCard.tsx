@@ -1,10 +1,10 @@
 import type { Movement } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,7 +21,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactElement
       onPress={order_id ? () => navigate(addresses.orders({ id: order_id })) : undefined}
     >
       <Icon name={delta > 0 ? 'add-circle' : 'remove-circle'} size={24} tone={tone} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="row">
           {t(`inventory.reasons.${movement.reason}`)}
           {order_no && <Text variant="row" tone="blue">{` ${order_no}`}</Text>}
@@ -30,15 +30,15 @@ export function MovementCard({ movement }: { movement: Movement }): ReactElement
         <Text variant="caption" tone="muted">
           {instant(movement.created_at)} · {movement.created_by_email}
         </Text>
-      </View>
-      <View className="items-end">
+      </Box>
+      <Box className="items-end">
         <Text variant="row" tone={tone} figure>
           {delta > 0 ? `+${delta}` : `−${-delta}`}
         </Text>
         <Text variant="caption" tone="muted" figure>
           {t('inventory.history.left', { quantity: movement.quantity_after })}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,10 +1,10 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DueNote } from './DueNote';
@@ -22,21 +22,21 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
   const { money, day } = useShopFormat();
   return (
     <Card onPress={onPress} selected={selected} className="gap-1" testID="order-card">
-      <View className="flex-row items-center justify-between gap-3">
+      <Box className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}
         </Text>
         <StatusBadge status={order.status} />
-      </View>
-      <View className="flex-row justify-between gap-3">
+      </Box>
+      <Box className="flex-row justify-between gap-3">
         <Text variant="row" numberOfLines={2} className="flex-1">
           {order.customer_name}
         </Text>
         <Text variant="row" tone={order.status === 'cancelled' ? 'muted' : 'emerald'} figure>
           {money(order.total)}
         </Text>
-      </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
+      </Box>
+      <Box className="flex-row flex-wrap justify-between gap-x-3">
         {isOpen(order.status) || order.balance > 0 ? (
           <DueNote due={order.due_date} />
         ) : (
@@ -45,7 +45,7 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
           </Text>
         )}
         <WhatIsOwed order={order} />
-      </View>
+      </Box>
       {order.prescription_changed && (
         <Badge tone="amber" label={t('orders.prescriptionChanged.title')} />
       )}

@@ -1,12 +1,12 @@
 import { isOpen } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
+import { Box, Tappable } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { DueNote } from './DueNote';
@@ -19,12 +19,12 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
   const navigate = useNavigate();
   return (
     <Card className="gap-3">
-      <View className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
+      <Box className="flex-row flex-wrap items-center gap-x-3 gap-y-1">
         <Text variant="heading" heading figure className="shrink">
           {order.order_no}
         </Text>
         <StatusBadge status={order.status} />
-        <View className="grow" />
+        <Box className="grow" />
         {isOpen(order.status) ? (
           <DueNote due={order.due_date} />
         ) : (
@@ -32,25 +32,25 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
             {t('orders.dueOn', { day: day(order.due_date) })}
           </Text>
         )}
-      </View>
-      <View className="flex-row flex-wrap items-center gap-3">
-        <Pressable
+      </Box>
+      <Box className="flex-row flex-wrap items-center gap-3">
+        <Tappable
           role="link"
           onPress={() => navigate(addresses.customers({ id: order.customer_id }))}
           className="min-h-11 shrink grow flex-row items-center gap-3 rounded-lg active:bg-gray-100"
         >
           <Avatar name={order.customer_name} />
-          <View className="shrink">
+          <Box className="shrink">
             <Text variant="row" tone="blue">
               {order.customer_name}
             </Text>
             <Text variant="small" tone="muted">
               {order.customer_phone}
             </Text>
-          </View>
-        </Pressable>
+          </Box>
+        </Tappable>
         <Owed order={order} />
-      </View>
+      </Box>
       <NextActions order={order} />
     </Card>
   );
@@ -62,7 +62,7 @@ function Owed({ order }: { order: Order }): ReactElement {
   const isRefund = order.refund_due > 0;
   const amount = order.balance + order.refund_due;
   return (
-    <View accessible testID="order-owed" className="ml-auto items-end">
+    <Box accessible testID="order-owed" className="ml-auto items-end">
       <Text variant="caption" tone="muted">
         {t(isRefund ? 'orders.refundDue' : 'orders.balance')}
       </Text>
@@ -73,6 +73,6 @@ function Owed({ order }: { order: Order }): ReactElement {
       >
         {money(amount)}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { Text } from '../ui/Text';
@@ -39,10 +39,10 @@ function Line({ line }: { line: OrderLine }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
-    <View className="flex-row gap-3 border-b border-gray-200 pb-2">
-      <View className="flex-1">
+    <Box className="flex-row gap-3 border-b border-gray-200 pb-2">
+      <Box className="flex-1">
         <Text>{line.description}</Text>
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <Box className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="small" tone="muted" figure className="shrink">
             {[`${line.qty} × ${money(line.unit_price)}`, line.sku].filter(Boolean).join(' · ')}
           </Text>
@@ -50,9 +50,9 @@ function Line({ line }: { line: OrderLine }): ReactElement {
           {line.returned_qty > 0 && (
             <Badge tone="amber" label={t('orders.returnedUnits', { count: line.returned_qty })} />
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Text figure>{money(line.line_total)}</Text>
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import { ORDER_SEGMENTS } from '@optical-shop/domain/order-status';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useDoctor } from '../../hooks/doctors';
@@ -8,6 +7,7 @@ import { useOrderCounts } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { ScreenParams } from '../../utils/addresses';
 import { listSegmentOf, type OrdersParamsProps, type ListSegment } from '../../utils/order-filters';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 import { Segments } from '../ui/Segments';
@@ -47,9 +47,9 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
           count: value === 'all' ? undefined : counts?.[value].toLocaleString(locale),
         }))}
       />
-      <View className="gap-2 px-4 pt-3">
+      <Box className="gap-2 px-4 pt-3">
         <OrderSearch params={params} setParams={setParams} onFilter={() => setPickingDays(true)} />
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           {shown === 'pending' &&
             quickFilters.map(({ name, isOn, change }) => (
               <Chip
@@ -75,8 +75,8 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
           {params.customer && (
             <CustomerChip id={params.customer} onRemove={() => stay({ customer: undefined })} />
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {isPickingDays && (
         <DayRangeDialog
           from={params.from}

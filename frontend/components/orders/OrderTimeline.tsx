@@ -1,10 +1,10 @@
 import { isOpen, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -45,37 +45,37 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const steps = stepsOf(order);
   return (
     <Card title={t('orders.history')}>
-      <View role="list">
+      <Box role="list">
         {steps.map((step, index) => {
           const { strong, soft } = tones[toneOf(step)];
           const next = steps[index + 1];
           return (
-            <View key={step.to} role="listitem" className="flex-row gap-3">
-              <View className="items-center">
-                <View
+            <Box key={step.to} role="listitem" className="flex-row gap-3">
+              <Box className="items-center">
+                <Box
                   className="h-9 w-9 items-center justify-center rounded-full border-2"
                   style={{ borderColor: strong, backgroundColor: soft }}
                 >
                   <Icon name={ICONS[step.to]} size={18} tone={toneOf(step)} />
-                </View>
+                </Box>
                 {next && (
-                  <View
+                  <Box
                     className={`min-h-4 w-0.5 grow ${next.at ? 'bg-emerald-700' : 'bg-gray-300'}`}
                   />
                 )}
-              </View>
-              <View className="flex-1 pb-2">
+              </Box>
+              <Box className="flex-1 pb-2">
                 <Text weight="semibold" tone={step.at ? undefined : 'muted'}>
                   {step.to === 'pending' ? t('orders.taken') : t(`common.statuses.${step.to}`)}
                 </Text>
                 <Text variant="small" tone="muted">
                   {step.at ? `${instant(step.at)} · ${step.by_email}` : t('orders.notYet')}
                 </Text>
-              </View>
-            </View>
+              </Box>
+            </Box>
           );
         })}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -19,17 +19,17 @@ export function MoneyRow({ title, particulars, amount, isVoid, action }: Props):
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+    <Box className="flex-row gap-3">
+      <Box className="flex-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2">
           <Text className="shrink">{title}</Text>
           {isVoid && <Badge tone="red" label={t('payments.void.badge')} />}
-        </View>
+        </Box>
         <Text variant="small" tone="muted">
           {particulars.filter(Boolean).join(' · ')}
         </Text>
-      </View>
-      <View className="items-end">
+      </Box>
+      <Box className="items-end">
         <Text
           figure
           tone={isVoid ? 'muted' : amount < 0 ? 'amber' : undefined}
@@ -38,7 +38,7 @@ export function MoneyRow({ title, particulars, amount, isVoid, action }: Props):
           {money(amount)}
         </Text>
         {action}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

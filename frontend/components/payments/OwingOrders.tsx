@@ -1,6 +1,5 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Owing } from '../../hooks/payments';
 import { useNavigate } from '../../hooks/navigation';
@@ -9,6 +8,7 @@ import type { MoneyKind } from '../../services/api/payments';
 import { addresses } from '../../utils/addresses';
 import { DueNote } from '../orders/DueNote';
 import { StatusBadge } from '../orders/StatusBadge';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
@@ -34,14 +34,14 @@ export function OwingOrders({ kind, list }: { kind: MoneyKind; list: Owing }): R
   return (
     <>
       {list.sums && list.sums.count > 0 && (
-        <View className="px-4 pt-4">
+        <Box className="px-4 pt-4">
           <LabelValue
             strong
             tone="indigo"
             label={t(`payments.${kind}.total`)}
             value={money(list.sums.total)}
           />
-        </View>
+        </Box>
       )}
       <PagedList
         list={list}
@@ -73,26 +73,26 @@ function OwingCard({ order, onPress }: { order: OrderSummary; onPress: () => voi
   const { money } = useShopFormat();
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3">
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="row" numberOfLines={2}>
           {order.customer_name}
         </Text>
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Text variant="small" tone="muted" figure>
             {order.order_no}
           </Text>
           <StatusBadge status={order.status} />
           {order.balance > 0 && <DueNote due={order.due_date} />}
-        </View>
-      </View>
-      <View className="items-end">
+        </Box>
+      </Box>
+      <Box className="items-end">
         <Text variant="heading" figure>
           {money(order.balance + order.refund_due)}
         </Text>
         <Text variant="caption" tone="muted" figure>
           {t('payments.ofTotal', { total: money(order.total) })}
         </Text>
-      </View>
+      </Box>
     </Card>
   );
 }

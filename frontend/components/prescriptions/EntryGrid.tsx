@@ -1,9 +1,10 @@
 import { EYE_PARTS } from '@optical-shop/domain/documents/prescription';
 import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { stepFigure, stepOf, type PrescriptionForm } from '../../utils/prescription-form';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 import { FigureBox } from './FigureBox';
 import { FigureErrors } from './FigureErrors';
@@ -58,7 +59,7 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
     const name = `${side}_${part}` as const;
     const [label, step] = [nameOf(side, part), stepOf(name)];
     return (
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <Text variant="small" tone="muted">
           {caption}
         </Text>
@@ -72,57 +73,55 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
           label={t('prescriptions.stepUp', { label })}
           onPress={() => stepFigure(form, name, 1)}
         />
-      </View>
+      </Box>
     );
   }
 
   if (!roomy) {
     return (
-      <View className="gap-3">
+      <Box className="gap-3">
         {SIDES.map((side) => {
           const part = active[0] === side ? active[1] : 'sph';
           return (
-            <View key={side} className="gap-2 rounded-xl border border-gray-200 p-3 pt-2">
-              <View className="flex-row flex-wrap items-center justify-between">
+            <Box key={side} className="gap-2 rounded-xl border border-gray-200 p-3 pt-2">
+              <Box className="flex-row flex-wrap items-center justify-between">
                 <Text variant="row">{t(`prescriptions.eyes.${side}`)}</Text>
                 {stepKeys(side, part, t(`prescriptions.parts.${part}`))}
-              </View>
-              <View className="flex-row items-start gap-2">
-                {boxes(side, EYE_PARTS.slice(0, 2))}
-              </View>
-              <View className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(2))}</View>
+              </Box>
+              <Box className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(0, 2))}</Box>
+              <Box className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(2))}</Box>
               {errors(side)}
-            </View>
+            </Box>
           );
         })}
         {children}
-      </View>
+      </Box>
     );
   }
   return (
-    <View className="gap-2">
-      <View aria-hidden className="flex-row gap-2 pl-[88px]">
+    <Box className="gap-2">
+      <Box aria-hidden className="flex-row gap-2 pl-[88px]">
         {EYE_PARTS.map((part) => (
           <Text key={part} variant="small" weight="semibold" className={widthOf(part)}>
             {t(`prescriptions.parts.${part}`)}
           </Text>
         ))}
-      </View>
+      </Box>
       {SIDES.map((side) => (
-        <View key={side} className="gap-1">
-          <View className="flex-row items-start gap-2">
+        <Box key={side} className="gap-1">
+          <Box className="flex-row items-start gap-2">
             <Text variant="row" className="w-20 py-3">
               {t(`prescriptions.eyes.${side}`)}
             </Text>
             {boxes(side, EYE_PARTS)}
-          </View>
-          <View className="gap-1 pl-[88px]">{errors(side)}</View>
-        </View>
+          </Box>
+          <Box className="gap-1 pl-[88px]">{errors(side)}</Box>
+        </Box>
       ))}
-      <View className="flex-row items-start justify-between gap-2">
-        <View className="flex-1">{children}</View>
+      <Box className="flex-row items-start justify-between gap-2">
+        <Box className="flex-1">{children}</Box>
         {stepKeys(...active, nameOf(...active))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

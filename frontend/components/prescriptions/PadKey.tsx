@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Tappable } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -11,7 +11,7 @@ interface Props {
 /** A key for fingers. Tab passes it by, since a keyboard has a minus and arrows of its own. */
 export function PadKey({ text, label, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       tabIndex={-1}
@@ -21,6 +21,6 @@ export function PadKey({ text, label, onPress }: Props): ReactElement {
       <Text variant="small" weight="semibold" tone="gray" figure>
         {text}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -2,10 +2,10 @@ import type { Customer } from '@optical-shop/domain/customers';
 import { nearPowers, transposed } from '@optical-shop/domain/prescription-optics';
 import { isExpired, type Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
 import { Text } from '../ui/Text';
@@ -34,7 +34,7 @@ export function PrescriptionCard({ customer, prescription, newest }: Props): Rea
 
   return (
     <Card>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+      <Box className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
         <Text variant="row">{day(date)}</Text>
         {newest && <Badge tone="blue" label={t('prescriptions.newest')} />}
         {expiry && <Badge tone={expired ? 'amber' : 'gray'} label={expiry} />}
@@ -43,7 +43,7 @@ export function PrescriptionCard({ customer, prescription, newest }: Props): Rea
             {doctor_name}
           </Text>
         )}
-      </View>
+      </Box>
       <PrescriptionGrid values={chosen.includes('near') ? nearPowers(turned) : turned} />
       {chosen.map((view) => (
         <Text key={view} variant="small" tone="blue">
@@ -51,8 +51,8 @@ export function PrescriptionCard({ customer, prescription, newest }: Props): Rea
         </Text>
       ))}
       {notes && <Text variant="small">{notes}</Text>}
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
-        <View className="flex-row gap-2">
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
+        <Box className="flex-row gap-2">
           {views.map((view) => (
             <Chip
               key={view}
@@ -61,9 +61,9 @@ export function PrescriptionCard({ customer, prescription, newest }: Props): Rea
               onPress={() => setWanted({ ...wanted, [view]: !wanted[view] })}
             />
           ))}
-        </View>
+        </Box>
         <PrescriptionActions customer={customer} prescription={prescription} />
-      </View>
+      </Box>
     </Card>
   );
 }

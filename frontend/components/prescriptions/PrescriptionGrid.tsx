@@ -1,8 +1,8 @@
 import { prescriptionCells } from '@optical-shop/domain/documents/prescription';
 import type { Refraction } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 /** A prescription to read, laid out as on paper. */
@@ -14,9 +14,9 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
   );
   const notes = [...remarks, ...prisms].join(' · ');
   return (
-    <View className="gap-1.5">
-      <View className="overflow-hidden rounded-lg border border-gray-200 bg-white">
-        <View aria-hidden className="flex-row bg-gray-100 py-1.5 pl-12 pr-2">
+    <Box className="gap-1.5">
+      <Box className="overflow-hidden rounded-lg border border-gray-200 bg-white">
+        <Box aria-hidden className="flex-row bg-gray-100 py-1.5 pl-12 pr-2">
           {headings.map((heading) => (
             <Text
               key={heading}
@@ -28,9 +28,9 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
               {heading}
             </Text>
           ))}
-        </View>
+        </Box>
         {rows.map(({ side, eye, cells }) => (
-          <View
+          <Box
             key={side}
             accessible
             role="group"
@@ -51,14 +51,14 @@ export function PrescriptionGrid({ values }: { values: Refraction }): ReactEleme
                 {cell ?? '—'}
               </Text>
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {notes !== '' && (
         <Text variant="small" weight="semibold" className="pr-2 text-right">
           {notes}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

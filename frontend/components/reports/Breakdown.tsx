@@ -1,8 +1,8 @@
 import { sumOf } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
 import { useReportFormat } from '../../hooks/useReportFormat';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { Note } from './Note';
@@ -22,8 +22,8 @@ export function Breakdown({ title, parts }: Props): ReactElement {
       {parts.map(({ label, amount, detail, tone = 'emerald' }) => {
         const share = amount > 0 ? amount / whole : 0;
         return (
-          <View key={label} accessible testID="part" className="gap-1">
-            <View className="flex-row items-baseline gap-2">
+          <Box key={label} accessible testID="part" className="gap-1">
+            <Box className="flex-row items-baseline gap-2">
               <Text variant="small" className="flex-1">
                 {label}
               </Text>
@@ -31,15 +31,15 @@ export function Breakdown({ title, parts }: Props): ReactElement {
               <Text variant="small" weight="semibold" figure>
                 {money(amount)}
               </Text>
-            </View>
-            <View className="h-1.5 overflow-hidden rounded-full bg-gray-100">
-              <View
+            </Box>
+            <Box className="h-1.5 overflow-hidden rounded-full bg-gray-100">
+              <Box
                 className="h-full"
                 style={{ width: `${share * 100}%`, backgroundColor: tones[tone].strong }}
               />
-            </View>
+            </Box>
             {detail ? <Note>{detail}</Note> : null}
-          </View>
+          </Box>
         );
       })}
     </Card>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReportFormat } from '../../hooks/useReportFormat';
+import { Box } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Note } from './Note';
 import { Text } from '../ui/Text';
@@ -14,7 +14,7 @@ export function Change({ now, before }: { now: number; before: number }): ReactE
   const [way, tone] = now > before ? (['up', 'emerald'] as const) : (['down', 'red'] as const);
   const size = percent(Math.abs(now - before) / before);
   return (
-    <View
+    <Box
       role="img"
       aria-label={t(`reports.change.${way}`, { percent: size })}
       className="flex-row items-center gap-0.5"
@@ -23,6 +23,6 @@ export function Change({ now, before }: { now: number; before: number }): ReactE
       <Text variant="caption" weight="semibold" tone={tone} figure>
         {size}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,9 +1,9 @@
 import type { DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { RANGE_SHORTCUTS, rangesUpTo } from '../../utils/day-ranges';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 
@@ -28,7 +28,7 @@ export function RangeChoice({ range, onPick }: Props): ReactElement {
   }
 
   return (
-    <View role="group" aria-label={t('common.range.title')} className="flex-row flex-wrap gap-2">
+    <Box role="group" aria-label={t('common.range.title')} className="flex-row flex-wrap gap-2">
       {RANGE_SHORTCUTS.map((name) => (
         <Chip
           key={name}
@@ -44,6 +44,6 @@ export function RangeChoice({ range, onPick }: Props): ReactElement {
         onPress={() => setPicking(true)}
       />
       {picking && <DayRangeDialog {...range} onPick={onPick} onClose={() => setPicking(false)} />}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { REPORT_NAMES, type DayRange, type ReportName } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat, type ReportFormat } from '../../hooks/useReportFormat';
 import type { Reports } from '../../services/api/reports';
+import { Box, Tappable } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -34,7 +34,7 @@ export function ReportCards({ range, open, onOpen }: Props): ReactElement {
   // Not `isPending`, which a failed report returns to each time that it is asked for again.
   const answered = useReport(open, range).isFetched;
   return (
-    <View role="tablist" className="flex-row flex-wrap gap-3">
+    <Box role="tablist" className="flex-row flex-wrap gap-3">
       {REPORT_NAMES.map((name) => (
         <ReportCard
           key={name}
@@ -45,7 +45,7 @@ export function ReportCards({ range, open, onOpen }: Props): ReactElement {
           onPress={() => onOpen(name)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -70,24 +70,24 @@ function ReportCard<Name extends ReportName>({
   const key: ReportName = name;
   const [ink, muted] = selected ? (['white', 'white'] as const) : [undefined, 'muted' as const];
   return (
-    <Pressable
+    <Tappable
       role="tab"
       aria-selected={selected}
       onPress={() => onPress()}
       className={`grow basis-36 rounded-xl border p-3 shadow-sm active:opacity-80 ${selected ? 'border-emerald-700 bg-emerald-700' : 'border-gray-200 bg-white'}`}
     >
-      <View className="mb-1 flex-row items-center gap-2">
+      <Box className="mb-1 flex-row items-center gap-2">
         <Icon name={ICONS[name]} tone={ink ?? 'emerald'} />
         <Text variant="row" tone={ink} className="shrink">
           {t(`reports.names.${key}`)}
         </Text>
-      </View>
+      </Box>
       <Text weight="bold" tone={ink} figure>
         {data ? HEADLINES[name](data, format) : '…'}
       </Text>
       <Text variant="caption" tone={muted}>
         {t(`reports.headlines.${key}`)}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

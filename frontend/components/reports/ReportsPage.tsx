@@ -1,7 +1,6 @@
 import { describeIssue } from '@optical-shop/domain/messages';
 import { dayRangeSchema, REPORT_NAMES } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/navigation';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -9,6 +8,7 @@ import { useScreenParams } from '../../hooks/useScreenParams';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { rangesUpTo } from '../../utils/day-ranges';
 import { Screen } from '../shared/Screen';
+import { Box } from '../ui/Box';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { CustomerFigures } from './CustomerFigures';
@@ -50,12 +50,12 @@ export function ReportsPage(): ReactElement {
       {range ? (
         <>
           <ReportCards range={range} open={name} onOpen={(next) => setParams({ name: next })} />
-          <View className="mt-2 flex-row items-center justify-between gap-3">
+          <Box className="mt-2 flex-row items-center justify-between gap-3">
             <Text variant="heading" heading className="shrink">
               {t(`reports.titles.${name}`)}
             </Text>
             <ExportButton name={name} range={range} />
-          </View>
+          </Box>
           <Figures key={`${range.from} ${range.to}`} range={range} />
         </>
       ) : (

@@ -1,10 +1,10 @@
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat } from '../../hooks/useReportFormat';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
@@ -57,7 +57,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
               tone="emerald"
               strong
             />
-            <View className="my-1 h-px bg-gray-200" />
+            <Box className="my-1 h-px bg-gray-200" />
             <LabelValue label={t('reports.sales.returned')} value={money(totals.returned)} />
             <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
           </Card>
@@ -110,7 +110,7 @@ function SalesTiles({ report }: { report: SalesReport }): ReactElement {
   const now = { ...totals, average_order };
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         {COMPARED.map(({ figure, label, ...props }) => (
           <FigureTile
             key={figure}
@@ -127,7 +127,7 @@ function SalesTiles({ report }: { report: SalesReport }): ReactElement {
           label={t('reports.sales.outstanding')}
           value={money(totals.outstanding)}
         />
-      </View>
+      </Box>
       <Note>{t('reports.sales.comparedWith', { range: range(previous) })}</Note>
     </>
   );

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Paged } from '../../hooks/usePagedList';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { useWide } from '../../hooks/useWide';
 import { fitColumns, textOf, type Column, type Figures } from '../../utils/reports/columns';
+import { Box } from '../ui/Box';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ACTION_WIDTH, TableRow, type Cell } from './TableRow';
@@ -89,9 +90,9 @@ export function Table<Row>({
   }
 
   return (
-    <View>
+    <Box>
       {total > PAGE_ROWS && (
-        <View className="flex-row items-center justify-end gap-1">
+        <Box className="flex-row items-center justify-end gap-1">
           <Text variant="small" tone="muted" figure aria-live="polite">
             {t('reports.table.shown', {
               first: count(start + 1),
@@ -111,9 +112,9 @@ export function Table<Row>({
             disabled={start + shown.length >= total}
             onPress={turnForward}
           />
-        </View>
+        </Box>
       )}
-      <View role="table" aria-label={title}>
+      <Box role="table" aria-label={title}>
         {!stacked && (
           <TableRow
             {...frame}
@@ -145,7 +146,7 @@ export function Table<Row>({
             cells={cellsOf(totals)}
           />
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

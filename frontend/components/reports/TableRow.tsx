@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { InkTone } from '../../constants/theme';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 import { Note } from './Note';
 
@@ -53,7 +54,7 @@ export function TableRow({
       {...(onPress && { onPress, accessible: !action })}
       className={`flex-row items-center border-b p-2 ${stacked ? 'flex-wrap gap-y-1' : ''} ${KINDS[kind ?? 'figures']}`}
     >
-      <View
+      <Box
         role={headings ? role : 'rowheader'}
         className={stacked ? `w-full ${action ? 'pb-2 pr-32' : ''}` : 'grow-[4] basis-24 pr-2'}
       >
@@ -61,15 +62,15 @@ export function TableRow({
           {name}
         </Text>
         {detail ? <Note>{detail}</Note> : null}
-      </View>
+      </Box>
       {cells.map(({ heading, text, tone, width }) => {
         const figure = { tone, ...look, weight: kind && ('semibold' as const), figure: !headings };
         if (stacked) {
           return text === '' ? null : (
-            <View key={heading} role={role} className="min-w-[33%] pr-2">
+            <Box key={heading} role={role} className="min-w-[33%] pr-2">
               <Note>{heading}</Note>
               <Text {...figure}>{text}</Text>
-            </View>
+            </Box>
           );
         }
         return (
@@ -84,13 +85,13 @@ export function TableRow({
         );
       })}
       {action === undefined ? null : (
-        <View
+        <Box
           role="cell"
           className={stacked ? 'absolute -right-2 -top-1 items-end' : '-my-2 items-end'}
           style={{ width: ACTION_WIDTH }}
         >
           {action}
-        </View>
+        </Box>
       )}
     </Frame>
   );

@@ -1,10 +1,10 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '../../constants/theme';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useWide } from '../../hooks/useWide';
+import { Box } from '../ui/Box';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ProfileMenu } from './ProfileMenu';
@@ -24,14 +24,14 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
   const [menuOpen, setMenuOpen] = useState(false);
   const roomy = useWide() || !(onBack || actions);
   return (
-    <View style={{ paddingTop: top, backgroundColor: tones[tone].strong }}>
-      <View
+    <Box style={{ paddingTop: top, backgroundColor: tones[tone].strong }}>
+      <Box
         className={`min-h-[72px] flex-row items-center gap-2 py-2 pr-2 ${onBack ? 'pl-1' : 'pl-4'}`}
       >
         {onBack && (
           <IconButton icon="arrow-back" tone="white" label={t('common.back')} onPress={onBack} />
         )}
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text
             variant={roomy ? 'title' : 'heading'}
             tone="white"
@@ -46,7 +46,7 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
               {subtitle}
             </Text>
           ) : null}
-        </View>
+        </Box>
         {actions}
         {me && (
           <IconButton
@@ -57,8 +57,8 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
             onPress={() => setMenuOpen(true)}
           />
         )}
-      </View>
+      </Box>
       {me && menuOpen && <ProfileMenu me={me} onClose={() => setMenuOpen(false)} />}
-    </View>
+    </Box>
   );
 }

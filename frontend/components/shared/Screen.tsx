@@ -1,9 +1,10 @@
 import { useIsFocused, useRoute } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
 import { isRecordRoute, isTabRoute } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Band, type BandProps } from './Band';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
@@ -25,16 +26,16 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
       {/* A browser keeps covered screens in the page. So hidden, they are out of the Tab key's
           reach, and keep their layout for the way back. */}
-      <View
+      <Box
         role="main"
         className={`flex-1 bg-gray-50 web:[contain:strict] ${focused ? '' : 'web:[content-visibility:hidden]'}`}
         style={{ paddingBottom: aboveTabBar ? 0 : bottom }}
       >
         <Band {...band} />
         {focused && <OfflineBanner />}
-        {scroll ? <Page>{children}</Page> : <View className="flex-1">{children}</View>}
-        {footer ? <View className="border-t border-gray-200 bg-white p-4">{footer}</View> : null}
-      </View>
+        {scroll ? <Page>{children}</Page> : <Box className="flex-1">{children}</Box>}
+        {footer ? <Box className="border-t border-gray-200 bg-white p-4">{footer}</Box> : null}
+      </Box>
       {aboveTabBar && isRecordRoute(name) && <SectionBar />}
     </KeyboardAvoidingView>
   );

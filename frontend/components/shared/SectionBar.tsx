@@ -1,10 +1,10 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { addresses, TABS } from '../../utils/addresses';
+import { Box, Tappable } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { Logo } from './Logo';
@@ -25,20 +25,20 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
   const covered = !useIsFocused();
   const navigate = useNavigate();
   return (
-    <View
+    <Box
       role="navigation"
       aria-label={t('common.tabs.label')}
       className={`border-gray-200 bg-white ${rail ? 'w-24 gap-4 border-r px-2' : 'border-t'} ${covered ? 'web:invisible' : ''}`}
       style={rail ? { paddingTop: insets.top + 14 } : { paddingBottom: insets.bottom }}
     >
       {rail && <Logo size={44} />}
-      <View role="tablist" className={rail ? 'gap-1' : 'flex-row'}>
+      <Box role="tablist" className={rail ? 'gap-1' : 'flex-row'}>
         {TABS.map((tab) => {
           const active = tab === section;
           const tone = active ? 'blue' : 'muted';
           const label = t(`common.tabs.${tab}`);
           return (
-            <Pressable
+            <Tappable
               key={tab}
               role="tab"
               aria-label={label}
@@ -56,10 +56,10 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
               >
                 {label}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

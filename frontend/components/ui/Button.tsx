@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { inkOf, tones, type Tone } from '../../constants/theme';
+import { Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -36,7 +37,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const ink = kind === 'solid' || kind === 'onBand' ? 'white' : tone;
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={accessibilityLabel ?? label}
       aria-busy={busy}
@@ -56,6 +57,6 @@ export function Button({
       <Text variant="row" tone={ink} className="shrink text-center">
         {label}
       </Text>
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
+import { Box, Tappable } from './Box';
 import { Text } from './Text';
 
 interface Props {
@@ -33,24 +33,24 @@ export function Card({
   const content = (
     <>
       {title !== undefined && (
-        <View className="flex-row items-center justify-between gap-3">
+        <Box className="flex-row items-center justify-between gap-3">
           <Text variant="row" heading className="shrink">
             {title}
           </Text>
           {action}
-        </View>
+        </Box>
       )}
       {children}
     </>
   );
   if (!onPress)
     return (
-      <View className={frame} style={style} testID={testID}>
+      <Box className={frame} style={style} testID={testID}>
         {content}
-      </View>
+      </Box>
     );
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={accessibilityLabel}
       aria-current={selected}
@@ -60,6 +60,6 @@ export function Card({
       testID={testID}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -19,7 +19,7 @@ export function Chip({ label, onPress, selected, disabled, icon, onRemove }: Pro
   const lit = selected || onRemove !== undefined;
   const tone = lit ? 'blue' : 'gray';
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={onRemove ? t('common.remove', { label }) : label}
       aria-pressed={selected}
@@ -33,6 +33,6 @@ export function Chip({ label, onPress, selected, disabled, icon, onRemove }: Pro
         {label}
       </Text>
       {onRemove && <Icon name="close" size={16} tone={tone} />}
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -13,7 +13,7 @@ interface Props {
 
 export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
   return (
-    <View className="grow items-center justify-center gap-2 px-6 py-12">
+    <Box className="grow items-center justify-center gap-2 px-6 py-12">
       <Icon name={icon} size={64} tone="faint" />
       <Text variant="row" className="text-center">
         {title}
@@ -24,6 +24,6 @@ export function EmptyState({ icon, title, hint, action }: Props): ReactElement {
         </Text>
       ) : null}
       {action && <Button className="mt-2" {...action} />}
-    </View>
+    </Box>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
+import { Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -14,7 +14,7 @@ interface Props {
 /** The inside of a field whose value is chosen in a dialog. */
 export function FieldButton({ label, text, icon, disabled, onPress }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       aria-valuetext={text}
@@ -26,6 +26,6 @@ export function FieldButton({ label, text, icon, disabled, onPress }: Props): Re
         {text}
       </Text>
       <Icon name={icon} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
+import { Box, Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -51,12 +51,12 @@ export function FigureTile({
   );
   if (!onPress)
     return (
-      <View accessible className={frame} style={style}>
+      <Box accessible className={frame} style={style}>
         {content}
-      </View>
+      </Box>
     );
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={`${label}: ${value}`}
       onPress={() => onPress()}
@@ -64,6 +64,6 @@ export function FigureTile({
       style={style}
     >
       {content}
-    </Pressable>
+    </Tappable>
   );
 }

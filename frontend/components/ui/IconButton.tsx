@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import type { InkTone } from '../../constants/theme';
+import { Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 
 interface Props {
@@ -26,7 +26,7 @@ export function IconButton({
   className = '',
 }: Props): ReactElement {
   return (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={label}
       disabled={disabled}
@@ -35,6 +35,6 @@ export function IconButton({
       className={`min-h-11 min-w-11 items-center justify-center rounded-lg active:bg-black/10 ${disabled ? 'opacity-40' : 'opacity-100'} ${className}`}
     >
       <Icon name={icon} size={size} tone={tone} />
-    </Pressable>
+    </Tappable>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { InkTone } from '../../constants/theme';
+import { Box } from './Box';
 import { Text } from './Text';
 
 interface Props {
@@ -13,7 +13,7 @@ interface Props {
 
 export function LabelValue({ label, value, tone, strong, testID }: Props): ReactElement {
   return (
-    <View accessible testID={testID} className="flex-row items-baseline justify-between gap-4">
+    <Box accessible testID={testID} className="flex-row items-baseline justify-between gap-4">
       <Text
         variant={strong ? 'row' : 'small'}
         tone={strong ? undefined : 'muted'}
@@ -24,6 +24,6 @@ export function LabelValue({ label, value, tone, strong, testID }: Props): React
       <Text variant={strong ? 'heading' : 'body'} tone={tone} figure className="flex-1 text-right">
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }

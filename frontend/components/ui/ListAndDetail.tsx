@@ -1,9 +1,10 @@
 import { useFocusEffect, useRoute } from 'expo-router';
 import { useCallback, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Platform, View } from 'react-native';
+import { BackHandler, Platform } from 'react-native';
 import { useWide } from '../../hooks/useWide';
 import { isRecordRoute } from '../../utils/addresses';
 import { AfterFirstPaint } from './AfterFirstPaint';
+import { Box } from './Box';
 
 interface Props {
   list: ReactNode;
@@ -31,8 +32,8 @@ export function ListAndDetail({ list, detail, placeholder, onBack }: Props): Rea
   );
 
   return (
-    <View className="flex-1 flex-row">
-      <View
+    <Box className="flex-1 flex-row">
+      <Box
         aria-hidden={covered}
         className={
           wide
@@ -41,12 +42,12 @@ export function ListAndDetail({ list, detail, placeholder, onBack }: Props): Rea
         }
       >
         {recordFirst ? <AfterFirstPaint>{list}</AfterFirstPaint> : list}
-      </View>
+      </Box>
       {(wide || covered) && (
-        <View className={wide ? 'flex-1' : 'absolute inset-0 bg-gray-50'}>
+        <Box className={wide ? 'flex-1' : 'absolute inset-0 bg-gray-50'}>
           {detail || placeholder}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

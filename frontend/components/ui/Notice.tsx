@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
+import { Box } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 
@@ -20,18 +20,18 @@ interface Props {
 
 export function Notice({ message, tone = 'red', children, className = '' }: Props): ReactElement {
   return (
-    <View
+    <Box
       role={tone === 'red' || tone === 'amber' ? 'alert' : 'status'}
       className={`gap-3 rounded-xl p-3 ${className}`}
       style={{ backgroundColor: tones[tone].soft }}
     >
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         <Icon name={ICONS[tone] ?? 'information-circle'} tone={tone} />
         <Text variant="small" tone={tone} className="flex-1">
           {message}
         </Text>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

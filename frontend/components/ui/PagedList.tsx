@@ -1,8 +1,8 @@
 import { FlashList } from '@shopify/flash-list';
 import { createContext, use, useMemo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
 import type { Paged } from '../../hooks/usePagedList';
+import { Box } from './Box';
 import { NotLoaded } from './Loaded';
 
 interface Props<Item> {
@@ -34,11 +34,12 @@ interface RowProps<Item> {
 
 function Row<Item>({ id, item, draw }: RowProps<Item>): ReactElement {
   const selected = use(SelectedKey) === id;
+  // The compiler passes over a component that has no JSX.
   return useMemo(() => draw(item, selected), [draw, item, selected]);
 }
 
 function Gap(): ReactElement {
-  return <View className="h-2" />;
+  return <Box className="h-2" />;
 }
 
 export function PagedList<Item>({
@@ -64,7 +65,7 @@ export function PagedList<Item>({
   const noRows = answered ? empty : <NotLoaded query={query} isSearch={isSearch} />;
 
   return (
-    <View className="flex-1">
+    <Box className="flex-1">
       <SelectedKey value={selected}>
         <FlashList
           // Another list starts at its top, and in fresh rows: reused ones upset the Tab order.
@@ -89,6 +90,6 @@ export function PagedList<Item>({
           refreshing={pulled && !query.isPaused}
         />
       </SelectedKey>
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
 import { useSubmit } from '../../hooks/useSubmit';
+import { Box } from './Box';
 import { Button, type ButtonProps } from './Button';
 import { Text } from './Text';
 
@@ -25,7 +25,7 @@ export function SaveButton({
   const online = useOnline();
   const submit = useSubmit(disabled ? undefined : onPress);
   return (
-    <View className={`gap-1 ${className}`}>
+    <Box className={`gap-1 ${className}`}>
       <Button
         label={label ?? t('common.save')}
         disabled={disabled || !online}
@@ -37,6 +37,6 @@ export function SaveButton({
           {t('common.offline.connectToSave')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

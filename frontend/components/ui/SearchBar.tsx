@@ -1,7 +1,8 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 import { inkOf } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 
@@ -31,8 +32,8 @@ export function SearchBar({
   const { t } = useTranslation();
   const [focused, setFocused] = useState(false);
   return (
-    <View className={`flex-row items-center gap-2 ${className}`}>
-      <View
+    <Box className={`flex-row items-center gap-2 ${className}`}>
+      <Box
         className={`min-h-12 flex-1 flex-row items-center gap-2 rounded-lg border-2 pl-3 ${focused ? 'border-blue-600 bg-white' : 'border-gray-200 bg-gray-100'}`}
       >
         <Icon name="search" />
@@ -63,7 +64,7 @@ export function SearchBar({
             onPress={() => onChange('')}
           />
         )}
-      </View>
+      </Box>
       {trailing}
       {onFilter && (
         <IconButton
@@ -74,6 +75,6 @@ export function SearchBar({
           className={`h-12 w-12 border ${filtered ? 'border-blue-600 bg-blue-100' : 'border-gray-300 bg-white'}`}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { tones, type Tone } from '../../constants/theme';
+import { Box, Tappable } from './Box';
 import { Text } from './Text';
 
 interface Props<Value> {
@@ -17,11 +17,11 @@ export function Segments<Value extends string>({
   tone = 'blue',
 }: Props<Value>): ReactElement {
   return (
-    <View role="tablist" className="flex-row border-b border-gray-200 bg-white">
+    <Box role="tablist" className="flex-row border-b border-gray-200 bg-white">
       {options.map((option) => {
         const active = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="tab"
             aria-selected={active}
@@ -37,18 +37,18 @@ export function Segments<Value extends string>({
               {option.label}
             </Text>
             {option.count !== undefined && (
-              <View
+              <Box
                 className="rounded-2xl px-1.5 py-0.5"
                 style={{ backgroundColor: tones[active ? tone : 'gray'].soft }}
               >
                 <Text variant="caption" weight="semibold" tone={active ? tone : 'gray'} figure>
                   {option.count}
                 </Text>
-              </View>
+              </Box>
             )}
-          </Pressable>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

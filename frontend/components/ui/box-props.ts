@@ -1,0 +1,24 @@
+import type { ViewProps, ViewStyle } from 'react-native';
+
+type Side = 'Top' | 'Bottom' | 'Left' | 'Right';
+type SameInCss =
+  | 'backgroundColor'
+  | 'width'
+  | 'minWidth'
+  | 'height'
+  | `${'padding' | 'margin'}${Side}`
+  | `border${Side | ''}${'Width' | 'Color'}`;
+type SameInHtml =
+  'children' | 'className' | 'role' | 'tabIndex' | (`aria-${string}` & keyof ViewProps);
+type OnlyOnDevices = 'accessible' | 'accessibilityState';
+
+/** What a bare element can do. Anything more, such as `onLayout`, takes React Native's `View`. */
+export interface BoxProps extends Pick<ViewProps, SameInHtml | OnlyOnDevices | 'testID'> {
+  style?: Pick<ViewStyle, SameInCss>;
+}
+
+export interface TappableProps extends BoxProps {
+  role: 'button' | 'tab' | 'link';
+  onPress: () => void;
+  disabled?: boolean;
+}
