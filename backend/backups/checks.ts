@@ -12,10 +12,16 @@ export function isDamage(error: unknown): boolean {
 
 /** Reads every page, and holds every index against its table. */
 export function isSound(file: string): boolean {
-  const verdict = withFile(file, 'read', (copy) =>
-    copy.pragma('integrity_check(1)', { simple: true }),
-  );
-  return verdict === 'ok';
+  try {
+    return withFile(
+      file,
+      'read',
+      (copy) => copy.pragma('integrity_check(1)', { simple: true }) === 'ok',
+    );
+  } catch (error) {
+    if (isDamage(error)) return false;
+    throw error;
+  }
 }
 
 export function refuseNewerRelease(subject: string, applied: readonly { name: string }[]): void {
@@ -43,7 +49,7 @@ export function refuseForeign(file: string): void {
 
 export function checkBackup(file: string): void {
   try {
-    if (!isSound(file)) throw unusable(file, 'it is damaged');
+    if (!isSound(file)) throw unusable(file, 'it is damaged, or is not a database');
     refuseForeign(file);
   } catch (error) {
     throw error instanceof Sqlite.SqliteError ? unusable(file, error.message) : error;

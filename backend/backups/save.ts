@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { databaseFile } from '../installation/data-folder';
 import type { Settings } from '../installation/settings';
-import { refuseForeign } from './checks';
+import { isSound, refuseForeign } from './checks';
 import { copyIfSound, datedName, removeDatabase } from './copies';
 import { BackupError } from './failures';
 import { localFolder, prepareFolder } from './folder';
@@ -11,6 +11,12 @@ import { repairIndexes } from './repair';
 async function saveSoundCopy(settings: Settings, target: string): Promise<void> {
   const file = databaseFile(settings);
   if (copyIfSound(file, target)) return;
+  if (isSound(file)) {
+    throw new BackupError(
+      'other',
+      `The database is sound, but ${target} read back damaged. Use another disk.`,
+    );
+  }
   if (await repairIndexes(file)) {
     updateRecord(settings, { repaired_at: new Date().toISOString() });
     console.log(`An index in ${file} was damaged, and has been rebuilt. Have its disk checked.`);

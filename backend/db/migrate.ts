@@ -45,6 +45,8 @@ async function migratorFor(
   return new Migrator({
     db: database.db,
     provider: { getMigrations: () => Promise.resolve(Object.fromEntries(steps)) },
+    // Kysely orders what has run by the clock, and a step that ran in 1970 would bar every later one.
+    allowUnorderedMigrations: true,
     migrationTableSchema: await ownSchema(database),
   });
 }

@@ -1,11 +1,15 @@
+import { join } from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
+import { migrate } from '../../backend/db/migrate';
+import { MIGRATIONS } from '../../backend/db/migrations';
+import { openDatabase } from '../../backend/db/open';
 import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { addOrder, orderBody } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
 import { ownClock } from '../support/clock';
 import { addMember, openShop } from '../support/people';
-import { startServer } from '../support/program';
-import { sampleShop } from './sample-shop';
+import { runCli, startServer, tempFolder } from '../support/program';
+import { inFile, sampleShop } from './sample-shop';
 
 const held = { status: 409, body: { code: 'clock_behind' } };
 
@@ -22,6 +26,21 @@ test('a server that wakes up in 1970 saves nothing until its clock is right', as
   clock.shiftDays(0);
   const order = await addOrder(await signInToApi(server.url, shop.credentials));
   expect(order.order_no).toBe('INV-000021');
+});
+
+test('an update made in 1970 does not bar the next one', async () => {
+  const dataDir = tempFolder();
+  const file = join(dataDir, 'shop.sqlite');
+  const database = await openDatabase({ engine: 'sqlite', file });
+  await migrate(database, {
+    migrations: Object.fromEntries(Object.entries(MIGRATIONS).slice(0, 2)),
+  });
+  await database.close();
+  inFile(
+    file,
+    "update kysely_migration set timestamp = '1970-01-01T00:00:00Z' where name = '0002'",
+  );
+  expect((await runCli(['tickets', '--data', dataDir])).code).toBe(0);
 });
 
 describe.each(ENGINES)('on %s', (engine) => {

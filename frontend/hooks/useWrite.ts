@@ -63,6 +63,7 @@ export function useWrite<Input = void, Result = unknown>(
     }
     // The refusal came from a state that this device has not seen yet.
     if (refusal.status === 409) refreshTopics(options.refresh ?? []);
+    if (refusal.code === 'clock_behind') refreshTopics(['shop']);
     if (options.onRefused?.(refusal, input)) return;
     if (options.form && markFields(options.form, refusal)) return;
     const again = refusal.isWorthRetrying ? retry.current : undefined;

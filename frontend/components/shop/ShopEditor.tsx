@@ -14,6 +14,7 @@ import { goBack, useNavigate } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
+import { BackupsCard } from '../backups/BackupsCard';
 import { Screen } from '../shared/Screen';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -81,6 +82,7 @@ export function ShopEditor(): ReactElement {
       <Form onSubmit={submit} className="gap-3">
         <ShopFields form={form} savedLogo={useShopLogo()} />
       </Form>
+      <BackupsCard />
       {jumpTo !== undefined && (
         <ConfirmDialog
           tone="amber"
