@@ -48,6 +48,6 @@ function beforeRouterFollows(event: PopStateEvent): void {
 /** Call it before the router starts, so that it hears of each move first. */
 export function watchHistory(): void {
   if (isDisowned()) location.replace(signInAddress());
-  window.addEventListener('popstate', beforeRouterFollows, { capture: true });
+  window.addEventListener('popstate', beforeRouterFollows);
   window.addEventListener('beforeunload', (event) => holds.size > 0 && event.preventDefault());
 }

@@ -2,6 +2,9 @@ import { followStoredAccount, onAccountChange, whoIsSignedIn } from './account';
 import { disownHistory, watchHistory } from './browser-history';
 import { i18n } from './language';
 
+// The router starts listening when the app is first drawn, which is before `prepareHost`.
+watchHistory();
+
 function disownHistoryOnSignOut(): void {
   let wasSignedIn = whoIsSignedIn() !== null;
   onAccountChange(() => {
@@ -12,7 +15,6 @@ function disownHistoryOnSignOut(): void {
 }
 
 export function prepareHost(): void {
-  watchHistory();
   disownHistoryOnSignOut();
   const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
   declareLanguage();

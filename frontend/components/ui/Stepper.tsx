@@ -1,5 +1,5 @@
 import { latinDigits } from '@optical-shop/domain/decimals';
-import { say } from '@optical-shop/domain/messages';
+import { say, type Problem } from '@optical-shop/domain/messages';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
@@ -14,7 +14,16 @@ interface Props extends FieldProps {
   max?: number;
 }
 
-/** A count that can be stepped or typed. It only ever reports a value within its bounds. */
+function readCount(text: string, min: number, max: number): number | Problem {
+  const digits = latinDigits(text).trim();
+  if (!/^\d*$/.test(digits)) return { key: 'not_whole' };
+  const count = Number(digits);
+  if (count < min)
+    return digits ? { key: 'at_least', values: { limit: min } } : { key: 'required' };
+  return count > max ? { key: 'at_most', values: { limit: max } } : count;
+}
+
+/** A count that is stepped or typed. Text that is no count within the bounds is reported as NaN. */
 export function Stepper({
   value,
   onChange,
@@ -25,19 +34,23 @@ export function Stepper({
 }: Props): ReactElement {
   const { t } = useTranslation();
   const language = useLanguage();
-  // Text that is no count stays in view, or the 5 of “1.5” would join the 1.
-  const [unread, setUnread] = useState<string>();
+  const [typed, setTyped] = useState<{ text: string; value: number }>();
+  const isCount = !Number.isNaN(value);
+  const written = isCount ? String(value) : '';
+  const text = typed && Object.is(typed.value, value) ? typed.text : written;
+  const reading = readCount(text, min, max);
   const { label } = field;
 
-  function change(next: number): void {
-    setUnread(undefined);
-    onChange(Math.min(max, Math.max(min, next)));
+  function step(by: number): void {
+    setTyped(undefined);
+    onChange(Math.min(max, Math.max(min, (Number.parseInt(latinDigits(text), 10) || 0) + by)));
   }
 
-  function retype(text: string): void {
-    const digits = latinDigits(text).trim();
-    if (/^\d+$/.test(digits)) change(Number(digits));
-    else setUnread(text);
+  function retype(next: string): void {
+    const count = readCount(next, min, max);
+    const reported = typeof count === 'number' ? count : NaN;
+    setTyped({ text: next, value: reported });
+    onChange(reported);
   }
 
   return (
@@ -47,10 +60,10 @@ export function Stepper({
       inputMode="numeric"
       selectTextOnFocus
       style={{ textAlign: 'center', paddingLeft: 0, paddingRight: 0 }}
-      value={unread ?? String(value)}
-      error={unread ? say(language, 'not_whole') : field.error}
+      value={text}
+      error={typeof reading === 'number' ? field.error : say(language, reading.key, reading.values)}
       onChange={retype}
-      onBlur={() => setUnread(undefined)}
+      onBlur={() => isCount && setTyped(undefined)}
       leading={
         <IconButton
           icon="remove"
@@ -58,7 +71,7 @@ export function Stepper({
           tabIndex={-1}
           label={t('common.fewer', { label })}
           disabled={value <= min}
-          onPress={() => change(value - 1)}
+          onPress={() => step(-1)}
         />
       }
       trailing={
@@ -68,7 +81,7 @@ export function Stepper({
           tabIndex={-1}
           label={t('common.more', { label })}
           disabled={value >= max}
-          onPress={() => change(value + 1)}
+          onPress={() => step(1)}
         />
       }
     />
