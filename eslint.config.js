@@ -11,6 +11,12 @@ const intoBackend = { regex: '(^|/)backend/', message: 'The app reaches the serv
 const intoFrontend = { regex: '(^|/)frontend/', message: 'Shared code belongs in domain/.' };
 const intoNode = { regex: '^node:', message: 'domain/ does no I/O: the app runs it too.' };
 
+const pastHooks = {
+  regex: '/services/api/(?!refusal|server-address)',
+  allowTypeImports: true,
+  message: "Components reach the API through their area's hooks.",
+};
+
 /** The server's floors, from the top. The areas, such as orders/, stand between the two lists. */
 const aboveAreas = ['cli', 'network', 'server', 'backups', 'sample', 'installation'];
 const belowAreas = ['http', 'mail', 'db'];
@@ -38,11 +44,17 @@ const importDirection = [
   // The list of tables names each area's row types, and none of its code.
   forbidImports(['backend/db/tables.ts'], { ...intoAllBut([]), allowTypeImports: true }),
   forbidImports(['frontend/**'], intoBackend),
+  forbidImports(['frontend/app/**'], intoBackend, pastHooks),
   ...layers.slice(1).map((layer, index) =>
-    forbidImports([`frontend/${layer}/**`], intoBackend, {
-      regex: `^([@~]/|(\\.\\./)+)(${layers.slice(0, index + 1).join('|')})(/|$)`,
-      message: `Imports run one way: ${layers.join(' → ')}.`,
-    }),
+    forbidImports(
+      [`frontend/${layer}/**`],
+      intoBackend,
+      {
+        regex: `^([@~]/|(\\.\\./)+)(${layers.slice(0, index + 1).join('|')})(/|$)`,
+        message: `Imports run one way: ${layers.join(' → ')}.`,
+      },
+      ...(layer === 'components' ? [pastHooks] : []),
+    ),
   ),
 ];
 

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useInsertionEffect, useRef, useState } from 'react';
+import { useEffect, useInsertionEffect, useRef, useState } from 'react';
 
 const isField = (element: unknown): element is HTMLElement =>
   element instanceof HTMLElement && element.matches('input, textarea');
@@ -34,6 +34,5 @@ export function useDialogFocus(): { onShow?: () => void } {
 
   useEffect(() => () => void setTimeout(() => handBack(opener)), [opener]);
 
-  const onShow = useCallback(() => setShown(true), []);
-  return { onShow };
+  return { onShow: () => setShown(true) };
 }

@@ -1,11 +1,10 @@
-import { redeemSchema, type LinkPreview, type Redeem } from '@optical-shop/domain/accounts';
+import { redeemSchema, type LinkPreview } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useRedeemLink } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { useWrite } from '../../hooks/useWrite';
-import { redeemLink } from '../../services/api/accounts';
 import { openLink } from '../../services/links';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -21,11 +20,10 @@ interface Props {
 
 export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
   const { t } = useTranslation();
-  const { me, signIn } = useAccount();
+  const { me } = useAccount();
   const { purpose, email, shop_name: shop } = link;
   const form = useCheckedForm(redeemSchema, { token, password: '' });
-  const redeem = useWrite({
-    send: async (values: Redeem) => signIn(await redeemLink({ ...values, token })),
+  const redeem = useRedeemLink(token, {
     onDone: onUsed,
     // A reset without a password is marked on its field.
     onRefused: ({ fields }) => !fields.password,

@@ -6,12 +6,10 @@ import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { afterWrite } from '../../hooks/topics';
+import { findOutdatedOrders } from '../../hooks/orders';
+import { useRemovePrescription } from '../../hooks/prescriptions';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { useWrite } from '../../hooks/useWrite';
-import { fetchOrders } from '../../services/api/orders';
-import { removePrescription } from '../../services/api/prescriptions';
 import { showFailure } from '../../services/toasts';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -35,15 +33,10 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
   const named = (action: string): string => t('prescriptions.actionOn', { action, day });
   const sheet = (reader: Reader): ShopDocument =>
     prescriptionSheet(reader, customer.name, prescription);
-  const remove = useWrite({
-    send: () => removePrescription(id),
-    refresh: afterWrite.prescription,
-    onDone: close,
-  });
+  const remove = useRemovePrescription(id, close);
 
-  async function findOutdatedOrders(corrected: Prescription): Promise<void> {
-    const open = await fetchOrders({ prescription_id: id, segment: 'pending' });
-    setOutdated({ orders: open.items.filter((order) => order.prescription_changed), corrected });
+  async function offerToUpdateOrders(corrected: Prescription): Promise<void> {
+    setOutdated({ orders: await findOutdatedOrders(id), corrected });
   }
 
   return (
@@ -79,7 +72,7 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
         <PrescriptionFormDialog
           customer={customer}
           prescription={prescription}
-          onSaved={(saved) => saved.has_orders && findOutdatedOrders(saved).catch(showFailure)}
+          onSaved={(saved) => saved.has_orders && offerToUpdateOrders(saved).catch(showFailure)}
           onClose={close}
         />
       )}

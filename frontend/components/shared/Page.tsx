@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { Scroller } from '../ui/Scroller';
 
 /** A padded column that scrolls, and stays readable on a very wide screen. */
@@ -9,7 +9,7 @@ export function Page({
 }: Pick<ComponentProps<typeof Scroller>, 'ref' | 'children'>): ReactElement {
   return (
     <Scroller ref={ref} tabIndex={0} className="flex-1">
-      <View className="w-full max-w-5xl gap-3 self-center p-4">{children}</View>
+      <Box className="w-full max-w-5xl gap-3 self-center p-4">{children}</Box>
     </Scroller>
   );
 }

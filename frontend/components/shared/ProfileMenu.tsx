@@ -1,11 +1,11 @@
 import type { Me } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
+import { Box, Tappable } from '../ui/Box';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -27,9 +27,9 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
   const entries = ENTRIES.filter(({ ownerOnly }) => me.shop && (me.role === 'owner' || !ownerOnly));
   return (
     <Dialog title={t('common.menu.title')} onClose={onClose} footer={<SignOutButton />}>
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         <Avatar name={me.email} />
-        <View className="flex-1">
+        <Box className="flex-1">
           <Text variant="row" numberOfLines={1}>
             {me.email}
           </Text>
@@ -38,11 +38,11 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
               {t(`common.roles.${me.role}`)} · {me.shop?.name}
             </Text>
           )}
-        </View>
-      </View>
-      <View>
+        </Box>
+      </Box>
+      <Box>
         {entries.map(({ name, icon, tone }) => (
-          <Pressable
+          <Tappable
             key={name}
             role="button"
             aria-label={t(`common.menu.${name}`)}
@@ -52,23 +52,23 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
             }}
             className="min-h-14 flex-row items-center gap-3 border-b border-gray-200 active:bg-gray-100"
           >
-            <View
+            <Box
               className="h-10 w-10 items-center justify-center rounded-lg"
               style={{ backgroundColor: tones[tone].soft }}
             >
               <Icon name={icon} tone={tone} />
-            </View>
+            </Box>
             <Text variant="row" className="flex-1">
               {t(`common.menu.${name}`)}
             </Text>
             <Icon name="chevron-forward" tone="faint" />
-          </Pressable>
+          </Tappable>
         ))}
-      </View>
-      <View className="flex-row flex-wrap items-center justify-between gap-3">
+      </Box>
+      <Box className="flex-row flex-wrap items-center justify-between gap-3">
         <Text variant="row">{t('common.menu.language')}</Text>
         <LanguageChoice />
-      </View>
+      </Box>
     </Dialog>
   );
 }

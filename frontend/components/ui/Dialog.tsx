@@ -13,12 +13,12 @@ import {
   Platform,
   Pressable,
   useWindowDimensions,
-  View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useBackGuard } from '../../hooks/useBackGuard';
 import { useDialogFocus } from '../../hooks/useDialogFocus';
+import { Box } from './Box';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -100,20 +100,20 @@ export function Dialog({
     >
       <CoverOpener value={setCovered}>
         <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <View
+          <Box
             className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
             style={{ paddingTop: insets.top + 24 }}
           >
-            <View
+            <Box
               className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
               style={{ paddingBottom: sheet ? insets.bottom : 0 }}
             >
-              <View className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
+              <Box className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
                 <Text variant="heading" heading numberOfLines={2} className="flex-1">
                   {title}
                 </Text>
                 <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
-              </View>
+              </Box>
               {scroll ? (
                 <Scroller className="shrink grow-0">
                   <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
@@ -125,15 +125,15 @@ export function Dialog({
                   {children}
                 </Form>
               )}
-              {bottom ? <View className="gap-2 border-t border-gray-200 p-4">{bottom}</View> : null}
-            </View>
+              {bottom ? <Box className="gap-2 border-t border-gray-200 p-4">{bottom}</Box> : null}
+            </Box>
             <Pressable
               aria-hidden
               tabIndex={-1}
               onPress={requestClose}
               className="absolute inset-0 cursor-default"
             />
-          </View>
+          </Box>
         </KeyboardAvoidingView>
       </CoverOpener>
       <TapShield />

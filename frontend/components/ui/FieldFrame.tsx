@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
 import { View } from 'react-native';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
@@ -24,12 +25,12 @@ interface Props extends FieldProps {
 
 export function FieldError({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View role="alert" className="flex-row gap-1">
+    <Box role="alert" className="flex-row gap-1">
       <Icon name="alert-circle" size={18} tone="red" />
       <Text variant="small" tone="red" className="flex-1">
         {children}
       </Text>
-    </View>
+    </Box>
   );
 }
 
@@ -55,7 +56,7 @@ export function FieldFrame({
           {label}
         </Text>
       )}
-      {bare ? children : <View className={box}>{children}</View>}
+      {bare ? children : <Box className={box}>{children}</Box>}
       {error && !hideError ? (
         <FieldError>{error}</FieldError>
       ) : hint ? (

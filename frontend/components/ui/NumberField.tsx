@@ -1,10 +1,10 @@
 import { latinDigits } from '@optical-shop/domain/decimals';
 import { decimalMarkOf } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useTypedFigure, type Figure } from '../../hooks/useTypedFigure';
 import { deviceLocale } from '../../services/language';
+import { Tappable } from './Box';
 import { Text } from './Text';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -44,7 +44,7 @@ export function NumberField({
     write: (figure) => String(figure).replace('.', decimalMarkOf(deviceLocale())),
   });
   const signKey = (
-    <Pressable
+    <Tappable
       role="button"
       aria-label={t('common.flipSign', { label: field.label })}
       onPress={() => retype(/^[-−]/.test(text) ? text.slice(1) : `-${text.replace('+', '')}`)}
@@ -53,7 +53,7 @@ export function NumberField({
       <Text variant="row" tone="gray">
         +/−
       </Text>
-    </Pressable>
+    </Tappable>
   );
   return (
     <TextField
