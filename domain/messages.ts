@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { accountMessages } from './messages/accounts';
+import { bookMessages } from './messages/books';
 import { customerMessages } from './messages/customers';
 import { documentMessages } from './messages/documents';
 import { generalMessages } from './messages/general';
@@ -19,6 +20,7 @@ const catalogue = {
   ...customerMessages,
   ...inventoryMessages,
   ...orderMessages,
+  ...bookMessages,
   ...reportMessages,
   ...taxMessages,
   ...importMessages,

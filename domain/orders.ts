@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { creditNoteSchema, creditSchema } from './books';
 import { pageOf } from './fields';
 import { ITEM_CATEGORIES } from './items';
+import { orderEventSchema, partySchema } from './order-history';
 import { ORDER_STATUSES } from './order-status';
 import { paymentSchema, refundSchema } from './payments';
 import { prescriptionValuesSchema } from './prescriptions';
@@ -67,21 +69,16 @@ const orderLineSchema = z.object({
   tax: z.number(),
   eye: z.enum(EYES).nullable(),
   returned_qty: z.number(),
+  /** What standing returns and credits have taken off `net` and `tax`. */
+  returned_net: z.number(),
+  returned_tax: z.number(),
 });
 export type OrderLine = z.output<typeof orderLineSchema>;
 
-const orderReturnSchema = z.object({
-  id: z.string(),
-  day: z.string(),
-  amount: z.number(),
+const orderReturnSchema = creditSchema.extend({
   restock: z.boolean(),
-  reason: z.string(),
   lines: z.array(z.object({ line_id: z.string(), qty: z.number() })),
-  created_by: z.string(),
-  created_by_email: z.string(),
-  created_at: z.string(),
 });
-export type OrderReturn = z.output<typeof orderReturnSchema>;
 
 const statusEventSchema = z.object({
   id: z.string(),
@@ -94,11 +91,28 @@ const statusEventSchema = z.object({
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
 
-const partySchema = z.object({
-  name: z.string(),
-  address: z.string().nullable(),
-  tax_id: z.string().nullable(),
-});
+/** The invoice as it stood when its day ended. */
+export const issuedSchema = orderSummarySchema
+  .pick({ subtotal: true, discount: true, tax: true, total: true })
+  .extend({
+    taxes: taxesSchema,
+    lines: z.array(
+      orderLineSchema.pick({
+        sku: true,
+        category: true,
+        description: true,
+        eye: true,
+        qty: true,
+        unit_price: true,
+        discount: true,
+        line_total: true,
+        tax_rate: true,
+        tax_code: true,
+        net: true,
+        tax: true,
+      }),
+    ),
+  });
 
 export const orderSchema = orderSummarySchema.extend({
   prices_include_tax: z.boolean(),
@@ -122,6 +136,11 @@ export const orderSchema = orderSummarySchema.extend({
   payments: z.array(paymentSchema),
   refunds: z.array(refundSchema),
   returns: z.array(orderReturnSchema),
+  credits: z.array(creditSchema),
+  credit_notes: z.array(creditNoteSchema),
+  /** Null unless the order was edited after its day. */
+  issued: issuedSchema.nullable(),
+  history: z.array(orderEventSchema),
   status_events: z.array(statusEventSchema),
 });
 export type Order = z.output<typeof orderSchema>;

@@ -1,9 +1,11 @@
 import { z } from 'zod';
+import { ENTRY_KINDS } from './books';
 import { daysBetween } from './days';
 import { day, optional, pageQuery } from './fields';
 import { ITEM_CATEGORIES, itemSchema } from './items';
 import { because } from './messages';
 import { PAYMENT_METHODS } from './payments';
+import { taxesSchema } from './tax-rates';
 
 export const REPORT_NAMES = ['sales', 'inventory', 'doctors', 'customers'] as const;
 export type ReportName = (typeof REPORT_NAMES)[number];
@@ -42,10 +44,14 @@ const salesSums = z.object({
 });
 
 export const salesReportSchema = z.object({
-  rows: z.array(z.object({ day: z.string(), ...salesSums.shape })),
+  rows: z.array(z.object({ day: z.string(), ...salesSums.shape, changes: figure })),
   totals: salesSums,
+  /** The part of the revenue that is edits and cancellations of orders from earlier days. */
+  changes: figure,
   discounts: figure,
+  /** Net of returns and credits, as `taxes` is. */
   tax: figure,
+  taxes: taxesSchema,
   average_order: figure,
   methods: z.array(z.object({ method: z.enum(PAYMENT_METHODS), collected: figure })),
   /** As many days again, ending the day before the range. */
@@ -113,7 +119,7 @@ export const statementSchema = z.object({
   }),
   rows: z.array(
     z.object({
-      kind: z.enum(['order', 'return']),
+      kind: z.enum(ENTRY_KINDS),
       order_id: z.string(),
       order_no: z.string(),
       day: z.string(),
@@ -134,7 +140,7 @@ export const customersReportSchema = z.object({
     z.object({ customer_id: z.string(), name: z.string(), orders: figure, spend: figure }),
   ),
   totals: z.object({ new_customers: figure }),
-  /** Everyone who ordered in the range, split by whether they became a customer in it. */
+  /** Everyone who ordered or was credited in the range, split by whether they became a customer in it. */
   buyers: z.object({ new: buyers, returning: buyers }),
   /** What is owed now, by days past the due date. */
   owed: z.object({ not_yet_due: figure, days_1_30: figure, days_31_60: figure, over_60: figure }),

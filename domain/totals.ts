@@ -1,5 +1,5 @@
 import type { Problem } from './messages';
-import { MAX_AMOUNT, percentOf, share, sumOf } from './money';
+import { MAX_AMOUNT, percentOf, sumOf } from './money';
 import type { OrderStatus } from './order-status';
 
 export interface PricedLine {
@@ -40,17 +40,6 @@ export function totalsProblem(totals: Totals, advance = 0): (Problem & { field: 
     return { field: 'discount', key: 'discount_above_subtotal' };
   if (advance > totals.total) return { field: 'advance.amount', key: 'advance_above_total' };
   return null;
-}
-
-/** The credit for every unit returned so far. Returning everything credits exactly the total. */
-export function returnedCredit(
-  totals: Pick<Totals, 'subtotal' | 'total'>,
-  lines: readonly { returned_qty: number; qty: number; net: number; tax: number }[],
-): number {
-  return Math.min(
-    totals.total,
-    sumOf(lines.map((line) => share(line.net + line.tax, line.returned_qty, line.qty))),
-  );
 }
 
 export interface OrderMoney {

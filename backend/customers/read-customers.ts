@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { fetchPage, type Ordering } from '../http/paging';
 import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds } from '../db/searching';
+import { sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
@@ -56,34 +57,33 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
     .orderBy('customers.sort_key')
     .orderBy('customers.id')
     .execute();
-  const sums = await db
+  const debts = await db
     .selectFrom('orders')
-    .select(({ fn, eb }) => [
-      'customer_id',
-      fn.countAll<number>().filterWhere('segment', '!=', 'cancelled').as('order_count'),
-      fn
-        .sum<number | null>(eb('total', '-', eb.ref('returned')))
-        .filterWhere('segment', '!=', 'cancelled')
-        .as('total_spent'),
-      fn.sum<number>('balance').as('balance_due'),
-    ])
+    .select(['customer_id', sum('balance').as('balance_due')])
     .where('customer_id', 'in', ids)
     .where(unindexedShopCheck(shop.id))
     .groupBy('customer_id')
     .execute();
+  const spends = await db
+    .selectFrom('sums_by_order')
+    .select(['customer_id', sum('orders').as('orders'), sum('amount').as('amount')])
+    .where('customer_id', 'in', ids)
+    .groupBy('customer_id')
+    .execute();
 
-  const sumsOf = new Map(sums.map((row) => [row.customer_id, row]));
+  const debtOf = new Map(debts.map((row) => [row.customer_id, row.balance_due]));
+  const spendOf = new Map(spends.map((row) => [row.customer_id, row]));
   return rows.map((row) => {
-    const orders = sumsOf.get(row.id);
+    const spend = spendOf.get(row.id);
     return {
       ...row,
       phone: row.phone ?? row.contact_phone ?? '',
       phone_e164: e164Of(row.phone_key ?? row.contact_key),
       active: row.active === 1,
-      has_orders: orders !== undefined,
-      order_count: orders?.order_count ?? 0,
-      total_spent: orders?.total_spent ?? 0,
-      balance_due: orders?.balance_due ?? 0,
+      has_orders: debtOf.has(row.id),
+      order_count: spend?.orders ?? 0,
+      total_spent: spend?.amount ?? 0,
+      balance_due: debtOf.get(row.id) ?? 0,
     };
   });
 }

@@ -1,4 +1,5 @@
 import type { AccountTables } from '../accounts/tables';
+import type { BookTables } from '../books/tables';
 import type { CustomerRow } from '../customers/tables';
 import type { DoctorRow } from '../doctors/tables';
 import type { ItemRow, MovementRow } from '../inventory/tables';
@@ -7,7 +8,7 @@ import type { PaymentRow, RefundRow } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { TaxRateRow } from '../taxes/tables';
 
-export interface Tables extends AccountTables, OrderTables {
+export interface Tables extends AccountTables, BookTables, OrderTables {
   server_secrets: { name: string; value: string };
   idempotency_keys: {
     user_id: string;
@@ -55,4 +56,9 @@ export const TABLES = [
   'refunds',
   'order_returns',
   'returned_lines',
+  'order_events',
+  'book_entries',
+  'credit_notes',
+  'sums_by_day',
+  'sums_by_order',
 ] as const satisfies readonly (keyof Tables)[];

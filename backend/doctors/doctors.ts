@@ -6,16 +6,20 @@ import type {
 } from '@optical-shop/domain/doctors';
 import type { Page } from '@optical-shop/domain/fields';
 import { sql, type SqlBool } from 'kysely';
+import { backdateCommission } from '../books/backdate-commission';
 import { A_TO_Z } from '../customers/read-customers';
 import { personMatches } from '../customers/search';
 import { bit, newId } from '../db/columns';
 import { fetchPage, mapPage } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { lockShop } from '../shops/lock-shop';
 import { doctorKeys } from './rows';
 import type { DoctorRow } from './tables';
 
-const HAS_ORDERS = sql<SqlBool>`exists (select 1 from orders where doctor_id = doctors.id)`.as(
+// A doctor who was taken off an order is still in the books.
+const HAS_ORDERS = sql<SqlBool>`(exists (select 1 from orders where doctor_id = doctors.id)
+  or exists (select 1 from sums_by_order where shop_id = doctors.shop_id and doctor_id = doctors.id))`.as(
   'has_orders',
 );
 
@@ -71,6 +75,7 @@ export async function changeDoctor(
 ): Promise<Doctor> {
   const { db, shop, user } = scope;
   if (commission_from && user.role !== 'owner') throw new Refusal(403, 'owner_only');
+  if (commission_from) await lockShop(scope);
   const thisDoctor = db.updateTable('doctors').where('id', '=', id).where('shop_id', '=', shop.id);
   // Setting `active` first also locks the row.
   const before = await thisDoctor
@@ -80,14 +85,7 @@ export async function changeDoctor(
   const after = { ...found(before), ...change };
   const commission_pct = after.commission_pct ?? 0;
   await thisDoctor.set({ ...change, ...doctorKeys(after, shop.country), commission_pct }).execute();
-  if (commission_from) {
-    await db
-      .updateTable('orders')
-      .set({ commission_pct })
-      .where('doctor_id', '=', id)
-      .where('day', '>=', commission_from)
-      .execute();
-  }
+  if (commission_from) await backdateCommission(scope, id, commission_from, commission_pct);
   return readDoctor(scope, id);
 }
 

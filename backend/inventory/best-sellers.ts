@@ -24,16 +24,17 @@ async function rankItems({ db, shop }: Scope): Promise<string[]> {
     .selectFrom('orders')
     .select('id')
     .where('shop_id', '=', shop.id)
+    .where('status', '<>', 'cancelled')
     .orderBy('number', 'desc')
     .limit(sql.lit(LATEST_ORDERS));
   const sold = await db
     .selectFrom('order_lines')
-    .select(['item_id', 'qty', 'returned_qty', 'sold_on'])
+    .select(['item_id', 'qty', 'returned_qty'])
     .where('order_id', 'in', latestOrders)
     .execute();
   const units = new Map<string, number>();
-  for (const { item_id, qty, returned_qty, sold_on } of sold) {
-    if (item_id && sold_on) units.set(item_id, (units.get(item_id) ?? 0) + qty - returned_qty);
+  for (const { item_id, qty, returned_qty } of sold) {
+    if (item_id) units.set(item_id, (units.get(item_id) ?? 0) + qty - returned_qty);
   }
   // More than are shown, since some may be inactive by now.
   return [...units]

@@ -1,5 +1,7 @@
 import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
+import { postToBooks } from '../books/post';
+import { countedLines } from '../books/posting';
 import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
@@ -48,11 +50,19 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     paid: advance?.amount ?? 0,
     returned: 0,
     refunded: 0,
+    issued: null,
     version: 1,
   } as const;
   const order: OrderRow = Object.assign(columns, derivedColumns(columns));
   await insertRow(scope.db, 'orders', order);
   await writeLines(scope, order, priced.lines);
+  await postToBooks(
+    scope,
+    order,
+    { kind: 'order', id: order.id },
+    [],
+    countedLines(order, priced.lines),
+  );
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(
@@ -65,6 +75,9 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
         : [],
       refunds: [],
       returns: [],
+      credits: [],
+      credit_notes: [],
+      history: [],
       remade_as: [],
     },
   );

@@ -1,18 +1,20 @@
 import type { OrderEdit } from '@optical-shop/domain/order-requests';
 import { isOpen } from '@optical-shop/domain/order-status';
-import type { Order } from '@optical-shop/domain/orders';
+import { issuedSchema, type Order } from '@optical-shop/domain/orders';
+import { taxesOf } from '@optical-shop/domain/pricing';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { changeOrder } from './change-order';
 import { labColumns } from './create-order';
-import { linesOf, writeLines } from './lines';
+import { writeLines } from './lines';
 import { orderingCustomer, prescriptionCopy, referral } from './parties';
 import { checkTotals, priceContents } from './price-contents';
+import { readLines } from './read-order';
 import type { OrderRow } from './tables';
 
 /** The order keeps its tax rates, and its copies of a doctor or prescription that stays. */
 export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Order> {
-  return changeOrder(scope, id, async (order) => {
+  return changeOrder(scope, id, async (order, earlier) => {
     refuseClosed(order);
     if (edit.version !== order.version) {
       throw new Refusal(409, 'stale_version', { details: { version: order.version } });
@@ -25,7 +27,6 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
     const { doctor_id = null, prescription_id = null } = edit;
     const { commission_pct } =
       doctor_id === order.doctor_id ? order : await referral(scope, doctor_id);
-    const earlier = await linesOf(scope, id);
     const priced = await priceContents(scope, order, edit, earlier);
     checkTotals(scope, priced.columns, edit.expected_total);
     const changes = {
@@ -35,11 +36,19 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
         (await prescriptionCopy(scope, prescription_id, order.customer_id))),
       doctor_id,
       commission_pct,
+      issued: await issuedCopy(scope, order),
       version: order.version + 1,
     };
     await writeLines(scope, order, priced.lines, earlier);
     return changes;
   });
+}
+
+/** Once its day is over an invoice prints as it was issued, so the first later edit keeps a copy. */
+async function issuedCopy({ db, today }: Scope, order: OrderRow): Promise<string | null> {
+  if (order.issued !== null || today <= order.day) return order.issued;
+  const lines = await readLines(db, order.id);
+  return JSON.stringify(issuedSchema.parse({ ...order, lines, taxes: taxesOf(lines) }));
 }
 
 /** Settles "Prescription changed": the order takes the corrected values, or keeps its own. */

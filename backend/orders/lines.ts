@@ -24,7 +24,7 @@ export async function writeLines(
   await moveStockByDifference(scope, order.id, earlier, rows);
   if (earlier.length > 0)
     await scope.db.deleteFrom('order_lines').where('order_id', '=', order.id).execute();
-  for (const row of rows) await insertRow(scope.db, 'order_lines', { ...row, sold_on: order.day });
+  for (const row of rows) await insertRow(scope.db, 'order_lines', row);
   // A remake is free, which is not the price to suggest next time.
   if (!order.remake_of) await rememberServices(scope, rows, earlier);
 }
@@ -32,8 +32,8 @@ export async function writeLines(
 async function moveStockByDifference(
   scope: Scope,
   order_id: string,
-  earlier: readonly LineRow[],
-  lines: readonly LineRow[],
+  earlier: readonly Units[],
+  lines: readonly Units[],
 ): Promise<void> {
   const [had, wants] = [unitsByItem(earlier), unitsByItem(lines)];
   const changes = Object.keys({ ...had, ...wants }).map((item_id) => {
@@ -42,6 +42,14 @@ async function moveStockByDifference(
     return { item_id, order_id, held, delta, reason: delta < 0 ? 'sale' : 'return' } as const;
   });
   await moveStock(scope, changes);
+}
+
+export function takeOffShelf(
+  scope: Scope,
+  order_id: string,
+  lines: readonly Units[],
+): Promise<void> {
+  return moveStockByDifference(scope, order_id, [], lines);
 }
 
 export async function putBackOnShelf(

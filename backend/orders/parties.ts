@@ -32,7 +32,7 @@ export async function orderingCustomer({ db, shop }: Scope, id: string): Promise
 }
 
 type Party = Pick<CustomerRow, 'name' | 'address' | 'tax_id'>;
-type PartyColumns = Pick<OrderRow, `${'seller' | 'buyer'}_${keyof Party}`>;
+export type PartyColumns = Pick<OrderRow, `${'seller' | 'buyer'}_${keyof Party}`>;
 
 /** The order's own copy of whom its invoice names. */
 export function partyColumns(seller: Pick<Shop, keyof Party>, buyer: Party): PartyColumns {

@@ -3,6 +3,7 @@ import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import { taxesOf } from '@optical-shop/domain/pricing';
 import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
+import type { PartyColumns } from './parties';
 import type { LineRow, OrderRow, OrderTables } from './tables';
 
 export interface CustomerOnOrder {
@@ -20,7 +21,15 @@ export interface OrderHead extends OrderRow, CustomerOnOrder {
 
 export type OrderParts = Pick<
   Order,
-  'lines' | 'payments' | 'refunds' | 'returns' | 'status_events' | 'remade_as'
+  | 'lines'
+  | 'payments'
+  | 'refunds'
+  | 'returns'
+  | 'credits'
+  | 'credit_notes'
+  | 'history'
+  | 'status_events'
+  | 'remade_as'
 >;
 
 function shownDifferently(
@@ -46,12 +55,19 @@ export function presentOrder(head: OrderHead, parts: OrderParts): Order {
     prices_include_tax: head.prices_include_tax === 1,
     tax_rates: JSON.parse(head.tax_rates) as RateFigure[],
     taxes: taxesOf(parts.lines),
-    seller: { name: head.seller_name, address: head.seller_address, tax_id: head.seller_tax_id },
-    buyer: { name: head.buyer_name, address: head.buyer_address, tax_id: head.buyer_tax_id },
+    ...partiesOf(head),
+    issued: JSON.parse(head.issued ?? 'null') as Order['issued'],
     prescription: JSON.parse(head.prescription ?? 'null') as PrescriptionValues | null,
     remake: remake_of
       ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }
       : null,
+  };
+}
+
+export function partiesOf(row: PartyColumns): Pick<Order, 'seller' | 'buyer'> {
+  return {
+    seller: { name: row.seller_name, address: row.seller_address, tax_id: row.seller_tax_id },
+    buyer: { name: row.buyer_name, address: row.buyer_address, tax_id: row.buyer_tax_id },
   };
 }
 

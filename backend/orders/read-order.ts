@@ -1,9 +1,11 @@
-import type { Order, OrderReturn, OrderSummary } from '@optical-shop/domain/orders';
+import type { Order, OrderLine, OrderSummary } from '@optical-shop/domain/orders';
+import { creditNotesOf } from '../books/credit-notes';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { CUSTOMER_ON_ORDER } from './customer-on-order';
+import { presentHappening } from './history';
 import {
   presentEvent,
   presentLine,
@@ -12,6 +14,7 @@ import {
   type OrderParts,
   type WithAuthor,
 } from './present';
+import { readReturns } from './read-returns';
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joins
 function ordersWithCustomer({ db, shop }: Scope) {
@@ -52,7 +55,7 @@ export async function readOrder(scope: Scope, id: string): Promise<Order> {
   return presentOrder(found(head), await readParts(scope.db, id));
 }
 
-async function readParts(db: Db, id: string): Promise<OrderParts> {
+export async function readLines(db: Db, id: string): Promise<OrderLine[]> {
   const lines = await db
     .selectFrom('order_lines')
     .leftJoin('inventory_items as items', 'items.id', 'order_lines.item_id')
@@ -61,11 +64,17 @@ async function readParts(db: Db, id: string): Promise<OrderParts> {
     .where('order_id', '=', id)
     .orderBy('position')
     .execute();
+  return lines.map((line) => presentLine(line, line));
+}
+
+async function readParts(db: Db, id: string): Promise<OrderParts> {
   return {
-    lines: lines.map((line) => presentLine(line, line)),
+    lines: await readLines(db, id),
     payments: await entriesOf(db, 'payments', id),
     refunds: await entriesOf(db, 'refunds', id),
-    returns: await readReturns(db, id),
+    ...(await readReturns(db, id)),
+    credit_notes: await creditNotesOf(db, id),
+    history: (await entriesOf(db, 'order_events', id)).map(presentHappening),
     status_events: (await entriesOf(db, 'status_events', id)).map(presentEvent),
     remade_as: await db
       .selectFrom('orders')
@@ -77,7 +86,7 @@ async function readParts(db: Db, id: string): Promise<OrderParts> {
 }
 
 /** An order's rows in one of its books, oldest first, each with its author. */
-async function entriesOf<Book extends 'payments' | 'refunds' | 'order_returns' | 'status_events'>(
+async function entriesOf<Book extends 'payments' | 'refunds' | 'order_events' | 'status_events'>(
   db: Db,
   book: Book,
   orderId: string,
@@ -91,21 +100,4 @@ async function entriesOf<Book extends 'payments' | 'refunds' | 'order_returns' |
     .orderBy('entries.id')
     .execute();
   return rows as unknown as WithAuthor<Tables[Book]>[];
-}
-
-async function readReturns(db: Db, orderId: string): Promise<OrderReturn[]> {
-  const returns = await entriesOf(db, 'order_returns', orderId);
-  if (returns.length === 0) return [];
-  const lines = await db
-    .selectFrom('returned_lines')
-    .innerJoin('order_lines', 'order_lines.id', 'returned_lines.line_id')
-    .selectAll('returned_lines')
-    .where('order_id', '=', orderId)
-    .orderBy('position')
-    .execute();
-  return returns.map((entry) => ({
-    ...entry,
-    restock: entry.restock === 1,
-    lines: lines.filter((line) => line.return_id === entry.id),
-  }));
 }

@@ -5,7 +5,7 @@ import type { Order, StatusEvent } from '@optical-shop/domain/orders';
 import { Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import { changeOrder } from './change-order';
-import { linesOf, putBackOnShelf } from './lines';
+import { putBackOnShelf } from './lines';
 import { presentEvent } from './present';
 import type { OrderRow } from './tables';
 
@@ -23,18 +23,11 @@ function isAsSeen(order: OrderRow, seen: NonNullable<StatusMove['seen']>): boole
 }
 
 export function moveOrder(scope: Scope, id: string, { to, seen }: StatusMove): Promise<Order> {
-  return changeOrder(scope, id, async (order) => {
+  return changeOrder(scope, id, async (order, lines) => {
     if (!mayMove(order.status, to)) throw barredBy(scope, order.status);
     if (seen && !isAsSeen(order, seen)) throw new Refusal(409, 'changed_meanwhile');
     await recordMoves(scope, id, order.status, [to]);
-    if (to === 'cancelled') {
-      await putBackOnShelf(scope, id, await linesOf(scope, id), 'cancel');
-      await scope.db
-        .updateTable('order_lines')
-        .set({ sold_on: null })
-        .where('order_id', '=', id)
-        .execute();
-    }
+    if (to === 'cancelled') await putBackOnShelf(scope, id, lines, 'cancel');
     return {
       status: to,
       version: order.version + 1,

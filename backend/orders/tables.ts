@@ -1,3 +1,5 @@
+import type { LineCredit } from '@optical-shop/domain/credits';
+import type { OrderEvent } from '@optical-shop/domain/order-history';
 import type { OrderSegment, OrderStatus } from '@optical-shop/domain/order-status';
 import type { OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import type { Authored, Bit, ShopRow } from '../db/columns';
@@ -14,6 +16,8 @@ export interface OrderRow extends Omit<
   prices_include_tax: Bit;
   /** The order's own copy of each rate that it has used, as JSON. */
   tax_rates: string;
+  /** The invoice as it was issued, as JSON, kept from the first edit after its day. */
+  issued: string | null;
   seller_name: string;
   seller_address: string;
   seller_tax_id: string | null;
@@ -34,8 +38,21 @@ export interface LineRow extends ShopRow, Omit<OrderLine, 'sku' | 'category' | '
   position: number;
   tax_rate_chosen: Bit;
   unit_cost: number;
-  /** The order's day, and null once it is cancelled, so that reports need no join. */
-  sold_on: string | null;
+  /** How many of the returned units went back on the shelf. */
+  restocked_qty: number;
+}
+
+/** A return, or a credit, which takes back no goods. */
+export interface ReturnRow extends ShopRow, Authored {
+  kind: 'return' | 'credit';
+  order_id: string;
+  day: string;
+  amount: number;
+  restock: Bit;
+  reason: string;
+  undone_at: string | null;
+  undone_by: string | null;
+  undo_reason: string | null;
 }
 
 export interface OrderTables {
@@ -52,7 +69,9 @@ export interface OrderTables {
   };
   status_events: ShopRow &
     Authored & { order_id: string; from_status: OrderStatus; to_status: OrderStatus };
-  order_returns: ShopRow &
-    Authored & { order_id: string; day: string; amount: number; restock: Bit; reason: string };
-  returned_lines: { shop_id: string; return_id: string; line_id: string; qty: number };
+  /** `details` is JSON. */
+  order_events: ShopRow &
+    Authored & { order_id: string; kind: OrderEvent['kind']; details: string };
+  order_returns: ReturnRow;
+  returned_lines: LineCredit & { shop_id: string; return_id: string };
 }

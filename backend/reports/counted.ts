@@ -8,28 +8,16 @@ export function within(column: string, { from, to }: DayRange): Expression<SqlBo
   return sql`${sql.ref(column)} between ${from} and ${to}`;
 }
 
-/** The orders made in the range. Cancelled ones count nowhere. */
-export function ordersMade(
+/** The books' sums for the range, by day and tax rate or by posting. */
+export function booked<Sums extends 'sums_by_day' | 'sums_by_order'>(
   { db, shop }: Scope,
+  sums: Sums,
   range: DayRange,
-): SelectQueryBuilder<Tables, 'orders', object> {
+): SelectQueryBuilder<Tables & { sums: Tables[Sums] }, 'sums', object> {
   return db
-    .selectFrom('orders')
-    .where('orders.shop_id', '=', shop.id)
-    .where('orders.status', '<>', sql.lit('cancelled' as const))
-    .where(within('orders.day', range));
-}
-
-/** The returns made in the range, whenever their orders were. */
-export function returnsMade(
-  { db, shop }: Scope,
-  range: DayRange,
-): SelectQueryBuilder<Tables, 'order_returns' | 'orders', object> {
-  return db
-    .selectFrom('order_returns')
-    .innerJoin('orders', 'orders.id', 'order_returns.order_id')
-    .where('order_returns.shop_id', '=', shop.id)
-    .where(within('order_returns.day', range));
+    .selectFrom(db.dynamic.table(sums as 'sums_by_day').as('sums'))
+    .where('sums.shop_id', '=', shop.id)
+    .where(within('sums.day', range)) as never;
 }
 
 export function totalsOf<Column extends string>(

@@ -5,7 +5,7 @@ import { sum } from '../db/sums';
 import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
-import { ordersMade, returnsMade, totalsOf, within } from './counted';
+import { booked, totalsOf, within } from './counted';
 
 type Spender = CustomersReport['rows'][number];
 
@@ -14,13 +14,11 @@ type Spender = CustomersReport['rows'][number];
  * in it. New customers join the same sort, which is quicker than looking each buyer up.
  */
 function withSpends(scope: Scope, range: DayRange): RawBuilder<unknown> {
-  const made = ordersMade(scope, range).select(['customer_id', 'total']);
-  const returned = returnsMade(scope, range).select(['customer_id', 'amount']);
+  const entered = booked(scope, 'sums_by_order', range).select(['customer_id', 'orders', 'amount']);
   return sql`with spends as materialized (
     select customer_id, sum(orders) as orders, sum(spend) as spend, max(is_new) as is_new
     from (
-      select customer_id, 1 as orders, total as spend, 0 as is_new from ${made} as made
-      union all select customer_id, 0, -amount, 0 from ${returned} as returned
+      select customer_id, orders, amount as spend, 0 as is_new from ${entered} as entered
       union all select id, 0, 0, 1 from customers
         where shop_id = ${scope.shop.id} and ${within('new_on', range)}
     ) as entries
@@ -28,7 +26,9 @@ function withSpends(scope: Scope, range: DayRange): RawBuilder<unknown> {
   )`;
 }
 
-const SPENDERS = sql`select * from spends where orders > 0 or spend <> 0`;
+/** Someone who only returned goods counts too, since their spend is in the sum. */
+const IS_SPENDER = sql`orders <> 0 or spend <> 0`;
+const SPENDERS = sql`select * from spends where ${IS_SPENDER}`;
 const HIGHEST_SPEND_FIRST = sql`spend desc, customer_id`;
 
 export function everySpender(scope: Scope, range: DayRange): AsyncIterable<Spender> {
@@ -65,7 +65,7 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
 
 function sumsWhere(isNew: number): RawBuilder<unknown> {
   return sql`select '', '', ${sum('orders')}, ${sum('spend')}, ${sql.lit(isNew)},
-    count(*) filter (where orders > 0), count(*) from spends where is_new = ${sql.lit(isNew)}`;
+    count(*) filter (where ${IS_SPENDER}), count(*) from spends where is_new = ${sql.lit(isNew)}`;
 }
 
 function owedByAge(scope: Scope): Promise<CustomersReport['owed']> {

@@ -1,35 +1,40 @@
 import { percentOf } from '@optical-shop/domain/money';
 import type { DayRange, DoctorsReport, Statement } from '@optical-shop/domain/reports';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { count, sum } from '../db/sums';
+import { sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { ordersMade, returnsMade, totalsOf } from './counted';
+import { booked, totalsOf } from './counted';
 
 type AtOneRate = Statement['rates'][number] & { doctor_id: string };
 
 const SUMS = ['orders', 'revenue', 'commission'] as const;
 const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
+const STATEMENT_KEYS = [
+  'order_id',
+  'number',
+  'order_no',
+  'sums.day',
+  'kind',
+  'sums.commission_pct',
+] as const;
+/** Leaves out what was entered and taken back again. */
+const IS_SOMETHING = sql<SqlBool>`(sum(orders) <> 0 or sum(amount) <> 0)`;
 
 function referredBy(doctorId?: string): Expression<SqlBool> {
-  return doctorId === undefined ? sql`doctor_id is not null` : sql`doctor_id = ${doctorId}`;
+  return doctorId === undefined
+    ? sql`sums.doctor_id is not null`
+    : sql`sums.doctor_id = ${doctorId}`;
 }
 
 /** Revenue net of returns, and its commission rounded once, for each doctor and rate. */
 async function referrals(scope: Scope, range: DayRange, doctorId?: string): Promise<AtOneRate[]> {
   const byRate = ['doctor_id', 'commission_pct'] as const;
-  const made = ordersMade(scope, range)
-    .select([...byRate, count().as('orders'), sum('total').as('revenue')])
+  const rows = await booked(scope, 'sums_by_order', range)
+    .select([...byRate, sum('orders').as('orders'), sum('amount').as('revenue')])
     .where(referredBy(doctorId))
-    .groupBy(byRate);
-  const returned = returnsMade(scope, range)
-    .select([...byRate, sql<number>`0`.as('orders'), sum(sql`-amount`).as('revenue')])
-    .where(referredBy(doctorId))
-    .groupBy(byRate);
-  const rows = await scope.db
-    .selectFrom(made.unionAll(returned).as('entries'))
-    .select([...byRate, sum('orders').as('orders'), sum('revenue').as('revenue')])
     .groupBy(byRate)
+    .having(IS_SOMETHING)
     .orderBy('commission_pct')
     .$narrowType<{ doctor_id: string }>()
     .execute();
@@ -72,23 +77,16 @@ export async function doctorStatement(
       .where('shop_id', '=', scope.shop.id)
       .executeTakeFirst(),
   );
-  const order = ['orders.id as order_id', 'number', 'order_no', 'commission_pct'] as const;
-  const rows = await ordersMade(scope, range)
-    .select([...order, sql<'order' | 'return'>`'order'`.as('kind'), 'day', 'total as amount'])
+  const rows = await booked(scope, 'sums_by_order', range)
+    .innerJoin('orders as taken', 'taken.id', 'order_id')
+    .select([...STATEMENT_KEYS, sum('amount').as('amount')])
     .where(referredBy(id))
-    .unionAll(
-      returnsMade(scope, range)
-        .select([
-          ...order,
-          sql<'order' | 'return'>`'return'`.as('kind'),
-          'order_returns.day as day',
-          sql<number>`-amount`.as('amount'),
-        ])
-        .where(referredBy(id)),
-    )
-    .orderBy('day')
+    .groupBy(STATEMENT_KEYS)
+    .having(IS_SOMETHING)
+    .orderBy('sums.day')
     .orderBy('number')
-    .orderBy('kind')
+    .orderBy(sql`min(posting_id)`)
+    .orderBy(sum('amount'))
     .execute();
   const rates = await referrals(scope, range, id);
   return { doctor, rows, rates, totals: totalsOf(rates, SUMS) };

@@ -6,6 +6,7 @@ import {
   type InventoryReportQuery,
 } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder, type SelectQueryBuilder } from 'kysely';
+import { IS_REVENUE } from '../books/sums';
 import { narrowToPage, pageFrom, type Ordering } from '../http/paging';
 import { sum } from '../db/sums';
 import { CSV_BATCH } from '../http/csv';
@@ -24,7 +25,6 @@ const SUMS = [
   'unsold',
   'unsold_value',
 ] as const;
-const NET_OF_RETURNS: readonly string[] = ['units_sold', 'sales', 'margin'];
 
 /** An item's figures or, where `item_id` is blank, a category's. `low_stock` and `unsold` count items. */
 type Figures = Record<(typeof SUMS)[number], number> &
@@ -34,34 +34,23 @@ type ReportRow = InventoryReport['rows'][number] & Pick<Figures, 'category'>;
 
 const A_TO_Z: Ordering = { by: { sort_key: 'text', item_id: 'text' }, direction: 'asc' };
 
-/**
- * Defines `figures`, every item's stock as of now and what it sold in the range, and `returned`,
- * what came back in it. Goods that did not go back on the shelf keep their cost.
- */
+/** Defines `figures`: every item's stock as of now, and what it sold in the range. */
 function withFigures({ shop }: Scope, range: DayRange): RawBuilder<unknown> {
-  const credit = sql`(2 * line.net * back.qty + line.qty) / (2 * line.qty)`;
-  const unsold = sql`quantity > 0 and count(sold.qty) = 0`;
+  // Neither a return nor the cancelling of an earlier order undoes a sale made in the range.
+  const ordered = sum('units', sql`${IS_REVENUE} and (units > 0 or order_day >= ${range.from})`);
+  const unsold = sql`quantity > 0 and ${ordered} <= 0`;
   // Item by item, which reads both indexes in their own order and sorts nothing.
-  return sql`with returned as (
-    select line.item_id, category, sum(back.qty) as units_sold,
-      sum(${credit}) as sales, sum(${credit} - back.qty * line.unit_cost * restock) as margin
-    from order_returns
-    join returned_lines as back on back.return_id = order_returns.id
-    join order_lines as line on line.id = back.line_id
-    join inventory_items on inventory_items.id = line.item_id
-    where order_returns.shop_id = ${shop.id} and ${within('day', range)}
-    group by line.item_id, category
-  ), figures as materialized (
+  return sql`with figures as materialized (
     select item.id as item_id, sort_key, category, quantity,
       quantity * item.cost as stock_value,
-      ${sum('sold.qty')} as units_sold,
+      ${sum('units')} as units_sold,
       case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end as low_stock,
       ${sum('net')} as sales,
-      ${sum(sql`net - sold.qty * unit_cost`)} as margin,
+      ${sum(sql`net - sold.cost`)} as margin,
       case when ${unsold} then 1 else 0 end as unsold,
       case when ${unsold} then quantity * item.cost else 0 end as unsold_value
     from inventory_items as item
-    left join order_lines as sold on sold.item_id = item.id and ${within('sold_on', range)}
+    left join book_entries as sold on sold.item_id = item.id and ${within('day', range)}
     where item.shop_id = ${shop.id}
     group by item.id
   )`;
@@ -76,40 +65,16 @@ function allFigures({ db }: Scope): FiguresQuery {
 
 const BEST_SELLING_FIRST = sql`units_sold desc, sort_key, item_id`;
 
-const NET_SUMS = sql.raw(
-  SUMS.map((column) =>
-    NET_OF_RETURNS.includes(column)
-      ? `gross.${column} - coalesce(back.${column}, 0) as ${column}`
-      : `gross.${column}`,
-  ).join(),
-);
-
-/** Returns and labels are looked up for only these rows: a cross join fixes SQLite's order. */
+/** Labels are looked up for only these rows: a cross join fixes SQLite's order. */
 function byItem(rows: FiguresQuery): RawBuilder<unknown> {
-  return sql`select gross.item_id, gross.sort_key, gross.category, ${NET_SUMS},
-      sku, name, reorder_level
-    from ${rows} as gross cross join inventory_items
-    left join returned as back on back.item_id = gross.item_id
-    where id = gross.item_id`;
+  const sums = sql.raw(SUMS.map((column) => `chosen.${column}`).join());
+  return sql`select item_id, chosen.sort_key, chosen.category, ${sums}, sku, name, reorder_level
+    from ${rows} as chosen cross join inventory_items where id = item_id`;
 }
 
 function byCategory(): RawBuilder<unknown> {
-  const summed = (columns: readonly string[], table: string): RawBuilder<unknown> => {
-    const sums = columns.map((column) => `sum(${column}) as ${column}`).join();
-    return sql.raw(`(select category, ${sums} from ${table} group by category)`);
-  };
-  return sql`select '', '', category, ${NET_SUMS}, '', '', 0
-    from ${summed(SUMS, 'figures')} as gross
-    left join ${summed(NET_OF_RETURNS, 'returned')} as back using (category)`;
-}
-
-function bestSellers(scope: Scope): RawBuilder<unknown> {
-  // Each item with returns can drop out, and so let one more in.
-  const contenders = allFigures(scope)
-    .orderBy(BEST_SELLING_FIRST)
-    .limit(sql<number>`(select ${sql.lit(TOP_ROWS)} + count(*) from returned)`);
-  return sql`select * from (${byItem(contenders)}) as net
-    order by ${BEST_SELLING_FIRST} limit ${sql.lit(TOP_ROWS)}`;
+  const sums = sql.raw(SUMS.map((column) => `sum(${column})`).join());
+  return sql`select '', '', category, ${sums}, '', '', 0 from figures group by category`;
 }
 
 function present(row: Figures): ReportRow {
@@ -129,7 +94,7 @@ export async function inventoryReport(
   const { view } = query;
   const chosen = view
     ? byItem(narrowToPage(allFigures(scope).where(view, '=', 1), A_TO_Z, query))
-    : bestSellers(scope);
+    : byItem(allFigures(scope).orderBy(BEST_SELLING_FIRST).limit(sql.lit(TOP_ROWS)));
   // One query, so that the figures are worked out once.
   const { rows } = await sql<Figures>`${withFigures(scope, query)}
     select * from (select * from (${chosen}) as chosen union all ${byCategory()}) as items

@@ -60,6 +60,7 @@ export const reportRoutes: Route[] = [
         outstanding: 'amount',
         discounts: 'amount',
         tax: 'amount',
+        changes: 'amount',
       });
     },
   }),

@@ -3,39 +3,38 @@ import { share } from '@optical-shop/domain/money';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
 import type { SelectQueryBuilder } from 'kysely';
-import { count, sum } from '../db/sums';
+import { sum } from '../db/sums';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
-import { ordersMade, returnsMade, totalsOf, within } from './counted';
+import { ordersOwing } from '../payments/owing';
+import { booked, totalsOf, within } from './counted';
 
-interface DayOfOrders {
-  day: string;
-  orders: number;
-  revenue: number;
-  outstanding: number;
-  discounts: number;
-  tax: number;
-}
+const BOOKED = ['orders', 'revenue', 'changes', 'returned', 'discounts', 'tax'] as const;
+const NOTHING = { orders: 0, revenue: 0, changes: 0, returned: 0, discounts: 0, tax: 0 };
+
+type DayOfOrders = typeof NOTHING & { day: string };
 type DayOfSales = SalesReport['rows'][number] & DayOfOrders;
 
-/** One row for every day of the range, with orders or without. */
+/** One row for every day of the range, with entries or without. */
 export async function ordersByDay(scope: Scope, range: DayRange): Promise<DayOfOrders[]> {
-  const rows = await ordersMade(scope, range)
-    .select([
-      'day',
-      count().as('orders'),
-      sum('total').as('revenue'),
-      sum('balance').as('outstanding'),
-      sum('discount').as('discounts'),
-      sum('tax').as('tax'),
-    ])
+  const rows = await booked(scope, 'sums_by_day', range)
+    .select(['day', ...BOOKED.map((name) => sum(name).as(name))])
     .groupBy('day')
     .execute();
   const byDay = new Map(rows.map((row) => [row.day, row]));
   return Array.from({ length: daysBetween(range.from, range.to) + 1 }, (_, index) => {
     const day = addDays(range.from, index);
-    return byDay.get(day) ?? { day, orders: 0, revenue: 0, outstanding: 0, discounts: 0, tax: 0 };
+    return byDay.get(day) ?? { day, ...NOTHING };
   });
+}
+
+async function taxesByRate(scope: Scope, range: DayRange): Promise<SalesReport['taxes']> {
+  const rates = await booked(scope, 'sums_by_day', range)
+    .select(['tax_rate as rate', sum('net').as('net'), sum('tax').as('tax')])
+    .groupBy('tax_rate')
+    .orderBy('tax_rate')
+    .execute();
+  return rates.filter(({ net, tax }) => net !== 0 || tax !== 0);
 }
 
 /** Money taken counts on its own date, even if its order was cancelled later. */
@@ -69,9 +68,10 @@ export async function salesReport(
     .select(['paid_at', 'method'])
     .groupBy(['paid_at', 'method'])
     .execute();
-  const returns = await returnsMade(scope, range)
-    .select(['order_returns.day', sum('amount').as('amount')])
-    .groupBy('order_returns.day')
+  const debts = await ordersOwing(scope, 'balance')
+    .select(['day', sum('balance').as('amount')])
+    .where(within('day', range))
+    .groupBy('day')
     .execute();
   const refunds = await scope.db
     .selectFrom('refunds')
@@ -84,12 +84,12 @@ export async function salesReport(
     amountsBy(payments, 'paid_at'),
     amountsBy(payments, 'method'),
   ];
-  const [returnedOn, refundedOn] = [amountsBy(returns, 'day'), amountsBy(refunds, 'paid_at')];
+  const [owedFor, refundedOn] = [amountsBy(debts, 'day'), amountsBy(refunds, 'paid_at')];
 
   const rows = (await ordersByDay(scope, range)).map((row) => ({
     ...row,
     collected: collectedOn(row.day),
-    returned: returnedOn(row.day),
+    outstanding: owedFor(row.day),
     refunded: refundedOn(row.day),
   }));
   const totals = totalsOf(rows, [
@@ -103,11 +103,17 @@ export async function salesReport(
   return {
     rows,
     totals,
-    ...totalsOf(rows, ['discounts', 'tax']),
-    average_order: share(totals.revenue, 1, totals.orders),
+    ...totalsOf(rows, ['changes', 'discounts', 'tax']),
+    taxes: await taxesByRate(scope, range),
+    average_order: averageOf(totals),
     methods: PAYMENT_METHODS.map((method) => ({ method, collected: collectedBy(method) })),
     previous: await periodBefore(scope, range),
   };
+}
+
+/** A range can take back more orders than it took, and then has no average. */
+function averageOf({ orders, revenue }: Pick<DayOfOrders, 'orders' | 'revenue'>): number {
+  return orders > 0 ? share(revenue, 1, orders) : 0;
 }
 
 async function periodBefore(
@@ -115,9 +121,9 @@ async function periodBefore(
   { from, to }: DayRange,
 ): Promise<SalesReport['previous']> {
   const range = { from: addDays(from, -daysBetween(from, to) - 1), to: addDays(from, -1) };
-  const { orders, revenue } = await ordersMade(scope, range)
-    .select([count().as('orders'), sum('total').as('revenue')])
+  const { orders, revenue } = await booked(scope, 'sums_by_day', range)
+    .select([sum('orders').as('orders'), sum('revenue').as('revenue')])
     .executeTakeFirstOrThrow();
   const { amount: collected } = await paymentsTaken(scope, range).executeTakeFirstOrThrow();
-  return { ...range, orders, revenue, collected, average_order: share(revenue, 1, orders) };
+  return { ...range, orders, revenue, collected, average_order: averageOf({ orders, revenue }) };
 }

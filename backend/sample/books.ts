@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import { v7 } from 'uuid';
+import type { CreditNoteRow } from '../books/tables';
 import type { InsertRows } from '../db/bulk-load';
 import type { Authored, ShopRow } from '../db/columns';
 import type { Tables } from '../db/tables';
@@ -13,6 +14,8 @@ export interface Books {
   ownerId: string;
   staffIds: string[];
   higherRateId: string;
+  /** Credit notes that wait for their numbers. */
+  notes: Omit<CreditNoteRow, 'number'>[];
   chance: Chance;
   calendar: Calendar;
   /** An id that sorts as if it had been made at that moment. */
@@ -47,6 +50,7 @@ export function openBooks(insert: InsertRows, chance: Chance, calendar: Calendar
 
   return {
     ...{ shop_id, higherRateId, ownerId, staffIds, chance, calendar, idAt, add },
+    notes: [],
     enter(table, moment, fields, created_by = chance.favour(everyone)) {
       const row = { id: idAt(moment), shop_id, created_by, created_at: moment.instant, ...fields };
       add(table, row);

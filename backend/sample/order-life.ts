@@ -1,15 +1,15 @@
 import type { OrderStatus } from '@optical-shop/domain/order-status';
-import { returnedCredit, settlement } from '@optical-shop/domain/totals';
-import { bit } from '../db/columns';
+import { settlement } from '@optical-shop/domain/totals';
 import { derivedColumns } from '../orders/change-order';
 import type { OrderRow } from '../orders/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
+import { post } from './postings';
 import { recordMovement } from './stock';
+import { giveGoodwill, takeBack } from './take-back';
 import type { Sale } from './take-order';
 
 const METHODS = ['card', 'cash', 'transfer', 'card', 'other'] as const;
-const RETURN_REASONS = ['Did not suit', 'Could not adapt to it', 'Faulty'];
 
 /** Some days on, or null if that day has not come yet. */
 function later(
@@ -25,6 +25,7 @@ function later(
 export function liveOrder(books: Books, sale: Sale): void {
   const { chance } = books;
   const { order, moment, daysToMake } = sale;
+  post(books, sale, moment, { kind: 'order', id: order.id });
   if (daysToMake === 0) {
     move(books, order, moment, 'ready');
     handOver(books, sale, moment);
@@ -56,7 +57,10 @@ function handOver(books: Books, sale: Sale, moment: Moment): void {
   const settled = chance.happens(0.05) ? later(books, moment, 5, 110) : moment;
   if (!settled) return;
   pay(books, order, settled, settlement(order).balance);
-  if (chance.happens(0.015)) takeBack(books, sale, later(books, settled, 1, 14));
+  const back = chance.happens(0.022) && later(books, settled, 1, 14);
+  if (!back) return;
+  (chance.happens(0.7) ? takeBack : giveGoodwill)(books, sale, back);
+  refund(books, order, back);
 }
 
 function move(books: Books, order: OrderRow, moment: Moment, to_status: OrderStatus): void {
@@ -103,32 +107,14 @@ function refund(books: Books, order: OrderRow, moment: Moment | null): void {
   order.refunded += amount;
 }
 
-function cancel(books: Books, { order, lines }: Sale, moment: Moment | null): void {
+function cancel(books: Books, sale: Sale, moment: Moment | null): void {
   if (!moment) return;
+  const { order, lines } = sale;
   move(books, order, moment, 'cancelled');
+  post(books, sale, moment, { kind: 'cancel' });
   for (const { row, item } of lines) {
-    row.sold_on = null;
     const back = { delta: row.qty, reason: 'cancel', order_id: order.id } as const;
     if (item) recordMovement(books, item, moment, back);
   }
   refund(books, order, later(books, moment, 1, 30));
-}
-
-function takeBack(books: Books, { order, lines }: Sale, moment: Moment | null): void {
-  const { row, item } = books.chance.pick(lines);
-  if (!moment || !item) return;
-  const reason = books.chance.pick(RETURN_REASONS);
-  const restock = reason !== 'Faulty';
-  row.returned_qty = 1;
-  order.returned = returnedCredit(order, [row]);
-  const { id, shop_id } = books.enter(
-    'order_returns',
-    moment,
-    { order_id: order.id, day: moment.day, amount: order.returned, restock: bit(restock), reason },
-    books.ownerId,
-  );
-  books.add('returned_lines', { shop_id, return_id: id, line_id: row.id, qty: 1 });
-  if (restock)
-    recordMovement(books, item, moment, { delta: 1, reason: 'return', order_id: order.id });
-  refund(books, order, moment);
 }

@@ -26,6 +26,9 @@ test.each([
   ["orders where status = 'cancelled' and refunded > 0"],
   ["orders where status = 'delivered' and balance > 0"],
   ['orders where returned > 0'],
+  ...['return', 'credit', 'undo', 'cancel'].map((cause) => [
+    `credit_notes where cause = '${cause}'`,
+  ]),
   ['orders where buyer_tax_id is not null'],
   ['order_lines where discount > 0'],
   ['order_lines where tax_rate_id is not null'],
@@ -50,7 +53,12 @@ test.each(
     'refunded equals the refunds': `orders o
       where refunded <> ${sum('amount', 'refunds where order_id = o.id')}`,
     'returned equals the returns': `orders o
-      where returned <> ${sum('amount', 'order_returns where order_id = o.id')}`,
+      where returned <> ${sum('amount', 'order_returns where order_id = o.id and undone_at is null')}`,
+    'the books hold what each order stands at': `orders o
+      where ${sum('amount', 'sums_by_order where order_id = o.id')}
+        <> case when status = 'cancelled' then 0 else total - returned end`,
+    'credit notes have no gap': `shops s
+      where next_credit_note_no <> 1 + (select count(*) from credit_notes where shop_id = s.id)`,
     'the lines make the total': `orders o
       where total <> ${sum('net + tax', 'order_lines where order_id = o.id')}`,
     'numbers have no gap': `shops s

@@ -1,5 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { hashPassword } from '../accounts/passwords';
+import { addShopToSums } from '../books/sums';
 import { bulkLoad } from '../db/bulk-load';
 import type { Database } from '../db/database';
 import { foldedKey } from '../db/searching';
@@ -11,6 +12,7 @@ import { chanceFrom } from './chance';
 import { liveOrder } from './order-life';
 import { addDoctors, COUNTRY, newPatron, samplePhone } from './people';
 import type { Examination, Patron } from './patron';
+import { numberNotes } from './postings';
 import { currentExamination } from './sight';
 import { stockShelves } from './stock';
 import { takeOrder } from './take-order';
@@ -35,11 +37,17 @@ export async function addSampleShop(
   // A database can hold several sample shops, so each has a domain of its own.
   const domain = `sample-${randomBytes(3).toString('hex')}.example`;
 
-  await bulkLoad(database, async (insert) => {
+  await bulkLoad(database, async (insert, db) => {
     const books = openBooks(insert, chanceFrom(seed), sampleCalendar(new Date()));
     addShop(books, orders);
     addTeam(books, domain, passwordHash);
     await trade(books, orders);
+    await addShopToSums(db, books.shop_id);
+    await db
+      .updateTable('shops')
+      .set({ next_credit_note_no: books.notes.length + 1 })
+      .where('id', '=', books.shop_id)
+      .execute();
   });
   return { email: `owner@${domain}`, staffEmail: `counter@${domain}`, password };
 }
@@ -104,5 +112,6 @@ async function trade(books: Books, orders: number): Promise<void> {
   // These come last, now that their stock and their next eye test are known.
   for (const { row } of patrons) books.add('customers', row);
   for (const { row } of [...shelves.values()].flat()) books.add('inventory_items', row);
+  numberNotes(books);
   await books.flush();
 }

@@ -4,6 +4,7 @@ import { priceOrder, subtotalOf } from '@optical-shop/domain/pricing';
 import { lineTotal } from '@optical-shop/domain/totals';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
+import type { CountedLine } from '../books/posting';
 import type { CustomerRow } from '../customers/tables';
 import { partyColumns } from '../orders/parties';
 import type { LineRow, OrderRow } from '../orders/tables';
@@ -22,6 +23,8 @@ const LAB_NOTES = [
 export interface Sale {
   order: OrderRow;
   lines: { row: LineRow; item: Stocked | null }[];
+  /** What the books hold of it so far. */
+  counted: CountedLine[];
   moment: Moment;
   daysToMake: number;
 }
@@ -80,6 +83,7 @@ export function takeOrder(
     refunded: 0,
     balance: totals.total,
     refund_due: 0,
+    issued: null,
     version: 1,
     prescription_id: examination?.id ?? null,
     prescription_changed: 0,
@@ -108,11 +112,13 @@ export function takeOrder(
       unit_cost: item?.row.cost ?? 0,
       ...line,
       returned_qty: 0,
-      sold_on: order.day,
+      restocked_qty: 0,
+      returned_net: 0,
+      returned_tax: 0,
     };
     books.add('order_lines', row);
     if (item) sell(books, item, row.qty, moment, order.id);
     return { row, item };
   });
-  return { order, lines, moment, daysToMake };
+  return { order, lines, counted: [], moment, daysToMake };
 }

@@ -12,7 +12,7 @@ const OWNER_ONLY = [
   / \/backups|^PUT \/clock/,
   /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-|shops\/current)/,
   / \/(members|staff-invites|reports|imports|exports)/,
-  /\/(returns|earnings)$/,
+  /\/(returns|credits|earnings)(\/:id\/undo)?$/,
 ];
 
 const guarded = ROUTES.filter(({ name }) => !PUBLIC.test(name));

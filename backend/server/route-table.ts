@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { accountRoutes } from '../accounts/routes';
 import { backupRoutes } from '../backups/routes';
 import { clockRoutes } from '../clock/routes';
+import { bookRoutes } from '../books/routes';
 import { customerRoutes } from '../customers/routes';
 import { doctorRoutes } from '../doctors/routes';
 import { exportRoutes } from '../exports/routes';
@@ -43,6 +44,7 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...prescriptionRoutes,
   ...inventoryRoutes,
   ...orderRoutes,
+  ...bookRoutes,
   ...paymentRoutes,
   ...reportRoutes,
   ...importRoutes,

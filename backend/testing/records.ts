@@ -65,3 +65,13 @@ export const upload = (client, kind, file, query = {}) =>
 
 export const addTaxRate = (client, fields = {}) =>
   client.ok.post('/tax-rates', { name: `Rate ${++serial}`, rate: 5, ...fields });
+
+export const giveBack = (client, { id, lines }, { line = 0, qty = 1, restock = true } = {}) =>
+  client.post(`/orders/${id}/returns`, {
+    lines: [{ line_id: lines[line].id, qty }],
+    restock,
+    reason: 'Loose',
+  });
+
+export const giveCredit = (client, { id }, amount) =>
+  client.post(`/orders/${id}/credits`, { amount, reason: 'Goodwill' });

@@ -1,6 +1,7 @@
 // A request that succeeds, for each route that needs more than its address. Each one names every
 // id that its route takes, and makes the records behind them in the owner's shop.
 import { addDays, dayIn } from '@optical-shop/domain/days';
+import { BOOK_EXAMPLES } from './book-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
 import { dataUrl, png } from './pictures';
 import {
@@ -195,6 +196,7 @@ const orders = {
 };
 
 const reports = {
+  'GET /exports/sales-book': fixed({ query: RANGE }),
   'GET /reports/sales': fixed({ query: RANGE }),
   'GET /reports/inventory': fixed({ query: { ...RANGE, view: 'low_stock' } }),
   'GET /reports/doctors': fixed({ query: RANGE }),
@@ -212,6 +214,7 @@ export const ROUTE_EXAMPLES = {
   ...people,
   ...stock,
   ...orders,
+  ...BOOK_EXAMPLES,
   ...reports,
   ...imports,
   ...upkeepExamples,

@@ -69,6 +69,7 @@ async function giveLinesTheirTax(tools: MigrationTools): Promise<void> {
   const { key } = tools.types;
   await tools.run(`
     drop index lines_of_item;
+    alter table order_lines drop column sold_on;
     alter table order_lines rename column net_total to net;
     alter table order_lines add column discount bigint not null default 0;
     alter table order_lines add column tax_rate_id ${key};
@@ -91,9 +92,7 @@ async function giveLinesTheirTax(tools: MigrationTools): Promise<void> {
       lines_discount: 'discount between 0 and qty * unit_price',
     },
   });
-  await tools.run(`
-    create index lines_of_item on order_lines (item_id, sold_on, qty, net, unit_cost)
-      where item_id is not null;`);
+  await tools.run('create index lines_of_item on order_lines (item_id) where item_id is not null');
 }
 
 interface StoredLine {

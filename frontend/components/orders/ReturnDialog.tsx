@@ -1,6 +1,7 @@
+import { creditForReturn, creditTotal } from '@optical-shop/domain/credits';
 import { newReturnSchema } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
-import { returnedCredit, settlement } from '@optical-shop/domain/totals';
+import { settlement } from '@optical-shop/domain/totals';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -35,13 +36,7 @@ export function ReturnDialog({
       ...chosen.value.filter(({ line_id }) => line_id !== id),
       ...(qty !== 0 ? [{ line_id: id, qty }] : []),
     ]);
-  const returned = returnedCredit(
-    order,
-    order.lines.map((line) => ({
-      ...line,
-      returned_qty: line.returned_qty + (qtyOf(line.id) || 0),
-    })),
-  );
+  const returned = order.returned + creditTotal(creditForReturn(order.lines, qtyOf));
   const { balance, refund_due } = settlement({ ...order, returned });
 
   return (
