@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useWide } from '../../hooks/useWide';
 import { isRecordRoute, isTabRoute } from '../../utils/addresses';
 import { Box } from '../ui/Box';
+import { ClockBanner } from '../clock/ClockBanner';
 import { Band, type BandProps } from './Band';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
@@ -33,6 +34,7 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
       >
         <Band {...band} />
         {focused && <OfflineBanner />}
+        {focused && <ClockBanner />}
         {scroll ? <Page>{children}</Page> : <Box className="flex-1">{children}</Box>}
         {footer ? <Box className="border-t border-gray-200 bg-white p-4">{footer}</Box> : null}
       </Box>
