@@ -53,6 +53,8 @@ export const IMPORT_FIELDS = {
     'birth_date',
     'gender',
     'notes',
+    'address',
+    'tax_id',
     'active',
     ...PRESCRIPTION_COLUMNS,
     'add',
@@ -67,6 +69,9 @@ export const IMPORT_FIELDS = {
     'brand',
     'cost',
     'price',
+    'tax_rate',
+    'tax_rate_name',
+    'tax_code',
     'quantity',
     'reorder_level',
     'active',
@@ -111,6 +116,8 @@ export const importResultSchema = z.object({
   skipped: z.number(),
   errors: z.array(rowRemark.extend({ field: z.string(), column: z.string().nullable() })),
   skipped_rows: z.array(rowRemark),
+  /** Rows that went in with something assumed or changed. */
+  remarks: z.array(rowRemark),
   /** The first new records, as they were understood. Amounts are in minor units. */
   first_rows: z.array(
     z.object({ row: z.number(), values: z.record(z.string(), z.union([z.string(), z.number()])) }),

@@ -22,6 +22,8 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     'notes',
     'active',
     ...PRESCRIPTION_COLUMNS,
+    'address',
+    'tax_id',
   ],
   prescriptions: ['customer', 'phone', 'doctor', ...PRESCRIPTION_COLUMNS],
   doctors: ['name', 'clinic', 'phone', 'registration_no', 'commission_pct', 'active'],
@@ -36,6 +38,9 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     'quantity',
     'reorder_level',
     'active',
+    'tax_rate',
+    'tax_rate_name',
+    'tax_code',
   ],
   orders: [
     'order_no',
@@ -109,6 +114,8 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
           'customers.birth_date',
           'customers.gender',
           'customers.notes',
+          'customers.address',
+          'customers.tax_id',
           'customers.active',
           ...PRESCRIPTION,
         ])
@@ -131,12 +138,24 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
         ),
       ];
     case 'doctors':
-    case 'items': {
-      const table = name === 'items' ? 'inventory_items' : 'doctors';
       return [
-        oldestFirst(db.selectFrom(table).selectAll().where(unindexedShopCheck(shop.id)), table),
+        oldestFirst(db.selectFrom(name).selectAll().where(unindexedShopCheck(shop.id)), name),
       ];
-    }
+    case 'items':
+      return [
+        oldestFirst(
+          db
+            .selectFrom('inventory_items as items')
+            .leftJoin('tax_rates', 'tax_rates.id', 'items.tax_rate_id')
+            .selectAll('items')
+            .select(({ fn, val }) => [
+              fn.coalesce('tax_rates.rate', val(shop.tax_rate)).as('tax_rate'),
+              'tax_rates.name as tax_rate_name',
+            ])
+            .where(unindexedShopCheck(shop.id, 'items.shop_id')),
+          'items',
+        ),
+      ];
     case 'orders': {
       const lines = sql<string>`(select string_agg(qty || ' × ' || description, '; ' order by position) from order_lines where order_id = orders.id)`;
       return [

@@ -21,6 +21,7 @@ const FED_BY_SEVERAL: readonly ImportField[] = [
   'phone',
   'email',
   'notes',
+  'address',
   'sku',
   'barcode',
   'variant',

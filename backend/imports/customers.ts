@@ -69,6 +69,8 @@ function readCustomer(row: RowReader): Entry | undefined {
     email,
     birth_date: birthday.length > 0 ? undefined : row.day('birth_date'),
     gender: row.text('gender'),
+    address: row.text('address'),
+    tax_id: row.codes('tax_id')[0],
     // What has no field of its own is kept in the notes, not lost.
     notes: [...row.texts('notes'), ...otherPhones, ...otherEmails, ...birthday].join('\n'),
   });
@@ -143,6 +145,8 @@ async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
           phone,
           email,
           birth_date,
+          address: customer.address,
+          tax_id: customer.tax_id,
           ...(prescription && shownPrescription(prescription)),
         }),
       };

@@ -38,6 +38,9 @@ const CUSTOMERS: Aliases<'customers'> = {
   birth_date: 'date of birth, birthday, dob, born, fecha de nacimiento, nacimiento',
   gender: 'sex, sexo, genero',
   notes: 'note, memo, comments, comment, remarks, notas, observaciones',
+  address:
+    'billing address, full address, postal address, address # formatted, direccion, domicilio',
+  tax_id: 'tax number, vat number, vat no, vat id, gstin, nif, cif, dni',
   active: 'activo',
   prescription_date:
     'rx date, exam date, test date, eye test date, date of exam, last exam, date, fecha de receta, fecha',
@@ -68,6 +71,9 @@ const ITEMS: Aliases<'items'> = {
   cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, wholesale price, wholesale, coste, costo',
   price:
     'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis, price *',
+  tax_rate: 'vat rate, gst rate, tipo de iva, tipo de impuesto, tax, vat, gst, iva, impuesto',
+  tax_rate_name: 'tax name, tax class',
+  tax_code: 'hsn, hsn code, hsn sac, codigo fiscal',
   quantity:
     'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, in stock *, inventory *, location *',
   reorder_level:

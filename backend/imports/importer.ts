@@ -8,7 +8,7 @@ import type { RowReader } from './row-reader';
 export type Verdict =
   | { skipped: Problem }
   | { refused: Problem; field: ImportField }
-  | { added: () => Partial<Record<ImportField, string | number | null>> };
+  | { added: () => Partial<Record<ImportField, string | number | null>>; remark?: Problem };
 
 export interface Intake<Entry> {
   /** Judges an entry against the shop and the rows before it, and keeps it if it is new. */

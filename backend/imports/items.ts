@@ -9,11 +9,13 @@ import { newEntry, type Scope } from '../http/scope';
 import { itemKeys } from '../inventory/item-keys';
 import type { ItemRow, MovementRow } from '../inventory/tables';
 import { holdCurrency } from '../shops/lock-shop';
+import { taxRatesOf } from '../taxes/tax-rates';
 import { skipAsKnown, type Importer, type Intake, type Known } from './importer';
+import { matchingRate, writtenRate, type WrittenRate } from './item-rates';
 import type { RowReader } from './row-reader';
 
 const rowSchema = newItemSchema.partial({ sku: true });
-type Entry = z.output<typeof rowSchema> & { active: Bit };
+type Entry = z.output<typeof rowSchema> & { active: Bit; rate: WrittenRate };
 
 /** The first that matches wins, so that "lens cleaner" is no lens and "frame case" no frame. */
 const CATEGORY_WORDS: [ItemCategory, RegExp][] = [
@@ -66,12 +68,13 @@ function reader(): (row: RowReader) => Entry | { skipped: Problem } | undefined 
       brand: product.text('brand'),
       cost: row.amount('cost'),
       price: row.amount('price'),
+      tax_code: row.codes('tax_code')[0] ?? product.codes('tax_code')[0],
       quantity: row.count('quantity'),
       reorder_level: row.count('reorder_level'),
     });
     if (fields && fields.quantity * fields.cost > MAX_AMOUNT)
       row.complain('cost', { key: 'stock_value_too_large', values: { item: fields.name } });
-    return fields && { ...fields, active: bit(row.isActive()) };
+    return fields && { ...fields, active: bit(row.isActive()), rate: writtenRate(row) };
   };
 }
 
@@ -83,6 +86,7 @@ const labelOf = ({ name, brand }: Pick<ItemRow, 'name' | 'brand'>): string =>
 async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<Entry>> {
   const { db, shop, now } = scope;
   await holdCurrency(scope);
+  const rates = await taxRatesOf(scope);
   const known = {
     sku: new Map<string, KnownItem>(),
     barcode: new Map<string | null, KnownItem>(),
@@ -113,18 +117,19 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
   const [inventory_items, stock_movements]: [ItemRow[], MovementRow[]] = [[], []];
   return {
     rows: { inventory_items, stock_movements },
-    admit(entry, row) {
+    admit({ rate: written, ...entry }, row) {
+      const rate = matchingRate(rates, written);
       const fields = {
         ...entry,
         sku: entry.sku ?? freeSku(),
         barcode: entry.barcode ?? null,
         brand: entry.brand ?? null,
+        tax_code: entry.tax_code ?? null,
       };
       const item: ItemRow = {
         ...fields,
         ...itemKeys(fields),
-        tax_rate_id: null,
-        tax_code: null,
+        tax_rate_id: rate && !rate.standard ? rate.id : null,
         id: newId(),
         shop_id: shop.id,
         created_at: now,
@@ -154,7 +159,11 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
         });
       }
       const { active: _, ...added } = fields;
-      return { added: () => added };
+      const text = written.texts.join(' ').slice(0, 60);
+      return {
+        added: () => ({ ...added, tax_rate: rate ? `${rate.rate}%` : null }),
+        remark: text && !rate ? { key: 'unknown_rate', values: { text } } : undefined,
+      };
     },
   };
 }

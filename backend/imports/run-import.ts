@@ -37,6 +37,7 @@ export async function readFile<Entry extends object>(
     skipped: 0,
     errors: [],
     skipped_rows: [],
+    remarks: [],
     first_rows: [],
     undecided: [],
     sheets: sheet.rivals,
@@ -128,6 +129,10 @@ export async function takeIn<Entry>(
   );
   for (const { row, entry } of entries) {
     const verdict = intake.admit(entry, row);
+    if ('added' in verdict && verdict.remark) {
+      const { key, values } = verdict.remark;
+      result.remarks.push({ row, message: say(scope.language, key, values) });
+    }
     if ('skipped' in verdict) skip(scope, result, row, verdict.skipped);
     else if ('refused' in verdict) {
       const { field, refused } = verdict;

@@ -10,18 +10,22 @@ import {
   type Reader,
   type ShopDocument,
 } from './model';
+import { partiesOf } from './parties';
 import { prescriptionTable } from './prescription';
+import { shownRate, taxName, taxParts, taxTable } from './taxes';
 
 /** The customer's copy: it has no notes, no reasons, no voided payments and no commission. */
 export function invoice(reader: Reader, order: Order): ShopDocument {
   const word = wordsFor(reader);
   const { prescription } = order;
+  const { facts, ...parties } = partiesOf(reader, order);
+  const footer = reader.shop.invoice_footer;
   return {
     title: word('doc_invoice'),
     reference: order.order_no,
-    subject: order.customer_name,
+    ...parties,
     facts: [
-      [word('doc_customer'), order.customer_name],
+      ...facts,
       [word('doc_phone'), order.customer_phone],
       [word('doc_date'), reader.day(order.day)],
       [word('doc_due_date'), reader.day(order.due_date)],
@@ -31,27 +35,36 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
       order.status === 'cancelled' && warning(word('doc_was_cancelled')),
       linesTable(reader, order.lines),
       totals(reader, order),
+      order.tax > 0 && taxTable(reader, order.taxes),
       history(reader, order),
       prescription && prescriptionTable(reader, prescription, { title: word('doc_prescription') }),
+      footer && { kind: 'text', paragraphs: [footer], look: 'small' },
     ]),
   };
 }
 
 function linesTable(reader: Reader, lines: OrderLine[]): Block | null {
   const word = wordsFor(reader);
+  const hasSeveralRates = new Set(lines.map((line) => line.tax_rate)).size > 1;
   return table({
     columns: [
       { heading: word('doc_description') },
       { heading: word('doc_details'), kind: 'aside' },
+      { heading: word('doc_tax_code'), optional: true },
       { heading: word('doc_qty'), kind: 'figure', onRoll: '' },
       { heading: word('doc_unit_price'), kind: 'figure', onRoll: '×' },
+      { heading: word('doc_discount'), kind: 'figure', optional: true },
+      { heading: taxName(reader), kind: 'figure', optional: true },
       { heading: word('doc_amount'), kind: 'figure' },
     ],
     rows: lines.map((line) => [
       line.description,
       present([line.eye && word(`doc_${line.eye}`), line.sku]).join(' · '),
+      line.tax_code,
       line.qty,
       { amount: line.unit_price },
+      line.discount > 0 ? { amount: -line.discount } : null,
+      hasSeveralRates ? { figure: shownRate(reader, line.tax_rate) } : null,
       { amount: line.line_total },
     ]),
   });
@@ -60,11 +73,10 @@ function linesTable(reader: Reader, lines: OrderLine[]): Block | null {
 function totals(reader: Reader, order: Order): Block {
   const word = wordsFor(reader);
   const takenOff = order.status === 'cancelled' ? order.total : order.returned;
-  const rate = order.tax_rate.toLocaleString(reader.locale);
   return sums([
     { label: word('doc_subtotal'), amount: order.subtotal },
     order.discount > 0 && { label: word('doc_discount'), amount: -order.discount },
-    { label: word('doc_tax_at', { name: word('doc_tax'), rate }), amount: order.tax },
+    ...(order.prices_include_tax ? [] : order.taxes.flatMap((atRate) => taxParts(reader, atRate))),
     { label: word('doc_total'), amount: order.total, strong: true },
     takenOff > 0 && {
       label: word(order.status === 'cancelled' ? 'doc_cancelled' : 'doc_returned'),

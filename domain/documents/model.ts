@@ -45,7 +45,7 @@ export interface ShopDocument {
   /** Whom it is about. Pages after the first repeat it, with the title and the reference. */
   subject?: string;
   /** Today's shop, unless the document keeps its own copy. */
-  issuer?: Pick<Shop, 'name' | 'address' | 'tax_id'>;
+  issuer?: { name: string; address: string | null; tax_id: string | null };
   /** ASCII, printed as Code 128. */
   barcode?: string;
   /** One without a value is left out. */

@@ -84,6 +84,10 @@ export const importMessages = {
     es: '«{text}» puede ser 0,25 o 25,00. Escribe sus decimales',
   },
   undated_prescription: { en: 'Imported without a date', es: 'Importada sin fecha' },
+  unknown_rate: {
+    en: 'The shop has no tax rate “{text}”, so the item has the standard one',
+    es: 'La tienda no tiene el tipo de impuesto «{text}», así que el artículo lleva el general',
+  },
   picture_row: {
     en: 'This row only adds a picture to the item above',
     es: 'Esta fila solo añade una imagen al artículo anterior',

@@ -1,12 +1,10 @@
 import type { Reader, ShopDocument } from '@optical-shop/domain/documents/model';
-import { useShop } from '../context/account';
 import { printPages, shareAsPdf } from '../services/printing';
 import { showFailure } from '../services/toasts';
-import { PAGE_SIZES, type Paper } from '../utils/documents/paper';
+import { PAGE_SIZES, sheetOf } from '../utils/documents/paper';
 import { printout, type Printout } from '../utils/documents/printout';
 import { loadLogo, useShopLogo } from './shop';
-import { useLanguage } from './useLanguage';
-import { useShopFormat } from './useShopFormat';
+import { useReader } from './useReader';
 
 type Describe = (reader: Reader) => ShopDocument;
 
@@ -16,14 +14,13 @@ interface Printer {
   share: (describe: Describe) => void;
 }
 
-/** Prints or shares a document. */
-export function usePrinter(paper: Paper = 'a4'): Printer {
-  const [shop, language, logo] = [useShop(), useLanguage(), useShopLogo()];
-  const { locale, day } = useShopFormat();
-  const reader = { shop, language, locale, day };
+/** Prints or shares a document on the shop's paper. `onSheet` is for one that a roll does not suit. */
+export function usePrinter({ onSheet = false } = {}): Printer {
+  const [reader, logo] = [useReader(), useShopLogo()];
+  const { shop } = reader;
 
   async function draw(document: ShopDocument): Promise<Printout> {
-    const size = PAGE_SIZES[paper];
+    const size = PAGE_SIZES[onSheet ? sheetOf(shop) : shop.paper];
     return printout(reader, document, { size, logo: logo ?? (await loadLogo(shop.logo_url)) });
   }
   return {

@@ -54,7 +54,10 @@ export function CustomerFormDialog({
     birth_date: opened?.birth_date ?? null,
     gender: opened?.gender ?? '',
     notes: opened?.notes ?? '',
+    address: opened?.address ?? '',
+    tax_id: opened?.tax_id ?? '',
   });
+  const [forInvoices, setForInvoices] = useState(Boolean(opened?.address ?? opened?.tax_id));
   const [phone, contactId] = useWatch({ control: form.control, name: ['phone', 'contact_id'] });
   const [taken, setTaken] = useState<{ phone: typeof phone; id: string; message: string }>();
 
@@ -162,6 +165,31 @@ export function CustomerFormDialog({
         />
       </Columns>
       <FormText form={form} name="notes" label={t('customers.notes')} multiline />
+      {forInvoices ? (
+        <>
+          <FormText
+            form={form}
+            name="address"
+            label={t('tax.buyer.address')}
+            hint={t('tax.buyer.hint')}
+            multiline
+          />
+          <FormText
+            form={form}
+            name="tax_id"
+            label={t('tax.buyer.tax_id')}
+            autoCapitalize="characters"
+          />
+        </>
+      ) : (
+        <Button
+          kind="plain"
+          icon="add"
+          className="self-start"
+          label={t('tax.buyer.add')}
+          onPress={() => setForInvoices(true)}
+        />
+      )}
     </FormDialog>
   );
 }

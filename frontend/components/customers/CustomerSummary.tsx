@@ -31,6 +31,8 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
     name,
     phone,
     email,
+    address,
+    tax_id,
     birth_date: born,
     gender,
     notes,
@@ -53,7 +55,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
         <Badge tone="amber" label={t('customers.eyeTestDue')} />
       )}
       <ContactButtons phone={phone} international={customer.phone_e164} email={email} />
-      {(email ?? born ?? gender) && (
+      {(email ?? born ?? gender ?? address ?? tax_id) && (
         <View className="gap-1">
           {email && <LabelValue label={t('customers.email')} value={email} />}
           {born && (
@@ -63,6 +65,8 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
             />
           )}
           {gender && <LabelValue label={t('customers.gender')} value={genderName(t, gender)} />}
+          {address && <LabelValue label={t('tax.buyer.address')} value={address} />}
+          {tax_id && <LabelValue label={t('tax.buyer.tax_id')} value={tax_id} />}
         </View>
       )}
       {notes && (

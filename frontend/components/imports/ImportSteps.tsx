@@ -88,6 +88,7 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
             hint={t('imports.errorsHint')}
             remarks={result.errors}
           />
+          <RowRemarks title={t('imports.remarks')} remarks={result.remarks} />
           {stage !== 'done' && (
             <>
               <ColumnChoices

@@ -4,8 +4,11 @@ import { useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { useTranslation } from '../../context/wording';
 import { useSaveItem } from '../../hooks/inventory';
+import { useTaxRates } from '../../hooks/tax-rates';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useReader } from '../../hooks/useReader';
 import { ScanDialog } from '../scanning/ScanDialog';
+import { rateOptions } from '../tax/rate-options';
 import { Columns } from '../ui/Columns';
 import { FormAmount, FormNumber, FormSelect, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -45,7 +48,7 @@ export function ItemFormDialog({
   const [scanning, setScanning] = useState(false);
   const form = useCheckedForm(
     itemForm,
-    opened ?? { ...BLANK, barcode, category: 'frame', quantity: 0 },
+    opened ?? { ...BLANK, barcode, tax_rate_id: '', tax_code: '', category: 'frame', quantity: 0 },
   );
   const save = useSaveItem(opened, {
     form,
@@ -70,6 +73,9 @@ export function ItemFormDialog({
     form.setValue('barcode', productCode(code), { shouldDirty: true, shouldValidate: true });
   }
 
+  const [reader, rates] = [useReader(), useTaxRates()];
+  const hasRates = rates.length > 1;
+  const hasCodes = hasRates || Boolean(reader.shop.tax_first_half ?? opened?.tax_code);
   const categories = ITEM_CATEGORIES.map((value) => ({
     value,
     label: t(`common.categories.${value}`),
@@ -119,6 +125,25 @@ export function ItemFormDialog({
         <FormAmount form={form} name="cost" label={t('inventory.fields.cost')} />
         <FormAmount form={form} name="price" label={t('inventory.fields.price')} />
       </Columns>
+      {hasCodes && (
+        <Columns>
+          {hasRates && (
+            <FormSelect
+              form={form}
+              name="tax_rate_id"
+              label={t('tax.rate')}
+              options={rateOptions(reader, rates)}
+            />
+          )}
+          <FormText
+            form={form}
+            name="tax_code"
+            label={t('tax.code')}
+            hint={t('tax.codeHint')}
+            {...AS_TYPED}
+          />
+        </Columns>
+      )}
       <Columns>
         {!withoutStock && (
           <FormNumber

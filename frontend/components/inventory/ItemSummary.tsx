@@ -1,8 +1,13 @@
 import { isLowStock, type Item } from '@optical-shop/domain/items';
+import { findRate } from '@optical-shop/domain/tax-rates';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useTaxRates } from '../../hooks/tax-rates';
+import { useReader } from '../../hooks/useReader';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { priceOfOne } from '../../utils/price-of-one';
+import { rateName } from '../tax/rate-options';
 import { Badge } from '../ui/Badge';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
@@ -14,6 +19,11 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const { cost, price, quantity } = item;
+  const [reader, rates] = [useReader(), useTaxRates()];
+  const { tax_rate, prices_include_tax } = reader.shop;
+  const rate = findRate(rates, item.tax_rate_id);
+  const { total, tax } = priceOfOne(price, rate?.rate ?? tax_rate, prices_include_tax);
+  const net = total - tax;
   return (
     <>
       <Card className="gap-3">
@@ -44,14 +54,19 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
         <LabelValue label={t('inventory.fields.sku')} value={item.sku} />
         {item.barcode && <LabelValue label={t('inventory.fields.barcode')} value={item.barcode} />}
         {item.brand && <LabelValue label={t('inventory.fields.brand')} value={item.brand} />}
+        {rate && rates.length > 1 && (
+          <LabelValue label={t('tax.rate')} value={rateName(reader, rate)} />
+        )}
+        {item.tax_code && <LabelValue label={t('tax.code')} value={item.tax_code} />}
+        {net !== price && <LabelValue label={t('tax.net')} value={money(net)} />}
         <LabelValue label={t('inventory.fields.reorderLevel')} value={item.reorder_level} />
         {cost !== undefined && (
           <>
             <LabelValue label={t('inventory.fields.cost')} value={money(cost)} />
             <LabelValue
               label={t('inventory.fields.margin')}
-              value={money(price - cost)}
-              tone={price < cost ? 'red' : undefined}
+              value={money(net - cost)}
+              tone={net < cost ? 'red' : undefined}
             />
             <LabelValue label={t('inventory.fields.stockValue')} value={money(quantity * cost)} />
           </>

@@ -86,7 +86,7 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
 
 function Handover({ statement, range }: { statement: Statement; range: DayRange }): ReactElement {
   const { t } = useTranslation();
-  const { print, share } = usePrinter();
+  const { print, share } = usePrinter({ onSheet: true });
   const format = useReportFormat();
   const page = (): ShopDocument =>
     statementDocument({ ...format, t }, statement, format.range(range));

@@ -16,10 +16,12 @@ import { showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { BackupsCard } from '../backups/BackupsCard';
 import { Screen } from '../shared/Screen';
+import { TaxSection } from '../tax/TaxSection';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Form } from '../ui/Form';
 import { SaveButton } from '../ui/SaveButton';
+import { PaperSection } from './PaperSection';
 import { ShopFields } from './ShopFields';
 
 /** A skipped number can never be used, so a jump this long is asked about. */
@@ -81,6 +83,8 @@ export function ShopEditor(): ReactElement {
     >
       <Form onSubmit={submit} className="gap-3">
         <ShopFields form={form} savedLogo={useShopLogo()} />
+        <TaxSection form={form} />
+        <PaperSection form={form} />
       </Form>
       <BackupsCard />
       {jumpTo !== undefined && (

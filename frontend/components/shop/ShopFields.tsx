@@ -1,21 +1,16 @@
-import {
-  orderNoOf,
-  type NewShop,
-  type newShopSchema,
-  type Regions,
-} from '@optical-shop/domain/shops';
+import { orderNoOf, type Regions } from '@optical-shop/domain/shops';
 import type { ReactElement } from 'react';
-import { useController, useWatch, type UseFormReturn } from 'react-hook-form';
-import type { z } from 'zod';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from '../../context/wording';
 import { useRegions } from '../../hooks/shop';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FormNumber, FormSelect, FormText } from '../ui/form-fields';
 import { LogoField } from './LogoField';
+import type { ShopForm } from './shop-form';
 
 interface Props {
-  form: UseFormReturn<z.input<typeof newShopSchema>, unknown, NewShop>;
+  form: ShopForm;
   /** Shown until another is chosen. */
   savedLogo?: string | null;
 }
@@ -60,13 +55,6 @@ export function ShopFields({ form, savedLogo = null }: Props): ReactElement {
       <Card title={t('shop.sections.invoices')} className="gap-4">
         <Columns>
           {region('currency', t('shop.hints.currency'))}
-          <FormNumber
-            form={form}
-            name="tax_rate"
-            label={t('shop.fields.tax_rate')}
-            hint={t('shop.hints.tax_rate')}
-            percent
-          />
           <FormText
             form={form}
             name="tax_id"

@@ -8,6 +8,8 @@ import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { currencyOfCountry, deviceRegion } from '../../services/device-region';
 import { Screen } from '../shared/Screen';
+import { PriceMode } from '../tax/PriceMode';
+import { Card } from '../ui/Card';
 import { Form } from '../ui/Form';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
@@ -19,6 +21,7 @@ const BLANK = {
   phone: '',
   tax_id: '',
   tax_rate: 0,
+  prices_include_tax: false,
   invoice_prefix: 'INV-',
   next_invoice_no: 1,
 };
@@ -60,6 +63,9 @@ export function ShopSetup(): ReactElement {
       <Form onSubmit={submit} className="gap-3">
         <Notice tone="blue" message={t('shop.setup.invited')} />
         <ShopFields form={form} />
+        <Card title={t('tax.title')} className="gap-4">
+          <PriceMode form={form} />
+        </Card>
       </Form>
     </Screen>
   );

@@ -1,4 +1,4 @@
-export type Paper = 'a4' | 'letter' | '80mm' | '58mm';
+import { usualPaperIn, type Paper, type Shop } from '@optical-shop/domain/shops';
 
 /** In millimetres. */
 export interface PageSize {
@@ -16,3 +16,8 @@ export const PAGE_SIZES: Record<Paper, PageSize> = {
   '80mm': { width: 80, height: 297, margin: 4, isRoll: true },
   '58mm': { width: 58, height: 297, margin: 5, isRoll: true },
 };
+
+/** The shop's paper, or where that is a roll, its country's sheet. */
+export function sheetOf({ paper, country }: Shop): Paper {
+  return PAGE_SIZES[paper].isRoll ? usualPaperIn(country) : paper;
+}

@@ -15,6 +15,7 @@ import { scanning } from './scanning';
 import { shop } from './shop';
 import { staff } from './staff';
 import { support } from './support';
+import { tax } from './tax';
 import { upkeep } from './upkeep';
 
 export const en = {
@@ -35,5 +36,6 @@ export const en = {
   shop,
   staff,
   support,
+  tax,
   upkeep,
 };

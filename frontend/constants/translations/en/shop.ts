@@ -25,7 +25,6 @@ export const shop = {
     country: 'For reading phone numbers',
     time_zone: 'Decides when your day starts',
     currency: 'Fixed after the first order',
-    tax_rate: 'Added to each new order',
     tax_id: 'Optional',
     invoice_prefix: 'The next order will be {{number}}',
     next_invoice_no: 'Raise it to carry on from a paper book',

@@ -28,7 +28,6 @@ export const shop: typeof english = {
     country: 'Para interpretar los teléfonos',
     time_zone: 'Determina cuándo empieza tu día',
     currency: 'No cambia tras el primer pedido',
-    tax_rate: 'Se suma a cada pedido nuevo',
     tax_id: 'Opcional',
     invoice_prefix: 'El próximo pedido será {{number}}',
     next_invoice_no: 'Súbelo para continuar un talonario en papel',

@@ -1,0 +1,50 @@
+import type { tax as english } from '../en/tax';
+
+export const tax: typeof english = {
+  title: 'Impuestos',
+  standardHint: 'Tu tipo general',
+  included: 'Los precios incluyen el impuesto',
+  includedHint: 'Actívalo si el cliente paga el precio de la etiqueta',
+  exampleOnTop: 'Un precio de 100 se cobra como {{total}}',
+  exampleIncluded: 'Un precio de 100 se cobra como {{total}}, de los que {{tax}} son impuesto',
+  turningOn:
+    'La cifra de los precios no cambia. Al guardar, el impuesto saldrá de cada precio en vez de sumarse, así que los clientes pagarán menos si no subes los precios. Los pedidos ya hechos no cambian.',
+  turningOff:
+    'La cifra de los precios no cambia. Al guardar, el impuesto se sumará a cada precio, así que los clientes pagarán más si no bajas los precios. Los pedidos ya hechos no cambian.',
+  name: 'Nombre del impuesto',
+  nameHint: 'Opcional, como IVA o IGIC',
+  inHalves: 'Imprimir cada impuesto en dos mitades',
+  inHalvesHint: 'Como CGST y SGST en la India',
+  tax_first_half: 'Nombre de la primera mitad',
+  tax_second_half: 'Nombre de la segunda mitad',
+  others: 'Otros tipos',
+  noOthers: 'Añade uno si algunos artículos llevan otro tipo o están exentos.',
+  addRate: 'Añadir un tipo',
+  editRate: 'Editar {{name}}',
+  deleteRate: 'Eliminar {{name}}',
+  deleteMessage: 'Los pedidos que usaron este tipo lo conservan.',
+  rateName: 'Nombre',
+  rateNameHint: 'Como Reducido o Exento',
+  percent: 'Tipo %',
+  changeHint: 'Cambia en todos los artículos con este tipo, pero no en los pedidos ya hechos.',
+  category: {
+    title: 'Asignar un tipo a una categoría',
+    effect:
+      'Todos los artículos que hay en la categoría {{category}} pasan al tipo {{rate}}, tuvieran el que tuvieran. No cambia ningún precio ni pedido.',
+    done_one: '{{count}} artículo tiene ya ese tipo',
+    done_other: '{{count}} artículos tienen ya ese tipo',
+  },
+  rate: 'Tipo de impuesto',
+  code: 'Código fiscal',
+  codeHint: 'Opcional, como un código HSN',
+  net: 'Precio sin impuesto',
+  on: '{{label}} sobre {{net}}',
+  includedOn: 'Incluye {{label}} sobre {{net}}',
+  lineDiscount: 'menos {{amount}}',
+  buyer: {
+    add: 'Añadir dirección o NIF',
+    address: 'Dirección',
+    tax_id: 'NIF',
+    hint: 'Sale en sus facturas',
+  },
+};
