@@ -1,17 +1,16 @@
 import type { Me } from '@optical-shop/domain/accounts';
 import type { Shop } from '@optical-shop/domain/shops';
 import { useState, useSyncExternalStore } from 'react';
-import { onAccountChange, reloadMe, signIn, signOut, whoIsSignedIn } from '../services/account';
+import { onAccountChange, reloadMe, signOut, whoIsSignedIn } from '../services/account';
 
 interface Account {
   me: Me | null;
-  signIn: typeof signIn;
   reloadMe: typeof reloadMe;
   signOut: typeof signOut;
 }
 
 export function useAccount(): Account {
-  return { me: useSyncExternalStore(onAccountChange, whoIsSignedIn), signIn, reloadMe, signOut };
+  return { me: useSyncExternalStore(onAccountChange, whoIsSignedIn), reloadMe, signOut };
 }
 
 /** For the screens behind the guard. */
