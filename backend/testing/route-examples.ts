@@ -148,6 +148,8 @@ const stock = {
   'GET /inventory-items/:id': on(addItem),
   'PATCH /inventory-items/:id': async (owner) =>
     at(await addItem(owner), { body: { price: 1, ...(await rateId(owner)) } }),
+  'POST /inventory-items/:id/edits': async (owner) =>
+    at(await addItem(owner), { body: { price: 1, ...(await rateId(owner)) } }),
   'DELETE /inventory-items/:id': on(addItem),
   'GET /stock-movements': async (owner) => ({ query: await itemId(owner) }),
   'POST /stock-movements': async (owner) => ({
