@@ -37,7 +37,7 @@ export const upkeep = {
     apart:
       'The server’s date is {{server}}, and this device’s is {{device}}. Orders get the server’s date, so set the wrong clock right first.',
     held: 'Nothing can be saved: the server’s date is {{server}}, but the shop has entries from {{newest}}.',
-    ownerAdvice: 'Set the clock of the server’s computer right, and saving goes on by itself.',
+    ownerAdvice: 'Set the clock of the server’s computer right, and then save again.',
     staffAdvice: 'Tell the owner, or set the clock of the server’s computer right.',
     confirm: 'The server’s date is right',
     question: 'Is today {{server}}?',
