@@ -40,6 +40,12 @@ export const PRESCRIPTION_COLUMNS = [
   'prescription_notes',
 ] as const;
 
+export const SECOND_PRISM_COLUMNS = ['r_prism2', 'r_base2', 'l_prism2', 'l_base2'] as const;
+export const CONTACT_LENS_COLUMNS = [
+  'prescription_kind',
+  ...(['r_bc', 'r_dia', 'r_brand', 'l_bc', 'l_dia', 'l_brand'] as const),
+] as const;
+
 /** What a column can be read as. */
 export const IMPORT_FIELDS = {
   customers: [
@@ -57,6 +63,8 @@ export const IMPORT_FIELDS = {
     'tax_id',
     'active',
     ...PRESCRIPTION_COLUMNS,
+    ...SECOND_PRISM_COLUMNS,
+    ...CONTACT_LENS_COLUMNS,
     'add',
   ],
   items: [

@@ -2,7 +2,10 @@ import { z } from 'zod';
 import { anyText, day, id, optional } from './fields';
 import { because, type MessageKey } from './messages';
 import {
+  areCrossed,
+  FOREIGN_FIELDS,
   isEyeBlank,
+  PRESCRIPTION_KINDS,
   PRISM_BASES,
   SIDES,
   type PrescriptionValues,
@@ -16,6 +19,8 @@ export const RANGES = {
   axis: [0, 180, 1],
   add: [0, 4, 0.25],
   prism: [0, 20, 0.25],
+  bc: [5, 12, 0.01],
+  dia: [7, 25, 0.01],
   eye_pd: [20, 40, 0.5],
   pd: [40, 80, 0.1],
 } as const;
@@ -40,6 +45,8 @@ const checks = {
   axis: inRange('axis'),
   add: inRange('add'),
   prism: inRange('prism'),
+  bc: inRange('bc'),
+  dia: inRange('dia'),
   eye_pd: inRange('eye_pd'),
   pd: inRange('pd'),
 };
@@ -53,6 +60,7 @@ const eyePdBox = z
   .refine((value) => fitsRange('eye_pd', value) || fitsRange('pd', value), because('bad_eye_pd'));
 
 const entryFields = z.object({
+  kind: z.enum(PRESCRIPTION_KINDS).optional(),
   date: day,
   expires_on: optional(day),
   doctor_id: optional(id),
@@ -63,6 +71,11 @@ const entryFields = z.object({
   r_pd: optional(eyePdBox),
   r_prism: optional(checks.prism),
   r_base: optional(z.enum(PRISM_BASES)),
+  r_prism2: optional(checks.prism),
+  r_base2: optional(z.enum(PRISM_BASES)),
+  r_bc: optional(checks.bc),
+  r_dia: optional(checks.dia),
+  r_brand: optional(anyText(100).trim()),
   l_sph: optional(checks.sph),
   l_cyl: optional(checks.cyl),
   l_axis: optional(checks.axis),
@@ -70,6 +83,11 @@ const entryFields = z.object({
   l_pd: optional(eyePdBox),
   l_prism: optional(checks.prism),
   l_base: optional(z.enum(PRISM_BASES)),
+  l_prism2: optional(checks.prism),
+  l_base2: optional(z.enum(PRISM_BASES)),
+  l_bc: optional(checks.bc),
+  l_dia: optional(checks.dia),
+  l_brand: optional(anyText(100).trim()),
   pd: optional(checks.pd),
   near_pd: optional(checks.pd),
   notes: optional(anyText(2000).trim()),
@@ -88,6 +106,7 @@ const NOTHING_ENTERED = Object.fromEntries(FIELDS.map((field) => [field, null]))
 function withBlanks(typed: z.output<typeof entryFields>): PrescriptionEntry {
   const entry: Record<string, unknown> = { ...NOTHING_ENTERED };
   for (const field of FIELDS) entry[field] = typed[field] ?? null;
+  entry.kind ??= 'glasses';
   return entry as PrescriptionEntry;
 }
 
@@ -150,7 +169,15 @@ type Rule = [broken: boolean, field: keyof PrescriptionEntry, complaint: Message
 function contradictions(entry: PrescriptionEntry): Rule[] {
   const { r_pd, l_pd, pd } = entry;
   const mixesPds = r_pd !== null && l_pd !== null && r_pd !== l_pd && [r_pd, l_pd].some(isWholePd);
+  const foreign = FOREIGN_FIELDS[entry.kind].filter((field) => entry[field] !== null);
+  const complaint = entry.kind === 'glasses' ? 'only_for_contact_lenses' : 'only_for_glasses';
   return [
+    ...foreign.map((field): Rule => [true, field, complaint]),
+    ...SIDES.map((side): Rule => {
+      const [first, second] = [entry[`${side}_base`], entry[`${side}_base2`]];
+      const isParallel = first !== null && second !== null && !areCrossed(first, second);
+      return [isParallel, `${side}_base2`, 'prisms_not_crossed'];
+    }),
     [SIDES.every((side) => isEyeBlank(entry, side)), 'r_sph', 'both_eyes_blank'],
     [mixesPds, isWholePd(r_pd) ? 'l_pd' : 'r_pd', 'pd_given_twice'],
     [pd !== null && pd !== settledPd(entry).pd, 'pd', 'pd_not_the_sum'],
@@ -165,11 +192,14 @@ function contradictions(entry: PrescriptionEntry): Rule[] {
 function omissions(entry: PrescriptionEntry): Rule[] {
   return SIDES.flatMap((side): Rule[] => {
     const [prism, base] = [entry[`${side}_prism`], entry[`${side}_base`]];
+    const [prism2, base2] = [entry[`${side}_prism2`], entry[`${side}_base2`]];
     const lacksAxis = Boolean(entry[`${side}_cyl`]) && entry[`${side}_axis`] === null;
     return [
       [lacksAxis, `${side}_axis`, 'axis_required'],
       [Boolean(prism) && base === null, `${side}_base`, 'base_required'],
-      [prism === null && base !== null, `${side}_prism`, 'prism_required'],
+      [prism === null && (base ?? prism2) !== null, `${side}_prism`, 'prism_required'],
+      [Boolean(prism2) && base2 === null, `${side}_base2`, 'base_required'],
+      [prism2 === null && base2 !== null, `${side}_prism2`, 'prism_required'],
     ];
   });
 }

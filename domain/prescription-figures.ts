@@ -14,6 +14,7 @@ export function showAxis(axis: number): string {
 export function showFigure(kind: FigureKind, value: number): string {
   if (kind === 'axis') return showAxis(value);
   if (kind === 'prism') return value.toFixed(2);
+  if (kind === 'bc' || kind === 'dia') return value.toFixed(2).replace(/0$/, '');
   return kind === 'pd' || kind === 'eye_pd' ? String(value) : showPower(value);
 }
 
@@ -44,7 +45,8 @@ export function readFigure(kind: FigureKind, typed: string): number {
 
 function impliedDivisor(kind: FigureKind, digits: string): number {
   if (kind === 'axis') return 1;
-  if (kind === 'pd' || kind === 'eye_pd') return /^\d{3}$/.test(digits) ? 10 : 1;
+  if (kind === 'bc') return /^[5-9]\d\d?$/.test(digits) ? 10 ** (digits.length - 1) : 1;
+  if (kind === 'pd' || kind === 'eye_pd' || kind === 'dia') return /^\d{3}$/.test(digits) ? 10 : 1;
   // 25 could be a sphere of 25 D, but a quarter is a thousand times likelier.
   return /^(?:\d{3,}|25|50|75)$/.test(digits) ? 100 : 1;
 }

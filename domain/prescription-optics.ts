@@ -17,7 +17,21 @@ export function lensOf(values: Refraction, side: Side): Lens | null {
 export function transpose(lens: Lens): Lens {
   const { sph, cyl, axis } = lens;
   if (cyl === 0 || axis === null) return lens;
-  return { sph: sph + cyl, cyl: -cyl, axis: axis > 90 ? axis - 90 : axis + 90 };
+  return { sph: sph + cyl, cyl: -cyl, axis: quarterTurn(axis) };
+}
+
+export function inMinusForm(lens: Lens): Lens {
+  return lens.cyl > 0 ? transpose(lens) : lens;
+}
+
+export function quarterTurn(axis: number): number {
+  return axis > 90 ? axis - 90 : axis + 90;
+}
+
+/** The angle between two axes, at most 90°: 179° is 2° from 1°. */
+export function axisGap(one: number, other: number): number {
+  const gap = Math.abs(one - other);
+  return Math.min(gap, 180 - gap);
 }
 
 export function sphericalEquivalent({ sph, cyl }: Lens): number {

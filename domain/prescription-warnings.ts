@@ -1,4 +1,10 @@
-import { lensOf, sphericalEquivalent, transpose, type Lens } from './prescription-optics';
+import {
+  axisGap,
+  inMinusForm,
+  lensOf,
+  sphericalEquivalent,
+  type Lens,
+} from './prescription-optics';
 import { SIDES, type Refraction, type Side } from './prescriptions';
 
 export type Slip =
@@ -39,7 +45,7 @@ export function flippedSigns(saved: Refraction, values: Refraction): Slip[] {
 
 function minusForm(values: Refraction, side: Side): Lens | null {
   const lens = lensOf(values, side);
-  return lens && lens.cyl > 0 ? transpose(lens) : lens;
+  return lens && inMinusForm(lens);
 }
 
 /** A plano eye with a quarter of cylinder has no sign to speak of. */
@@ -92,8 +98,7 @@ function isFlipped(was: number, is: number): boolean {
 
 function axisTurn(before: Lens, now: Lens): number {
   if (!before.cyl || !now.cyl || before.axis === null || now.axis === null) return 0;
-  const turn = Math.abs(before.axis - now.axis);
-  return Math.min(turn, 180 - turn);
+  return axisGap(before.axis, now.axis);
 }
 
 /** Each eye is much nearer to what the other one had, or the only eye has changed sides. */

@@ -201,6 +201,7 @@ test('pasted text changes only the boxes that it fills', async ({ page, owner })
   const kept = { pd: 63, r_prism: 2, r_base: 'in' };
   const { customer } = await openCorrection(page, owner, kept);
   await page.keyboard.insertText('OD -2.00 OS -2.25');
+  await expect(textbox(page, 'Left SPH')).toHaveValue('−2.25');
   await textbox(page, 'Left SPH').fill('-250');
   await textbox(page, 'Prescription as written').fill('OD -1.75 OS -2.25');
   await button(page, 'Save').click();
@@ -209,4 +210,57 @@ test('pasted text changes only the boxes that it fills', async ({ page, owner })
     r_sph: -1.75,
     l_sph: -2.5,
   });
+});
+
+test('contact lenses are a kind of their own, which an order for glasses leaves alone', async ({
+  page,
+  owner,
+}) => {
+  const customer = await addCustomer(owner);
+  await addPrescription(owner, customer, { r_sph: 3.25, r_cyl: -0.5, r_axis: 10 });
+  await openForm(page, owner, customer);
+  await page.keyboard.insertText('OD -3.00 BC 8.6 DIA 14.2 PD 63');
+  await expect(page.getByText('This form is for glasses')).toBeVisible();
+  await page.getByRole('tab', { name: 'Contact lenses' }).click();
+  await textbox(page, 'Right brand').fill('Sample Daily');
+  await button(page, 'Same as right').click();
+  await textbox(page, 'Left BC').fill('84');
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(
+    page.getByLabel('Left: Power −3.00, CYL —, AXIS —, ADD —, BC 8.4, DIA 14.2'),
+  ).toBeVisible();
+  await expect(page.getByText('Newest')).toHaveCount(0);
+  const { text } = await printedBy(page.getByRole('button', { name: /^Print: contact lens/ }));
+  expect(text).toMatch(/Contact lens prescription.*Right −3.00.*8.6 14.2 Sample Daily/is);
+
+  await button(page, 'New order').click();
+  await expect(page.getByLabel('Right: SPH +3.25, CYL −0.50, AXIS 010').last()).toBeVisible();
+});
+
+test('two prisms are pasted, shown and printed', async ({ page, owner }) => {
+  await openForm(page, owner, await addCustomer(owner));
+  await page.keyboard.insertText('OD -1.00 2Δ BI 1.5Δ BU');
+  await expect(textbox(page, 'Second prism, right')).toHaveValue('1.50');
+  await button(page, 'Save').click();
+  const prisms = '2.00Δ base in, 1.50Δ base up';
+  await expect(page.getByText(prisms)).toBeVisible();
+  expect((await printedBy(page.getByRole('button', { name: /^Print/ }))).text).toContain(prisms);
+});
+
+test('with large text, the grid’s figures keep apart', async ({ page, owner }) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  const customer = await addCustomer(owner);
+  await addPrescription(owner, customer, { r_sph: -10.25, r_cyl: -2.75, r_axis: 180, r_add: 2.25 });
+  await signIn(page, owner, `/customers?id=${customer.id}`);
+  const content =
+    '.text-small{font-size:25px;line-height:36px}.text-caption{font-size:22px;line-height:29px}';
+  await page.addStyleTag({ content });
+  const eye = page.getByLabel(/^Right: SPH/);
+  await expect(async () => {
+    const [sph, cyl] = await Promise.all(
+      ['−10.25', '−2.75'].map((text) => eye.getByText(text).boundingBox()),
+    );
+    expect(cyl.y).toBeGreaterThanOrEqual(sph.y + sph.height);
+  }).toPass();
 });

@@ -1,5 +1,7 @@
 import {
+  CONTACT_LENS_COLUMNS,
   PRESCRIPTION_COLUMNS,
+  SECOND_PRISM_COLUMNS,
   type ExportName,
   type ImportKind,
 } from '@optical-shop/domain/imports';
@@ -24,8 +26,16 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     ...PRESCRIPTION_COLUMNS,
     'address',
     'tax_id',
+    ...SECOND_PRISM_COLUMNS,
   ],
-  prescriptions: ['customer', 'phone', 'doctor', ...PRESCRIPTION_COLUMNS],
+  prescriptions: [
+    'customer',
+    'phone',
+    'doctor',
+    ...PRESCRIPTION_COLUMNS,
+    ...SECOND_PRISM_COLUMNS,
+    ...CONTACT_LENS_COLUMNS,
+  ],
   doctors: ['name', 'clinic', 'phone', 'registration_no', 'commission_pct', 'active'],
   items: [
     'sku',
@@ -88,7 +98,11 @@ function oldestFirst<Schema, From extends keyof Schema, Row extends object>(
 }
 
 const phone = sql<string>`coalesce(customers.phone, contacts.phone)`.as('phone');
-const PRESCRIPTION = ['rx.date as prescription_date', 'rx.notes as prescription_notes'] as const;
+const PRESCRIPTION = [
+  'rx.date as prescription_date',
+  'rx.notes as prescription_notes',
+  'rx.kind as prescription_kind',
+] as const;
 
 function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
   const customers = db
@@ -101,6 +115,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
         .selectFrom('prescriptions')
         .select('id')
         .where('customer_id', '=', sql.ref<string>('customers.id'))
+        .where('kind', '=', 'glasses')
         .orderBy('date', 'desc')
         .orderBy('id', 'desc')
         .limit(1);
@@ -198,7 +213,7 @@ async function* oneAfterAnother(sources: readonly Rows[]): Rows {
 
 function kindOf(column: string): 'amount' | 'power' | 'plain' {
   if (AMOUNTS.test(column)) return 'amount';
-  return /_(sph|cyl|add|prism)$/.test(column) ? 'power' : 'plain';
+  return /_(sph|cyl|add|prism2?)$/.test(column) ? 'power' : 'plain';
 }
 
 export function exportTable(scope: Scope, name: ExportName): Promise<FileAnswer> {

@@ -23,11 +23,13 @@ const FIGURES = Object.entries({
   l_add: 'add',
   l_pd: 'eye_pd',
   l_prism: 'prism',
+  ...{ r_prism2: 'prism', r_bc: 'bc', r_dia: 'dia', l_prism2: 'prism', l_bc: 'bc', l_dia: 'dia' },
   pd: 'pd',
   near_pd: 'pd',
 }) as [ImportField & keyof PrescriptionEntry, FigureKind][];
 
 const COLUMN_OF: Partial<Record<string, ImportField>> = {
+  kind: 'prescription_kind',
   date: 'prescription_date',
   notes: 'prescription_notes',
 };
@@ -66,6 +68,7 @@ export function readPrescription(row: RowReader): PrescriptionEntry | undefined 
 
   const date = row.day('prescription_date');
   const undated = date ? [] : [say(row.scope.language, 'undated_prescription')];
+  const kind = row.text('prescription_kind');
   const baseOf = (field: ImportField): string =>
     foldText(row.text(field) ?? '').replace(/^base /, '');
   const values = Object.assign(figures, {
@@ -73,6 +76,11 @@ export function readPrescription(row: RowReader): PrescriptionEntry | undefined 
     expires_on: row.day('expires_on'),
     r_base: baseOf('r_base'),
     l_base: baseOf('l_base'),
+    r_base2: baseOf('r_base2'),
+    l_base2: baseOf('l_base2'),
+    kind: kind && foldText(kind).replace(' ', '_'),
+    r_brand: row.text('r_brand'),
+    l_brand: row.text('l_brand'),
     notes: [...row.texts('prescription_notes'), ...undated].join('\n'),
   });
   return row.check(newPrescriptionSchema, values, (name) => COLUMN_OF[name] ?? name);

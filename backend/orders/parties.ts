@@ -85,6 +85,8 @@ export async function prescriptionCopy(
   if (found(row, 'prescription_id').customer_id !== customerId) {
     throw invalidField('prescription_id', { key: 'prescription_of_another' });
   }
+  if (row?.kind !== 'glasses')
+    throw invalidField('prescription_id', { key: 'prescription_not_for_glasses' });
   return { ...none, prescription: JSON.stringify(prescriptionValuesSchema.parse(row)) };
 }
 

@@ -1,5 +1,5 @@
 import type { Order, OrderLine, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
-import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import { parseCopy } from '@optical-shop/domain/prescriptions';
 import { taxesOf } from '@optical-shop/domain/pricing';
 import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
@@ -57,7 +57,7 @@ export function presentOrder(head: OrderHead, parts: OrderParts): Order {
     taxes: taxesOf(parts.lines),
     ...partiesOf(head),
     issued: JSON.parse(head.issued ?? 'null') as Order['issued'],
-    prescription: JSON.parse(head.prescription ?? 'null') as PrescriptionValues | null,
+    prescription: parseCopy(head.prescription),
     remake: remake_of
       ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }
       : null,

@@ -1,5 +1,5 @@
-import type { Page, PageQuery } from '@optical-shop/domain/fields';
-import type { Prescription } from '@optical-shop/domain/prescriptions';
+import type { Page } from '@optical-shop/domain/fields';
+import type { Prescription, PrescriptionQuery } from '@optical-shop/domain/prescriptions';
 import { sql, type SqlBool } from 'kysely';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
@@ -26,7 +26,7 @@ function present(
 export async function listPrescriptions(
   { db, shop }: Scope,
   customerId: string,
-  page: PageQuery,
+  { kind, ...page }: PrescriptionQuery,
 ): Promise<Page<Prescription>> {
   const customer = await db
     .selectFrom('customers')
@@ -38,7 +38,8 @@ export async function listPrescriptions(
     .selectFrom('prescriptions')
     .selectAll()
     .select(RELATED)
-    .where('customer_id', '=', found(customer).id);
+    .where('customer_id', '=', found(customer).id)
+    .where('kind', '=', kind);
   return mapPage(await fetchPage(theirs, NEWEST_FIRST, page), present);
 }
 

@@ -1,9 +1,13 @@
-import { idParams, pageQuery } from '@optical-shop/domain/fields';
+import { idParams } from '@optical-shop/domain/fields';
 import {
   newPrescriptionSchema,
   prescriptionChangeSchema,
 } from '@optical-shop/domain/prescription-entry';
-import { prescriptionPageSchema, prescriptionSchema } from '@optical-shop/domain/prescriptions';
+import {
+  prescriptionPageSchema,
+  prescriptionQuery,
+  prescriptionSchema,
+} from '@optical-shop/domain/prescriptions';
 import { shopRoute, type Route } from '../http/route';
 import { listPrescriptions } from './read-prescriptions';
 import { correctPrescription, createPrescription, deletePrescription } from './write-prescriptions';
@@ -19,8 +23,8 @@ export const prescriptionRoutes: Route[] = [
   shopRoute({
     ...ofCustomer,
     method: 'GET',
-    summary: 'List a customer’s prescriptions, newest first',
-    query: pageQuery,
+    summary: 'List a customer’s prescriptions of one kind, newest first',
+    query: prescriptionQuery,
     answer: prescriptionPageSchema,
     run: (scope, { params, query }) => listPrescriptions(scope, params.id, query),
   }),

@@ -14,7 +14,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { lockCustomer } from '../customers/family';
 import { bit, newId } from '../db/columns';
 import { readDoctor } from '../doctors/doctors';
-import { Refusal } from '../http/refusal';
+import { invalidField, Refusal } from '../http/refusal';
 import { refuseFutureDay, type Scope } from '../http/scope';
 import { readPrescription } from './read-prescriptions';
 
@@ -37,6 +37,8 @@ export async function correctPrescription(
   change: PrescriptionChange,
 ): Promise<Prescription> {
   const before = await readLocked(scope, id);
+  if ((change.kind ?? before.kind) !== before.kind)
+    throw invalidField('kind', { key: 'prescription_kind_fixed' });
   if (isOutdatedChange(before, change)) throw new Refusal(409, 'prescription_edited');
   const entry = newPrescriptionSchema.parse({
     ...before,
@@ -105,6 +107,7 @@ async function flagOpenOrders(
     .execute();
 }
 
+/** By the newest of either kind. */
 async function noteEyeTestDue({ db }: Scope, customerId: string): Promise<void> {
   const newest = await db
     .selectFrom('prescriptions')

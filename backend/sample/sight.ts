@@ -1,5 +1,9 @@
 import { addDays, daysBetween } from '@optical-shop/domain/days';
-import { eyeTestDue, type PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import {
+  BLANK_REFRACTION,
+  eyeTestDue,
+  type PrescriptionValues,
+} from '@optical-shop/domain/prescriptions';
 import type { DoctorRow } from '../doctors/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
@@ -7,6 +11,7 @@ import type { Chance } from './chance';
 import type { Examination, EyeSight, Patron } from './patron';
 
 const RETEST_DAYS = 500;
+const TWO_PRISMS = { r_prism: 1.5, r_base: 'in', r_prism2: 0.5, r_base2: 'up' } as const;
 
 const quarters = (chance: Chance, least: number, most: number): number =>
   chance.between(least * 4, most * 4) / 4;
@@ -35,6 +40,20 @@ function laterSight(chance: Chance, [right, left]: Examination['eyes']): Examina
   return [drift(right), drift(left)];
 }
 
+/** Soft spheres, a quarter weaker than strong glasses because they sit on the eye. */
+function contactLenses(
+  { date, expires_on }: PrescriptionValues,
+  eyes: EyeSight[],
+): PrescriptionValues {
+  const [r_sph = 0, l_sph = 0] = eyes.map(({ sph }) => (sph <= -4 ? sph + 0.25 : sph));
+  return {
+    ...BLANK_REFRACTION,
+    ...{ kind: 'contact_lenses', date, expires_on, notes: null },
+    ...{ r_sph, r_bc: 8.6, r_dia: 14.2, r_brand: 'Monthly' },
+    ...{ l_sph, l_bc: 8.6, l_dia: 14.2, l_brand: 'Monthly' },
+  };
+}
+
 /** The customer's prescription, after a new eye test if theirs is old or missing. */
 export function currentExamination(
   books: Books,
@@ -52,25 +71,24 @@ export function currentExamination(
   const add = age < 44 ? null : Math.min(2.75, 1 + Math.floor((age - 44) / 3) / 4);
   const date = addDays(moment.day, -chance.between(0, 9));
   const values: PrescriptionValues = {
+    ...BLANK_REFRACTION,
     date,
     expires_on: chance.happens(0.5) ? addDays(date, 730) : null,
     ...{ r_sph: right.sph, r_cyl: right.cyl, r_axis: right.axis, r_add: add, r_pd: right.pd },
     ...{ l_sph: left.sph, l_cyl: left.cyl, l_axis: left.axis, l_add: add, l_pd: left.pd },
-    ...{ r_prism: null, r_base: null, l_prism: null, l_base: null },
+    ...(add !== null && right.axis === 90 && TWO_PRISMS),
     pd: right.pd + left.pd,
     near_pd: add === null ? null : right.pd + left.pd - 3,
     notes: chance.happens(0.05) ? 'For driving and screen work.' : null,
   };
   const doctor = last?.doctor ?? (chance.happens(0.5) ? chance.favour(doctors) : null);
   const id = books.idAt(moment);
-  books.add('prescriptions', {
-    id,
-    shop_id,
-    customer_id: patron.row.id,
-    doctor_id: doctor?.id ?? null,
-    created_at: moment.instant,
-    ...values,
-  });
+  const owner = { shop_id, customer_id: patron.row.id, doctor_id: doctor?.id ?? null };
+  books.add('prescriptions', { id, ...owner, created_at: moment.instant, ...values });
+  if (add === null && right.sph < 0 && Math.min(right.cyl, left.cyl) >= -0.5) {
+    const lenses = { id: books.idAt(moment), ...contactLenses(values, eyes) };
+    books.add('prescriptions', { ...lenses, ...owner, created_at: moment.instant });
+  }
   patron.row.eye_test_due = eyeTestDue(values);
   patron.lastExamination = { id, doctor, eyes, values };
   return patron.lastExamination;

@@ -1,8 +1,9 @@
 import type { Language } from '../messages';
-import { showAxis, showPower } from '../prescription-figures';
+import { showFigure } from '../prescription-figures';
 import {
   SIDES,
   type Prescription,
+  type PrescriptionKind,
   type PrescriptionValues,
   type Refraction,
   type Side,
@@ -17,41 +18,59 @@ import {
   type Table,
 } from './model';
 
-export const EYE_PARTS = ['sph', 'cyl', 'axis', 'add', 'pd'] as const;
+export type EyePart = 'sph' | 'cyl' | 'axis' | 'add' | 'pd' | 'bc' | 'dia';
+export const EYE_PARTS: Record<PrescriptionKind, EyePart[]> = {
+  glasses: ['sph', 'cyl', 'axis', 'add', 'pd'],
+  contact_lenses: ['sph', 'cyl', 'axis', 'add', 'bc', 'dia'],
+};
 
 export interface PrescriptionCells {
   headings: string[];
-  rows: { side: Side; eye: string; cells: (string | null)[]; prism: string | null }[];
+  rows: {
+    side: Side;
+    eye: string;
+    cells: (string | null)[];
+    prism: string | null;
+    brand: string | null;
+  }[];
   /** The PDs that belong to neither eye. */
   remarks: string[];
 }
 
-const SHOW = { sph: showPower, cyl: showPower, axis: showAxis, add: showPower, pd: String };
-
 /** A prescription's figures as text, the same on the screen and on paper. */
 export function prescriptionCells(language: Language, values: Refraction): PrescriptionCells {
   const word = wordsFor({ language });
+  // An answer kept offline by an earlier release has none of the later fields.
+  const { kind = 'glasses' }: Partial<Refraction> = values;
+  const parts = EYE_PARTS[kind];
   const rows = SIDES.map((side) => {
-    const [prism, base] = [values[`${side}_prism`], values[`${side}_base`]];
-    const direction = base ? ` ${word(`doc_base_${base}`)}` : '';
+    const prisms = (['', '2'] as const).flatMap((nth) => {
+      const [prism, base] = [values[`${side}_prism${nth}`], values[`${side}_base${nth}`]];
+      const direction = base ? ` ${word(`doc_base_${base}`)}` : '';
+      return typeof prism === 'number' ? `${prism.toFixed(2)}Δ${direction}` : [];
+    });
     return {
       side,
       eye: word(side === 'r' ? 'doc_right' : 'doc_left'),
-      cells: EYE_PARTS.map((part) => {
+      cells: parts.map((part) => {
         const value = values[`${side}_${part}`];
-        return value === null ? null : SHOW[part](value);
+        return value === null ? null : showFigure(part, value);
       }),
-      prism: prism === null ? null : `${prism.toFixed(2)}Δ${direction}`,
+      prism: prisms.join(', ') || null,
+      brand: values[`${side}_brand`],
     };
   });
   const remarks = (['pd', 'near_pd'] as const).flatMap((name) => {
     const pd = values[name];
     return pd === null ? [] : word(`doc_whole_${name}`, { pd });
   });
-  return { headings: EYE_PARTS.map((part) => word(`doc_${part}`)), rows, remarks };
+  const headings = parts.map((part) =>
+    word(part === 'sph' && kind === 'contact_lenses' ? 'doc_power' : `doc_${part}`),
+  );
+  return { headings, rows, remarks };
 }
 
-/** The grid as opticians know it, with a column for prism only when there is one. */
+/** The grid as opticians know it, with a column for prism or brand only when there is one. */
 export function prescriptionTable(
   reader: Reader,
   values: PrescriptionValues,
@@ -69,10 +88,12 @@ export function prescriptionTable(
       { heading: word('doc_eye') },
       ...headings.map((heading) => ({ heading, kind: 'figure' as const })),
       { heading: word('doc_prism'), kind: 'figure', optional: true },
+      { heading: word('doc_lens_brand'), optional: true },
     ],
-    rows: rows.map(({ eye, cells, prism }) => [
+    rows: rows.map(({ eye, cells, prism, brand }) => [
       eye,
       ...[...cells, prism].map((figure) => (figure === null ? null : { figure })),
+      brand,
     ]),
     remarks: present([remarks.join(' · '), dates.join(' · ')]),
   });
@@ -86,7 +107,9 @@ export function prescriptionSheet(
 ): ShopDocument {
   const word = wordsFor(reader);
   return {
-    title: word('doc_prescription'),
+    title: word(
+      prescription.kind === 'contact_lenses' ? 'doc_contact_prescription' : 'doc_prescription',
+    ),
     reference: reader.day(prescription.date),
     subject: customerName,
     facts: [

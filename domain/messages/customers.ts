@@ -31,6 +31,31 @@ export const customerMessages = {
     en: 'Someone has just corrected the same boxes. Check their values, then save again to replace them',
     es: 'Alguien acaba de corregir las mismas casillas. Revisa sus valores y guarda de nuevo para sustituirlos',
   },
+  prescription_kind_fixed: {
+    en: 'A prescription stays for glasses or for contact lenses. Add a new one of the other kind',
+    es: 'Una receta sigue siendo de gafas o de lentes de contacto. Añade una nueva del otro tipo',
+  },
+  prescription_not_for_glasses: {
+    en: 'This prescription is for contact lenses. Glasses need one of their own',
+    es: 'Esta receta es de lentes de contacto. Las gafas necesitan su propia receta',
+  },
+  only_for_glasses: {
+    en: 'Contact lenses have no PD or prism',
+    es: 'Las lentes de contacto no llevan DP ni prisma',
+  },
+  only_for_contact_lenses: {
+    en: 'Only contact lenses have a base curve, a diameter and a brand',
+    es: 'Solo las lentes de contacto llevan curva base, diámetro y marca',
+  },
+  prisms_not_crossed: {
+    en: 'One prism must be in or out, and the other up or down',
+    es: 'Un prisma debe ser nasal o temporal, y el otro superior o inferior',
+  },
+  doc_contact_prescription: { en: 'Contact lens prescription', es: 'Receta de lentes de contacto' },
+  doc_power: { en: 'Power', es: 'Potencia' },
+  doc_bc: { en: 'BC', es: 'CB' },
+  doc_dia: { en: 'DIA', es: 'DIA' },
+  doc_lens_brand: { en: 'Brand', es: 'Marca' },
   figure_out_of_range: {
     en: 'Must be from {least} to {most}',
     es: 'Debe estar entre {least} y {most}',

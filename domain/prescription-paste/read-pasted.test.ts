@@ -81,6 +81,10 @@ test.each([
   ['OD -0.75 x 90 OS +1.25', eyes([null, -0.75, 90], [1.25]), ['cylinderAlone']],
   ['OD -2.25 · OS ADD +2.00', eyes([-2.25], [], { l_add: 2 })],
   ['Sph: -1 (R), -1.25 (L)\nCyl: -0.5 (R), -0.25 (L)', eyes([-1, -0.5], [-1.25, -0.25])],
+  [
+    'OD -1 prism 2 BI, 1.5 BU',
+    eyes([-1], [], { r_prism: 2, r_base: 'in', r_prism2: 1.5, r_base2: 'up' }),
+  ],
   ['OD - 2.5', eyes([-2.5], []), ['looseSign']],
   ['OD +1.75 - .50 x 85', eyes([1.75, -0.5, 85], []), ['looseSign']],
   [
@@ -146,6 +150,7 @@ test.each([
   ['OD -1.00 OS 1.25', eyes([-1], []), ['1.25'], ['noSign']],
   ['OD SPH - 1.25 CYL - -0.50 AXIS - 90', eyes([null, -0.5, 90], []), ['- 1.25'], ['noSign']],
   ['OD -1 OS -2 ADD +2.00 OD PD 63', eyes([-1], [-2], { pd: 63 }), ['+2.00']],
+  ['OD -1 2 BI 1 BO', eyes([-1], [], { r_prism: 2, r_base: 'in' }), ['1 BO']],
   ['OD +1.00 +2.00', eyes([1], []), ['+2.00']],
   ['OD OS\nSPH -2.25 -2.00\nCYL -0.75', eyes([-2.25], [-2]), ['-0.75']],
   ['OD -1.00\nOS -1.25\nPrism 2 BI', eyes([-1], [-1.25]), ['2 BI']],
@@ -154,7 +159,7 @@ test.each([
   ['DOB 01/02/1980 OD -1', eyes([-1], []), ['DOB 01/02/1980']],
   ['Date 31/02/2026 OD -1', eyes([-1], []), ['Date 31/02/2026']],
   ['OI -1 prisma 2 BI', eyes([], [-1], { l_prism: 2 }), ['BI']],
-  ['OD -1.00 BC 8.6 DIA 14.2', eyes([-1], []), ['BC 8.6 DIA 14.2']],
+  ['OD -1.00 BC 8.6 DIA 14.2', eyes([-1], []), ['BC 8.6 DIA 14.2'], ['contactLenses']],
   ['OD -1.00 OS -1.25 PD 32', eyes([-1], [-1.25]), ['32']],
   ['OD 2.25- 0.75- 180', { r_axis: 180 }, ['2.25- 0.75-']],
   ['SPH CYL AXIS VA ADD\nOD -1.00 -0.50 90 1.0 +2.00', eyes([-1, -0.5, 90, 2], []), ['VA', '1.0']],
@@ -164,6 +169,14 @@ test.each([
 
 test('where the month comes first, so it does in a date that could be either', () => {
   expect(readPasted('03/04/2026 OD -1', false).values.date).toBe('2026-03-04');
+});
+
+test.each([
+  ['OD -3.00 BC 8.6 DIA 14.2\nOS PWR -2.75 BC 8.4 DIA 14 PD 63', ['63']],
+  ['BC DIA SPH\nOD 8.6 14.2 -3.00\nOS 8.4 14.0 -2.75', []],
+])('contact lenses are read from %j, and take no PD', (text, unread) => {
+  const values = eyes([-3], [-2.75], { r_bc: 8.6, r_dia: 14.2, l_bc: 8.4, l_dia: 14 });
+  expect(readPasted(text, true, 'contact_lenses')).toEqual({ values, unread, assumed: [] });
 });
 
 test('text past the limit is left unread', () => {

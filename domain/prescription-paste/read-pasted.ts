@@ -1,3 +1,4 @@
+import type { PrescriptionKind } from '../prescriptions';
 import { takeDates } from './dates';
 import { isEye, linesOf } from './lines';
 import { isIdleDash, statementsOf } from './read-lines';
@@ -20,8 +21,13 @@ const QUOTED: Token['type'][] = ['figure', 'broken', 'aside', 'near', 'unknown']
  * Reads a prescription as a prescriber writes it. A figure goes into a box only when its sign, its
  * eye and its column are certain. `dayFirst` settles a date such as 03/04/2026.
  */
-export function readPasted(text: string, dayFirst = true): Pasted {
+export function readPasted(
+  text: string,
+  dayFirst = true,
+  kind: PrescriptionKind = 'glasses',
+): Pasted {
   const sheet: Sheet = {
+    kind,
     values: {},
     used: new Set(),
     unreadDates: [],

@@ -1,6 +1,12 @@
 import { fitsRange, type FigureKind } from '../prescription-entry';
 import { readFigure } from '../prescription-figures';
-import type { PrescriptionValues, Side } from '../prescriptions';
+import {
+  areCrossed,
+  FOREIGN_FIELDS,
+  type PrescriptionKind,
+  type PrescriptionValues,
+  type Side,
+} from '../prescriptions';
 import type { Token } from './tokens';
 import type { Part } from './vocabulary';
 
@@ -14,6 +20,7 @@ export type Assumption =
   | 'axisFirst'
   | 'secondPrescription'
   | 'unlabelledDate'
+  | 'contactLenses'
   | 'dayOrder';
 
 type Field = Exclude<keyof PrescriptionValues, 'notes'>;
@@ -25,6 +32,7 @@ export interface Span {
 
 /** What has been read so far. */
 export interface Sheet {
+  kind: PrescriptionKind;
   values: Partial<Pick<PrescriptionValues, Field>>;
   /** The tokens that went into a box. All other figures and words are quoted. */
   used: Set<Token>;
@@ -36,7 +44,9 @@ export interface Sheet {
 
 /** Fills the fields, unless one already says something else: nothing is ever overwritten. */
 export function fill(sheet: Sheet, fields: Field[], value: string | number): boolean {
-  const isFree = (field: Field): boolean => (sheet.values[field] ?? value) === value;
+  const foreign: Field[] = FOREIGN_FIELDS[sheet.kind];
+  const isFree = (field: Field): boolean =>
+    !foreign.includes(field) && (sheet.values[field] ?? value) === value;
   if (fields.length === 0 || !fields.every(isFree)) return false;
   for (const field of fields) Object.assign(sheet.values, { [field]: value });
   return true;
@@ -54,13 +64,20 @@ function placeFigure(sheet: Sheet, token: Token, part: Part, sides: Side[]): boo
     const value = readFigure(kind, text);
     return fitsRange(kind, value) && fill(sheet, fields, value);
   };
-  if (part === 'bc' || part === 'dia') return false;
+  if ((part === 'bc' || part === 'dia') && sheet.kind === 'glasses')
+    sheet.assumed.add('contactLenses');
   if (part === 'near_pd') return put('pd', ['near_pd']);
   const fields = sides.map((side) => `${side}_${part}` as const);
   if (part === 'pd') return put('eye_pd', fields) || put('pd', ['pd']);
   if (part === 'prism') {
-    const bases = sides.map((side) => `${side}_base` as const);
-    return put(part, fields) && (!token.prismBase || fill(sheet, bases, token.prismBase));
+    const base = token.prismBase;
+    const isSecond = sides.every((side) => {
+      const first = sheet.values[`${side}_base`];
+      return first && base && areCrossed(first, base);
+    });
+    const named = (name: 'prism' | 'base'): Field[] =>
+      sides.map((side) => `${side}_${name}${isSecond ? '2' : ''}` as const);
+    return put(part, named('prism')) && (!base || fill(sheet, named('base'), base));
   }
   if (!isPower || readFigure(part, text) === 0) return put(part, fields);
 

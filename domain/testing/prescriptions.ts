@@ -26,5 +26,10 @@ export const anyPrescription = fc
     date: fc.constantFrom('2024-02-29', '2025-09-03', '2026-12-31'),
     expires_on: maybe(fc.constantFrom('2027-01-02', '2028-08-15')),
   })
+  .chain((typed) =>
+    fc
+      .constantFrom({}, {}, { r_prism2: 1.5, r_base2: 'up' })
+      .map((more) => ({ ...typed, ...more })),
+  )
   .map((typed) => newPrescriptionSchema.safeParse(typed).data)
   .filter((entry) => entry !== undefined);

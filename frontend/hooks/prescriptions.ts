@@ -1,5 +1,5 @@
 import { changeBetween, type PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
-import type { Prescription } from '@optical-shop/domain/prescriptions';
+import type { Prescription, PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import {
   fetchPrescriptions,
   patchPrescription,
@@ -10,11 +10,14 @@ import { afterWrite } from './topics';
 import { usePagedList, type Paged } from './usePagedList';
 import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
-/** Newest first. */
-export function usePrescriptions(customerId: string | undefined): Paged<Prescription> {
+/** Those of one kind, newest first. */
+export function usePrescriptions(
+  customerId: string | undefined,
+  kind: PrescriptionKind = 'glasses',
+): Paged<Prescription> {
   const list = usePagedList(
-    ['prescriptions', 'list', customerId],
-    (cursor) => fetchPrescriptions(customerId ?? '', cursor),
+    ['prescriptions', 'list', customerId, ...(kind === 'glasses' ? [] : [kind])],
+    (cursor) => fetchPrescriptions(customerId ?? '', cursor, kind),
     { enabled: customerId !== undefined },
   );
   // A list keeps its last rows while the next load, and these would be someone else's.

@@ -26,7 +26,7 @@ export function usePastedPrescription(form: PrescriptionForm): Paste {
   const filled = useRef(new Map<Box, { value: unknown; before: unknown }>());
 
   function paste(text: string): void {
-    const reading = readPasted(text, dayFirst);
+    const reading = readPasted(text, dayFirst, form.getValues('kind'));
     const boxes = pastedBoxes(reading.values);
     const hasPowers = Object.keys(boxes).some((name) => /_(?:sph|cyl)$/.test(name));
     const changes: Partial<Record<Box, unknown>> = {};

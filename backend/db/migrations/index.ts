@@ -2,6 +2,7 @@ import { firstRelease } from './0001';
 import { taxByLine } from './0002-tax';
 import { upkeep } from './0003-upkeep';
 import { books } from './0004';
+import { contactLenses } from './0005-contact-lenses';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -10,4 +11,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0002': taxByLine,
   '0003': upkeep,
   '0004': books,
+  '0005': contactLenses,
 };

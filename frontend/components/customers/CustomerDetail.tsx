@@ -81,7 +81,9 @@ function AddPrescription({ customer }: { customer: CustomerProfile }): ReactElem
         label={t('prescriptions.add')}
         onPress={() => setOpen(true)}
       />
-      {open && <PrescriptionFormDialog customer={customer} onClose={() => setOpen(false)} />}
+      {open && (
+        <PrescriptionFormDialog offersKinds customer={customer} onClose={() => setOpen(false)} />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
-import { EYE_PARTS } from '@optical-shop/domain/documents/prescription';
-import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
+import { EYE_PARTS, type EyePart } from '@optical-shop/domain/documents/prescription';
+import { SIDES, type PrescriptionKind, type Side } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
@@ -10,27 +10,30 @@ import { FigureBox } from './FigureBox';
 import { FigureErrors } from './FigureErrors';
 import { PadKey } from './PadKey';
 
-type EyePart = (typeof EYE_PARTS)[number];
-
 interface Props {
   form: PrescriptionForm;
+  kind: PrescriptionKind;
   onPaste: (text: string) => void;
   /** Shortcuts that share a line with the step keys. */
   children: ReactElement;
 }
 
-/** Below this width five boxes do not fit in a line, and each eye takes two. */
+/** Below this width an eye's boxes do not fit in a line, and each eye takes two. */
 const ONE_LINE_FROM = 740;
 const widthOf = (part: EyePart): string =>
-  part === 'sph' || part === 'cyl' ? 'flex-[5]' : 'flex-[4]';
+  part === 'sph' || part === 'cyl' ? 'flex-[5]' : 'flex-[3]';
 
 /** Tab runs along the right eye and then the left, as a prescription is read out. */
-export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
+export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElement {
   const { t } = useTranslation();
-  const roomy = useWindowDimensions().width >= ONE_LINE_FROM;
+  const { width, fontScale } = useWindowDimensions();
+  const roomy = width >= ONE_LINE_FROM * fontScale;
+  const allParts = EYE_PARTS[kind];
+  const headingOf = (part: EyePart): string =>
+    t(`prescriptions.parts.${part === 'sph' && kind === 'contact_lenses' ? 'power' : part}`);
   const [active, setActive] = useState<[Side, EyePart]>(['r', 'sph']);
   const nameOf = (side: Side, part: EyePart): string =>
-    t(`prescriptions.box.${side}`, { part: t(`prescriptions.parts.${part}`) });
+    t(`prescriptions.box.${side}`, { part: headingOf(part) });
 
   const boxes = (side: Side, parts: readonly EyePart[]): ReactElement[] =>
     parts.map((part) => (
@@ -38,7 +41,7 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
         key={part}
         form={form}
         name={`${side}_${part}`}
-        label={t(`prescriptions.parts.${part}`)}
+        label={headingOf(part)}
         aria-label={nameOf(side, part)}
         hideLabel={roomy}
         autoFocus={side === 'r' && part === 'sph'}
@@ -51,7 +54,7 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
   const errors = (side: Side): ReactElement => (
     <FigureErrors
       form={form}
-      boxes={EYE_PARTS.map((part) => [`${side}_${part}`, nameOf(side, part)])}
+      boxes={allParts.map((part) => [`${side}_${part}`, nameOf(side, part)])}
     />
   );
 
@@ -86,10 +89,10 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
             <Box key={side} className="gap-2 rounded-xl border border-gray-200 p-3 pt-2">
               <Box className="flex-row flex-wrap items-center justify-between">
                 <Text variant="row">{t(`prescriptions.eyes.${side}`)}</Text>
-                {stepKeys(side, part, t(`prescriptions.parts.${part}`))}
+                {stepKeys(side, part, headingOf(part))}
               </Box>
-              <Box className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(0, 2))}</Box>
-              <Box className="flex-row items-start gap-2">{boxes(side, EYE_PARTS.slice(2))}</Box>
+              <Box className="flex-row items-start gap-2">{boxes(side, allParts.slice(0, 2))}</Box>
+              <Box className="flex-row items-start gap-2">{boxes(side, allParts.slice(2))}</Box>
               {errors(side)}
             </Box>
           );
@@ -101,9 +104,9 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
   return (
     <Box className="gap-2">
       <Box aria-hidden className="flex-row gap-2 pl-[88px]">
-        {EYE_PARTS.map((part) => (
+        {allParts.map((part) => (
           <Text key={part} variant="small" weight="semibold" className={widthOf(part)}>
-            {t(`prescriptions.parts.${part}`)}
+            {headingOf(part)}
           </Text>
         ))}
       </Box>
@@ -113,7 +116,7 @@ export function EntryGrid({ form, onPaste, children }: Props): ReactElement {
             <Text variant="row" className="w-20 py-3">
               {t(`prescriptions.eyes.${side}`)}
             </Text>
-            {boxes(side, EYE_PARTS)}
+            {boxes(side, allParts)}
           </Box>
           <Box className="gap-1 pl-[88px]">{errors(side)}</Box>
         </Box>

@@ -1,4 +1,3 @@
-import { PRISM_BASES, SIDES } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -6,9 +5,10 @@ import { useTranslation } from '../../context/wording';
 import type { PrescriptionForm } from '../../utils/prescription-form';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
-import { FormDay, FormSelect } from '../ui/form-fields';
+import { FormDay } from '../ui/form-fields';
 import { FigureBox } from './FigureBox';
 import { FigureErrors } from './FigureErrors';
+import { PrismFields } from './PrismFields';
 
 const FOLDED = ['r_prism', 'r_base', 'l_prism', 'l_base', 'pd', 'near_pd', 'expires_on'] as const;
 
@@ -32,35 +32,9 @@ export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement
       />
     );
   }
-  const bases = [
-    { value: '', label: '—' },
-    ...PRISM_BASES.map((value) => ({ value, label: t(`prescriptions.bases.${value}`) })),
-  ];
   return (
     <>
-      <Columns>
-        {SIDES.map((side) => (
-          <View key={side} className="flex-row items-start gap-2">
-            <FigureBox
-              form={form}
-              name={`${side}_prism`}
-              label={t(`prescriptions.prism.${side}`)}
-              className="flex-1"
-            />
-            <FormSelect
-              form={form}
-              name={`${side}_base`}
-              label={t(`prescriptions.base.${side}`)}
-              options={bases}
-              className="flex-1"
-            />
-          </View>
-        ))}
-      </Columns>
-      <FigureErrors
-        form={form}
-        boxes={SIDES.map((side) => [`${side}_prism`, t(`prescriptions.prism.${side}`)])}
-      />
+      <PrismFields form={form} />
       <Columns>
         <View className="gap-1">
           <View className="flex-row items-start gap-2">

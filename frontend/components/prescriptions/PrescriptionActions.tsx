@@ -30,7 +30,13 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
   const close = (): void => setDialog(undefined);
   const { id, date, has_orders } = prescription;
   const day = useShopFormat().day(date);
-  const named = (action: string): string => t('prescriptions.actionOn', { action, day });
+  const named = (action: string): string =>
+    t(
+      prescription.kind === 'contact_lenses'
+        ? 'prescriptions.actionOnLenses'
+        : 'prescriptions.actionOn',
+      { action, day },
+    );
   const sheet = (reader: Reader): ShopDocument =>
     prescriptionSheet(reader, customer.name, prescription);
   const remove = useRemovePrescription(id, close);

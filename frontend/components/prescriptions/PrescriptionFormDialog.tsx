@@ -5,7 +5,7 @@ import {
 } from '@optical-shop/domain/prescription-entry';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { usePrescriptions, useSavePrescription } from '../../hooks/prescriptions';
@@ -24,9 +24,11 @@ import { FormDay, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
+import { BrandFields } from './BrandFields';
 import { CaptionedGrid } from './CaptionedGrid';
 import { EntryGrid } from './EntryGrid';
 import { FoldedFields } from './FoldedFields';
+import { KindChoice } from './KindChoice';
 import { PasteBox } from './PasteBox';
 import { PrescriptionGrid } from './PrescriptionGrid';
 import { SlipWarnings } from './SlipWarnings';
@@ -35,6 +37,8 @@ interface Props {
   customer: { id: string; name: string };
   /** The one to correct. */
   prescription?: Prescription;
+  /** Offers contact lenses too. Otherwise a new one is for glasses. */
+  offersKinds?: boolean;
   onSaved?: (prescription: Prescription) => void;
   onClose: () => void;
 }
@@ -48,6 +52,7 @@ function doctorOf(prescription: Prescription | undefined): ChosenDoctor | null {
 export function PrescriptionFormDialog({
   customer,
   prescription,
+  offersKinds,
   onSaved,
   onClose,
 }: Props): ReactElement {
@@ -58,7 +63,11 @@ export function PrescriptionFormDialog({
   const { date = today(), expires_on = null, doctor_id = null, notes } = prescription ?? {};
   const opened = { ...asBoxes(prescription ?? {}), date, expires_on };
   const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
-  const others = usePrescriptions(customer.id).items.filter(({ id }) => id !== prescription?.id);
+  const kind = useWatch({ control: form.control, name: 'kind' }) ?? 'glasses';
+  const isForGlasses = kind === 'glasses';
+  const others = usePrescriptions(customer.id, kind).items.filter(
+    ({ id }) => id !== prescription?.id,
+  );
   const { slips, last, revealsMore } = usePrescriptionWarnings(form, others, seen);
   const { fieldState: doctorState } = useController({ control: form.control, name: 'doctor_id' });
   const [doctor, setDoctor] = useState(doctorOf(prescription));
@@ -94,13 +103,14 @@ export function PrescriptionFormDialog({
   }
 
   function copyRightEye(): void {
-    const { r_sph, r_cyl, r_axis, r_add, r_pd } = form.getValues();
+    const { r_sph, r_cyl, r_axis, r_add, r_pd, r_bc, r_dia, r_brand } = form.getValues();
     const isHalf = typeof r_pd === 'number' && r_pd <= 40;
     fillBoxes(form, {
       l_sph: r_sph,
       l_cyl: r_cyl,
       l_axis: r_axis,
       l_add: r_add,
+      ...{ l_bc: r_bc, l_dia: r_dia, l_brand: r_brand },
       ...(isHalf && { l_pd: r_pd }),
     });
   }
@@ -144,8 +154,11 @@ export function PrescriptionFormDialog({
           />
         )}
       </View>
+      {offersKinds && (
+        <KindChoice form={form} kind={kind} onChanged={() => pasted && paste(pasted.text)} />
+      )}
       {pasted && <PasteBox {...pasted} onChange={paste} />}
-      <EntryGrid form={form} onPaste={paste}>
+      <EntryGrid key={kind} form={form} kind={kind} onPaste={paste}>
         <View className="flex-row flex-wrap gap-2">
           <Chip icon="arrow-down" label={t('prescriptions.sameAsRight')} onPress={copyRightEye} />
           {last && !prescription && (
@@ -164,12 +177,13 @@ export function PrescriptionFormDialog({
         />
       ) : (
         <Text variant="caption" tone="muted">
-          {t('prescriptions.typingHint')}
+          {t('prescriptions.typingHint')} {isForGlasses && t('prescriptions.pdHint')}
         </Text>
       )}
       {/* The grid is ready for typing first. The rest has its room kept, so that nothing jumps. */}
       <View className="min-h-[272px] gap-4">
         <AfterFirstPaint>
+          {!isForGlasses && <BrandFields form={form} />}
           <Columns>
             <FormDay form={form} name="date" label={t('prescriptions.date')} max={today()} />
             <DoctorPicker
@@ -182,7 +196,11 @@ export function PrescriptionFormDialog({
             />
           </Columns>
           <FormText form={form} name="notes" label={t('prescriptions.notes')} multiline />
-          <FoldedFields form={form} />
+          {isForGlasses ? (
+            <FoldedFields form={form} />
+          ) : (
+            <FormDay form={form} name="expires_on" label={t('prescriptions.expiry')} clearable />
+          )}
         </AfterFirstPaint>
       </View>
     </FormDialog>

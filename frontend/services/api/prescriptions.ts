@@ -3,14 +3,15 @@ import type {
   PrescriptionChange,
   PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
-import type { Prescription } from '@optical-shop/domain/prescriptions';
+import type { Prescription, PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import { api } from './client';
 
 export const fetchPrescriptions = (
   customerId: string,
   cursor?: string,
+  kind?: PrescriptionKind,
 ): Promise<Page<Prescription>> =>
-  api.get(`/customers/${encodeURIComponent(customerId)}/prescriptions`, { cursor });
+  api.get(`/customers/${encodeURIComponent(customerId)}/prescriptions`, { cursor, kind });
 
 export const postPrescription = (
   customerId: string,
