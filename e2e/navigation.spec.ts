@@ -1,6 +1,7 @@
 import { addOrder } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/pages';
+import { scanWithKeys } from './support/scanner';
 import { button, shown } from './support/screens';
 
 for (const width of [390, 1280]) {
@@ -39,3 +40,12 @@ for (const width of [390, 1280]) {
     });
   });
 }
+
+test('on a phone, a scanned ticket takes the place of the open order', async ({ page, owner }) => {
+  const [open, scanned] = [await addOrder(owner), await addOrder(owner)];
+  await page.setViewportSize({ width: 390, height: 844 });
+  await signIn(page, owner, `/orders/${open.id}`);
+  await expect(button(page, 'Cancel order')).toBeVisible();
+  await scanWithKeys(page, scanned.order_no);
+  await expect(page).toHaveURL(`/app/orders/${scanned.id}`);
+});

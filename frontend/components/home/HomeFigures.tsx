@@ -1,11 +1,11 @@
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses, type ScreenParams } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { Icon, type IconName } from '../ui/Icon';
@@ -19,7 +19,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
     navigate(addresses.orders({ segment: 'pending', ...filter }));
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <FigureTile
           icon="receipt-outline"
           tone="blue"
@@ -41,9 +41,9 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
           value={money(home.unpaid_total)}
           onPress={() => navigate(addresses.payments())}
         />
-      </View>
+      </Box>
       {home.has.orders && (
-        <View className="flex-row flex-wrap gap-3">
+        <Box className="flex-row flex-wrap gap-3">
           <Glance
             icon="bag-check"
             tone="violet"
@@ -58,7 +58,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
             value={count(home.overdue)}
             onPress={openPending({ due: 'overdue' })}
           />
-        </View>
+        </Box>
       )}
     </>
   );

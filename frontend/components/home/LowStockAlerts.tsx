@@ -1,11 +1,11 @@
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { Badge } from '../ui/Badge';
+import { Box, Tappable } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -18,12 +18,12 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
   if (home.low_stock_count === 0) {
     return (
       <Card title={t('home.lowStock.title')}>
-        <View className="flex-row items-center gap-2">
+        <Box className="flex-row items-center gap-2">
           <Icon name="checkmark-circle" tone="emerald" />
           <Text variant="small" tone="muted" className="flex-1">
             {t('home.lowStock.none')}
           </Text>
-        </View>
+        </Box>
       </Card>
     );
   }
@@ -37,22 +37,22 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
   );
   return (
     <Card title={t('home.lowStock.title')} edge="amber" action={seeAll}>
-      <View>
+      <Box>
         {home.low_stock.map(({ id, name, sku, quantity, reorder_level }) => (
-          <Pressable
+          <Tappable
             key={id}
             role="button"
             onPress={() => navigate(addresses.inventory({ id, low_stock: 'true' }))}
             className="min-h-[52px] flex-row items-center gap-3 border-t border-gray-100 py-1 active:bg-gray-100"
           >
-            <View className="flex-1">
+            <Box className="flex-1">
               <Text variant="small" weight="semibold" numberOfLines={1}>
                 {name}
               </Text>
               <Text variant="caption" tone="muted" numberOfLines={1}>
                 {t('home.lowStock.level', { sku, level: reorder_level })}
               </Text>
-            </View>
+            </Box>
             <Badge
               tone={quantity === 0 ? 'red' : 'amber'}
               label={
@@ -61,9 +61,9 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
                   : t('home.lowStock.left', { count: quantity })
               }
             />
-          </Pressable>
+          </Tappable>
         ))}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
+import { ScanButton } from '../scanning/ScanButton';
 import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
 import { EmptyState } from '../ui/EmptyState';
@@ -52,6 +53,7 @@ export function InventoryTab(): ReactElement {
         list={<ItemList onAdd={() => setDialog('item')} />}
         detail={id ? <ItemPane key={id} id={id} onDeleted={closeItem} /> : null}
         onBack={back}
+        scanner={<ScanButton onItem={(item) => setParams({ id: item.id })} />}
         placeholder={
           <EmptyState
             icon="cube-outline"

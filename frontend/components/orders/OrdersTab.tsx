@@ -4,6 +4,7 @@ import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
+import { ScanButton } from '../scanning/ScanButton';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -32,6 +33,7 @@ export function OrdersTab(): ReactElement {
     >
       <ListAndDetail
         onBack={back}
+        scanner={<ScanButton onOrder={(id) => setParams({ id })} />}
         list={<OrderList params={params} setParams={setParams} />}
         detail={params.id ? <OrderDetail key={params.id} id={params.id} /> : null}
         placeholder={

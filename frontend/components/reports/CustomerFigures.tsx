@@ -2,12 +2,12 @@ import { share, sumOf } from '@optical-shop/domain/money';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BarChart } from '../chart/BarChart';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
@@ -41,7 +41,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
   }));
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <FigureTile
           icon="person-add-outline"
           tone="emerald"
@@ -67,7 +67,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
           value={money(sumOf(Object.values(owed)))}
           onPress={() => router.push(addresses.payments({ back: 'true' }))}
         />
-      </View>
+      </Box>
       <AfterFirstPaint>
         <Columns>
           <Card title={title}>
@@ -108,7 +108,7 @@ function CustomerBreakdowns({
   const { t } = useTranslation();
   const { tally } = useReportFormat();
   return (
-    <View className="gap-4">
+    <Box className="gap-4">
       <Breakdown
         title={t('reports.customers.split')}
         parts={(['new', 'returning'] as const).map((kind) => ({
@@ -129,6 +129,6 @@ function CustomerBreakdowns({
           tone,
         }))}
       />
-    </View>
+    </Box>
   );
 }

@@ -2,13 +2,13 @@ import type { DayRange } from '@optical-shop/domain/reports';
 import { useIsFocused } from 'expo-router';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useScreenParams } from '../../hooks/useScreenParams';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BarChart } from '../chart/BarChart';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
@@ -35,7 +35,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
   }));
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         <FigureTile
           icon="receipt-outline"
           tone="blue"
@@ -54,7 +54,7 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
           label={t('reports.doctors.commission')}
           value={money(totals.commission)}
         />
-      </View>
+      </Box>
       <Note>{t('reports.doctors.note')}</Note>
       <AfterFirstPaint>
         <Card title={title}>

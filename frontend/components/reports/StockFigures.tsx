@@ -1,10 +1,10 @@
 import type { DayRange, InventoryReport } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { BarChart } from '../chart/BarChart';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
@@ -70,7 +70,7 @@ function StockTiles({ report }: { report: InventoryReport }): ReactElement {
   const { money, count, percent, tally } = useReportFormat();
   const { totals, sales, margin, unsold } = report;
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Box className="flex-row flex-wrap gap-3">
       <FigureTile
         icon="cube-outline"
         tone="emerald"
@@ -107,6 +107,6 @@ function StockTiles({ report }: { report: InventoryReport }): ReactElement {
       >
         <Note>{t('reports.inventory.itemCount', tally(unsold.items))}</Note>
       </FigureTile>
-    </View>
+    </Box>
   );
 }

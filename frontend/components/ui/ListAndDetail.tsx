@@ -11,11 +11,13 @@ interface Props {
   /** Null while nothing is selected. */
   detail: ReactNode;
   placeholder?: ReactNode;
+  /** Hears a barcode scanner on a phone's record route, where the list is not drawn. */
+  scanner?: ReactNode;
   onBack?: () => void;
 }
 
 /** Side by side when wide. On a phone the detail takes the list's place, and the list waits. */
-export function ListAndDetail({ list, detail, placeholder, onBack }: Props): ReactElement {
+export function ListAndDetail({ list, detail, placeholder, scanner, onBack }: Props): ReactElement {
   const wide = useWide();
   const recordFirst = isRecordRoute(useRoute().name);
   const covered = !wide && Boolean(detail);
@@ -41,7 +43,7 @@ export function ListAndDetail({ list, detail, placeholder, onBack }: Props): Rea
             : `flex-1 ${covered ? 'web:invisible' : ''}`
         }
       >
-        {recordFirst ? <AfterFirstPaint>{list}</AfterFirstPaint> : list}
+        {recordFirst ? <AfterFirstPaint>{wide ? list : scanner}</AfterFirstPaint> : list}
       </Box>
       {(wide || covered) && (
         <Box className={wide ? 'flex-1' : 'absolute inset-0 bg-gray-50'}>

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
+import { Box } from './Box';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 import { Notice } from './Notice';
@@ -48,9 +49,9 @@ export function NotLoaded({
 export function Loading(): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="grow items-center justify-center p-8">
+    <Box className="grow items-center justify-center p-8">
       <ActivityIndicator size="large" aria-label={t('common.loading')} color={tones.blue.strong} />
-    </View>
+    </Box>
   );
 }
 
