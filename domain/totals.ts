@@ -1,5 +1,5 @@
 import type { Problem } from './messages';
-import { MAX_AMOUNT, percentOf, sumOf } from './money';
+import { MAX_AMOUNT } from './money';
 import type { OrderStatus } from './order-status';
 
 export interface PricedLine {
@@ -18,17 +18,6 @@ export interface Totals {
 
 export function lineTotal(line: PricedLine): number {
   return line.qty * line.unit_price - (line.discount ?? 0);
-}
-
-/** The editor's live figures and the server's stored ones. Tax is rounded once for the order. */
-export function orderTotals(
-  lines: readonly PricedLine[],
-  discount: number,
-  taxRate: number,
-): Totals {
-  const subtotal = sumOf(lines.map(lineTotal));
-  const tax = percentOf(subtotal - discount, taxRate);
-  return { subtotal, discount, tax, total: subtotal - discount + tax };
 }
 
 /** Why an order with these figures cannot be saved, and the field that is to blame. */

@@ -4,8 +4,8 @@ import { useTranslation } from '../context/wording';
 import { showErrorToast } from '../services/toasts';
 import { isScan, type Burst } from '../utils/scans';
 
-/** A scanner types faster than this, and a person does not. */
-const KEY_GAP_MS = 80;
+/** A shorter pause leaves the keys together, so that the end of a code never passes for a code. */
+const KEY_GAP_MS = 250;
 
 type Field = HTMLInputElement | HTMLTextAreaElement;
 

@@ -7,6 +7,7 @@ test.each([
   ['CASE', 'figure', 10, false, true],
   ['FR-1', 'text', 10, false, true],
   ['CASE', 'nothing', 70, false, true],
+  ['96385074', 'figure', 150, false, false],
   ['125', 'figure', 70, false, false],
   ['12.50', 'figure', 10, false, false],
   ['50', 'figure', 10, false, false],

@@ -1,12 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import type { Draft } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
 import { MethodTiles } from '../ui/MethodTiles';
-import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
+import { LabelledRow } from './LabelledRow';
 
 const SHORTCUTS = ['half', 'all'] as const;
 
@@ -23,10 +22,7 @@ export function AdvanceFields(props: Props): ReactElement {
   const label = t(deliver_now ? 'editor.advance.paidNow' : 'editor.advance.label');
   return (
     <>
-      <View className="flex-row items-start gap-2">
-        <Text variant="small" weight="semibold" className="w-24 sm:w-36 pt-3.5">
-          {label}
-        </Text>
+      <LabelledRow label={label}>
         <AmountField
           hideLabel
           placeholder="0"
@@ -44,7 +40,7 @@ export function AdvanceFields(props: Props): ReactElement {
           value={advance}
           onPress={(shortcut) => change({ advance: shortcut === advance ? null : shortcut })}
         />
-      </View>
+      </LabelledRow>
       {advance !== null && (
         <MethodTiles
           compact

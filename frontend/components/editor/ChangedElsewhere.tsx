@@ -3,8 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { contentsOf } from '../../utils/draft/draft';
-import { changedParts, mergedWith } from '../../utils/draft/merge';
+import { changedParts, isSavedAs, mergedWith } from '../../utils/draft/merge';
 import type { EditedOrder } from '../../utils/draft/schema';
+import { holdsWork } from '../../utils/draft/stored-drafts';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { useOpenEditor } from './editor-context';
@@ -34,7 +35,9 @@ export function ChangedElsewhere({ began, children }: Props): ReactNode {
     const closed = latest.status === 'cancelled' ? 'cancelled' : 'delivered';
     return <Notice message={t(`editor.changedElsewhere.${closed}`)}>{giveUp}</Notice>;
   }
-  if (latest.version <= began.version) return children;
+  // An order that is as this edit asks was changed by its own save, whose reply was lost.
+  const isOwnChange = holdsWork(draft) && isSavedAs(latest, draft);
+  if (latest.version <= began.version || isOwnChange) return children;
 
   const parts = changedParts(contentsOf(began), contentsOf(latest));
   const names = (parts.length > 0 ? parts : (['other'] as const)).map((part) =>

@@ -5,6 +5,7 @@ import { useTranslation } from '../../context/wording';
 import { useCustomerSearch } from '../../hooks/customers';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CustomerFormDialog } from '../customers/CustomerFormDialog';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { Avatar } from '../ui/Avatar';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -97,6 +98,7 @@ export function CustomerSearch({ missing, onPick }: Props): ReactElement {
           onSubmit={() => setAdding(noMatch)}
         />
       </FieldFrame>
+      {noMatch && <InactiveMatches topic="customers" text={query} />}
       {adding && (
         <CustomerFormDialog
           initialText={query}

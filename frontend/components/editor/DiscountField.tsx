@@ -1,49 +1,47 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import type { ChangeDraft } from '../../utils/draft/draft';
-import type { Draft } from '../../utils/draft/schema';
 import { discountAs } from '../../utils/draft/figures';
+import type { TypedDiscount } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
 import { NumberField } from '../ui/NumberField';
-import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
+import { LabelledRow } from './LabelledRow';
 
 interface Props {
-  discount: Draft['discount'];
+  /** The line that it comes off. Without one it is the whole order's. */
+  lineName?: string;
+  discount: TypedDiscount;
   fault: string | undefined;
-  change: ChangeDraft;
+  onChange: (discount: TypedDiscount) => void;
 }
 
-export function DiscountField(props: Props): ReactElement {
-  const { discount, fault, change } = props;
+export function DiscountField({ lineName, discount, fault, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const { currency } = useShopFormat();
+  const named = (label: string): string => (lineName ? `${label}: ${lineName}` : label);
+  const label = t(lineName ? 'editor.line.discount' : 'editor.discount');
   const field = {
-    label: t('editor.discount'),
+    label: named(label),
     hideLabel: true,
     placeholder: '0',
     value: discount.value,
-    onChange: (value: number | null) => change({ discount: { ...discount, value } }),
+    onChange: (value: number | null) => onChange({ ...discount, value }),
     error: fault,
     className: 'flex-1',
   };
 
   return (
-    <View className="flex-row items-start gap-2">
-      <Text variant="small" weight="semibold" className="w-24 sm:w-36 pt-3.5">
-        {field.label}
-      </Text>
-      {discount.as === 'amount' ? <AmountField {...field} /> : <NumberField {...field} decimal />}
+    <LabelledRow label={label}>
+      {discount.as === 'amount' ? <AmountField {...field} /> : <NumberField {...field} percent />}
       <KeyPair
         options={[
-          { value: 'amount', text: currency, label: t('editor.asAmount', { currency }) },
-          { value: 'percent', text: '%', label: t('editor.asPercent') },
+          { value: 'amount', text: currency, label: named(t('editor.asAmount', { currency })) },
+          { value: 'percent', text: '%', label: named(t('editor.asPercent')) },
         ]}
         value={discount.as}
-        onPress={(as) => change({ discount: discountAs(as, discount, currency) })}
+        onPress={(as) => onChange(discountAs(as, discount, currency))}
       />
-    </View>
+    </LabelledRow>
   );
 }

@@ -6,6 +6,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { USUAL_DAYS_TO_MAKE, type ChangeDraft } from '../../utils/draft/draft';
 import { Chip } from '../ui/Chip';
 import { DayField } from '../ui/DayField';
+import { LabelledRow } from './LabelledRow';
 
 const SHORTCUTS = [
   { name: 'today', days: 0 },
@@ -24,16 +25,21 @@ export function DueDate({ value, fault, change }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useShopFormat().today();
   return (
-    <View className="flex-row flex-wrap items-end gap-2">
-      <DayField
-        label={t('editor.due.label')}
-        value={value}
-        onChange={(due_date) => change({ due_date })}
-        error={fault}
-        hint={value && value < today ? t('editor.due.past') : undefined}
-        className="w-40 grow"
-      />
-      <View className="max-w-full flex-row flex-wrap gap-1.5 pb-0.5">
+    <View className="flex-row flex-wrap items-start justify-end gap-2">
+      <View className="w-64 grow">
+        <LabelledRow label={t('editor.due.label')}>
+          <DayField
+            hideLabel
+            label={t('editor.due.label')}
+            value={value}
+            onChange={(due_date) => change({ due_date })}
+            error={fault}
+            hint={value && value < today ? t('editor.due.past') : undefined}
+            className="flex-1"
+          />
+        </LabelledRow>
+      </View>
+      <View className="max-w-full flex-row flex-wrap gap-1.5 pt-0.5">
         {SHORTCUTS.map(({ name, days }) => (
           <Chip
             key={name}

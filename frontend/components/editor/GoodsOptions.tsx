@@ -1,9 +1,9 @@
 import { isLowStock, type Item, type ItemCategory } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -30,8 +30,8 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
-    <View testID="editor-option" className="flex-row items-center gap-3">
-      <View
+    <Box testID="editor-option" className="flex-row items-center gap-3">
+      <Box
         className={`h-9 w-9 items-center justify-center rounded-lg ${count ? 'bg-blue-600' : 'bg-gray-100'}`}
       >
         {count ? (
@@ -46,22 +46,22 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
         ) : (
           <Icon name={icon} />
         )}
-      </View>
-      <View className="flex-1">
+      </Box>
+      <Box className="flex-1">
         <Text variant="row" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
           {detail}
         </Text>
-      </View>
-      <View className="items-end">
+      </Box>
+      <Box className="items-end">
         <Text variant="row" tone="emerald" figure>
           {money(price)}
         </Text>
         {children}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

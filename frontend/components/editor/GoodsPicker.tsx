@@ -10,6 +10,7 @@ import { useItemSearch } from '../../hooks/inventory';
 import type { Sellable } from '../../utils/draft/lines';
 import { isLikeACode } from '../../utils/scans';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { NotLoaded } from '../ui/Loaded';
@@ -67,7 +68,12 @@ export function GoodsPicker(props: Props): ReactElement {
   function add(option: Item | Service): void {
     if (!('id' in option)) return onAdd({ ...option, item_id: null });
     keepLineItem(option);
-    onAdd({ item_id: option.id, description: option.name, unit_price: option.price });
+    onAdd({
+      item_id: option.id,
+      description: option.name,
+      unit_price: option.price,
+      item_tax_rate_id: option.tax_rate_id,
+    });
   }
 
   function clearSearch(): void {
@@ -152,6 +158,9 @@ export function GoodsPicker(props: Props): ReactElement {
               />
             )}
             {footer()}
+            {text !== '' && !stale && stock.items.length === 0 && (
+              <InactiveMatches topic="items" text={text} />
+            )}
           </>
         }
       />

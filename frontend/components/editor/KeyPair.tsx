@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Box, Tappable } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 interface Props<Value> {
@@ -15,11 +15,11 @@ export function KeyPair<Value extends string>({
   onPress,
 }: Props<Value>): ReactElement {
   return (
-    <View className="flex-row">
+    <Box className="flex-row">
       {options.map((option, index) => {
         const down = option.value === value;
         return (
-          <Pressable
+          <Tappable
             key={option.value}
             role="button"
             aria-label={option.label}
@@ -31,9 +31,9 @@ export function KeyPair<Value extends string>({
             <Text variant="small" weight="semibold" tone={down ? 'blue' : 'gray'}>
               {option.text}
             </Text>
-          </Pressable>
+          </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }

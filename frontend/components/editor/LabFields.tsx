@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import type { Draft } from '../../utils/draft/schema';
 import { NumberField } from '../ui/NumberField';
+import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
+import { LabelledRow } from './LabelledRow';
 
 interface Props extends Pick<Draft, 'notes' | 'r_fitting_height' | 'l_fitting_height'> {
   rightFault: string | undefined;
@@ -16,13 +17,19 @@ interface Props extends Pick<Draft, 'notes' | 'r_fitting_height' | 'l_fitting_he
 /** What the lab ticket says besides the lines and the prescription. */
 export function LabFields({ change, ...lab }: Props): ReactElement {
   const { t } = useTranslation();
-  const height = { decimal: true, placeholder: 'mm', className: 'flex-1' };
+  const height = { decimal: true, hideLabel: true, placeholder: 'mm', className: 'flex-1' };
+  const eye = (key: 'rightKey' | 'leftKey'): ReactElement => (
+    <Text variant="small" weight="semibold" tone="muted" className="pl-3">
+      {t(`editor.line.${key}`)}
+    </Text>
+  );
   return (
     <>
-      <View className="flex-row gap-2">
+      <LabelledRow label={t('editor.height')}>
         <NumberField
           {...height}
           label={t('editor.rightHeight')}
+          leading={eye('rightKey')}
           value={lab.r_fitting_height}
           onChange={(r_fitting_height) => change({ r_fitting_height })}
           error={lab.rightFault}
@@ -30,11 +37,12 @@ export function LabFields({ change, ...lab }: Props): ReactElement {
         <NumberField
           {...height}
           label={t('editor.leftHeight')}
+          leading={eye('leftKey')}
           value={lab.l_fitting_height}
           onChange={(l_fitting_height) => change({ l_fitting_height })}
           error={lab.leftFault}
         />
-      </View>
+      </LabelledRow>
       <TextField
         multiline
         label={t('editor.notes')}

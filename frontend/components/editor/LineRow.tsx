@@ -1,29 +1,31 @@
+import type { ItemCategory } from '@optical-shop/domain/items';
 import { say } from '@optical-shop/domain/messages';
 import { MAX_QTY } from '@optical-shop/domain/order-requests';
 import { EYES } from '@optical-shop/domain/orders';
-import { lineTotal } from '@optical-shop/domain/totals';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { type TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useItemOnLine } from '../../hooks/editor/lookups';
 import type { ScrollRequest } from '../../hooks/editor/useEditor';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLatest } from '../../hooks/useLatest';
-import { useShopFormat } from '../../hooks/useShopFormat';
 import type { ChangeDraft } from '../../utils/draft/draft';
-import { priced } from '../../utils/draft/figures';
-import { stockProblem, withLine } from '../../utils/draft/lines';
+import { stockProblem } from '../../utils/draft/lines';
 import type { DraftLine } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
-import { FieldFrame } from '../ui/FieldFrame';
+import { Box } from '../ui/Box';
+import { FieldError } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { Stepper } from '../ui/Stepper';
-import { Text } from '../ui/Text';
 import { KeyPair } from './KeyPair';
+import { LineName } from './LineName';
+import { LineTerms } from './LineTerms';
 import { ScrollTarget } from './ScrollTarget';
 
 /** A browser then skips the lines that are scrolled out of view. */
-const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_103px] web:[content-visibility:auto]';
+const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_57px] web:[content-visibility:auto]';
+
+const FOR_NO_EYE: readonly ItemCategory[] = ['frame', 'solution', 'accessory'];
 
 interface EyeProps extends Pick<DraftLine, 'eye'> {
   name: string;
@@ -51,7 +53,11 @@ interface Props {
   wanted: number;
   /** Units of it that the saved order already has. */
   held: number;
+  /** Its tax rate, where the order has more than one. */
+  rate: number | undefined;
+  oneRow: boolean;
   priceFault: string | undefined;
+  discountFault: string | undefined;
   fault: string | undefined;
   request: ScrollRequest | undefined;
   change: ChangeDraft;
@@ -59,10 +65,11 @@ interface Props {
 
 // The compiler does not keep a list's rows apart, and an order may have two hundred.
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { line, wanted, held, priceFault, fault, request, change } = props;
+  const { line, wanted, held, rate, oneRow, priceFault, discountFault, fault, request, change } =
+    props;
   const { t } = useTranslation();
   const language = useLanguage();
-  const { money } = useShopFormat();
+  const [opened, setOpened] = useState(false);
   const price = useRef<TextInput>(null);
   const item = useItemOnLine(line.item_id);
   const problem = item && stockProblem(item, wanted, held);
@@ -74,66 +81,73 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   }, [asksForPrice, request]);
 
   const set = useLatest((changes: Partial<DraftLine>) =>
-    change(({ lines }) => ({ lines: withLine(lines, { ...line, ...changes }) })),
+    change(({ lines }) => ({
+      lines: lines.map((old) => (old.key === line.key ? { ...old, ...changes } : old)),
+    })),
   );
-  const setQty = useLatest((qty: number) => set({ qty }));
   const remove = useLatest(() =>
     change(({ lines }) => ({ lines: lines.filter(({ key }) => key !== line.key) })),
+  );
+
+  // The item may have been given another rate while the draft was on hold.
+  const itemRate = item && held === 0 ? item.tax_rate_id : line.item_tax_rate_id;
+  useEffect(() => {
+    if (itemRate !== line.item_tax_rate_id) set({ item_tax_rate_id: itemRate });
+  }, [itemRate, line.item_tax_rate_id, set]);
+
+  // It stays open once the fault is mended, or the field would go from under the cursor.
+  if (discountFault && !opened) setOpened(true);
+  const error = fault ?? (problem && say(language, problem.key, problem.values));
+  const hasEye = line.eye !== null || !(item && FOR_NO_EYE.includes(item.category));
+  const eyeKeys = hasEye && <EyeKeys name={name} eye={line.eye} set={set} />;
+  const figures = (
+    <>
+      <Stepper
+        hideLabel
+        label={t('editor.line.quantity', { name })}
+        max={MAX_QTY}
+        value={line.qty}
+        onChange={(qty) => set({ qty })}
+      />
+      <AmountField
+        ref={price}
+        hideLabel
+        label={t('editor.line.price', { name })}
+        placeholder={t('editor.line.priceHint')}
+        value={line.unit_price}
+        onChange={(unit_price) => set({ unit_price })}
+        error={priceFault}
+        className={oneRow ? 'w-28' : 'flex-1'}
+      />
+    </>
   );
 
   return (
     <ScrollTarget
       request={request}
       testID="order-line"
-      className={`border-b border-gray-200 px-4 pb-2 pt-0.5 ${PAINTED_IN_VIEW}`}
+      className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${PAINTED_IN_VIEW}`}
     >
-      <View className="flex-row items-center gap-2">
-        <Text variant="row" className="flex-1 py-1">
-          {name}
-        </Text>
-        <Text variant="row" figure>
-          {money(lineTotal(priced(line)))}
-        </Text>
+      <Box className="flex-row items-start gap-2">
+        <LineName line={line} rate={rate} open={opened} onPress={() => setOpened(!opened)} />
+        {oneRow && eyeKeys}
+        {oneRow && figures}
         <IconButton
           icon="trash-outline"
           size={20}
           label={t('common.remove', { label: name })}
           onPress={remove}
-          className="-mr-3"
+          className="-ml-2 -mr-3 h-12"
         />
-      </View>
-      <FieldFrame
-        bare
-        hideLabel
-        label={name}
-        error={fault ?? (problem && say(language, problem.key, problem.values))}
-      >
-        <View className="flex-row items-start gap-2">
-          <Stepper
-            hideLabel
-            label={t('editor.line.quantity', { name })}
-            max={MAX_QTY}
-            value={line.qty}
-            onChange={setQty}
-          />
-          <AmountField
-            ref={price}
-            hideLabel
-            label={t('editor.line.price', { name })}
-            placeholder={t('editor.line.priceHint')}
-            value={line.unit_price}
-            onChange={(unit_price) => set({ unit_price })}
-            error={priceFault}
-            trailing={
-              <Text variant="small" tone="muted" className="hidden pr-3 sm:flex">
-                {t('editor.line.each')}
-              </Text>
-            }
-            className="flex-1"
-          />
-          <EyeKeys name={name} eye={line.eye} set={set} />
-        </View>
-      </FieldFrame>
+      </Box>
+      {!oneRow && (
+        <Box className="flex-row items-start gap-2">
+          {figures}
+          {eyeKeys}
+        </Box>
+      )}
+      {error ? <FieldError>{error}</FieldError> : null}
+      {opened && <LineTerms line={line} discountFault={discountFault} set={set} />}
     </ScrollTarget>
   );
 });

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useStoredDrafts } from '../../hooks/editor/useStoredDrafts';
+import { useTaxTerms } from '../../hooks/editor/useTaxTerms';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { figuresOf } from '../../utils/draft/figures';
 import { draftsOnHold } from '../../utils/draft/stored-drafts';
@@ -14,7 +14,7 @@ import { useOpenEditor } from './editor-context';
 export function OnHold(): ReactElement | null {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const { tax_rate } = useShop();
+  const terms = useTaxTerms();
   const { draft: open, holdFor } = useOpenEditor();
   const stored = useStoredDrafts();
   const drafts = draftsOnHold(stored?.drafts ?? [], open);
@@ -29,7 +29,7 @@ export function OnHold(): ReactElement | null {
           key={draft.key}
           icon={stored?.saving.includes(draft.key) ? 'cloud-upload' : 'play'}
           disabled={stored?.saving.includes(draft.key)}
-          label={`${draft.customer?.name ?? t('editor.noCustomer')} · ${money(figuresOf(draft, tax_rate).total)}`}
+          label={`${draft.customer?.name ?? t('editor.noCustomer')} · ${money(figuresOf(draft, terms).total)}`}
           onPress={() => holdFor(draft)}
         />
       ))}

@@ -32,9 +32,13 @@ export function Terms(): ReactElement {
   return (
     <ScrollTarget
       request={requestFor(scrollRequest, 'discount', 'due_date')}
-      className="gap-2 px-4 py-3"
+      className="gap-2 px-4 py-2"
     >
-      <DiscountField discount={draft.discount} fault={faults.discount} change={change} />
+      <DiscountField
+        discount={draft.discount}
+        fault={faults.discount}
+        onChange={(discount) => change({ discount })}
+      />
       {!draft.deliver_now && (
         <DueDate value={draft.due_date} fault={faults.due_date} change={change} />
       )}
@@ -47,7 +51,7 @@ export function ForTheLab(): ReactElement {
   return (
     <ScrollTarget
       request={requestFor(scrollRequest, 'r_fitting_height', 'l_fitting_height', 'notes')}
-      className="gap-3 border-t border-gray-200 px-4 py-3"
+      className="gap-2 border-t border-gray-200 px-4 py-2"
     >
       <LabFields
         r_fitting_height={draft.r_fitting_height}

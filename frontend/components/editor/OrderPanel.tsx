@@ -24,7 +24,7 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
     <View
       role="region"
       aria-label={t('editor.order')}
-      className="w-[45%] min-w-[400px] max-w-xl border-l border-gray-200 bg-white web:[contain:strict]"
+      className="w-[55%] max-w-3xl border-l border-gray-200 bg-white web:[contain:strict]"
     >
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
         <Form onSubmit={onSave} className="grow">
@@ -36,7 +36,7 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
             <Terms />
             <ForTheLab />
           </TargetScrollView>
-          <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-3">
+          <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-2">
             <Checkout sideBySide />
             <SaveBar />
           </View>

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Editor } from '../../hooks/editor/useEditor';
+import { useShopFormat } from '../../hooks/useShopFormat';
 import { withSellNow } from '../../utils/draft/draft';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
@@ -43,11 +44,19 @@ function SaveControls(props: ControlProps): ReactElement {
 /** Save, or in its place whatever must be settled before the draft can be saved. */
 export function SaveBar(): ReactElement {
   const { t } = useTranslation();
-  const { draft, change, save, pending, savedAs } = useOpenEditor();
+  const { money } = useShopFormat();
+  const { draft, change, save, pending, savedAs, newTotal } = useOpenEditor();
   if (savedAs) return <AlreadySaved orderId={savedAs} />;
 
   const sellNow = draft.editing || draft.remake ? null : draft.deliver_now;
-  const controls = <SaveControls {...{ sellNow, pending, save, change }} />;
+  const controls = (
+    <>
+      {newTotal !== undefined && !pending && (
+        <Notice tone="amber" message={t('editor.newTotal', { total: money(newTotal) })} />
+      )}
+      <SaveControls {...{ sellNow, pending, save, change }} />
+    </>
+  );
   if (draft.editing) return <ChangedElsewhere began={draft.editing}>{controls}</ChangedElsewhere>;
   return (
     <>

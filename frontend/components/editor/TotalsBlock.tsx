@@ -1,9 +1,10 @@
 import { share } from '@optical-shop/domain/money';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useTaxLabel } from '../../hooks/editor/useTaxTerms';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { DraftFigures } from '../../utils/draft/figures';
+import { Box } from '../ui/Box';
 import { LabelValue } from '../ui/LabelValue';
 
 interface Props {
@@ -15,13 +16,14 @@ interface Props {
 export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, locale } = useShopFormat();
-  const { subtotal, discount, tax, total, paid, balance, refund_due } = figures;
+  const taxLabel = useTaxLabel();
+  const { subtotal, discount, taxes, total, paid, balance, refund_due } = figures;
   // An amount stays as it is when lines are taken off, and its share shows what that means.
   const percent = share(1000, discount, subtotal) / 10;
   const column = sideBySide ? 'flex-1 justify-between' : 'gap-0.5';
   return (
-    <View className={sideBySide ? 'flex-row gap-8' : 'gap-0.5'}>
-      <View className={column}>
+    <Box className={sideBySide ? 'flex-row gap-8' : 'gap-0.5'}>
+      <Box className={column}>
         <LabelValue testID="editor-subtotal" label={t('editor.subtotal')} value={money(subtotal)} />
         <LabelValue
           testID="editor-discount"
@@ -32,13 +34,20 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
           }
           value={discount ? `−${money(discount)}` : money(0)}
         />
-        <LabelValue
-          testID="editor-tax"
-          label={t('editor.tax', { rate: figures.tax_rate.toLocaleString(locale) })}
-          value={money(tax)}
-        />
-      </View>
-      <View className={column}>
+        {taxes.map(({ rate, tax }) => (
+          <LabelValue
+            key={rate}
+            testID="editor-tax"
+            label={
+              figures.prices_include_tax
+                ? t('editor.taxIncluded', { tax: taxLabel(rate) })
+                : taxLabel(rate)
+            }
+            value={money(tax)}
+          />
+        ))}
+      </Box>
+      <Box className={column}>
         <LabelValue
           strong
           testID="editor-total"
@@ -53,7 +62,7 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
           label={t(refund_due ? 'editor.refundDue' : 'editor.balance')}
           value={money(refund_due || balance)}
         />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from '../../context/wording';
 import { useItemSearch } from '../../hooks/inventory';
 import { isLikeACode } from '../../utils/scans';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
+import { InactiveMatches } from '../shared/InactiveMatches';
 import { SearchPicker } from '../ui/SearchPicker';
 import { Text } from '../ui/Text';
 
@@ -42,7 +43,14 @@ export function ReceivedItemSearch({ onItem }: { onItem: (item: Item) => void })
         reader.current?.read(code);
       }}
       trailing={<ScanButton ref={reader} receiving onItem={onItem} />}
-      footer={noMatch && <Text tone="muted">{t('inventory.noMatch.title')}</Text>}
+      footer={
+        noMatch && (
+          <>
+            <Text tone="muted">{t('inventory.noMatch.title')}</Text>
+            <InactiveMatches topic="items" text={text} />
+          </>
+        )
+      }
     />
   );
 }

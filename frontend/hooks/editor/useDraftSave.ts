@@ -8,8 +8,8 @@ import { asRefusal, type Refusal } from '../../services/api/refusal';
 import { markBeingSaved, replaceDraft } from '../../services/draft-storage';
 import { hideToast, showErrorToast, showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
-import { blankDraft, contentsOf } from '../../utils/draft/draft';
-import { changedParts, asSent } from '../../utils/draft/merge';
+import { blankDraft } from '../../utils/draft/draft';
+import { isSavedAs } from '../../utils/draft/merge';
 import type { Draft, EditedOrder } from '../../utils/draft/schema';
 import { newKey } from '../../utils/new-key';
 import { useNavigate } from '../navigation';
@@ -34,7 +34,7 @@ async function sendEdit(draft: Draft, began: EditedOrder, request: NewOrder): Pr
   } catch (error) {
     if (asRefusal(error).code !== 'stale_version') throw error;
     const latest = await fetchOrder(began.id);
-    if (changedParts(contentsOf(latest), asSent(draft, request)).length > 0) throw error;
+    if (!isSavedAs(latest, draft)) throw error;
     return latest;
   }
 }

@@ -1,10 +1,10 @@
 import { MAX_LINES } from '@optical-shop/domain/order-requests';
 import { useState } from 'react';
-import { useShop } from '../../context/account';
+import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import type { Refusal } from '../../services/api/refusal';
 import { forgetDraft } from '../../services/draft-storage';
-import { showErrorToast } from '../../services/toasts';
+import { showErrorToast, showFailure } from '../../services/toasts';
 import { checkDraft, figureFaults, recordsOn, type Faults } from '../../utils/draft/check';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
@@ -19,6 +19,7 @@ import { noteStock } from './lookups';
 import { useDraft } from './useDraft';
 import { useDraftSave, type DraftSave } from './useDraftSave';
 import type { SwitchDraft } from './useOpenDraft';
+import { useTaxTerms } from './useTaxTerms';
 
 /** Where the person should look next. A new object asks again for the same place. */
 export interface ScrollRequest {
@@ -33,6 +34,8 @@ export interface Editor extends Omit<DraftSave, 'send'> {
   scrollRequest: ScrollRequest | undefined;
   /** The device could not store the draft. */
   unstored: boolean;
+  /** What the order came to on the server, when that was not the total shown. */
+  newTotal: number | undefined;
   change: ChangeDraft;
   add: (goods: Sellable) => void;
   save: () => void;
@@ -59,7 +62,9 @@ export function useEditor(
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
   const [triedToSave, setTriedToSave] = useState(false);
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
-  const figures = figuresOf(draft, useShop().tax_rate);
+  const [refusedTotal, setRefusedTotal] = useState<{ shown: number; now: number }>();
+  const { reloadMe } = useAccount();
+  const figures = figuresOf(draft, useTaxTerms());
   const check = (): ReturnType<typeof checkDraft> =>
     checkDraft(draft, figures, { today: today(), language });
 
@@ -75,12 +80,18 @@ export function useEditor(
       pointAt(`lines.${draft.lines.findIndex((line) => line.item_id === id)}`);
       return true;
     }
+    if (code === 'total_changed') {
+      setRefusedTotal({ shown: figures.total, now: Number(details.total) });
+      refreshTopics(['shop']);
+      reloadMe().catch(showFailure);
+      return true;
+    }
     const [field] = Object.keys(fields);
     if (field) pointAt(field);
     const deleted = code === 'not_found' && recordsOn(draft).find((one) => one.field === field);
     if (!deleted) return CHANGED_ELSEWHERE.includes(code);
     setDeletedIds((ids) => [...ids, deleted.id]);
-    refreshTopics(['prescriptions', 'items']);
+    refreshTopics(['prescriptions', 'items', 'shop']);
     return true;
   }
 
@@ -120,6 +131,9 @@ export function useEditor(
     ...(triedToSave ? check().faults : figureFaults(draft, figures, language)),
     ...Object.fromEntries(deleted),
   };
+  // It is news until the person changes the order.
+  const isNews = [refusedTotal?.shown, refusedTotal?.now].includes(figures.total);
+  const newTotal = isNews ? refusedTotal?.now : undefined;
   const actions = { change, add, save, holdFor, dropFor, discard };
-  return { ...saving, ...actions, draft, figures, faults, scrollRequest, unstored };
+  return { ...saving, ...actions, draft, figures, faults, scrollRequest, unstored, newTotal };
 }

@@ -1,30 +1,41 @@
 import { percentage } from '@optical-shop/domain/fields';
 import { describeIssue, say, type Language } from '@optical-shop/domain/messages';
+import { MAX_AMOUNT } from '@optical-shop/domain/money';
 import { newOrderSchema, type NewOrder } from '@optical-shop/domain/order-requests';
 import { totalsProblem } from '@optical-shop/domain/totals';
-import type { Draft } from './schema';
-import type { DraftFigures } from './figures';
+import { isOverDiscounted, lineDiscount, type DraftFigures } from './figures';
+import type { Draft, TypedDiscount } from './schema';
 
 /** A message for each field at fault, under the name that the server gives the field. */
 export type Faults = Partial<Record<string, string>>;
 
 const discountPercent = percentage(3);
 
+function percentFault({ as, value }: TypedDiscount, language: Language): string | undefined {
+  if (as !== 'percent' || value === null) return undefined;
+  const [issue] = discountPercent.safeParse(value, { reportInput: true }).error?.issues ?? [];
+  return issue && describeIssue(issue, language);
+}
+
 /** Faults that show while typing, because the figures on screen would mislead without them. */
 export function figureFaults(draft: Draft, figures: DraftFigures, language: Language): Faults {
-  const { as, value } = draft.discount;
-  if (as === 'percent' && value !== null) {
-    const [issue] = discountPercent.safeParse(value, { reportInput: true }).error?.issues ?? [];
-    if (issue) return { discount: describeIssue(issue, language) };
-  }
+  const faults: Faults = {};
+  draft.lines.forEach((line, index) => {
+    const fault = isOverDiscounted(line)
+      ? say(language, 'discount_above_line')
+      : percentFault(line.discount, language);
+    if (fault) faults[`lines.${index}.discount`] = fault;
+  });
+  const discount = percentFault(draft.discount, language);
+  if (discount) return { ...faults, discount };
   const problem = totalsProblem(figures, draft.editing ? 0 : figures.paid);
-  return problem ? { [problem.field]: say(language, problem.key) } : {};
+  return problem ? { ...faults, [problem.field]: say(language, problem.key) } : faults;
 }
 
 interface NamedRecord {
   /** The request's field that names it. */
   field: string;
-  kind: 'customer' | 'prescription' | 'doctor' | 'item';
+  kind: 'customer' | 'prescription' | 'doctor' | 'item' | 'rate';
   id: string;
   name?: string;
 }
@@ -35,22 +46,32 @@ export function recordsOn({ customer, prescription_id, doctor, lines }: Draft): 
     customer && { field: 'customer_id', kind: 'customer', ...customer },
     prescription_id && { field: 'prescription_id', kind: 'prescription', id: prescription_id },
     doctor && { field: 'doctor_id', kind: 'doctor', ...doctor },
-    ...lines.map(({ item_id: id, description: name }, index) => {
-      return id ? ({ field: `lines.${index}.item_id`, kind: 'item', id, name } as const) : null;
-    }),
+    ...lines.flatMap(({ item_id, tax_rate_id, description: name }, at): typeof records => [
+      item_id && { field: `lines.${at}.item_id`, kind: 'item', id: item_id, name },
+      tax_rate_id && { field: `lines.${at}.tax_rate_id`, kind: 'rate', id: tax_rate_id },
+    ]),
   ];
   return records.flatMap((record) => record || []);
 }
 
+/** An unreadable figure counted as nothing on screen, but must not be saved as nothing. */
+function ifReadable(typed: unknown, amount: number): number {
+  return Number.isNaN(typed) ? NaN : amount;
+}
+
 function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown {
-  // An unreadable figure counted as nothing on screen, but must not be saved as nothing.
-  const discount = Number.isNaN(draft.discount.value) ? NaN : figures.discount;
-  const amount = Number.isNaN(draft.advance) ? NaN : figures.paid;
+  const amount = ifReadable(draft.advance, figures.paid);
   return {
     ...draft,
     customer_id: draft.customer?.id,
     doctor_id: draft.doctor?.id ?? null,
-    discount,
+    lines: draft.lines.map((line) => ({
+      ...line,
+      discount: ifReadable(line.discount.value, lineDiscount(line)),
+    })),
+    discount: ifReadable(draft.discount.value, figures.discount),
+    // A total that is too large has a fault of its own.
+    expected_total: Math.min(figures.total, MAX_AMOUNT),
     due_date: draft.deliver_now ? today : draft.due_date,
     advance: amount === 0 || draft.editing ? null : { amount, method: draft.method },
   };

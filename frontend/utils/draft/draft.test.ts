@@ -12,13 +12,15 @@ import {
 import { discountAs, figuresOf } from './figures';
 import { lineFor, stockProblem, withLine } from './lines';
 import { carriedInto, mergedWith } from './merge';
+import { draftLineSchema } from './schema';
 import { draftAt, draftsOnHold, withDraftOnTop } from './stored-drafts';
 
+const shopAt = (rate) => ({ prices_include_tax: false, rates: [{ id: 'standard', rate }] });
 const TODAY = '2030-01-10';
 const ana = { id: 'ana', name: 'Ana' };
 const blank = (key = 'k') => blankDraft(key, TODAY);
 const line = (description, unit_price, fields = {}) => {
-  return { key: 0, item_id: null, description, qty: 1, unit_price, eye: null, ...fields };
+  return { ...draftLineSchema.parse({ key: 0, description, qty: 1 }), unit_price, ...fields };
 };
 const draftOf = (lines, fields = {}) => ({
   ...blank(),
@@ -30,29 +32,34 @@ const orderOf = (lines, fields = {}) => ({
   ...{ id: 'o1', order_no: 'INV-1', version: 1, customer_id: 'ana', customer_name: 'Ana' },
   ...{ prescription_id: null, doctor_id: null, r_fitting_height: null, l_fitting_height: null },
   ...{ discount: 0, tax_rate: 10, paid: 0, refunded: 0, due_date: '2029-05-05', notes: null },
-  lines,
   ...fields,
+  lines: lines.map((one) => ({ ...one, discount: one.discount.value ?? 0 })),
 });
-const check = (draft) => checkDraft(draft, figuresOf(draft, 10), { today: TODAY, language: 'en' });
+const check = (draft) =>
+  checkDraft(draft, figuresOf(draft, shopAt(10)), { today: TODAY, language: 'en' });
 const summary = ({ lines }) =>
   lines.map((one) => `${one.qty} ${one.description} ${one.unit_price}`);
 
 describe('figures', () => {
   test('a percentage becomes an amount, rounded once', () => {
     const draft = draftOf([line('Frame', 10075)], { discount: { as: 'percent', value: 10 } });
-    expect(figuresOf(draft, 10)).toMatchObject({ discount: 1008, tax: 907, total: 9974 });
+    expect(figuresOf(draft, shopAt(10))).toMatchObject({ discount: 1008, tax: 907, total: 9974 });
     expect(check(draft).request.discount).toBe(1008);
   });
 
   test('half and all follow the total', () => {
     const draft = draftOf([line('Frame', 8075)], { advance: 'half' });
-    expect(figuresOf(draft, 10)).toMatchObject({ total: 8883, paid: 4442, balance: 4441 });
+    expect(figuresOf(draft, shopAt(10))).toMatchObject({ total: 8883, paid: 4442, balance: 4441 });
     expect(check({ ...draft, advance: 'all' }).request.advance.amount).toBe(8883);
   });
 
   test('an edit keeps the tax rate of its order, and shows a refund when it gets cheaper', () => {
     const edit = editOf(orderOf([line('Frame', 10000)], { paid: 19800 }), blank());
-    expect(figuresOf(edit, 20)).toMatchObject({ total: 11000, balance: 0, refund_due: 8800 });
+    expect(figuresOf(edit, shopAt(20))).toMatchObject({
+      total: 11000,
+      balance: 0,
+      refund_due: 8800,
+    });
     expect(check(edit).faults).toEqual({});
   });
 
@@ -70,6 +77,18 @@ describe('checking', () => {
     [{ lines: [line('Tint', null)] }, 'lines.0.unit_price'],
     [{ lines: [line('Tint', NaN)] }, 'lines.0.unit_price'],
     [{ lines: [line('Tint', 5, { qty: NaN })] }, 'lines.0.qty'],
+    [
+      { lines: [line('Tint', 500, { discount: { as: 'amount', value: 501 } })] },
+      'lines.0.discount',
+    ],
+    [
+      { lines: [line('Tint', 500, { discount: { as: 'amount', value: NaN } })] },
+      'lines.0.discount',
+    ],
+    [
+      { lines: [line('Tint', 500, { discount: { as: 'percent', value: 101 } })] },
+      'lines.0.discount',
+    ],
     [{ lines: [line('Gold', 10 ** 13, { qty: 999 })] }, 'lines'],
     [{ discount: { as: 'amount', value: NaN } }, 'discount'],
     [{ discount: { as: 'amount', value: 10001 } }, 'discount'],
@@ -126,17 +145,24 @@ describe('lines', () => {
 });
 
 describe('starting from an order', () => {
-  const order = orderOf([line('Frame', 10000), line('Tint', 2000)], { discount: 500 });
+  const order = orderOf([line('Frame', 10000), line('Tint', 2000, { discount: { value: 300 } })], {
+    discount: 500,
+  });
 
   test('again takes today’s prices where there are any, and leaves the discount behind', () => {
     const draft = againOf(order, blank(), [12000, undefined]);
     expect(summary(draft)).toEqual(['1 Frame 12000', '1 Tint 2000']);
-    expect(check(draft).request).toMatchObject({ discount: 0, due_date: '2030-01-17' });
+    expect(check(draft).request).toMatchObject({
+      lines: [{ discount: 0 }, { discount: 0 }],
+      discount: 0,
+      due_date: '2030-01-17',
+    });
   });
 
   test('a remake is free, also for what is added to it', () => {
     const draft = remakeOf(order, blank());
-    expect(figuresOf(draft, 10).total).toBe(0);
+    expect(figuresOf(draft, shopAt(10)).total).toBe(0);
+    expect(draft.lines.map(({ discount }) => discount.value)).toEqual([null, null]);
     expect(lineFor(draft, line('Coating', 900)).unit_price).toBe(0);
   });
 
@@ -185,7 +211,11 @@ describe('an outdated edit', () => {
   const [frame, tint, cloth] = [line('Frame', 100), line('Tint', 20), line('Cloth', 5)];
   const began = orderOf([frame, tint, cloth]);
   const merge = (mine, theirs) =>
-    mergedWith({ ...editOf(began, blank()), ...mine }, began, { ...began, version: 2, ...theirs });
+    mergedWith(
+      { ...editOf(began, blank()), ...mine },
+      began,
+      orderOf(theirs.lines ?? [frame, tint, cloth], { ...theirs, version: 2 }),
+    );
 
   test('keeps the changes of both, and its own where they clash', () => {
     const merged = merge({ notes: 'Mine' }, { notes: 'Theirs', due_date: '2029-06-06' });
@@ -199,6 +229,13 @@ describe('an outdated edit', () => {
     const merged = merge({ lines: mine }, { lines: theirs });
     expect(summary(merged)).toEqual(['2 Frame 90', '1 Case 9', '1 Spray 7']);
     expect(new Set(merged.lines.map(({ key }) => key)).size).toBe(3);
+  });
+
+  test('keeps a line’s discount from there beside its rate from here', () => {
+    const mine = draftOf([{ ...frame, tax_rate_id: 'low' }, tint, cloth]).lines;
+    const discount = { as: 'amount', value: 10 };
+    const merged = merge({ lines: mine }, { lines: [{ ...frame, discount }, tint, cloth] });
+    expect(merged.lines[0]).toMatchObject({ tax_rate_id: 'low', discount });
   });
 
   test('keeps a line changed here that was removed there', () => {

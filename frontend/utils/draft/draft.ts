@@ -10,6 +10,7 @@ import {
   type DraftLine,
   type EditedOrder,
   type Named,
+  type TypedDiscount,
 } from './schema';
 
 export type ChangeDraft = (change: Partial<Draft> | ((draft: Draft) => Partial<Draft>)) => void;
@@ -24,13 +25,24 @@ export function isBlank(draft: Draft): boolean {
   return !draft.customer && draft.lines.length === 0 && draft.notes === '';
 }
 
+export function amountDiscount(amount: number): TypedDiscount {
+  return { as: 'amount', value: amount || null };
+}
+
 export function contentsOf(order: EditedOrder): DraftContents {
   const { prescription_id, doctor_id, due_date, r_fitting_height, l_fitting_height } = order;
   return {
     prescription_id,
     doctor: doctor_id ? { id: doctor_id, name: order.doctor_name ?? '' } : null,
-    lines: order.lines.map((line, key) => draftLineSchema.parse({ ...line, key })),
-    discount: { as: 'amount', value: order.discount || null },
+    lines: order.lines.map((line, key) =>
+      draftLineSchema.parse({
+        ...line,
+        key,
+        discount: amountDiscount(line.discount),
+        tax_rate_id: line.tax_rate_chosen ? line.tax_rate_id : null,
+      }),
+    ),
+    discount: amountDiscount(order.discount),
     due_date,
     notes: order.notes ?? '',
     r_fitting_height,
@@ -43,10 +55,14 @@ export function editOf(order: Order, blank: Draft): Draft {
   return { ...blank, ...contentsOf(order), customer, editing: editedOrderSchema.parse(order) };
 }
 
-/** The same job once more. The old discount and due date belonged to the old sale. */
+/** The same job once more. The old discounts and due date belonged to the old sale. */
 function repeatOf(order: Order, blank: Draft, priceOf: (line: DraftLine) => number | null): Draft {
   const copy = editOf(order, blank);
-  const lines = copy.lines.map((line) => ({ ...line, unit_price: priceOf(line) }));
+  const lines = copy.lines.map((line) => ({
+    ...line,
+    unit_price: priceOf(line),
+    discount: blank.discount,
+  }));
   return { ...copy, lines, discount: blank.discount, due_date: blank.due_date, editing: null };
 }
 

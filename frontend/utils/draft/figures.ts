@@ -1,9 +1,20 @@
 import { amountAsDecimal, percentOf, readAmount, share } from '@optical-shop/domain/money';
-import { orderTotals, settlement, type PricedLine, type Totals } from '@optical-shop/domain/totals';
-import type { Draft, DraftLine } from './schema';
+import { priceOrder, subtotalOf, type TaxAtRate } from '@optical-shop/domain/pricing';
+import { findRate, rateIdOf, STANDARD_RATE, type RateFigure } from '@optical-shop/domain/tax-rates';
+import { lineTotal, settlement, type PricedLine, type Totals } from '@optical-shop/domain/totals';
+import type { Draft, DraftContents, DraftLine, EditedOrder, TypedDiscount } from './schema';
+
+export interface TaxTerms {
+  prices_include_tax: boolean;
+  /** Where an id comes twice, the first counts. */
+  rates: readonly RateFigure[];
+}
 
 export interface DraftFigures extends Totals {
-  tax_rate: number;
+  prices_include_tax: boolean;
+  /** In the order of the draft's lines. */
+  lines: { tax_rate: number }[];
+  taxes: TaxAtRate[];
   /** The advance of a new order, or what the shop holds for one that is being edited. */
   paid: number;
   balance: number;
@@ -15,22 +26,39 @@ function orZero(typed: number | null): number {
   return typed || 0;
 }
 
-export function priced({ qty, unit_price }: DraftLine): PricedLine {
+function amountOff({ as, value }: TypedDiscount, whole: number): number {
+  if (as === 'amount') return orZero(value);
+  return percentOf(whole, Math.min(Math.max(orZero(value), 0), 100));
+}
+
+function undiscounted({ qty, unit_price }: DraftLine): PricedLine {
   return { qty: orZero(qty), unit_price: orZero(unit_price) };
 }
 
-function discountAmount({ discount }: Draft, lines: PricedLine[]): number {
-  if (discount.as === 'amount') return orZero(discount.value);
-  const percent = Math.min(Math.max(orZero(discount.value), 0), 100);
-  return percentOf(orderTotals(lines, 0, 0).subtotal, percent);
+export function lineDiscount(line: DraftLine): number {
+  return amountOff(line.discount, lineTotal(undiscounted(line)));
+}
+
+export function isOverDiscounted(line: DraftLine): boolean {
+  return lineDiscount(line) > lineTotal(undiscounted(line));
+}
+
+// A discount that is too large is refused at its field; meanwhile what it comes off rests at zero.
+export function priced(line: DraftLine): PricedLine {
+  const whole = undiscounted(line);
+  return { ...whole, discount: Math.min(lineDiscount(line), lineTotal(whole)) };
+}
+
+export function orderDiscount({ discount, lines }: DraftContents): number {
+  return amountOff(discount, subtotalOf(lines.map(priced)));
 }
 
 /** The figure that was typed stays as it reads, since 10 is often typed before % is pressed. */
 export function discountAs(
-  as: Draft['discount']['as'],
-  discount: Draft['discount'],
+  as: TypedDiscount['as'],
+  discount: TypedDiscount,
   currency: string,
-): Draft['discount'] {
+): TypedDiscount {
   if (as === discount.as) return discount;
   if (!discount.value) return { as, value: null };
   if (as === 'percent') return { as, value: Number(amountAsDecimal(discount.value, currency)) };
@@ -43,14 +71,37 @@ function paidOn({ editing, advance }: Draft, total: number): number {
   return advance === 'all' ? total : orZero(advance);
 }
 
-/** An order that is being edited keeps the tax rate it was made with. */
-export function figuresOf(draft: Draft, shopTaxRate: number): DraftFigures {
-  const tax_rate = draft.editing?.tax_rate ?? shopTaxRate;
-  const lines = draft.lines.map(priced);
-  const discount = discountAmount(draft, lines);
-  const { subtotal } = orderTotals(lines, 0, 0);
-  // A discount above the subtotal is refused at its field; meanwhile the total rests at zero.
-  const { tax, total } = orderTotals(lines, Math.min(discount, subtotal), tax_rate);
+/** An order that is being edited keeps its switch, and each rate's figure as it first used it. */
+export function termsFor(editing: EditedOrder | null, shop: TaxTerms): TaxTerms {
+  if (!editing) return shop;
+  const copies = editing.tax_rates ?? [{ id: STANDARD_RATE, rate: editing.tax_rate }];
+  return { prices_include_tax: editing.prices_include_tax, rates: [...copies, ...shop.rates] };
+}
+
+/** The rate that a line has when none is chosen for it. An item already on the order keeps its own. */
+export function usualRateId(line: DraftLine, editing: EditedOrder | null): string | null {
+  const kept = line.item_id
+    ? editing?.lines.find((old) => old.item_id === line.item_id)
+    : undefined;
+  return (kept ?? line).item_tax_rate_id;
+}
+
+export function figuresOf(draft: Draft, shop: TaxTerms): DraftFigures {
+  const { prices_include_tax, rates } = termsFor(draft.editing, shop);
+  const standard = findRate(rates, STANDARD_RATE)?.rate ?? 0;
+  const lines = draft.lines.map((line) => {
+    const rateId = rateIdOf({ chosen: line.tax_rate_id, item: usualRateId(line, draft.editing) });
+    // Save names a rate that is gone.
+    return { ...priced(line), tax_rate: findRate(rates, rateId)?.rate ?? standard };
+  });
+  const discount = orderDiscount(draft);
+  const order = priceOrder({
+    lines,
+    discount: Math.min(discount, subtotalOf(lines)),
+    prices_include_tax,
+  });
+  const { total } = order;
+  const taxes = lines.length > 0 ? order.taxes : [{ rate: standard, net: 0, tax: 0 }];
   const paid = paidOn(draft, total);
   const owing = settlement({
     status: 'pending',
@@ -59,5 +110,5 @@ export function figuresOf(draft: Draft, shopTaxRate: number): DraftFigures {
     returned: 0,
     refunded: 0,
   });
-  return { subtotal, discount, tax_rate, tax, total, paid, ...owing };
+  return { ...order, prices_include_tax, discount, taxes, paid, ...owing };
 }

@@ -4,7 +4,8 @@ import { MAX_QTY } from '@optical-shop/domain/order-requests';
 import { draftLineSchema, type Draft, type DraftLine } from './schema';
 
 /** A stock item or a free-text service, on its way to a draft. */
-export type Sellable = Pick<DraftLine, 'item_id' | 'description' | 'unit_price'>;
+export type Sellable = Pick<DraftLine, 'item_id' | 'description' | 'unit_price'> &
+  Partial<Pick<DraftLine, 'tax_rate_id' | 'item_tax_rate_id'>>;
 
 export function nextLineKey(lines: readonly DraftLine[]): number {
   return Math.max(-1, ...lines.map((line) => line.key)) + 1;

@@ -1,5 +1,5 @@
-import type { OrderContents } from '@optical-shop/domain/order-requests';
-import { contentsOf } from './draft';
+import { amountDiscount, contentsOf } from './draft';
+import { lineDiscount, orderDiscount } from './figures';
 import { nextLineKey } from './lines';
 import {
   contentsSchema,
@@ -23,7 +23,8 @@ const differ = (one: unknown, other: unknown): boolean =>
 const discountFacts = ({ as, value }: TypedDiscount): unknown => (value ? [as, value] : null);
 
 function lineFacts(line: DraftLine): unknown[] {
-  return LINE_FIELDS.map((field) => line[field]);
+  const facts = { ...line, discount: discountFacts(line.discount) };
+  return LINE_FIELDS.map((field) => facts[field]);
 }
 
 /** Without the differences that change nothing on the order. */
@@ -42,9 +43,14 @@ export function changedParts(before: DraftContents, after: DraftContents): Part[
   return PARTS.filter((part) => differ(old[part], fresh[part]));
 }
 
-/** A percentage is saved as its amount. */
-export function asSent(draft: Draft, request: OrderContents): DraftContents {
-  return { ...draft, discount: { as: 'amount', value: request.discount } };
+/** Whether the order is already as the edit asks. It holds each percentage as an amount. */
+export function isSavedAs(order: EditedOrder, draft: Draft): boolean {
+  const lines = draft.lines.map((line) => ({
+    ...line,
+    discount: amountDiscount(lineDiscount(line)),
+  }));
+  const sent = { ...draft, lines, discount: amountDiscount(orderDiscount(draft)) };
+  return changedParts(contentsOf(order), sent).length === 0;
 }
 
 /** Saving gives lines new ids, so a line is known by its goods, its eye, and which such line it is. */

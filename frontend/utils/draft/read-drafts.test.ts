@@ -29,7 +29,10 @@ describe('what version 1.0.0 stored', () => {
     ['a remake', remake, { total: 0, paid: 0 }],
     ['an order again', again, { total: 15400, paid: 3000 }],
   ])('%s has the figures it had, and can be saved', (_kind, draft, expected) => {
-    const figures = figuresOf(draft, 10);
+    const figures = figuresOf(draft, {
+      prices_include_tax: false,
+      rates: [{ id: 'standard', rate: 10 }],
+    });
     expect(figures).toMatchObject(expected);
     expect(checkDraft(draft, figures, { today: '2027-01-10', language: 'en' }).faults).toEqual({});
   });

@@ -1,5 +1,6 @@
 import { EYES } from '@optical-shop/domain/orders';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
+import { rateFigureSchema } from '@optical-shop/domain/tax-rates';
 import { z } from 'zod';
 
 // A draft as a device stores it. Drafts outlive a release, so every field that is added here needs
@@ -21,6 +22,7 @@ const goods = {
   item_id: idOrNone,
   description: z.string(),
   eye: z.enum(EYES).nullable().default(null),
+  item_tax_rate_id: idOrNone,
 };
 
 export const draftLineSchema = z.object({
@@ -29,6 +31,9 @@ export const draftLineSchema = z.object({
   ...goods,
   qty: typed.transform((qty) => qty ?? NaN),
   unit_price: typed,
+  discount,
+  /** Only a rate that was chosen for the line, or that its service remembers. */
+  tax_rate_id: idOrNone,
 });
 export type DraftLine = z.output<typeof draftLineSchema>;
 
@@ -45,15 +50,27 @@ export const contentsSchema = z.object({
 });
 export type DraftContents = z.output<typeof contentsSchema>;
 
+const savedLine = z.object({
+  ...goods,
+  qty: z.number(),
+  unit_price: z.number(),
+  discount: z.number().default(0),
+  tax_rate_id: idOrNone,
+  tax_rate_chosen: off,
+});
+
 /** What an edit needs of its order. An `Order` fits it, and can grow without outdating a draft. */
 export const editedOrderSchema = z.object({
   id: z.string(),
   order_no: z.string(),
   version: z.number(),
   tax_rate: z.number(),
+  /** Version 1.0.0 had `tax_rate` alone. */
+  tax_rates: z.array(rateFigureSchema).optional(),
+  prices_include_tax: off,
   paid: z.number(),
   refunded: z.number(),
-  lines: z.array(z.object({ ...goods, qty: z.number(), unit_price: z.number() })),
+  lines: z.array(savedLine),
   discount: z.number(),
   doctor_id: idOrNone,
   doctor_name: z.string().nullable().default(null),
