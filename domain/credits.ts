@@ -18,7 +18,7 @@ export function creditTotal(credits: readonly NetAndTax[]): number {
 }
 
 /** What no return or credit has taken off the line yet. */
-function restOf(line: SoldLine): LineCredit {
+export function restOf(line: SoldLine): LineCredit {
   return {
     line_id: line.id,
     qty: line.qty - line.returned_qty,

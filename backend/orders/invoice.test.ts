@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
-import { addCustomer, addOrder, addPrescription, moveOrder } from '../testing/records';
-import { backendForSuite } from '../testing/suite';
+import { addCustomer, addOrder, addPrescription, editOrder, moveOrder } from '../testing/records';
+import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();
 
@@ -57,6 +57,27 @@ test('the reason for a return stays in the shop, and a refund is money going out
       'Refunded|-98.00',
       'Refund due|100.00',
     ]),
+  );
+});
+
+test('after its day an invoice stays as issued, and its notes lead to the present total', async () => {
+  setClock('2026-12-15T12:00:00Z');
+  const owner = await backend.openShop();
+  const order = await addOrder(owner);
+  setClock('2027-01-05T12:00:00Z');
+  await editOrder(owner.ok, order, {
+    lines: [{ description: 'Thinner', qty: 1, unit_price: 20000 }],
+  });
+  const edited = (await invoiceRows(owner, order)).join(' ');
+  expect(edited).toContain('Lenses|1|180.00|180.00');
+  expect(edited).toContain('Total|198.00');
+  expect(edited).toContain(
+    '2027-01-05|Debit note CN-000001|Order changed|22.00  Present total|220.00',
+  );
+
+  await moveOrder(owner.ok, order, 'cancelled');
+  expect((await invoiceRows(owner, order)).join(' ')).toContain(
+    'Credit note CN-000002|Order cancelled|-220.00  Present total|0.00 Balance due|0.00',
   );
 });
 

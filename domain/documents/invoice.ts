@@ -1,5 +1,7 @@
-import type { Order, OrderLine } from '../orders';
+import { sumOf } from '../money';
+import type { Order } from '../orders';
 import type { Refund } from '../payments';
+import { noteTitle } from './credit-note';
 import {
   present,
   sums,
@@ -9,17 +11,29 @@ import {
   type Block,
   type Reader,
   type ShopDocument,
+  type Sum,
 } from './model';
 import { partiesOf } from './parties';
 import { prescriptionTable } from './prescription';
 import { shownRate, taxName, taxParts, taxTable } from './taxes';
 
-/** The customer's copy: it has no notes, no reasons, no voided payments and no commission. */
+type Sale = NonNullable<Order['issued']>;
+
+/**
+ * The sale as it was issued, then what changed it since, then where the order stands. It is the
+ * customer's copy, so it has none of the staff's notes or reasons, and no voided payments.
+ */
 export function invoice(reader: Reader, order: Order): ShopDocument {
   const word = wordsFor(reader);
   const { prescription } = order;
   const { facts, ...parties } = partiesOf(reader, order);
   const footer = reader.shop.invoice_footer;
+  const sale = order.issued ?? order;
+  const [sold, standing] = [saleSums(reader, order, sale), standingSums(reader, order, sale)];
+  // With one rate on top of the subtotal, the sums already say it all.
+  const isPlain = sale.taxes.length === 1 && sale.taxes[0]?.net === sale.subtotal;
+  const byRate = sale.tax > 0 && !isPlain && taxTable(reader, sale.taxes);
+  const changes = changesTable(reader, order);
   return {
     title: word('doc_invoice'),
     reference: order.order_no,
@@ -33,17 +47,18 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
     ],
     blocks: present([
       order.status === 'cancelled' && warning(word('doc_was_cancelled')),
-      linesTable(reader, order.lines),
-      totals(reader, order),
-      order.tax > 0 && taxTable(reader, order.taxes),
-      history(reader, order),
+      linesTable(reader, sale.lines),
+      ...(changes
+        ? [sums(sold), byRate, changes, sums(standing)]
+        : [sums([...sold, ...standing]), byRate]),
+      paymentsTable(reader, order),
       prescription && prescriptionTable(reader, prescription, { title: word('doc_prescription') }),
       footer && { kind: 'text', paragraphs: [footer], look: 'small' },
     ]),
   };
 }
 
-function linesTable(reader: Reader, lines: OrderLine[]): Block | null {
+function linesTable(reader: Reader, lines: Sale['lines']): Block | null {
   const word = wordsFor(reader);
   const hasSeveralRates = new Set(lines.map((line) => line.tax_rate)).size > 1;
   return table({
@@ -70,19 +85,64 @@ function linesTable(reader: Reader, lines: OrderLine[]): Block | null {
   });
 }
 
-function totals(reader: Reader, order: Order): Block {
+function saleSums(reader: Reader, order: Order, sale: Sale): Sum[] {
   const word = wordsFor(reader);
-  const takenOff = order.status === 'cancelled' ? order.total : order.returned;
-  return sums([
-    { label: word('doc_subtotal'), amount: order.subtotal },
-    order.discount > 0 && { label: word('doc_discount'), amount: -order.discount },
-    ...(order.prices_include_tax ? [] : order.taxes.flatMap((atRate) => taxParts(reader, atRate))),
-    { label: word('doc_total'), amount: order.total, strong: true },
-    takenOff > 0 && {
-      label: word(order.status === 'cancelled' ? 'doc_cancelled' : 'doc_returned'),
-      amount: -takenOff,
+  return present([
+    { label: word('doc_subtotal'), amount: sale.subtotal },
+    sale.discount > 0 && { label: word('doc_discount'), amount: -sale.discount },
+    ...(order.prices_include_tax ? [] : sale.taxes.flatMap((atRate) => taxParts(reader, atRate))),
+    { label: word('doc_total'), amount: sale.total, strong: true },
+  ]);
+}
+
+/** A return from the first release, or of goods that cost nothing, has no credit note. */
+function returnsWithoutNote({ returns, credit_notes }: Order): Order['returns'] {
+  return returns.filter(
+    ({ id, amount, undone_at }) =>
+      !credit_notes.some((note) => note.id === id) && (amount > 0 || !undone_at),
+  );
+}
+
+function changesTable(reader: Reader, order: Order): Block | null {
+  const word = wordsFor(reader);
+  const goodsOf = (id: string): string | undefined =>
+    order.returns
+      .find((entry) => entry.id === id)
+      ?.lines.map(({ line_id, qty }) => {
+        const line = order.lines.find((sold) => sold.id === line_id);
+        return `${qty} × ${line?.description}`;
+      })
+      .join('\n');
+  return datedTable(reader, word('doc_changes'), [
+    ...returnsWithoutNote(order).map((entry) => ({
+      ...entry,
+      name: word('doc_return'),
+      details: goodsOf(entry.id) ?? '',
+      amount: 0 - entry.amount,
+    })),
+    ...order.credit_notes.map((note) => ({
+      ...note,
+      name: `${noteTitle(reader, note)} ${note.number}`,
+      details: goodsOf(note.id) ?? word(`doc_cause_${note.cause}`),
+      amount: 0 - note.total,
+    })),
+  ]);
+}
+
+function standingSums(reader: Reader, order: Order, sale: Sale): Sum[] {
+  const word = wordsFor(reader);
+  const isCancelled = order.status === 'cancelled';
+  const isChanged = isCancelled || order.returned > 0 || order.credit_notes.length > 0;
+  // An order that is cancelled on its own day gets no credit note.
+  const unnoted = isCancelled
+    ? sale.total - sumOf(order.credit_notes.map(({ total }) => total))
+    : 0;
+  return present([
+    unnoted > 0 && { label: word('doc_cancelled'), amount: -unnoted },
+    isChanged && {
+      label: word('doc_present_total'),
+      amount: isCancelled ? 0 : order.total - order.returned,
     },
-    takenOff > 0 && { label: word('doc_present_total'), amount: order.total - takenOff },
     order.paid > 0 && { label: word('doc_paid'), amount: order.paid },
     order.refunded > 0 && { label: word('doc_refunded'), amount: -order.refunded },
     order.refund_due > 0
@@ -91,40 +151,36 @@ function totals(reader: Reader, order: Order): Block {
   ]);
 }
 
-function history(reader: Reader, order: Order): Block | null {
+function paymentsTable(reader: Reader, order: Order): Block | null {
   const word = wordsFor(reader);
-  const money = (kind: 'payment' | 'refund') => (entry: Refund) => ({
-    at: entry.paid_at + entry.created_at,
-    cells: [
-      reader.day(entry.paid_at),
-      word(`doc_${kind}`),
-      word(`doc_${entry.method}`),
-      { amount: kind === 'refund' ? -entry.amount : entry.amount },
-    ],
+  const dated = (kind: 'payment' | 'refund') => (entry: Refund) => ({
+    ...entry,
+    day: entry.paid_at,
+    name: word(`doc_${kind}`),
+    details: word(`doc_${entry.method}`),
+    amount: kind === 'refund' ? -entry.amount : entry.amount,
   });
-  const nameOf = (id: string): string | undefined =>
-    order.lines.find((line) => line.id === id)?.description;
-  const entries = [
-    ...order.payments.filter(({ voided_at }) => !voided_at).map(money('payment')),
-    ...order.returns.map(({ day, created_at, lines, amount }) => ({
-      at: day + created_at,
-      cells: [
-        reader.day(day),
-        word('doc_return'),
-        lines.map(({ line_id, qty }) => `${qty} × ${nameOf(line_id)}`).join('\n'),
-        { amount: -amount },
-      ],
-    })),
-    ...order.refunds.map(money('refund')),
-  ];
+  return datedTable(reader, word('doc_payments'), [
+    ...order.payments.filter(({ voided_at }) => !voided_at).map(dated('payment')),
+    ...order.refunds.map(dated('refund')),
+  ]);
+}
+
+type DatedEntry = Record<'day' | 'created_at' | 'name' | 'details', string> & { amount: number };
+
+/** Oldest first. */
+function datedTable(reader: Reader, title: string, entries: DatedEntry[]): Block | null {
+  const word = wordsFor(reader);
   return table({
-    title: word(order.returns.length > 0 ? 'doc_payments_and_returns' : 'doc_payments'),
+    title,
     columns: [
       { heading: word('doc_date') },
       { heading: word('doc_entry') },
       { heading: word('doc_details') },
       { heading: word('doc_amount'), kind: 'figure' },
     ],
-    rows: entries.sort((one, other) => (one.at < other.at ? -1 : 1)).map(({ cells }) => cells),
+    rows: entries
+      .sort((one, other) => (one.day + one.created_at < other.day + other.created_at ? -1 : 1))
+      .map(({ day, name, details, amount }) => [reader.day(day), name, details, { amount }]),
   });
 }

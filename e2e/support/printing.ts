@@ -16,7 +16,9 @@ export async function printedBy(button: Locator) {
   await page.pdf({ path: file, preferCSSPageSize: true });
   const text = execFileSync('pdftotext', ['-layout', file, '-'], { encoding: 'utf8' });
   const pages = text.split('\f').slice(0, -1).map(plain);
-  return { file, pages, text: pages.join(' ') };
+  const facts = execFileSync('pdfinfo', [file], { encoding: 'utf8' });
+  const pointsWide = Number(/Page size: +([\d.]+)/.exec(facts)?.[1]);
+  return { file, pointsWide, pages, text: pages.join(' ') };
 }
 
 /** With single spaces, and without the direction marks that pdftotext adds. */

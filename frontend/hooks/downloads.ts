@@ -2,7 +2,7 @@ import type { ExportName, ImportKind } from '@optical-shop/domain/imports';
 import type { DayRange, ReportName } from '@optical-shop/domain/reports';
 import { useMutation } from '@tanstack/react-query';
 import { shareExport, shareTemplate } from '../services/api/imports';
-import { exportReport } from '../services/api/reports';
+import { exportReport, exportSalesBook } from '../services/api/reports';
 import { showFailure } from '../services/toasts';
 
 interface Download {
@@ -18,6 +18,9 @@ function useDownload(mutationFn: () => Promise<void>): Download {
 export const useExport = (name: ExportName): Download => useDownload(() => shareExport(name));
 
 export const useTemplate = (kind: ImportKind): Download => useDownload(() => shareTemplate(kind));
+
+export const useSalesBook = (range: DayRange): Download =>
+  useDownload(() => exportSalesBook(range));
 
 export const useReportExport = (name: ReportName, range: DayRange, doctorId?: string): Download =>
   useDownload(() => exportReport(name, range, doctorId));

@@ -89,7 +89,12 @@ export function DoctorFormDialog({
         percent
       />
       {mayBackdate && (
-        <SwitchField label={t('doctors.backdate')} value={backdating} onChange={backdate} />
+        <SwitchField
+          label={t('doctors.backdate')}
+          hint={t('doctors.backdateHint')}
+          value={backdating}
+          onChange={backdate}
+        />
       )}
       {mayBackdate && backdating && (
         <FormDay

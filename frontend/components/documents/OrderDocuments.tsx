@@ -13,6 +13,8 @@ import { showFailure } from '../../services/toasts';
 import { sheetOf } from '../../utils/documents/paper';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { CreditNoteRow } from './CreditNoteRow';
+import { OutdatedDetails } from './OutdatedDetails';
 
 export function OrderDocuments({ order }: { order: Order }): ReactElement {
   const { print, share } = usePrinter();
@@ -64,6 +66,10 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           onPress={() => print((reader) => labTicket(reader, order))}
         />
       </View>
+      <OutdatedDetails order={order} />
+      {order.credit_notes.map((note) => (
+        <CreditNoteRow key={note.id} order={order} note={note} />
+      ))}
     </Card>
   );
 }

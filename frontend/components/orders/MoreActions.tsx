@@ -9,6 +9,7 @@ import { useMoveOrder } from '../../hooks/orders';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
+import { CreditDialog } from '../credits/CreditDialog';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
@@ -18,7 +19,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const isOwner = useIsOwner();
-  const [dialog, setDialog] = useState<'cancel' | 'return'>();
+  const [dialog, setDialog] = useState<'cancel' | 'return' | 'credit'>();
   const close = (): void => setDialog(undefined);
   const hasGoodsOut =
     takesReturns(order.status) && order.lines.some((line) => line.returned_qty < line.qty);
@@ -47,6 +48,14 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
           onPress={() => setDialog('return')}
         />
       )}
+      {isOwner && takesReturns(order.status) && order.returned < order.total && (
+        <SaveButton
+          {...common}
+          icon="pricetag"
+          label={t('credits.title')}
+          onPress={() => setDialog('credit')}
+        />
+      )}
       {mayMove(order.status, 'cancelled') && (
         <SaveButton
           {...common}
@@ -57,6 +66,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
         />
       )}
       {dialog === 'cancel' && <CancelDialog order={order} onClose={close} />}
+      {dialog === 'credit' && <CreditDialog order={order} onClose={close} />}
       {dialog === 'return' && <ReturnDialog order={order} onClose={close} />}
     </View>
   );
@@ -64,7 +74,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
 
 function CancelDialog({ order, onClose }: { order: Order; onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { money } = useShopFormat();
+  const { money, today } = useShopFormat();
   const move = useMoveOrder(order.id, onClose);
   const { refund_due } = settlement({ ...order, status: 'cancelled' });
   return (
@@ -77,6 +87,9 @@ function CancelDialog({ order, onClose }: { order: Order; onClose: () => void })
       onConfirm={() => move.run({ to: 'cancelled' })}
       onClose={onClose}
     >
+      {order.day < today() && order.total > 0 && (
+        <Text>{t('credits.onCancel', { amount: money(order.total) })}</Text>
+      )}
       {refund_due > 0 && (
         <Text weight="semibold">{t('orders.cancel.refund', { amount: money(refund_due) })}</Text>
       )}

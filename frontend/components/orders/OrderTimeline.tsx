@@ -1,9 +1,11 @@
 import { isOpen, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
+import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { tones, type Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { changedDetails } from '../documents/changed-details';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
@@ -17,46 +19,60 @@ const ICONS: Record<OrderStatus, IconName> = {
 };
 
 interface Step {
-  to: OrderStatus;
+  title: string;
+  icon: IconName;
+  tone: Tone;
   /** Unset for a step still to come. */
   at?: string;
   by_email?: string;
+  details?: string[];
 }
 
-function stepsOf(order: Order): Step[] {
+function stepsOf(t: TFunction, order: Order): Step[] {
+  const move = (to: OrderStatus): Step => ({
+    title: to === 'pending' ? t('orders.taken') : t(`common.statuses.${to}`),
+    icon: ICONS[to],
+    tone: to === 'cancelled' ? 'red' : 'emerald',
+  });
+  const since: (Step & { at: string })[] = [
+    ...order.status_events.map(({ to, at, by_email }) => ({ ...move(to), at, by_email })),
+    ...order.history.map(({ before, after, at, by_email }) => ({
+      title: t('documents.details.refreshed'),
+      icon: 'refresh' as const,
+      tone: 'blue' as const,
+      details: changedDetails(t, before, after),
+      at,
+      by_email,
+    })),
+  ];
   const toCome = (['ready', 'delivered'] as const).filter(
     (to) => isOpen(order.status) && to !== order.status,
   );
   return [
-    { to: 'pending', at: order.created_at, by_email: order.created_by_email },
-    ...order.status_events,
-    ...toCome.map((to) => ({ to })),
+    { ...move('pending'), at: order.created_at, by_email: order.created_by_email },
+    ...since.sort((one, other) => Date.parse(one.at) - Date.parse(other.at)),
+    ...toCome.map((to): Step => ({ ...move(to), tone: 'gray' })),
   ];
-}
-
-function toneOf({ to, at }: Step): Tone {
-  if (!at) return 'gray';
-  return to === 'cancelled' ? 'red' : 'emerald';
 }
 
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { instant } = useShopFormat();
-  const steps = stepsOf(order);
+  const steps = stepsOf(t, order);
   return (
     <Card title={t('orders.history')}>
       <Box role="list">
         {steps.map((step, index) => {
-          const { strong, soft } = tones[toneOf(step)];
+          const { strong, soft } = tones[step.tone];
           const next = steps[index + 1];
           return (
-            <Box key={step.to} role="listitem" className="flex-row gap-3">
+            <Box key={index} role="listitem" className="flex-row gap-3">
               <Box className="items-center">
                 <Box
                   className="h-9 w-9 items-center justify-center rounded-full border-2"
                   style={{ borderColor: strong, backgroundColor: soft }}
                 >
-                  <Icon name={ICONS[step.to]} size={18} tone={toneOf(step)} />
+                  <Icon name={step.icon} size={18} tone={step.tone} />
                 </Box>
                 {next && (
                   <Box
@@ -66,11 +82,16 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
               </Box>
               <Box className="flex-1 pb-2">
                 <Text weight="semibold" tone={step.at ? undefined : 'muted'}>
-                  {step.to === 'pending' ? t('orders.taken') : t(`common.statuses.${step.to}`)}
+                  {step.title}
                 </Text>
                 <Text variant="small" tone="muted">
                   {step.at ? `${instant(step.at)} · ${step.by_email}` : t('orders.notYet')}
                 </Text>
+                {step.details?.map((detail) => (
+                  <Text key={detail} variant="small">
+                    {detail}
+                  </Text>
+                ))}
               </Box>
             </Box>
           );

@@ -1,7 +1,7 @@
-import { creditForReturn, creditTotal } from '@optical-shop/domain/credits';
+import { creditForReturn, restOf } from '@optical-shop/domain/credits';
+import { grossOf } from '@optical-shop/domain/pricing';
 import { newReturnSchema } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
-import { settlement } from '@optical-shop/domain/totals';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
@@ -9,9 +9,9 @@ import { useTranslation } from '../../context/wording';
 import { useRecordReturn } from '../../hooks/orders';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { CreditEffect } from '../credits/CreditEffect';
 import { FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
-import { LabelValue } from '../ui/LabelValue';
 import { Notice } from '../ui/Notice';
 import { Stepper } from '../ui/Stepper';
 import { Text } from '../ui/Text';
@@ -36,8 +36,7 @@ export function ReturnDialog({
       ...chosen.value.filter(({ line_id }) => line_id !== id),
       ...(qty !== 0 ? [{ line_id: id, qty }] : []),
     ]);
-  const returned = order.returned + creditTotal(creditForReturn(order.lines, qtyOf));
-  const { balance, refund_due } = settlement({ ...order, returned });
+  const credits = creditForReturn(order.lines, (id) => qtyOf(id) || 0);
 
   return (
     <FormDialog
@@ -56,7 +55,10 @@ export function ReturnDialog({
               <Text>{line.description}</Text>
               <Text variant="small" tone="muted" figure>
                 {[
-                  `${line.qty - line.returned_qty} × ${money(line.unit_price)}`,
+                  t('credits.left', {
+                    qty: restOf(line).qty,
+                    amount: money(grossOf(restOf(line))),
+                  }),
                   line.eye && t(`orders.eyes.${line.eye}`),
                 ]
                   .filter(Boolean)
@@ -80,17 +82,9 @@ export function ReturnDialog({
           )}
         />
       )}
-      <FormText form={form} name="reason" label={t('orders.reason')} />
+      <FormText form={form} name="reason" label={t('orders.reason')} hint={t('credits.private')} />
       <FormSwitch form={form} name="restock" label={t('orders.return.restock')} />
-      <LabelValue
-        strong
-        label={t('orders.return.credit')}
-        value={money(returned - order.returned)}
-      />
-      <LabelValue
-        label={t(balance > 0 ? 'orders.balance' : 'orders.refundDue')}
-        value={money(balance + refund_due)}
-      />
+      <CreditEffect order={order} credits={credits} />
     </FormDialog>
   );
 }

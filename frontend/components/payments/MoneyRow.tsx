@@ -11,11 +11,19 @@ interface Props {
   particulars: readonly (string | null | undefined)[];
   amount: number;
   isVoid?: boolean;
+  voidLabel?: string;
   action?: ReactNode;
 }
 
 /** One entry in the books. A voided one stays in view, struck through. */
-export function MoneyRow({ title, particulars, amount, isVoid, action }: Props): ReactElement {
+export function MoneyRow({
+  title,
+  particulars,
+  amount,
+  isVoid,
+  voidLabel,
+  action,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
@@ -23,7 +31,7 @@ export function MoneyRow({ title, particulars, amount, isVoid, action }: Props):
       <Box className="flex-1">
         <Box className="flex-row flex-wrap items-center gap-x-2">
           <Text className="shrink">{title}</Text>
-          {isVoid && <Badge tone="red" label={t('payments.void.badge')} />}
+          {isVoid && <Badge tone="red" label={voidLabel ?? t('payments.void.badge')} />}
         </Box>
         <Text variant="small" tone="muted">
           {particulars.filter(Boolean).join(' · ')}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { CreditRows } from '../credits/CreditRows';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { SaveButton } from '../ui/SaveButton';
@@ -13,7 +14,7 @@ import { Text } from '../ui/Text';
 import { MoneyRow } from './MoneyRow';
 import { VoidDialog } from './VoidDialog';
 
-/** An order's payments, returns and refunds, and where they leave it. */
+/** An order's payments, returns, credits and refunds, and where they leave it. */
 export function OrderMoney({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { money, day, today } = useShopFormat();
@@ -61,18 +62,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
           }
         />
       ))}
-      {order.returns.map((entry) => (
-        <MoneyRow
-          key={entry.id}
-          title={t('payments.return')}
-          particulars={[
-            day(entry.day),
-            entry.reason,
-            t(entry.restock ? 'payments.restocked' : 'payments.notRestocked'),
-          ]}
-          amount={entry.amount}
-        />
-      ))}
+      <CreditRows order={order} />
       {order.refunds.map((refund) => (
         <MoneyRow
           key={refund.id}

@@ -1,3 +1,4 @@
+import { sumOf } from '@optical-shop/domain/money';
 import type { SalesReport } from '@optical-shop/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
@@ -8,6 +9,7 @@ import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { NotLoaded } from '../ui/Loaded';
+import { Note } from './Note';
 import { restOf, Table } from './Table';
 
 interface Props {
@@ -21,6 +23,9 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
   const { money, dayAs } = useReportFormat();
   const { items, query } = useOrderList({ from: sales.day, to: sales.day });
   const title = dayAs('withWeekday', sales.day);
+  const standing = items.filter(({ status }) => status !== 'cancelled');
+  const listed = sumOf(standing.map(({ total }) => total));
+  const changedLater = query.data && !query.hasNextPage && listed !== sales.revenue - sales.changes;
   return (
     <Dialog
       wide
@@ -51,7 +56,7 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
             { heading: t('reports.revenue'), of: 'total', show: money },
             { heading: t('reports.sales.outstanding'), of: 'balance', show: money },
           ]}
-          rows={items.filter(({ status }) => status !== 'cancelled')}
+          rows={standing}
           totals={{ total: sales.revenue, balance: sales.outstanding }}
           more={restOf(query, sales.orders)}
           empty={t('reports.sales.noOrders')}
@@ -62,6 +67,10 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
           }
         />
       ) : null}
+      {sales.changes !== 0 && (
+        <Note>{t('reports.sales.changesOfDay', { amount: money(sales.changes) })}</Note>
+      )}
+      {changedLater && <Note>{t('reports.sales.changedLater')}</Note>}
       {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}
     </Dialog>
   );

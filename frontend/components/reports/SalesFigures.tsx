@@ -8,15 +8,16 @@ import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Columns } from '../ui/Columns';
 import { FigureTile } from '../ui/FigureTile';
-import { LabelValue } from '../ui/LabelValue';
 import { NotLoaded } from '../ui/Loaded';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Change } from './Change';
 import { Note } from './Note';
 import { OrdersOfDay } from './OrdersOfDay';
+import { SalesMakeUp } from './SalesMakeUp';
 import { SalesOverTime } from './SalesOverTime';
 import { Table } from './Table';
+import { TaxByRate } from './TaxByRate';
 
 export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   const { t } = useTranslation();
@@ -27,7 +28,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   const focused = useIsFocused();
   const report = query.data;
   if (!report) return <NotLoaded query={query} />;
-  const { rows, totals, methods, discounts, tax } = report;
+  const { rows, totals, methods, taxes } = report;
   const openedDay = rows.find(({ day }) => day === opened);
   const busyDays = rows.filter(({ day: _day, ...figures }) => Object.values(figures).some(Boolean));
   return (
@@ -44,24 +45,9 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
               tone: 'indigo',
             }))}
           />
-          <Card title={t('reports.sales.makeUp')} className="gap-1">
-            <LabelValue
-              label={t('reports.sales.beforeDiscounts')}
-              value={money(totals.revenue - tax + discounts)}
-            />
-            <LabelValue label={t('reports.sales.discounts')} value={money(0 - discounts)} />
-            <LabelValue label={t('reports.sales.tax')} value={money(tax)} />
-            <LabelValue
-              label={t('reports.revenue')}
-              value={money(totals.revenue)}
-              tone="emerald"
-              strong
-            />
-            <Box className="my-1 h-px bg-gray-200" />
-            <LabelValue label={t('reports.sales.returned')} value={money(totals.returned)} />
-            <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
-          </Card>
+          <SalesMakeUp report={report} />
         </Columns>
+        <TaxByRate taxes={taxes} range={range} />
         <Card title={t('reports.sales.table')}>
           <Table
             title={t('reports.sales.table')}
@@ -72,13 +58,22 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
             columns={[
               { heading: t('reports.orders'), of: 'orders', show: count },
               { heading: t('reports.revenue'), of: 'revenue', show: money },
+              ...(rows.some(({ changes }) => changes !== 0)
+                ? [
+                    {
+                      heading: t('reports.sales.changesColumn'),
+                      of: 'changes' as const,
+                      show: money,
+                    },
+                  ]
+                : []),
               { heading: t('reports.sales.returned'), of: 'returned', show: money },
               { heading: t('reports.sales.collected'), of: 'collected', show: money },
               { heading: t('reports.sales.refunded'), of: 'refunded', show: money },
               { heading: t('reports.sales.outstanding'), of: 'outstanding', show: money },
             ]}
             rows={busyDays.reverse()}
-            totals={totals}
+            totals={{ ...totals, changes: report.changes }}
             empty={t('reports.sales.none')}
             onOpen={({ day }) => setOpened(day)}
           />

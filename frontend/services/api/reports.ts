@@ -50,6 +50,10 @@ export function fetchStatement(doctorId: string, range: DayRange): Promise<State
   return api.get(`/reports/doctors/${encodeURIComponent(doctorId)}`, range);
 }
 
+export function exportSalesBook(range: DayRange): Promise<void> {
+  return shareServerFile('/exports/sales-book', range, `sales-book-${range.from}-${range.to}.csv`);
+}
+
 /** A report, or with a doctor's id their statement. */
 export function exportReport(name: ReportName, range: DayRange, doctorId?: string): Promise<void> {
   const [path, file] = doctorId ? [`${name}/${doctorId}`, 'statement'] : [name, name];

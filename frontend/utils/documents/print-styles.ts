@@ -29,7 +29,7 @@ export function pageStyles({ width, height, margin, isRoll }: PageSize, running:
 // No backgrounds, which printers leave out, and the device's own fonts, which cover its scripts.
 const COMMON = html`
 * { box-sizing: border-box; margin: 0 }
-body { font: 10pt/1.45 system-ui, 'Noto Sans', sans-serif }
+body { font: 10pt/1.35 system-ui, 'Noto Sans', sans-serif }
 bdi { overflow-wrap: anywhere; white-space: pre-line }
 h2 { break-after: avoid }
 tr, .entry, .together, .small { break-inside: avoid }
@@ -42,7 +42,7 @@ tr, .entry, .together, .small { break-inside: avoid }
 
 const SHEET = html`
 body { color: ${gray[800]} }
-header { display: flex; justify-content: space-between; gap: 10mm; padding-bottom: 5mm; border-bottom: 2pt solid ${blue[600]} }
+header { display: flex; justify-content: space-between; gap: 10mm; padding-bottom: 4mm; border-bottom: 2pt solid ${blue[600]} }
 header img { max-width: 32mm; max-height: 22mm }
 .letterhead { display: flex; align-items: flex-start; gap: 5mm }
 .shop { font-size: 15pt; line-height: 1.25 }
@@ -50,17 +50,17 @@ header img { max-width: 32mm; max-height: 22mm }
 h1 { font-size: 20pt; line-height: 1.2; color: ${blue[700]} }
 h2, dt, th { font-size: 8.5pt; font-weight: 600; color: ${gray[600]} }
 h2 { font-size: 11pt; color: ${blue[700]} }
-section, dl { margin-top: 6mm }
+section, dl { margin-top: 4.5mm }
 dl { display: flex; flex-wrap: wrap; gap: 3mm 10mm }
 dd { font-size: 11pt; font-weight: 600 }
 table { width: 100%; border-collapse: collapse }
-th, td { padding: 1.4mm 2mm; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${gray[200]} }
+th, td { padding: 1mm 2mm; text-align: left; vertical-align: top; border-bottom: 0.5pt solid ${gray[200]} }
 th { border-bottom: 1pt solid ${gray[400]} }
 tr > :first-child { padding-left: 0 }
 tr > :last-child { padding-right: 0 }
 .sum td, p.sum { font-size: 11.5pt; border-top: 1pt solid ${gray[800]}; border-bottom: 0 }
-.totals { width: 80mm; margin: 4mm 0 0 auto }
-.totals p { padding: 1.1mm 0 }
+.totals { width: 80mm; margin: 2.5mm 0 0 auto }
+.totals p { padding: 0.6mm 0 }
 .large td { font-size: 13pt; font-weight: 600 }
 .remarks { margin-top: 2mm }
 .large .remarks { font-weight: 600 }

@@ -9,7 +9,7 @@ interface Wording {
 }
 
 export function entryName(t: TFunction, { kind, order_no }: Statement['rows'][number]): string {
-  return kind === 'return' ? t('reports.statement.return', { order: order_no }) : order_no;
+  return t(`reports.statement.kinds.${kind}`, { order: order_no });
 }
 
 /** It leaves the shop, so it names orders and no patient. */

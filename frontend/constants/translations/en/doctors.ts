@@ -20,6 +20,7 @@ export const doctors = {
   commissionPct: 'Commission %',
   commissionHint: 'Applies to new orders. It is never printed for a customer.',
   backdate: 'Apply it to earlier orders too',
+  backdateHint: 'The difference counts today. Earlier statements stay as they are',
   backdateFrom: 'Orders made from',
   referredOrders: 'Referred orders',
   revenue: 'Revenue',

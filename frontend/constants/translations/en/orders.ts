@@ -37,7 +37,6 @@ export const orders = {
   lines: 'Lines',
   subtotal: 'Subtotal',
   discount: 'Discount',
-  tax: 'Tax {{rate}}%',
   total: 'Total',
   eyes: {
     right: 'Right eye',
@@ -102,7 +101,6 @@ export const orders = {
     checkCounts: 'Correct the counts that are marked.',
     pickSomething: 'Choose how many of each line came back.',
     restock: 'The goods go back on the shelf',
-    credit: 'Credit',
   },
   returnedAmount: '{{amount}} returned',
   prescriptionChanged: {

@@ -49,7 +49,7 @@ export const payments = {
   restocked: 'back on the shelf',
   notRestocked: 'not restocked',
   refundBy: 'Refund ({{method}})',
-  returned: 'Credit for returns',
+  returned: 'Returns and credits',
   refunded: 'Refunded',
   openOrder: 'Open the order',
   ofTotal: 'of {{total}}',

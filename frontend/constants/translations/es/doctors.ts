@@ -25,6 +25,7 @@ export const doctors: typeof english = {
   commissionPct: 'Comisión %',
   commissionHint: 'Se aplica a los pedidos nuevos. Nunca se imprime para el cliente.',
   backdate: 'Aplicarla también a pedidos anteriores',
+  backdateHint: 'La diferencia cuenta hoy. Las liquidaciones anteriores no cambian',
   backdateFrom: 'Pedidos hechos desde',
   referredOrders: 'Pedidos derivados',
   revenue: 'Ingresos',

@@ -7,6 +7,27 @@ export const documents: typeof english = {
   labTicket: 'Orden de taller',
   printInvoice: 'Imprimir factura',
   invoiceOn: 'Factura en {{paper}}',
+  print: 'Imprimir {{name}}',
+  details: {
+    outdated: 'Los datos de la tienda o del cliente han cambiado desde este pedido.',
+    use: 'Usar los datos de hoy',
+    confirm: 'Usarlos',
+    effect:
+      '{{number}} y sus notas de crédito se imprimirán con estos cambios. Ningún importe cambia, y el historial del pedido conserva los datos anteriores.',
+    refreshed: 'Datos de la factura actualizados',
+    change: '{{what}}: {{before}} → {{after}}',
+    none: 'ninguno',
+    buyer: {
+      name: 'Nombre del cliente',
+      address: 'Dirección del cliente',
+      tax_id: 'NIF del cliente',
+    },
+    seller: {
+      name: 'Nombre de la tienda',
+      address: 'Dirección de la tienda',
+      tax_id: 'NIF de la tienda',
+    },
+  },
   paper: 'Papel',
   paperSize: 'Tamaño del papel',
   paperHint: 'El que tiene tu impresora',

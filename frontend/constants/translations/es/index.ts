@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { common } from './common';
+import { credits } from './credits';
 import { customers } from './customers';
 import { doctors } from './doctors';
 import { documents } from './documents';
@@ -21,6 +22,7 @@ import { upkeep } from './upkeep';
 export const es = {
   accounts,
   common,
+  credits,
   customers,
   doctors,
   documents,

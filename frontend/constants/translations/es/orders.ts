@@ -39,7 +39,6 @@ export const orders: typeof english = {
   lines: 'Líneas',
   subtotal: 'Subtotal',
   discount: 'Descuento',
-  tax: 'Impuesto {{rate}} %',
   total: 'Total',
   eyes: {
     right: 'Ojo derecho',
@@ -104,7 +103,6 @@ export const orders: typeof english = {
     checkCounts: 'Corrige las cantidades marcadas.',
     pickSomething: 'Indica cuántas unidades de cada línea se devuelven.',
     restock: 'Los artículos vuelven al stock',
-    credit: 'Abono',
   },
   returnedAmount: 'Devuelto: {{amount}}',
   prescriptionChanged: {

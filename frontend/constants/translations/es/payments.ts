@@ -51,7 +51,7 @@ export const payments: typeof english = {
   restocked: 'vuelve al stock',
   notRestocked: 'no vuelve al stock',
   refundBy: 'Reembolso ({{method}})',
-  returned: 'Abono por devoluciones',
+  returned: 'Devoluciones y abonos',
   refunded: 'Reembolsado',
   openOrder: 'Abrir el pedido',
   ofTotal: 'de {{total}}',

@@ -1,0 +1,33 @@
+import type { NewCredit } from '@optical-shop/domain/books';
+import type { Order } from '@optical-shop/domain/orders';
+import { postCredit, refreshDetails, undoCredit } from '../services/api/credits';
+import { useOrderWrite } from './orders';
+import type { Write, WriteHandlers } from './useWrite';
+
+/** A return, or an amount credited with the goods kept. */
+export type Credited = Order['returns'][number] | Order['credits'][number];
+
+export function kindOfCredit(entry: Credited): 'return' | 'credit' {
+  return 'lines' in entry ? 'return' : 'credit';
+}
+
+export function useCreditAmount(orderId: string, handlers: WriteHandlers<Order>): Write<NewCredit> {
+  return useOrderWrite<NewCredit>({
+    ...handlers,
+    send: (credit, key) => postCredit(orderId, credit, key),
+  });
+}
+
+export function useUndoCredit(
+  entry: Credited,
+  handlers: WriteHandlers<Order>,
+): Write<{ reason: string }> {
+  return useOrderWrite<{ reason: string }>({
+    ...handlers,
+    send: ({ reason }, key) => undoCredit(kindOfCredit(entry), entry.id, reason, key),
+  });
+}
+
+export function useRefreshDetails(orderId: string, handlers: WriteHandlers<Order>): Write<void> {
+  return useOrderWrite<void>({ ...handlers, send: (_, key) => refreshDetails(orderId, key) });
+}
