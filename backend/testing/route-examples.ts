@@ -31,7 +31,9 @@ const on =
 const fixed = (request) => () => request;
 const sightOf = async (owner) => addPrescription(owner, await addCustomer(owner));
 
-const rateId = async (owner) => ({ tax_rate_id: (await addTaxRate(owner)).id });
+/** A shop has room for few rates, so the examples share one. */
+const namedRate = async (owner) => (await owner.ok.get('/tax-rates')).items[1] ?? addTaxRate(owner);
+const rateId = async (owner) => ({ tax_rate_id: (await namedRate(owner)).id });
 
 async function fullOrder(owner) {
   const customer = await addCustomer(owner);
@@ -142,8 +144,8 @@ const stock = {
     body: { category: 'frame', ...(await rateId(owner)) },
   }),
   'POST /tax-rates': () => ({ body: { name: crypto.randomUUID(), rate: 4 } }),
-  'PATCH /tax-rates/:id': on(addTaxRate, { body: { name: 'Reduced', rate: 4 } }),
-  'DELETE /tax-rates/:id': on(addTaxRate),
+  'PATCH /tax-rates/:id': on(namedRate, { body: { name: 'Reduced', rate: 4 } }),
+  'DELETE /tax-rates/:id': on(namedRate),
   'GET /inventory-items/lookup': async (owner) => ({ query: { code: (await addItem(owner)).sku } }),
   'GET /inventory-items/:id': on(addItem),
   'PATCH /inventory-items/:id': async (owner) =>
