@@ -21,10 +21,19 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.output<typeof signInSchema>;
 
+export const personName = text(100);
+export const ownNameSchema = z.object({ name: optional(personName) });
+export type OwnName = z.output<typeof ownNameSchema>;
+
 export const meSchema = z.object({
   user_id: z.string(),
   email: z.string(),
+  name: z.string().nullable(),
   has_password: z.boolean(),
+  has_pin: z.boolean(),
+  /** The shared device that this sign-in is on. */
+  device_id: z.string().nullable(),
+  shop_has_shared_devices: z.boolean(),
   role: role.nullable(),
   shop: shopSchema.nullable(),
 });
@@ -32,7 +41,7 @@ export type Me = z.output<typeof meSchema>;
 
 const LONGEST_PASSWORD = 128;
 const newPassword = anyText(LONGEST_PASSWORD).min(8);
-const typedPassword = anyText(LONGEST_PASSWORD).min(1);
+export const typedPassword = anyText(LONGEST_PASSWORD).min(1);
 
 export const addressSchema = z.object({ email: emailAddress });
 export const credentialsSchema = addressSchema.extend({ password: typedPassword });
@@ -57,7 +66,10 @@ const LINK_PURPOSES = ['confirm', 'magic', 'reset', 'invite'] as const;
 export type LinkPurpose = (typeof LINK_PURPOSES)[number];
 
 export const linkTokenSchema = z.object({ token: text(500) });
-export const redeemSchema = linkTokenSchema.extend({ password: optional(newPassword) });
+export const redeemSchema = linkTokenSchema.extend({
+  password: optional(newPassword),
+  ...ownNameSchema.shape,
+});
 export type Redeem = z.output<typeof redeemSchema>;
 
 /** What a link would do, for the page that asks the person to confirm it. */
@@ -87,6 +99,7 @@ export const memberSchema = z.object({
   user_id: z.string(),
   shop_id: z.string(),
   email: z.string(),
+  name: z.string().nullable(),
   invited_email: z.string(),
   role,
   active: z.boolean(),
@@ -94,5 +107,5 @@ export const memberSchema = z.object({
 });
 export type Member = z.output<typeof memberSchema>;
 
-export const memberChangeSchema = z.object({ role, active: z.boolean() }).partial();
+export const memberChangeSchema = ownNameSchema.extend({ role, active: z.boolean() }).partial();
 export type MemberChange = z.output<typeof memberChangeSchema>;

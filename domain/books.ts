@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authorSchema } from './authors';
 import { amount, text } from './fields';
 import { taxesSchema } from './tax-rates';
 
@@ -44,9 +45,10 @@ export const creditSchema = z.object({
   reason: z.string(),
   undone_at: z.string().nullable(),
   undone_by_email: z.string().nullable(),
+  undone_by_name: z.string().nullable(),
   undo_reason: z.string().nullable(),
   created_by: z.string(),
-  created_by_email: z.string(),
+  ...authorSchema.shape,
   created_at: z.string(),
 });
 

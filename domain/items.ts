@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authorSchema } from './authors';
 import { amount, flag, id, optional, pageOf, pageQuery, searchText, text } from './fields';
 import { because } from './messages';
 
@@ -122,7 +123,7 @@ export const movementSchema = z.object({
   /** The item's quantity once this movement was made. */
   quantity_after: z.number(),
   created_by: z.string(),
-  created_by_email: z.string(),
+  ...authorSchema.shape,
   created_at: z.string(),
 });
 export type Movement = z.output<typeof movementSchema>;

@@ -8,7 +8,13 @@ export const partySchema = z.object({
 });
 
 const parties = z.object({ seller: partySchema, buyer: partySchema });
-const entry = z.object({ id: z.string(), at: z.string(), by: z.string(), by_email: z.string() });
+const entry = z.object({
+  id: z.string(),
+  at: z.string(),
+  by: z.string(),
+  by_email: z.string(),
+  by_name: z.string(),
+});
 
 /** What happened to an order, besides its status moves and its money: one member for each kind. */
 export const orderEventSchema = z.discriminatedUnion('kind', [

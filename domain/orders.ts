@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authorSchema } from './authors';
 import { creditNoteSchema, creditSchema } from './books';
 import { pageOf } from './fields';
 import { ITEM_CATEGORIES } from './items';
@@ -88,6 +89,7 @@ const statusEventSchema = z.object({
   at: z.string(),
   by: z.string(),
   by_email: z.string(),
+  by_name: z.string(),
 });
 export type StatusEvent = z.output<typeof statusEventSchema>;
 
@@ -124,7 +126,7 @@ export const orderSchema = orderSummarySchema.extend({
   /** The phone with its country code, as WhatsApp needs it; null when it does not parse. */
   customer_phone_e164: z.string().nullable(),
   doctor_name: z.string().nullable(),
-  created_by_email: z.string(),
+  ...authorSchema.shape,
   notes: z.string().nullable(),
   r_fitting_height: z.number().nullable(),
   l_fitting_height: z.number().nullable(),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { authorSchema } from './authors';
 import { amount, day, optional, text } from './fields';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
@@ -24,7 +25,7 @@ export const refundSchema = z.object({
   paid_at: z.string(),
   note: z.string().nullable(),
   created_by: z.string(),
-  created_by_email: z.string(),
+  ...authorSchema.shape,
   created_at: z.string(),
 });
 export type Refund = z.output<typeof refundSchema>;

@@ -1,8 +1,10 @@
 import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { Refusal } from '../http/refusal';
+import { invalidField, Refusal } from '../http/refusal';
+import { callerOf, type Dependencies } from '../http/route';
 import { isPassword } from './passwords';
 import { MINUTE_MS } from './secrets';
+import { userAt } from './users';
 
 type Limit = ReturnType<FastifyInstance['createRateLimit']>;
 
@@ -60,4 +62,17 @@ export async function tryPassword(
   const right = await isPassword(password, stored);
   await count('passwords', exchange, !right);
   return right;
+}
+
+/** Has the caller give their password again, if they have one. Answers its hash. */
+export async function confirmPassword(
+  call: Exchange & { dependencies: Dependencies; body: { current_password?: string | null } },
+): Promise<string | null | undefined> {
+  const { email } = callerOf(call.request);
+  const stored = (await userAt(call.dependencies.database.db, email))?.password_hash;
+  if (!stored) return stored;
+  const { current_password } = call.body;
+  if (!current_password) throw invalidField('current_password', { key: 'required' });
+  if (await tryPassword(call, current_password, stored)) return stored;
+  throw invalidField('current_password', { key: 'wrong_password' });
 }

@@ -1,6 +1,7 @@
 import type { CookieSerializeOptions } from '@fastify/cookie';
 import type { SignIn } from '@optical-shop/domain/accounts';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import { DAY_MS } from './secrets';
 import { REFRESH_LIFETIME_MS, type Grant } from './sign-ins';
 
 /**
@@ -11,7 +12,11 @@ const wantsCookie = (request: FastifyRequest): boolean =>
   request.headers['x-refresh-cookie'] === '1';
 
 /** Cookies ignore ports, so two servers on one host would otherwise sign each other's users out. */
-const cookieName = ({ port }: FastifyRequest): string => `optical_shop_refresh${port || ''}`;
+const cookieName = ({ port }: FastifyRequest, kind: 'refresh' | 'device' = 'refresh'): string =>
+  `optical_shop_${kind}${port || ''}`;
+
+/** Browsers keep no cookie for longer. */
+const DEVICE_COOKIE_MS = 400 * DAY_MS;
 
 const COOKIE: CookieSerializeOptions = {
   path: '/auth',
@@ -26,6 +31,19 @@ export function handOver(reply: FastifyReply, { claims, refresh_token }: Grant):
   const maxAge = REFRESH_LIFETIME_MS / 1000;
   void reply.setCookie(cookieName(reply.request), refresh_token, { ...COOKIE, maxAge });
   return { access_token };
+}
+
+/** Answers the token, unless it went into a cookie. */
+export function handOverDevice(reply: FastifyReply, token: string): string | undefined {
+  if (!wantsCookie(reply.request)) return token;
+  const maxAge = DEVICE_COOKIE_MS / 1000;
+  void reply.setCookie(cookieName(reply.request, 'device'), token, { ...COOKIE, maxAge });
+  return undefined;
+}
+
+export function deviceTokenOf(request: FastifyRequest): string | undefined {
+  if (wantsCookie(request)) return request.cookies[cookieName(request, 'device')];
+  return request.headers['x-device-token']?.toString();
 }
 
 export function refreshCookieOf(request: FastifyRequest): string | undefined {

@@ -11,7 +11,7 @@ import { z } from 'zod';
 import { openRoute, type Route } from '../http/route';
 import { countMailRequest } from './attempts';
 import { isSignUpClosed, mailKnownAddress, refuseClosedSignUp } from './closed-sign-up';
-import { handOver } from './handover';
+import { deviceTokenOf, handOver } from './handover';
 import { mailLink, newLink, sendLetter } from './links';
 import { previewLink, redeemLink } from './redeem';
 import { signUp } from './sign-up';
@@ -88,7 +88,7 @@ export const linkRoutes: Route[] = [
     status: 200,
     body: redeemSchema,
     answer: signInSchema,
-    run: async ({ dependencies, body, reply }) =>
-      handOver(reply, await redeemLink(dependencies.database, body)),
+    run: async ({ dependencies, body, request, reply }) =>
+      handOver(reply, await redeemLink(dependencies.database, body, deviceTokenOf(request))),
   }),
 ];

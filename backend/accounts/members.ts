@@ -8,6 +8,7 @@ import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from '../shops/lock-shop';
 import { endSignInsOf } from './sign-ins';
+import { renameUser } from './users';
 
 type MemberRow = Omit<Member, 'active'> & { active: Bit };
 
@@ -19,7 +20,7 @@ function membersOf({
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.user_id')
     .selectAll('members')
-    .select('users.email')
+    .select(['users.email', 'users.name'])
     .where('shop_id', '=', shop.id);
 }
 
@@ -38,7 +39,8 @@ export async function changeMember(
   // Two owners who step down at once would each count on the other.
   await lockShop(scope);
   const member = found(await membersOf(scope).where('user_id', '=', user_id).executeTakeFirst());
-  const { role = member.role, active = member.active === 1 } = change;
+  const { role = member.role, active = member.active === 1, name = member.name } = change;
+  if (name !== member.name) await renameUser(db, user_id, name);
   await db
     .updateTable('members')
     .set({ role, active: bit(active) })
@@ -53,5 +55,5 @@ export async function changeMember(
     // An invitation that a former owner sent would be their way back in.
     await db.deleteFrom('mailed_links').where('created_by', '=', user_id).execute();
   }
-  return { ...member, role, active };
+  return { ...member, role, active, name };
 }

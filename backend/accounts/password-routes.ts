@@ -3,10 +3,10 @@ import {
   passwordChangeSchema,
   signInSchema,
 } from '@optical-shop/domain/accounts';
-import { invalidField, Refusal } from '../http/refusal';
+import { Refusal } from '../http/refusal';
 import { callerOf, openRoute, type Route } from '../http/route';
-import { tryPassword } from './attempts';
-import { handOver } from './handover';
+import { confirmPassword, tryPassword } from './attempts';
+import { deviceTokenOf, handOver } from './handover';
 import { hashPassword } from './passwords';
 import { startSignIn } from './sign-ins';
 import { lockUser, replacePassword, userAt } from './users';
@@ -32,7 +32,7 @@ export const passwordRoutes: Route[] = [
         // A reset may have committed while the old password was being checked.
         const { password_hash } = await lockUser(db, user.id);
         if (password_hash !== user.password_hash) throw new Refusal(401, 'bad_credentials');
-        return startSignIn(db, user.id);
+        return startSignIn(db, user.id, deviceTokenOf(call.request));
       });
       return handOver(call.reply, grant);
     },
@@ -46,15 +46,9 @@ export const passwordRoutes: Route[] = [
     body: passwordChangeSchema,
     async run(call) {
       const { database } = call.dependencies;
-      const { user_id, email, sign_in_id } = callerOf(call.request);
-      const { current_password, password } = call.body;
-      const stored = (await userAt(database.db, email))?.password_hash;
-      if (stored && !current_password) throw invalidField('current_password', { key: 'required' });
-      if (stored && !(await tryPassword(call, current_password ?? '', stored))) {
-        throw invalidField('current_password', { key: 'wrong_password' });
-      }
-
-      const chosen = await hashPassword(password);
+      const { user_id, sign_in_id } = callerOf(call.request);
+      const stored = await confirmPassword(call);
+      const chosen = await hashPassword(call.body.password);
       await database.write(async (db) => {
         const user = await lockUser(db, user_id);
         if (user.password_hash !== stored) throw new Refusal(409, 'changed_meanwhile');

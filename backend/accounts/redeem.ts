@@ -5,7 +5,7 @@ import { invalidField, Refusal } from '../http/refusal';
 import { hashPassword } from './passwords';
 import { hashOfSecret, instantIn } from './secrets';
 import { startSignIn, type Grant } from './sign-ins';
-import { replacePassword, type UserRow } from './users';
+import { renameUser, replacePassword, type UserRow } from './users';
 
 /** Uses nothing up, so that a mail scanner's visit leaves the link working. */
 export async function previewLink(db: Db, token: string): Promise<LinkPreview> {
@@ -29,7 +29,11 @@ export async function previewLink(db: Db, token: string): Promise<LinkPreview> {
 }
 
 /** A refusal rolls back, and so leaves the link unused. */
-export async function redeemLink(database: Database, { token, password }: Redeem): Promise<Grant> {
+export async function redeemLink(
+  database: Database,
+  { token, password, name }: Redeem,
+  deviceToken?: string,
+): Promise<Grant> {
   const { purpose, email } = await previewLink(database.db, token);
   if (purpose === 'reset' && !password) throw invalidField('password', { key: 'required' });
   const chosen = password ? await hashPassword(password) : null;
@@ -48,7 +52,8 @@ export async function redeemLink(database: Database, { token, password }: Redeem
     if (chosen && (purpose === 'reset' || !user.password_hash)) {
       await replacePassword(db, user, chosen);
     }
-    return startSignIn(db, user.id);
+    if (name) await renameUser(db, user.id, name);
+    return startSignIn(db, user.id, deviceToken);
   });
 }
 

@@ -1,14 +1,16 @@
-import { meSchema, signInSchema } from '@optical-shop/domain/accounts';
+import { meSchema, ownNameSchema, signInSchema } from '@optical-shop/domain/accounts';
 import { optional, text } from '@optical-shop/domain/fields';
 import { z } from 'zod';
 import { Refusal } from '../http/refusal';
 import { callerOf, openRoute, type Route } from '../http/route';
+import { deviceRoutes } from './device-routes';
 import { dropRefreshCookie, handOver, refreshCookieOf } from './handover';
 import { linkRoutes } from './link-routes';
+import { readMe } from './me';
 import { passwordRoutes } from './password-routes';
 import { endSignIn, renewSignIn } from './sign-ins';
 import { staffRoutes } from './staff-routes';
-import { userAt } from './users';
+import { renameUser } from './users';
 
 const refreshSchema = z.object({ refresh_token: optional(text(2000)) }).nullish();
 
@@ -49,11 +51,22 @@ export const accountRoutes: Route[] = [
     summary: 'The account, with its role and shop once it has them',
     access: 'account',
     answer: meSchema,
-    async run({ dependencies, request }) {
-      const { user_id, email, membership } = callerOf(request);
-      const has_password = Boolean((await userAt(dependencies.database.db, email))?.password_hash);
-      return { user_id, email, has_password, role: null, shop: null, ...membership };
-    },
+    run: ({ dependencies, request }) => readMe(dependencies.database.db, callerOf(request)),
   }),
+  openRoute({
+    method: 'PATCH',
+    url: '/me',
+    summary: 'Set the name that stands on this account’s entries',
+    access: 'account',
+    body: ownNameSchema,
+    answer: meSchema,
+    run: ({ dependencies, request, body }) =>
+      dependencies.database.write(async (db) => {
+        const caller = callerOf(request);
+        if (body.name !== undefined) await renameUser(db, caller.user_id, body.name);
+        return readMe(db, caller);
+      }),
+  }),
+  ...deviceRoutes,
   ...staffRoutes,
 ];

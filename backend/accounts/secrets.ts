@@ -1,7 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 
 /** The prefix says what it is to someone who finds one. */
-export function newSecret(kind: 'link' | 'refresh'): string {
+export function newSecret(kind: 'link' | 'refresh' | 'device'): string {
   return `${kind}_${randomBytes(32).toString('base64url')}`;
 }
 

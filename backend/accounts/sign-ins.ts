@@ -1,8 +1,10 @@
 import type { AccessClaims } from '@optical-shop/domain/accounts';
 import { newId } from '../db/columns';
 import type { Db } from '../db/database';
+import { hasLocked } from '../http/guard';
 import { Refusal } from '../http/refusal';
 import { DAY_MS, hashOfSecret, instantIn, newSecret } from './secrets';
+import { takeDevice } from './shared-devices';
 
 export const REFRESH_LIFETIME_MS = 30 * DAY_MS;
 const GRACE_MS = 30_000;
@@ -31,11 +33,14 @@ async function grant(db: Db, sub: string, sid: string, generation: number): Prom
   return { claims, refresh_token };
 }
 
-export async function startSignIn(db: Db, user_id: string): Promise<Grant> {
+/** However someone signs in on a shared device, it locks. Any sign-in gives their PIN its tries back. */
+export async function startSignIn(db: Db, user_id: string, deviceToken?: string): Promise<Grant> {
+  const onDevice = deviceToken ? await takeDevice(db, deviceToken, user_id) : undefined;
+  await db.updateTable('pins').set({ wrong_tries: 0 }).where('user_id', '=', user_id).execute();
   const id = newId();
   await db
     .insertInto('sign_ins')
-    .values({ id, user_id, created_at: instantIn(0) })
+    .values({ id, user_id, created_at: instantIn(0), ...onDevice })
     .execute();
   return grant(db, user_id, id, 0);
 }
@@ -55,13 +60,13 @@ export async function renewSignIn(db: Db, refreshToken: string): Promise<Grant |
   if (!shown) return null;
   const { sign_in_id, generation } = shown;
 
-  const locked = await db
+  const signIn = await db
     .updateTable('sign_ins')
     .set((row) => ({ created_at: row.ref('created_at') }))
     .where('id', '=', sign_in_id)
-    .returning('user_id')
+    .returning(['user_id', 'locks_at'])
     .executeTakeFirst();
-  if (!locked) return null;
+  if (!signIn || hasLocked(signIn)) return null;
 
   const { replaced_at, latest } = await db
     .selectFrom('refresh_tokens')
@@ -76,7 +81,7 @@ export async function renewSignIn(db: Db, refreshToken: string): Promise<Grant |
     await endSignIn(db, refreshToken);
     return null;
   }
-  return grant(db, locked.user_id, sign_in_id, latest ?? generation + 1);
+  return grant(db, signIn.user_id, sign_in_id, latest ?? generation + 1);
 }
 
 export async function endSignIn(db: Db, refreshToken: string): Promise<void> {

@@ -56,7 +56,7 @@ export const staffRoutes: Route[] = [
   shopRoute({
     method: 'PATCH',
     url: '/members/:user_id',
-    summary: 'Change a member’s role, deactivate them or bring them back',
+    summary: 'Change a member’s name or role, deactivate them or bring them back',
     access: 'owner',
     params: z.object({ user_id: id }),
     body: memberChangeSchema,

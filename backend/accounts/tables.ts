@@ -1,4 +1,5 @@
 import type { LinkPurpose, Role } from '@optical-shop/domain/accounts';
+import type { SharedDevice } from '@optical-shop/domain/shared-devices';
 import type { Ticket } from '@optical-shop/domain/support';
 import type { Generated } from 'kysely';
 import type { Bit } from '../db/columns';
@@ -32,6 +33,7 @@ export interface AccountTables {
     id: string;
     /** In lower case. */
     email: string;
+    name: Generated<string | null>;
     /** Until the address is verified, it only tells a wrong password from a missing confirmation. */
     password_hash: string | null;
     /** Tells a restore which of two passwords is the later. */
@@ -47,8 +49,18 @@ export interface AccountTables {
     invited_email: string;
     created_at: string;
   };
+  pins: { user_id: string; pin_hash: string; digits: number; wrong_tries: number };
+  /** Deleting a row withdraws the device, and ends the sign-in on it. */
+  shared_devices: SharedDevice & { shop_id: string; token_hash: string };
   /** One row for each signed-in device. Deleting it signs that device out. */
-  sign_ins: { id: string; user_id: string; created_at: string };
+  sign_ins: {
+    id: string;
+    user_id: string;
+    created_at: string;
+    /** Both are set on a shared device only. */
+    device_id: Generated<string | null>;
+    locks_at: Generated<string | null>;
+  };
   refresh_tokens: {
     token_hash: string;
     sign_in_id: string;

@@ -19,10 +19,14 @@ export function lockUser(db: Db, id: string): Promise<UserRow> {
     .executeTakeFirstOrThrow();
 }
 
-/** Whoever knew the old password, or holds an earlier link to the account, is shut out. */
+export async function renameUser(db: Db, id: string, name: string | null): Promise<void> {
+  await db.updateTable('users').set({ name }).where('id', '=', id).execute();
+}
+
+/** Whoever knew the old password, set a PIN with it or holds an earlier link, is shut out. */
 export async function replacePassword(
   db: Db,
-  { id, email }: UserRow,
+  { id, email, password_hash: earlier }: UserRow,
   password_hash: string,
   keptSignIn?: string,
 ): Promise<void> {
@@ -33,6 +37,7 @@ export async function replacePassword(
     .where('id', '=', id)
     .execute();
   await endSignInsOf(db, id, keptSignIn);
+  if (earlier) await db.deleteFrom('pins').where('user_id', '=', id).execute();
   await db
     .deleteFrom('mailed_links')
     .where('email', '=', email)

@@ -115,6 +115,10 @@ async function carryMembers(db: Db, members: Rows<'members'>): Promise<void> {
 
 async function endEverySignIn(db: Db): Promise<void> {
   await db.deleteFrom('sign_ins').execute();
+  // A device may have been withdrawn since, and a PIN changed or blocked.
+  for (const table of ['shared_devices', 'pins'] as const) {
+    if ((await columnsOf(db, table)).length > 0) await db.deleteFrom(table).execute();
+  }
   // A link that was used or withdrawn since would work again.
   await db.deleteFrom('mailed_links').execute();
   await db.deleteFrom('server_secrets').where('name', '=', 'access_tokens').execute();
@@ -149,6 +153,7 @@ export async function carryOver(database: Database, leaving: Leaving): Promise<s
   return [
     await describeSetAside(database.db, orders),
     'Everyone is signed out, and mailed links and invitations no longer work.',
+    'Shared devices, if there were any, must be marked again, and PINs chosen again.',
     shops?.length
       ? 'Invoices and other documents go on from the last number that was issued.'
       : 'The numbers issued since could not be read. Raise the next invoice number in Shop Profile.',

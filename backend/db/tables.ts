@@ -36,6 +36,8 @@ export const TABLES = [
   'shop_logos',
   'users',
   'members',
+  'pins',
+  'shared_devices',
   'sign_ins',
   'refresh_tokens',
   'mailed_links',

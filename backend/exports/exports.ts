@@ -6,6 +6,7 @@ import {
   type ImportKind,
 } from '@optical-shop/domain/imports';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { shownName } from '../db/authors';
 import { unindexedShopCheck } from '../db/scoping';
 import { CSV_BATCH, csvFile, csvTable } from '../http/csv';
 import type { FileAnswer } from '../http/files';
@@ -84,6 +85,7 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     'entered_by',
     'voided_at',
     'void_reason',
+    'entered_by_name',
   ],
 };
 
@@ -199,6 +201,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
               'order_no',
               'customers.name as customer',
               'users.email as entered_by',
+              shownName().as('entered_by_name'),
             ])
             .where(unindexedShopCheck(shop.id, 'entries.shop_id')),
           'entries',

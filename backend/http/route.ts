@@ -132,12 +132,12 @@ export function shopRoute<Params, Query, Body, Answer = void, Prepared = undefin
 }
 
 function whoseRequest(
-  { user_id, email, membership }: Caller,
+  { user_id, email, name, membership }: Caller,
   language: Language,
 ): Omit<Scope, 'db'> {
   if (!membership) throw new Refusal(403, 'no_shop');
   const { shop, role } = membership;
   const now = new Date();
-  const user = { id: user_id, email, role };
+  const user = { id: user_id, email, name, role };
   return { shop, user, now: now.toISOString(), today: todayIn(shop.time_zone, now), language };
 }

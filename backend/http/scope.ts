@@ -9,7 +9,7 @@ import { invalidField } from './refusal';
 export interface Scope {
   db: Db;
   shop: Shop;
-  user: { id: string; email: string; role: Role };
+  user: { id: string; email: string; name: string | null; role: Role };
   /** One instant for the whole request, and the shop's day at that instant. */
   now: string;
   today: string;

@@ -7,6 +7,7 @@ import {
   type Movement,
   type MovementListQuery,
 } from '@optical-shop/domain/items';
+import { AUTHOR, authorOf } from '../db/authors';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -25,7 +26,7 @@ export async function listMovements(
     .innerJoin('users', 'users.id', 'stock_movements.created_by')
     .leftJoin('orders', 'orders.id', 'stock_movements.order_id')
     .selectAll('stock_movements')
-    .select(['orders.order_no', 'users.email as created_by_email'])
+    .select(['orders.order_no', ...AUTHOR])
     .where('stock_movements.item_id', '=', query.item_id)
     .where('stock_movements.shop_id', '=', scope.shop.id);
   const page = await fetchPage(history, NEWEST_FIRST, query);
@@ -64,8 +65,7 @@ export async function adjustStock(scope: Scope, adjustment: Adjustment): Promise
   const movement = found((await moveStock(scope, [adjustment]))[0]);
   const item = found((await itemsWithIds(scope, [adjustment.item_id]))[0]);
   if (adjustment.delta > 0) refuseOverstock('delta', item);
-  const created_by_email = scope.user.email;
-  return { ...movement, order_no: null, created_by_email, quantity_after: item.quantity };
+  return { ...movement, order_no: null, ...authorOf(scope), quantity_after: item.quantity };
 }
 
 export async function receiveGoods(

@@ -2,6 +2,7 @@ import type { NewOrder, OrderContents } from '@optical-shop/domain/order-request
 import type { Order } from '@optical-shop/domain/orders';
 import { postToBooks } from '../books/post';
 import { countedLines } from '../books/posting';
+import { authorOf } from '../db/authors';
 import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
@@ -66,7 +67,7 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(
-    { doctor_name, remake_of_no, created_by_email: scope.user.email, ...order, ...customer },
+    { doctor_name, remake_of_no, ...authorOf(scope), ...order, ...customer },
     {
       lines: priced.lines.map((line) => presentLine(line, priced.labels[line.position])),
       payments: advance ? [await enterPayment(scope, order.id, advance)] : [],

@@ -3,9 +3,9 @@ import {
   type OrderEvent,
   type OrderHappening,
 } from '@optical-shop/domain/order-history';
+import type { WithAuthor } from '../db/authors';
 import { insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
-import type { WithAuthor } from './present';
 import type { OrderTables } from './tables';
 
 export function recordHappening(
@@ -26,5 +26,6 @@ export function presentHappening(row: WithAuthor<OrderTables['order_events']>): 
     at,
     by,
     by_email,
+    by_name: row.created_by_name,
   });
 }

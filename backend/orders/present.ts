@@ -1,8 +1,10 @@
+import type { Author } from '@optical-shop/domain/authors';
 import type { Order, OrderLine, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
 import { parseCopy } from '@optical-shop/domain/prescriptions';
 import { taxesOf } from '@optical-shop/domain/pricing';
 import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
+import type { WithAuthor } from '../db/authors';
 import type { PartyColumns } from './parties';
 import type { LineRow, OrderRow, OrderTables } from './tables';
 
@@ -13,9 +15,8 @@ export interface CustomerOnOrder {
 }
 
 /** An order's row, with the names that its ids stand for. */
-export interface OrderHead extends OrderRow, CustomerOnOrder {
+export interface OrderHead extends OrderRow, CustomerOnOrder, Author {
   doctor_name: string | null;
-  created_by_email: string;
   remake_of_no: string | null;
 }
 
@@ -76,8 +77,6 @@ export function presentLine(row: LineRow, item?: Pick<OrderLine, 'sku' | 'catego
   return { sku, category, ...row, tax_rate_chosen: row.tax_rate_chosen === 1 };
 }
 
-export type WithAuthor<Row> = Row & { created_by_email: string };
-
 export function presentEvent(row: WithAuthor<OrderTables['status_events']>): StatusEvent {
   const { id, order_id, from_status: from, to_status: to } = row;
   return {
@@ -88,5 +87,6 @@ export function presentEvent(row: WithAuthor<OrderTables['status_events']>): Sta
     at: row.created_at,
     by: row.created_by,
     by_email: row.created_by_email,
+    by_name: row.created_by_name,
   };
 }

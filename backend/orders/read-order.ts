@@ -1,5 +1,6 @@
 import type { Order, OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import { creditNotesOf } from '../books/credit-notes';
+import { AUTHOR, type WithAuthor } from '../db/authors';
 import type { Db } from '../db/database';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
@@ -12,7 +13,6 @@ import {
   presentOrder,
   presentSummary,
   type OrderParts,
-  type WithAuthor,
 } from './present';
 import { readReturns } from './read-returns';
 
@@ -45,11 +45,7 @@ export async function readOrder(scope: Scope, id: string): Promise<Order> {
     .innerJoin('users', 'users.id', 'orders.created_by')
     .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
     .leftJoin('orders as first', 'first.id', 'orders.remake_of')
-    .select([
-      'users.email as created_by_email',
-      'doctors.name as doctor_name',
-      'first.order_no as remake_of_no',
-    ])
+    .select([...AUTHOR, 'doctors.name as doctor_name', 'first.order_no as remake_of_no'])
     .where('orders.id', '=', id)
     .executeTakeFirst();
   return presentOrder(found(head), await readParts(scope.db, id));
@@ -95,7 +91,7 @@ async function entriesOf<Book extends 'payments' | 'refunds' | 'order_events' | 
     .selectFrom(db.dynamic.table(book as 'refunds').as('entries'))
     .innerJoin('users', 'users.id', 'entries.created_by')
     .selectAll('entries')
-    .select('users.email as created_by_email')
+    .select(AUTHOR)
     .where('entries.order_id', '=', orderId)
     .orderBy('entries.id')
     .execute();

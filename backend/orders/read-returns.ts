@@ -1,4 +1,5 @@
 import type { Order } from '@optical-shop/domain/orders';
+import { AUTHOR, shownName } from '../db/authors';
 import type { Db } from '../db/database';
 
 /** An order's returns and its credits, each oldest first. Undone ones stay, and are marked. */
@@ -11,7 +12,11 @@ export async function readReturns(
     .innerJoin('users', 'users.id', 'entries.created_by')
     .leftJoin('users as undoers', 'undoers.id', 'entries.undone_by')
     .selectAll('entries')
-    .select(['users.email as created_by_email', 'undoers.email as undone_by_email'])
+    .select([
+      ...AUTHOR,
+      'undoers.email as undone_by_email',
+      shownName('undoers').$castTo<string | null>().as('undone_by_name'),
+    ])
     .where('entries.order_id', '=', orderId)
     .orderBy('entries.id')
     .execute();

@@ -2,6 +2,7 @@ import { say } from '@optical-shop/domain/messages';
 import type { StatusMove } from '@optical-shop/domain/order-requests';
 import { isOpen, mayMove, type OrderStatus } from '@optical-shop/domain/order-status';
 import type { Order, StatusEvent } from '@optical-shop/domain/orders';
+import { authorOf } from '../db/authors';
 import { Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import { changeOrder } from './change-order';
@@ -51,5 +52,5 @@ export async function recordMoves(
     to_status,
   }));
   await scope.db.insertInto('status_events').values(events).execute();
-  return events.map((event) => presentEvent({ ...event, created_by_email: scope.user.email }));
+  return events.map((event) => presentEvent({ ...event, ...authorOf(scope) }));
 }

@@ -2,6 +2,7 @@ import { showAmount } from '@optical-shop/domain/money';
 import { mayVoid } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import type { MoneyEntry, Payment } from '@optical-shop/domain/payments';
+import { authorOf } from '../db/authors';
 import { insertRow } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, refuseFutureDay, type Scope } from '../http/scope';
@@ -26,7 +27,7 @@ export async function enterPayment(
 ): Promise<Payment> {
   const payment = { ...entryRow(scope, orderId, entry), entered_on: scope.today };
   await insertRow(scope.db, 'payments', payment);
-  return { ...payment, created_by_email: scope.user.email, voided_at: null, void_reason: null };
+  return { ...payment, ...authorOf(scope), voided_at: null, void_reason: null };
 }
 
 export function giveRefund(scope: Scope, orderId: string, entry: MoneyEntry): Promise<Order> {

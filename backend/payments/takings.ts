@@ -1,5 +1,6 @@
 import { sumOf } from '@optical-shop/domain/money';
 import { PAYMENT_METHODS, type Takings } from '@optical-shop/domain/payments';
+import { AUTHOR } from '../db/authors';
 import type { Scope } from '../http/scope';
 
 type Entry = Takings['entries'][number];
@@ -40,11 +41,7 @@ async function entriesOn({ db, shop }: Scope, kind: Entry['kind'], day: string):
     .innerJoin('customers', 'customers.id', 'orders.customer_id')
     .innerJoin('users', 'users.id', 'entries.created_by')
     .selectAll('entries')
-    .select([
-      'orders.order_no',
-      'customers.name as customer_name',
-      'users.email as created_by_email',
-    ])
+    .select(['orders.order_no', 'customers.name as customer_name', ...AUTHOR])
     .where('entries.shop_id', '=', shop.id)
     .where('entries.paid_at', '=', day)
     .execute();

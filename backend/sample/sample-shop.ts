@@ -79,7 +79,8 @@ function addTeam(books: Books, domain: string, password_hash: string): void {
   [ownerId, ...staffIds].forEach((id, index) => {
     const email = `${['owner', 'counter', 'workshop'][index]}@${domain}`;
     const role = id === ownerId ? 'owner' : 'staff';
-    books.add('users', { id, email, password_hash, verified_at: created_at, created_at });
+    const name = ['Alice Sample', 'Ben Sample', 'Claire Sample'][index];
+    books.add('users', { id, email, name, password_hash, verified_at: created_at, created_at });
     books.add('members', {
       user_id: id,
       shop_id,

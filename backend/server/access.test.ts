@@ -11,7 +11,7 @@ const PUBLIC = /^GET \/health$|^POST \/auth\//;
 const OWNER_ONLY = [
   / \/backups|^PUT \/clock/,
   /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-|shops\/current)/,
-  / \/(members|staff-invites|reports|imports|exports)/,
+  / \/(members|shared-devices|staff-invites|reports|imports|exports)/,
   /\/(returns|credits|earnings)(\/:id\/undo)?$/,
 ];
 

@@ -15,6 +15,7 @@ import {
   moveOrder,
   orderBody,
 } from './records';
+import { SHARED_DEVICE_EXAMPLES } from './shared-devices';
 import { SHOP_DEFAULTS } from './shop-defaults';
 import { upkeepExamples } from './upkeep';
 
@@ -215,6 +216,7 @@ const imports = {
 
 export const ROUTE_EXAMPLES = {
   ...accounts,
+  ...SHARED_DEVICE_EXAMPLES,
   ...people,
   ...stock,
   ...orders,

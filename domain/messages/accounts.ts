@@ -27,6 +27,23 @@ export const accountMessages = {
     en: 'This is not your current password',
     es: 'Esta no es tu contraseña actual',
   },
+  pin_digits: { en: 'A PIN is 4 to 8 digits', es: 'El PIN tiene de 4 a 8 dígitos' },
+  wrong_pin: {
+    en: 'Wrong PIN. Tries left: {left}',
+    es: 'PIN incorrecto. Intentos restantes: {left}',
+  },
+  pin_unusable: {
+    en: 'This PIN does not work now. Sign in with your password',
+    es: 'Este PIN no funciona ahora. Inicia sesión con tu contraseña',
+  },
+  device_not_shared: {
+    en: 'This is not one of the shop’s shared devices. Sign in with your password',
+    es: 'Este no es un dispositivo compartido de la tienda. Inicia sesión con tu contraseña',
+  },
+  device_of_another_shop: {
+    en: 'This device is kept for the staff of one shop. Its owner can invite you, or withdraw the device in Shop Profile',
+    es: 'Este dispositivo es solo para el personal de una tienda. Su propietario puede invitarte, o retirarlo en el perfil de la tienda',
+  },
   link_expired: {
     en: 'This link has been used or has expired. Ask for a new one',
     es: 'Este enlace ya se usó o ha caducado. Pide uno nuevo',

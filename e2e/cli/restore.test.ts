@@ -63,6 +63,33 @@ test('restore brings back no sign-in, password, right or number', async () => {
   expect(order.order_no).toBe('INV-000024');
 });
 
+test('restore brings back no withdrawn device, and no changed or blocked PIN', async () => {
+  const shop = await sampleShop();
+  const { server, owner } = await shop.open();
+  const [changed, blocked] = [await addMember(server, owner), await addMember(server, owner)];
+  const mark = async ({ url }) =>
+    (await signInToApi(url, shop.credentials)).ok.post('/shared-devices', { name: 'Counter' });
+  const tryPin = async ({ url }, { device_token }, { user_id }, pin = '4826') =>
+    (await connectApi(url, { 'x-device-token': device_token }).post('/auth/pin', { user_id, pin }))
+      .body.code ?? 'in';
+  const device = await mark(server);
+  for (const member of [changed, blocked]) await member.ok.put('/me/pin', { pin: '4826' });
+  expect(await tryPin(server, device, changed)).toBe('in');
+  const backup = await backUp(shop);
+
+  await changed.ok.put('/me/pin', { pin: '9173', current_password: changed.password });
+  for (let tries = 0; tries < 5; tries++) await tryPin(server, device, blocked, '0000');
+  await owner.ok.delete(`/shared-devices/${device.id}`);
+  await server.stop('SIGKILL');
+
+  expect((await shop.cli('restore', backup)).stdout).toContain('must be marked again');
+  const again = await shop.start();
+  expect(await tryPin(again, device, changed)).toBe('device_not_shared');
+  const marked = await mark(again);
+  expect(await tryPin(again, marked, changed)).toBe('pin_unusable');
+  expect(await tryPin(again, marked, blocked)).toBe('pin_unusable');
+});
+
 test('a staler database gives the backup none of its passwords or rights', async () => {
   const shop = await sampleShop();
   const { server, owner } = await shop.open();
@@ -138,7 +165,9 @@ test('restore deals with every stored secret: a new one belongs in carry-over.ts
     'idempotency_keys.request_hash',
     'mailed_links.password_hash',
     'mailed_links.token_hash',
+    'pins.pin_hash',
     'refresh_tokens.token_hash',
+    'shared_devices.token_hash',
     'users.password_hash',
   ]);
 });

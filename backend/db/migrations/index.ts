@@ -3,6 +3,7 @@ import { taxByLine } from './0002-tax';
 import { upkeep } from './0003-upkeep';
 import { books } from './0004';
 import { contactLenses } from './0005-contact-lenses';
+import { sharedDevices } from './0006-shared-devices';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -12,4 +13,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0003': upkeep,
   '0004': books,
   '0005': contactLenses,
+  '0006': sharedDevices,
 };
