@@ -13,6 +13,7 @@ const ORDER = [
   'doctors',
   'inventory',
   'reports',
+  'tax',
   'spreadsheets',
 ];
 

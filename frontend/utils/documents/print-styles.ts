@@ -81,6 +81,8 @@ section, dl, .totals { margin-top: 2mm; padding-top: 2mm; border-top: 0.75pt das
 dl div { display: flex; flex-wrap: wrap; column-gap: 2mm }
 dd { margin-left: auto; text-align: right; font-weight: 600 }
 .entry { padding: 0.6mm 0 }
+/* A line breaks between two cells rather than inside one, such as in a note's number. */
+.entry bdi { display: inline-block; vertical-align: top }
 .entry .alone { width: 100%; font-weight: 600 }
 p.sum { padding: 0.6mm 0; font-size: 10pt }
 .large .entry { column-gap: 3mm }

@@ -37,7 +37,7 @@ export const tax = {
   codeHint: 'Optional, such as an HSN code',
   net: 'Price before tax',
   on: '{{label}} on {{net}}',
-  includedOn: 'Includes {{label}} on {{net}}',
+  includedOn: 'Incl. {{label}} on {{net}}',
   lineDiscount: 'less {{amount}}',
   buyer: {
     add: 'Add an address or tax ID',

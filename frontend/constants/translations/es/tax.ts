@@ -39,7 +39,7 @@ export const tax: typeof english = {
   codeHint: 'Opcional, como un código HSN',
   net: 'Precio sin impuesto',
   on: '{{label}} sobre {{net}}',
-  includedOn: 'Incluye {{label}} sobre {{net}}',
+  includedOn: 'Incl. {{label}} sobre {{net}}',
   lineDiscount: 'menos {{amount}}',
   buyer: {
     add: 'Añadir dirección o NIF',
