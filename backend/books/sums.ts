@@ -20,6 +20,8 @@ const DAY_SUMS = {
   net: sum('net'),
   tax: sum('tax'),
   discounts: sum('discount'),
+  item_net: sum('net', sql`item_id is not null`),
+  cost: sum('cost'),
 };
 const DAY_KEYS = ['shop_id', 'day', 'tax_rate'] as const;
 const DAY_COLUMNS = Object.keys(DAY_SUMS) as (keyof typeof DAY_SUMS)[];

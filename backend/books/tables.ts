@@ -49,9 +49,17 @@ export interface BookTables {
   book_entries: EntryRow;
   /** A note has the id of its posting. */
   credit_notes: CreditNoteRow;
-  /** The entries added up by day and tax rate. */
+  /** The entries added up by day and tax rate. `item_net` leaves out services. */
   sums_by_day: { shop_id: string; day: string; tax_rate: number } & Record<
-    'orders' | 'revenue' | 'changes' | 'returned' | 'net' | 'tax' | 'discounts',
+    | 'orders'
+    | 'revenue'
+    | 'changes'
+    | 'returned'
+    | 'net'
+    | 'tax'
+    | 'discounts'
+    | 'item_net'
+    | 'cost',
     number
   >;
   /**

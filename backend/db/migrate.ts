@@ -68,4 +68,6 @@ export async function migrate(database: Database, options?: Options): Promise<vo
   const migrator = await migratorFor(database, options);
   const { error } = await withoutForeignKeys(database, () => migrator.migrateToLatest());
   if (error) throw error as Error;
+  // A large shop's update leaves a log of hundreds of megabytes, which SQLite would keep.
+  if (database.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(database.db);
 }

@@ -28,7 +28,8 @@ export async function enterStoredOrders({ run, progress }: MigrationTools): Prom
     select shop_id, day, tax_rate, sum(orders),
       sum(case when kind = 'order' then net + tax else 0 end), 0,
       sum(case when kind = 'return' then -net - tax else 0 end),
-      sum(net), sum(tax), sum(discount)
+      sum(net), sum(tax), sum(discount),
+      sum(case when item_id is null then 0 else net end), sum(cost)
     from book_entries group by shop_id, day, tax_rate;
 
     insert into sums_by_order

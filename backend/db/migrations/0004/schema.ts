@@ -59,6 +59,8 @@ export async function addTables(tools: MigrationTools): Promise<void> {
       net bigint not null,
       tax bigint not null,
       discounts bigint not null,
+      item_net bigint not null,
+      cost bigint not null,
       constraint day_sums_key primary key (shop_id, day, tax_rate)
     );
 
@@ -110,10 +112,12 @@ export async function addTables(tools: MigrationTools): Promise<void> {
 /** Built once the rows are in, which is quicker. */
 export function addIndexes({ run }: MigrationTools): Promise<void> {
   return run(`
-    create index entries_of_item on book_entries (item_id, day, units, net, cost, kind, order_day)
+    create index entries_of_item on book_entries (item_id, day, units, net, cost)
       where item_id is not null;
+    create index items_in_category
+      on inventory_items (shop_id, category, id, quantity, cost, reorder_level, active);
     create index sums_of_order on sums_by_order (order_id);
-    create index sums_of_customer on sums_by_order (customer_id, orders, amount);
+    create index sums_of_customer on sums_by_order (customer_id, day, orders, amount);
     create index sums_in_range on sums_by_order (shop_id, day, customer_id, orders, amount);
     create index sums_of_doctor
       on sums_by_order (shop_id, doctor_id, commission_pct, day, orders, amount)
@@ -124,5 +128,6 @@ export function addIndexes({ run }: MigrationTools): Promise<void> {
     create index orders_unpaid_by_day on orders (shop_id, day, balance) where balance > 0;
     analyze book_entries;
     analyze sums_by_order;
-    analyze orders;`);
+    analyze orders;
+    analyze inventory_items;`);
 }
