@@ -57,7 +57,7 @@ const SIGN = String.raw`(?:[A-Z]{0,3}\p{Sc}|kr\.?|zł|kč|ft|lei|rs\.?|rp|rm|r|s
 export function readAmount(text: string, currency: string, locale?: string): Reading {
   const sign = `(?:${currency}|${SIGN})`;
   // 50¢ is not fifty of anything that a shop counts in.
-  const figure = text.trim().replace(new RegExp(`^${sign}|${sign}(?<![¢￠])$`, 'giu'), '');
+  const figure = text.trim().replace(new RegExp(`^${sign}|(?![A-Z]*[¢￠]$)${sign}$`, 'giu'), '');
   const mark = locale === undefined ? undefined : decimalMarkOf(locale);
   const reading = readDecimal(figure, decimalsOf(currency), mark);
   const tooLarge = reading.problem === undefined && reading.units > MAX_AMOUNT;

@@ -138,6 +138,7 @@ test('a correction updates the open orders that are chosen', async ({ page, owne
   await signIn(page, owner, `/customers?id=${customer.id}`);
   await page.getByRole('button', { name: /^Correct/ }).click();
   await textbox(page, 'Right SPH').fill('-125');
+  await expect(page.getByText('Right eye: a sign is the opposite of the one')).toBeVisible();
   await button(page, 'Save with 1 warning').click();
   await expect(page.getByLabel('Corrected values')).toContainText('−1.25');
   await expect(page.getByLabel('On this order now')).toContainText(['+1.25', '+1.25']);

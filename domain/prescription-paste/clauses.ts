@@ -52,6 +52,15 @@ export function clausesOf(line: Token[]): Clause[] {
     });
   }
 
+  // "The right eye was worse, at -3.00 OD and -2.00 OS": the first eye is only prose.
+  const trailsPower = (at: number): boolean =>
+    trails(at) && subjectsOf(runs[at] ?? []).includes('power');
+  const endsTrailing =
+    !last.some(isFigure) && [1, 2].every((back) => trailsPower(eyes.length - back));
+  if (endsTrailing && eyes.length > 2) {
+    const isProse = second[0]?.type === 'unknown' || followsPause(second[0]) || second.length === 0;
+    if (isProse) return clausesOf(line.filter((token) => token !== eyes[0]));
+  }
   const tail = trails(eyes.length - 1) && last.length === 0 ? startOfTail(line) : -1;
   if (tail > 0) return [...clausesOf(line.slice(0, tail)), ...clausesOf(line.slice(tail))];
   return eyesLeading(runs, eyes);

@@ -1,4 +1,4 @@
-import { isFigure, isLabel, type Token } from './tokens';
+import { followsPause, isFigure, isLabel, type Token } from './tokens';
 
 export const sameEye = (one: Token | undefined, other: Token | undefined): boolean =>
   one?.type === 'eye' && other?.type === 'eye' && one.sides.join() === other.sides.join();
@@ -8,8 +8,10 @@ export const isEye = (token: Token | undefined): boolean => token?.type === 'eye
 /** The text's lines, with a table put back together if it came as one line or as one cell a line. */
 export function linesOf(tokens: Token[]): Token[][] {
   const lines: Token[][] = [[]];
-  for (const token of tokens) {
+  for (const [at, token] of tokens.entries()) {
     const line = lines.at(-1) ?? [];
+    if (namesAcuity(tokens, at) && !line.some((one) => isEye(one) || /^[+-]./.test(one.text)))
+      continue;
     if (token.type === 'newline') lines.push([]);
     else if (token.type !== 'aside' && !repeats(line.at(-1), token)) line.push(token);
   }
@@ -17,6 +19,13 @@ export function linesOf(tokens: Token[]): Token[][] {
     (line) => line.some(({ type }) => type !== 'blank') || line.length === 1,
   );
   return joinCells(filled).flatMap(splitAfterHeadings);
+}
+
+/** The eye of "20/40 OD" is the acuity's, unless its own figures follow at once. */
+function namesAcuity(tokens: Token[], at: number): boolean {
+  const [before, eye, after] = [tokens[at - 1], tokens[at], tokens[at + 1]];
+  const leads = (isFigure(after) || isLabel(after)) && !followsPause(after);
+  return before?.type === 'aside' && isEye(eye) && !followsPause(eye) && !leads;
 }
 
 /** "Right (OD)" and "Sphere (SPH)" say one thing twice. */

@@ -22,6 +22,8 @@ interface Context {
   current?: { sides: Side[]; isFresh: boolean };
   /** An eye has been spread over several lines, so the next may be as well. */
   hasBlocks: boolean;
+  /** Powers came before any eye was named, so an eye on a line of its own may follow its figures. */
+  hasOrphans: boolean;
   isNear: boolean;
 }
 
@@ -29,7 +31,7 @@ const isWord = ({ type }: Token): boolean => type === 'unknown' || type === 'nea
 
 /** Finds each figure's column and eye, where the text leaves no doubt of them. */
 export function statementsOf(lines: Token[][]): Statement[] {
-  const context: Context = { named: new Set(), hasBlocks: false, isNear: false };
+  const context: Context = { named: new Set(), hasBlocks: false, hasOrphans: false, isNear: false };
   return lines.flatMap((line) => {
     const isNear = line.some(({ type }) => type === 'near');
     // A heading such as "Near" holds until the text says "Distance".
@@ -58,9 +60,13 @@ function readLine(context: Context, line: Token[]): Statement[] {
   const statements = clauses.map((clause) => readClause(context, clause, line, eyes.size));
   const last = clauses.at(-1);
   const hasFigures = rest.some(isFigure);
+  const isOrphan = eyes.size === 0 && !context.current && !line.some(isWord);
+  if (isOrphan && /^[+-]./.test(line[0]?.text ?? '') && !line.some((one) => isLabel(one, 'add')))
+    context.hasOrphans = true;
   if (last?.sides) {
     const isHeading = isEye(line[0]) || line.at(-1)?.gapAfter.includes(':') || !line.some(isWord);
-    const goesOn = eyes.size === 1 && !last.isPointed && (hasFigures || isHeading);
+    const goesOn =
+      eyes.size === 1 && !last.isPointed && (hasFigures || (isHeading && !context.hasOrphans));
     context.current = goesOn ? { sides: last.sides, isFresh: !hasFigures } : undefined;
   } else if (eyes.size > 0 || line.filter(isWord).length > 2) context.current = undefined;
   else if (context.current && hasFigures) context.current.isFresh = false;

@@ -85,6 +85,7 @@ test.each([
     'OD -1 prism 2 BI, 1.5 BU',
     eyes([-1], [], { r_prism: 2, r_base: 'in', r_prism2: 1.5, r_base2: 'up' }),
   ],
+  ['R +1 L +1.25 Add +2.00 R&L', eyes([1], [1.25], adds(2, 2))],
   ['OD - 2.5', eyes([-2.5], []), ['looseSign']],
   ['OD +1.75 - .50 x 85', eyes([1.75, -0.5, 85], []), ['looseSign']],
   [
@@ -151,6 +152,19 @@ test.each([
   ['OD SPH - 1.25 CYL - -0.50 AXIS - 90', eyes([null, -0.5, 90], []), ['- 1.25'], ['noSign']],
   ['OD -1 OS -2 ADD +2.00 OD PD 63', eyes([-1], [-2], { pd: 63 }), ['+2.00']],
   ['OD -1 2 BI 1 BO', eyes([-1], [], { r_prism: 2, r_base: 'in' }), ['1 BO']],
+  [
+    '20/200 OD, 20/400 OS, -3.00 +0.50 x 90 OD and -4.00 OS',
+    eyes([-3, 0.5, 90], [-4]),
+    ['20/200 OD, 20/400'],
+  ],
+  ['Right eye worse, so -3.00 -0.50 x 90 OD, -2.00 OS', eyes([-3, -0.5, 90], [-2]), ['worse, so']],
+  [
+    'K: OD 43.00/44.00 @ 90\nOD -1.00 -0.50 x 180',
+    eyes([-1, -0.5, 180], []),
+    ['K: OD 43.00/44.00 @ 90'],
+  ],
+  ['-1.00 -0.50 x 90\nOD\n-2.00 DS\nOS', {}, ['-1.00 -0.50 x 90', '-2.00']],
+  ['R +1.00 Inter Add +1.00 Near Add +2.00', eyes([1, null, null, 2], []), ['Inter Add +1.00']],
   ['OD +1.00 +2.00', eyes([1], []), ['+2.00']],
   ['OD OS\nSPH -2.25 -2.00\nCYL -0.75', eyes([-2.25], [-2]), ['-0.75']],
   ['OD -1.00\nOS -1.25\nPrism 2 BI', eyes([-1], [-1.25]), ['2 BI']],

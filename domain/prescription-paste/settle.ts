@@ -1,3 +1,4 @@
+import { RANGES } from '../prescription-entry';
 import { readFigure } from '../prescription-figures';
 import { SIDES, type Side } from '../prescriptions';
 import type { Placing } from './columns';
@@ -33,6 +34,10 @@ export function settle(sheet: Sheet, statements: Statement[]): void {
       sheet.assumed.add('secondPrescription');
       continue;
     }
+    const cyl = placed.find(({ part }) => part === 'cyl');
+    // The angle of "43.00/44.00 @ 90" is no axis, since its figures are no powers.
+    if (cyl?.token.type === 'figure' && Math.abs(readFigure('cyl', cyl.token.text)) > RANGES.sph[1])
+      continue;
     for (const one of placed) {
       const own = (one.sides ?? sides).filter((side) => !closed.has(side));
       if (!one.part) continue;

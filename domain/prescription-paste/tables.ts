@@ -63,10 +63,14 @@ export function cellsUnder(
     const isWhole = row.filter(isFigure).every((figure) => placed.includes(figure));
     if (isWhole && new Set(placed).size === placed.length) return cells;
   }
-  const isOneEach =
-    row.length === headings.length &&
-    !row.some((token) => isLabel(token, 'cyl', 'axis', 'add', 'pd'));
-  return isOneEach ? row.map((token) => [token]) : undefined;
+  const spaced: Token[][] = [];
+  for (const [at, token] of row.entries()) {
+    // An eye's two prisms share a cell.
+    if (token.prismBase && row[at - 1]?.prismBase) spaced.at(-1)?.push(token);
+    else spaced.push([token]);
+  }
+  const hasLabels = row.some((token) => isLabel(token, 'cyl', 'axis', 'add', 'pd'));
+  return spaced.length === headings.length && !hasLabels ? spaced : undefined;
 }
 
 /** A row's figures in their columns, provided that each looks like what its heading says. */

@@ -37,6 +37,7 @@ export const VOCABULARY: [pattern: string, meaning: Meaning | null][] = [
   [
     `(?:(?:[bcdnu]*va|av|visus|v|vcc|acuity)[ :=]*)?(?:${ACUITY})` +
       '|(?:[bcdnu]*va|av|visus|vcc|acuity|[bc]?vd|hsa)[ :=]*\\d+(?:[.,]\\d+)?' +
+      '|int(?:er|ermediate)?\\.? add[ :=]*\\+?\\d[.,]?\\d*' +
       '|[njp]\\d\\d?(?![\\d.,])|\\d+ (?:years?|months?|pairs?|anos|ans|jahre)\\b',
     { type: 'aside' },
   ],
@@ -53,6 +54,7 @@ export const VOCABULARY: [pattern: string, meaning: Meaning | null][] = [
   ],
   [`${words('pl|plan[oa]?|neutro')}|∞`, { type: 'figure' }],
   [`${words('n/a|none|nil')}|-+|_+`, { type: 'blank' }],
+  [words('r ?& ?l'), { type: 'eye', sides: ['r', 'l'] }],
   [`${words('r ?/ ?l|od ?/ ?o[sige]')}|[ld]['’](?=[a-z])`, null],
   [`${words("(?:i|it|that|here|there|eye)['’](?:m|s|ve)")}`, null],
   ["[a-z]+['’][a-z]+", { type: 'unknown' }],

@@ -23,6 +23,18 @@ interface Props extends TextFieldProps {
 const ARROWS: Partial<Record<string, 1 | -1>> = { ArrowUp: 1, ArrowDown: -1 };
 const LONGEST_FIGURE = 9;
 
+/** What was pasted at the cursor, without the figure that the box already held around it. */
+function insertedInto(held: string, next: string): string {
+  // After a space it is the pasted text's own last figure, which replaced an equal one.
+  if (next.endsWith(` ${held}`)) return next;
+  for (let at = held.length; at >= 0; at -= 1) {
+    const [before, after] = [held.slice(0, at), held.slice(at)];
+    if (next.startsWith(before) && next.endsWith(after))
+      return next.slice(at, next.length - after.length);
+  }
+  return next;
+}
+
 /** Keeps what is typed until the box is left, and then shows how it was read: -125 as −1.25. */
 export function FigureBox({ form, name, onPaste, ...props }: Props): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +48,7 @@ export function FigureBox({ form, name, onPaste, ...props }: Props): ReactElemen
 
   function retype(next: string): void {
     if (onPaste && next.length > LONGEST_FIGURE && next.length > text.length + 1)
-      return onPaste(next);
+      return onPaste(insertedInto(text, next));
     const figure = next.trim() === '' ? null : readFigure(kind, next);
     setTyped({ text: next, value: figure });
     fillBoxes(form, { [name]: figure });

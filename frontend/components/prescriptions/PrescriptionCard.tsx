@@ -23,7 +23,10 @@ export function PrescriptionCard({ customer, prescription, newest }: Props): Rea
   const { day, today } = useShopFormat();
   const [wanted, setWanted] = useState({ transposed: false, near: false });
   const { date, expires_on, doctor_name, notes, r_cyl, l_cyl, r_add, l_add } = prescription;
-  const offered = { transposed: Boolean(r_cyl || l_cyl), near: Boolean(r_add || l_add) };
+  const offered = {
+    transposed: Boolean(r_cyl || l_cyl),
+    near: prescription.kind !== 'contact_lenses' && Boolean(r_add || l_add),
+  };
   const views = (['transposed', 'near'] as const).filter((view) => offered[view]);
   const chosen = views.filter((view) => wanted[view]);
   const turned = chosen.includes('transposed') ? transposed(prescription) : prescription;
