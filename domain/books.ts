@@ -53,5 +53,9 @@ export const creditSchema = z.object({
 });
 
 export const undoingSchema = z.object({ reason: text(500) });
-export const newCreditSchema = undoingSchema.extend({ amount: amount.positive() });
+export const newCreditSchema = undoingSchema.extend({
+  amount: amount.positive(),
+  /** It also lowers the payer's share. */
+  for_payer: z.boolean().nullish(),
+});
 export type NewCredit = z.output<typeof newCreditSchema>;

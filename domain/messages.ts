@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountMessages } from './messages/accounts';
 import { bookMessages } from './messages/books';
+import { counterMessages } from './messages/counter';
 import { customerMessages } from './messages/customers';
 import { documentMessages } from './messages/documents';
 import { generalMessages } from './messages/general';
@@ -21,6 +22,7 @@ const catalogue = {
   ...inventoryMessages,
   ...orderMessages,
   ...bookMessages,
+  ...counterMessages,
   ...reportMessages,
   ...taxMessages,
   ...importMessages,

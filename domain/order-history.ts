@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { payerSchema } from './payers';
 
 /** Whom an invoice names: its seller or its buyer. */
 export const partySchema = z.object({
@@ -19,6 +20,12 @@ const entry = z.object({
 /** What happened to an order, besides its status moves and its money: one member for each kind. */
 export const orderEventSchema = z.discriminatedUnion('kind', [
   entry.extend({ kind: z.literal('details_refreshed'), before: parties, after: parties }),
+  entry.extend({ kind: z.literal('customer_named'), name: z.string() }),
+  entry.extend({
+    kind: z.literal('payer_changed'),
+    before: payerSchema.nullable(),
+    after: payerSchema.nullable(),
+  }),
 ]);
 export type OrderEvent = z.output<typeof orderEventSchema>;
 

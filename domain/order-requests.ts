@@ -3,6 +3,7 @@ import { amount, day, flag, id, optional, pageQuery, searchText, text } from './
 import { because } from './messages';
 import { ORDER_SEGMENTS, ORDER_STATUSES } from './order-status';
 import { EYES } from './orders';
+import { newPayerSchema } from './payers';
 import { advanceSchema } from './payments';
 
 export const MAX_LINES = 200;
@@ -32,7 +33,6 @@ const lineRequestSchema = z
 export type LineRequest = z.output<typeof lineRequestSchema>;
 
 const orderContents = z.object({
-  customer_id: id,
   prescription_id: optional(id),
   doctor_id: optional(id),
   lines: z
@@ -49,21 +49,46 @@ const orderContents = z.object({
 });
 export type OrderContents = z.output<typeof orderContents>;
 
-export const newOrderSchema = orderContents.extend({
-  advance: advanceSchema.nullish(),
-  deliver_now: z.boolean().optional(),
-  remake: z.object({ order_id: id, reason: text(500) }).nullish(),
-});
+export const newOrderSchema = orderContents
+  .extend({
+    customer_id: optional(id),
+    /** In place of `customer_id`, for a sale that is delivered and paid in full at once. */
+    walk_in: z.boolean().nullish(),
+    payer: newPayerSchema.nullish(),
+    advance: advanceSchema.nullish(),
+    /** For more than one method. */
+    advances: z.array(advanceSchema).max(10).nullish(),
+    deliver_now: z.boolean().optional(),
+    remake: z.object({ order_id: id, reason: text(500) }).nullish(),
+  })
+  .refine((order) => Boolean(order.walk_in || order.customer_id), {
+    path: ['customer_id'],
+    // Said together with any other fault of the form.
+    when: ({ value }) => typeof value === 'object' && value !== null,
+    ...because('required'),
+  })
+  .refine((order) => !(order.walk_in && order.customer_id), {
+    path: ['customer_id'],
+    ...because('walk_in_or_customer'),
+  });
 export type NewOrder = z.output<typeof newOrderSchema>;
 
-export const orderEditSchema = orderContents.extend({ version: z.int().min(0) });
+export const orderEditSchema = orderContents.extend({ customer_id: id, version: z.int().min(0) });
 export type OrderEdit = z.output<typeof orderEditSchema>;
+
+/** The real customer of a walk-in sale. */
+export const customerChoiceSchema = z.object({ customer_id: id });
 
 export const statusMoveSchema = z.object({
   to: z.enum(ORDER_STATUSES),
   /** What the person was shown. The move is refused if the order says otherwise by now. */
   seen: z
-    .object({ balance: z.int(), refund_due: z.int(), prescription_changed: z.boolean() })
+    .object({
+      balance: z.int(),
+      customer_balance: z.int().optional(),
+      refund_due: z.int(),
+      prescription_changed: z.boolean(),
+    })
     .optional(),
 });
 export type StatusMove = z.output<typeof statusMoveSchema>;

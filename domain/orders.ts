@@ -5,6 +5,7 @@ import { pageOf } from './fields';
 import { ITEM_CATEGORIES } from './items';
 import { orderEventSchema, partySchema } from './order-history';
 import { ORDER_STATUSES } from './order-status';
+import { payerSchema } from './payers';
 import { paymentSchema, refundSchema } from './payments';
 import { prescriptionValuesSchema } from './prescriptions';
 import { rateFigureSchema, taxesSchema } from './tax-rates';
@@ -23,6 +24,8 @@ export const orderSummarySchema = z.object({
   customer_id: z.string(),
   customer_name: z.string(),
   customer_phone: z.string(),
+  /** Sold to the shop's built-in customer, without a name. */
+  walk_in: z.boolean(),
   prescription_id: z.string().nullable(),
   /** The prescription was corrected, and nobody has yet said whether this order follows. */
   prescription_changed: z.boolean(),
@@ -37,6 +40,12 @@ export const orderSummarySchema = z.object({
   refunded: z.number(),
   balance: z.number(),
   refund_due: z.number(),
+  payer: payerSchema.nullable(),
+  /** The part of `paid` that came from a payer, less refunds to them. */
+  payer_paid: z.number(),
+  /** These two add up to `balance`. */
+  payer_balance: z.number(),
+  customer_balance: z.number(),
   /** The shop's day on which the order was made. */
   day: z.string(),
   due_date: z.string(),
@@ -138,7 +147,7 @@ export const orderSchema = orderSummarySchema.extend({
   payments: z.array(paymentSchema),
   refunds: z.array(refundSchema),
   returns: z.array(orderReturnSchema),
-  credits: z.array(creditSchema),
+  credits: z.array(creditSchema.extend({ for_payer: z.boolean() })),
   credit_notes: z.array(creditNoteSchema),
   /** Null unless the order was edited after its day. */
   issued: issuedSchema.nullable(),

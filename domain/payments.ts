@@ -1,10 +1,30 @@
 import { z } from 'zod';
+import type { Role } from './accounts';
 import { authorSchema } from './authors';
 import { amount, day, optional, text } from './fields';
+import { say, type Language } from './messages';
+import type { Shop } from './shops';
+
+export type { Takings } from './till';
 
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 const method = z.enum(PAYMENT_METHODS);
+
+/** A method as this shop calls it. */
+export function methodName(
+  shop: Pick<Shop, 'transfer_name' | 'other_method_name'>,
+  language: Language,
+  of: PaymentMethod,
+): string {
+  const own = {
+    cash: null,
+    card: null,
+    transfer: shop.transfer_name,
+    other: shop.other_method_name,
+  };
+  return own[of] ?? say(language, `doc_${of}`);
+}
 
 export const advanceSchema = z.object({ amount: amount.positive(), method });
 
@@ -15,45 +35,82 @@ export const moneyEntrySchema = advanceSchema.extend({
 });
 export type MoneyEntry = z.output<typeof moneyEntrySchema>;
 
+export const newPaymentSchema = moneyEntrySchema.extend({ from_payer: z.boolean().nullish() });
+export type NewPayment = z.output<typeof newPaymentSchema>;
+
+export const newRefundSchema = moneyEntrySchema.extend({ to_payer: z.boolean().nullish() });
+export type NewRefund = z.output<typeof newRefundSchema>;
+
 export const voidingSchema = z.object({ reason: text(500) });
 
-export const refundSchema = z.object({
+/** What is left out stays as it was. */
+export const correctionSchema = voidingSchema.extend({
+  amount: amount.positive().nullish(),
+  method: method.nullish(),
+  paid_at: optional(day),
+  from_payer: z.boolean().nullish(),
+});
+export type Correction = z.output<typeof correctionSchema>;
+
+/** What a payment, a refund and a movement of cash have in common. */
+export const voidableSchema = z.object({
   id: z.string(),
-  order_id: z.string(),
   amount: z.number(),
-  method,
-  paid_at: z.string(),
-  note: z.string().nullable(),
+  /** The shop's day when it was typed in. */
+  entered_on: z.string(),
+  voided_at: z.string().nullable(),
+  void_reason: z.string().nullable(),
   created_by: z.string(),
   ...authorSchema.shape,
   created_at: z.string(),
 });
+
+export const moneyRowSchema = voidableSchema.extend({
+  order_id: z.string(),
+  method,
+  paid_at: z.string(),
+  note: z.string().nullable(),
+});
+
+export const refundSchema = moneyRowSchema.extend({ to_payer: z.boolean() });
 export type Refund = z.output<typeof refundSchema>;
 
-export const paymentSchema = refundSchema.extend({
-  /** The shop's day when it was typed in, which `paid_at` may be earlier than. */
-  entered_on: z.string(),
-  voided_at: z.string().nullable(),
-  void_reason: z.string().nullable(),
+export const paymentSchema = moneyRowSchema.extend({
+  from_payer: z.boolean(),
+  /** The voided payment that this one corrects. */
+  replaces: z.string().nullable(),
 });
 export type Payment = z.output<typeof paymentSchema>;
 
-export const takingsQuery = z.object({ day: optional(day) });
+interface Sums {
+  status: string;
+  total: number;
+  paid: number;
+  balance: number;
+}
 
-const takingsSums = { collected: z.number(), refunded: z.number(), net: z.number() };
+/** How far a correction may raise what was paid. */
+export function roomToRaise(order: Sums, role: Role): number {
+  const isOwnersCall = order.status === 'cancelled' && role === 'owner';
+  return isOwnersCall ? Math.max(order.total - order.paid, 0) : order.balance;
+}
 
-export const takingsSchema = z.object({
-  day: z.string(),
-  ...takingsSums,
-  methods: z.array(z.object({ method, ...takingsSums })),
-  /** Newest first. A voided payment is listed and counts in no sum. */
-  entries: z.array(
-    refundSchema.extend({
-      kind: z.enum(['payment', 'refund']),
-      voided_at: z.string().nullable(),
-      order_no: z.string(),
-      customer_name: z.string(),
-    }),
-  ),
-});
-export type Takings = z.output<typeof takingsSchema>;
+/** A cancelled order takes no payment, so a deposit that was voided by mistake is brought back. */
+export function mayBringBack(
+  order: { status: string; payments: readonly Pick<Payment, 'replaces'>[] },
+  paymentId: string,
+  role: Role,
+): boolean {
+  const isReplaced = order.payments.some(({ replaces }) => replaces === paymentId);
+  return order.status === 'cancelled' && role === 'owner' && !isReplaced;
+}
+
+/** Why only the owner may date money on this day, if that is so. */
+export function unusualDay(
+  paidAt: string,
+  days: { today: string; ofOrder: string; isClosed: boolean },
+): 'day_before_order' | 'day_closed' | null {
+  if (paidAt >= days.today) return null;
+  if (paidAt < days.ofOrder) return 'day_before_order';
+  return days.isClosed ? 'day_closed' : null;
+}

@@ -28,6 +28,9 @@ const shopFields = z.object({
   tax_second_half: optional(text(20)),
   paper: z.enum(PAPERS).optional(),
   invoice_footer: optional(text(1000)),
+  /** The shop's own names for two methods of payment, such as UPI or Bizum. */
+  transfer_name: optional(text(20)),
+  other_method_name: optional(text(20)),
   invoice_prefix: anyText(12).trim(),
   next_invoice_no: z.int().min(1).optional(),
   time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
@@ -84,6 +87,8 @@ export const shopSchema = z.object({
   tax_second_half: z.string().nullable(),
   paper: z.enum(PAPERS),
   invoice_footer: z.string().nullable(),
+  transfer_name: z.string().nullable(),
+  other_method_name: z.string().nullable(),
   invoice_prefix: z.string(),
   next_invoice_no: z.number(),
   logo_url: z.string().nullable(),

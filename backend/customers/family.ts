@@ -9,6 +9,7 @@ export async function lockCustomer(
   id: string,
   field?: string,
 ): Promise<CustomerRow> {
+  if (id === shop.id) throw new Refusal(409, 'walk_in_fixed');
   const row = await db
     .updateTable('customers')
     .set((customer) => ({ active: customer.ref('active') }))

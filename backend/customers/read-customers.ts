@@ -9,6 +9,7 @@ import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
 import { customerMatches, fewMatches, isIndexedSearch } from './search';
+import { isPerson } from './walk-in';
 
 export const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
 
@@ -25,7 +26,7 @@ export async function listCustomers(
   let matching = few
     ? everyone.where(isAmong('id', packIds(few)))
     : everyone.where('shop_id', '=', shop.id).where(customerMatches(q, shop.country));
-  if (!query.inactive) matching = matching.where('active', '=', 1);
+  matching = matching.where(query.inactive ? isPerson(shop) : sql<boolean>`active = 1`);
   if (query.eye_test_due) matching = matching.where('eye_test_due', '<=', today);
   const { items, next_cursor } = await fetchPage(matching, A_TO_Z, query);
   const ids = items.map(({ id }) => id);
@@ -52,6 +53,11 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
     .selectAll('customers')
     .select(['contacts.phone as contact_phone', 'contacts.phone_key as contact_key'])
+    .select(
+      sql<string | null>`(select day from orders where customer_id = customers.id limit 1)`.as(
+        'an_order_day',
+      ),
+    )
     .where('customers.id', 'in', ids)
     .where(unindexedShopCheck(shop.id, 'customers.shop_id'))
     .orderBy('customers.sort_key')
@@ -59,9 +65,9 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
     .execute();
   const debts = await db
     .selectFrom('orders')
-    .select(['customer_id', sum('balance').as('balance_due')])
+    .select(['customer_id', sum('customer_balance').as('balance_due')])
     .where('customer_id', 'in', ids)
-    .where(unindexedShopCheck(shop.id))
+    .where('customer_balance', '>', sql.lit(0))
     .groupBy('customer_id')
     .execute();
   const spends = await db
@@ -80,7 +86,7 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
       phone: row.phone ?? row.contact_phone ?? '',
       phone_e164: e164Of(row.phone_key ?? row.contact_key),
       active: row.active === 1,
-      has_orders: debtOf.has(row.id),
+      has_orders: row.an_order_day !== null,
       order_count: spend?.orders ?? 0,
       total_spent: spend?.amount ?? 0,
       balance_due: debtOf.get(row.id) ?? 0,

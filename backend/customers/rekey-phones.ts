@@ -2,6 +2,7 @@ import { doctorKeys } from '../doctors/rows';
 import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { keyedColumns } from './rows';
+import { isPerson } from './walk-in';
 
 /** Reads every phone again, as a number of the shop's new country. */
 export async function rekeyPhones(scope: Scope, country: string): Promise<void> {
@@ -27,6 +28,7 @@ async function rekeyCustomers({ db, shop }: Scope, country: string): Promise<voi
     .updateTable('customers')
     .set({ phone_key: null })
     .where('shop_id', '=', shop.id)
+    .where(isPerson(shop))
     .returning(['id', 'name', 'phone', 'contact_id'])
     .execute();
   const phones = new Map(customers.map(({ id, phone }) => [id, phone]));

@@ -4,11 +4,11 @@ import type { CustomerRow } from '../customers/tables';
 import type { DoctorRow } from '../doctors/tables';
 import type { ItemRow, MovementRow } from '../inventory/tables';
 import type { OrderTables } from '../orders/tables';
-import type { PaymentRow, RefundRow } from '../payments/tables';
+import type { PaymentTables } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { TaxRateRow } from '../taxes/tables';
 
-export interface Tables extends AccountTables, BookTables, OrderTables {
+export interface Tables extends AccountTables, BookTables, OrderTables, PaymentTables {
   server_secrets: { name: string; value: string };
   idempotency_keys: {
     user_id: string;
@@ -26,8 +26,6 @@ export interface Tables extends AccountTables, BookTables, OrderTables {
   tax_rates: TaxRateRow;
   inventory_items: ItemRow;
   stock_movements: MovementRow;
-  payments: PaymentRow;
-  refunds: RefundRow;
 }
 
 /** Every table, each after those it points at. Customers and orders also point at their own. */
@@ -56,6 +54,8 @@ export const TABLES = [
   'stock_movements',
   'payments',
   'refunds',
+  'cash_movements',
+  'till_closings',
   'order_returns',
   'returned_lines',
   'order_events',

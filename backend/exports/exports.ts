@@ -6,14 +6,16 @@ import {
   type ImportKind,
 } from '@optical-shop/domain/imports';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { isPerson } from '../customers/walk-in';
 import { shownName } from '../db/authors';
 import { unindexedShopCheck } from '../db/scoping';
 import { CSV_BATCH, csvFile, csvTable } from '../http/csv';
 import type { FileAnswer } from '../http/files';
 import type { Scope } from '../http/scope';
+import { payerOfEntry } from '../payments/takings';
 
 const AMOUNTS =
-  /^(cost|price|(sub)?total|discount|tax|paid|returned|refunded|balance|refund_due|amount)$/;
+  /^(cost|price|(sub)?total|discount|tax|paid|returned|refunded|(payer_|customer_)?balance|refund_due|(payer_)?amount)$/;
 
 const COLUMNS: Record<ExportName, readonly string[]> = {
   customers: [
@@ -73,6 +75,11 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     'refund_due',
     'lines',
     'notes',
+    'payer_name',
+    'payer_reference',
+    'payer_amount',
+    'payer_balance',
+    'customer_balance',
   ],
   payments: [
     'kind',
@@ -86,6 +93,8 @@ const COLUMNS: Record<ExportName, readonly string[]> = {
     'voided_at',
     'void_reason',
     'entered_by_name',
+    'method_name',
+    'payer_name',
   ],
 };
 
@@ -136,6 +145,7 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
           'customers.active',
           ...PRESCRIPTION,
         ])
+        .where(isPerson(shop))
         .where(unindexedShopCheck(shop.id, 'customers.shop_id'));
       // Those who hold a phone come first, so that an import finds them before their families.
       return (['is', 'is not'] as const).map((test) =>
@@ -199,6 +209,10 @@ function sourcesOf({ db, shop }: Scope, name: ExportName): Rows[] {
             .select([
               sql.lit(kind).as('kind'),
               'order_no',
+              payerOfEntry(kind),
+              sql`case method when 'transfer' then ${shop.transfer_name} when 'other' then ${shop.other_method_name} end`.as(
+                'method_name',
+              ),
               'customers.name as customer',
               'users.email as entered_by',
               shownName().as('entered_by_name'),

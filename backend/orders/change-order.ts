@@ -1,20 +1,32 @@
 import { segmentOf } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
-import { settlement } from '@optical-shop/domain/totals';
+import { balanceShares, settlement } from '@optical-shop/domain/totals';
 import { postToBooks, type Cause } from '../books/post';
 import { countedLines } from '../books/posting';
-import { found } from '../http/refusal';
+import { isWalkIn } from '../customers/walk-in';
+import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from '../shops/lock-shop';
 import { linesOf } from './lines';
 import { readOrder } from './read-order';
 import type { LineRow, OrderRow } from './tables';
 
-type Derived = Pick<OrderRow, 'segment' | 'balance' | 'refund_due'>;
+type Derived = Pick<
+  OrderRow,
+  'segment' | 'balance' | 'refund_due' | 'payer_balance' | 'customer_balance'
+>;
+type Decide = (order: OrderRow, lines: readonly LineRow[]) => Promise<Partial<OrderRow>>;
 
 /** The columns that follow from an order's status and money. Nothing else sets them. */
 export function derivedColumns(order: Omit<OrderRow, keyof Derived>): Derived {
-  return { segment: segmentOf(order.status), ...settlement(order) };
+  const owing = settlement(order);
+  const shares = balanceShares(owing.balance, order.payer_amount - order.payer_paid);
+  return { segment: segmentOf(order.status), ...owing, ...shares };
+}
+
+/** There is nobody to hand a walk-in sale to later, or to ask for money. */
+export function isUnsettledWalkIn(order: OrderRow): boolean {
+  return isWalkIn(order) && (order.status !== 'delivered' || order.balance > 0);
 }
 
 /**
@@ -25,9 +37,20 @@ export function derivedColumns(order: Omit<OrderRow, keyof Derived>): Derived {
 export async function changeOrder(
   scope: Scope,
   id: string,
-  decide: (order: OrderRow, lines: readonly LineRow[]) => Promise<Partial<OrderRow>>,
+  decide: Decide,
   cause?: Cause,
 ): Promise<Order> {
+  await applyToOrder(scope, id, decide, cause);
+  return readOrder(scope, id);
+}
+
+/** The same, for a caller that has no use for the whole order afterwards. */
+export async function applyToOrder(
+  scope: Scope,
+  id: string,
+  decide: Decide,
+  cause?: Cause,
+): Promise<void> {
   // A credit note's number needs the shop, which a sale locks before its items.
   await lockShop(scope);
   const thisOrder = scope.db
@@ -44,7 +67,10 @@ export async function changeOrder(
   const lines = await linesOf(scope, id);
   const changes = await decide(order, lines);
   const changed = { ...order, ...changes };
-  await thisOrder.set({ ...changes, ...derivedColumns(changed) }).execute();
+  const derived = derivedColumns(changed);
+  if (isUnsettledWalkIn({ ...changed, ...derived }))
+    throw new Refusal(409, 'walk_in_needs_customer');
+  await thisOrder.set({ ...changes, ...derived }).execute();
   await postToBooks(
     scope,
     changed,
@@ -52,5 +78,4 @@ export async function changeOrder(
     countedLines(order, lines),
     countedLines(changed, await linesOf(scope, id)),
   );
-  return readOrder(scope, id);
 }

@@ -1,3 +1,4 @@
+import { sumOf } from '@optical-shop/domain/money';
 import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
 import { postToBooks } from '../books/post';
@@ -5,12 +6,21 @@ import { countedLines } from '../books/posting';
 import { authorOf } from '../db/authors';
 import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
+import { invalidField } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
-import { derivedColumns } from './change-order';
+import { derivedColumns, isUnsettledWalkIn } from './change-order';
 import { writeLines } from './lines';
 import { takeNumber } from './numbers';
-import { orderingCustomer, partyColumns, prescriptionCopy, referral, remakeLink } from './parties';
+import {
+  orderingCustomer,
+  partyColumns,
+  prescriptionCopy,
+  referral,
+  remakeLink,
+  walkInBuyer,
+} from './parties';
+import { payerColumns } from './payer';
 import { presentLine, presentOrder } from './present';
 import { checkTotals, priceContents } from './price-contents';
 import { recordMoves } from './status';
@@ -18,11 +28,14 @@ import type { OrderRow } from './tables';
 
 /** Number, lines, stock and advance, all in the caller's one transaction. */
 export async function createOrder(caller: Scope, request: NewOrder): Promise<Order> {
-  const { customer_id, advance, deliver_now } = request;
+  const { walk_in, payer, deliver_now } = request;
+  const customer_id = request.customer_id ?? caller.shop.id;
+  const advances = [...(request.advance ? [request.advance] : []), ...(request.advances ?? [])];
+  const paid = sumOf(advances.map(({ amount }) => amount));
   // The shop's lock comes before any other, in every write that takes it.
   const { shop, ...numbering } = await takeNumber(caller);
   const scope = { ...caller, shop };
-  const customer = await orderingCustomer(scope, customer_id);
+  const customer = await (walk_in ? walkInBuyer(scope) : orderingCustomer(scope, customer_id));
   const { doctor_name, ...doctor } = await referral(scope, request.doctor_id ?? null);
   const { remake_of_no, ...remake } = await remakeLink(scope, request.remake ?? null, customer_id);
   const prescription = await prescriptionCopy(scope, request.prescription_id ?? null, customer_id);
@@ -33,7 +46,7 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     ...newEntry(scope),
   };
   const priced = await priceContents(scope, terms, request);
-  checkTotals(scope, priced.columns, request.expected_total, advance?.amount);
+  checkTotals(scope, priced.columns, request.expected_total, paid, payer?.amount);
 
   const columns = {
     customer_id,
@@ -48,13 +61,17 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     day: scope.today,
     status: deliver_now ? 'delivered' : 'pending',
     completed_at: deliver_now ? scope.now : null,
-    paid: advance?.amount ?? 0,
+    ...payerColumns(payer),
+    paid,
+    payer_paid: 0,
     returned: 0,
     refunded: 0,
     issued: null,
     version: 1,
   } as const;
   const order: OrderRow = Object.assign(columns, derivedColumns(columns));
+  if (isUnsettledWalkIn(order) || (walk_in && payer))
+    throw invalidField('walk_in', { key: 'walk_in_unsettled' });
   await insertRow(scope.db, 'orders', order);
   await writeLines(scope, order, priced.lines);
   await postToBooks(
@@ -64,13 +81,15 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     [],
     countedLines(order, priced.lines),
   );
+  const payments = [];
+  for (const advance of advances) payments.push(await enterPayment(scope, order.id, advance));
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(
     { doctor_name, remake_of_no, ...authorOf(scope), ...order, ...customer },
     {
       lines: priced.lines.map((line) => presentLine(line, priced.labels[line.position])),
-      payments: advance ? [await enterPayment(scope, order.id, advance)] : [],
+      payments,
       status_events: deliver_now
         ? await recordMoves(scope, order.id, 'pending', ['ready', 'delivered'])
         : [],

@@ -1,6 +1,7 @@
 import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
 import type { Shop } from '@optical-shop/domain/shops';
 import type { CustomerRow } from '../customers/tables';
+import { walkInName } from '../customers/walk-in';
 import type { Bit, ShopRow } from '../db/columns';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, invalidField } from '../http/refusal';
@@ -29,6 +30,11 @@ export async function orderingCustomer({ db, shop }: Scope, id: string): Promise
   const { active, ...customer } = found(row, 'customer_id');
   refuseInactive('customer_id', customer.customer_name, active);
   return customer;
+}
+
+export async function walkInBuyer(scope: Scope): Promise<Buyer> {
+  const customer_name = await walkInName(scope);
+  return { customer_name, customer_phone: null, phone_key: null, address: null, tax_id: null };
 }
 
 type Party = Pick<CustomerRow, 'name' | 'address' | 'tax_id'>;

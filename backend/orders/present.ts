@@ -4,9 +4,10 @@ import { parseCopy } from '@optical-shop/domain/prescriptions';
 import { taxesOf } from '@optical-shop/domain/pricing';
 import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
+import { isWalkIn } from '../customers/walk-in';
 import type { WithAuthor } from '../db/authors';
 import type { PartyColumns } from './parties';
-import type { LineRow, OrderRow, OrderTables } from './tables';
+import type { LineRow, OrderRow, OrderTables, PayerColumns } from './tables';
 
 export interface CustomerOnOrder {
   customer_name: string;
@@ -35,11 +36,18 @@ export type OrderParts = Pick<
 
 function shownDifferently(
   row: OrderRow & CustomerOnOrder,
-): Pick<OrderSummary, 'customer_phone' | 'prescription_changed'> {
+): Pick<OrderSummary, 'customer_phone' | 'prescription_changed' | 'walk_in' | 'payer'> {
   return {
     customer_phone: row.customer_phone ?? '',
     prescription_changed: row.prescription_changed === 1,
+    walk_in: isWalkIn(row),
+    payer: payerOf(row),
   };
+}
+
+export function payerOf(row: PayerColumns): Order['payer'] {
+  const { payer_name: name, payer_amount: amount, payer_reference: reference } = row;
+  return name === null ? null : { name, amount, reference };
 }
 
 export function presentSummary(row: OrderRow & CustomerOnOrder): OrderSummary {

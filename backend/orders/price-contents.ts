@@ -66,13 +66,14 @@ export function checkTotals(
   totals: Totals,
   expected: number | null | undefined,
   advance?: number,
+  payerAmount?: number,
 ): void {
   const { total } = totals;
   if ((expected ?? total) !== total && !totalsProblem(totals)) {
     const values = { amount: showAmount(total, shop.currency, language) };
     throw new Refusal(409, 'total_changed', { values, details: { total } });
   }
-  const problem = totalsProblem(totals, advance);
+  const problem = totalsProblem(totals, advance, payerAmount);
   if (problem) throw invalidField(problem.field, problem);
 }
 

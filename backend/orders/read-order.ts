@@ -66,8 +66,14 @@ export async function readLines(db: Db, id: string): Promise<OrderLine[]> {
 async function readParts(db: Db, id: string): Promise<OrderParts> {
   return {
     lines: await readLines(db, id),
-    payments: await entriesOf(db, 'payments', id),
-    refunds: await entriesOf(db, 'refunds', id),
+    payments: (await entriesOf(db, 'payments', id)).map((row) => ({
+      ...row,
+      from_payer: row.from_payer === 1,
+    })),
+    refunds: (await entriesOf(db, 'refunds', id)).map((row) => ({
+      ...row,
+      to_payer: row.to_payer === 1,
+    })),
     ...(await readReturns(db, id)),
     credit_notes: await creditNotesOf(db, id),
     history: (await entriesOf(db, 'order_events', id)).map(presentHappening),

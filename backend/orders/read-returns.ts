@@ -30,7 +30,9 @@ export async function readReturns(
     .orderBy('position')
     .execute();
   return {
-    credits: rows.filter(({ kind }) => kind === 'credit'),
+    credits: rows
+      .filter(({ kind }) => kind === 'credit')
+      .map((row) => ({ ...row, for_payer: row.for_payer === 1 })),
     returns: rows
       .filter(({ kind }) => kind === 'return')
       .map((row) => ({

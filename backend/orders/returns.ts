@@ -6,7 +6,6 @@ import {
   latestStanding,
   type LineCredit,
 } from '@optical-shop/domain/credits';
-import { showAmount } from '@optical-shop/domain/money';
 import type { NewReturn } from '@optical-shop/domain/order-requests';
 import { takesReturns } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
@@ -15,6 +14,7 @@ import { bit, type Bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
+import { refuseAbove, requirePayer } from '../payments/payments';
 import { changeOrder } from './change-order';
 import { putBackOnShelf, takeOffShelf } from './lines';
 import { barredBy } from './status';
@@ -22,7 +22,12 @@ import type { LineRow, OrderRow, ReturnRow } from './tables';
 
 /** Credits goods that came back. The order's lines and total stay as they were sold. */
 export function recordReturn(scope: Scope, id: string, request: NewReturn): Promise<Order> {
-  const fields = { kind: 'return', restock: bit(request.restock), reason: request.reason } as const;
+  const fields = {
+    kind: 'return',
+    restock: bit(request.restock),
+    for_payer: 0,
+    reason: request.reason,
+  } as const;
   return enterCredit(scope, id, fields, (_, lines) => {
     const units = unitsComingBack(lines, request);
     return creditForReturn(lines, (lineId) => units.get(lineId) ?? 0);
@@ -31,19 +36,22 @@ export function recordReturn(scope: Scope, id: string, request: NewReturn): Prom
 
 /** Goodwill with the goods kept, or a debt written off. */
 export function creditAmount(scope: Scope, id: string, request: NewCredit): Promise<Order> {
-  const fields = { kind: 'credit', restock: 0, reason: request.reason } as const;
+  const for_payer = bit(request.for_payer ?? false);
+  const fields = { kind: 'credit', restock: 0, for_payer, reason: request.reason } as const;
   return enterCredit(scope, id, fields, (order, lines) => {
-    const most = order.total - order.returned;
-    if (request.amount <= most) return creditForAmount(lines, request.amount);
-    const values = { amount: showAmount(most, scope.shop.currency, scope.language) };
-    throw new Refusal(409, 'exceeds_remaining', { values, fields: ['amount'], details: { most } });
+    refuseAbove(scope, request.amount, order.total - order.returned, 'exceeds_remaining');
+    if (for_payer) {
+      requirePayer(order, 'for_payer');
+      refuseAbove(scope, request.amount, order.payer_amount, 'exceeds_payer_share');
+    }
+    return creditForAmount(lines, request.amount);
   });
 }
 
 function enterCredit(
   scope: Scope,
   order_id: string,
-  fields: Pick<ReturnRow, 'kind' | 'restock' | 'reason'>,
+  fields: Pick<ReturnRow, 'kind' | 'restock' | 'for_payer' | 'reason'>,
   creditsFor: (order: OrderRow, lines: readonly LineRow[]) => LineCredit[],
 ): Promise<Order> {
   const { db, shop } = scope;
@@ -56,7 +64,10 @@ function enterCredit(
     for (const credit of credits)
       await insertRow(db, 'returned_lines', { shop_id: shop.id, return_id: entry.id, ...credit });
     await applyCredits(scope, entry, lines, credits, 1);
-    return { returned: order.returned + amount };
+    return {
+      returned: order.returned + amount,
+      payer_amount: order.payer_amount - amount * fields.for_payer,
+    };
   }
   return changeOrder(scope, order_id, decide, entry);
 }
@@ -94,7 +105,11 @@ export async function undoCredit(
       .where('return_id', '=', id)
       .execute();
     await applyCredits(scope, entry, lines, credits, -1);
-    return { returned: order.returned - entry.amount };
+    const payerOwesAgain = order.payer_name === null ? 0 : entry.amount * entry.for_payer;
+    return {
+      returned: order.returned - entry.amount,
+      payer_amount: Math.min(order.payer_amount + payerOwesAgain, order.total),
+    };
   }
   return changeOrder(scope, entry.order_id, decide, { kind: 'undo' });
 }

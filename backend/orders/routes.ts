@@ -1,6 +1,7 @@
 import { invoice } from '@optical-shop/domain/documents/invoice';
 import { idParams } from '@optical-shop/domain/fields';
 import {
+  customerChoiceSchema,
   newOrderSchema,
   newReturnSchema,
   orderEditSchema,
@@ -21,6 +22,7 @@ import { countOrders } from './counts';
 import { createOrder } from './create-order';
 import { editOrder, followPrescription } from './edit-order';
 import { listOrders } from './list-orders';
+import { nameCustomer } from './name-customer';
 import { readOrder } from './read-order';
 import { recordReturn } from './returns';
 import { suggestServices } from './services';
@@ -87,6 +89,16 @@ export const orderRoutes: Route[] = [
     body: prescriptionChoiceSchema,
     status: 200,
     run: (scope, { params, body }) => followPrescription(scope, params.id, body.update),
+  }),
+  shopRoute({
+    ...onOneOrder,
+    method: 'POST',
+    url: '/orders/:id/customer',
+    summary: 'Put a real customer on a walk-in sale',
+    access: 'owner',
+    body: customerChoiceSchema,
+    status: 200,
+    run: (scope, { params, body }) => nameCustomer(scope, params.id, body.customer_id),
   }),
   shopRoute({
     ...onOneOrder,

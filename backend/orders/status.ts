@@ -18,6 +18,7 @@ export function barredBy({ language }: Scope, status: OrderStatus): Refusal {
 function isAsSeen(order: OrderRow, seen: NonNullable<StatusMove['seen']>): boolean {
   return (
     order.balance === seen.balance &&
+    order.customer_balance === (seen.customer_balance ?? order.customer_balance) &&
     order.refund_due === seen.refund_due &&
     Boolean(order.prescription_changed) === seen.prescription_changed
   );

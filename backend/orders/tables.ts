@@ -4,10 +4,22 @@ import type { OrderSegment, OrderStatus } from '@optical-shop/domain/order-statu
 import type { OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import type { Authored, Bit, ShopRow } from '../db/columns';
 
-export interface OrderRow extends Omit<
-  OrderSummary,
-  'customer_name' | 'customer_phone' | 'prescription_changed'
-> {
+export interface PayerColumns {
+  payer_name: string | null;
+  /** The folded name, by which a payer's orders are found. */
+  payer_key: string | null;
+  payer_reference: string | null;
+  /** 0 without a payer. */
+  payer_amount: number;
+}
+
+export interface OrderRow
+  extends
+    PayerColumns,
+    Omit<
+      OrderSummary,
+      'customer_name' | 'customer_phone' | 'prescription_changed' | 'walk_in' | 'payer'
+    > {
   /** `order_no` without its prefix. */
   number: number;
   /** Follows from `status`; stored so that each list has an index. */
@@ -49,6 +61,7 @@ export interface ReturnRow extends ShopRow, Authored {
   day: string;
   amount: number;
   restock: Bit;
+  for_payer: Bit;
   reason: string;
   undone_at: string | null;
   undone_by: string | null;

@@ -7,8 +7,8 @@ import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { readSummaries } from '../orders/read-order';
 
-/** What the customer owes, or what the shop does. */
-type Debt = 'balance' | 'refund_due';
+/** What is owed to the shop, the payers' part of that, or what the shop owes. */
+type Debt = 'balance' | 'payer_balance' | 'refund_due';
 
 const OLDEST_DUE_FIRST: Ordering = { by: { due_date: 'text', number: 'number' }, direction: 'asc' };
 

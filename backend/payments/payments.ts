@@ -1,84 +1,115 @@
+import type { MessageKey } from '@optical-shop/domain/messages';
 import { showAmount } from '@optical-shop/domain/money';
-import { mayVoid } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
-import type { MoneyEntry, Payment } from '@optical-shop/domain/payments';
+import {
+  unusualDay,
+  type MoneyEntry,
+  type NewPayment,
+  type NewRefund,
+  type Payment,
+} from '@optical-shop/domain/payments';
+import { mostRefundable } from '@optical-shop/domain/totals';
 import { authorOf } from '../db/authors';
+import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
-import { found, Refusal } from '../http/refusal';
-import { newEntry, refuseFutureDay, type Scope } from '../http/scope';
+import { Refusal } from '../http/refusal';
+import { refuseFutureDay, type Scope } from '../http/scope';
 import { changeOrder } from '../orders/change-order';
-import type { RefundRow } from './tables';
+import type { OrderRow } from '../orders/tables';
+import type { MoneyRow } from './tables';
+import { standingEntry } from './voiding';
 
-export function takePayment(scope: Scope, orderId: string, entry: MoneyEntry): Promise<Order> {
-  return changeOrder(scope, orderId, async (order) => {
-    if (order.status === 'cancelled')
-      throw new Refusal(409, 'order_closed', { key: 'order_cancelled' });
-    refuseAbove(scope, entry, order.balance, 'exceeds_balance');
-    await enterPayment(scope, orderId, entry);
-    return { paid: order.paid + entry.amount };
-  });
+export function takePayment(scope: Scope, orderId: string, entry: NewPayment): Promise<Order> {
+  return changeOrder(scope, orderId, (order) => receive(scope, order, entry));
+}
+
+/** Checks and writes a payment on a locked order, and answers the order's new sums. */
+export async function receive(
+  scope: Scope,
+  order: OrderRow,
+  entry: NewPayment,
+): Promise<Pick<OrderRow, 'paid' | 'payer_paid'>> {
+  if (order.status === 'cancelled')
+    throw new Refusal(409, 'order_closed', { key: 'order_cancelled' });
+  if (entry.from_payer) requirePayer(order, 'from_payer');
+  refuseAbove(scope, entry.amount, order.balance, 'exceeds_balance');
+  await checkDay(scope, order, entry.paid_at);
+  await enterPayment(scope, order.id, entry);
+  return {
+    paid: order.paid + entry.amount,
+    payer_paid: order.payer_paid + (entry.from_payer ? entry.amount : 0),
+  };
 }
 
 /** Writes the payment's row. The caller counts it into the order's `paid`. */
 export async function enterPayment(
   scope: Scope,
   orderId: string,
-  entry: MoneyEntry,
+  entry: NewPayment,
+  replaces: string | null = null,
 ): Promise<Payment> {
-  const payment = { ...entryRow(scope, orderId, entry), entered_on: scope.today };
-  await insertRow(scope.db, 'payments', payment);
-  return { ...payment, ...authorOf(scope), voided_at: null, void_reason: null };
+  const from_payer = entry.from_payer ?? false;
+  const payment = { replaces, ...entryRow(scope, orderId, entry) };
+  await insertRow(scope.db, 'payments', { from_payer: bit(from_payer), ...payment });
+  return { from_payer, ...authorOf(scope), ...payment };
 }
 
-export function giveRefund(scope: Scope, orderId: string, entry: MoneyEntry): Promise<Order> {
+export function giveRefund(scope: Scope, orderId: string, entry: NewRefund): Promise<Order> {
+  const to_payer = entry.to_payer ?? false;
   return changeOrder(scope, orderId, async (order) => {
-    refuseAbove(scope, entry, order.refund_due, 'exceeds_refund_due');
-    await scope.db
-      .insertInto('refunds')
-      .values(entryRow(scope, orderId, entry))
-      .execute();
-    return { refunded: order.refunded + entry.amount };
+    refuseAbove(scope, entry.amount, mostRefundable(order, to_payer), 'exceeds_refund_due');
+    await checkDay(scope, order, entry.paid_at);
+    const refund = { to_payer: bit(to_payer), ...entryRow(scope, orderId, entry) };
+    await insertRow(scope.db, 'refunds', refund);
+    return {
+      refunded: order.refunded + entry.amount,
+      payer_paid: order.payer_paid - (to_payer ? entry.amount : 0),
+    };
   });
 }
 
-export async function voidPayment(scope: Scope, id: string, reason: string): Promise<Order> {
-  const { db, shop, user } = scope;
-  const payment = found(
-    await db
-      .selectFrom('payments')
-      .selectAll()
-      .where('id', '=', id)
-      .where('shop_id', '=', shop.id)
-      .executeTakeFirst(),
-  );
-  if (!mayVoid(payment, user, scope.today)) throw new Refusal(403, 'void_not_yours');
-  return changeOrder(scope, payment.order_id, async (order) => {
-    const { numUpdatedRows } = await db
-      .updateTable('payments')
-      .set({ voided_at: scope.now, voided_by: user.id, void_reason: reason })
-      .where('id', '=', id)
-      .where('voided_at', 'is', null)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows === 0n) throw new Refusal(409, 'already_voided');
-    const paid = order.paid - payment.amount;
-    if (paid < order.refunded) throw new Refusal(409, 'already_refunded');
-    return { paid };
-  });
-}
-
-function entryRow(scope: Scope, order_id: string, entry: MoneyEntry): RefundRow {
+function entryRow(scope: Scope, order_id: string, entry: MoneyEntry): MoneyRow {
   const { amount, method, paid_at, note = null } = entry;
-  refuseFutureDay(scope, 'paid_at', paid_at);
-  return { ...newEntry(scope), order_id, amount, method, note, paid_at: paid_at ?? scope.today };
+  return {
+    order_id,
+    method,
+    note,
+    paid_at: paid_at ?? scope.today,
+    ...standingEntry(scope, amount),
+  };
 }
 
-function refuseAbove(
+/** Staff cannot keep money out of a count by the date that they give it. */
+export async function checkDay(
+  scope: Scope,
+  order: OrderRow,
+  paidAt: string | null | undefined,
+): Promise<void> {
+  const { db, shop, user, today } = scope;
+  refuseFutureDay(scope, 'paid_at', paidAt);
+  if (!paidAt || user.role === 'owner') return;
+  const closing = await db
+    .selectFrom('till_closings')
+    .select('id')
+    .where('shop_id', '=', shop.id)
+    .where('day', '=', paidAt)
+    .executeTakeFirst();
+  const reason = unusualDay(paidAt, { today, ofOrder: order.day, isClosed: Boolean(closing) });
+  if (reason) throw new Refusal(403, reason, { fields: ['paid_at'] });
+}
+
+export function requirePayer(order: OrderRow, field: string): void {
+  if (order.payer_name === null) throw new Refusal(409, 'no_payer', { fields: [field] });
+}
+
+export function refuseAbove(
   { shop, language }: Scope,
-  entry: MoneyEntry,
+  amount: number,
   most: number,
-  code: 'exceeds_balance' | 'exceeds_refund_due',
+  code: MessageKey,
+  key = code,
 ): void {
-  if (entry.amount <= most) return;
+  if (amount <= most) return;
   const values = { amount: showAmount(most, shop.currency, language) };
-  throw new Refusal(409, code, { values, fields: ['amount'], details: { most } });
+  throw new Refusal(409, code, { key, values, fields: ['amount'], details: { most } });
 }

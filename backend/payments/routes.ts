@@ -1,15 +1,17 @@
 import { idParams, pageQuery } from '@optical-shop/domain/fields';
 import { orderSchema, owingPageSchema } from '@optical-shop/domain/orders';
 import {
-  moneyEntrySchema,
-  takingsQuery,
-  takingsSchema,
+  correctionSchema,
+  newPaymentSchema,
+  newRefundSchema,
   voidingSchema,
 } from '@optical-shop/domain/payments';
 import { shopRoute, type Route } from '../http/route';
+import { correctPayment, voidPayment, voidRefund } from './corrections';
 import { listOwing } from './owing';
-import { giveRefund, takePayment, voidPayment } from './payments';
-import { takingsOn } from './takings';
+import { payerRoutes } from './payer-routes';
+import { giveRefund, takePayment } from './payments';
+import { tillRoutes } from './till-routes';
 
 const changingAnOrder = {
   method: 'POST',
@@ -29,14 +31,14 @@ export const paymentRoutes: Route[] = [
     ...changingAnOrder,
     url: '/orders/:id/payments',
     summary: 'Take a payment, up to the balance',
-    body: moneyEntrySchema,
+    body: newPaymentSchema,
     run: (scope, { params, body }) => takePayment(scope, params.id, body),
   }),
   shopRoute({
     ...changingAnOrder,
     url: '/orders/:id/refunds',
     summary: 'Give a refund, up to what is due',
-    body: moneyEntrySchema,
+    body: newRefundSchema,
     run: (scope, { params, body }) => giveRefund(scope, params.id, body),
   }),
   shopRoute({
@@ -46,6 +48,22 @@ export const paymentRoutes: Route[] = [
     body: voidingSchema,
     status: 200,
     run: (scope, { params, body }) => voidPayment(scope, params.id, body.reason),
+  }),
+  shopRoute({
+    ...changingAnOrder,
+    url: '/payments/:id/correct',
+    summary: 'Void a payment and enter the right one, in one step',
+    body: correctionSchema,
+    status: 200,
+    run: (scope, { params, body }) => correctPayment(scope, params.id, body),
+  }),
+  shopRoute({
+    ...changingAnOrder,
+    url: '/refunds/:id/void',
+    summary: 'Void a wrong refund, which is then due again',
+    body: voidingSchema,
+    status: 200,
+    run: (scope, { params, body }) => voidRefund(scope, params.id, body.reason),
   }),
   shopRoute({
     ...listingOrders,
@@ -59,13 +77,6 @@ export const paymentRoutes: Route[] = [
     summary: 'List orders on which a refund is due',
     run: (scope, { query }) => listOwing(scope, 'refund_due', query),
   }),
-  shopRoute({
-    method: 'GET',
-    url: '/payments/takings',
-    summary: 'Add up a day’s money by method, less refunds',
-    access: 'member',
-    query: takingsQuery,
-    answer: takingsSchema,
-    run: (scope, { query }) => takingsOn(scope, query.day ?? scope.today),
-  }),
+  ...payerRoutes,
+  ...tillRoutes,
 ];

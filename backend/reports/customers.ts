@@ -1,6 +1,7 @@
 import { addDays } from '@optical-shop/domain/days';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder } from 'kysely';
+import { isPerson } from '../customers/walk-in';
 import { count, sum } from '../db/sums';
 import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
@@ -19,6 +20,7 @@ const HIGHEST_SPEND_FIRST = sql`spend desc, customer_id`;
 function spends(scope: Scope, range: DayRange): RawBuilder<unknown> {
   return sql`select customer_id, ${SPEND} from sums_by_order
     where shop_id = ${scope.shop.id} and ${within('day', range)}
+      and ${isPerson(scope.shop, 'customer_id')}
     group by customer_id having ${IS_SPENDER}`;
 }
 
@@ -64,10 +66,14 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
   const all = await booked(scope, 'sums_by_day', range)
     .select([sum('orders').as('orders'), sum(sql`revenue - returned`).as('spend')])
     .executeTakeFirstOrThrow();
+  const walk_ins = await booked(scope, 'sums_by_order', range)
+    .select([sum('orders').as('orders'), sum('amount').as('spend')])
+    .where(sql`customer_id || ''`, '=', scope.shop.id)
+    .executeTakeFirstOrThrow();
   const returning = {
     customers: (rows[0]?.spenders ?? 0) - fresh.customers,
-    orders: all.orders - fresh.orders,
-    spend: all.spend - fresh.spend,
+    orders: all.orders - fresh.orders - walk_ins.orders,
+    spend: all.spend - fresh.spend - walk_ins.spend,
   };
   return {
     rows,
@@ -81,10 +87,10 @@ function owedByAge(scope: Scope): Promise<CustomersReport['owed']> {
   const ago = (days: number): string => addDays(scope.today, -days);
   return ordersOwing(scope, 'balance')
     .select((order) => [
-      sum('balance', order('due_date', '>=', scope.today)).as('not_yet_due'),
-      sum('balance', order.between('due_date', ago(30), ago(1))).as('days_1_30'),
-      sum('balance', order.between('due_date', ago(60), ago(31))).as('days_31_60'),
-      sum('balance', order('due_date', '<', ago(60))).as('over_60'),
+      sum('customer_balance', order('due_date', '>=', scope.today)).as('not_yet_due'),
+      sum('customer_balance', order.between('due_date', ago(30), ago(1))).as('days_1_30'),
+      sum('customer_balance', order.between('due_date', ago(60), ago(31))).as('days_31_60'),
+      sum('customer_balance', order('due_date', '<', ago(60))).as('over_60'),
     ])
     .executeTakeFirstOrThrow();
 }

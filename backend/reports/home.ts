@@ -1,5 +1,6 @@
 import { addDays } from '@optical-shop/domain/days';
 import type { Home } from '@optical-shop/domain/reports';
+import { isPerson } from '../customers/walk-in';
 import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { IS_LOW_STOCK } from '../inventory/low-stock';
@@ -24,6 +25,7 @@ export async function home(scope: Scope): Promise<Home> {
         .selectFrom(table)
         .select('shop_id')
         .where('shop_id', '=', shop.id)
+        .where(isPerson(shop, 'id'))
         .limit(1)
         .executeTakeFirst(),
     );

@@ -78,6 +78,7 @@ export async function salesReport(
     .select(['paid_at', sum('amount').as('amount')])
     .where('shop_id', '=', scope.shop.id)
     .where(within('paid_at', range))
+    .where('voided_at', 'is', null)
     .groupBy('paid_at')
     .execute();
   const [collectedOn, collectedBy] = [

@@ -84,6 +84,8 @@ function pay(books: Books, order: OrderRow, moment: Moment, amount: number): voi
       paid_at: moment.day,
       note: null,
       entered_on: moment.day,
+      from_payer: 0,
+      replaces: null,
       voided_at: isMistake ? moment.instant : null,
       voided_by: isMistake ? books.ownerId : null,
       void_reason: isMistake ? 'Wrong method' : null,
@@ -103,6 +105,11 @@ function refund(books: Books, order: OrderRow, moment: Moment | null): void {
     method,
     paid_at: moment.day,
     note: null,
+    entered_on: moment.day,
+    to_payer: 0,
+    voided_at: null,
+    voided_by: null,
+    void_reason: null,
   });
   order.refunded += amount;
 }

@@ -52,7 +52,7 @@ function enterCredit(
   credits: readonly LineCredit[],
 ): ReturnRow {
   const figures = { order_id: sale.order.id, day: moment.day, amount: creditTotal(credits) };
-  const standing = { undone_at: null, undone_by: null, undo_reason: null };
+  const standing = { undone_at: null, undone_by: null, undo_reason: null, for_payer: 0 } as const;
   const entry = books.enter(
     'order_returns',
     moment,

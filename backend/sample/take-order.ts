@@ -7,6 +7,7 @@ import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 import type { CountedLine } from '../books/posting';
 import type { CustomerRow } from '../customers/tables';
 import { partyColumns } from '../orders/parties';
+import { payerColumns } from '../orders/payer';
 import type { LineRow, OrderRow } from '../orders/tables';
 import type { Basket } from './baskets';
 import type { Books } from './books';
@@ -83,6 +84,10 @@ export function takeOrder(
     refunded: 0,
     balance: totals.total,
     refund_due: 0,
+    ...payerColumns(null),
+    payer_paid: 0,
+    payer_balance: 0,
+    customer_balance: totals.total,
     issued: null,
     version: 1,
     prescription_id: examination?.id ?? null,

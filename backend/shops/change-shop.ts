@@ -43,13 +43,11 @@ export async function changeShop(scope: Scope, { logo, ...change }: ShopChange):
 
 /** Prices keep their face value: 120.00 euros become 120 yen, so minor units are rescaled. */
 async function changeCurrency({ db, shop }: Scope, from: string, currency: string): Promise<void> {
-  const order = await db
-    .selectFrom('orders')
-    .select('id')
-    .where('shop_id', '=', shop.id)
-    .limit(1)
-    .executeTakeFirst();
-  if (order) throw new Refusal(409, 'currency_locked', { fields: ['currency'] });
+  for (const table of ['orders', 'cash_movements', 'till_closings'] as const) {
+    const money = db.selectFrom(table).select('id').where('shop_id', '=', shop.id).limit(1);
+    if (await money.executeTakeFirst())
+      throw new Refusal(409, 'currency_locked', { fields: ['currency'] });
+  }
 
   const decimals = decimalsOf(currency);
   const gained = decimals - decimalsOf(from);

@@ -21,6 +21,8 @@ export async function openShop(
     tax_second_half: null,
     paper: usualPaperIn(details.country),
     invoice_footer: null,
+    transfer_name: null,
+    other_method_name: null,
     next_invoice_no: 1,
     ...details,
     id: newId(),

@@ -49,6 +49,18 @@ export const orderBody = async (client, fields = {}) => ({
 export const addOrder = async (client, fields = {}) =>
   client.ok.post('/orders', await orderBody(client, fields));
 
+/** By default 22.00 in cash, in a shop that charges 10%. */
+export const walkInBody = (fields = {}) => ({
+  walk_in: true,
+  deliver_now: true,
+  lines: [{ description: 'Cleaning spray', qty: 1, unit_price: 2000 }],
+  advances: [{ amount: 2200, method: 'cash' }],
+  due_date: '2130-01-15',
+  ...fields,
+});
+
+export const addWalkIn = (client, fields) => client.ok.post('/orders', walkInBody(fields));
+
 export const stockOf = async (client, item) =>
   (await client.ok.get(`/inventory-items/${item.id}`)).quantity;
 

@@ -2,6 +2,7 @@
 // id that its route takes, and makes the records behind them in the owner's shop.
 import { addDays, dayIn } from '@optical-shop/domain/days';
 import { BOOK_EXAMPLES } from './book-examples';
+import { counterExamples } from './counter-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
 import { dataUrl, png } from './pictures';
 import {
@@ -221,6 +222,7 @@ export const ROUTE_EXAMPLES = {
   ...stock,
   ...orders,
   ...BOOK_EXAMPLES,
+  ...counterExamples(RANGE),
   ...reports,
   ...imports,
   ...upkeepExamples,

@@ -1,6 +1,7 @@
 import { sumOf } from '../money';
 import type { Order } from '../orders';
-import type { Refund } from '../payments';
+import { methodName, type Payment, type Refund } from '../payments';
+import { refundShares } from '../totals';
 import { noteTitle } from './credit-note';
 import {
   present,
@@ -42,7 +43,9 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
       ...facts,
       [word('doc_phone'), order.customer_phone],
       [word('doc_date'), reader.day(order.day)],
-      [word('doc_due_date'), reader.day(order.due_date)],
+      [word('doc_due_date'), order.walk_in ? null : reader.day(order.due_date)],
+      [word('doc_payer'), order.payer?.name],
+      [word('doc_payer_reference'), order.payer?.reference],
       [word('doc_remake_of'), order.remake?.order_no],
     ],
     blocks: present([
@@ -143,26 +146,59 @@ function standingSums(reader: Reader, order: Order, sale: Sale): Sum[] {
       label: word('doc_present_total'),
       amount: isCancelled ? 0 : order.total - order.returned,
     },
+    ...(isCancelled ? [] : shareSums(reader, order)),
     order.paid > 0 && { label: word('doc_paid'), amount: order.paid },
     order.refunded > 0 && { label: word('doc_refunded'), amount: -order.refunded },
     order.refund_due > 0
       ? { label: word('doc_refund_due'), amount: order.refund_due, strong: true }
       : { label: word('doc_balance'), amount: order.balance, strong: true },
+    ...owedSums(reader, order),
   ]);
+}
+
+function shareSums(reader: Reader, { payer, total, returned }: Order): Sum[] {
+  if (!payer) return [];
+  const word = wordsFor(reader);
+  const share = Math.min(payer.amount, total - returned);
+  return [
+    { label: word('doc_payer_share', { name: payer.name }), amount: share },
+    { label: word('doc_customer_share'), amount: total - returned - share },
+  ];
+}
+
+/** With a payer, whose the balance or the refund is. */
+function owedSums(reader: Reader, order: Order): Sum[] {
+  if (!order.payer || order.balance + order.refund_due === 0) return [];
+  const word = wordsFor(reader);
+  const { name } = order.payer;
+  if (order.balance > 0) {
+    return [
+      { label: word('doc_payer_owes', { name }), amount: order.payer_balance },
+      { label: word('doc_customer_owes'), amount: order.customer_balance, strong: true },
+    ];
+  }
+  const { payer, customer } = refundShares(order);
+  return [
+    { label: word('doc_to_payer', { name }), amount: payer },
+    { label: word('doc_to_customer'), amount: customer, strong: true },
+  ];
 }
 
 function paymentsTable(reader: Reader, order: Order): Block | null {
   const word = wordsFor(reader);
-  const dated = (kind: 'payment' | 'refund') => (entry: Refund) => ({
+  const dated = (kind: 'payment' | 'refund') => (entry: Payment | Refund) => ({
     ...entry,
     day: entry.paid_at,
     name: word(`doc_${kind}`),
-    details: word(`doc_${entry.method}`),
+    details: present([
+      methodName(reader.shop, reader.language, entry.method),
+      ('from_payer' in entry ? entry.from_payer : entry.to_payer) && order.payer?.name,
+    ]).join(' · '),
     amount: kind === 'refund' ? -entry.amount : entry.amount,
   });
   return datedTable(reader, word('doc_payments'), [
     ...order.payments.filter(({ voided_at }) => !voided_at).map(dated('payment')),
-    ...order.refunds.map(dated('refund')),
+    ...order.refunds.filter(({ voided_at }) => !voided_at).map(dated('refund')),
   ]);
 }
 

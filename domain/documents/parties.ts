@@ -4,9 +4,10 @@ import { wordsFor, type Reader, type ShopDocument } from './model';
 /** The seller and the buyer, from the order's own copies. */
 export function partiesOf(
   reader: Reader,
-  { seller, buyer }: Order,
+  { seller, buyer, walk_in }: Order,
 ): Pick<ShopDocument, 'issuer' | 'subject' | 'facts'> {
   const word = wordsFor(reader);
+  if (walk_in) return { issuer: seller, facts: [] };
   return {
     issuer: seller,
     subject: buyer.name,

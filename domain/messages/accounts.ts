@@ -81,8 +81,8 @@ export const accountMessages = {
     es: 'La tienda necesita un propietario activo. Nombra antes a otro propietario',
   },
   currency_locked: {
-    en: 'The currency cannot change after the first order',
-    es: 'La moneda no se puede cambiar después del primer pedido',
+    en: 'The currency cannot change after the first order or use of the till',
+    es: 'La moneda no se puede cambiar después del primer pedido o del primer uso de la caja',
   },
   price_does_not_fit: {
     en: 'The price or cost of {item} cannot be written in {currency}, which has {decimals} decimals. Change it first',

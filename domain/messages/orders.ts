@@ -68,13 +68,13 @@ export const orderMessages = {
     en: 'Only {left} of {item} can still be returned',
     es: 'Solo se pueden devolver {left} de {item}',
   },
-  already_voided: { en: 'This payment is already void', es: 'Este pago ya está anulado' },
+  already_voided: { en: 'This is already void', es: 'Esto ya está anulado' },
   already_refunded: {
-    en: 'This payment cannot be voided, because money from it was refunded',
-    es: 'Este pago no se puede anular porque parte de él ya se reembolsó',
+    en: 'That would leave less paid than was refunded. Void the refund first',
+    es: 'Quedaría pagado menos de lo reembolsado. Anula antes el reembolso',
   },
   void_not_yours: {
-    en: 'Staff can void only their own payments, on the day they entered them',
-    es: 'El personal solo puede anular sus propios pagos, el mismo día en que los registró',
+    en: 'Staff can void or correct only their own entries, on the day they entered them',
+    es: 'El personal solo puede anular o corregir sus propios apuntes, el mismo día en que los registró',
   },
 };

@@ -1,5 +1,6 @@
 import type { Order, OrderSummary, OwingPage } from '@optical-shop/domain/orders';
-import type { MoneyEntry, Takings } from '@optical-shop/domain/payments';
+import type { MoneyEntry } from '@optical-shop/domain/payments';
+import type { Takings } from '@optical-shop/domain/till';
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   enterMoney,

@@ -4,6 +4,7 @@ import { upkeep } from './0003-upkeep';
 import { books } from './0004';
 import { contactLenses } from './0005-contact-lenses';
 import { sharedDevices } from './0006-shared-devices';
+import { counter } from './0007-counter';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -14,4 +15,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0004': books,
   '0005': contactLenses,
   '0006': sharedDevices,
+  '0007': counter,
 };

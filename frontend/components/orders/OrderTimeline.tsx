@@ -4,12 +4,12 @@ import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { tones, type Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
-import { useShopFormat } from '../../hooks/useShopFormat';
-import { changedDetails } from '../documents/changed-details';
+import { useShopFormat, type ShopFormat } from '../../hooks/useShopFormat';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { happeningStep } from './happening-step';
 
 const ICONS: Record<OrderStatus, IconName> = {
   pending: 'create',
@@ -28,7 +28,7 @@ interface Step {
   details?: string[];
 }
 
-function stepsOf(t: TFunction, order: Order): Step[] {
+function stepsOf(t: TFunction, format: ShopFormat, order: Order): Step[] {
   const move = (to: OrderStatus): Step => ({
     title: to === 'pending' ? t('orders.taken') : t(`common.statuses.${to}`),
     icon: ICONS[to],
@@ -36,13 +36,10 @@ function stepsOf(t: TFunction, order: Order): Step[] {
   });
   const since: (Step & { at: string })[] = [
     ...order.status_events.map(({ to, at, by_email }) => ({ ...move(to), at, by_email })),
-    ...order.history.map(({ before, after, at, by_email }) => ({
-      title: t('documents.details.refreshed'),
-      icon: 'refresh' as const,
+    ...order.history.map((event) => ({
+      ...event,
+      ...happeningStep(t, format, event),
       tone: 'blue' as const,
-      details: changedDetails(t, before, after),
-      at,
-      by_email,
     })),
   ];
   const toCome = (['ready', 'delivered'] as const).filter(
@@ -57,8 +54,9 @@ function stepsOf(t: TFunction, order: Order): Step[] {
 
 export function OrderTimeline({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
-  const { instant } = useShopFormat();
-  const steps = stepsOf(t, order);
+  const format = useShopFormat();
+  const { instant } = format;
+  const steps = stepsOf(t, format, order);
   return (
     <Card title={t('orders.history')}>
       <Box role="list">

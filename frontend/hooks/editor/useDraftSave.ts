@@ -30,7 +30,11 @@ export interface DraftSave {
 /** An edit whose reply was lost comes back as outdated, with the order already as it asks. */
 async function sendEdit(draft: Draft, began: EditedOrder, request: NewOrder): Promise<Order> {
   try {
-    return await editOrder(began.id, { ...request, version: began.version });
+    return await editOrder(began.id, {
+      ...request,
+      customer_id: request.customer_id ?? '',
+      version: began.version,
+    });
   } catch (error) {
     if (asRefusal(error).code !== 'stale_version') throw error;
     const latest = await fetchOrder(began.id);

@@ -1,5 +1,6 @@
 import type { Order, OwingPage } from '@optical-shop/domain/orders';
-import type { MoneyEntry, Takings } from '@optical-shop/domain/payments';
+import type { MoneyEntry } from '@optical-shop/domain/payments';
+import type { Takings } from '@optical-shop/domain/till';
 import { api } from './client';
 
 export type OwingList = 'outstanding' | 'refunds-due';

@@ -9,6 +9,7 @@ import { home } from './home';
 import { imports } from './imports';
 import { inventory } from './inventory';
 import { orders } from './orders';
+import { payers } from './payers';
 import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { reports } from './reports';
@@ -17,6 +18,7 @@ import { shop } from './shop';
 import { staff } from './staff';
 import { support } from './support';
 import { tax } from './tax';
+import { till } from './till';
 import { upkeep } from './upkeep';
 
 export const en = {
@@ -31,6 +33,7 @@ export const en = {
   imports,
   inventory,
   orders,
+  payers,
   payments,
   prescriptions,
   reports,
@@ -39,5 +42,6 @@ export const en = {
   staff,
   support,
   tax,
+  till,
   upkeep,
 };
