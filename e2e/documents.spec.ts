@@ -54,7 +54,7 @@ async function scan(pdf) {
 }
 
 test('the invoice is printed alone, whole, and as it was sold', async ({ page, owner }) => {
-  await owner.ok.patch('/shops/current', { tax_id: 'IE1234567T' });
+  await owner.ok.patch('/shops/current', { tax_id: 'IE1234567T', paper: 'a4' });
   const order = await glasses(owner);
   const move = (path, body) => owner.ok.post(`/orders/${order.id}/${path}`, body);
   const mistake = (await move('payments', { amount: 3333, method: 'cash' })).payments.at(-1);
