@@ -289,3 +289,21 @@ test('"Use today’s details" refreshes the order’s copy, and shows in its his
     history: [{ kind: 'details_refreshed', before: { buyer: order.buyer }, after: today }],
   });
 });
+
+test('an item did not sell unless an order of the range, which still stands, has it', async () => {
+  on(DECEMBER);
+  const owner = await backend.openShop();
+  const sell = (item, more) => addOrder(owner, { lines: [lineOf(item)], ...more });
+  const [resold, returned, cancelled] = await Promise.all(
+    ['Resold', 'Returned', 'Cancelled', 'Never'].map((name) => addItem(owner, { name })),
+  );
+  const earlier = await sell(resold);
+  on(JANUARY);
+  await moveOrder(owner.ok, earlier, 'cancelled');
+  await sell(resold);
+  await giveBack(owner.ok, await sell(returned, { deliver_now: true }));
+  await moveOrder(owner.ok, await sell(cancelled), 'cancelled');
+  const { rows, unsold } = await read(owner, 'inventory', JANUARY, `${JANUARY}&view=unsold`);
+  expect(rows.map(({ name }) => name)).toEqual(['Cancelled', 'Never']);
+  expect(unsold).toEqual({ items: 2, stock_value: 40000 });
+});

@@ -34,13 +34,15 @@ export async function categoryFigures(
   range: DayRange,
   category: ItemCategory,
 ): Promise<CategoryFigures> {
-  const unitsOf = (id: string, entries: RawBuilder<unknown>): RawBuilder<number> =>
-    sql`(select ${sum('units')} from book_entries where item_id = ${sql.ref(id)} and ${entries})`;
+  // Null for an item with no such entry, which spares most unsold items a second look.
+  const unitsOf = (id: string, entries: RawBuilder<unknown>): RawBuilder<number | null> =>
+    sql`(select sum(units) from book_entries where item_id = ${sql.ref(id)} and ${entries})`;
   const inRange = sql`${within('day', range)}`;
   // Neither a return nor the cancelling of an earlier order undoes a sale made in the range.
   const ordered = sql`${inRange} and ${IS_REVENUE} and (units > 0 or order_day >= ${range.from})`;
   const isUnsold = sql`case when units_sold > 0 or quantity = 0 then false
-    else ${unitsOf('items.id', ordered)} <= 0 end`;
+    when units_sold is null then true
+    else coalesce(${unitsOf('items.id', ordered)}, 0) <= 0 end`;
 
   const items = db
     .selectFrom('inventory_items')
@@ -60,7 +62,7 @@ export async function categoryFigures(
     .select([
       ...SUMS.map((name) => sum(name).as(name)),
       joined(sql`id`).as('ids'),
-      joined(sql`units_sold`).as('units'),
+      joined(sql`coalesce(units_sold, 0)`).as('units'),
       sql<string | null>`string_agg(id, ',') filter (where ${isUnsold})`.as('unsold'),
       sum('stock_value', isUnsold).as('unsold_value'),
     ])
