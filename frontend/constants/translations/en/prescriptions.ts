@@ -27,7 +27,7 @@ export const prescriptions = {
   prism2: { r: 'Second prism, right', l: 'Second prism, left' },
   base2: { r: 'Second base, right', l: 'Second base, left' },
   bases: { up: 'base up', down: 'base down', in: 'base in', out: 'base out' },
-  remarks: { pd: 'PD {{pd}} mm', near_pd: 'Near PD {{pd}} mm', prism: '{{eye}} prism {{prism}}' },
+  remarks: { prism: '{{eye}} prism {{prism}}' },
   wholePd: 'PD, both eyes',
   nearPd: 'Near PD',
   expiry: 'Expiry date',

@@ -30,8 +30,6 @@ export const prescriptions: typeof english = {
   base2: { r: 'Segunda base OD', l: 'Segunda base OI' },
   bases: { up: 'base superior', down: 'base inferior', in: 'base nasal', out: 'base temporal' },
   remarks: {
-    pd: 'DP {{pd}} mm',
-    near_pd: 'DP de cerca {{pd}} mm',
     prism: '{{eye}}: prisma {{prism}}',
   },
   wholePd: 'DP, ambos ojos',
