@@ -32,7 +32,7 @@ test('the built-in customer is in no list, ranking or export, and cannot be chan
   const owner = await backend.openShop();
   const { customer_id, day } = await addWalkIn(owner);
   expect((await addWalkIn(owner)).customer_id).toBe(customer_id);
-  await owner.ok.patch('/shop', { country: 'ES' });
+  await owner.ok.patch('/shops/current', { country: 'ES' });
   for (const query of ['', '?inactive=true', '?inactive=true&q=walk'])
     expect((await owner.ok.get(`/customers${query}`)).items).toEqual([]);
   expect(await owner.ok.get('/exports/customers')).not.toContain('Walk-in');

@@ -57,10 +57,11 @@ test('"today" is the shop’s, and a payment cannot be dated after it', async ()
 });
 
 test('staff void their own payments on the day, and the owner any, once', async () => {
-  setClock('2027-03-10T12:00:00Z');
+  setClock('2027-03-01T12:00:00Z');
   const owner = await backend.openShop();
   const staff = await backend.addMember(owner.shop);
   const order = await addOrder(owner);
+  setClock('2027-03-10T12:00:00Z');
   expect((await voidLast(staff, await pay(owner.ok, order, 100))).status).toBe(403);
   const voided = await voidLast(
     staff.ok,

@@ -81,7 +81,7 @@ test('the takings page their entries, and their sums cover the day', async () =>
 
 test('the shop’s own name for a method is on the invoice and in the export', async () => {
   const owner = await backend.openShop();
-  await owner.ok.patch('/shop', { transfer_name: 'Bizum' });
+  await owner.ok.patch('/shops/current', { transfer_name: 'Bizum' });
   const order = await addOrder(owner, { advance: { amount: 100, method: 'transfer' } });
   expect(await owner.ok.get(`/orders/${order.id}/invoice.csv`)).toContain('Payment,Bizum');
   expect(await owner.ok.get('/exports/payments')).toContain('Bizum');

@@ -51,6 +51,11 @@ export const counterMessages = {
     en: 'That day’s till is closed. Only the owner can date money on it',
     es: 'La caja de ese día está cerrada. Solo el propietario puede usar esa fecha',
   },
+  second_above_paid: {
+    en: 'Enter less than what is paid now, or use one method',
+    es: 'Escribe menos de lo que se paga ahora, o usa un solo método',
+  },
+  cash_short: { en: 'That is less than the cash to pay', es: 'Es menos que el efectivo a pagar' },
   doc_payer: { en: 'Payer', es: 'Pagador' },
   doc_payer_reference: { en: 'Their reference', es: 'Su referencia' },
   doc_payer_share: { en: 'Share of {name}', es: 'Parte de {name}' },

@@ -6,7 +6,7 @@ interface ParamNames {
   orders: 'id' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
   payments: 'view' | 'day' | 'back';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
-  orderEditor: 'customer' | 'edit' | 'again' | 'remake';
+  orderEditor: 'customer' | 'edit' | 'again' | 'remake' | 'walk_in';
   reports: 'name' | 'from' | 'to' | 'doctor';
   import: 'kind';
   link: 'token';

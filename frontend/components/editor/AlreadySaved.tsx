@@ -22,7 +22,7 @@ export function AlreadySaved({ orderId }: Props): ReactElement {
   const { draft, figures, finish, dropFor } = useOpenEditor();
 
   function explain(saved: Order): ReactElement {
-    const sameCustomer = saved.customer_id === draft.customer?.id;
+    const sameCustomer = draft.walk_in ? saved.walk_in : saved.customer_id === draft.customer?.id;
     const advanceDiffers =
       saved.paid !== figures.paid || (saved.payments[0]?.method ?? draft.method) !== draft.method;
     const facts = { number: saved.order_no, name: saved.customer_name, paid: money(saved.paid) };
@@ -40,7 +40,9 @@ export function AlreadySaved({ orderId }: Props): ReactElement {
         )}
         {!sameCustomer && (
           <Button
-            label={t('editor.alreadySaved.separate', { name: draft.customer?.name })}
+            label={t('editor.alreadySaved.separate', {
+              name: draft.customer?.name ?? t('till.walkIn.name'),
+            })}
             onPress={() => dropFor({ ...draft, key: newKey(), unanswered: false })}
           />
         )}

@@ -29,7 +29,9 @@ export function CustomerAndGoods({
   onUnpriced,
 }: Props): ReactElement {
   const { draft, faults, scrollRequest, change, add } = useOpenEditor();
-  const [startsAtGoods] = useState(hasKeyboard && draft.customer !== null && !draft.remake);
+  const [startsAtGoods] = useState(
+    hasKeyboard && (draft.customer !== null || draft.walk_in) && !draft.remake,
+  );
   const addGoods = useLatest((goods: Sellable) => {
     add(goods);
     if (goods.unit_price === null) onUnpriced();
@@ -44,6 +46,8 @@ export function CustomerAndGoods({
       <ScrollTarget request={requestFor(scrollRequest, ...PARTY_FIELDS)}>
         <CustomerCard
           customer={draft.customer}
+          isWalkIn={draft.walk_in}
+          payer={draft.payer}
           prescriptionId={draft.prescription_id}
           awaitsPrescription={draft.awaits_prescription && !draft.editing && !draft.unanswered}
           prescriptionFault={faults.prescription_id}

@@ -6,16 +6,20 @@ import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useScreenParams } from '../../hooks/useScreenParams';
-import { withCustomer, WITHOUT_CUSTOMER } from '../../utils/draft/draft';
-import type { Named } from '../../utils/draft/schema';
+import { AS_WALK_IN, withCustomer, WITHOUT_CUSTOMER } from '../../utils/draft/draft';
+import type { Draft, Named } from '../../utils/draft/schema';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
 import { CustomerLine, CustomerSearch } from './CustomerSearch';
+import { PayerChoice } from './PayerChoice';
 import { PrescriptionChoice, type PrescriptionChoiceProps } from './PrescriptionChoice';
+import { WalkInCard } from './WalkInCard';
 
 interface Props extends Omit<PrescriptionChoiceProps, 'customer'> {
   customer: Named | null;
+  isWalkIn: boolean;
+  payer: Draft['payer'];
   /** An edit or a remake stays with its order's customer. */
   fixed: boolean;
   fault: string | undefined;
@@ -29,11 +33,20 @@ export function CustomerCard(props: Props): ReactElement {
   function choose(chosen: Customer): void {
     change(withCustomer(chosen));
     // Or a reload would open a draft for the customer that the address named.
-    setParams({ customer: undefined, again: undefined });
+    setParams({ customer: undefined, again: undefined, walk_in: undefined });
     onChosen();
   }
 
-  if (!customer) return <CustomerSearch missing={fault !== undefined} onPick={choose} />;
+  function sellWithoutName(): void {
+    change(AS_WALK_IN);
+    onChosen();
+  }
+
+  if (props.isWalkIn) return <WalkInCard onChange={() => change(WITHOUT_CUSTOMER)} />;
+  if (!customer)
+    return (
+      <CustomerSearch missing={fault !== undefined} onPick={choose} onWalkIn={sellWithoutName} />
+    );
   return <ChosenCustomer {...props} customer={customer} />;
 }
 
@@ -61,6 +74,7 @@ function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
       )}
       {fault ? <Notice message={fault} /> : null}
       <PrescriptionChoice {...props} />
+      {!editing && <PayerChoice payer={props.payer} />}
     </Card>
   );
 }

@@ -49,9 +49,11 @@ export function CustomerLine({
 interface Props {
   missing: boolean;
   onPick: (customer: Customer) => void;
+  /** Offers to sell without a name. */
+  onWalkIn?: () => void;
 }
 
-export function CustomerSearch({ missing, onPick }: Props): ReactElement {
+export function CustomerSearch({ missing, onPick, onWalkIn }: Props): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
@@ -99,6 +101,15 @@ export function CustomerSearch({ missing, onPick }: Props): ReactElement {
         />
       </FieldFrame>
       {noMatch && <InactiveMatches topic="customers" text={query} />}
+      {onWalkIn && query === '' && (
+        <Button
+          kind="plain"
+          icon="walk"
+          label={t('till.walkIn.choose')}
+          onPress={onWalkIn}
+          className="-my-2 -ml-3 self-start"
+        />
+      )}
       {adding && (
         <CustomerFormDialog
           initialText={query}

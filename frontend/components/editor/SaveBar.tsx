@@ -14,14 +14,16 @@ import { useOpenEditor } from './editor-context';
 interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
   /** null where the draft cannot be sold at once. */
   sellNow: boolean | null;
+  /** A walk-in sale can be nothing else. */
+  isWalkIn: boolean;
 }
 
 function SaveControls(props: ControlProps): ReactElement {
-  const { sellNow, pending, save, change } = props;
+  const { sellNow, isWalkIn, pending, save, change } = props;
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
-      {sellNow !== null && (
+      {sellNow !== null && !isWalkIn && (
         <SwitchField
           label={t('editor.sellNow')}
           value={sellNow}
@@ -54,7 +56,7 @@ export function SaveBar(): ReactElement {
       {newTotal !== undefined && !pending && (
         <Notice tone="amber" message={t('editor.newTotal', { total: money(newTotal) })} />
       )}
-      <SaveControls {...{ sellNow, pending, save, change }} />
+      <SaveControls isWalkIn={draft.walk_in} {...{ sellNow, pending, save, change }} />
     </>
   );
   if (draft.editing) return <ChangedElsewhere began={draft.editing}>{controls}</ChangedElsewhere>;

@@ -17,7 +17,7 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, locale } = useShopFormat();
   const taxLabel = useTaxLabel();
-  const { subtotal, discount, taxes, total, paid, balance, refund_due } = figures;
+  const { subtotal, discount, taxes, total, paid, payer, balance, refund_due } = figures;
   // An amount stays as it is when lines are taken off, and its share shows what that means.
   const percent = share(1000, discount, subtotal) / 10;
   const column = sideBySide ? 'flex-1 justify-between' : 'gap-0.5';
@@ -55,11 +55,16 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
           label={t('editor.total')}
           value={money(total)}
         />
+        {payer && (
+          <LabelValue testID="editor-payer" label={payer.name} value={money(payer.amount)} />
+        )}
         <LabelValue testID="editor-paid" label={t('editor.paid')} value={money(paid)} />
         <LabelValue
           testID="editor-balance"
           tone={refund_due ? 'amber' : undefined}
-          label={t(refund_due ? 'editor.refundDue' : 'editor.balance')}
+          label={t(
+            refund_due ? 'editor.refundDue' : payer ? 'payers.customerOwes' : 'editor.balance',
+          )}
           value={money(refund_due || balance)}
         />
       </Box>

@@ -1,7 +1,7 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
-import { useTranslation } from '../../context/wording';
+import { useMethodName } from '../../hooks/useMethodName';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { pressOnSpace } from './press-on-space';
@@ -22,14 +22,14 @@ interface Props extends FieldProps {
 }
 
 export function MethodTiles({ value, onChange, compact, ...field }: Props): ReactElement {
-  const { t } = useTranslation();
+  const nameOf = useMethodName();
   return (
     <FieldFrame {...field} bare>
       <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
         {PAYMENT_METHODS.map((method) => {
           const chosen = method === value;
           const tone = chosen ? 'indigo' : 'gray';
-          const label = t(`common.methods.${method}`);
+          const label = nameOf(method);
           return (
             <Pressable
               key={method}

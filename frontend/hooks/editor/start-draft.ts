@@ -8,7 +8,7 @@ import { fetchOrder, fetchServices } from '../../services/api/orders';
 import { fetchPrescriptions } from '../../services/api/prescriptions';
 import { queryClient } from '../../services/query-client';
 import type { ScreenParams } from '../../utils/addresses';
-import { againOf, editOf, remakeOf, withCustomer } from '../../utils/draft/draft';
+import { againOf, AS_WALK_IN, editOf, remakeOf, withCustomer } from '../../utils/draft/draft';
 import type { Draft, Named } from '../../utils/draft/schema';
 import type { TopicKey } from '../topics';
 import { keepLineItem } from './lookups';
@@ -77,7 +77,7 @@ export async function startDraft(
     return { ...draft, doctor: await activeDoctor(order.doctor_id) };
   }
 
-  if (!customer) return blank;
+  if (!customer) return params.walk_in ? { ...blank, ...AS_WALK_IN } : blank;
   const [named, offer] = await Promise.all([
     latest(['customers', 'one', customer], () => fetchCustomer(customer)),
     newestPrescription(customer),

@@ -11,6 +11,7 @@ import { addresses } from '../../utils/addresses';
 import { blankDraft } from '../../utils/draft/draft';
 import { isSavedAs } from '../../utils/draft/merge';
 import type { Draft, EditedOrder } from '../../utils/draft/schema';
+import { tenderOf } from '../../utils/draft/tender';
 import { newKey } from '../../utils/new-key';
 import { useNavigate } from '../navigation';
 import { useOrderWrite } from '../orders';
@@ -51,7 +52,7 @@ export function useDraftSave(
 ): DraftSave {
   const { t } = useTranslation();
   const navigate = useNavigate();
-  const { today } = useShopFormat();
+  const { today, money } = useShopFormat();
   const [savedAs, setSavedAs] = useState<string>();
   const [finishedAs, setFinishedAs] = useState<string>();
 
@@ -84,7 +85,7 @@ export function useDraftSave(
   }
 
   function reportUnsaved(reason: string): void {
-    const name = draft.customer?.name;
+    const name = draft.customer?.name ?? t('till.walkIn.name');
     const number = draft.editing?.order_no;
     showErrorToast(
       t(number ? 'editor.late.editFailed' : 'editor.late.failed', { name, number, reason }),
@@ -100,9 +101,12 @@ export function useDraftSave(
       markBeingSaved(draft, true);
       return draft.editing ? sendEdit(draft, draft.editing, request) : createOrder(request, key);
     },
-    onDone({ id, order_no, customer_name }) {
+    onDone({ id, order_no, customer_name, paid }) {
+      const toGive = tenderOf(draft, paid).change;
       if (!inView.current)
         showToast(t('editor.late.saved', { number: order_no, name: customer_name }));
+      else if (toGive > 0)
+        showToast(`${t('payments.change')}: ${money(toGive)}`, { lasting: true });
       finish(id);
       answered();
     },

@@ -40,6 +40,7 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
       customer: undefined,
       again: undefined,
       remake: undefined,
+      walk_in: undefined,
     });
     setSwitches((count) => count + 1);
   });

@@ -5,6 +5,7 @@ import { newOrderSchema, type NewOrder } from '@optical-shop/domain/order-reques
 import { totalsProblem } from '@optical-shop/domain/totals';
 import { isOverDiscounted, lineDiscount, type DraftFigures } from './figures';
 import type { Draft, TypedDiscount } from './schema';
+import { tenderOf } from './tender';
 
 /** A message for each field at fault, under the name that the server gives the field. */
 export type Faults = Partial<Record<string, string>>;
@@ -28,7 +29,7 @@ export function figureFaults(draft: Draft, figures: DraftFigures, language: Lang
   });
   const discount = percentFault(draft.discount, language);
   if (discount) return { ...faults, discount };
-  const problem = totalsProblem(figures, draft.editing ? 0 : figures.paid);
+  const problem = totalsProblem(figures, draft.editing ? 0 : figures.paid, draft.payer?.amount);
   return problem ? { ...faults, [problem.field]: say(language, problem.key) } : faults;
 }
 
@@ -60,7 +61,8 @@ function ifReadable(typed: unknown, amount: number): number {
 }
 
 function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown {
-  const amount = ifReadable(draft.advance, figures.paid);
+  const amount = ifReadable(draft.advance, tenderOf(draft, figures.paid).first);
+  const second = figures.paid > 0 ? draft.second : null;
   return {
     ...draft,
     customer_id: draft.customer?.id,
@@ -73,8 +75,16 @@ function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown 
     // A total that is too large has a fault of its own.
     expected_total: Math.min(figures.total, MAX_AMOUNT),
     due_date: draft.deliver_now ? today : draft.due_date,
-    advance: amount === 0 || draft.editing ? null : { amount, method: draft.method },
+    advance: amount <= 0 || draft.editing ? null : { amount, method: draft.method },
+    advances: second && [second],
   };
+}
+
+function tenderFaults(draft: Draft, paid: number, language: Language): Faults {
+  const { first, cash, change } = tenderOf(draft, paid);
+  if (paid > 0 && first <= 0) return { 'advances.0.amount': say(language, 'second_above_paid') };
+  const isShort = cash > 0 && draft.received !== null && !(change >= 0);
+  return isShort ? { received: say(language, 'cash_short') } : {};
 }
 
 /** Checks a draft with the server's own schema. It has a request only when nothing is at fault. */
@@ -89,6 +99,10 @@ export function checkDraft(
     faults[issue.path.join('.')] ??= describeIssue(issue, language);
   }
   if (!draft.doctor && draft.doctor_search) faults.doctor_id = say(language, 'doctor_not_picked');
-  Object.assign(faults, figureFaults(draft, figures, language));
+  Object.assign(
+    faults,
+    tenderFaults(draft, figures.paid, language),
+    figureFaults(draft, figures, language),
+  );
   return { request: Object.keys(faults).length === 0 ? checked.data : undefined, faults };
 }

@@ -78,12 +78,14 @@ export function remakeOf(order: Order, blank: Draft): Draft {
 }
 
 export function withCustomer({ id, name }: Named): Partial<Draft> {
-  return { customer: { id, name }, awaits_prescription: true };
+  return { customer: { id, name }, walk_in: false, awaits_prescription: true };
 }
 
 /** Nothing measured, prescribed or noted for one person may stay on another's order. */
 export const WITHOUT_CUSTOMER: Partial<Draft> = {
   customer: null,
+  walk_in: false,
+  payer: null,
   prescription_id: null,
   doctor: null,
   doctor_by_hand: false,
@@ -93,6 +95,8 @@ export const WITHOUT_CUSTOMER: Partial<Draft> = {
   notes: '',
   again: null,
 };
+
+export const AS_WALK_IN: Partial<Draft> = { walk_in: true, deliver_now: true, advance: 'all' };
 
 type Prescribed = Pick<Prescription, 'id' | 'doctor_id'> | undefined;
 
@@ -121,5 +125,5 @@ export function withPrescriber(
 /** Goods that leave at once are paid in full, unless an amount was already chosen. */
 export function withSellNow({ advance }: Draft, deliver_now: boolean): Partial<Draft> {
   if (deliver_now) return { deliver_now, advance: advance ?? 'all' };
-  return { deliver_now, advance: advance === 'all' ? null : advance };
+  return { deliver_now, advance: advance === 'all' ? null : advance, second: null, received: null };
 }

@@ -1,7 +1,13 @@
 import { amountAsDecimal, percentOf, readAmount, share } from '@optical-shop/domain/money';
 import { priceOrder, subtotalOf, type TaxAtRate } from '@optical-shop/domain/pricing';
 import { findRate, rateIdOf, STANDARD_RATE, type RateFigure } from '@optical-shop/domain/tax-rates';
-import { lineTotal, settlement, type PricedLine, type Totals } from '@optical-shop/domain/totals';
+import {
+  balanceShares,
+  lineTotal,
+  settlement,
+  type PricedLine,
+  type Totals,
+} from '@optical-shop/domain/totals';
 import type { Draft, DraftContents, DraftLine, EditedOrder, TypedDiscount } from './schema';
 
 export interface TaxTerms {
@@ -17,6 +23,8 @@ export interface DraftFigures extends Totals {
   taxes: TaxAtRate[];
   /** The advance of a new order, or what the shop holds for one that is being edited. */
   paid: number;
+  payer: Draft['payer'];
+  /** The customer's part, when a payer owes some. */
   balance: number;
   refund_due: number;
 }
@@ -65,6 +73,7 @@ export function discountAs(
   return { as, value: readAmount(String(discount.value), currency, 'en').units ?? null };
 }
 
+/** Half and All are of the customer's share. */
 function paidOn({ editing, advance }: Draft, total: number): number {
   if (editing) return editing.paid - editing.refunded;
   if (advance === 'half') return share(total, 1, 2);
@@ -101,8 +110,9 @@ export function figuresOf(draft: Draft, shop: TaxTerms): DraftFigures {
     prices_include_tax,
   });
   const { total } = order;
+  const { payer } = draft;
   const taxes = lines.length > 0 ? order.taxes : [{ rate: standard, net: 0, tax: 0 }];
-  const paid = paidOn(draft, total);
+  const paid = paidOn(draft, Math.max(total - (payer?.amount ?? 0), 0));
   const owing = settlement({
     status: 'pending',
     total,
@@ -110,5 +120,6 @@ export function figuresOf(draft: Draft, shop: TaxTerms): DraftFigures {
     returned: 0,
     refunded: 0,
   });
-  return { ...order, prices_include_tax, discount, taxes, paid, ...owing };
+  const balance = balanceShares(owing.balance, payer?.amount ?? 0).customer_balance;
+  return { ...order, prices_include_tax, discount, taxes, paid, payer, ...owing, balance };
 }

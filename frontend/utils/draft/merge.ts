@@ -92,7 +92,15 @@ export function mergedWith(draft: Draft, began: EditedOrder, latest: EditedOrder
 
 /** Turns a draft whose first version was saved after all into an edit of that order. */
 export function carriedInto(saved: EditedOrder, draft: Draft, key: string): Draft {
-  const startingOnly = { advance: null, deliver_now: false, again: null, remake: null };
+  const startingOnly = {
+    advance: null,
+    second: null,
+    received: null,
+    payer: null,
+    deliver_now: false,
+    again: null,
+    remake: null,
+  };
   const editing = editedOrderSchema.parse(saved);
   return { ...draft, ...startingOnly, key, editing, unanswered: false };
 }

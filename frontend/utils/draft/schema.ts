@@ -1,4 +1,5 @@
 import { EYES } from '@optical-shop/domain/orders';
+import { payerSchema } from '@optical-shop/domain/payers';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
 import { rateFigureSchema } from '@optical-shop/domain/tax-rates';
 import { z } from 'zod';
@@ -97,7 +98,16 @@ export const draftSchema = contentsSchema.extend({
   /** A shortcut keeps following the total. */
   advance: z.union([z.enum(['half', 'all']), z.number(), z.null()]).default(null),
   method: z.enum(PAYMENT_METHODS).default('cash'),
+  /** The part of the advance that is paid another way. `method` pays the rest. */
+  second: z
+    .object({ method: z.enum(PAYMENT_METHODS), amount: typed })
+    .nullable()
+    .default(null),
+  /** The cash handed over, which gives the change and is never sent. */
+  received: typed,
   deliver_now: off,
+  walk_in: off,
+  payer: payerSchema.nullable().default(null),
   /** The order that is being edited, as it was when the edit began. */
   editing: editedOrderSchema.nullable().default(null),
   again: earlierOrder.nullable().default(null),

@@ -28,7 +28,9 @@ export function draftAt(
   if (params.customer) {
     return newOrders.find((draft) => draft.customer?.id === params.customer && !draft.remake);
   }
-  return newOrders.slice(0, 1).find(holdsWork);
+  return newOrders
+    .slice(0, 1)
+    .find((draft) => holdsWork(draft) && (draft.walk_in || !params.walk_in));
 }
 
 /** The new orders that wait while `open` is worked on. */
