@@ -129,12 +129,15 @@ async function shareTaxes({ db, engine, progress }: MigrationTools): Promise<voi
 }
 
 async function checkSums({ db }: MigrationTools): Promise<void> {
-  const { rows } = await sql<{ order_no: string }>`
-    select order_no from orders
+  // Not `limit 1`, for which PostgreSQL would compare every order with every other one's lines.
+  const { rows } = await sql<{ order_no: string | null }>`
+    select min(order_no) as order_no from orders
     left join (
       select order_id, sum(net) as net, sum(tax) as tax from order_lines group by order_id
     ) as lines on order_id = orders.id
-    where coalesce(lines.tax, 0) <> orders.tax or coalesce(lines.net + lines.tax, 0) <> total
-    limit 1`.execute(db);
-  if (rows[0]) throw new Error(`The lines of order ${rows[0].order_no} do not add up to its total`);
+    where coalesce(lines.tax, 0) <> orders.tax or coalesce(lines.net + lines.tax, 0) <> total`.execute(
+    db,
+  );
+  const order = rows[0]?.order_no;
+  if (order) throw new Error(`The lines of order ${order} do not add up to its total`);
 }
