@@ -26,6 +26,8 @@ export const dayRangeSchema = z
 export type DayRange = z.output<typeof dayRangeSchema>;
 
 export const reportQuery = dayRangeSchema.safeExtend({ format: optional(z.enum(['json', 'csv'])) });
+/** `by` chooses the rows of the CSV. */
+export const salesReportQuery = reportQuery.safeExtend({ by: optional(z.enum(['day', 'member'])) });
 export const inventoryReportQuery = reportQuery.safeExtend({
   ...pageQuery.shape,
   view: optional(z.enum(['low_stock', 'unsold'])),
@@ -54,6 +56,17 @@ export const salesReportSchema = z.object({
   taxes: taxesSchema,
   average_order: figure,
   methods: z.array(z.object({ method: z.enum(PAYMENT_METHODS), collected: figure })),
+  /** By who took the order, the highest revenue first. */
+  members: z.array(
+    z.object({
+      user_id: z.string(),
+      name: z.string(),
+      orders: figure,
+      revenue: figure,
+      returned: figure,
+      discounts: figure,
+    }),
+  ),
   /** As many days again, ending the day before the range. */
   previous: z.object({
     from: z.string(),

@@ -23,7 +23,7 @@ const DAY_SUMS = {
   item_net: sum('net', sql`item_id is not null`),
   cost: sum('cost'),
 };
-const DAY_KEYS = ['shop_id', 'day', 'tax_rate'] as const;
+const DAY_KEYS = ['shop_id', 'day', 'tax_rate', 'taken_by'] as const;
 const DAY_COLUMNS = Object.keys(DAY_SUMS) as (keyof typeof DAY_SUMS)[];
 
 function addByDay(db: Db, which: Expression<SqlBool>): Compilable {
@@ -31,12 +31,14 @@ function addByDay(db: Db, which: Expression<SqlBool>): Compilable {
     name,
     sql.raw(`sums_by_day.${name} + excluded.${name}`),
   ]);
+  const takers = db.selectFrom('orders').select(['id', 'created_by as taken_by']);
   return db
     .insertInto('sums_by_day')
     .columns([...DAY_KEYS, ...DAY_COLUMNS])
     .expression(
       db
         .selectFrom('book_entries as entries')
+        .innerJoin(takers.as('takers'), 'takers.id', 'entries.order_id')
         .select([...DAY_KEYS, ...DAY_COLUMNS.map((name) => DAY_SUMS[name].as(name))])
         .where(which)
         .groupBy(DAY_KEYS),

@@ -49,8 +49,8 @@ export interface BookTables {
   book_entries: EntryRow;
   /** A note has the id of its posting. */
   credit_notes: CreditNoteRow;
-  /** The entries added up by day and tax rate. `item_net` leaves out services. */
-  sums_by_day: { shop_id: string; day: string; tax_rate: number } & Record<
+  /** The entries added up by day, tax rate and who took the order. `item_net` leaves out services. */
+  sums_by_day: { shop_id: string; day: string; tax_rate: number; taken_by: string } & Record<
     | 'orders'
     | 'revenue'
     | 'changes'

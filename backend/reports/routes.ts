@@ -6,6 +6,7 @@ import {
   inventoryReportQuery,
   inventoryReportSchema,
   reportQuery,
+  salesReportQuery,
   salesReportSchema,
   statementSchema,
   type DayRange,
@@ -44,12 +45,22 @@ export const reportRoutes: Route[] = [
   shopRoute({
     ...report,
     url: '/reports/sales',
-    summary: 'Orders and money by day',
-    query: reportQuery,
+    summary: 'Orders and money by day, and by who took the order',
+    query: salesReportQuery,
     answer: salesReportSchema,
     async run(scope, { query }) {
       const sales = await salesReport(scope, query);
       if (query.format !== 'csv') return sales;
+      if (query.by === 'member') {
+        return csvOf('sales-by-member', scope, query, sales.members, {
+          user_id: 'plain',
+          name: 'plain',
+          orders: 'plain',
+          revenue: 'amount',
+          returned: 'amount',
+          discounts: 'amount',
+        });
+      }
       return csvOf('sales', scope, query, sales.rows, {
         day: 'plain',
         orders: 'plain',

@@ -8,6 +8,7 @@ import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
 import { booked, totalsOf, within } from './counted';
+import { salesByMember } from './sales-by-member';
 
 const BOOKED = ['orders', 'revenue', 'changes', 'returned', 'discounts', 'tax'] as const;
 const NOTHING = { orders: 0, revenue: 0, changes: 0, returned: 0, discounts: 0, tax: 0 };
@@ -108,6 +109,7 @@ export async function salesReport(
     taxes: await taxesByRate(scope, range),
     average_order: averageOf(totals),
     methods: PAYMENT_METHODS.map((method) => ({ method, collected: collectedBy(method) })),
+    members: await salesByMember(scope, range),
     previous: await periodBefore(scope, range),
   };
 }

@@ -2,19 +2,22 @@ import type {
   Credentials,
   LinkPreview,
   Mailed,
+  OwnName,
   PasswordChange,
   Redeem,
 } from '@optical-shop/domain/accounts';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { signIn } from '../services/account';
+import { reloadMe, signIn } from '../services/account';
 import {
   askForLink,
   fetchLinkPreview,
   redeemLink,
+  saveOwnName,
   savePassword,
   sendCredentials,
   sendSignUp,
 } from '../services/api/accounts';
+import { afterWrite } from './topics';
 import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 /** A letter that is on its way. */
@@ -71,6 +74,14 @@ export function useRedeemLink(token: string, handlers: WriteHandlers): Write<Red
   return useWrite({
     ...handlers,
     send: async (values: Redeem) => signIn(await redeemLink({ ...values, token })),
+  });
+}
+
+export function useSaveOwnName(handlers: WriteHandlers): Write<OwnName> {
+  return useWrite({
+    ...handlers,
+    send: (change: OwnName) => saveOwnName(change).then(reloadMe),
+    refresh: afterWrite.member,
   });
 }
 

@@ -2,7 +2,7 @@ import type { ExportName, ImportKind } from '@optical-shop/domain/imports';
 import type { DayRange, ReportName } from '@optical-shop/domain/reports';
 import { useMutation } from '@tanstack/react-query';
 import { shareExport, shareTemplate } from '../services/api/imports';
-import { exportReport, exportSalesBook } from '../services/api/reports';
+import { exportSalesByMember, exportReport, exportSalesBook } from '../services/api/reports';
 import { showFailure } from '../services/toasts';
 
 interface Download {
@@ -16,6 +16,9 @@ function useDownload(mutationFn: () => Promise<void>): Download {
 }
 
 export const useExport = (name: ExportName): Download => useDownload(() => shareExport(name));
+
+export const useSalesByMemberExport = (range: DayRange): Download =>
+  useDownload(() => exportSalesByMember(range));
 
 export const useTemplate = (kind: ImportKind): Download => useDownload(() => shareTemplate(kind));
 

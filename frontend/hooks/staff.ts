@@ -13,6 +13,7 @@ import {
   withdrawInvite,
 } from '../services/api/staff';
 import { changedFields } from '../utils/changed-fields';
+import { afterWrite } from './topics';
 import { usePagedList, type Paged } from './usePagedList';
 import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
@@ -37,6 +38,6 @@ export function useSaveMember(member: Member, handlers: WriteHandlers): Write<Me
   return useWrite({
     ...handlers,
     send: (edited: MemberChange) => saveMember(member.user_id, changedFields(member, edited)),
-    refresh: ['staff'],
+    refresh: afterWrite.member,
   });
 }

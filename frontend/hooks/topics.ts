@@ -32,6 +32,7 @@ export const afterWrite = {
   doctor: ['doctors', 'prescriptions', 'orders', 'reports'],
   prescription: ['prescriptions', 'customers', 'orders'],
   item: ['items', 'home', 'reports'],
+  member: ['staff', 'orders', 'payments', 'items', 'reports'],
   shop: ['shop', 'items', 'home', 'reports'],
   import: ['customers', 'prescriptions', 'items', 'home', 'reports'],
 } satisfies Record<string, Topic[]>;

@@ -1,5 +1,6 @@
 import type { Item } from '@optical-shop/domain/items';
 import { useState } from 'react';
+import { noteActivity } from '../services/activity';
 import { meaningOf, type Meaning } from '../services/api/codes';
 import { asRefusal } from '../services/api/refusal';
 import { useLatest } from './useLatest';
@@ -43,6 +44,7 @@ export function useCodeReader({ onItem, onOrder }: Takers): CodeReading {
   function read(scanned: string): void {
     const code = scanned.trim();
     if (code === '') return;
+    noteActivity();
     meaningOf(code).then(
       (meaning) => follow(code, meaning),
       (failure) => miss(code, asRefusal(failure).message),

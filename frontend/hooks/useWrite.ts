@@ -1,6 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useRef } from 'react';
 import { useTranslation } from '../context/wording';
+import { whoIsSignedIn } from '../services/account';
 import { asRefusal, type Refusal } from '../services/api/refusal';
 import { hideErrorToast, showErrorToast } from '../services/toasts';
 import { newKey } from '../utils/new-key';
@@ -47,6 +48,7 @@ export function useWrite<Input = void, Result = unknown>(
   const { t } = useTranslation();
   const key = useRef<string>(undefined);
   const sending = useRef(false);
+  const sender = useRef<string>(undefined);
   const retry = useRef<() => void>(undefined);
 
   function settle(): void {
@@ -75,7 +77,8 @@ export function useWrite<Input = void, Result = unknown>(
       options.send(input, options.idempotencyKey ?? (key.current ??= newKey())),
     onSuccess: async (result, input) => {
       settle();
-      options.keep?.(result);
+      // On a shared device, a slow answer may arrive in the next person's turn.
+      if (sender.current === whoIsSignedIn()?.user_id) options.keep?.(result);
       await options.onDone?.(result, input);
     },
     onError: (error, input) => explain(asRefusal(error), input),
@@ -87,6 +90,7 @@ export function useWrite<Input = void, Result = unknown>(
   function run(input: Input): void {
     if (sending.current) return;
     sending.current = true;
+    sender.current = whoIsSignedIn()?.user_id;
     // A form may be corrected before Retry is tapped, so its old values are never sent again.
     retry.current = submitUnderWay() ?? (options.form ? undefined : () => run(input));
     hideErrorToast();

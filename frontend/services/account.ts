@@ -6,6 +6,7 @@ import { acceptTokens, currentAccess, forgetAccess, revokeTokens, watchSignIn } 
 import { forgetAllDrafts, setDraftOwner } from './draft-storage';
 import { i18n } from './language';
 import { queryClient } from './query-client';
+import { isSharedDevice, noteSharedDevice, restoreSharedDevice } from './shared-device';
 import { hideToast, showErrorToast } from './toasts';
 import { openUserStorage, readStored, userStorage, wipeUserStorage } from './user-storage';
 
@@ -27,6 +28,7 @@ export function onAccountChange(listener: () => void): () => void {
 
 function announce(next: Me | null): void {
   me = replaceEqualDeep(me, next);
+  if (me) noteSharedDevice(Boolean(me.device_id));
   setDraftOwner(me);
   listeners.forEach((listener) => listener());
 }
@@ -67,21 +69,28 @@ export async function reloadMe(): Promise<void> {
   if (me && me.user_id === asking) await become(next);
 }
 
-async function sendSignOut(): Promise<void> {
+async function deliverSignOut(): Promise<void> {
   if (!(await AsyncStorage.getItem(UNSENT_SIGN_OUT))) return;
   await revokeTokens();
   await AsyncStorage.removeItem(UNSENT_SIGN_OUT);
 }
 
-/** The person's drafts stay, for when they sign in again. */
-async function endSignIn(): Promise<void> {
+let delivery: Promise<void> | undefined;
+
+/** A quick sign-in waits for this, whose late answer would take the new sign-in's cookie away. */
+export function sendSignOut(): Promise<void> {
+  return (delivery ??= deliverSignOut().finally(() => (delivery = undefined)));
+}
+
+/** Ends the sign-in. The person's drafts stay, for when they sign in again. */
+export async function lock(): Promise<void> {
   forgetAccess();
   await Promise.all([forgetUser(), AsyncStorage.setItem(UNSENT_SIGN_OUT, 'yes')]);
   catchUp();
 }
 
 export async function signOut(): Promise<void> {
-  await Promise.all([forgetAllDrafts(), endSignIn()]);
+  await Promise.all([forgetAllDrafts(), lock()]);
 }
 
 /** A failure here is the network's, and the next call makes up for it. */
@@ -91,6 +100,7 @@ function catchUp(): void {
 
 /** Trusts the device about who is signed in, so that the app opens without a network. */
 export async function restoreAccount(): Promise<void> {
+  await restoreSharedDevice();
   const stored = await readStored<Me>('me');
   if (stored) openUserStorage();
   announce(stored ?? null);
@@ -110,7 +120,9 @@ export async function followStoredAccount(): Promise<void> {
 /** Keeps the role and the shop's settings up with changes made on other devices. */
 export function watchAccount(): () => void {
   watchSignIn({
-    onEnded: () => me && void endSignIn().then(() => showErrorToast(i18n.t('common.signInEnded'))),
+    onEnded: () =>
+      me &&
+      void lock().then(() => isSharedDevice() || showErrorToast(i18n.t('common.signInEnded'))),
     onDoubt: catchUp,
   });
   catchUp();

@@ -1,4 +1,5 @@
 import type { GestureResponderEvent, ViewProps } from 'react-native';
+import { noteActivity } from './activity';
 
 export interface Tap {
   x: number;
@@ -12,6 +13,7 @@ export const lastTap = (): Tap | undefined => latest;
 
 /** Props for the app's outermost view, which every touch reaches, also from a dialog. */
 export const noticesTaps: ViewProps = {
+  onTouchStart: noteActivity,
   onTouchEnd({ nativeEvent }: GestureResponderEvent) {
     latest = { x: nativeEvent.pageX, y: nativeEvent.pageY, at: Date.now() };
   },

@@ -3,6 +3,7 @@ import { restoreServerAddress } from './api/server-address';
 import { watchConnection } from './connection';
 import { startCrashReports } from './crash-reports';
 import { followOtherTabs, prepareHost } from './host';
+import { watchIdleness } from './idle-lock';
 import { restoreLanguage } from './language';
 import { storeCache } from './stored-cache';
 
@@ -10,7 +11,13 @@ import { storeCache } from './stored-cache';
 export async function startUp(): Promise<() => void> {
   void startCrashReports();
   await Promise.all([restoreLanguage(), restoreServerAddress(), restoreAccount()]);
-  const watchers = [await storeCache(), watchConnection(), watchAccount(), followOtherTabs()];
+  const watchers = [
+    await watchIdleness(),
+    await storeCache(),
+    watchConnection(),
+    watchAccount(),
+    followOtherTabs(),
+  ];
   prepareHost();
   return () => watchers.forEach((stop) => stop());
 }

@@ -1,3 +1,3 @@
-import { SignInPage } from '../../components/accounts/SignInPage';
+import { WayIn } from '../../components/sharing/WayIn';
 
-export default SignInPage;
+export default WayIn;

@@ -8,11 +8,15 @@ import { goBack } from '../../hooks/navigation';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { showToast } from '../../services/toasts';
 import { Screen } from '../shared/Screen';
+import { PinCard } from '../sharing/PinCard';
 import { Card } from '../ui/Card';
 import { Form } from '../ui/Form';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 import { FormPassword } from './fields';
+import { NameCard } from './NameCard';
+
+const CARD = 'w-full max-w-xl gap-3 self-center';
 
 export function AccountPage(): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +40,9 @@ export function AccountPage(): ReactElement {
       onBack={goBack}
       scroll
     >
-      <Card title={t(`accounts.account.${task}`)} className="w-full max-w-xl gap-3 self-center">
+      <NameCard className={CARD} />
+      <PinCard className={CARD} />
+      <Card title={t(`accounts.account.${task}`)} className={CARD}>
         <Text variant="small" tone="muted">
           {t(`accounts.account.${task}Hint`)}
         </Text>

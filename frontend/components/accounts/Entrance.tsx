@@ -14,6 +14,8 @@ interface Props {
   title: string;
   subtitle?: string;
   tone?: Tone;
+  /** Leaves out the logo and the settings, so that a keypad fits a small screen. */
+  compact?: boolean;
   onSubmit?: () => unknown;
   children: ReactNode;
 }
@@ -23,6 +25,7 @@ export function Entrance({
   title,
   subtitle,
   tone = 'blue',
+  compact,
   onSubmit,
   children,
 }: Props): ReactElement {
@@ -41,7 +44,7 @@ export function Entrance({
         <View className="grow items-center justify-center p-4">
           <View className="w-full max-w-md gap-5 rounded-2xl bg-white p-6 shadow-lg">
             <View className="gap-2">
-              <Logo size={64} tone={tone} />
+              {!compact && <Logo size={64} tone={tone} />}
               <Text variant="title" heading className="text-center">
                 {title}
               </Text>
@@ -52,10 +55,12 @@ export function Entrance({
               )}
             </View>
             <Form onSubmit={onSubmit}>{children}</Form>
-            <View className="gap-2 border-t border-gray-200 pt-4">
-              {canChooseServer && !me && <ServerChoice />}
-              <LanguageChoice />
-            </View>
+            {!compact && (
+              <View className="gap-2 border-t border-gray-200 pt-4">
+                {canChooseServer && !me && <ServerChoice />}
+                <LanguageChoice />
+              </View>
+            )}
           </View>
         </View>
       </ScrollView>

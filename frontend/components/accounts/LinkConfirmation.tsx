@@ -10,7 +10,7 @@ import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { BackToSignIn } from './BackToSignIn';
 import { Entrance } from './Entrance';
-import { FormPassword } from './fields';
+import { FormOwnName, FormPassword } from './fields';
 
 interface Props {
   token: string;
@@ -22,7 +22,7 @@ export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
   const { t } = useTranslation();
   const { me } = useAccount();
   const { purpose, email, shop_name: shop } = link;
-  const form = useCheckedForm(redeemSchema, { token, password: '' });
+  const form = useCheckedForm(redeemSchema, { token, name: '', password: '' });
   const redeem = useRedeemLink(token, {
     onDone: onUsed,
     // A reset without a password is marked on its field.
@@ -42,6 +42,7 @@ export function LinkConfirmation({ token, link, onUsed }: Props): ReactElement {
       {me && me.email !== email && (
         <Notice tone="amber" message={t('accounts.link.otherAccount', { email: me.email })} />
       )}
+      {purpose === 'invite' && <FormOwnName form={form} name="name" />}
       {purpose === 'reset' && (
         <FormPassword form={form} name="password" label={t('accounts.newPassword')} isNew />
       )}

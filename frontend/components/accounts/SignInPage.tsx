@@ -12,7 +12,7 @@ import { Entrance } from './Entrance';
 import { FormEmail, FormPassword } from './fields';
 import { MailNotice } from './MailNotice';
 
-export function SignInPage(): ReactElement {
+export function SignInPage({ onBackToNames }: { onBackToNames?: () => void }): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const form = useCheckedForm(credentialsSchema, { email: '', password: '' });
@@ -78,8 +78,8 @@ export function SignInPage(): ReactElement {
         />
         <Button
           kind="plain"
-          label={t('accounts.signIn.newHere')}
-          onPress={() => navigate(addresses.signUp())}
+          label={t(onBackToNames ? 'sharing.lock.backToNames' : 'accounts.signIn.newHere')}
+          onPress={onBackToNames ?? (() => navigate(addresses.signUp()))}
         />
       </View>
     </Entrance>

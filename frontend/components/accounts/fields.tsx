@@ -24,6 +24,21 @@ export function FormEmail<Values extends FieldValues, Checked>(
   );
 }
 
+export function FormOwnName<Values extends FieldValues, Checked>(
+  props: Omit<TextProps<Values, Checked>, 'label'>,
+): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <FormText
+      label={t('accounts.name.label')}
+      hint={t('accounts.name.hint')}
+      autoComplete="name"
+      autoCapitalize="words"
+      {...props}
+    />
+  );
+}
+
 /** `isNew` states the rule, and lets a password manager offer one. */
 export function FormPassword<Values extends FieldValues, Checked>({
   isNew,

@@ -8,6 +8,7 @@ import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
 import { BackupWarning } from '../backups/BackupWarning';
 import { Screen } from '../shared/Screen';
+import { PinOffer } from '../sharing/PinOffer';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Loaded } from '../ui/Loaded';
@@ -36,6 +37,7 @@ export function HomeTab(): ReactElement {
           onPress={() => navigate(addresses.orderEditor())}
         />
       </View>
+      <PinOffer />
       <Loaded query={query}>
         {(home) => (
           <>

@@ -28,7 +28,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactElement
         </Text>
         {note && <Text variant="small">{note}</Text>}
         <Text variant="caption" tone="muted">
-          {instant(movement.created_at)} · {movement.created_by_email}
+          {instant(movement.created_at)} · {movement.created_by_name}
         </Text>
       </Box>
       <Box className="items-end">

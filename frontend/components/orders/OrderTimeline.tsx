@@ -24,7 +24,7 @@ interface Step {
   tone: Tone;
   /** Unset for a step still to come. */
   at?: string;
-  by_email?: string;
+  by_name?: string;
   details?: string[];
 }
 
@@ -35,7 +35,7 @@ function stepsOf(t: TFunction, format: ShopFormat, order: Order): Step[] {
     tone: to === 'cancelled' ? 'red' : 'emerald',
   });
   const since: (Step & { at: string })[] = [
-    ...order.status_events.map(({ to, at, by_email }) => ({ ...move(to), at, by_email })),
+    ...order.status_events.map(({ to, at, by_name }) => ({ ...move(to), at, by_name })),
     ...order.history.map((event) => ({
       ...event,
       ...happeningStep(t, format, event),
@@ -46,7 +46,7 @@ function stepsOf(t: TFunction, format: ShopFormat, order: Order): Step[] {
     (to) => isOpen(order.status) && to !== order.status,
   );
   return [
-    { ...move('pending'), at: order.created_at, by_email: order.created_by_email },
+    { ...move('pending'), at: order.created_at, by_name: order.created_by_name },
     ...since.sort((one, other) => Date.parse(one.at) - Date.parse(other.at)),
     ...toCome.map((to): Step => ({ ...move(to), tone: 'gray' })),
   ];
@@ -83,7 +83,7 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
                   {step.title}
                 </Text>
                 <Text variant="small" tone="muted">
-                  {step.at ? `${instant(step.at)} · ${step.by_email}` : t('orders.notYet')}
+                  {step.at ? `${instant(step.at)} · ${step.by_name}` : t('orders.notYet')}
                 </Text>
                 {step.details?.map((detail) => (
                   <Text key={detail} variant="small">

@@ -113,7 +113,7 @@ function Figures({ takings }: { takings: Takings }): ReactElement {
                 particulars={[
                   isRefund ? t('payments.refundBy', { method }) : method,
                   instant(entry.created_at),
-                  entry.created_by_email,
+                  entry.created_by_name,
                   entry.note,
                 ]}
                 amount={isRefund ? -entry.amount : entry.amount}

@@ -40,7 +40,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
           title={t(`common.methods.${payment.method}`)}
           particulars={[
             day(payment.paid_at),
-            payment.created_by_email,
+            payment.created_by_name,
             payment.note,
             payment.void_reason,
           ]}
@@ -67,7 +67,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
         <MoneyRow
           key={refund.id}
           title={t('payments.refundBy', { method: t(`common.methods.${refund.method}`) })}
-          particulars={[day(refund.paid_at), refund.created_by_email, refund.note]}
+          particulars={[day(refund.paid_at), refund.created_by_name, refund.note]}
           amount={-refund.amount}
         />
       ))}

@@ -15,6 +15,7 @@ import { Change } from './Change';
 import { Note } from './Note';
 import { OrdersOfDay } from './OrdersOfDay';
 import { SalesMakeUp } from './SalesMakeUp';
+import { SalesByMember } from './SalesByMember';
 import { SalesOverTime } from './SalesOverTime';
 import { Table } from './Table';
 import { TaxByRate } from './TaxByRate';
@@ -48,6 +49,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
           <SalesMakeUp report={report} />
         </Columns>
         <TaxByRate taxes={taxes} range={range} />
+        {report.members.length > 1 && <SalesByMember members={report.members} range={range} />}
         <Card title={t('reports.sales.table')}>
           <Table
             title={t('reports.sales.table')}

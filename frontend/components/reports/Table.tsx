@@ -18,7 +18,7 @@ interface Props<Row> {
   rows: readonly Row[];
   totals?: Figures<Row>;
   empty: string;
-  onOpen: (row: Row) => void;
+  onOpen?: (row: Row) => void;
   action?: (row: Row) => ReactElement;
   more?: Rest;
 }
@@ -134,7 +134,7 @@ export function Table<Row>({
             name={subject.name(row)}
             detail={subject.detail?.(row)}
             cells={cellsOf(row)}
-            onPress={() => onOpen(row)}
+            onPress={onOpen && (() => onOpen(row))}
             action={action?.(row)}
           />
         ))}

@@ -1,13 +1,18 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '../../constants/theme';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useWide } from '../../hooks/useWide';
+import { SwitchButton } from '../sharing/SwitchButton';
 import { Box } from '../ui/Box';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
 import { ProfileMenu } from './ProfileMenu';
+
+/** On a narrower band that has buttons of its own, the menu has the way to switch. */
+const NAME_FITS_FROM = 600;
 
 export interface BandProps {
   title: string;
@@ -23,6 +28,7 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
   const { me } = useAccount();
   const [menuOpen, setMenuOpen] = useState(false);
   const roomy = useWide() || !(onBack || actions);
+  const hasRoomForName = useWindowDimensions().width >= NAME_FITS_FROM || roomy;
   return (
     <Box style={{ paddingTop: top, backgroundColor: tones[tone].strong }}>
       <Box
@@ -48,6 +54,7 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
           ) : null}
         </Box>
         {actions}
+        {me?.device_id && hasRoomForName ? <SwitchButton me={me} /> : null}
         {me && (
           <IconButton
             icon="person-circle"

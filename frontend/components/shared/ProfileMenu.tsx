@@ -3,9 +3,11 @@ import type { ReactElement } from 'react';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
+import { lock } from '../../services/account';
 import { addresses } from '../../utils/addresses';
 import { Avatar } from '../ui/Avatar';
 import { Box, Tappable } from '../ui/Box';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -26,12 +28,22 @@ export function ProfileMenu({ me, onClose }: { me: Me; onClose: () => void }): R
   const navigate = useNavigate();
   const entries = ENTRIES.filter(({ ownerOnly }) => me.shop && (me.role === 'owner' || !ownerOnly));
   return (
-    <Dialog title={t('common.menu.title')} onClose={onClose} footer={<SignOutButton />}>
+    <Dialog
+      title={t('common.menu.title')}
+      onClose={onClose}
+      footer={
+        me.device_id ? (
+          <Button icon="lock-closed" label={t('sharing.switchUser')} onPress={() => void lock()} />
+        ) : (
+          <SignOutButton />
+        )
+      }
+    >
       <Box className="flex-row items-center gap-3">
-        <Avatar name={me.email} />
+        <Avatar name={me.name ?? me.email} />
         <Box className="flex-1">
           <Text variant="row" numberOfLines={1}>
-            {me.email}
+            {me.name ?? me.email}
           </Text>
           {me.role && (
             <Text variant="small" tone="muted">

@@ -16,6 +16,7 @@ import { showToast } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { BackupsCard } from '../backups/BackupsCard';
 import { Screen } from '../shared/Screen';
+import { SharedDevicesCard } from '../sharing/SharedDevicesCard';
 import { TaxSection } from '../tax/TaxSection';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DiscardGuard } from '../ui/DiscardGuard';
@@ -86,6 +87,7 @@ export function ShopEditor(): ReactElement {
         <TaxSection form={form} />
         <PaperSection form={form} />
       </Form>
+      <SharedDevicesCard />
       <BackupsCard />
       {jumpTo !== undefined && (
         <ConfirmDialog

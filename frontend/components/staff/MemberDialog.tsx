@@ -4,7 +4,7 @@ import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useSaveMember } from '../../hooks/staff';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
-import { FormSwitch } from '../ui/form-fields';
+import { FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -20,7 +20,11 @@ export function MemberDialog({
   const { t } = useTranslation();
   const { me, reloadMe } = useAccount();
   const isMe = me?.user_id === member.user_id;
-  const form = useCheckedForm(memberChangeSchema, { role: member.role, active: member.active });
+  const form = useCheckedForm(memberChangeSchema, {
+    name: member.name ?? '',
+    role: member.role,
+    active: member.active,
+  });
   const save = useSaveMember(member, {
     onRefused: ({ code }) => code === 'last_owner',
     onDone() {
@@ -38,6 +42,12 @@ export function MemberDialog({
       onClose={onClose}
     >
       <Text variant="row">{member.email}</Text>
+      <FormText
+        form={form}
+        name="name"
+        label={t('accounts.name.ofMember')}
+        autoCapitalize="words"
+      />
       <FormRole form={form} name="role" />
       <FormSwitch
         form={form}

@@ -20,11 +20,16 @@ export function MemberRow({
   const isMe = useAccount().me?.user_id === member.user_id;
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3">
-      <Avatar name={member.email} tone={member.active ? 'violet' : 'gray'} />
+      <Avatar name={member.name ?? member.email} tone={member.active ? 'violet' : 'gray'} />
       <View className="flex-1 gap-1">
         <Text variant="row" numberOfLines={1}>
-          {member.email}
+          {member.name ?? member.email}
         </Text>
+        {member.name ? (
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {member.email}
+          </Text>
+        ) : null}
         <View className="flex-row flex-wrap gap-2">
           <Badge
             label={t(`common.roles.${member.role}`)}

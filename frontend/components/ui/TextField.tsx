@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
 import { palette } from '../../constants/theme';
+import { noteActivity } from '../../services/activity';
 import { selectOnFocus } from '../../utils/select-on-focus';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
@@ -46,6 +47,8 @@ export function TextField({
         accessibilityHint={error ?? hint}
         value={value ?? ''}
         onChangeText={onChange}
+        // A tablet's own keyboard sends the app no touches.
+        onChange={noteActivity}
         onSubmitEditing={input.multiline ? undefined : submit}
         blurOnSubmit={submit ? false : undefined}
         selectTextOnFocus={selecting?.selectTextOnFocus}

@@ -2,6 +2,8 @@ import type {
   Credentials,
   LinkPreview,
   Mailed,
+  Me,
+  OwnName,
   PasswordChange,
   Redeem,
   SignIn,
@@ -21,6 +23,8 @@ export const fetchLinkPreview = (token: string): Promise<LinkPreview> =>
   api.post('/auth/link', { token });
 
 export const redeemLink = (link: Redeem): Promise<SignIn> => api.post('/auth/redeem', link);
+
+export const saveOwnName = (change: OwnName): Promise<Me> => api.patch('/me', change);
 
 export const savePassword = (change: PasswordChange): Promise<void> =>
   api.put('/me/password', change);

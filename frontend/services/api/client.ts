@@ -5,7 +5,7 @@ import { transport } from './transport';
 
 /** The routes that come before a sign-in, whose 401 is an answer and not an expired token. */
 const OPEN_ROUTES =
-  /^\/(health|auth\/(sign-in|sign-up|magic-link|password-reset|redeem|resend|confirmation|link)[\w-]*)$/;
+  /^\/(health|auth\/(sign-in|sign-up|magic-link|password-reset|redeem|resend|confirmation|link|pin|lock-screen)[\w-]*)$/;
 
 /** Sends a request as the signed-in user, and once more with a new token if it meets a 401. */
 export async function sendRequest<Body>(request: AxiosRequestConfig): Promise<AxiosResponse<Body>> {

@@ -46,6 +46,11 @@ export async function fetchStockView(
   return { items: rows, next_cursor };
 }
 
+export function exportSalesByMember(range: DayRange): Promise<void> {
+  const file = `sales-by-member-${range.from}-${range.to}.csv`;
+  return shareServerFile('/reports/sales', { ...range, format: 'csv', by: 'member' }, file);
+}
+
 export function fetchStatement(doctorId: string, range: DayRange): Promise<Statement> {
   return api.get(`/reports/doctors/${encodeURIComponent(doctorId)}`, range);
 }

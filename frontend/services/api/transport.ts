@@ -1,17 +1,21 @@
 import { onlineManager } from '@tanstack/react-query';
 import { create } from 'axios';
 import { currentLanguage } from '../language';
+import { deviceTokenHeaders } from './device-token';
 import { refreshTokenHeaders } from './refresh-token';
 import { asRefusal } from './refusal';
 import { serverAddress } from './server-address';
 
+const CARRIES_TOKENS = /^\/(auth\/|shared-devices$)/;
+
 /** Requests as anyone may send them. Each outcome also tells whether the server is in reach. */
 export const transport = create({ timeout: 15_000 });
 
-transport.interceptors.request.use((request) => {
+transport.interceptors.request.use(async (request) => {
   request.baseURL = serverAddress();
   request.headers.set('Accept-Language', currentLanguage());
-  if (request.url?.startsWith('/auth/')) request.headers.set(refreshTokenHeaders);
+  if (CARRIES_TOKENS.test(request.url ?? ''))
+    request.headers.set({ ...refreshTokenHeaders, ...(await deviceTokenHeaders()) });
   return request;
 });
 

@@ -25,12 +25,14 @@ export async function enterStoredOrders({ run, progress }: MigrationTools): Prom
   progress('Adding up the books');
   await run(`
     insert into sums_by_day
-    select shop_id, day, tax_rate, sum(orders),
+    select shop_id, day, tax_rate, taken_by, sum(orders),
       sum(case when kind = 'order' then net + tax else 0 end), 0,
       sum(case when kind = 'return' then -net - tax else 0 end),
       sum(net), sum(tax), sum(discount),
       sum(case when item_id is null then 0 else net end), sum(cost)
-    from book_entries group by shop_id, day, tax_rate;
+    from book_entries
+    join (select id, created_by as taken_by from orders) as taken on taken.id = order_id
+    group by shop_id, day, tax_rate, taken_by;
 
     insert into sums_by_order
     select entries.posting_id, 0, entries.shop_id, order_id, customer_id, entries.day, kind,

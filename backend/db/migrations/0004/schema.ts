@@ -52,6 +52,7 @@ export async function addTables(tools: MigrationTools): Promise<void> {
       shop_id ${key} not null constraint day_sums_shop references shops (id),
       day ${key} not null,
       tax_rate double precision not null,
+      taken_by ${key} not null,
       orders bigint not null,
       revenue bigint not null,
       changes bigint not null,
@@ -61,7 +62,7 @@ export async function addTables(tools: MigrationTools): Promise<void> {
       discounts bigint not null,
       item_net bigint not null,
       cost bigint not null,
-      constraint day_sums_key primary key (shop_id, day, tax_rate)
+      constraint day_sums_key primary key (shop_id, day, tax_rate, taken_by)
     );
 
     create table sums_by_order (

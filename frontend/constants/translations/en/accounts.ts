@@ -7,6 +7,12 @@ export const accounts = {
   hideTyped: 'Hide what is typed',
   sendAgain: 'Send again',
   backToSignIn: 'Back to sign-in',
+  name: {
+    label: 'Your name (optional)',
+    hint: 'Shown on the orders and payments that you take',
+    save: 'Save name',
+    ofMember: 'Name',
+  },
   mailed: {
     smtp: 'We sent a message to {{email}}. It holds the next step, and may land in spam.',
     ifKnown:

@@ -14,6 +14,7 @@ import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { reports } from './reports';
 import { scanning } from './scanning';
+import { sharing } from './sharing';
 import { shop } from './shop';
 import { staff } from './staff';
 import { support } from './support';
@@ -38,6 +39,7 @@ export const en = {
   prescriptions,
   reports,
   scanning,
+  sharing,
   shop,
   staff,
   support,

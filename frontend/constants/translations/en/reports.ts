@@ -33,6 +33,9 @@ export const reports = {
     top: 'The top {{shown}} are listed. The total and the CSV cover them all.',
   },
   sales: {
+    byMember: 'By who took the order',
+    member: 'Taken by',
+    exportByMember: 'Export by person',
     day: 'Day',
     returned: 'Returns',
     collected: 'Collected',

@@ -9,6 +9,12 @@ export const accounts: typeof english = {
   hideTyped: 'Ocultar lo escrito',
   sendAgain: 'Enviar de nuevo',
   backToSignIn: 'Volver al inicio de sesión',
+  name: {
+    label: 'Tu nombre (opcional)',
+    hint: 'Aparece en los pedidos y pagos que registras',
+    save: 'Guardar nombre',
+    ofMember: 'Nombre',
+  },
   mailed: {
     smtp: 'Enviamos un mensaje a {{email}} con el siguiente paso. Puede llegar como correo no deseado.',
     ifKnown:

@@ -35,6 +35,9 @@ export const reports: typeof english = {
     top: 'Se muestran los {{shown}} primeros. El total y el CSV los incluyen todos.',
   },
   sales: {
+    byMember: 'Por quién tomó el pedido',
+    member: 'Tomado por',
+    exportByMember: 'Exportar por persona',
     day: 'Día',
     returned: 'Devoluciones',
     collected: 'Cobrado',

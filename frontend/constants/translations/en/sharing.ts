@@ -1,0 +1,43 @@
+export const sharing = {
+  switchUser: 'Switch user',
+  aboutToLock: 'This device is about to lock. Touch the screen to carry on.',
+  devices: {
+    title: 'Shared devices',
+    hint: 'On a tablet that several people use, each switches in with their name and a PIN, so that orders and payments show who took them.',
+    share: 'Share this device',
+    shareMessage:
+      'It will lock after 5 idle minutes, and show the names of your staff. Each signs in once with their password, and chooses a PIN.',
+    confirmShare: 'Share',
+    name: 'Name of the device',
+    usualName: 'Counter',
+    thisOne: 'This device',
+    lastUsed: 'Last sign-in: {{when}}',
+    withdraw: 'Withdraw',
+    withdrawOne: 'Withdraw {{name}}',
+    withdrawThis: 'You will be signed out here, and PINs will no longer work on this device.',
+    withdrawOther: 'Whoever is using it will be signed out, and PINs will no longer work on it.',
+  },
+  lock: {
+    who: 'Who is working?',
+    enterPin: 'Enter your PIN',
+    typed: '{{typed}} of {{digits}} digits',
+    erase: 'Erase',
+    someoneElse: 'Someone else',
+    byPassword: 'Use a password',
+    backToNames: 'Back to the names',
+    noPin: 'You have no PIN yet. Sign in once with your password, and choose one.',
+    blocked:
+      'Your PIN is blocked after 5 wrong tries. Sign in with your password, and it works again.',
+    offline: 'The server is out of reach. You can unlock as soon as it is back.',
+  },
+  pin: {
+    label: 'PIN',
+    rule: '4 to 8 digits',
+    hint: 'Your PIN works only on the shop’s shared devices.',
+    goesWithPassword: 'After changing your password, you choose it again.',
+    offer: 'This device is shared. With a PIN, you are back in with a few taps.',
+    choose: 'Choose your PIN',
+    change: 'Change your PIN',
+    saved: 'PIN saved',
+  },
+};
