@@ -31,6 +31,13 @@ export const itemSchema = z.object({
   tax_code: z.string().nullable(),
   quantity: z.number(),
   reorder_level: z.number(),
+  /** It has a price and a cost and no stock, so it is never short, low or counted. */
+  made_to_order: z.boolean(),
+  /** The powers of a stock lens or of contact lenses. */
+  sph: z.number().nullable(),
+  cyl: z.number().nullable(),
+  /** How many days one box of contact lenses lasts one eye. */
+  days_of_wear: z.number().nullable(),
   active: z.boolean(),
 });
 export type Item = z.output<typeof itemSchema>;
@@ -41,8 +48,10 @@ export const itemPageSchema = pageOf(itemSchema);
 export const itemDetailSchema = itemSchema.extend({ has_orders: z.boolean() });
 export type ItemDetail = z.output<typeof itemDetailSchema>;
 
-export function isLowStock(item: Pick<Item, 'quantity' | 'reorder_level'>): boolean {
-  return item.quantity <= item.reorder_level;
+export function isLowStock(
+  item: Pick<Item, 'quantity' | 'reorder_level' | 'made_to_order'>,
+): boolean {
+  return !item.made_to_order && item.quantity <= item.reorder_level;
 }
 
 export interface Units {
@@ -62,6 +71,7 @@ export const MAX_RECEIVED_LINES = 500;
 export const LONGEST_CODE = 200;
 
 const units = z.int().min(0).max(MAX_STOCK);
+const power = (most: number): z.ZodNumber => z.number().min(-most).max(most).multipleOf(0.25);
 
 export const itemFieldsSchema = z.object({
   sku: text(64),
@@ -76,6 +86,10 @@ export const itemFieldsSchema = z.object({
   tax_code: optional(text(20)),
   quantity: units,
   reorder_level: units,
+  made_to_order: z.boolean().optional(),
+  sph: optional(power(30)),
+  cyl: optional(power(10)),
+  days_of_wear: optional(z.int().min(1).max(3650)),
 });
 export type ItemFields = z.output<typeof itemFieldsSchema>;
 
@@ -105,6 +119,9 @@ export const itemListQuery = pageQuery.extend({
   low_stock: flag,
   barcode: optional(text(LONGEST_CODE)),
   inactive: flag,
+  /** The lenses of these powers, in either cylinder form. One that is left out counts as 0. */
+  sph: optional(z.coerce.number<number>().min(-60).max(60)),
+  cyl: optional(z.coerce.number<number>().min(-60).max(60)),
 });
 export type ItemListQuery = z.output<typeof itemListQuery>;
 

@@ -2,7 +2,11 @@ import type { PairUse } from './made-to';
 import { axisGap, inMinusForm, lensOf, quarterTurn, type Lens } from './prescription-optics';
 import { SIDES, type Refraction, type Side } from './prescriptions';
 
-export type ReadingField = `${Side}_${'sph' | 'cyl' | 'axis' | 'add' | 'pd'}`;
+export const READING_FIELDS = [
+  ...(['r_sph', 'r_cyl', 'r_axis', 'r_add', 'r_pd'] as const),
+  ...(['l_sph', 'l_cyl', 'l_axis', 'l_add', 'l_pd'] as const),
+] as const;
+export type ReadingField = (typeof READING_FIELDS)[number];
 
 /** What the lensmeter showed, in either cylinder form. What is left out is not checked. */
 export type Readings = Partial<Record<ReadingField, number | null>>;

@@ -21,8 +21,10 @@ export type LensFit = 'matches' | 'no_powers' | 'other_power' | 'other_brand';
 /** The powers that an item for this eye may carry: as written, and in the other cylinder form. */
 export function stockPowersFor(values: Refraction, side: Side): Powers[] {
   const lens = lensOf(values, side);
-  if (!lens) return [];
-  const { sph, cyl } = lens;
+  return lens ? bothForms(lens) : [];
+}
+
+export function bothForms({ sph, cyl }: Powers): Powers[] {
   return [{ sph, cyl }, ...(cyl === 0 ? [] : [{ sph: sph + cyl, cyl: -cyl }])];
 }
 

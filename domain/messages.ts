@@ -8,6 +8,7 @@ import { generalMessages } from './messages/general';
 import { importMessages } from './messages/imports';
 import { inventoryMessages } from './messages/inventory';
 import { orderMessages } from './messages/orders';
+import { pairMessages } from './messages/pairs';
 import { reportMessages } from './messages/reports';
 import { taxMessages } from './messages/taxes';
 import { upkeepMessages } from './messages/upkeep';
@@ -21,6 +22,7 @@ const catalogue = {
   ...customerMessages,
   ...inventoryMessages,
   ...orderMessages,
+  ...pairMessages,
   ...bookMessages,
   ...counterMessages,
   ...reportMessages,

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { amount, day, flag, id, optional, pageQuery, searchText, text } from './fields';
+import { LAB_LISTS } from './lab';
 import { because } from './messages';
 import { ORDER_SEGMENTS, ORDER_STATUSES } from './order-status';
 import { EYES } from './orders';
+import { fittingHeight, MAX_PAIRS, pairIndex, pairRequestSchema } from './pairs';
 import { newPayerSchema } from './payers';
 import { advanceSchema } from './payments';
 
@@ -10,7 +12,6 @@ export const MAX_LINES = 200;
 export const MAX_QTY = 999;
 
 const qty = z.int().min(1).max(MAX_QTY);
-const fittingHeight = optional(z.number().min(5).max(50).multipleOf(0.5));
 
 const lineRequestSchema = z
   .object({
@@ -21,6 +22,8 @@ const lineRequestSchema = z
     discount: amount.nullish(),
     tax_rate_id: optional(id),
     eye: optional(z.enum(EYES)),
+    /** The index of its pair in `pairs`. A line without one is plain goods. */
+    pair: pairIndex.nullish(),
   })
   .refine((line) => Boolean(line.item_id ?? line.description), {
     path: ['description'],
@@ -34,6 +37,10 @@ export type LineRequest = z.output<typeof lineRequestSchema>;
 
 const orderContents = z.object({
   prescription_id: optional(id),
+  /** An edit that leaves this or `shop_note` out keeps it. */
+  contact_prescription_id: optional(id),
+  /** Left out, one pair is implied by a prescription, a fitting height or a line for one eye. */
+  pairs: z.array(pairRequestSchema).max(MAX_PAIRS).nullish(),
   doctor_id: optional(id),
   lines: z
     .array(lineRequestSchema)
@@ -44,6 +51,8 @@ const orderContents = z.object({
   expected_total: amount.nullish(),
   due_date: day,
   notes: optional(text(2000)),
+  /** For the shop alone: unlike `notes`, it stays off the lab's ticket. */
+  shop_note: optional(text(2000)),
   r_fitting_height: fittingHeight,
   l_fitting_height: fittingHeight,
 });
@@ -59,7 +68,7 @@ export const newOrderSchema = orderContents
     /** For more than one method. */
     advances: z.array(advanceSchema).max(10).nullish(),
     deliver_now: z.boolean().optional(),
-    remake: z.object({ order_id: id, reason: text(500) }).nullish(),
+    remake: z.object({ order_id: id, reason: text(500), pair: pairIndex.nullish() }).nullish(),
   })
   .refine((order) => Boolean(order.walk_in || order.customer_id), {
     path: ['customer_id'],
@@ -93,6 +102,13 @@ export const statusMoveSchema = z.object({
 });
 export type StatusMove = z.output<typeof statusMoveSchema>;
 
+export const statusUndoSchema = z.object({
+  reason: text(500),
+  /** The status that the person saw, so that two people's undoing is not two steps back. */
+  from: z.enum(ORDER_STATUSES).optional(),
+});
+export type StatusUndo = z.output<typeof statusUndoSchema>;
+
 /** The answer to "Prescription changed": take the corrected values, or keep the order's own. */
 export const prescriptionChoiceSchema = z.object({ update: z.boolean() });
 
@@ -118,6 +134,7 @@ export const orderListQuery = pageQuery
     doctor_id: optional(id),
     prescription_id: optional(id),
     ready: flag,
+    lab: optional(z.enum(LAB_LISTS)),
     due: optional(z.enum(['today', 'overdue'])),
   })
   .refine(({ from, to }) => !from || !to || from <= to, {

@@ -3,11 +3,13 @@ import { authorSchema } from './authors';
 import { creditNoteSchema, creditSchema } from './books';
 import { pageOf } from './fields';
 import { ITEM_CATEGORIES } from './items';
+import { labStandingSchema } from './lab';
 import { orderEventSchema, partySchema } from './order-history';
 import { ORDER_STATUSES } from './order-status';
+import { pairSchema } from './pairs';
 import { payerSchema } from './payers';
 import { paymentSchema, refundSchema } from './payments';
-import { prescriptionValuesSchema } from './prescriptions';
+import { PRESCRIPTION_KINDS, prescriptionValuesSchema } from './prescriptions';
 import { rateFigureSchema, taxesSchema } from './tax-rates';
 
 export const EYES = ['right', 'left'] as const;
@@ -27,6 +29,7 @@ export const orderSummarySchema = z.object({
   /** Sold to the shop's built-in customer, without a name. */
   walk_in: z.boolean(),
   prescription_id: z.string().nullable(),
+  contact_prescription_id: z.string().nullable(),
   /** The prescription was corrected, and nobody has yet said whether this order follows. */
   prescription_changed: z.boolean(),
   doctor_id: z.string().nullable(),
@@ -53,6 +56,10 @@ export const orderSummarySchema = z.object({
   created_by: z.string(),
   created_at: z.string(),
   completed_at: z.string().nullable(),
+  ...labStandingSchema.shape,
+  /** While it is ready: since when, and when the customer was last told so. */
+  ready_at: z.string().nullable(),
+  told_at: z.string().nullable(),
 });
 export type OrderSummary = z.output<typeof orderSummarySchema>;
 
@@ -67,7 +74,7 @@ const orderLineSchema = z.object({
   unit_price: z.number(),
   discount: z.number(),
   line_total: z.number(),
-  /** The rate that applies: the one chosen, or else the item's, or null for the standard one. */
+  /** The rate that applies: the one chosen, that for prescription glasses or the item's, or null for the standard one. */
   tax_rate_id: z.string().nullable(),
   tax_rate_chosen: z.boolean(),
   /** The item's rate when it came onto the order, which applies unless another is chosen. */
@@ -78,6 +85,8 @@ const orderLineSchema = z.object({
   net: z.number(),
   tax: z.number(),
   eye: z.enum(EYES).nullable(),
+  pair: z.number().nullable(),
+  made_to_order: z.boolean(),
   returned_qty: z.number(),
   /** What standing returns and credits have taken off `net` and `tax`. */
   returned_net: z.number(),
@@ -95,6 +104,8 @@ const statusEventSchema = z.object({
   order_id: z.string(),
   from: status,
   to: status,
+  /** Given for a step back. */
+  reason: z.string().nullable(),
   at: z.string(),
   by: z.string(),
   by_email: z.string(),
@@ -129,6 +140,7 @@ export const orderSchema = orderSummarySchema.extend({
   prices_include_tax: z.boolean(),
   /** The figure of each rate as the order first used it, which an edit goes on using. */
   tax_rates: z.array(rateFigureSchema),
+  prescription_tax_rate_id: z.string().nullable(),
   taxes: taxesSchema,
   seller: partySchema,
   buyer: partySchema,
@@ -137,11 +149,23 @@ export const orderSchema = orderSummarySchema.extend({
   doctor_name: z.string().nullable(),
   ...authorSchema.shape,
   notes: z.string().nullable(),
+  shop_note: z.string().nullable(),
+  pairs: z.array(pairSchema),
   r_fitting_height: z.number().nullable(),
   l_fitting_height: z.number().nullable(),
   prescription: prescriptionValuesSchema.nullable(),
+  contact_prescription: prescriptionValuesSchema.nullable(),
+  /** Which of the two `prescription_changed` is about. */
+  changed_prescriptions: z.array(z.enum(PRESCRIPTION_KINDS)),
   /** Set on a remake: the order that it makes again. */
-  remake: z.object({ order_id: z.string(), order_no: z.string(), reason: z.string() }).nullable(),
+  remake: z
+    .object({
+      order_id: z.string(),
+      order_no: z.string(),
+      reason: z.string(),
+      pair: z.number().nullable(),
+    })
+    .nullable(),
   remade_as: z.array(z.object({ id: z.string(), order_no: z.string() })),
   lines: z.array(orderLineSchema),
   payments: z.array(paymentSchema),
@@ -169,6 +193,11 @@ export const orderCountsSchema = z.object({
   ready: z.number(),
   due_today: z.number(),
   overdue: z.number(),
+  to_send: z.number(),
+  at_lab: z.number(),
+  late: z.number(),
+  /** Ready orders whose customer has not been told. */
+  untold: z.number(),
 });
 export type OrderCounts = z.output<typeof orderCountsSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { isTimeZone } from './days';
-import { anyText, optional, percentage, text } from './fields';
+import { anyText, id, optional, percentage, text } from './fields';
 import { because } from './messages';
 import { isCurrency } from './money';
 
@@ -64,7 +64,10 @@ export const newShopSchema = shopProfileSchema.safeExtend({
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
-export const shopChangeSchema = shopFields.partial();
+export const shopChangeSchema = shopFields.partial().extend({
+  /** The rate of every line in a pair of prescription glasses. Null leaves each its own. */
+  prescription_tax_rate_id: optional(id),
+});
 export type ShopChange = z.output<typeof shopChangeSchema>;
 
 const choices = z.array(z.object({ value: z.string(), label: z.string() }));
@@ -81,6 +84,7 @@ export const shopSchema = z.object({
   tax_id: z.string().nullable(),
   currency: z.string(),
   tax_rate: z.number(),
+  prescription_tax_rate_id: z.string().nullable(),
   prices_include_tax: z.boolean(),
   tax_name: z.string().nullable(),
   tax_first_half: z.string().nullable(),

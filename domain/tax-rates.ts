@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { id, optional, pageOf, percentage, text } from './fields';
 import { ITEM_CATEGORIES } from './items';
+import type { PairUse } from './made-to';
 
 /** The id of every shop's standard rate, whose figure is the shop's `tax_rate`. Null means it too. */
 export const STANDARD_RATE = 'standard';
@@ -33,11 +34,38 @@ export const categoryRateResultSchema = z.object({ updated: z.number() });
 /** Where a line can get its rate from, the strongest first. */
 interface RateSources {
   chosen?: string | null;
+  /** From `prescriptionRateFor`. */
+  prescription?: string | null;
   item?: string | null;
 }
 
-export function rateIdOf({ chosen, item }: RateSources): string | null {
-  return chosen ?? item ?? null;
+export function rateIdOf({ chosen, prescription, item }: RateSources): string | null {
+  return chosen ?? prescription ?? item ?? null;
+}
+
+interface HasPrescriptionRate {
+  prescription_tax_rate_id: string | null;
+}
+interface SavedOrder extends HasPrescriptionRate {
+  prescription_id: string | null;
+  pairs: readonly { use: PairUse | null }[];
+}
+
+/** The rate for prescription glasses: the shop's, unless a saved order already has such glasses. */
+export function prescriptionRateOf(
+  shop: HasPrescriptionRate,
+  saved: SavedOrder | null,
+): string | null {
+  const hasGlasses = saved?.prescription_id && saved.pairs.some(({ use }) => use);
+  return (hasGlasses ? saved : shop).prescription_tax_rate_id;
+}
+
+/** `use` is that of the line's pair: plain goods and an implied pair have none, and keep their rate. */
+export function prescriptionRateFor(
+  { hasPrescription, use }: { hasPrescription: boolean; use: PairUse | null | undefined },
+  rateId: string | null,
+): string | null {
+  return hasPrescription && use ? rateId : null;
 }
 
 /** The first match wins, so put an order's own copies before the shop's rates. */

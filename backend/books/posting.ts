@@ -1,6 +1,8 @@
 import type { CreditNote, EntryKind } from '@optical-shop/domain/books';
 import { creditTotal } from '@optical-shop/domain/credits';
+import { labStageOf } from '@optical-shop/domain/lab';
 import { grossOf, taxesOf } from '@optical-shop/domain/pricing';
+import { pairsOf } from '../orders/pairs';
 import type { LineRow, OrderRow } from '../orders/tables';
 import type { CreditNoteRow, EntryRow, Figures, Headings } from './tables';
 
@@ -16,11 +18,20 @@ export interface Posting {
 }
 
 const FIGURES = ['orders', 'units', 'net', 'tax', 'cost', 'discount'] as const;
+const NOTHING = { orders: 0, units: 0, net: 0, tax: 0, cost: 0, discount: 0 };
 
 /** What an order counts for as it stands. Goods that are not back on the shelf keep their cost. */
 export function countedLines(order: OrderRow, lines: readonly LineRow[]): CountedLine[] {
-  if (order.status === 'cancelled') return [];
-  return lines.map((line) => ({
+  if (order.status !== 'cancelled') return lines.map((line) => countedLine(order, line));
+  // The lab is paid for what it was sent, whatever becomes of the order.
+  const sent = pairsOf(order).map((pair) => labStageOf(pair) !== 'to_send');
+  return lines
+    .filter(({ made_to_order, pair }) => made_to_order && pair !== null && sent[pair])
+    .map((line) => ({ ...countedLine(order, line), ...NOTHING, cost: line.qty * line.unit_cost }));
+}
+
+function countedLine(order: OrderRow, line: LineRow): CountedLine {
+  return {
     wording: { description: line.description, eye: line.eye, tax_code: line.tax_code },
     item_id: line.item_id,
     tax_rate: line.tax_rate,
@@ -32,7 +43,7 @@ export function countedLines(order: OrderRow, lines: readonly LineRow[]): Counte
     tax: line.tax - line.returned_tax,
     cost: (line.qty - line.restocked_qty) * line.unit_cost,
     discount: line.qty * line.unit_price - (order.prices_include_tax ? grossOf(line) : line.net),
-  }));
+  };
 }
 
 /** `after` less `before`, for each group of lines with the same key, unless nothing is left. */
@@ -41,11 +52,10 @@ function difference(
   after: readonly CountedLine[],
   keyOf: (line: CountedLine) => string,
 ): CountedLine[] {
-  const none = { orders: 0, units: 0, net: 0, tax: 0, cost: 0, discount: 0 };
   const groups = new Map<string, CountedLine>();
   function add(line: CountedLine, sign: number): void {
     const key = keyOf(line);
-    const group = groups.get(key) ?? { ...line, ...none };
+    const group = groups.get(key) ?? { ...line, ...NOTHING };
     for (const figure of FIGURES) group[figure] += sign * line[figure];
     groups.set(key, group);
   }

@@ -7,7 +7,7 @@ import type { z } from 'zod';
 import { bit, newId, type Bit } from '../db/columns';
 import { newEntry, type Scope } from '../http/scope';
 import { itemKeys } from '../inventory/item-keys';
-import type { ItemRow, MovementRow } from '../inventory/tables';
+import { PLAIN_GOODS, type ItemRow, type MovementRow } from '../inventory/tables';
 import { holdCurrency } from '../shops/lock-shop';
 import { taxRatesOf } from '../taxes/tax-rates';
 import { skipAsKnown, type Importer, type Intake, type Known } from './importer';
@@ -128,6 +128,7 @@ async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<E
       };
       const item: ItemRow = {
         ...fields,
+        ...PLAIN_GOODS,
         ...itemKeys(fields),
         tax_rate_id: rate && !rate.standard ? rate.id : null,
         id: newId(),

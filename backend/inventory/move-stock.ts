@@ -1,4 +1,5 @@
 import type { MovementReason } from '@optical-shop/domain/items';
+import { sql } from 'kysely';
 import { insertRow, preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
@@ -21,7 +22,8 @@ const changeQuantity = preparedQuery(
       .set((item) => ({ quantity: item('quantity', '+', parameter('delta')) }))
       .where('id', '=', parameter('item_id'))
       .where('shop_id', '=', parameter('shop_id'))
-      .where('quantity', '>=', parameter('needed')),
+      .where('quantity', '>=', parameter('needed'))
+      .where('made_to_order', '=', sql.lit(0 as const)),
 );
 
 /** The only way a quantity changes. Give it one change for each item. */
@@ -33,15 +35,17 @@ export async function moveStock(
   const moving = changes
     .filter(({ delta }) => delta !== 0)
     .sort((a, b) => (a.item_id < b.item_id ? -1 : 1));
+  const moved = [];
   for (const change of moving) {
     const { numAffectedRows } = await changeQuantity(scope.db, {
       shop_id: scope.shop.id,
       needed: -change.delta,
       ...change,
     });
-    if (!numAffectedRows) throw await shortage(scope, change);
+    if (numAffectedRows) moved.push(change);
+    else await refuseMove(scope, change);
   }
-  const movements = moving.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
+  const movements = moved.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
     item_id,
     delta,
     reason,
@@ -53,18 +57,25 @@ export async function moveStock(
   return movements;
 }
 
-async function shortage({ db, shop }: Scope, { item_id, held = 0 }: StockChange): Promise<Refusal> {
+/** It lets pass only an order whose item has since become made to order, and so has no shelf. */
+async function refuseMove(
+  { db, shop }: Scope,
+  { item_id, order_id, held = 0 }: StockChange,
+): Promise<void> {
   const item = found(
     await db
       .selectFrom('inventory_items')
-      .select(['name', 'quantity'])
+      .select(['name', 'quantity', 'made_to_order'])
       .where('id', '=', item_id)
       .where('shop_id', '=', shop.id)
       .executeTakeFirst(),
     'item_id',
   );
+  if (item.made_to_order && order_id) return;
+  if (item.made_to_order)
+    throw new Refusal(409, 'made_to_order', { values: { item: item.name }, details: { item_id } });
   const left = item.quantity + held;
-  return new Refusal(409, 'insufficient_stock', {
+  throw new Refusal(409, 'insufficient_stock', {
     values: { left, item: item.name },
     details: { item_id, left },
   });

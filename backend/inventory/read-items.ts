@@ -2,7 +2,8 @@ import { barcodeKey, gtinOf, skuKey } from '@optical-shop/domain/barcodes';
 import type { Page } from '@optical-shop/domain/fields';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { Item, ItemDetail, ItemListQuery } from '@optical-shop/domain/items';
-import { sql, type SelectQueryBuilder } from 'kysely';
+import { bothForms, type Powers } from '@optical-shop/domain/lens-matching';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { unindexedShopCheck } from '../db/scoping';
 import { holdsWords } from '../db/searching';
@@ -20,8 +21,19 @@ export function presentItem({ user }: Scope, row: ItemRow): Item {
   const cost = user.role === 'owner' ? row.cost : undefined;
   const active = row.active === 1;
   const labels = { id, sku, barcode, name, category, brand };
-  const { tax_rate_id, tax_code } = row;
-  return { cost, price, tax_rate_id, tax_code, quantity, reorder_level, active, ...labels };
+  const { tax_rate_id, tax_code, sph, cyl, days_of_wear } = row;
+  const lens = { made_to_order: row.made_to_order === 1, sph, cyl, days_of_wear };
+  return {
+    cost,
+    price,
+    tax_rate_id,
+    tax_code,
+    quantity,
+    reorder_level,
+    active,
+    ...labels,
+    ...lens,
+  };
 }
 
 function itemsOf({ db, shop }: Scope): SelectQueryBuilder<Tables, 'inventory_items', ItemRow> {
@@ -29,14 +41,24 @@ function itemsOf({ db, shop }: Scope): SelectQueryBuilder<Tables, 'inventory_ite
 }
 
 export async function listItems(scope: Scope, query: ItemListQuery): Promise<Page<Item>> {
-  const { q, category, barcode } = query;
+  const { q, category, barcode, sph = null, cyl = null } = query;
   let items = itemsOf(scope);
   if (!query.inactive) items = items.where('active', '=', sql.lit(1 as const));
   if (category) items = items.where('category', '=', category);
   if (query.low_stock) items = items.where(IS_LOW_STOCK);
   if (barcode) items = items.where('barcode_key', '=', barcodeKey(barcode));
+  if (sph !== null || cyl !== null)
+    items = items.where(hasPowers({ sph: sph ?? 0, cyl: cyl ?? 0 }));
   if (q) items = items.where(holdsWords('search_key', wordsOf(q)));
   return mapPage(await fetchPage(items, A_TO_Z, query), (row) => presentItem(scope, row));
+}
+
+/** As `fitOf` reads an item: it must give a power, and the one that it leaves out is 0. */
+function hasPowers(powers: Powers): RawBuilder<SqlBool> {
+  const forms = bothForms(powers).map(
+    ({ sph, cyl }) => sql`coalesce(sph, 0) = ${sph} and coalesce(cyl, 0) = ${cyl}`,
+  );
+  return sql`coalesce(sph, cyl) is not null and (${sql.join(forms, sql` or `)})`;
 }
 
 /** A GS1 code is searched for by the product that it names. */
@@ -80,13 +102,16 @@ export async function itemsWithIds(
 
 export async function readItem(scope: Scope, id: string): Promise<ItemDetail> {
   const row = found(await itemsOf(scope).where('id', '=', id).executeTakeFirst());
-  // Movements, not lines: an item that was swapped off an order is still in that order's history.
-  const onAnOrder = await scope.db
-    .selectFrom('stock_movements')
-    .select('id')
-    .where('item_id', '=', id)
-    .where('order_id', 'is not', null)
-    .limit(sql.lit(1))
-    .executeTakeFirst();
+  // Not lines: an item that was swapped off an order is still in that order's history. One that is
+  // made to order has no movements, and an order cancelled before the books began has no entries.
+  const inOrders = (table: 'stock_movements' | 'book_entries'): Promise<unknown> =>
+    scope.db
+      .selectFrom(table)
+      .select('item_id')
+      .where('item_id', '=', id)
+      .where('order_id', 'is not', null)
+      .limit(sql.lit(1))
+      .executeTakeFirst();
+  const onAnOrder = (await inOrders('stock_movements')) ?? (await inOrders('book_entries'));
   return { ...presentItem(scope, row), has_orders: onAnOrder !== undefined };
 }

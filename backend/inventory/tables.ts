@@ -19,6 +19,10 @@ export interface ItemRow extends ShopRow {
   /** Always the sum of the item's movements. */
   quantity: number;
   reorder_level: number;
+  made_to_order: Bit;
+  sph: number | null;
+  cyl: number | null;
+  days_of_wear: number | null;
   active: Bit;
   created_at: string;
 }
@@ -30,3 +34,6 @@ export interface MovementRow extends ShopRow, Authored {
   order_id: string | null;
   note: string | null;
 }
+
+/** An item that is stocked, and says nothing of powers or wear. */
+export const PLAIN_GOODS = { made_to_order: 0, sph: null, cyl: null, days_of_wear: null } as const;

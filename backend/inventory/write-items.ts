@@ -1,6 +1,6 @@
 import type { ItemDetail, ItemEdit, ItemFields } from '@optical-shop/domain/items';
 import { bit, newId } from '../db/columns';
-import { found, Refusal } from '../http/refusal';
+import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { holdCurrency } from '../shops/lock-shop';
 import { storedRateId } from '../taxes/tax-rates';
@@ -8,13 +8,15 @@ import { itemKeys } from './item-keys';
 import { moveStock } from './move-stock';
 import { itemWithKey, presentItem, readItem } from './read-items';
 import { refuseOverstock } from './stock-limits';
-import type { ItemRow } from './tables';
+import { PLAIN_GOODS, type ItemRow } from './tables';
 
 export async function createItem(scope: Scope, fields: ItemFields): Promise<ItemDetail> {
   await holdCurrency(scope);
   const labelled = { ...fields, barcode: fields.barcode ?? null, brand: fields.brand ?? null };
   const row: ItemRow = {
+    ...PLAIN_GOODS,
     ...labelled,
+    made_to_order: bit(fields.made_to_order ?? false),
     ...itemKeys(labelled),
     tax_rate_id: await storedRateId(scope, fields.tax_rate_id),
     tax_code: fields.tax_code ?? null,
@@ -23,6 +25,7 @@ export async function createItem(scope: Scope, fields: ItemFields): Promise<Item
     active: 1,
     created_at: scope.now,
   };
+  if (row.made_to_order && row.quantity > 0) throw invalidField('quantity', { key: 'has_stock' });
   refuseOverstock('cost', row);
   const { numInsertedOrUpdatedRows } = await scope.db
     .insertInto('inventory_items')
@@ -40,7 +43,7 @@ export async function createItem(scope: Scope, fields: ItemFields): Promise<Item
 export async function changeItem(
   scope: Scope,
   id: string,
-  { active, delta = 0, ...changes }: Partial<ItemEdit>,
+  { active, made_to_order, delta = 0, ...changes }: Partial<ItemEdit>,
 ): Promise<ItemDetail> {
   await holdCurrency(scope);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
@@ -49,11 +52,19 @@ export async function changeItem(
   await refuseTwin(scope, { ...merged, ...keys });
   const stocked = { ...merged, quantity: merged.quantity + delta };
   if (changes.cost || delta > 0) refuseOverstock(changes.cost ? 'cost' : 'quantity', stocked);
+  if (made_to_order && stocked.quantity > 0)
+    throw new Refusal(409, 'has_stock', { fields: ['made_to_order'] });
+  const thisItem = scope.db.updateTable('inventory_items').where('id', '=', id);
+  // Stock moves only while the item is stocked: after it becomes so, and before it stops.
+  if (made_to_order === false) await thisItem.set({ made_to_order: 0 }).execute();
   await moveStock(scope, [{ item_id: id, delta, reason: 'adjustment' }]);
-  await scope.db
-    .updateTable('inventory_items')
-    .set({ ...changes, ...keys, active: active === undefined ? undefined : bit(active) })
-    .where('id', '=', id)
+  await thisItem
+    .set({
+      ...changes,
+      ...keys,
+      ...(made_to_order && { made_to_order: 1 }),
+      active: active === undefined ? undefined : bit(active),
+    })
     .execute();
   return readItem(scope, id);
 }

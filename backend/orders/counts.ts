@@ -1,7 +1,17 @@
+import { LAB_LISTS, type LabList } from '@optical-shop/domain/lab';
 import type { OrderCounts } from '@optical-shop/domain/orders';
-import { sql } from 'kysely';
+import { sql, type RawBuilder, type SqlBool } from 'kysely';
 import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
+
+export function isOnLabList(list: LabList, today: string): RawBuilder<SqlBool> {
+  const hasSuchPair = {
+    to_send: sql`pairs_to_send > 0`,
+    at_lab: sql`pairs_at_lab > 0`,
+    late: sql`lab_due < ${today}`,
+  };
+  return sql`status = 'pending' and ${hasSuchPair[list]}`;
+}
 
 export function countOpenOrders({
   db,
@@ -15,6 +25,8 @@ export function countOpenOrders({
       count(order('status', '=', 'ready')).as('ready'),
       count(order('due_date', '=', today)).as('due_today'),
       count(order('due_date', '<', today)).as('overdue'),
+      count(order('status', '=', 'ready').and('told_at', 'is', null)).as('untold'),
+      ...LAB_LISTS.map((list) => count(isOnLabList(list, today)).as(list)),
     ])
     .where('shop_id', '=', shop.id)
     .where('segment', '=', sql.lit('pending' as const))

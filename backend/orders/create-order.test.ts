@@ -144,6 +144,7 @@ test('a remake is linked both ways, and its free line is not the price suggested
     remake: { order_id: first.id, reason: 'Wrong height' },
   });
   expect(remake.remake).toEqual({
+    pair: null,
     order_id: first.id,
     order_no: 'INV-000001',
     reason: 'Wrong height',

@@ -1,5 +1,5 @@
 import { sumOf } from '@optical-shop/domain/money';
-import type { NewOrder, OrderContents } from '@optical-shop/domain/order-requests';
+import type { NewOrder } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
 import { postToBooks } from '../books/post';
 import { countedLines } from '../books/posting';
@@ -12,15 +12,9 @@ import { enterPayment } from '../payments/payments';
 import { derivedColumns, isUnsettledWalkIn } from './change-order';
 import { writeLines } from './lines';
 import { takeNumber } from './numbers';
-import {
-  orderingCustomer,
-  partyColumns,
-  prescriptionCopy,
-  referral,
-  remakeLink,
-  walkInBuyer,
-} from './parties';
+import { orderingCustomer, partyColumns, referral, remakeLink, walkInBuyer } from './parties';
 import { payerColumns } from './payer';
+import { prescriptionCopy } from './prescription-copies';
 import { presentLine, presentOrder } from './present';
 import { checkTotals, priceContents } from './price-contents';
 import { recordMoves } from './status';
@@ -37,12 +31,22 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
   const scope = { ...caller, shop };
   const customer = await (walk_in ? walkInBuyer(scope) : orderingCustomer(scope, customer_id));
   const { doctor_name, ...doctor } = await referral(scope, request.doctor_id ?? null);
-  const { remake_of_no, ...remake } = await remakeLink(scope, request.remake ?? null, customer_id);
-  const prescription = await prescriptionCopy(scope, request.prescription_id ?? null, customer_id);
+  const { remake_of_no, ...remake } = await remakeLink(scope, request.remake, customer_id);
+  const { prescription_id = null, contact_prescription_id = null } = request;
+  const glasses = await prescriptionCopy(scope, 'glasses', prescription_id, customer_id);
+  const contacts = await prescriptionCopy(
+    scope,
+    'contact_lenses',
+    contact_prescription_id,
+    customer_id,
+  );
   const terms = {
     prices_include_tax: bit(shop.prices_include_tax),
     tax_rate: shop.tax_rate,
     tax_rates: '[]',
+    prescription_id,
+    prescription_tax_rate_id: null,
+    pairs: '[]',
     ...newEntry(scope),
   };
   const priced = await priceContents(scope, terms, request);
@@ -54,13 +58,18 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     ...numbering,
     ...partyColumns(shop, { name: customer.customer_name, ...customer }),
     ...doctor,
-    ...prescription,
+    ...glasses,
+    ...contacts,
     ...remake,
-    ...labColumns(request),
+    due_date: request.due_date,
+    notes: request.notes ?? null,
+    shop_note: request.shop_note ?? null,
     ...priced.columns,
     day: scope.today,
     status: deliver_now ? 'delivered' : 'pending',
     completed_at: deliver_now ? scope.now : null,
+    ready_at: null,
+    told_at: null,
     ...payerColumns(payer),
     paid,
     payer_paid: 0,
@@ -101,12 +110,4 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
       remade_as: [],
     },
   );
-}
-
-/** What the lab is told, besides the lines and the prescription. */
-export function labColumns(
-  contents: OrderContents,
-): Pick<OrderRow, 'due_date' | 'notes' | 'r_fitting_height' | 'l_fitting_height'> {
-  const { due_date, notes = null, r_fitting_height = null, l_fitting_height = null } = contents;
-  return { due_date, notes, r_fitting_height, l_fitting_height };
 }

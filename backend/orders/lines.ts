@@ -5,6 +5,12 @@ import { moveStock } from '../inventory/move-stock';
 import { rememberServices } from './services';
 import type { LineRow, OrderRow } from './tables';
 
+type Goods = Units & Pick<LineRow, 'made_to_order'>;
+
+/** What is made to order never lay on a shelf. */
+const unitsFromStock = (lines: readonly Goods[]): Record<string, number> =>
+  unitsByItem(lines.filter(({ made_to_order }) => !made_to_order));
+
 export function linesOf({ db }: Scope, orderId: string): Promise<LineRow[]> {
   return db
     .selectFrom('order_lines')
@@ -32,10 +38,10 @@ export async function writeLines(
 async function moveStockByDifference(
   scope: Scope,
   order_id: string,
-  earlier: readonly Units[],
-  lines: readonly Units[],
+  earlier: readonly Goods[],
+  lines: readonly Goods[],
 ): Promise<void> {
-  const [had, wants] = [unitsByItem(earlier), unitsByItem(lines)];
+  const [had, wants] = [unitsFromStock(earlier), unitsFromStock(lines)];
   const changes = Object.keys({ ...had, ...wants }).map((item_id) => {
     const held = had[item_id] ?? 0;
     const delta = held - (wants[item_id] ?? 0);
@@ -47,7 +53,7 @@ async function moveStockByDifference(
 export function takeOffShelf(
   scope: Scope,
   order_id: string,
-  lines: readonly Units[],
+  lines: readonly Goods[],
 ): Promise<void> {
   return moveStockByDifference(scope, order_id, [], lines);
 }
@@ -55,10 +61,10 @@ export function takeOffShelf(
 export async function putBackOnShelf(
   scope: Scope,
   order_id: string,
-  lines: readonly Units[],
+  lines: readonly Goods[],
   reason: 'cancel' | 'return',
 ): Promise<void> {
-  const changes = Object.entries(unitsByItem(lines)).map(([item_id, delta]) => ({
+  const changes = Object.entries(unitsFromStock(lines)).map(([item_id, delta]) => ({
     item_id,
     delta,
     order_id,

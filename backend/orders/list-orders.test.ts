@@ -35,6 +35,7 @@ test('segments, quick filters and their counts', async () => {
     expect(await numbersIn(owner, query), JSON.stringify(query)).toEqual(numbers);
   }
   expect(await owner.ok.get('/orders/counts')).toEqual({
+    ...{ to_send: 0, at_lab: 0, late: 0, untold: 1 },
     pending: 2,
     completed: 1,
     cancelled: 1,

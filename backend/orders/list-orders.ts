@@ -9,6 +9,7 @@ import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
+import { isOnLabList } from './counts';
 import { ordersNumbered } from './numbers';
 import { readSummaries } from './read-order';
 
@@ -29,17 +30,23 @@ export async function listOrders(scope: Scope, query: OrderListQuery): Promise<P
 }
 
 function filters(orders: Orders, today: string, query: OrderListQuery): Expression<SqlBool>[] {
-  const { from, to, due, ready, customer_id, doctor_id, prescription_id } = query;
+  const { from, to, due, ready, lab, customer_id, doctor_id, prescription_id } = query;
   return [
     query.segment && orders('segment', '=', sql.lit(query.segment)),
-    (due ?? ready) && orders('segment', '=', sql.lit('pending' as const)),
+    (due ?? lab ?? ready) && orders('segment', '=', sql.lit('pending' as const)),
     due && orders('due_date', due === 'today' ? '=' : '<', today),
     ready && orders('status', '=', 'ready'),
+    lab && isOnLabList(lab, today),
     from && orders('day', '>=', from),
     to && orders('day', '<=', to),
     customer_id && orders('customer_id', '=', customer_id),
     doctor_id && orders('doctor_id', '=', doctor_id),
-    prescription_id && orders('prescription_id', '=', prescription_id),
+    prescription_id &&
+      orders('prescription_id', '=', prescription_id).or(
+        'contact_prescription_id',
+        '=',
+        prescription_id,
+      ),
   ].filter((filter) => typeof filter === 'object' && filter !== null);
 }
 

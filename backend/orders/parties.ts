@@ -1,4 +1,4 @@
-import { prescriptionValuesSchema } from '@optical-shop/domain/prescriptions';
+import type { NewOrder } from '@optical-shop/domain/order-requests';
 import type { Shop } from '@optical-shop/domain/shops';
 import type { CustomerRow } from '../customers/tables';
 import { walkInName } from '../customers/walk-in';
@@ -7,6 +7,7 @@ import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { CUSTOMER_ON_ORDER } from './customer-on-order';
+import { pairsOf } from './pairs';
 import type { CustomerOnOrder, OrderHead } from './present';
 import type { OrderRow } from './tables';
 
@@ -69,47 +70,29 @@ export async function referral(
   return { doctor_id: doctorId, doctor_name: name, commission_pct };
 }
 
-export async function prescriptionCopy(
-  { db, shop }: Scope,
-  prescriptionId: string | null,
-  customerId: string,
-): Promise<Pick<OrderRow, 'prescription_id' | 'prescription' | 'prescription_changed'>> {
-  const none = {
-    prescription_id: prescriptionId,
-    prescription: null,
-    prescription_changed: 0,
-  } as const;
-  if (prescriptionId === null) return none;
-  // Read under a lock: a correction under way must either be copied or see this order.
-  const row = await db
-    .updateTable('prescriptions')
-    .set((prescription) => ({ notes: prescription.ref('notes') }))
-    .where('id', '=', prescriptionId)
-    .where('shop_id', '=', shop.id)
-    .returningAll()
-    .executeTakeFirst();
-  if (found(row, 'prescription_id').customer_id !== customerId) {
-    throw invalidField('prescription_id', { key: 'prescription_of_another' });
-  }
-  if (row?.kind !== 'glasses')
-    throw invalidField('prescription_id', { key: 'prescription_not_for_glasses' });
-  return { ...none, prescription: JSON.stringify(prescriptionValuesSchema.parse(row)) };
-}
-
 export async function remakeLink(
   { db, shop }: Scope,
-  remake: { order_id: string; reason: string } | null,
+  remake: NewOrder['remake'],
   customerId: string,
-): Promise<Pick<OrderHead, 'remake_of' | 'remake_of_no' | 'remake_reason'>> {
-  if (remake === null) return { remake_of: null, remake_of_no: null, remake_reason: null };
+): Promise<Pick<OrderHead, 'remake_of' | 'remake_of_no' | 'remake_reason' | 'remake_pair'>> {
+  if (!remake)
+    return { remake_of: null, remake_pair: null, remake_of_no: null, remake_reason: null };
   const row = await db
     .selectFrom('orders')
-    .select(['order_no', 'customer_id'])
+    .select(['order_no', 'customer_id', 'pairs'])
     .where('id', '=', remake.order_id)
     .where('shop_id', '=', shop.id)
     .executeTakeFirst();
   const first = found(row, 'remake.order_id');
   if (first.customer_id !== customerId)
     throw invalidField('remake.order_id', { key: 'remake_of_another' });
-  return { remake_of: remake.order_id, remake_of_no: first.order_no, remake_reason: remake.reason };
+  const { pair = null } = remake;
+  if (pair !== null && !pairsOf(first)[pair])
+    throw invalidField('remake.pair', { key: 'no_such_pair' });
+  return {
+    remake_of: remake.order_id,
+    remake_pair: pair,
+    remake_of_no: first.order_no,
+    remake_reason: remake.reason,
+  };
 }

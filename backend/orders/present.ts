@@ -6,7 +6,9 @@ import type { RateFigure } from '@optical-shop/domain/tax-rates';
 import { e164Of } from '../customers/phones';
 import { isWalkIn } from '../customers/walk-in';
 import type { WithAuthor } from '../db/authors';
+import { pairsOf } from './pairs';
 import type { PartyColumns } from './parties';
+import { changedPrescriptions } from './prescription-copies';
 import type { LineRow, OrderRow, OrderTables, PayerColumns } from './tables';
 
 export interface CustomerOnOrder {
@@ -39,7 +41,7 @@ function shownDifferently(
 ): Pick<OrderSummary, 'customer_phone' | 'prescription_changed' | 'walk_in' | 'payer'> {
   return {
     customer_phone: row.customer_phone ?? '',
-    prescription_changed: row.prescription_changed === 1,
+    prescription_changed: changedPrescriptions(row).length > 0,
     walk_in: isWalkIn(row),
     payer: payerOf(row),
   };
@@ -67,8 +69,16 @@ export function presentOrder(head: OrderHead, parts: OrderParts): Order {
     ...partiesOf(head),
     issued: JSON.parse(head.issued ?? 'null') as Order['issued'],
     prescription: parseCopy(head.prescription),
+    contact_prescription: parseCopy(head.contact_prescription),
+    changed_prescriptions: changedPrescriptions(head),
+    pairs: pairsOf(head),
     remake: remake_of
-      ? { order_id: remake_of, order_no: remake_of_no ?? '', reason: remake_reason ?? '' }
+      ? {
+          order_id: remake_of,
+          order_no: remake_of_no ?? '',
+          reason: remake_reason ?? '',
+          pair: head.remake_pair,
+        }
       : null,
   };
 }
@@ -82,7 +92,13 @@ export function partiesOf(row: PartyColumns): Pick<Order, 'seller' | 'buyer'> {
 
 export function presentLine(row: LineRow, item?: Pick<OrderLine, 'sku' | 'category'>): OrderLine {
   const { sku = null, category = null } = item ?? {};
-  return { sku, category, ...row, tax_rate_chosen: row.tax_rate_chosen === 1 };
+  return {
+    sku,
+    category,
+    ...row,
+    tax_rate_chosen: row.tax_rate_chosen === 1,
+    made_to_order: row.made_to_order === 1,
+  };
 }
 
 export function presentEvent(row: WithAuthor<OrderTables['status_events']>): StatusEvent {
@@ -92,6 +108,7 @@ export function presentEvent(row: WithAuthor<OrderTables['status_events']>): Sta
     order_id,
     from,
     to,
+    reason: row.reason,
     at: row.created_at,
     by: row.created_by,
     by_email: row.created_by_email,

@@ -1,8 +1,16 @@
+import type { LabStanding } from '@optical-shop/domain/lab';
 import { showAmount } from '@optical-shop/domain/money';
 import type { LineRequest, OrderContents } from '@optical-shop/domain/order-requests';
 import type { OrderLine } from '@optical-shop/domain/orders';
 import { priceOrder } from '@optical-shop/domain/pricing';
-import { findRate, rateIdOf, STANDARD_RATE, type RateFigure } from '@optical-shop/domain/tax-rates';
+import {
+  findRate,
+  prescriptionRateFor,
+  prescriptionRateOf,
+  rateIdOf,
+  STANDARD_RATE,
+  type RateFigure,
+} from '@optical-shop/domain/tax-rates';
 import { totalsProblem, type Totals } from '@optical-shop/domain/totals';
 import { bit, newId } from '../db/columns';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
@@ -12,20 +20,39 @@ import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
 import { rateGone, taxRatesOf } from '../taxes/tax-rates';
+import { formPairs, heightColumns, pairColumns, pairsOf } from './pairs';
 import { refuseInactive } from './parties';
 import type { LineRow, OrderRow } from './tables';
 
 /** What an order brings to its pricing. A new one has the shop's switch and rate, and no copies. */
-type Terms = Pick<OrderRow, 'id' | 'prices_include_tax' | 'tax_rate' | 'tax_rates'>;
+type Terms = Pick<
+  OrderRow,
+  | 'id'
+  | 'prices_include_tax'
+  | 'tax_rate'
+  | 'tax_rates'
+  | 'prescription_id'
+  | 'prescription_tax_rate_id'
+  | 'pairs'
+>;
 
 interface PricedContents {
-  columns: Totals & Pick<OrderRow, 'tax_rate' | 'tax_rates'>;
+  columns: Totals &
+    LabStanding &
+    Pick<
+      OrderRow,
+      | 'tax_rate'
+      | 'tax_rates'
+      | 'prescription_tax_rate_id'
+      | 'pairs'
+      | `${'r' | 'l'}_fitting_height`
+    >;
   lines: LineRow[];
   /** Each line's item, as far as an answer names it. */
   labels: Pick<OrderLine, 'sku' | 'category'>[];
 }
 
-/** Works out an order's lines and money, in place of its `earlier` lines. It writes nothing. */
+/** Works out an order's pairs, lines and money, in place of its `earlier` lines. It writes nothing. */
 export async function priceContents(
   scope: Scope,
   order: Terms,
@@ -33,9 +60,24 @@ export async function priceContents(
   earlier: readonly LineRow[] = [],
 ): Promise<PricedContents> {
   const items = await itemsOn(scope, contents.lines);
-  const described = contents.lines.map((request, position) =>
-    describeLine(request, position, items, earlier),
+  const labels = items.map((item) => ({
+    sku: item?.sku ?? null,
+    category: item?.category ?? null,
+  }));
+  const saved = { ...order, pairs: pairsOf(order) };
+  const { pairs, ofLine } = formPairs(
+    contents,
+    labels.map(({ category }) => category),
+    saved.pairs,
   );
+  const prescription_tax_rate_id = prescriptionRateOf(scope.shop, saved);
+  const hasPrescription = Boolean(contents.prescription_id);
+  const described = contents.lines.map((request, position) => {
+    const pair = ofLine[position] ?? null;
+    const use = pair === null ? null : pairs[pair]?.use;
+    const pairRate = prescriptionRateFor({ hasPrescription, use }, prescription_tax_rate_id);
+    return describeLine(request, { position, pair, pairRate }, items[position], earlier);
+  });
   const rates = await ratesFor(scope, order, described);
   const { lines, subtotal, discount, tax, total } = priceOrder({
     lines: described.map((line) => ({
@@ -54,9 +96,19 @@ export async function priceContents(
   });
   const tax_rate = findRate(rates, STANDARD_RATE)?.rate ?? order.tax_rate;
   return {
-    columns: { subtotal, discount, tax, total, tax_rate, tax_rates: JSON.stringify(rates) },
+    columns: {
+      subtotal,
+      discount,
+      tax,
+      total,
+      tax_rate,
+      tax_rates: JSON.stringify(rates),
+      prescription_tax_rate_id,
+      ...pairColumns(pairs),
+      ...heightColumns(pairs, contents),
+    },
     lines,
-    labels: items.map((item) => ({ sku: item?.sku ?? null, category: item?.category ?? null })),
+    labels,
   };
 }
 
@@ -83,6 +135,7 @@ const ITEM_COLUMNS = [
   'name',
   'category',
   'cost',
+  'made_to_order',
   'active',
   'tax_rate_id',
   'tax_code',
@@ -120,6 +173,8 @@ type DescribedLine = Pick<
   | 'unit_price'
   | 'discount'
   | 'eye'
+  | 'pair'
+  | 'made_to_order'
   | 'unit_cost'
   | 'tax_code'
   | 'tax_rate_id'
@@ -129,11 +184,10 @@ type DescribedLine = Pick<
 
 function describeLine(
   request: LineRequest,
-  position: number,
-  items: readonly (ItemOnLine | undefined)[],
+  { position, pair, pairRate }: Pick<LineRow, 'position' | 'pair'> & { pairRate: string | null },
+  item: ItemOnLine | undefined,
   earlier: readonly LineRow[],
 ): DescribedLine {
-  const item = items[position];
   // An item that the order already has keeps its name, cost and rate, even if now inactive.
   const kept = item && earlier.find((line) => line.item_id === item.id);
   if (item && !kept) refuseInactive(`lines.${position}.item_id`, item.name, item.active);
@@ -146,9 +200,15 @@ function describeLine(
     unit_price: request.unit_price,
     discount: request.discount ?? 0,
     eye: request.eye ?? null,
+    pair,
+    made_to_order: (kept ?? item)?.made_to_order ?? 0,
     unit_cost: (kept ? kept.unit_cost : item?.cost) ?? 0,
     tax_code: kept?.tax_code ?? item?.tax_code ?? null,
-    tax_rate_id: rateIdOf({ chosen: request.tax_rate_id, item: item_tax_rate_id }),
+    tax_rate_id: rateIdOf({
+      chosen: request.tax_rate_id,
+      prescription: pairRate,
+      item: item_tax_rate_id,
+    }),
     tax_rate_chosen: bit(Boolean(request.tax_rate_id)),
     item_tax_rate_id,
   };

@@ -123,7 +123,7 @@ export function creditedColumns(
 ): Pick<LineRow, 'returned_qty' | 'restocked_qty' | 'returned_net' | 'returned_tax'> {
   return {
     returned_qty: line.returned_qty + sign * credit.qty,
-    restocked_qty: line.restocked_qty + sign * credit.qty * restock,
+    restocked_qty: line.restocked_qty + sign * (line.made_to_order ? 0 : credit.qty * restock),
     returned_net: line.returned_net + sign * credit.net,
     returned_tax: line.returned_tax + sign * credit.tax,
   };
@@ -139,7 +139,7 @@ async function applyCredits(
   const goods = [];
   for (const credit of credits) {
     const line = found(lines.find(({ id }) => id === credit.line_id));
-    goods.push({ item_id: line.item_id, qty: credit.qty });
+    goods.push({ ...line, qty: credit.qty });
     await scope.db
       .updateTable('order_lines')
       .set(creditedColumns(line, credit, restock, sign))

@@ -7,6 +7,10 @@ import type { LineRow } from './tables';
 
 const SUGGESTIONS = 8;
 
+/** The rate for prescription glasses belongs to the pair, and not to a service in it. */
+const ownRateId = (line: LineRow): string | null =>
+  line.tax_rate_chosen ? line.tax_rate_id : null;
+
 /** Notes the price and the rate of each free-text line that is new or repriced. */
 export async function rememberServices(
   { db, shop, now }: Scope,
@@ -18,12 +22,12 @@ export async function rememberServices(
       (old) =>
         old.description === line.description &&
         old.unit_price === line.unit_price &&
-        old.tax_rate_id === line.tax_rate_id,
+        ownRateId(old) === ownRateId(line),
     );
   const byKey = new Map(
     lines
       .filter((line) => !line.item_id && !isUnchanged(line))
-      .map((line) => [foldedKey(line.description), line]),
+      .map((line) => [foldedKey(line.description), { ...line, tax_rate_id: ownRateId(line) }]),
   );
   if (byKey.size === 0) return;
   const services = [...byKey]

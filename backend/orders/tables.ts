@@ -39,16 +39,26 @@ export interface OrderRow
   /** The order's own copy of the prescription's values, as JSON. */
   prescription: string | null;
   prescription_changed: Bit;
+  contact_prescription: string | null;
+  contact_prescription_changed: Bit;
+  /** The rate for prescription glasses that the order was last priced with. */
+  prescription_tax_rate_id: string | null;
+  /** As JSON, with their lab steps and checks. */
+  pairs: string;
+  shop_note: string | null;
   notes: string | null;
   r_fitting_height: number | null;
   l_fitting_height: number | null;
   remake_of: string | null;
   remake_reason: string | null;
+  remake_pair: number | null;
 }
 
-export interface LineRow extends ShopRow, Omit<OrderLine, 'sku' | 'category' | 'tax_rate_chosen'> {
+export interface LineRow
+  extends ShopRow, Omit<OrderLine, 'sku' | 'category' | 'tax_rate_chosen' | 'made_to_order'> {
   position: number;
   tax_rate_chosen: Bit;
+  made_to_order: Bit;
   unit_cost: number;
   /** How many of the returned units went back on the shelf. */
   restocked_qty: number;
@@ -81,7 +91,12 @@ export interface OrderTables {
     last_sold_at: string;
   };
   status_events: ShopRow &
-    Authored & { order_id: string; from_status: OrderStatus; to_status: OrderStatus };
+    Authored & {
+      order_id: string;
+      from_status: OrderStatus;
+      to_status: OrderStatus;
+      reason: string | null;
+    };
   /** `details` is JSON. */
   order_events: ShopRow &
     Authored & { order_id: string; kind: OrderEvent['kind']; details: string };

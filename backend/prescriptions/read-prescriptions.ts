@@ -12,7 +12,8 @@ const RELATED = [
   sql<string | null>`(select name from doctors where id = prescriptions.doctor_id)`.as(
     'doctor_name',
   ),
-  sql<SqlBool>`exists (select 1 from orders where prescription_id = prescriptions.id)`.as(
+  sql<SqlBool>`(exists (select 1 from orders where prescription_id = prescriptions.id)
+    or exists (select 1 from orders where contact_prescription_id = prescriptions.id))`.as(
     'has_orders',
   ),
 ] as const;

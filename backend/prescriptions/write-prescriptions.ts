@@ -16,6 +16,7 @@ import { bit, newId } from '../db/columns';
 import { readDoctor } from '../doctors/doctors';
 import { invalidField, Refusal } from '../http/refusal';
 import { refuseFutureDay, type Scope } from '../http/scope';
+import { COPY_COLUMN } from '../orders/prescription-copies';
 import { readPrescription } from './read-prescriptions';
 
 export async function createPrescription(
@@ -89,20 +90,21 @@ async function flagOpenOrders(
   id: string,
   values: PrescriptionValues,
 ): Promise<void> {
+  const column = COPY_COLUMN[values.kind];
   const open = await db
     .updateTable('orders')
-    .set({ prescription_changed: bit(true) })
-    .where('prescription_id', '=', id)
+    .set(`${column}_changed`, bit(true))
+    .where(`${column}_id`, '=', id)
     .where('segment', '=', 'pending')
-    .returning(['id', 'prescription'])
+    .returning(['id', column])
     .execute();
   const agreeing = open
-    .filter(({ prescription }) => haveSameValues(JSON.parse(prescription ?? ''), values))
+    .filter((order) => haveSameValues(JSON.parse(order[column] ?? ''), values))
     .map((order) => order.id);
   if (agreeing.length === 0) return;
   await db
     .updateTable('orders')
-    .set({ prescription_changed: bit(false) })
+    .set(`${column}_changed`, bit(false))
     .where('id', 'in', agreeing)
     .execute();
 }

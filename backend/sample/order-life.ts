@@ -68,8 +68,10 @@ function move(books: Books, order: OrderRow, moment: Moment, to_status: OrderSta
     order_id: order.id,
     from_status: order.status,
     to_status,
+    reason: null,
   });
   order.status = to_status;
+  if (to_status === 'ready') order.ready_at = moment.instant;
   order.version++;
 }
 

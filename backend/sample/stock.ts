@@ -2,7 +2,7 @@ import { checkDigit } from '@optical-shop/domain/barcodes';
 import type { ItemCategory } from '@optical-shop/domain/items';
 import { percentOf } from '@optical-shop/domain/money';
 import { itemKeys } from '../inventory/item-keys';
-import type { ItemRow, MovementRow } from '../inventory/tables';
+import { PLAIN_GOODS, type ItemRow, type MovementRow } from '../inventory/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import { PRODUCT_RANGES, type ProductRange } from './catalogue';
@@ -40,6 +40,7 @@ function newItem(books: Books, range: ProductRange, serial: number): ItemRow {
     shop_id,
     ...labels,
     ...itemKeys(labels),
+    ...PLAIN_GOODS,
     category: range.category,
     cost: percentOf(price, chance.between(32, 55)),
     price,

@@ -1,11 +1,13 @@
 import { addDays } from '@optical-shop/domain/days';
 import { percentOf } from '@optical-shop/domain/money';
+import { pairSchema } from '@optical-shop/domain/pairs';
 import { priceOrder, subtotalOf } from '@optical-shop/domain/pricing';
 import { lineTotal } from '@optical-shop/domain/totals';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 import type { CountedLine } from '../books/posting';
 import type { CustomerRow } from '../customers/tables';
+import { pairColumns } from '../orders/pairs';
 import { partyColumns } from '../orders/parties';
 import { payerColumns } from '../orders/payer';
 import type { LineRow, OrderRow } from '../orders/tables';
@@ -92,12 +94,31 @@ export function takeOrder(
     version: 1,
     prescription_id: examination?.id ?? null,
     prescription_changed: 0,
+    contact_prescription_id: null,
+    contact_prescription: null,
+    contact_prescription_changed: 0,
+    prescription_tax_rate_id: null,
+    ...pairColumns(
+      goesToLab
+        ? [
+            pairSchema.parse({
+              id: books.idAt(moment),
+              r_fitting_height: height,
+              l_fitting_height: height,
+            }),
+          ]
+        : [],
+    ),
+    shop_note: null,
     prescription: examination ? JSON.stringify(examination.values) : null,
     notes: goesToLab && chance.happens(0.08) ? chance.pick(LAB_NOTES) : null,
     r_fitting_height: height,
     l_fitting_height: height,
     remake_of: null,
     remake_reason: null,
+    remake_pair: null,
+    ready_at: null,
+    told_at: null,
     completed_at: null,
     ...totals,
   });
@@ -114,6 +135,8 @@ export function takeOrder(
       tax_rate_chosen: 0,
       item_tax_rate_id: tax_rate_id,
       tax_code: null,
+      pair: goesToLab ? 0 : null,
+      made_to_order: 0,
       unit_cost: item?.row.cost ?? 0,
       ...line,
       returned_qty: 0,

@@ -18,9 +18,9 @@ const OWNER_ONLY = [
 const guarded = ROUTES.filter(({ name }) => !PUBLIC.test(name));
 const ofShops = guarded.filter(({ access }) => access !== 'account');
 const isOwnerOnly = ({ name }) => OWNER_ONLY.some((pattern) => pattern.test(name));
-// `was` holds the values that a form began with. They are compared, and never looked up.
+// `was` holds the values that a form began with. They and a pair's id are compared, and never looked up.
 const idFields = (route) =>
-  fieldsOf(route).filter((path) => /(?<!tax|^body\.was\..*)[._]id$/.test(path));
+  fieldsOf(route).filter((path) => /(?<!tax|pair|pairs\.0|^body\.was\..*)[._]id$/.test(path));
 
 /** Every row that mentions a shop, as text. */
 async function rowsOf({ shop }) {

@@ -9,6 +9,7 @@ import { doctorRoutes } from '../doctors/routes';
 import { exportRoutes } from '../exports/routes';
 import { importRoutes } from '../imports/routes';
 import { inventoryRoutes } from '../inventory/routes';
+import { courseRoutes } from '../orders/course-routes';
 import { orderRoutes } from '../orders/routes';
 import { paymentRoutes } from '../payments/routes';
 import { prescriptionRoutes } from '../prescriptions/routes';
@@ -44,6 +45,7 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...prescriptionRoutes,
   ...inventoryRoutes,
   ...orderRoutes,
+  ...courseRoutes,
   ...bookRoutes,
   ...paymentRoutes,
   ...reportRoutes,

@@ -5,11 +5,13 @@ import {
   type Shop,
   type ShopChange,
 } from '@optical-shop/domain/shops';
+import { findRate } from '@optical-shop/domain/tax-rates';
 import { sql, type RawBuilder } from 'kysely';
 import { rekeyPhones } from '../customers/rekey-phones';
 import { bit } from '../db/columns';
 import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { rateGone, taxRatesOf } from '../taxes/tax-rates';
 import { lockShop } from './lock-shop';
 import { replaceLogo } from './logo';
 import { refuseUnknownCountry } from './regions';
@@ -29,6 +31,9 @@ export async function changeShop(scope: Scope, { logo, ...change }: ShopChange):
       key: 'at_most',
       values: { limit: HIGHEST_INVOICE_NO_SET },
     });
+  const rateId = change.prescription_tax_rate_id;
+  if (rateId && !findRate(await taxRatesOf(scope), rateId))
+    throw rateGone('prescription_tax_rate_id');
   if (after.currency !== before.currency)
     await changeCurrency(scope, before.currency, after.currency);
   await scope.db

@@ -15,6 +15,7 @@ export async function openShop(
   refuseUnknownCountry(details.country);
   const shop = {
     tax_id: null,
+    prescription_tax_rate_id: null,
     prices_include_tax: false,
     tax_name: null,
     tax_first_half: null,

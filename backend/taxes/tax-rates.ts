@@ -90,8 +90,11 @@ export async function changeTaxRate(
 /** A remembered service that had the rate goes back to the standard one. */
 export async function deleteTaxRate(scope: Scope, id: string): Promise<void> {
   const { db } = scope;
-  const { standard } = found(findRate(await lockRates(scope), id));
+  const shop = await lockShop(scope);
+  const { standard } = found(findRate(await taxRatesOf(scope), id));
   if (standard) throw new Refusal(409, 'in_use', { key: 'standard_rate_stays' });
+  if (shop.prescription_tax_rate_id === id)
+    throw new Refusal(409, 'in_use', { key: 'rate_for_prescriptions' });
   const item = await db
     .selectFrom('inventory_items')
     .select('name')

@@ -4,6 +4,7 @@ import { addDays, dayIn } from '@optical-shop/domain/days';
 import { BOOK_EXAMPLES } from './book-examples';
 import { counterExamples } from './counter-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
+import { COURSE_EXAMPLES } from './course-examples';
 import { dataUrl, png } from './pictures';
 import {
   addCustomer,
@@ -42,6 +43,9 @@ async function fullOrder(owner) {
   return orderBody(owner, {
     customer_id: customer.id,
     prescription_id: (await addPrescription(owner, customer)).id,
+    contact_prescription_id: (await addPrescription(owner, customer, { kind: 'contact_lenses' }))
+      .id,
+    pairs: [{ use: 'distance' }],
     doctor_id: (await addDoctor(owner)).id,
     lines: [
       lineOf(await addItem(owner), 1, {
@@ -84,7 +88,9 @@ const accounts = {
     body: { current_password: PASSWORD, password: `${PASSWORD} staple` },
   }),
   'POST /shops': async (_, backend) => ({ as: await newcomer(backend), body: SHOP_DEFAULTS }),
-  'PATCH /shops/current': fixed({ body: { name: 'Renamed Optics' } }),
+  'PATCH /shops/current': async (owner) => ({
+    body: { name: 'Renamed Optics', prescription_tax_rate_id: (await namedRate(owner)).id },
+  }),
   'GET /shops/current/logo': async (owner) => {
     await owner.ok.patch('/shops/current', { logo: dataUrl(png(8, 8)) });
     return {};
@@ -222,6 +228,7 @@ export const ROUTE_EXAMPLES = {
   ...stock,
   ...orders,
   ...BOOK_EXAMPLES,
+  ...COURSE_EXAMPLES,
   ...counterExamples(RANGE),
   ...reports,
   ...imports,

@@ -5,6 +5,7 @@ import { books } from './0004';
 import { contactLenses } from './0005-contact-lenses';
 import { sharedDevices } from './0006-shared-devices';
 import { counter } from './0007-counter';
+import { pairs } from './0008-pairs';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -16,4 +17,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0005': contactLenses,
   '0006': sharedDevices,
   '0007': counter,
+  '0008': pairs,
 };

@@ -1,5 +1,6 @@
 import { accounts } from './accounts';
 import { common } from './common';
+import { course } from './course';
 import { credits } from './credits';
 import { customers } from './customers';
 import { doctors } from './doctors';
@@ -25,6 +26,7 @@ import { upkeep } from './upkeep';
 export const en = {
   accounts,
   common,
+  course,
   credits,
   customers,
   doctors,
