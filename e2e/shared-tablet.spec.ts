@@ -111,6 +111,12 @@ test('two people share a tablet through a morning', async ({ page, owner, staff 
     created_by_name: 'Ana',
     payments: [{ created_by_name: 'Ana' }],
   });
+
+  await switchTo(page, 'Olga');
+  await chooseFromMenu(page, 'Reports');
+  const takers = page.getByRole('table', { name: 'By who took the order' });
+  for (const name of ['Ana', 'Olga'])
+    await expect(takers.getByRole('row').filter({ hasText: name })).toContainText('110.00');
 });
 
 test('the owner’s reports and costs are gone for the next person, in every tab', async ({

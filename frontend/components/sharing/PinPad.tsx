@@ -86,7 +86,12 @@ export function PinPad({ userId, digits, onRefused }: Props): ReactElement {
           </View>
         ))}
       </View>
-      {signIn.refusal && signIn.refusal.status !== 0 && <Notice message={signIn.refusal.message} />}
+      {/* Its place is kept free, so that the keys do not move under a finger. */}
+      <View className="min-h-12">
+        {signIn.refusal && signIn.refusal.status !== 0 && (
+          <Notice message={signIn.refusal.message} />
+        )}
+      </View>
     </>
   );
 }
