@@ -5,8 +5,6 @@ import { amount, day, optional, text } from './fields';
 import { say, type Language } from './messages';
 import type { Shop } from './shops';
 
-export type { Takings } from './till';
-
 export const PAYMENT_METHODS = ['cash', 'card', 'transfer', 'other'] as const;
 export type PaymentMethod = (typeof PAYMENT_METHODS)[number];
 const method = z.enum(PAYMENT_METHODS);

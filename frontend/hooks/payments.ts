@@ -1,19 +1,19 @@
 import type { Order, OrderSummary, OwingPage } from '@optical-shop/domain/orders';
-import type { MoneyEntry } from '@optical-shop/domain/payments';
-import type { Takings } from '@optical-shop/domain/till';
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { Correction, MoneyEntry, NewPayment, NewRefund } from '@optical-shop/domain/payments';
 import {
+  correctPayment,
   enterMoney,
   fetchOwing,
-  fetchTakings,
-  voidPayment,
+  nameCustomer,
+  voidMoney,
   type MoneyKind,
   type OwingList,
 } from '../services/api/payments';
-import { useOrderWrite } from './orders';
-import { useLiveQuery } from './useLiveQuery';
+import { voidCashMovement } from '../services/api/till';
+import { keepOrder, useOrderWrite } from './orders';
+import { afterWrite } from './topics';
 import { usePagedList, type Paged } from './usePagedList';
-import type { Write, WriteHandlers } from './useWrite';
+import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 export type Owing = Paged<OrderSummary> & { sums: Pick<OwingPage, 'count' | 'total'> | undefined };
 
@@ -22,25 +22,40 @@ export function useOwing(name: OwingList): Owing {
   return { ...list, sums: list.query.data?.pages[0] as OwingPage | undefined };
 }
 
-/** Without a day, the server's today. */
-export function useTakings(day?: string): UseQueryResult<Takings> {
-  return useLiveQuery(['payments', 'takings', day], () => fetchTakings(day));
-}
-
 export function useEnterMoney(
   orderId: string,
   kind: MoneyKind,
   handlers: WriteHandlers<Order, MoneyEntry>,
-): Write<MoneyEntry> {
-  return useOrderWrite<MoneyEntry>({
+): Write<NewPayment | NewRefund> {
+  return useOrderWrite<NewPayment | NewRefund>({
     ...handlers,
     send: (entry, key) => enterMoney(orderId, kind, entry, key),
   });
 }
 
-export function useVoidPayment(id: string, handlers: WriteHandlers<Order>): Write<string> {
+export type Voidable = MoneyKind | 'cash';
+
+export function useVoid(kind: Voidable, id: string, handlers: WriteHandlers): Write<string> {
+  return useWrite<string>({
+    ...handlers,
+    async send(reason, key) {
+      if (kind === 'cash') await voidCashMovement(id, reason, key);
+      else keepOrder(await voidMoney(kind, id, reason, key));
+    },
+    refresh: afterWrite.order,
+  });
+}
+
+export function useCorrectPayment(id: string, handlers: WriteHandlers<Order>): Write<Correction> {
+  return useOrderWrite<Correction>({
+    ...handlers,
+    send: (correction, key) => correctPayment(id, correction, key),
+  });
+}
+
+export function useNameCustomer(orderId: string, handlers: WriteHandlers<Order>): Write<string> {
   return useOrderWrite<string>({
     ...handlers,
-    send: (reason, key) => voidPayment(id, reason, key),
+    send: (customerId, key) => nameCustomer(orderId, customerId, key),
   });
 }

@@ -8,7 +8,7 @@ import { useCreditAmount } from '../../hooks/credits';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Button } from '../ui/Button';
-import { FormAmount, FormText } from '../ui/form-fields';
+import { FormAmount, FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Text } from '../ui/Text';
 import { CreditEffect } from './CreditEffect';
@@ -22,9 +22,14 @@ export function CreditDialog({
 }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const form = useCheckedForm(newCreditSchema, { amount: null, reason: '' });
+  const form = useCheckedForm(newCreditSchema, {
+    amount: null,
+    reason: '',
+    for_payer: order.payer_balance > 0 && order.customer_balance === 0,
+  });
   const save = useCreditAmount(order.id, { form, onDone: onClose, onAlreadySaved: onClose });
-  const amount = useWatch({ control: form.control, name: 'amount' });
+  const [amount, forPayer] = useWatch({ control: form.control, name: ['amount', 'for_payer'] });
+  const owed = forPayer ? order.payer_balance : order.customer_balance;
   const most = order.total - order.returned;
   return (
     <FormDialog
@@ -36,6 +41,13 @@ export function CreditDialog({
       onClose={onClose}
     >
       <Text>{t('credits.explanation')}</Text>
+      {order.payer && (
+        <FormSwitch
+          form={form}
+          name="for_payer"
+          label={t('payers.forPayer', { name: order.payer.name })}
+        />
+      )}
       <FormAmount
         form={form}
         name="amount"
@@ -43,14 +55,12 @@ export function CreditDialog({
         hint={t('credits.atMost', { amount: money(most) })}
         autoFocus
       />
-      {order.balance > 0 && (
+      {owed > 0 && (
         <Button
           kind="outline"
           className="self-start"
-          label={t('credits.writeOff', { amount: money(order.balance) })}
-          onPress={() =>
-            form.setValue('amount', order.balance, { shouldDirty: true, shouldValidate: true })
-          }
+          label={t('credits.writeOff', { amount: money(owed) })}
+          onPress={() => form.setValue('amount', owed, { shouldDirty: true, shouldValidate: true })}
         />
       )}
       <FormText form={form} name="reason" label={t('orders.reason')} hint={t('credits.private')} />

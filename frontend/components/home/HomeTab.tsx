@@ -27,15 +27,26 @@ export function HomeTab(): ReactElement {
   const date = dayAs('spelledOut', today());
   return (
     <Screen title={t('common.tabs.home')} subtitle={useShop().name} tone="blue" scroll>
-      <View className="flex-row items-center justify-between gap-3">
-        <Text variant="row" className="shrink">
+      <View className="flex-row flex-wrap items-center gap-3">
+        <Text variant="row" className="shrink grow-[100] basis-52">
           {date.charAt(0).toUpperCase() + date.slice(1)}
         </Text>
-        <Button
-          icon="add"
-          label={t('home.newOrder')}
-          onPress={() => navigate(addresses.orderEditor())}
-        />
+        <View className="grow flex-row flex-wrap gap-2">
+          <Button
+            kind="outline"
+            tone="emerald"
+            icon="flash"
+            className="grow"
+            label={t('till.walkIn.start')}
+            onPress={() => navigate(addresses.orderEditor({ walk_in: 'true' }))}
+          />
+          <Button
+            icon="add"
+            className="grow"
+            label={t('home.newOrder')}
+            onPress={() => navigate(addresses.orderEditor())}
+          />
+        </View>
       </View>
       <PinOffer />
       <Loaded query={query}>

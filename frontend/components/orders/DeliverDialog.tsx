@@ -1,4 +1,5 @@
 import type { Order } from '@optical-shop/domain/orders';
+import { refundShares } from '@optical-shop/domain/totals';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useMoveOrder, useOrder } from '../../hooks/orders';
@@ -9,9 +10,9 @@ import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 
-/** What stands between an order and a plain hand-over. */
-const standingOf = ({ balance, refund_due }: Order): 'payment' | 'refund' | 'settled' =>
-  balance > 0 ? 'payment' : refund_due > 0 ? 'refund' : 'settled';
+/** What stands between an order and a plain hand-over. A payer's money does not. */
+const standingOf = (order: Order): 'payment' | 'refund' | 'settled' =>
+  order.customer_balance > 0 ? 'payment' : refundShares(order).customer > 0 ? 'refund' : 'settled';
 
 interface Props {
   order: Order;
@@ -29,11 +30,22 @@ export function DeliverDialog({ order: listed, onClose }: Props): ReactElement {
   const [settling, setSettling] = useState<Order>();
   const standing = standingOf(order);
   const isPlain = standing === 'settled' && !order.prescription_changed;
-  const words = { name: order.customer_name, amount: money(order.balance + order.refund_due) };
+  const words = {
+    name: order.customer_name,
+    amount: money(order.customer_balance + refundShares(order).customer),
+  };
 
-  function deliver({ balance, refund_due, prescription_changed }: Order, settled = 0): void {
+  function deliver(
+    { balance, customer_balance, refund_due, prescription_changed }: Order,
+    settled = 0,
+  ): void {
     const less = (open: number): number => Math.max(open - settled, 0);
-    const seen = { balance: less(balance), refund_due: less(refund_due), prescription_changed };
+    const seen = {
+      balance: less(balance),
+      customer_balance: less(customer_balance),
+      refund_due: less(refund_due),
+      prescription_changed,
+    };
     move.run({ to: 'delivered', seen });
   }
 
@@ -71,6 +83,7 @@ export function DeliverDialog({ order: listed, onClose }: Props): ReactElement {
       <Text>{t(`orders.deliver.${standing}.message`, words)}</Text>
       {settling && (
         <MoneyDialog
+          customerOnly
           kind={kind}
           order={order}
           saveLabel={t(`orders.deliver.${kind}.andDeliver`)}

@@ -26,13 +26,15 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
   const common = { quiet: true, kind: 'outline', className: 'grow' } as const;
   return (
     <View className="flex-row flex-wrap gap-2">
-      <SaveButton
-        {...common}
-        icon="repeat"
-        label={t('orders.again')}
-        onPress={() => navigate(addresses.orderEditor({ again: order.id }))}
-      />
-      {order.status !== 'cancelled' && (
+      {!order.walk_in && (
+        <SaveButton
+          {...common}
+          icon="repeat"
+          label={t('orders.again')}
+          onPress={() => navigate(addresses.orderEditor({ again: order.id }))}
+        />
+      )}
+      {order.status !== 'cancelled' && !order.walk_in && (
         <SaveButton
           {...common}
           icon="construct"

@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 import { DeliverDialog } from './DeliverDialog';
+import { SaleActions } from './SaleActions';
 import { TellCustomerDialog } from './TellCustomerDialog';
 
 /** What usually happens to an order next. Only what the status table allows is shown. */
@@ -75,14 +76,17 @@ export function NextActions({ order }: { order: Order }): ReactElement {
             onPress={() => navigate(addresses.orderEditor({ edit: order.id }))}
           />
         )}
-        <Button
-          className="grow"
-          kind="outline"
-          tone="gray"
-          icon="chatbubble"
-          label={t('orders.tell.title')}
-          onPress={() => setDialog('tell')}
-        />
+        <SaleActions order={order} />
+        {!order.walk_in && (
+          <Button
+            className="grow"
+            kind="outline"
+            tone="gray"
+            icon="chatbubble"
+            label={t('orders.tell.title')}
+            onPress={() => setDialog('tell')}
+          />
+        )}
       </View>
       {!online && (
         <Text variant="small" weight="semibold" tone="red">

@@ -3,6 +3,7 @@ import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { PayerOwes } from '../payers/PayerOwes';
 import { Badge } from '../ui/Badge';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
@@ -37,7 +38,7 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
         </Text>
       </Box>
       <Box className="flex-row flex-wrap justify-between gap-x-3">
-        {isOpen(order.status) || order.balance > 0 ? (
+        {isOpen(order.status) || order.customer_balance > 0 ? (
           <DueNote due={order.due_date} />
         ) : (
           <Text variant="small" tone="muted">
@@ -63,10 +64,11 @@ function WhatIsOwed({ order }: { order: OrderSummary }): ReactElement | null {
       </Text>
     );
   }
+  if (order.payer_balance > 0 && order.customer_balance === 0) return <PayerOwes order={order} />;
   if (order.balance > 0)
     return (
       <Text variant="small" weight="semibold" figure>
-        {t('orders.balance')} {money(order.balance)}
+        {t('orders.balance')} {money(order.customer_balance)}
       </Text>
     );
   return order.status === 'cancelled' ? null : (

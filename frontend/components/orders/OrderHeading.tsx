@@ -5,6 +5,7 @@ import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
+import { PayerOwes } from '../payers/PayerOwes';
 import { Avatar } from '../ui/Avatar';
 import { Box, Tappable } from '../ui/Box';
 import { Card } from '../ui/Card';
@@ -36,12 +37,13 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
       <Box className="flex-row flex-wrap items-center gap-3">
         <Tappable
           role="link"
+          disabled={order.walk_in}
           onPress={() => navigate(addresses.customers({ id: order.customer_id }))}
           className="min-h-11 shrink grow flex-row items-center gap-3 rounded-lg active:bg-gray-100"
         >
           <Avatar name={order.customer_name} />
           <Box className="shrink">
-            <Text variant="row" tone="blue">
+            <Text variant="row" tone={order.walk_in ? undefined : 'blue'}>
               {order.customer_name}
             </Text>
             <Text variant="small" tone="muted">
@@ -60,11 +62,17 @@ function Owed({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const isRefund = order.refund_due > 0;
-  const amount = order.balance + order.refund_due;
+  const amount = order.customer_balance + order.refund_due;
   return (
-    <Box accessible testID="order-owed" className="ml-auto items-end">
+    <Box accessible testID="order-owed" className="ml-auto max-w-full items-end">
       <Text variant="caption" tone="muted">
-        {t(isRefund ? 'orders.refundDue' : 'orders.balance')}
+        {t(
+          isRefund
+            ? 'orders.refundDue'
+            : order.payer_balance > 0
+              ? 'payers.customerOwes'
+              : 'orders.balance',
+        )}
       </Text>
       <Text
         variant="heading"
@@ -73,6 +81,7 @@ function Owed({ order }: { order: Order }): ReactElement {
       >
         {money(amount)}
       </Text>
+      <PayerOwes order={order} />
     </Box>
   );
 }

@@ -1,4 +1,5 @@
 import type { Order } from '@optical-shop/domain/orders';
+import { refundShares } from '@optical-shop/domain/totals';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useShop } from '../../context/account';
@@ -22,6 +23,7 @@ export function TellCustomerDialog({
   const { t } = useTranslation();
   const { money, day } = useShopFormat();
   const shop = useShop();
+  const refund = refundShares(order).customer;
   const [message, setMessage] = useState(() =>
     [
       t(`orders.tell.${order.status}`, {
@@ -30,8 +32,9 @@ export function TellCustomerDialog({
         shop: shop.name,
         day: day(order.due_date),
       }),
-      order.balance > 0 && t('orders.tell.balance', { amount: money(order.balance) }),
-      order.refund_due > 0 && t('orders.tell.refund', { amount: money(order.refund_due) }),
+      order.customer_balance > 0 &&
+        t('orders.tell.balance', { amount: money(order.customer_balance) }),
+      refund > 0 && t('orders.tell.refund', { amount: money(refund) }),
     ]
       .filter(Boolean)
       .join(' '),

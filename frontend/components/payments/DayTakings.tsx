@@ -1,15 +1,14 @@
 import { addDays } from '@optical-shop/domain/days';
 import { day as daySchema } from '@optical-shop/domain/fields';
-import type { Takings } from '@optical-shop/domain/payments';
-import { useState, type ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import type { Takings } from '@optical-shop/domain/till';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useTakings } from '../../hooks/payments';
-import { useNavigate } from '../../hooks/navigation';
+import { useTakings } from '../../hooks/till';
+import { useMethodName } from '../../hooks/useMethodName';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { addresses } from '../../utils/addresses';
 import { Page } from '../shared/Page';
-import { Button } from '../ui/Button';
+import { TillCard } from '../till/TillCard';
 import { Card } from '../ui/Card';
 import { DayField } from '../ui/DayField';
 import { EmptyState } from '../ui/EmptyState';
@@ -18,9 +17,7 @@ import { IconButton } from '../ui/IconButton';
 import { LabelValue } from '../ui/LabelValue';
 import { Loaded } from '../ui/Loaded';
 import { METHOD_ICONS } from '../ui/MethodTiles';
-import { MoneyRow } from './MoneyRow';
-
-const ENTRIES_AT_A_TIME = 50;
+import { DayEntries } from './DayEntries';
 
 /** What should be in the till for a day: today, unless `day` says otherwise. */
 export function DayTakings({
@@ -60,76 +57,57 @@ export function DayTakings({
         />
       </View>
       <Loaded query={takings}>
-        {(figures) => <Figures key={figures.day} takings={figures} />}
+        {(figures) => <Figures key={figures.day} takings={figures} onDay={onDay} />}
       </Loaded>
     </Page>
   );
 }
 
-function Figures({ takings }: { takings: Takings }): ReactElement {
+function Figures({
+  takings,
+  onDay,
+}: {
+  takings: Takings;
+  onDay: (day: string) => void;
+}): ReactElement {
   const { t } = useTranslation();
-  const { money, instant } = useShopFormat();
-  const navigate = useNavigate();
-  const [count, setCount] = useState(ENTRIES_AT_A_TIME);
-  const { entries } = takings;
-  if (entries.length === 0) return <EmptyState icon="cash" title={t('payments.takings.none')} />;
+  const { money } = useShopFormat();
+  const nameOf = useMethodName();
+  const hasEntries = takings.entries.length > 0;
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        {takings.methods.map(({ method, net }) => (
-          <FigureTile
-            key={method}
-            tone="indigo"
-            icon={METHOD_ICONS[method]}
-            label={t(`common.methods.${method}`)}
-            value={money(net)}
-          />
-        ))}
-      </View>
-      <Card>
-        <LabelValue label={t('payments.takings.collected')} value={money(takings.collected)} />
-        <LabelValue label={t('payments.refunded')} value={money(-takings.refunded)} />
-        <LabelValue
-          strong
-          testID="takings-net"
-          tone="emerald"
-          label={t('payments.takings.net')}
-          value={money(takings.net)}
-        />
-      </Card>
-      <Card title={t('payments.takings.entries')}>
-        {entries.slice(0, count).map((entry) => {
-          const method = t(`common.methods.${entry.method}`);
-          const isRefund = entry.kind === 'refund';
-          return (
-            <Pressable
-              key={entry.id}
-              role="link"
-              onPress={() => navigate(addresses.orders({ id: entry.order_id }))}
-              className="border-t border-gray-200 pt-2 active:bg-gray-100"
-            >
-              <MoneyRow
-                title={`${entry.order_no} · ${entry.customer_name}`}
-                particulars={[
-                  isRefund ? t('payments.refundBy', { method }) : method,
-                  instant(entry.created_at),
-                  entry.created_by_name,
-                  entry.note,
-                ]}
-                amount={isRefund ? -entry.amount : entry.amount}
-                isVoid={entry.voided_at !== null}
+      {hasEntries && (
+        <>
+          <View className="flex-row flex-wrap gap-3">
+            {takings.methods.map(({ method, net }) => (
+              <FigureTile
+                key={method}
+                tone="indigo"
+                icon={METHOD_ICONS[method]}
+                label={nameOf(method)}
+                value={money(net)}
               />
-            </Pressable>
-          );
-        })}
-        {entries.length > count && (
-          <Button
-            kind="plain"
-            label={t('payments.takings.more', { count: entries.length - count })}
-            onPress={() => setCount(count + ENTRIES_AT_A_TIME)}
-          />
-        )}
-      </Card>
+            ))}
+          </View>
+          <Card>
+            <LabelValue label={t('payments.takings.collected')} value={money(takings.collected)} />
+            <LabelValue label={t('payments.refunded')} value={money(-takings.refunded)} />
+            <LabelValue
+              strong
+              testID="takings-net"
+              tone="emerald"
+              label={t('payments.takings.net')}
+              value={money(takings.net)}
+            />
+          </Card>
+        </>
+      )}
+      <TillCard takings={takings} onDay={onDay} />
+      {hasEntries ? (
+        <DayEntries takings={takings} />
+      ) : (
+        <EmptyState icon="cash" title={t('payments.takings.none')} />
+      )}
     </>
   );
 }

@@ -1,5 +1,10 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
-import { moneyEntrySchema } from '@optical-shop/domain/payments';
+import {
+  moneyEntrySchema,
+  type MoneyEntry,
+  type PaymentMethod,
+} from '@optical-shop/domain/payments';
+import { refundShares } from '@optical-shop/domain/totals';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -8,6 +13,7 @@ import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
 import { useEnterMoney } from '../../hooks/payments';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useMethodName } from '../../hooks/useMethodName';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useHasKeyboard } from '../../hooks/useWide';
 import type { MoneyKind } from '../../services/api/payments';
@@ -18,6 +24,8 @@ import { FormAmount, FormDay, FormMethod, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { LabelValue } from '../ui/LabelValue';
 import { Text } from '../ui/Text';
+import { SideChoice } from './SideChoice';
+import { useDayQuestion } from './useDayQuestion';
 
 interface Props {
   kind: MoneyKind;
@@ -25,6 +33,8 @@ interface Props {
   onClose: () => void;
   onSaved?: (amount: number) => void;
   saveLabel?: string;
+  /** Leaves the payer out of it, as at a hand-over. */
+  customerOnly?: boolean;
   children?: ReactNode;
 }
 
@@ -35,6 +45,8 @@ const entrySchema = moneyEntrySchema
     path: ['received'],
   });
 
+const usualMethod = (isPayer: boolean): PaymentMethod => (isPayer ? 'transfer' : 'cash');
+
 /** Add Payment, and its mirror, a refund. Either starts out as the whole amount that is open. */
 export function MoneyDialog({
   kind,
@@ -42,22 +54,34 @@ export function MoneyDialog({
   onClose,
   onSaved,
   saveLabel,
+  customerOnly,
   children,
 }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, today } = useShopFormat();
   const [openedOn] = useState(today);
-  const open = kind === 'payment' ? order.balance : order.refund_due;
+  const shares =
+    kind === 'payment'
+      ? { customer: order.customer_balance, payer: order.payer_balance }
+      : refundShares(order);
+  const hasSides =
+    !customerOnly && (kind === 'payment' ? order.payer_balance > 0 : order.payer_paid > 0);
+  const [isPayer, setIsPayer] = useState(hasSides && shares.customer === 0);
+  const open = isPayer ? shares.payer : shares.customer;
   const form = useCheckedForm(entrySchema, {
     amount: open,
-    // A refund cannot be voided, so its method is chosen and never assumed.
-    method: kind === 'payment' ? 'cash' : null,
+    // A refund goes back the way that the money came, so its method is never assumed.
+    method: kind === 'payment' ? usualMethod(isPayer) : null,
     received: null,
     paid_at: openedOn,
     note: '',
   });
   const hasKeyboard = useHasKeyboard();
-  const [amount, method] = useWatch({ control: form.control, name: ['amount', 'method'] });
+  const [amount, method, paidAt] = useWatch({
+    control: form.control,
+    name: ['amount', 'method', 'paid_at'],
+  });
+  const { askThen, question } = useDayQuestion(paidAt, order.day);
   const {
     value: received,
     onChange: setReceived,
@@ -78,16 +102,26 @@ export function MoneyDialog({
     },
   });
 
+  function changeSide(toPayer: boolean): void {
+    setIsPayer(toPayer);
+    form.setValue('amount', toPayer ? shares.payer : shares.customer);
+    if (kind === 'payment') form.setValue('method', usualMethod(toPayer));
+  }
+
+  function submit(entry: MoneyEntry): void {
+    // An untouched date is left to the server, whose today counts even if this clock is wrong.
+    const paid_at = entry.paid_at === openedOn ? null : entry.paid_at;
+    const side = kind === 'payment' ? { from_payer: isPayer } : { to_payer: isPayer };
+    askThen(() => save.run({ ...entry, ...side, paid_at }));
+  }
+
   return (
     <FormDialog
       title={t(`payments.${kind}.title`)}
       tone="indigo"
       saveLabel={saveLabel ?? t(`payments.${kind}.save`)}
       form={form}
-      // An untouched date is left to the server, whose today counts even if this clock is wrong.
-      onSubmit={(entry) =>
-        save.run({ ...entry, paid_at: entry.paid_at === openedOn ? null : entry.paid_at })
-      }
+      onSubmit={submit}
       pending={save.pending}
       onClose={onClose}
     >
@@ -102,6 +136,14 @@ export function MoneyDialog({
           {t(`payments.${kind}.open`, { total: money(order.total) })}
         </Text>
       </View>
+      {(hasSides || isPayer) && (
+        <SideChoice
+          label={t(kind === 'payment' ? 'payers.whoPays' : 'payers.whoGets')}
+          payerName={order.payer?.name}
+          isPayer={isPayer}
+          onChange={changeSide}
+        />
+      )}
       {kind === 'refund' && <HowItWasPaid orderId={order.id} />}
       <FormMethod form={form} name="method" label={t('payments.method')} hideLabel />
       <View className="flex-row items-start gap-3">
@@ -138,17 +180,18 @@ export function MoneyDialog({
         <FormText form={form} name="note" label={t('payments.note')} />
       </Columns>
       {children}
+      {question}
     </FormDialog>
   );
 }
 
-/** A refund goes back the way that the money came. */
 function HowItWasPaid({ orderId }: { orderId: string }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
+  const nameOf = useMethodName();
   const payments = (useOrder(orderId).data?.payments ?? [])
     .filter(({ voided_at }) => !voided_at)
-    .map(({ method, amount }) => `${t(`common.methods.${method}`)} ${money(amount)}`);
+    .map(({ method, amount }) => `${nameOf(method)} ${money(amount)}`);
   return (
     <Text variant="small" weight="semibold" className="text-center">
       {t('payments.paidBy', { payments: payments.join(' · ') || '…' })}

@@ -8,6 +8,7 @@ import type { MoneyKind } from '../../services/api/payments';
 import { addresses } from '../../utils/addresses';
 import { DueNote } from '../orders/DueNote';
 import { StatusBadge } from '../orders/StatusBadge';
+import { PayerOwes } from '../payers/PayerOwes';
 import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -82,7 +83,8 @@ function OwingCard({ order, onPress }: { order: OrderSummary; onPress: () => voi
             {order.order_no}
           </Text>
           <StatusBadge status={order.status} />
-          {order.balance > 0 && <DueNote due={order.due_date} />}
+          {order.customer_balance > 0 && <DueNote due={order.due_date} />}
+          <PayerOwes order={order} />
         </Box>
       </Box>
       <Box className="items-end">

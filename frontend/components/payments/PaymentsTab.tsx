@@ -1,16 +1,18 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { usePayers } from '../../hooks/payers';
 import { useOwing } from '../../hooks/payments';
 import { goBack } from '../../hooks/navigation';
 import { useScreenParams } from '../../hooks/useScreenParams';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { PayerList } from '../payers/PayerList';
 import { Screen } from '../shared/Screen';
 import { Segments } from '../ui/Segments';
 import { DayTakings } from './DayTakings';
 import { OwingOrders } from './OwingOrders';
 
-const VIEWS = ['payment', 'refund', 'takings'] as const;
+const VIEWS = ['payment', 'refund', 'payers', 'takings'] as const;
 
 export function PaymentsTab(): ReactElement {
   const { t } = useTranslation();
@@ -19,6 +21,22 @@ export function PaymentsTab(): ReactElement {
   const view = VIEWS.find((name) => name === params.view) ?? 'payment';
   const isAnotherDay = (params.day ?? today()) !== today();
   const owing = { payment: useOwing('outstanding'), refund: useOwing('refunds-due') };
+  const payers = usePayers();
+  const counts = {
+    payment: owing.payment.sums?.count,
+    refund: owing.refund.sums?.count,
+    payers: undefined,
+    takings: undefined,
+  };
+  const labels = {
+    payment: t('payments.payment.list'),
+    refund: t('payments.refund.list'),
+    payers: t('payers.list'),
+    takings: t(isAnotherDay ? 'payments.takings.net' : 'payments.takings.list'),
+  };
+  const offered = VIEWS.filter(
+    (name) => name !== 'payers' || name === view || payers.items.length > 0,
+  );
   return (
     <Screen
       title={t('common.tabs.payments')}
@@ -29,19 +47,21 @@ export function PaymentsTab(): ReactElement {
         tone="indigo"
         value={view}
         onChange={(next) => setParams({ view: next, day: undefined })}
-        options={VIEWS.map((value) => ({
+        options={offered.map((value) => ({
           value,
-          label: t(
-            value === 'takings' && isAnotherDay ? 'payments.takings.net' : `payments.${value}.list`,
-          ),
-          count: value === 'takings' ? undefined : owing[value].sums?.count.toLocaleString(locale),
+          label: labels[value],
+          count: counts[value]?.toLocaleString(locale),
         }))}
       />
       {view === 'takings' ? (
         <DayTakings day={params.day} onDay={(day) => setParams({ day })} />
       ) : (
         <View className="w-full max-w-5xl flex-1 self-center">
-          <OwingOrders key={view} kind={view} list={owing[view]} />
+          {view === 'payers' ? (
+            <PayerList list={payers} />
+          ) : (
+            <OwingOrders key={view} kind={view} list={owing[view]} />
+          )}
         </View>
       )}
     </Screen>

@@ -3,6 +3,7 @@ import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useReport } from '../../hooks/reports';
+import { useMethodName } from '../../hooks/useMethodName';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
@@ -24,6 +25,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
   const { t } = useTranslation();
   const query = useReport('sales', range);
   const { money, count, dayAs } = useReportFormat();
+  const nameOf = useMethodName();
   const [opened, setOpened] = useState<string>();
   // A dialog would cover the order that it opened, so it waits until Back.
   const focused = useIsFocused();
@@ -41,7 +43,7 @@ export function SalesFigures({ range }: { range: DayRange }): ReactElement {
           <Breakdown
             title={t('reports.sales.methods')}
             parts={methods.map(({ method, collected }) => ({
-              label: t(`common.methods.${method}`),
+              label: nameOf(method),
               amount: collected,
               tone: 'indigo',
             }))}

@@ -22,6 +22,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { DiscardGuard } from '../ui/DiscardGuard';
 import { Form } from '../ui/Form';
 import { SaveButton } from '../ui/SaveButton';
+import { MethodsSection } from './MethodsSection';
 import { PaperSection } from './PaperSection';
 import { ShopFields } from './ShopFields';
 
@@ -86,6 +87,7 @@ export function ShopEditor(): ReactElement {
         <ShopFields form={form} savedLogo={useShopLogo()} />
         <TaxSection form={form} />
         <PaperSection form={form} />
+        <MethodsSection form={form} />
       </Form>
       <SharedDevicesCard />
       <BackupsCard />

@@ -43,7 +43,6 @@ export const common = {
     signOut: 'Sign out',
   },
   roles: { owner: 'Owner', staff: 'Staff' },
-  methods: { cash: 'Cash', card: 'Card', transfer: 'Transfer', other: 'Other' },
   statuses: { pending: 'Pending', ready: 'Ready', delivered: 'Delivered', cancelled: 'Cancelled' },
   categories: {
     frame: 'Frame',

@@ -27,7 +27,7 @@ export const payments = {
     collected: 'Collected',
     net: 'Takings',
     entries: 'Payments and refunds',
-    more: 'Show more ({{count}} left)',
+    more: 'Show more',
   },
   void: {
     action: 'Void',

@@ -4,11 +4,12 @@ export const till = {
     action: 'Cash in or out',
     in: 'Cash put in',
     out: 'Cash taken out',
-    save: 'Save',
-    voidTitle: 'Void the cash movement of {{amount}}',
-    voidMessage: 'It stays in the list, struck through, and no longer counts in the till.',
   },
-  open: 'The till is not closed yet.',
+  voidCash: {
+    title: 'Void the cash movement of {{amount}}',
+    save: 'Void it',
+    message: 'It stays in the list, struck through, and no longer counts in the till.',
+  },
   close: 'Close the till',
   again: 'Count again',
   closeTitle: 'Close the till for {{day}}',
@@ -25,9 +26,7 @@ export const till = {
   over: 'Over',
   short: 'Short',
   exact: 'No difference',
-  difference: 'Difference',
   changed: 'Changed since closing',
-  changedMark: 'since closing',
   print: 'Print the summary',
   closings: {
     list: 'Closings',
@@ -35,7 +34,7 @@ export const till = {
     noneHint: 'Close it from the day’s takings.',
     total: 'Sum of differences',
     figures: 'Expected {{expected}}, counted {{counted}}',
-    counts: 'counted {{count}} times',
+    counts: 'counted {{times}} times',
   },
   methods: {
     title: 'Methods of payment',
@@ -60,6 +59,7 @@ export const till = {
   },
   day: {
     question: 'Date it {{day}}?',
+    earlier: 'It will count in that day’s takings, and not in today’s till.',
     day_before_order:
       'That is before the order was taken. It will count in that day’s takings, and not in today’s till.',
     day_closed:
@@ -75,17 +75,13 @@ export const till = {
     changeCustomer: 'Change the customer',
     confirm: 'The invoice will name {{name}}, and the sale will count in their spend.',
     named: 'Customer put on it: {{name}}',
-    sales: 'Walk-in sales',
   },
   sale: {
     split: 'Two methods',
     second: 'Second method',
     secondAmount: 'Paid by the second method',
     rest: '{{amount}} by {{method}}',
-    secondTooMuch: 'Enter less than the {{amount}} that is paid now',
-    short: '{{amount}} short',
     receipt: 'Print receipt',
     next: 'Next sale',
-    done: 'Sold',
   },
 };

@@ -45,7 +45,6 @@ export const common: typeof english = {
     signOut: 'Cerrar sesión',
   },
   roles: { owner: 'Propietario', staff: 'Empleado' },
-  methods: { cash: 'Efectivo', card: 'Tarjeta', transfer: 'Transferencia', other: 'Otro' },
   statuses: {
     pending: 'Pendiente',
     ready: 'Listo',

@@ -29,7 +29,7 @@ export const payments: typeof english = {
     collected: 'Cobrado',
     net: 'Total de caja',
     entries: 'Pagos y reembolsos',
-    more: 'Mostrar más (quedan {{count}})',
+    more: 'Mostrar más',
   },
   void: {
     action: 'Anular',

@@ -6,11 +6,12 @@ export const till: typeof english = {
     action: 'Entrada o salida',
     in: 'Entrada de efectivo',
     out: 'Salida de efectivo',
-    save: 'Guardar',
-    voidTitle: 'Anular el movimiento de {{amount}}',
-    voidMessage: 'Seguirá en la lista, tachado, y dejará de contar en la caja.',
   },
-  open: 'La caja aún no está cerrada.',
+  voidCash: {
+    title: 'Anular el movimiento de {{amount}}',
+    save: 'Anularlo',
+    message: 'Seguirá en la lista, tachado, y dejará de contar en la caja.',
+  },
   close: 'Cerrar la caja',
   again: 'Contar de nuevo',
   closeTitle: 'Cerrar la caja del {{day}}',
@@ -27,9 +28,7 @@ export const till: typeof english = {
   over: 'Sobra',
   short: 'Falta',
   exact: 'Sin diferencia',
-  difference: 'Diferencia',
   changed: 'Cambios desde el cierre',
-  changedMark: 'tras el cierre',
   print: 'Imprimir el resumen',
   closings: {
     list: 'Cierres',
@@ -37,7 +36,7 @@ export const till: typeof english = {
     noneHint: 'Ciérrala desde la caja del día.',
     total: 'Suma de las diferencias',
     figures: 'Esperado {{expected}}, contado {{counted}}',
-    counts: 'contada {{count}} veces',
+    counts: 'contada {{times}} veces',
   },
   methods: {
     title: 'Métodos de pago',
@@ -62,6 +61,7 @@ export const till: typeof english = {
   },
   day: {
     question: '¿Fecharlo el {{day}}?',
+    earlier: 'Contará en la caja de ese día, y no en la de hoy.',
     day_before_order: 'Es anterior al pedido. Contará en la caja de ese día, y no en la de hoy.',
     day_closed:
       'La caja de ese día está cerrada. Aparecerá allí como cambio desde el cierre, y no en la caja de hoy.',
@@ -76,17 +76,13 @@ export const till: typeof english = {
     changeCustomer: 'Cambiar el cliente',
     confirm: 'La factura irá a nombre de {{name}} y la venta contará en su gasto.',
     named: 'Cliente asignado: {{name}}',
-    sales: 'Ventas de paso',
   },
   sale: {
     split: 'Dos métodos',
     second: 'Segundo método',
     secondAmount: 'Pagado con el segundo método',
     rest: '{{amount}} con {{method}}',
-    secondTooMuch: 'Escribe menos de los {{amount}} que se pagan ahora',
-    short: 'Faltan {{amount}}',
     receipt: 'Imprimir recibo',
     next: 'Otra venta',
-    done: 'Vendido',
   },
 };
