@@ -21,8 +21,7 @@ export const signInSchema = z.object({
 });
 export type SignIn = z.output<typeof signInSchema>;
 
-export const personName = text(100);
-export const ownNameSchema = z.object({ name: optional(personName) });
+export const ownNameSchema = z.object({ name: optional(text(100)) });
 export type OwnName = z.output<typeof ownNameSchema>;
 
 export const meSchema = z.object({
