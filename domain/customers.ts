@@ -28,10 +28,13 @@ export const customerSchema = z.object({
   notes: z.string().nullable(),
   /** The day from which the newest prescription is expired or over two years old. */
   eye_test_due: z.string().nullable(),
+  /** They have asked not to be recalled for eye tests or contact lenses. */
+  do_not_contact: z.boolean(),
   active: z.boolean(),
   /** Cancelled orders count here, since they too block a deletion, and in no figure below. */
   has_orders: z.boolean(),
   order_count: z.number(),
+  last_order_on: z.string().nullable(),
   total_spent: z.number(),
   balance_due: z.number(),
   created_at: z.string(),
@@ -61,6 +64,7 @@ export const customerFields = z.object({
   birth_date: optional(day),
   gender: optional(text(40)),
   notes: optional(text(4000)),
+  do_not_contact: z.boolean().optional(),
 });
 
 export const newCustomerSchema = customerFields

@@ -40,6 +40,9 @@ export const earningsSchema = z.object({
   orders: z.number(),
   revenue: z.number(),
   commission: z.number(),
+  paid: z.number(),
+  /** Negative when more was paid than earned. */
+  owed: z.number(),
 });
 export type Earnings = z.output<typeof earningsSchema>;
 

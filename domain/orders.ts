@@ -180,10 +180,18 @@ export const orderSchema = orderSummarySchema.extend({
 });
 export type Order = z.output<typeof orderSchema>;
 
-export const orderPageSchema = pageOf(orderSummarySchema);
+const listedOrderSchema = orderSummarySchema.extend({
+  /** The descriptions of its first four different lines. */
+  goods: z.array(z.string()),
+});
+export type ListedOrder = z.output<typeof listedOrderSchema>;
+export const orderPageSchema = pageOf(listedOrderSchema);
 
 /** Orders with money owing one way or the other; `count` and `total` cover every page. */
-export const owingPageSchema = orderPageSchema.extend({ count: z.number(), total: z.number() });
+export const owingPageSchema = pageOf(orderSummarySchema).extend({
+  count: z.number(),
+  total: z.number(),
+});
 export type OwingPage = z.output<typeof owingPageSchema>;
 
 export const orderCountsSchema = z.object({

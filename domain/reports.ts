@@ -115,10 +115,12 @@ export const inventoryReportSchema = z.object({
 export type InventoryReport = z.output<typeof inventoryReportSchema>;
 
 const referralSums = z.object({ orders: figure, revenue: figure, commission: figure });
+/** `paid` is within the range. `owed` is all that was earned and not paid by its last day. */
+const commissionSums = referralSums.extend({ paid: figure, owed: figure });
 
 export const doctorsReportSchema = z.object({
-  rows: z.array(z.object({ doctor_id: z.string(), name: z.string(), ...referralSums.shape })),
-  totals: referralSums,
+  rows: z.array(z.object({ doctor_id: z.string(), name: z.string(), ...commissionSums.shape })),
+  totals: commissionSums,
 });
 export type DoctorsReport = z.output<typeof doctorsReportSchema>;
 
@@ -142,7 +144,11 @@ export const statementSchema = z.object({
   ),
   /** Commission is rounded once for each rate, so it is not given order by order. */
   rates: z.array(referralSums.extend({ commission_pct: figure })),
-  totals: referralSums,
+  payouts: z.array(z.object({ id: z.string(), paid_at: z.string(), amount: figure })),
+  owed_before: figure,
+  /** What is owed is rounded once over all time, and so can be a cent off the range's own sum. */
+  rounding: figure,
+  totals: commissionSums,
 });
 export type Statement = z.output<typeof statementSchema>;
 

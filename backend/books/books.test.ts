@@ -84,6 +84,8 @@ test('a December order that is cancelled in January stays in December', async ()
     orders: 1,
     revenue: 19800,
     commission: 1980,
+    paid: 0,
+    owed: 1980,
   });
   expect(await read(owner, `doctors/${doctor.id}`, JANUARY)).toMatchObject({
     rows: [{ kind: 'cancel', amount: -19800 }],

@@ -1,4 +1,5 @@
 import type { Customer, CustomerListQuery, CustomerProfile } from '@optical-shop/domain/customers';
+import type { NamesakeQuery } from '@optical-shop/domain/duplicates';
 import type { Page } from '@optical-shop/domain/fields';
 import { sql } from 'kysely';
 import { fetchPage, type Ordering } from '../http/paging';
@@ -8,10 +9,12 @@ import { sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { e164Of } from './phones';
+import { nameKey } from './rows';
 import { customerMatches, fewMatches, isIndexedSearch } from './search';
 import { isPerson } from './walk-in';
 
 export const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
+export const NAMESAKES_SHOWN = 5;
 
 /** Pages through an index alone, then reads the rows of that one page. */
 export async function listCustomers(
@@ -33,8 +36,34 @@ export async function listCustomers(
   return { items: ids.length > 0 ? await readCustomers(scope, ids) : [], next_cursor };
 }
 
+/** `field` names an id that came in the body. */
+export async function readCustomer(scope: Scope, id: string, field?: string): Promise<Customer> {
+  return found((await readCustomers(scope, [id]))[0], field);
+}
+
+/** Who has this name already, inactive or not, unless their birth dates tell them apart. */
+export async function listNamesakes(
+  scope: Scope,
+  { name, birth_date }: NamesakeQuery,
+): Promise<Page<Customer>> {
+  let namesakes = scope.db
+    .selectFrom('customers')
+    .select('id')
+    .where('shop_id', '=', scope.shop.id)
+    .where('sort_key', '=', nameKey(name))
+    .where(isPerson(scope.shop));
+  if (birth_date) {
+    namesakes = namesakes
+      .where((row) => row('birth_date', '=', birth_date).or('birth_date', 'is', null))
+      .orderBy(sql`birth_date is null`);
+  }
+  const rows = await namesakes.orderBy('id', 'desc').limit(NAMESAKES_SHOWN).execute();
+  const ids = rows.map(({ id }) => id);
+  return { items: ids.length > 0 ? await readCustomers(scope, ids) : [], next_cursor: null };
+}
+
 export async function readProfile(scope: Scope, id: string): Promise<CustomerProfile> {
-  const customer = found((await readCustomers(scope, [id]))[0]);
+  const customer = await readCustomer(scope, id);
   const holder = customer.contact_id ?? id;
   const others = await scope.db
     .selectFrom('customers')
@@ -57,6 +86,10 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
       sql<string | null>`(select day from orders where customer_id = customers.id limit 1)`.as(
         'an_order_day',
       ),
+    )
+    .select(
+      sql<string | null>`(select max(day) from orders
+      where customer_id = customers.id and segment <> 'cancelled')`.as('last_order_on'),
     )
     .where('customers.id', 'in', ids)
     .where(unindexedShopCheck(shop.id, 'customers.shop_id'))
@@ -85,6 +118,7 @@ async function readCustomers({ db, shop }: Scope, ids: string[]): Promise<Custom
       ...row,
       phone: row.phone ?? row.contact_phone ?? '',
       phone_e164: e164Of(row.phone_key ?? row.contact_key),
+      do_not_contact: row.do_not_contact === 1,
       active: row.active === 1,
       has_orders: row.an_order_day !== null,
       order_count: spend?.orders ?? 0,

@@ -1,4 +1,5 @@
 import type { NewCustomer } from '@optical-shop/domain/customers';
+import { bit } from '../db/columns';
 import { foldedKey } from '../db/searching';
 import { phoneKeys } from './phones';
 import type { CustomerRow } from './tables';
@@ -11,6 +12,10 @@ export interface PhoneSource {
 
 type Keyed = 'name' | 'sort_key' | 'search_key' | 'phone' | 'phone_key' | 'contact_id';
 
+export function nameKey(name: string): string {
+  return foldedKey(name, 200);
+}
+
 /** The columns that follow from a name and a phone. Nothing else sets them. */
 export function keyedColumns(
   name: string,
@@ -18,7 +23,7 @@ export function keyedColumns(
   country: string,
 ): Pick<CustomerRow, Keyed> {
   const { key, spellings } = phoneKeys(phone, country);
-  const sort_key = foldedKey(name, 200);
+  const sort_key = nameKey(name);
   const own = contact_id === null ? { phone, phone_key: key } : { phone: null, phone_key: null };
   return { name, sort_key, search_key: `${sort_key} ${spellings}`, contact_id, ...own };
 }
@@ -40,6 +45,7 @@ export function customerRow(
     gender,
     notes,
     eye_test_due: null,
+    do_not_contact: bit(fields.do_not_contact ?? false),
     active: 1,
     updated_at: entry.created_at,
     ...entry,

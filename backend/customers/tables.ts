@@ -17,6 +17,7 @@ export interface CustomerRow extends ShopRow {
   notes: string | null;
   /** The day from which the newest prescription is expired or over two years old. */
   eye_test_due: string | null;
+  do_not_contact: Bit;
   active: Bit;
   /** The shop's day on which they became a customer. Null when imported: they are not new. */
   new_on: string | null;

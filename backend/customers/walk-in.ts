@@ -32,6 +32,7 @@ export function walkInRow(shop_id: string, name: string, created_at: string): Cu
     gender: null,
     notes: null,
     eye_test_due: null,
+    do_not_contact: 0,
     active: 0,
     new_on: null,
     created_at,

@@ -29,7 +29,7 @@ export async function createCustomer(scope: Scope, fields: NewCustomer): Promise
 export async function changeCustomer(
   scope: Scope,
   id: string,
-  { active, ...change }: CustomerChange,
+  { active, do_not_contact, ...change }: CustomerChange,
 ): Promise<CustomerProfile> {
   refuseFutureDay(scope, 'birth_date', change.birth_date);
   const before = await lockCustomer(scope, id);
@@ -38,7 +38,13 @@ export async function changeCustomer(
   await refuseTakenPhone(scope, { id, phone_key: keyed.phone_key });
   await scope.db
     .updateTable('customers')
-    .set({ ...change, ...keyed, active: bit(active ?? before.active === 1), updated_at: scope.now })
+    .set({
+      ...change,
+      ...keyed,
+      active: bit(active ?? before.active === 1),
+      do_not_contact: bit(do_not_contact ?? before.do_not_contact === 1),
+      updated_at: scope.now,
+    })
     .where('id', '=', id)
     .execute();
   if (keyed.phone !== before.phone) await passPhoneOn(scope, id, phoneSource.phone);
@@ -85,7 +91,7 @@ async function refuseTakenPhone(
   });
 }
 
-/** Their prescriptions go with them. */
+/** Their prescriptions and contacts go with them. */
 export async function deleteCustomer(scope: Scope, id: string): Promise<void> {
   const { db } = scope;
   const customer = await lockCustomer(scope, id);
@@ -97,6 +103,7 @@ export async function deleteCustomer(scope: Scope, id: string): Promise<void> {
     .executeTakeFirst();
   if (order) throw new Refusal(409, 'has_orders', { values: { name: customer.name } });
   await refuseIfContact(scope, customer);
+  await db.deleteFrom('customer_contacts').where('customer_id', '=', id).execute();
   await db.deleteFrom('prescriptions').where('customer_id', '=', id).execute();
   await db.deleteFrom('customers').where('id', '=', id).execute();
 }

@@ -1,14 +1,16 @@
 import type { AccountTables } from '../accounts/tables';
 import type { BookTables } from '../books/tables';
 import type { CustomerRow } from '../customers/tables';
-import type { DoctorRow } from '../doctors/tables';
+import type { DoctorRow, PayoutRow } from '../doctors/tables';
 import type { ItemRow, MovementRow } from '../inventory/tables';
 import type { OrderTables } from '../orders/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
+import type { RecallTables } from '../recalls/tables';
 import type { TaxRateRow } from '../taxes/tables';
 
-export interface Tables extends AccountTables, BookTables, OrderTables, PaymentTables {
+export interface Tables
+  extends AccountTables, BookTables, OrderTables, PaymentTables, RecallTables {
   server_secrets: { name: string; value: string };
   idempotency_keys: {
     user_id: string;
@@ -22,6 +24,7 @@ export interface Tables extends AccountTables, BookTables, OrderTables, PaymentT
   /** Follows `customers` by itself, and is only read. */
   customer_search: Pick<CustomerRow, 'id' | 'shop_id' | 'search_key'>;
   doctors: DoctorRow;
+  doctor_payouts: PayoutRow;
   prescriptions: PrescriptionRow;
   tax_rates: TaxRateRow;
   inventory_items: ItemRow;
@@ -44,11 +47,14 @@ export const TABLES = [
   'idempotency_keys',
   'customers',
   'doctors',
+  'doctor_payouts',
+  'customer_contacts',
   'prescriptions',
   'tax_rates',
   'inventory_items',
   'orders',
   'order_lines',
+  'lens_supplies',
   'services',
   'status_events',
   'stock_movements',

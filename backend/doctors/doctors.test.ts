@@ -42,6 +42,8 @@ test('a new commission reaches earlier orders only from the day that the owner n
     orders: 2,
     revenue: 39600,
     commission: 3960,
+    paid: 0,
+    owed: 3960,
   });
   expect((await staff.patch(path, { commission_from: '2026-03-02' })).status).toBe(403);
   expect((await staff.get(`${path}/earnings`)).status).toBe(403);

@@ -7,19 +7,20 @@ import type {
 import type { Page } from '@optical-shop/domain/fields';
 import { sql, type SqlBool } from 'kysely';
 import { backdateCommission } from '../books/backdate-commission';
-import { A_TO_Z } from '../customers/read-customers';
+import { A_TO_Z, NAMESAKES_SHOWN } from '../customers/read-customers';
 import { personMatches } from '../customers/search';
 import { bit, newId } from '../db/columns';
 import { fetchPage, mapPage } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from '../shops/lock-shop';
-import { doctorKeys } from './rows';
+import { doctorKeys, doctorNameKey } from './rows';
 import type { DoctorRow } from './tables';
 
-// A doctor who was taken off an order is still in the books.
+// A doctor who was taken off an order is still in the books, and so is one who was paid.
 const HAS_ORDERS = sql<SqlBool>`(exists (select 1 from orders where doctor_id = doctors.id)
-  or exists (select 1 from sums_by_order where shop_id = doctors.shop_id and doctor_id = doctors.id))`.as(
+  or exists (select 1 from sums_by_order where shop_id = doctors.shop_id and doctor_id = doctors.id)
+  or exists (select 1 from doctor_payouts where shop_id = doctors.shop_id and doctor_id = doctors.id))`.as(
   'has_orders',
 );
 
@@ -39,6 +40,20 @@ export async function listDoctors(
   if (query.q) matching = matching.where(personMatches('search_key', query.q, shop.country));
   if (!query.inactive) matching = matching.where('active', '=', 1);
   return mapPage(await fetchPage(matching, A_TO_Z, query), present);
+}
+
+/** Who has this name already, with whatever title. */
+export async function listNamesakes({ db, shop }: Scope, name: string): Promise<Page<Doctor>> {
+  const rows = await db
+    .selectFrom('doctors')
+    .selectAll()
+    .select(HAS_ORDERS)
+    .where('shop_id', '=', shop.id)
+    .where('sort_key', '=', doctorNameKey(name))
+    .orderBy('id')
+    .limit(NAMESAKES_SHOWN)
+    .execute();
+  return { items: rows.map(present), next_cursor: null };
 }
 
 /** `field` names an id that came in the body. */

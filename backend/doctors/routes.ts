@@ -9,7 +9,14 @@ import {
 import { idParams } from '@optical-shop/domain/fields';
 import { shopRoute, type Route } from '../http/route';
 import { doctorFigures } from '../reports/doctors';
-import { changeDoctor, createDoctor, deleteDoctor, listDoctors, readDoctor } from './doctors';
+import {
+  changeDoctor,
+  createDoctor,
+  deleteDoctor,
+  listDoctors,
+  listNamesakes,
+  readDoctor,
+} from './doctors';
 
 const oneDoctor = { url: '/doctors/:id', access: 'member', params: idParams } as const;
 
@@ -31,6 +38,15 @@ export const doctorRoutes: Route[] = [
     body: newDoctorSchema,
     answer: doctorSchema,
     run: (scope, { body }) => createDoctor(scope, body),
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/doctors/namesakes',
+    summary: 'Up to five doctors who have this name, with whatever title',
+    access: 'member',
+    query: newDoctorSchema.pick({ name: true }),
+    answer: doctorPageSchema,
+    run: (scope, { query }) => listNamesakes(scope, query.name),
   }),
   shopRoute({
     ...oneDoctor,
@@ -56,7 +72,7 @@ export const doctorRoutes: Route[] = [
   shopRoute({
     method: 'GET',
     url: '/doctors/:id/earnings',
-    summary: 'Add up a doctor’s referred orders, revenue and commission',
+    summary: 'Add up a doctor’s referred orders, revenue, and commission earned, paid and owed',
     access: 'owner',
     params: idParams,
     answer: earningsSchema,

@@ -1,5 +1,6 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
 import type { Bit, ShopRow } from '../db/columns';
+import type { VoidableRow } from '../payments/tables';
 
 export interface DoctorRow
   extends
@@ -9,4 +10,10 @@ export interface DoctorRow
   search_key: string;
   active: Bit;
   created_at: string;
+}
+
+export interface PayoutRow extends VoidableRow {
+  doctor_id: string;
+  paid_at: string;
+  note: string | null;
 }

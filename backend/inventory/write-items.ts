@@ -2,7 +2,8 @@ import type { ItemDetail, ItemEdit, ItemFields } from '@optical-shop/domain/item
 import { bit, newId } from '../db/columns';
 import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { holdCurrency } from '../shops/lock-shop';
+import { noteLensesOfItems } from '../recalls/lens-supplies';
+import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { storedRateId } from '../taxes/tax-rates';
 import { itemKeys } from './item-keys';
 import { moveStock } from './move-stock';
@@ -46,6 +47,8 @@ export async function changeItem(
   { active, made_to_order, delta = 0, ...changes }: Partial<ItemEdit>,
 ): Promise<ItemDetail> {
   await holdCurrency(scope);
+  const movesRecalls = changes.category !== undefined || changes.days_of_wear !== undefined;
+  if (movesRecalls) await lockShop(scope);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
   const merged = { ...(await lockItem(scope, id)), ...changes };
   const keys = itemKeys(merged);
@@ -66,6 +69,7 @@ export async function changeItem(
       active: active === undefined ? undefined : bit(active),
     })
     .execute();
+  if (movesRecalls) await noteLensesOfItems(scope, [id]);
   return readItem(scope, id);
 }
 

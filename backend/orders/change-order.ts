@@ -6,6 +6,7 @@ import { countedLines } from '../books/posting';
 import { isWalkIn } from '../customers/walk-in';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { noteLensesOnOrder } from '../recalls/lens-supplies';
 import { lockShop } from '../shops/lock-shop';
 import { linesOf } from './lines';
 import { readOrder } from './read-order';
@@ -71,11 +72,13 @@ export async function applyToOrder(
   if (isUnsettledWalkIn({ ...changed, ...derived }))
     throw new Refusal(409, 'walk_in_needs_customer');
   await thisOrder.set({ ...changes, ...derived }).execute();
+  const linesNow = await linesOf(scope, id);
   await postToBooks(
     scope,
     changed,
     cause ?? { kind: changed.status === 'cancelled' ? 'cancel' : 'edit' },
     countedLines(order, lines),
-    countedLines(changed, await linesOf(scope, id)),
+    countedLines(changed, linesNow),
   );
+  await noteLensesOnOrder(scope, [order.customer_id, changed.customer_id], [...lines, ...linesNow]);
 }

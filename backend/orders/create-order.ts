@@ -9,6 +9,7 @@ import { insertRow } from '../db/prepared-query';
 import { invalidField } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
+import { noteLensSupplies } from '../recalls/lens-supplies';
 import { derivedColumns, isUnsettledWalkIn } from './change-order';
 import { writeLines } from './lines';
 import { takeNumber } from './numbers';
@@ -92,6 +93,8 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
   );
   const payments = [];
   for (const advance of advances) payments.push(await enterPayment(scope, order.id, advance));
+  if (priced.labels.some((label) => label?.category === 'contact_lens'))
+    await noteLensSupplies(scope, [customer_id]);
 
   // The answer is put together from what was just written: this is the save that must be quick.
   return presentOrder(

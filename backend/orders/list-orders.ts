@@ -1,6 +1,6 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type { OrderListQuery } from '@optical-shop/domain/order-requests';
-import type { OrderSummary } from '@optical-shop/domain/orders';
+import type { ListedOrder } from '@optical-shop/domain/orders';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
 import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
@@ -10,23 +10,25 @@ import { isAmong, packIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { isOnLabList } from './counts';
+import { matchFrames } from './frame-search';
+import { withGoods } from './goods';
 import { ordersNumbered } from './numbers';
 import { readSummaries } from './read-order';
 
 type Orders = ExpressionBuilder<Tables, 'orders'>;
 type Condition = (orders: Orders) => Expression<SqlBool>;
 
-const NEWEST_FIRST: Ordering = { by: { day: 'text', number: 'number' }, direction: 'desc' };
+export const NEWEST_FIRST: Ordering = { by: { day: 'text', number: 'number' }, direction: 'desc' };
 
 /** Pages through an index alone, then reads the rows of that one page. */
-export async function listOrders(scope: Scope, query: OrderListQuery): Promise<Page<OrderSummary>> {
+export async function listOrders(scope: Scope, query: OrderListQuery): Promise<Page<ListedOrder>> {
   const matching = scope.db
     .selectFrom('orders')
     .select(['day', 'number'])
     .where(await searchOrShop(scope, query))
     .where((orders) => orders.and(filters(orders, scope.today, query)));
   const { items, next_cursor } = await fetchPage(matching, NEWEST_FIRST, query);
-  return { items: await readSummaries(scope, items), next_cursor };
+  return { items: await withGoods(scope, await readSummaries(scope, items)), next_cursor };
 }
 
 function filters(orders: Orders, today: string, query: OrderListQuery): Expression<SqlBool>[] {
@@ -74,21 +76,22 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   const walks =
     hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
   const few = walks ? null : await fewMatches(scope, typed);
-  if (few?.length === 0) return byNumber;
-  if (few) {
-    return (orders) =>
-      orders.or([
-        isAmong('customer_id', packIds(few)),
-        ...(numbers.length > 0 ? [byNumber(orders)] : []),
-      ]);
-  }
+  const frames = await matchFrames(scope, typed);
   const itsCustomer = db
     .selectFrom('customers')
     .select('customers.id')
     .where('customers.id', '=', sql.ref<string>('orders.customer_id'))
     .where(customerMatches(typed, shop.country));
-  return (orders) =>
-    orders.and([inShop(orders), orders.or([orders.exists(itsCustomer), byNumber(orders)])]);
+  return (orders) => {
+    const found = orders.or([
+      ...(few?.length ? [isAmong('customer_id', packIds(few))] : []),
+      ...(few ? [] : [orders.exists(itsCustomer)]),
+      ...(numbers.length > 0 ? [byNumber(orders)] : []),
+      ...(frames ? [frames.condition] : []),
+    ]);
+    // Where each part names its own orders, the shop's index would only mislead the planner.
+    return few && (frames?.isFew ?? true) ? found : orders.and([inShop(orders), found]);
+  };
 }
 
 /** A ticket's barcode holds the order number, or its digits where a barcode cannot spell the prefix. */

@@ -4,7 +4,7 @@ import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import type { VoidableRow } from './tables';
 
-type Voidable = 'payments' | 'refunds' | 'cash_movements';
+type Voidable = 'payments' | 'refunds' | 'cash_movements' | 'doctor_payouts';
 
 export function standingEntry(scope: Scope, amount: number): VoidableRow {
   const standing = { voided_at: null, voided_by: null, void_reason: null };

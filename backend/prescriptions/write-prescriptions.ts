@@ -110,7 +110,7 @@ async function flagOpenOrders(
 }
 
 /** By the newest of either kind. */
-async function noteEyeTestDue({ db }: Scope, customerId: string): Promise<void> {
+export async function noteEyeTestDue({ db }: Scope, customerId: string): Promise<void> {
   const newest = await db
     .selectFrom('prescriptions')
     .select(['date', 'expires_on'])

@@ -1,14 +1,18 @@
-import { percentOf } from '@optical-shop/domain/money';
+import { addDays } from '@optical-shop/domain/days';
+import type { Doctor } from '@optical-shop/domain/doctors';
+import { percentOf, sumOf } from '@optical-shop/domain/money';
+import type { EarlierOrders } from '@optical-shop/domain/payouts';
 import type { DayRange, DoctorsReport, Statement } from '@optical-shop/domain/reports';
 import { sql, type Expression, type SqlBool } from 'kysely';
-import { sum } from '../db/sums';
+import { count, sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { booked, totalsOf } from './counted';
+import { booked, totalsOf, within } from './counted';
 
 type AtOneRate = Statement['rates'][number] & { doctor_id: string };
 
 const SUMS = ['orders', 'revenue', 'commission'] as const;
+const ACCOUNT = [...SUMS, 'paid', 'owed'] as const;
 const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
 const STATEMENT_KEYS = [
   'order_id',
@@ -41,15 +45,81 @@ async function referrals(scope: Scope, range: DayRange, doctorId?: string): Prom
   return rows.map((row) => ({ ...row, commission: percentOf(row.revenue, row.commission_pct) }));
 }
 
+/** What was paid to each doctor within the range, and by its last day. */
+function payments(
+  { db, shop }: Scope,
+  range: DayRange,
+): Promise<{ doctor_id: string; paid: number; ever: number }[]> {
+  return db
+    .selectFrom('doctor_payouts')
+    .select(['doctor_id', sum('amount', within('paid_at', range)).as('paid')])
+    .select(sum('amount').as('ever'))
+    .where('shop_id', '=', shop.id)
+    .where('voided_at', 'is', null)
+    .where('paid_at', '<=', range.to)
+    .groupBy('doctor_id')
+    .execute();
+}
+
+/** Reads the books of one doctor or of all, and answers with a way to each one's figures. */
+async function accounts(
+  scope: Scope,
+  range: DayRange,
+  doctorId?: string,
+): Promise<(id: string) => Statement['totals']> {
+  const inRange = await referrals(scope, range, doctorId);
+  const sinceStart =
+    range.from === ALL_TIME.from
+      ? inRange
+      : await referrals(scope, { ...ALL_TIME, to: range.to }, doctorId);
+  const paidOut = await payments(scope, range);
+  return (id) => {
+    const isTheirs = (row: { doctor_id: string }): boolean => row.doctor_id === id;
+    const { paid = 0, ever = 0 } = paidOut.find(isTheirs) ?? {};
+    const earned = totalsOf(sinceStart.filter(isTheirs), SUMS).commission;
+    return { ...totalsOf(inRange.filter(isTheirs), SUMS), paid, owed: earned - ever };
+  };
+}
+
 /** One doctor's figures since the shop began. */
-export async function doctorFigures(scope: Scope, doctorId: string): Promise<Statement['totals']> {
-  return totalsOf(await referrals(scope, ALL_TIME, doctorId), SUMS);
+export async function doctorFigures(
+  scope: Scope,
+  doctorId: string,
+  to = ALL_TIME.to,
+): Promise<Statement['totals']> {
+  return (await accounts(scope, { ...ALL_TIME, to }, doctorId))(doctorId);
+}
+
+/** What giving the doctor's present rate to their orders from a day on would change. */
+export async function earlierOrders(
+  scope: Scope,
+  { id, commission_pct: rate }: Doctor,
+  from: string,
+): Promise<EarlierOrders> {
+  const moving = await scope.db
+    .selectFrom('orders')
+    .select(['commission_pct', count().as('orders'), sum(sql`total - returned`).as('revenue')])
+    .where('doctor_id', '=', id)
+    .where('day', '>=', from)
+    .where('commission_pct', '<>', rate)
+    .where('status', '<>', 'cancelled')
+    .groupBy('commission_pct')
+    .execute();
+  const before = await referrals(scope, ALL_TIME, id);
+  const after = new Map(before.map((row) => [row.commission_pct, row.revenue]));
+  for (const { commission_pct, revenue } of moving) {
+    after.set(commission_pct, (after.get(commission_pct) ?? 0) - revenue);
+    after.set(rate, (after.get(rate) ?? 0) + revenue);
+  }
+  const earned = sumOf([...after].map(([percent, revenue]) => percentOf(revenue, percent)));
+  return {
+    orders: totalsOf(moving, ['orders']).orders,
+    difference: earned - totalsOf(before, SUMS).commission,
+  };
 }
 
 export async function doctorsReport(scope: Scope, range: DayRange): Promise<DoctorsReport> {
-  const rates = new Map<string, AtOneRate[]>();
-  for (const row of await referrals(scope, range))
-    rates.set(row.doctor_id, [...(rates.get(row.doctor_id) ?? []), row]);
+  const figuresOf = await accounts(scope, range);
   const doctors = await scope.db
     .selectFrom('doctors')
     .select(['id', 'name'])
@@ -58,10 +128,10 @@ export async function doctorsReport(scope: Scope, range: DayRange): Promise<Doct
     .orderBy('id')
     .execute();
   const rows = doctors
-    .filter(({ id }) => rates.has(id))
-    .map(({ id, name }) => ({ doctor_id: id, name, ...totalsOf(rates.get(id) ?? [], SUMS) }))
+    .map(({ id, name }) => ({ doctor_id: id, name, ...figuresOf(id) }))
+    .filter((row) => ACCOUNT.some((figure) => row[figure] !== 0))
     .sort((a, b) => b.revenue - a.revenue);
-  return { rows, totals: totalsOf(rows, SUMS) };
+  return { rows, totals: totalsOf(rows, ACCOUNT) };
 }
 
 export async function doctorStatement(
@@ -89,5 +159,18 @@ export async function doctorStatement(
     .orderBy(sum('amount'))
     .execute();
   const rates = await referrals(scope, range, id);
-  return { doctor, rows, rates, totals: totalsOf(rates, SUMS) };
+  const payouts = await scope.db
+    .selectFrom('doctor_payouts')
+    .select(['id', 'paid_at', 'amount'])
+    .where('shop_id', '=', scope.shop.id)
+    .where('doctor_id', '=', id)
+    .where('voided_at', 'is', null)
+    .where(within('paid_at', range))
+    .orderBy('paid_at')
+    .orderBy('id')
+    .execute();
+  const totals = (await accounts(scope, range, id))(id);
+  const owed_before = (await doctorFigures(scope, id, addDays(range.from, -1))).owed;
+  const rounding = totals.owed - (owed_before + totals.commission - totals.paid);
+  return { doctor, rows, rates, payouts, owed_before, rounding, totals };
 }

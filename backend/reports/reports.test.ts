@@ -41,7 +41,7 @@ test('a doctor earns nothing on a cancelled order, and the statement names no pa
   const doctor = await addDoctor(owner, { commission_pct: 10 });
   const order = await addOrder(owner, { doctor_id: doctor.id });
   await moveOrder(owner.ok, await addOrder(owner, { doctor_id: doctor.id }), 'cancelled');
-  const totals = { orders: 1, revenue: 19800, commission: 1980 };
+  const totals = { orders: 1, revenue: 19800, commission: 1980, paid: 0, owed: 1980 };
   expect(await read(owner, 'doctors', order.day)).toEqual({
     rows: [{ doctor_id: doctor.id, name: doctor.name, ...totals }],
     totals,

@@ -100,7 +100,7 @@ export const reportRoutes: Route[] = [
   shopRoute({
     ...report,
     url: '/reports/doctors',
-    summary: 'Referred orders, revenue and commission',
+    summary: 'Referred orders, revenue, and commission earned, paid and owed',
     query: reportQuery,
     answer: doctorsReportSchema,
     async run(scope, { query }) {
@@ -112,6 +112,8 @@ export const reportRoutes: Route[] = [
         orders: 'plain',
         revenue: 'amount',
         commission: 'amount',
+        paid: 'amount',
+        owed: 'amount',
       });
     },
   }),

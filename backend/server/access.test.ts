@@ -9,6 +9,7 @@ const backend = backendForSuite();
 // Who may do what is stated here again, so that a slip in a route's own `access` shows.
 const PUBLIC = /^GET \/health$|^POST \/auth\//;
 const OWNER_ONLY = [
+  /\/(merge|payouts|earlier-orders)\b/,
   / \/backups|^PUT \/clock/,
   /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-|shops\/current)/,
   / \/(members|shared-devices|staff-invites|reports|imports|exports)/,

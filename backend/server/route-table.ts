@@ -5,6 +5,7 @@ import { backupRoutes } from '../backups/routes';
 import { clockRoutes } from '../clock/routes';
 import { bookRoutes } from '../books/routes';
 import { customerRoutes } from '../customers/routes';
+import { payoutRoutes } from '../doctors/payout-routes';
 import { doctorRoutes } from '../doctors/routes';
 import { exportRoutes } from '../exports/routes';
 import { importRoutes } from '../imports/routes';
@@ -13,6 +14,7 @@ import { courseRoutes } from '../orders/course-routes';
 import { orderRoutes } from '../orders/routes';
 import { paymentRoutes } from '../payments/routes';
 import { prescriptionRoutes } from '../prescriptions/routes';
+import { recallRoutes } from '../recalls/routes';
 import { reportRoutes } from '../reports/routes';
 import { shopRoutes } from '../shops/routes';
 import { supportRoutes } from '../support/routes';
@@ -41,7 +43,9 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...clockRoutes,
   ...supportRoutes,
   ...customerRoutes,
+  ...recallRoutes,
   ...doctorRoutes,
+  ...payoutRoutes,
   ...prescriptionRoutes,
   ...inventoryRoutes,
   ...orderRoutes,

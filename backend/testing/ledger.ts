@@ -134,11 +134,14 @@ export function expectedReports({ evenings, items, doctors, customers }, first, 
     }),
     doctors: doctors.map(({ id }) => {
       const { orders: count, amount } = gainedBy(({ doctor_id }) => doctor_id === id);
-      const commission = add(commissions, (rate) => {
-        const atRate = gainedBy(({ doctor_id, pct }) => doctor_id === id && pct === rate);
-        return halfUp(atRate.amount * rate * 100, 10_000);
-      });
-      return { doctor_id: id, orders: count, revenue: amount, commission };
+      const earnedSince = (day) =>
+        add(commissions, (rate) => {
+          const atRate = ({ doctor_id, pct }) => doctor_id === id && pct === rate;
+          const revenue = gained((order) => (atRate(order) ? remaining(order) : 0), day, last);
+          return halfUp(revenue * rate * 100, 10_000);
+        });
+      const [commission, owed] = [earnedSince(first), earnedSince(0)];
+      return { doctor_id: id, orders: count, revenue: amount, commission, paid: 0, owed };
     }),
     customers: customers.flatMap(({ id }) => {
       const { orders: count, amount } = gainedBy(({ customer_id }) => customer_id === id);

@@ -5,6 +5,7 @@ import { BOOK_EXAMPLES } from './book-examples';
 import { counterExamples } from './counter-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
 import { COURSE_EXAMPLES } from './course-examples';
+import { PEOPLE_EXAMPLES } from './people-examples';
 import { dataUrl, png } from './pictures';
 import {
   addCustomer,
@@ -225,6 +226,7 @@ export const ROUTE_EXAMPLES = {
   ...accounts,
   ...SHARED_DEVICE_EXAMPLES,
   ...people,
+  ...PEOPLE_EXAMPLES,
   ...stock,
   ...orders,
   ...BOOK_EXAMPLES,

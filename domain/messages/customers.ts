@@ -23,6 +23,29 @@ export const customerMessages = {
     en: 'Family members use the phone of {name}. Give them a phone of their own first',
     es: 'Hay familiares que usan el teléfono de {name}. Dales primero un teléfono propio',
   },
+  merged_with_itself: {
+    en: 'Choose another customer to merge with this one',
+    es: 'Elige otro cliente para unirlo con este',
+  },
+  merged_notes_too_long: {
+    en: 'Together, their notes would be too long. Shorten them first',
+    es: 'Juntas, sus notas serían demasiado largas. Acórtalas primero',
+  },
+  merged_note: {
+    en: 'From a record merged on {day}: {details}',
+    es: 'De una ficha unida el {day}: {details}',
+  },
+  merged_name: { en: 'name', es: 'nombre' },
+  merged_phone: { en: 'phone', es: 'teléfono' },
+  merged_email: { en: 'e-mail', es: 'correo' },
+  merged_address: { en: 'address', es: 'dirección' },
+  merged_tax_id: { en: 'tax ID', es: 'NIF' },
+  merged_birth_date: { en: 'date of birth', es: 'fecha de nacimiento' },
+  merged_gender: { en: 'gender', es: 'género' },
+  contact_in_history: {
+    en: 'This contact is part of an order’s history, so it stays',
+    es: 'Este aviso forma parte del historial de un pedido, así que se conserva',
+  },
   prescription_has_orders: {
     en: 'An order uses this prescription, so it cannot be deleted',
     es: 'Un pedido usa esta receta, así que no se puede eliminar',

@@ -6,6 +6,7 @@ import { contactLenses } from './0005-contact-lenses';
 import { sharedDevices } from './0006-shared-devices';
 import { counter } from './0007-counter';
 import { pairs } from './0008-pairs';
+import { people } from './0009-people';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -18,4 +19,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0006': sharedDevices,
   '0007': counter,
   '0008': pairs,
+  '0009': people,
 };
