@@ -6,9 +6,11 @@ import { sql } from 'kysely';
 import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 
+type Till = Pick<Scope, 'db'> & { shop: { id: string } };
+
 /** Adds up a range's money once, and then answers for any day in it. */
 export async function figuresIn(
-  scope: Scope,
+  scope: Till,
   range: DayRange,
 ): Promise<(day: string) => DayFigures> {
   const payments = await byMethod(scope, 'payments', range);
@@ -41,7 +43,7 @@ export async function figuresOn(scope: Scope, day: string): Promise<DayFigures> 
 }
 
 async function byMethod(
-  { db, shop }: Scope,
+  { db, shop }: Till,
   table: 'payments' | 'refunds',
   { from, to }: DayRange,
 ): Promise<(day: string, method: PaymentMethod) => number> {

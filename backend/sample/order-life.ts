@@ -1,15 +1,14 @@
 import type { OrderStatus } from '@optical-shop/domain/order-status';
-import { settlement } from '@optical-shop/domain/totals';
+import { isWalkIn } from '../customers/walk-in';
 import { derivedColumns } from '../orders/change-order';
 import type { OrderRow } from '../orders/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
+import { insure, pay, refund } from './money';
 import { post } from './postings';
 import { recordMovement } from './stock';
 import { giveGoodwill, takeBack } from './take-back';
 import type { Sale } from './take-order';
-
-const METHODS = ['card', 'cash', 'transfer', 'card', 'other'] as const;
 
 /** Some days on, or null if that day has not come yet. */
 function later(
@@ -30,8 +29,10 @@ export function liveOrder(books: Books, sale: Sale): void {
     move(books, order, moment, 'ready');
     handOver(books, sale, moment);
   } else {
-    const half = Math.floor(order.total / 2000) * 1000;
-    pay(books, order, moment, chance.pick([half, half, half, order.total, 0]));
+    if (chance.happens(0.12)) insure(books, order);
+    const share = order.total - order.payer_amount;
+    const half = Math.floor(share / 2000) * 1000;
+    pay(books, order, moment, chance.pick([half, half, half, share, 0]));
     if (chance.happens(0.03)) cancel(books, sale, later(books, moment, 1, 3));
     else make(books, sale);
   }
@@ -53,10 +54,16 @@ function handOver(books: Books, sale: Sale, moment: Moment): void {
   const { order } = sale;
   move(books, order, moment, 'delivered');
   order.completed_at = moment.instant;
-  if (chance.happens(0.001)) return;
-  const settled = chance.happens(0.05) ? later(books, moment, 5, 110) : moment;
+  const mayOwe = !isWalkIn(order);
+  if (mayOwe && chance.happens(0.001)) return;
+  const settled = mayOwe && chance.happens(0.05) ? later(books, moment, 5, 110) : moment;
   if (!settled) return;
-  pay(books, order, settled, settlement(order).balance);
+  pay(books, order, settled, order.total - order.payer_amount - order.paid);
+  if (order.payer_amount > 0) {
+    const remitted = later(books, settled, 20, 70);
+    if (remitted) pay(books, order, remitted, order.payer_amount, 1);
+    return;
+  }
   const back = chance.happens(0.022) && later(books, settled, 1, 14);
   if (!back) return;
   (chance.happens(0.7) ? takeBack : giveGoodwill)(books, sale, back);
@@ -73,47 +80,6 @@ function move(books: Books, order: OrderRow, moment: Moment, to_status: OrderSta
   order.status = to_status;
   if (to_status === 'ready') order.ready_at = moment.instant;
   order.version++;
-}
-
-function pay(books: Books, order: OrderRow, moment: Moment, amount: number): void {
-  if (amount === 0) return;
-  const { chance } = books;
-  const enterPayment = (isMistake: boolean): unknown =>
-    books.enter('payments', moment, {
-      order_id: order.id,
-      amount,
-      method: isMistake ? 'other' : chance.favour(METHODS),
-      paid_at: moment.day,
-      note: null,
-      entered_on: moment.day,
-      from_payer: 0,
-      replaces: null,
-      voided_at: isMistake ? moment.instant : null,
-      voided_by: isMistake ? books.ownerId : null,
-      void_reason: isMistake ? 'Wrong method' : null,
-    });
-  if (chance.happens(0.012)) enterPayment(true);
-  enterPayment(false);
-  order.paid += amount;
-}
-
-function refund(books: Books, order: OrderRow, moment: Moment | null): void {
-  const amount = settlement(order).refund_due;
-  if (!moment || amount === 0) return;
-  const method = books.chance.favour(METHODS);
-  books.enter('refunds', moment, {
-    order_id: order.id,
-    amount,
-    method,
-    paid_at: moment.day,
-    note: null,
-    entered_on: moment.day,
-    to_payer: 0,
-    voided_at: null,
-    voided_by: null,
-    void_reason: null,
-  });
-  order.refunded += amount;
 }
 
 function cancel(books: Books, sale: Sale, moment: Moment | null): void {

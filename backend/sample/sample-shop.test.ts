@@ -15,7 +15,7 @@ beforeAll(async () => {
 
 test('a sample shop has N orders, N/4 customers and N/10 items', async () => {
   expect(await count('orders')).toBe(3000 + 1);
-  expect(await count('customers')).toBe(750 + 1);
+  expect(await count('customers where id <> shop_id')).toBe(750 + 1);
   expect(await count('inventory_items')).toBe(300 + 1);
   expect(await count('shops where is_sample = 1')).toBe(2);
 });
@@ -32,7 +32,12 @@ test.each([
   ['orders where buyer_tax_id is not null'],
   ['order_lines where discount > 0'],
   ['order_lines where tax_rate_id is not null'],
-  ['payments where voided_at is not null'],
+  ['payments where replaces is not null'],
+  ['orders where customer_id = shop_id'],
+  ['orders where payer_balance > 0'],
+  ['orders where payer_paid > 0'],
+  ['cash_movements'],
+  ['till_closings'],
   ['customers where contact_id is not null'],
   ['(select 1 from prescriptions group by customer_id having count(*) > 2) as histories'],
 ])('it holds some %s', async (query) => {
@@ -50,6 +55,8 @@ test.each(
     ) as history where stock < 0`,
     'paid equals the unvoided payments': `orders o
       where paid <> ${sum('amount', 'payments where order_id = o.id and voided_at is null')}`,
+    'a walk-in sale is delivered and paid': `orders
+      where customer_id = shop_id and (status <> 'delivered' or balance > 0)`,
     'refunded equals the refunds': `orders o
       where refunded <> ${sum('amount', 'refunds where order_id = o.id')}`,
     'returned equals the returns': `orders o

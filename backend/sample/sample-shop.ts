@@ -1,6 +1,7 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { hashPassword } from '../accounts/passwords';
 import { addShopToSums } from '../books/sums';
+import { walkInRow } from '../customers/walk-in';
 import { bulkLoad } from '../db/bulk-load';
 import type { Database } from '../db/database';
 import { foldedKey } from '../db/searching';
@@ -17,6 +18,7 @@ import { currentExamination } from './sight';
 import { stockShelves } from './stock';
 import { takeOrder } from './take-order';
 import { HIGHER_RATE, TERMS } from './terms';
+import { closeTills } from './till';
 
 export interface SampleSignIn {
   email: string;
@@ -42,6 +44,7 @@ export async function addSampleShop(
     addShop(books, orders);
     addTeam(books, domain, passwordHash);
     await trade(books, orders);
+    await closeTills(books, db);
     await addShopToSums(db, books.shop_id);
     await db
       .updateTable('shops')
@@ -98,6 +101,10 @@ async function trade(books: Books, orders: number): Promise<void> {
   const doctors = addDoctors(books, Math.min(4 + Math.ceil(orders / 500), 60));
   const patrons: Patron[] = [];
 
+  const walkIn = walkInRow(books.shop_id, 'Walk-in', calendar.opening.instant);
+  books.add('customers', walkIn);
+  await books.flush();
+
   let number = 0;
   for (const moment of orderMoments(calendar, chance, orders)) {
     // At first nearly everyone is new; later most are regulars.
@@ -106,7 +113,8 @@ async function trade(books: Books, orders: number): Promise<void> {
     if (isNew) patrons.push(patron);
     const examine = (): Examination => currentExamination(books, patron, doctors, moment);
     const basket = fillBasket(chance, shelves, examine);
-    liveOrder(books, takeOrder(books, number, patron.row, basket, moment));
+    const isNameless = !isNew && basket.daysToMake === 0 && chance.happens(0.6);
+    liveOrder(books, takeOrder(books, number, isNameless ? walkIn : patron.row, basket, moment));
     if (number % ORDERS_PER_FLUSH === 0) await books.flush();
   }
 

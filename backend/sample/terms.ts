@@ -9,6 +9,7 @@ export const TERMS = {
   prices_include_tax: 1,
   tax_name: 'VAT',
   paper: 'a4',
+  transfer_name: 'Bank transfer',
   invoice_prefix: 'INV-',
   invoice_footer: 'Frames and lenses are guaranteed against faults for two years.',
 } as const;
