@@ -1,6 +1,9 @@
 import { spawn } from 'node:child_process';
+import { hash } from 'node:crypto';
 import { once } from 'node:events';
-import { describe, expect, test } from 'vitest';
+import { newItemSchema } from '@optical-shop/domain/items';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { openDatabase } from '../../backend/db/open';
 import { ENGINES } from '../../backend/testing/postgres';
 import { addOrder } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
@@ -37,6 +40,40 @@ const MIGRATE_HALFWAY = `
 describe.each(ENGINES)('on %s', (engine) => {
   test.each(RELEASES)('a shop stored by release %s opens whole, and trades on', async (release) => {
     await expectWhole(await keptShop(release, engine));
+  });
+
+  test('a write repeated across the upgrade is told what it saved, and has no effect', async () => {
+    const shop = await keptShop('1.0.0', engine);
+    const item = { sku: 'AGAIN', name: 'Case', price: 100 };
+    const database = await openDatabase(shop.location);
+    const { id } = await database.db
+      .selectFrom('users')
+      .select('id')
+      .where('email', '=', shop.credentials.email)
+      .executeTakeFirstOrThrow();
+    await database.db
+      .insertInto('idempotency_keys')
+      .values({
+        user_id: id,
+        path: '/inventory-items',
+        key: 'again',
+        request_hash: hash('sha256', JSON.stringify([newItemSchema.parse(item), {}]), 'base64url'),
+        answer: JSON.stringify({ id: 'saved', ...item }),
+        created_at: new Date().toISOString(),
+      })
+      .execute();
+    await database.close();
+
+    const server = await startServer(shop);
+    onTestFinished(() => server.stop());
+    const owner = await signInToApi(server.url, shop.credentials);
+    expect(
+      await owner.post('/inventory-items', item, { 'idempotency-key': 'again' }),
+    ).toMatchObject({
+      status: 422,
+      body: { code: 'idempotency_mismatch', details: { existing_id: 'saved' } },
+    });
+    expect((await owner.ok.get('/inventory-items?q=AGAIN')).items).toEqual([]);
   });
 
   test('a migration that is killed halfway leaves the old database whole', async () => {

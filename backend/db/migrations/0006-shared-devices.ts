@@ -1,13 +1,9 @@
 import type { Migration } from './migration';
 
-/**
- * Members' names, and the devices on which they switch by PIN. A stored answer without its
- * author's name can no longer be sent, so its request, if repeated, is told what it saved instead.
- */
+/** Members' names, and the devices on which they switch by PIN. */
 export const sharedDevices: Migration = ({ run, types: { key } }) =>
   run(`
 alter table users add column name text;
-update idempotency_keys set request_hash = '' where answer like '%"created_by_email"%';
 create table shared_devices (
   id ${key} not null constraint devices_key primary key,
   shop_id ${key} not null constraint devices_shop references shops (id),

@@ -30,7 +30,7 @@ export function TaxByRate({ taxes, range }: Props): ReactElement {
           value={money(atRate.tax)}
         />
       ))}
-      <Note>{t(taxes.length > 0 ? 'reports.sales.taxNote' : 'reports.sales.none')}</Note>
+      {taxes.length > 0 && <Note>{t('reports.sales.taxNote')}</Note>}
       <Button
         kind="outline"
         tone="emerald"
