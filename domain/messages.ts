@@ -9,6 +9,7 @@ import { importMessages } from './messages/imports';
 import { inventoryMessages } from './messages/inventory';
 import { orderMessages } from './messages/orders';
 import { pairMessages } from './messages/pairs';
+import { quoteMessages } from './messages/quotes';
 import { reportMessages } from './messages/reports';
 import { taxMessages } from './messages/taxes';
 import { upkeepMessages } from './messages/upkeep';
@@ -23,6 +24,7 @@ const catalogue = {
   ...inventoryMessages,
   ...orderMessages,
   ...pairMessages,
+  ...quoteMessages,
   ...bookMessages,
   ...counterMessages,
   ...reportMessages,

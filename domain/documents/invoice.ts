@@ -31,9 +31,7 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
   const footer = reader.shop.invoice_footer;
   const sale = order.issued ?? order;
   const [sold, standing] = [saleSums(reader, order, sale), standingSums(reader, order, sale)];
-  // With one rate on top of the subtotal, the sums already say it all.
-  const isPlain = sale.taxes.length === 1 && sale.taxes[0]?.net === sale.subtotal;
-  const byRate = sale.tax > 0 && !isPlain && taxTable(reader, sale.taxes);
+  const byRate = taxesByRate(reader, sale);
   const changes = changesTable(reader, order);
   return {
     title: word('doc_invoice'),
@@ -61,7 +59,17 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
   };
 }
 
-function linesTable(reader: Reader, lines: Sale['lines']): Block | null {
+export function taxesByRate(reader: Reader, sale: Sale): Block | null {
+  // With one rate on top of the subtotal, the sums already say it all.
+  const isPlain = sale.taxes.length === 1 && sale.taxes[0]?.net === sale.subtotal;
+  return sale.tax > 0 && !isPlain ? taxTable(reader, sale.taxes) : null;
+}
+
+/** `part` names what a line belongs to, such as its pair. */
+export function linesTable(
+  reader: Reader,
+  lines: (Sale['lines'][number] & { part?: string })[],
+): Block | null {
   const word = wordsFor(reader);
   const hasSeveralRates = new Set(lines.map((line) => line.tax_rate)).size > 1;
   return table({
@@ -77,7 +85,7 @@ function linesTable(reader: Reader, lines: Sale['lines']): Block | null {
     ],
     rows: lines.map((line) => [
       line.description,
-      present([line.eye && word(`doc_${line.eye}`), line.sku]).join(' · '),
+      present([line.part, line.eye && word(`doc_${line.eye}`), line.sku]).join(' · '),
       line.tax_code,
       line.qty,
       { amount: line.unit_price },
@@ -88,7 +96,11 @@ function linesTable(reader: Reader, lines: Sale['lines']): Block | null {
   });
 }
 
-function saleSums(reader: Reader, order: Order, sale: Sale): Sum[] {
+export function saleSums(
+  reader: Reader,
+  order: Pick<Order, 'prices_include_tax'>,
+  sale: Sale,
+): Sum[] {
   const word = wordsFor(reader);
   return present([
     { label: word('doc_subtotal'), amount: sale.subtotal },

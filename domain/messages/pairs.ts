@@ -1,4 +1,8 @@
 export const pairMessages = {
+  pair_empty: {
+    en: 'This pair has nothing in it. Add its lenses, or undo it with ×.',
+    es: 'Estas gafas no tienen nada. Añade sus lentes o deshazlas con ×.',
+  },
   no_such_pair: { en: 'The order has no such pair', es: 'El pedido no tiene ese par' },
   pairs_left_out: {
     en: 'This order has pairs, so an edit must send them. Update the app and try again',

@@ -3,10 +3,11 @@ import type { Href } from 'expo-router';
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
 interface ParamNames {
   customers: 'id' | 'q' | 'view' | 'inactive' | 'due';
-  orders: 'id' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
+  orders:
+    'id' | 'quotes' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
   payments: 'view' | 'day' | 'back';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
-  orderEditor: 'customer' | 'edit' | 'again' | 'remake' | 'walk_in';
+  orderEditor: 'customer' | 'edit' | 'again' | 'boxes' | 'quote' | 'remake' | 'walk_in';
   reports: 'name' | 'from' | 'to' | 'doctor';
   import: 'kind';
   link: 'token';

@@ -6,8 +6,10 @@ import { useReader } from '../../hooks/useReader';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { LabelValue } from '../ui/LabelValue';
 
+type Priced = Pick<Order, 'prices_include_tax' | 'taxes' | 'subtotal' | 'discount' | 'total'>;
+
 /** Tax that goes on top stands above the total, and tax that is included under it. */
-export function OrderTotals({ order }: { order: Order }): ReactElement {
+export function OrderTotals({ order }: { order: Priced }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const reader = useReader();

@@ -10,9 +10,11 @@ import { home } from './home';
 import { imports } from './imports';
 import { inventory } from './inventory';
 import { orders } from './orders';
+import { pairing } from './pairing';
 import { payers } from './payers';
 import { payments } from './payments';
 import { prescriptions } from './prescriptions';
+import { quotes } from './quotes';
 import { reports } from './reports';
 import { scanning } from './scanning';
 import { sharing } from './sharing';
@@ -36,9 +38,11 @@ export const es = {
   imports,
   inventory,
   orders,
+  pairing,
   payers,
   payments,
   prescriptions,
+  quotes,
   reports,
   scanning,
   sharing,

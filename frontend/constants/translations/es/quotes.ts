@@ -1,0 +1,37 @@
+import type { quotes as english } from '../en/quotes';
+
+export const quotes: typeof english = {
+  title: 'Presupuestos',
+  one: 'Presupuesto',
+  search: 'Número de presupuesto, nombre o teléfono',
+  none: 'No hay presupuestos abiertos',
+  noneHint: 'En un pedido nuevo, toca «Guardar presupuesto».',
+  noMatch: 'Ningún presupuesto coincide',
+  noMatchHint: 'Prueba con su número o con otra parte del nombre.',
+  pickOne: 'Elige un presupuesto',
+  more: 'Más presupuestos',
+  validUntil: 'Válido hasta el {{day}}',
+  lapsed: 'Vencido',
+  ordered: 'Pedido',
+  madeBy: 'Presupuestado el {{day}} por {{name}}',
+  order: 'Hacer el pedido',
+  orderToday: 'Pedir a precios de hoy',
+  openOrder: 'Abrir {{number}}',
+  print: 'Imprimir presupuesto',
+  share: 'Compartir presupuesto',
+  edit: 'Editar',
+  delete: 'Eliminar',
+  deleteQuestion: '¿Eliminar {{number}}?',
+  save: 'Guardar presupuesto',
+  saveAgain: 'Guardar presupuesto',
+  editing: 'Presupuesto {{number}}',
+  lapsedOn: 'El presupuesto valía hasta el {{day}}, así que estos son los precios de hoy.',
+  lapsedOnHold:
+    'El presupuesto venció el {{day}}, mientras esto esperaba. Para los precios de hoy, descarta esto y vuelve a abrirlo.',
+  change: '{{name}}: antes {{was}}, ahora {{now}}.',
+  sameTotal: 'El total es el presupuestado.',
+  otherTotal: 'El total presupuestado era {{was}}. Ahora es {{now}}.',
+  changedElsewhere:
+    'No se guardó: este presupuesto se modificó en otro dispositivo. Guarda de nuevo para sustituirlo por el tuyo.',
+  gone: 'El presupuesto se ha eliminado. Guarda de nuevo para seguir sin él.',
+};
