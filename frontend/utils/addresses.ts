@@ -2,7 +2,7 @@ import type { Href } from 'expo-router';
 
 /** What each screen keeps in its address, so that a reload or a link finds the same place. */
 interface ParamNames {
-  customers: 'id' | 'q' | 'view' | 'inactive' | 'due';
+  customers: 'id' | 'q' | 'view' | 'inactive' | 'kind';
   orders:
     'id' | 'quotes' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
   payments: 'view' | 'day' | 'back';

@@ -15,10 +15,11 @@ import { showFailure } from '../../services/toasts';
 import { GENDERS, genderName } from '../../utils/genders';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
-import { FormDay, FormSelect, FormText } from '../ui/form-fields';
+import { FormDay, FormSelect, FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
+import { CustomerNamesakes } from './CustomerNamesakes';
 import { nameField, phoneField } from './person-fields';
 
 interface Props {
@@ -56,6 +57,7 @@ export function CustomerFormDialog({
     notes: opened?.notes ?? '',
     address: opened?.address ?? '',
     tax_id: opened?.tax_id ?? '',
+    do_not_contact: opened?.do_not_contact,
   });
   const [forInvoices, setForInvoices] = useState(Boolean(opened?.address ?? opened?.tax_id));
   const [phone, contactId] = useWatch({ control: form.control, name: ['phone', 'contact_id'] });
@@ -65,6 +67,8 @@ export function CustomerFormDialog({
     onSaved?.(result);
     onClose();
   }
+
+  const chooseInstead = (id: string): void => void loadCustomer(id).then(finish, showFailure);
 
   const save = useSaveCustomer(opened, {
     form,
@@ -126,7 +130,7 @@ export function CustomerFormDialog({
               kind="outline"
               className="grow"
               label={t('customers.openExisting')}
-              onPress={() => loadCustomer(taken.id).then(finish, showFailure)}
+              onPress={() => chooseInstead(taken.id)}
             />
             <SaveButton
               quiet
@@ -137,6 +141,13 @@ export function CustomerFormDialog({
             />
           </View>
         </Notice>
+      )}
+      {!opened && (
+        <CustomerNamesakes
+          control={form.control}
+          exceptId={taken?.phone === phone ? taken?.id : undefined}
+          onChoose={chooseInstead}
+        />
       )}
       <FormText
         form={form}
@@ -165,6 +176,14 @@ export function CustomerFormDialog({
         />
       </Columns>
       <FormText form={form} name="notes" label={t('customers.notes')} multiline />
+      {opened && (
+        <FormSwitch
+          form={form}
+          name="do_not_contact"
+          label={t('recalls.stop.action')}
+          hint={t('recalls.stop.hint')}
+        />
+      )}
       {forInvoices ? (
         <>
           <FormText

@@ -16,16 +16,11 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
   const list = useCustomerList({
     q,
     inactive: params.inactive ? true : undefined,
-    eye_test_due: params.due ? true : undefined,
   });
-  const why = q ? 'noMatch' : params.due ? 'noneDue' : 'empty';
+  const why = q ? 'noMatch' : 'empty';
   return (
     <>
-      <PeopleSearch
-        label={t('customers.search')}
-        filters={['due', 'inactive']}
-        onlyMatch={onlyItemOf(list)}
-      />
+      <PeopleSearch label={t('customers.search')} onlyMatch={onlyItemOf(list)} />
       <PagedList
         list={list}
         header={
@@ -42,7 +37,7 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
             icon={q ? 'search' : 'people'}
             title={t(`customers.${why}.title`)}
             hint={t(`customers.${why}.hint`)}
-            action={params.due ? undefined : { label: t('common.add'), onPress: () => onAdd(q) }}
+            action={{ label: t('common.add'), onPress: () => onAdd(q) }}
           />
         }
         selected={params.id}

@@ -54,6 +54,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
       {eye_test_due !== null && eye_test_due <= today() && (
         <Badge tone="amber" label={t('customers.eyeTestDue')} />
       )}
+      {customer.do_not_contact && <Badge tone="red" label={t('recalls.stop.action')} />}
       <ContactButtons phone={phone} international={customer.phone_e164} email={email} />
       {(email ?? born ?? gender ?? address ?? tax_id) && (
         <View className="gap-1">

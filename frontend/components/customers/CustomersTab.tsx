@@ -8,6 +8,7 @@ import { addresses } from '../../utils/addresses';
 import { DoctorDetail } from '../doctors/DoctorDetail';
 import { DoctorFormDialog } from '../doctors/DoctorFormDialog';
 import { DoctorList } from '../doctors/DoctorList';
+import { RecallList } from '../recalls/RecallList';
 import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
 import { EmptyState } from '../ui/EmptyState';
@@ -26,6 +27,14 @@ const VIEWS = {
     Detail: CustomerDetail,
     FormDialog: CustomerFormDialog,
   },
+  recalls: {
+    title: 'recalls.title',
+    tone: 'blue',
+    icon: 'notifications-outline',
+    List: RecallList,
+    Detail: CustomerDetail,
+    FormDialog: CustomerFormDialog,
+  },
   doctors: {
     title: 'doctors.title',
     tone: 'violet',
@@ -36,7 +45,8 @@ const VIEWS = {
   },
 } as const;
 
-const UNFILTERED = { id: undefined, q: undefined, inactive: undefined, due: undefined };
+const UNFILTERED = { id: undefined, q: undefined, inactive: undefined, kind: undefined };
+const VIEW_NAMES = ['customers', 'recalls', 'doctors'] as const;
 
 export function CustomersTab(): ReactElement {
   const { t } = useTranslation();
@@ -44,7 +54,7 @@ export function CustomersTab(): ReactElement {
   const isOwner = useIsOwner();
   const [{ id, ...params }, setParams, back] = useListParams('customers');
   const [adding, setAdding] = useState<{ text?: string }>();
-  const view = params.view === 'doctors' ? 'doctors' : 'customers';
+  const view = VIEW_NAMES.find((name) => name === params.view) ?? 'customers';
   const { title, tone, icon, List, Detail, FormDialog } = VIEWS[view];
   const covered = !useWide() && id !== undefined;
   const close = (): void => setParams({ id: undefined });
@@ -58,7 +68,9 @@ export function CustomersTab(): ReactElement {
           onPress={() => navigate(addresses.import({ kind: 'customers' }))}
         />
       )}
-      <BandAction icon="add" label={t(`${view}.add`)} onPress={() => setAdding({})} />
+      {view !== 'recalls' && (
+        <BandAction icon="add" label={t(`${view}.add`)} onPress={() => setAdding({})} />
+      )}
     </>
   );
   const list = (
@@ -66,12 +78,13 @@ export function CustomersTab(): ReactElement {
       <Segments
         tone={tone}
         value={view}
-        options={(['customers', 'doctors'] as const).map((value) => ({
+        options={VIEW_NAMES.map((value) => ({
           value,
           label: t(VIEWS[value].title),
         }))}
         onChange={(next) =>
-          next !== view && setParams({ ...UNFILTERED, view: next === 'doctors' ? next : undefined })
+          next !== view &&
+          setParams({ ...UNFILTERED, view: next === 'customers' ? undefined : next })
         }
       />
       <List onAdd={(text) => setAdding({ text })} />

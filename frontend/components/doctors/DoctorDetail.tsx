@@ -53,7 +53,7 @@ export function DoctorDetail({ id, onDeleted }: Props): ReactElement {
             />
           </View>
         </Card>
-        {isOwner && <DoctorEarnings id={id} />}
+        {isOwner && <DoctorEarnings doctor={doctor} />}
         <RecentOrders title={t('doctors.referredOrders')} of={{ doctor: id }} />
         {editing && <DoctorFormDialog doctor={doctor} onClose={() => setEditing(false)} />}
       </PersonPage>

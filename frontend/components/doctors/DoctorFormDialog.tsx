@@ -5,7 +5,9 @@ import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useSaveDoctor } from '../../hooks/doctors';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
+import { useDoctorNamesakes } from '../../hooks/duplicates';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { NamesakeHint } from '../customers/NamesakeHint';
 import { nameField, phoneField } from '../customers/person-fields';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormNumber, FormText } from '../ui/form-fields';
@@ -40,18 +42,17 @@ export function DoctorFormDialog({
     commission_pct: opened?.commission_pct ?? null,
     commission_from: null,
   });
-  const percent = useWatch({ control: form.control, name: 'commission_pct' });
+  const [name, percent] = useWatch({ control: form.control, name: ['name', 'commission_pct'] });
+  const namesakes = useDoctorNamesakes(opened ? '' : name);
   const [backdating, setBackdating] = useState(false);
   const mayBackdate =
     useIsOwner() && opened?.has_orders && (percent ?? 0) !== opened.commission_pct;
-  const save = useSaveDoctor(opened, {
-    form,
-    onAlreadySaved: onClose,
-    onDone(saved) {
-      onSaved?.(saved);
-      onClose();
-    },
-  });
+
+  function finish(saved: Doctor): void {
+    onSaved?.(saved);
+    onClose();
+  }
+  const save = useSaveDoctor(opened, { form, onAlreadySaved: onClose, onDone: finish });
 
   function backdate(wanted: boolean): void {
     setBackdating(wanted);
@@ -71,6 +72,12 @@ export function DoctorFormDialog({
     >
       <FormText form={form} name="name" label={t('doctors.name')} autoFocus {...nameField} />
       <FormText form={form} name="clinic" label={t('doctors.clinic')} autoCapitalize="words" />
+      <NamesakeHint
+        message={t('doctors.namesakes')}
+        people={namesakes}
+        particulars={({ clinic, phone }) => [clinic, phone]}
+        onChoose={finish}
+      />
       <Columns>
         <FormText form={form} name="phone" label={t('doctors.phone')} {...phoneField} />
         <FormText

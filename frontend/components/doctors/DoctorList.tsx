@@ -19,11 +19,7 @@ export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): React
   const why = q ? 'noMatch' : 'empty';
   return (
     <>
-      <PeopleSearch
-        label={t('doctors.search')}
-        filters={['inactive']}
-        onlyMatch={onlyItemOf(list)}
-      />
+      <PeopleSearch label={t('doctors.search')} onlyMatch={onlyItemOf(list)} />
       <PagedList
         list={list}
         header={
@@ -44,7 +40,7 @@ export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): React
           />
         }
         renderItem={({ id, name, clinic, phone, active }) => (
-          <Card selected={id === params.id} onPress={() => setParams({ id })}>
+          <Card dense selected={id === params.id} onPress={() => setParams({ id })}>
             <PersonLine name={name} detail={clinic ?? phone} tone={active ? 'violet' : 'gray'}>
               {!active && <Badge label={t('customers.inactive')} />}
             </PersonLine>

@@ -27,12 +27,14 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
   if (!query.data) return <NotLoaded query={query} />;
   const { rows, totals } = query.data;
   const title = t('reports.doctors.chart');
-  const bars = rows.map(({ doctor_id, name, revenue, orders }) => ({
-    key: doctor_id,
-    name,
-    value: revenue,
-    detail: t('reports.orderCount', tally(orders)),
-  }));
+  const bars = rows
+    .filter(({ orders, revenue }) => orders !== 0 || revenue !== 0)
+    .map(({ doctor_id, name, revenue, orders }) => ({
+      key: doctor_id,
+      name,
+      value: revenue,
+      detail: t('reports.orderCount', tally(orders)),
+    }));
   return (
     <>
       <Box className="flex-row flex-wrap gap-3">
@@ -54,8 +56,14 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
           label={t('reports.doctors.commission')}
           value={money(totals.commission)}
         />
+        <FigureTile
+          icon="wallet-outline"
+          tone="amber"
+          label={t('doctors.owed')}
+          value={money(totals.owed)}
+        />
       </Box>
-      <Note>{t('reports.doctors.note')}</Note>
+      <Note>{`${t('reports.doctors.note')} ${t('doctors.owedNote')}`}</Note>
       <AfterFirstPaint>
         <Card title={title}>
           <BarChart
@@ -74,6 +82,8 @@ export function DoctorFigures({ range }: { range: DayRange }): ReactElement {
               { heading: t('reports.orders'), of: 'orders', show: count },
               { heading: t('reports.revenue'), of: 'revenue', show: money },
               { heading: t('reports.doctors.commission'), of: 'commission', show: money },
+              { heading: t('doctors.paid'), of: 'paid', show: money },
+              { heading: t('doctors.owed'), of: 'owed', show: money },
             ]}
             rows={rows}
             totals={totals}

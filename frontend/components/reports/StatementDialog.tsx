@@ -8,7 +8,7 @@ import { useStatement } from '../../hooks/reports';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useReportFormat } from '../../hooks/useReportFormat';
 import { addresses } from '../../utils/addresses';
-import { entryName, statementDocument } from '../../utils/documents/statement';
+import { accountLines, entryName, statementDocument } from '../../utils/documents/statement';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { LabelValue } from '../ui/LabelValue';
@@ -38,11 +38,11 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
       footer={query.data && <Handover statement={query.data} range={range} />}
     >
       <Loaded query={query}>
-        {({ rows, rates, totals }) => (
+        {(statement) => (
           <>
             <View className="gap-1">
               <LabelValue label={t('common.range.title')} value={format.range(range)} />
-              {rates.map(({ commission_pct, revenue, commission }) => (
+              {statement.rates.map(({ commission_pct, revenue, commission }) => (
                 <LabelValue
                   key={commission_pct}
                   label={t('reports.statement.atRate', {
@@ -52,12 +52,14 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
                   value={money(commission)}
                 />
               ))}
-              <LabelValue
-                label={t('reports.doctors.commission')}
-                value={money(totals.commission)}
-                tone="violet"
-                strong
-              />
+              {accountLines({ t, day }, statement).map(({ label, amount }, at, all) => (
+                <LabelValue
+                  key={at}
+                  label={label}
+                  value={money(amount)}
+                  {...(at === all.length - 1 && { tone: 'violet', strong: true })}
+                />
+              ))}
             </View>
             <Table
               title={title}
@@ -70,8 +72,8 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
                 { heading: t('reports.statement.amount'), of: 'amount', show: money },
                 { heading: t('reports.statement.rate'), of: 'commission_pct', show: rate },
               ]}
-              rows={rows}
-              totals={{ amount: totals.revenue }}
+              rows={statement.rows}
+              totals={{ amount: statement.totals.revenue }}
               empty={t('reports.doctors.none')}
               onOpen={({ order_id }) =>
                 router.navigate(addresses.orders({ id: order_id, segment: 'all' }))

@@ -10,6 +10,8 @@ interface Props {
   action?: ReactNode;
   onPress?: () => void;
   selected?: boolean;
+  /** Less padding, for a row of a long list. */
+  dense?: boolean;
   edge?: Tone;
   accessibilityLabel?: string;
   className?: string;
@@ -22,13 +24,14 @@ export function Card({
   action,
   onPress,
   selected,
+  dense,
   edge,
   accessibilityLabel,
   className = '',
   testID,
 }: Props): ReactElement {
   const colours = selected ? 'border-blue-600 bg-blue-50' : 'border-gray-200 bg-white';
-  const frame = `rounded-xl border p-4 shadow-sm ${/\bgap-/.test(className) ? '' : 'gap-2'} ${colours} ${className}`;
+  const frame = `rounded-xl border ${dense ? 'px-3 py-2' : 'p-4'} shadow-sm ${/\bgap-/.test(className) ? '' : 'gap-2'} ${colours} ${className}`;
   const style = edge && { borderLeftWidth: 4, borderLeftColor: tones[edge].strong };
   const content = (
     <>

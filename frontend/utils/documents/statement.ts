@@ -1,4 +1,4 @@
-import { present, table, type ShopDocument } from '@optical-shop/domain/documents/model';
+import { present, sums, table, type ShopDocument } from '@optical-shop/domain/documents/model';
 import type { Statement } from '@optical-shop/domain/reports';
 import type { TFunction } from 'i18next';
 
@@ -12,12 +12,36 @@ export function entryName(t: TFunction, { kind, order_no }: Statement['rows'][nu
   return t(`reports.statement.kinds.${kind}`, { order: order_no });
 }
 
+/** From what was owed before the range to what is owed at its end, which is the last line. */
+export function accountLines(
+  { t, day }: Pick<Wording, 't' | 'day'>,
+  { owed_before, payouts, rounding, totals }: Statement,
+): { label: string; amount: number }[] {
+  return present([
+    owed_before !== 0 && { label: t('doctors.owedBefore'), amount: owed_before },
+    { label: t('doctors.earned'), amount: totals.commission },
+    rounding !== 0 && { label: t('doctors.rounding'), amount: rounding },
+    ...payouts.map(({ paid_at, amount }) => ({
+      label: t('doctors.paidOn', { day: day(paid_at) }),
+      amount: -amount,
+    })),
+    { label: t('doctors.owed'), amount: totals.owed },
+  ]);
+}
+
 /** It leaves the shop, so it names orders and no patient. */
 export function statementDocument(
   { t, day, rate }: Wording,
-  { doctor, rows, rates, totals }: Statement,
+  statement: Statement,
   period: string,
 ): ShopDocument {
+  const { doctor, rows, rates, totals } = statement;
+  const account = sums(
+    accountLines({ t, day }, statement).map((line, at, all) => ({
+      ...line,
+      strong: at === all.length - 1,
+    })),
+  );
   const byRate = table({
     title: t('reports.doctors.commission'),
     columns: [
@@ -64,6 +88,6 @@ export function statementDocument(
       [t('reports.statement.clinic'), doctor.clinic],
       [t('reports.statement.registration'), doctor.registration_no],
     ],
-    blocks: present([byRate, byOrder]),
+    blocks: present([byRate, account, byOrder]),
   };
 }

@@ -15,6 +15,7 @@ import { payers } from './payers';
 import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { quotes } from './quotes';
+import { recalls } from './recalls';
 import { reports } from './reports';
 import { scanning } from './scanning';
 import { sharing } from './sharing';
@@ -43,6 +44,7 @@ export const en = {
   payments,
   prescriptions,
   quotes,
+  recalls,
   reports,
   scanning,
   sharing,
