@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { addDays } from './days';
 import { pageOf } from './fields';
 import type { PairLab } from './pairs';
 
@@ -35,3 +36,11 @@ export function labStandingOf(pairs: readonly PairLab[]): LabStanding {
 const labSchema = z.object({ name: z.string(), days: z.number().nullable() });
 export type Lab = z.output<typeof labSchema>;
 export const labPageSchema = pageOf(labSchema);
+
+/** The step that sends a pair today. It is expected after as many days as the lab was last given. */
+export function sendingTo(pair: PairLab, lab: Lab | undefined, today: string): Partial<PairLab> {
+  // A pair that already names its lab goes there.
+  if (!lab || (pair.lab ?? lab.name) !== lab.name) return { sent_on: today };
+  const expected_on = pair.expected_on ?? (lab.days === null ? null : addDays(today, lab.days));
+  return { lab: lab.name, sent_on: today, expected_on };
+}

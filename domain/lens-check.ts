@@ -84,6 +84,12 @@ export function checkLenses(
   return { passed: failures.length === 0, failures };
 }
 
+/** What a reading should be, in the cylinder form in which it was ordered. */
+export function orderedFigure(ordered: Refraction, field: ReadingField): number | null {
+  const half = field.endsWith('_pd') && ordered.pd !== null ? ordered.pd / 2 : null;
+  return ordered[field] ?? half;
+}
+
 function powerFailures(
   lens: Lens,
   readings: Readings,
@@ -108,7 +114,7 @@ function powerFailures(
 
 function failsEyePd(ordered: Refraction, readings: Readings, side: Side): boolean {
   const measured = readings[`${side}_pd`] ?? null;
-  const wanted = ordered[`${side}_pd`] ?? (ordered.pd === null ? null : ordered.pd / 2);
+  const wanted = orderedFigure(ordered, `${side}_pd`);
   return measured !== null && wanted !== null && exceeds(measured - wanted, PD_LIMIT.eachEye);
 }
 

@@ -115,6 +115,17 @@ export const pairSchema = z.object({
 });
 export type Pair = z.output<typeof pairSchema>;
 
+/** It passed its check, or was accepted all the same. */
+export function isCleared({ check }: Pair): boolean {
+  return check !== null && (check.passed || check.outcome === 'accepted');
+}
+
+/** It failed its check, and has neither been accepted nor come back from the lab since. */
+export function hasOpenFailure(pair: Pair): boolean {
+  const isRemade = pair.check?.outcome === 'sent_back' && pair.received_on !== null;
+  return pair.check !== null && !isCleared(pair) && !isRemade;
+}
+
 /** An implied pair stands alone and has no use. Its lines follow from their categories. */
 export function isImplied(pairs: readonly Pick<Pair, 'use'>[]): boolean {
   return pairs.length === 1 && pairs[0]?.use === null;

@@ -33,7 +33,7 @@ test('quick filters, days and search narrow the list, and outlast a reload', asy
   await expect(rows).toHaveText([/INV-000002.*days overdue/, /INV-000001Ready.*Balance €198/]);
   await expectAccessible(page);
 
-  await button(page, 'Ready (1)').click();
+  await button(page, 'Not collected (1)').click();
   await expect(rows).toHaveText([/INV-000001/]);
   await button(page, 'Overdue (1)').click();
   await page.reload();

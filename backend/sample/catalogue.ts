@@ -11,7 +11,8 @@ export interface ProductRange {
   /** In whole euros. */
   prices: [least: number, most: number];
   reorderLevel: number;
-  name(chance: Chance): string;
+  /** Lenses have none here: they are named by their powers. */
+  name?(chance: Chance): string;
 }
 
 const FRAME_MODELS = [
@@ -62,8 +63,6 @@ const ACCESSORIES = [
   'Clip-on shades',
 ];
 
-const minusPower = (chance: Chance): string => `-${(chance.between(2, 32) / 4).toFixed(2)}`;
-
 export const PRODUCT_RANGES: ProductRange[] = [
   {
     category: 'frame',
@@ -82,8 +81,6 @@ export const PRODUCT_RANGES: ProductRange[] = [
     brands: ['Claravue', 'Opalis'],
     prices: [25, 79],
     reorderLevel: 2,
-    name: (chance) =>
-      `Stock lens ${chance.pick(['1.50', '1.56', '1.60', '1.67'])} ${chance.pick(['hard coat', 'anti-reflective', 'blue filter', 'photochromic'])}`,
   },
   {
     category: 'contact_lens',
@@ -92,8 +89,6 @@ export const PRODUCT_RANGES: ProductRange[] = [
     brands: ['Aquelle', 'Dayluma', 'Hydrisa'],
     prices: [19, 59],
     reorderLevel: 4,
-    name: (chance) =>
-      `${chance.pick(['Daily 30-pack', 'Daily 90-pack', 'Monthly 6-pack', 'Toric 6-pack'])} ${minusPower(chance)}`,
   },
   {
     category: 'solution',
@@ -135,10 +130,10 @@ export const SERVICES = {
     ['Single vision 1.60', 6500],
     ['Single vision 1.67', 9500],
   ],
-  multifocal: [
+  progressive: [
     ['Progressive 1.50', 11_900],
     ['Progressive 1.60', 15_900],
-    ['Bifocal D28', 7900],
+
     ['Progressive 1.67', 20_900],
   ],
   coatings: [

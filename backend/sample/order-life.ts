@@ -1,9 +1,12 @@
+import { addDays } from '@optical-shop/domain/days';
 import type { OrderStatus } from '@optical-shop/domain/order-status';
 import { isWalkIn } from '../customers/walk-in';
 import { derivedColumns } from '../orders/change-order';
+import { pairColumns } from '../orders/pairs';
 import type { OrderRow } from '../orders/tables';
 import type { Books } from './books';
 import type { Moment } from './calendar';
+import { DAYS_OF_HISTORY, happen, receiveFromLab, sendToLab } from './lab-life';
 import { insure, pay, refund } from './money';
 import { post } from './postings';
 import { recordMovement } from './stock';
@@ -36,17 +39,49 @@ export function liveOrder(books: Books, sale: Sale): void {
     if (chance.happens(0.03)) cancel(books, sale, later(books, moment, 1, 3));
     else make(books, sale);
   }
-  Object.assign(order, derivedColumns(order));
+  Object.assign(order, derivedColumns(order), pairColumns(sale.pairs));
 }
 
 function make(books: Books, sale: Sale): void {
   const { chance } = books;
   const delay = chance.happens(0.12) ? 6 : 0;
+  const sent = later(books, sale.moment, 1, 2);
+  if (!sent) return;
+  sendToLab(books, sale, sent);
+  if (delay > 0 && chance.happens(0.3)) putOff(books, sale.order, sent, delay);
   const ready = later(books, sale.moment, sale.daysToMake - 1, sale.daysToMake + delay);
   if (!ready) return;
+  receiveFromLab(books, sale, ready);
   move(books, sale.order, ready, 'ready');
+  if (ready.daysAgo < DAYS_OF_HISTORY && chance.happens(0.05)) {
+    move(books, sale.order, ready, 'pending', 'Marked the wrong tray');
+    move(books, sale.order, ready, 'ready');
+  }
+  if (chance.happens(0.7)) {
+    sale.order.told_at = ready.instant;
+    happen(books, sale.order, ready, {
+      kind: 'told',
+      via: chance.favour(['whatsapp', 'sms', 'call'] as const),
+    });
+  }
   const collected = later(books, ready, 1, chance.happens(0.04) ? 45 : 5);
   if (collected) handOver(books, sale, collected);
+}
+
+function putOff(books: Books, order: OrderRow, moment: Moment, days: number): void {
+  const change = {
+    what: 'due_date',
+    before: order.due_date,
+    after: addDays(order.due_date, days),
+  } as const;
+  happen(books, order, moment, {
+    kind: 'edited',
+    old_total: order.total,
+    new_total: order.total,
+    changes: [change],
+  });
+  order.due_date = change.after;
+  order.version++;
 }
 
 function handOver(books: Books, sale: Sale, moment: Moment): void {
@@ -70,12 +105,18 @@ function handOver(books: Books, sale: Sale, moment: Moment): void {
   refund(books, order, back);
 }
 
-function move(books: Books, order: OrderRow, moment: Moment, to_status: OrderStatus): void {
+function move(
+  books: Books,
+  order: OrderRow,
+  moment: Moment,
+  to_status: OrderStatus,
+  reason: string | null = null,
+): void {
   books.enter('status_events', moment, {
     order_id: order.id,
     from_status: order.status,
     to_status,
-    reason: null,
+    reason,
   });
   order.status = to_status;
   if (to_status === 'ready') order.ready_at = moment.instant;

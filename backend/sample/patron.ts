@@ -15,6 +15,8 @@ export interface Examination {
   doctor: DoctorRow | null;
   eyes: [right: EyeSight, left: EyeSight];
   values: PrescriptionValues;
+  /** Their prescription for contact lenses, if they wear any. */
+  contacts?: { id: string; values: PrescriptionValues };
 }
 
 /** A sample customer, with what their later visits need to know. */

@@ -26,6 +26,12 @@ test.each([
   ["orders where status = 'cancelled' and refunded > 0"],
   ["orders where status = 'delivered' and balance > 0"],
   ['orders where returned > 0'],
+  ['orders where contact_prescription_id is not null'],
+  ["orders where status = 'pending' and pairs_at_lab > 0"],
+  ['order_lines where pair = 1'],
+  ['order_lines where made_to_order = 1'],
+  ['order_lines join inventory_items i on i.id = item_id where i.sph is not null'],
+  ...['lab', 'check', 'told'].map((kind) => [`order_events where kind = '${kind}'`]),
   ...['return', 'credit', 'undo', 'cancel'].map((cause) => [
     `credit_notes where cause = '${cause}'`,
   ]),

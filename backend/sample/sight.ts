@@ -85,11 +85,17 @@ export function currentExamination(
   const id = books.idAt(moment);
   const owner = { shop_id, customer_id: patron.row.id, doctor_id: doctor?.id ?? null };
   books.add('prescriptions', { id, ...owner, created_at: moment.instant, ...values });
+  let contacts: Examination['contacts'];
   if (add === null && right.sph < 0 && Math.min(right.cyl, left.cyl) >= -0.5) {
-    const lenses = { id: books.idAt(moment), ...contactLenses(values, eyes) };
-    books.add('prescriptions', { ...lenses, ...owner, created_at: moment.instant });
+    contacts = { id: books.idAt(moment), values: contactLenses(values, eyes) };
+    books.add('prescriptions', {
+      id: contacts.id,
+      ...contacts.values,
+      ...owner,
+      created_at: moment.instant,
+    });
   }
   patron.row.eye_test_due = eyeTestDue(values);
-  patron.lastExamination = { id, doctor, eyes, values };
+  patron.lastExamination = { id, doctor, eyes, values, contacts };
   return patron.lastExamination;
 }

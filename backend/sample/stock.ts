@@ -6,6 +6,7 @@ import { PLAIN_GOODS, type ItemRow, type MovementRow } from '../inventory/tables
 import type { Books } from './books';
 import type { Moment } from './calendar';
 import { PRODUCT_RANGES, type ProductRange } from './catalogue';
+import { lensTraits } from './lenses';
 import { AT_HIGHER_RATE } from './terms';
 
 export interface Stocked {
@@ -25,14 +26,16 @@ function inStoreBarcode(serial: number): string {
   return `${digits}${checkDigit(digits)}`;
 }
 
-function newItem(books: Books, range: ProductRange, serial: number): ItemRow {
+function newItem(books: Books, range: ProductRange, serial: number, nth: number): ItemRow {
   const { chance, calendar, shop_id } = books;
   const price = chance.between(...range.prices) * 100 + chance.pick([0, 0, 50, 90]);
   const brand = chance.pick(range.brands);
+  const traits = lensTraits(range.category, nth);
+  const name = traits.name ?? range.name?.(chance) ?? '';
   const labels = {
     sku: `${range.skuPrefix}-${String(serial).padStart(5, '0')}`,
     barcode: inStoreBarcode(serial),
-    name: range.category === 'frame' ? `${brand} ${range.name(chance)}` : range.name(chance),
+    name: range.category === 'frame' ? `${brand} ${name}` : name,
     brand,
   };
   return {
@@ -50,6 +53,7 @@ function newItem(books: Books, range: ProductRange, serial: number): ItemRow {
     reorder_level: range.reorderLevel,
     active: 1,
     created_at: calendar.opening.instant,
+    ...traits,
   };
 }
 
@@ -60,7 +64,7 @@ export function stockShelves(books: Books, count: number): Shelves {
   for (const range of PRODUCT_RANGES) {
     const shelf: Stocked[] = [];
     for (share += range.share; serial < Math.round(count * share);) {
-      const item = { row: newItem(books, range, ++serial), onShelf: 0 };
+      const item = { row: newItem(books, range, ++serial, shelf.length), onShelf: 0 };
       buy(books, item, books.calendar.opening);
       shelf.push(item);
     }
@@ -75,6 +79,7 @@ export function recordMovement(
   moment: Moment,
   { delta, reason, order_id }: Pick<MovementRow, 'delta' | 'reason' | 'order_id'>,
 ): void {
+  if (item.row.made_to_order) return;
   item.row.quantity += delta;
   const movement = { item_id: item.row.id, delta, reason, order_id, note: null };
   books.enter('stock_movements', moment, movement, order_id ? undefined : books.ownerId);

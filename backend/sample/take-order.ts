@@ -1,6 +1,6 @@
 import { addDays } from '@optical-shop/domain/days';
 import { percentOf } from '@optical-shop/domain/money';
-import { pairSchema } from '@optical-shop/domain/pairs';
+import { pairSchema, type Pair } from '@optical-shop/domain/pairs';
 import { priceOrder, subtotalOf } from '@optical-shop/domain/pricing';
 import { lineTotal } from '@optical-shop/domain/totals';
 import { orderNoOf } from '@optical-shop/domain/shops';
@@ -25,6 +25,7 @@ const LAB_NOTES = [
 
 export interface Sale {
   order: OrderRow;
+  pairs: Pair[];
   lines: { row: LineRow; item: Stocked | null }[];
   /** What the books hold of it so far. */
   counted: CountedLine[];
@@ -41,7 +42,7 @@ export function takeOrder(
   moment: Moment,
 ): Sale {
   const { chance } = books;
-  const { examination, daysToMake } = basket;
+  const { examination, contacts, daysToMake } = basket;
   const percentOff = chance.happens(0.2) ? chance.pick([5, 10, 15]) : 0;
   const rates = [
     { id: STANDARD_RATE, rate: TERMS.tax_rate },
@@ -64,8 +65,11 @@ export function takeOrder(
     discount: percentOf(subtotalOf(rated), percentOff),
     prices_include_tax: true,
   });
-  const goesToLab = basket.lines.some(({ eye }) => eye);
-  const height = goesToLab ? chance.between(18, 24) : null;
+  const pairs = (basket.pairs ?? []).map((pair) =>
+    pairSchema.parse({ id: books.idAt(moment), ...pair }),
+  );
+  const goesToLab = pairs.length > 0;
+  const glasses = goesToLab ? examination : undefined;
 
   const order = books.enter('orders', moment, {
     number,
@@ -92,28 +96,18 @@ export function takeOrder(
     customer_balance: totals.total,
     issued: null,
     version: 1,
-    prescription_id: examination?.id ?? null,
+    prescription_id: glasses?.id ?? null,
     prescription_changed: 0,
-    contact_prescription_id: null,
-    contact_prescription: null,
+    contact_prescription_id: contacts?.id ?? null,
+    contact_prescription: contacts ? JSON.stringify(contacts.values) : null,
     contact_prescription_changed: 0,
-    prescription_tax_rate_id: null,
-    ...pairColumns(
-      goesToLab
-        ? [
-            pairSchema.parse({
-              id: books.idAt(moment),
-              r_fitting_height: height,
-              l_fitting_height: height,
-            }),
-          ]
-        : [],
-    ),
-    shop_note: null,
-    prescription: examination ? JSON.stringify(examination.values) : null,
+    prescription_tax_rate_id: TERMS.prescription_tax_rate_id,
+    ...pairColumns(pairs),
+    shop_note: goesToLab && chance.happens(0.06) ? 'Call before five; works nights.' : null,
+    prescription: glasses ? JSON.stringify(glasses.values) : null,
     notes: goesToLab && chance.happens(0.08) ? chance.pick(LAB_NOTES) : null,
-    r_fitting_height: height,
-    l_fitting_height: height,
+    r_fitting_height: pairs[0]?.r_fitting_height ?? null,
+    l_fitting_height: pairs[0]?.l_fitting_height ?? null,
     remake_of: null,
     remake_reason: null,
     remake_pair: null,
@@ -124,19 +118,18 @@ export function takeOrder(
   });
 
   const lines = priced.map(({ item, ...line }, position) => {
-    const tax_rate_id = item?.row.tax_rate_id ?? null;
+    const item_tax_rate_id = item?.row.tax_rate_id ?? null;
     const row: LineRow = {
       id: books.idAt(moment),
       shop_id: order.shop_id,
       order_id: order.id,
       position,
       item_id: item?.row.id ?? null,
-      tax_rate_id,
+      tax_rate_id: line.pair === null ? item_tax_rate_id : TERMS.prescription_tax_rate_id,
       tax_rate_chosen: 0,
-      item_tax_rate_id: tax_rate_id,
+      item_tax_rate_id,
       tax_code: null,
-      pair: goesToLab ? 0 : null,
-      made_to_order: 0,
+      made_to_order: item?.row.made_to_order ?? 0,
       unit_cost: item?.row.cost ?? 0,
       ...line,
       returned_qty: 0,
@@ -148,5 +141,5 @@ export function takeOrder(
     if (item) sell(books, item, row.qty, moment, order.id);
     return { row, item };
   });
-  return { order, lines, counted: [], moment, daysToMake };
+  return { order, pairs, lines, counted: [], moment, daysToMake };
 }

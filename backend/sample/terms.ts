@@ -1,4 +1,5 @@
 import type { ItemCategory } from '@optical-shop/domain/items';
+import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 
 /** The sample shop's own terms. Its rates are invented, and are no country's. */
 export const TERMS = {
@@ -8,6 +9,7 @@ export const TERMS = {
   tax_rate: 13.5,
   prices_include_tax: 1,
   tax_name: 'VAT',
+  prescription_tax_rate_id: STANDARD_RATE,
   paper: 'a4',
   transfer_name: 'Bank transfer',
   invoice_prefix: 'INV-',

@@ -26,7 +26,7 @@ type Sale = NonNullable<Order['issued']>;
  */
 export function invoice(reader: Reader, order: Order): ShopDocument {
   const word = wordsFor(reader);
-  const { prescription } = order;
+  const { prescription, contact_prescription: contacts } = order;
   const { facts, ...parties } = partiesOf(reader, order);
   const footer = reader.shop.invoice_footer;
   const sale = order.issued ?? order;
@@ -54,6 +54,7 @@ export function invoice(reader: Reader, order: Order): ShopDocument {
         : [sums([...sold, ...standing]), byRate]),
       paymentsTable(reader, order),
       prescription && prescriptionTable(reader, prescription, { title: word('doc_prescription') }),
+      contacts && prescriptionTable(reader, contacts, { title: word('doc_contact_prescription') }),
       footer && { kind: 'text', paragraphs: [footer], look: 'small' },
     ]),
   };

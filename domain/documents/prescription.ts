@@ -70,18 +70,30 @@ export function prescriptionCells(language: Language, values: Refraction): Presc
   return { headings, rows, remarks };
 }
 
-/** The grid as opticians know it, with a column for prism or brand only when there is one. */
+type Look = Pick<Table, 'title' | 'large'>;
+
 export function prescriptionTable(
   reader: Reader,
   values: PrescriptionValues,
-  look: Pick<Table, 'title' | 'large'>,
+  look: Look,
 ): Table | null {
   const word = wordsFor(reader);
-  const { headings, rows, remarks } = prescriptionCells(reader.language, values);
   const dates = present([
     word('doc_prescribed_on', { day: reader.day(values.date) }),
     values.expires_on && word('doc_expires_on', { day: reader.day(values.expires_on) }),
   ]);
+  return refractionTable(reader, values, look, dates.join(' · '));
+}
+
+/** The grid as opticians know it, with a column for prism or brand only when there is one. */
+export function refractionTable(
+  reader: Reader,
+  values: Refraction,
+  look: Look,
+  dates?: string,
+): Table | null {
+  const word = wordsFor(reader);
+  const { headings, rows, remarks } = prescriptionCells(reader.language, values);
   return table({
     ...look,
     columns: [
@@ -95,7 +107,7 @@ export function prescriptionTable(
       ...[...cells, prism].map((figure) => (figure === null ? null : { figure })),
       brand,
     ]),
-    remarks: present([remarks.join(' · '), dates.join(' · ')]),
+    remarks: present([remarks.join(' · '), dates]),
   });
 }
 

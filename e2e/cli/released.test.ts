@@ -1,3 +1,5 @@
+import { isOpen } from '@optical-shop/domain/order-status';
+import { joinsImpliedPair } from '@optical-shop/domain/pairs';
 import { spawn } from 'node:child_process';
 import { hash } from 'node:crypto';
 import { once } from 'node:events';
@@ -5,7 +7,7 @@ import { newItemSchema } from '@optical-shop/domain/items';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { openDatabase } from '../../backend/db/open';
 import { ENGINES } from '../../backend/testing/postgres';
-import { addOrder } from '../../backend/testing/records';
+import { addOrder, editOrder } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
 import { startServer } from '../support/program';
 import { keptShop, RELEASES } from './kept-shops';
@@ -74,6 +76,31 @@ describe.each(ENGINES)('on %s', (engine) => {
       body: { code: 'idempotency_mismatch', details: { existing_id: 'saved' } },
     });
     expect((await owner.ok.get('/inventory-items?q=AGAIN')).items).toEqual([]);
+  });
+
+  test('an order of 1.0.0 has its implied pair, and keeps it through an edit', async () => {
+    const { credentials, dataDir, env } = await keptShop('1.0.0', engine);
+    const server = await startServer({ dataDir, env });
+    onTestFinished(() => server.stop());
+    const owner = await signInToApi(server.url, credentials);
+    const { items } = await owner.ok.get('/orders?limit=200');
+    let pairs = 0;
+    for (const { id } of items.slice(0, 60)) {
+      const order = await owner.ok.get(`/orders/${id}`);
+      const isJob = order.prescription_id || order.lines.some(({ eye }) => eye);
+      const inPair = order.lines.map(({ category }) =>
+        isJob && joinsImpliedPair(category) ? 0 : null,
+      );
+      expect(order.lines.map(({ pair }) => pair)).toEqual(inPair);
+      expect(order.pairs).toMatchObject(
+        inPair.includes(0) ? [{ use: null, r_fitting_height: order.r_fitting_height }] : [],
+      );
+      if (order.pairs.length === 0 || !isOpen(order.status)) continue;
+      pairs++;
+      const edited = await editOrder(owner.ok, order, { pairs: undefined });
+      expect(edited).toMatchObject({ pairs: order.pairs, total: order.total, history: [] });
+    }
+    expect(pairs).toBeGreaterThan(0);
   });
 
   test('a migration that is killed halfway leaves the old database whole', async () => {

@@ -6,12 +6,10 @@ import { printout, type Printout } from '../utils/documents/printout';
 import { loadLogo, useShopLogo } from './shop';
 import { useReader } from './useReader';
 
-type Describe = (reader: Reader) => ShopDocument;
-
 interface Printer {
-  print: (describe: Describe) => void;
+  print: (describe: (reader: Reader) => ShopDocument | ShopDocument[]) => void;
   /** As a PDF, named after the document's title and reference. */
-  share: (describe: Describe) => void;
+  share: (describe: (reader: Reader) => ShopDocument) => void;
 }
 
 /** Prints or shares a document on the shop's paper. `onSheet` is for one that a roll does not suit. */
@@ -19,9 +17,12 @@ export function usePrinter({ onSheet = false } = {}): Printer {
   const [reader, logo] = [useReader(), useShopLogo()];
   const { shop } = reader;
 
-  async function draw(document: ShopDocument): Promise<Printout> {
+  async function draw(described: ShopDocument | ShopDocument[]): Promise<Printout> {
     const size = PAGE_SIZES[onSheet ? sheetOf(shop) : shop.paper];
-    return printout(reader, document, { size, logo: logo ?? (await loadLogo(shop.logo_url)) });
+    return printout(reader, [described].flat(), {
+      size,
+      logo: logo ?? (await loadLogo(shop.logo_url)),
+    });
   }
   return {
     print: (describe) => void draw(describe(reader)).then(printPages).catch(showFailure),

@@ -4,7 +4,17 @@ import type { Href } from 'expo-router';
 interface ParamNames {
   customers: 'id' | 'q' | 'view' | 'inactive' | 'kind';
   orders:
-    'id' | 'quotes' | 'segment' | 'ready' | 'due' | 'from' | 'to' | 'q' | 'doctor' | 'customer';
+    | 'id'
+    | 'quotes'
+    | 'segment'
+    | 'ready'
+    | 'lab'
+    | 'due'
+    | 'from'
+    | 'to'
+    | 'q'
+    | 'doctor'
+    | 'customer';
   payments: 'view' | 'day' | 'back';
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
   orderEditor: 'customer' | 'edit' | 'again' | 'boxes' | 'quote' | 'remake' | 'walk_in';

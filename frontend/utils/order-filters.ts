@@ -1,3 +1,4 @@
+import { LAB_LISTS } from '@optical-shop/domain/lab';
 import { ORDER_SEGMENTS, type OrderSegment } from '@optical-shop/domain/order-status';
 import type { OrderListQuery } from '@optical-shop/domain/order-requests';
 import type { ScreenParams } from './addresses';
@@ -22,6 +23,7 @@ export function filtersOf(params: ScreenParams<'orders'>): Partial<OrderListQuer
     segment: shown === 'all' ? undefined : shown,
     ready: params.ready ? true : undefined,
     due: (['today', 'overdue'] as const).find((due) => due === params.due),
+    lab: LAB_LISTS.find((list) => list === params.lab),
     from: params.from,
     to: params.to,
     q: params.q?.trim() || undefined,

@@ -1,5 +1,5 @@
 import { invoice } from '@optical-shop/domain/documents/invoice';
-import { labTicket } from '@optical-shop/domain/documents/lab-ticket';
+import { labTickets } from '@optical-shop/domain/documents/lab-ticket';
 import { say } from '@optical-shop/domain/messages';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
@@ -63,7 +63,7 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
           {...common}
           icon="print-outline"
           label={t('documents.labTicket')}
-          onPress={() => print((reader) => labTicket(reader, order))}
+          onPress={() => print((reader) => labTickets(reader, order))}
         />
       </View>
       <OutdatedDetails order={order} />

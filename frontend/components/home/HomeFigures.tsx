@@ -11,6 +11,12 @@ import { FigureTile } from '../ui/FigureTile';
 import { Icon, type IconName } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
+const LAB_GLANCES = [
+  { lab: 'to_send', icon: 'paper-plane', tone: 'amber' },
+  { lab: 'at_lab', icon: 'flask', tone: 'blue' },
+  { lab: 'late', icon: 'hourglass', tone: 'red' },
+] as const;
+
 export function HomeFigures({ home }: { home: Home }): ReactElement {
   const { t } = useTranslation();
   const { money, count } = useReportFormat();
@@ -49,6 +55,9 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
             tone="violet"
             label={t('home.ready')}
             value={count(home.ready)}
+            note={
+              home.untold > 0 ? t('course.home.untold', { total: count(home.untold) }) : undefined
+            }
             onPress={openPending({ ready: 'true' })}
           />
           <Glance
@@ -60,6 +69,19 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
           />
         </Box>
       )}
+      {LAB_GLANCES.some(({ lab }) => home[lab] > 0) && (
+        <Box className="flex-row flex-wrap gap-3">
+          {LAB_GLANCES.filter(({ lab }) => home[lab] > 0).map(({ lab, ...look }) => (
+            <Glance
+              key={lab}
+              {...look}
+              label={t(`course.home.${lab}`)}
+              value={count(home[lab])}
+              onPress={openPending({ lab })}
+            />
+          ))}
+        </Box>
+      )}{' '}
     </>
   );
 }
@@ -69,10 +91,11 @@ interface GlanceProps {
   tone: Tone;
   label: string;
   value: string;
+  note?: string;
   onPress: () => void;
 }
 
-function Glance({ icon, tone, label, value, onPress }: GlanceProps): ReactElement {
+function Glance({ icon, tone, label, value, note, onPress }: GlanceProps): ReactElement {
   return (
     <Card
       accessibilityLabel={`${label}: ${value}`}
@@ -80,7 +103,14 @@ function Glance({ icon, tone, label, value, onPress }: GlanceProps): ReactElemen
       className="grow basis-64 flex-row items-center gap-3"
     >
       <Icon name={icon} size={24} tone={tone} />
-      <Text className="flex-1">{label}</Text>
+      <Box className="flex-1">
+        <Text>{label}</Text>
+        {note && (
+          <Text variant="small" tone="muted">
+            {note}
+          </Text>
+        )}
+      </Box>
       <Text variant="heading" tone={tone} figure>
         {value}
       </Text>

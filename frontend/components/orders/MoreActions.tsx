@@ -14,6 +14,7 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 import { ReturnDialog } from './ReturnDialog';
+import { UndoStatus } from './UndoStatus';
 
 export function MoreActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
@@ -58,6 +59,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
           onPress={() => setDialog('credit')}
         />
       )}
+      <UndoStatus order={order} />
       {mayMove(order.status, 'cancelled') && (
         <SaveButton
           {...common}

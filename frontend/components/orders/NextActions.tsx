@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
-import { useMoveOrder } from '../../hooks/orders';
+
 import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { MoneyDialog } from '../payments/MoneyDialog';
@@ -12,6 +12,7 @@ import { Button } from '../ui/Button';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 import { DeliverDialog } from './DeliverDialog';
+import { MarkReady } from './MarkReady';
 import { SaleActions } from './SaleActions';
 import { TellCustomerDialog } from './TellCustomerDialog';
 
@@ -20,7 +21,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const online = useOnline();
-  const move = useMoveOrder(order.id);
+
   const [dialog, setDialog] = useState<'deliver' | 'payment' | 'refund' | 'tell'>();
   const close = (): void => setDialog(undefined);
   const write = { quiet: true, className: 'grow' };
@@ -29,16 +30,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
   return (
     <>
       <View className="flex-row flex-wrap gap-2">
-        {mayMove(order.status, 'ready') && (
-          <SaveButton
-            {...write}
-            tone="violet"
-            icon="glasses"
-            label={t('orders.markReady')}
-            busy={move.pending}
-            onPress={() => move.run({ to: 'ready' })}
-          />
-        )}
+        {mayMove(order.status, 'ready') && <MarkReady order={order} />}
         {mayMove(order.status, 'delivered') && (
           <SaveButton
             {...write}

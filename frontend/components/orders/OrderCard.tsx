@@ -3,6 +3,7 @@ import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { CourseBadge } from '../pairs/LabBadges';
 import { PayerOwes } from '../payers/PayerOwes';
 import { Badge } from '../ui/Badge';
 import { Box } from '../ui/Box';
@@ -27,7 +28,10 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}
         </Text>
-        <StatusBadge status={order.status} />
+        <Box className="shrink flex-row flex-wrap justify-end gap-1">
+          <CourseBadge order={order} />
+          <StatusBadge status={order.status} />
+        </Box>
       </Box>
       <Box className="flex-row justify-between gap-3">
         <Text variant="row" numberOfLines={2} className="flex-1">

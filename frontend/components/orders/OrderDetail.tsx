@@ -2,6 +2,7 @@ import { useEffect, useRef, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import { useOrder } from '../../hooks/orders';
 import { OrderDocuments } from '../documents/OrderDocuments';
+import { PairCard } from '../pairs/PairCard';
 import { OrderMoney } from '../payments/OrderMoney';
 import { Page } from '../shared/Page';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
@@ -12,6 +13,7 @@ import { OrderLines } from './OrderLines';
 import { OrderPrescription } from './OrderPrescription';
 import { OrderTimeline } from './OrderTimeline';
 import { PrescriptionChanged } from './PrescriptionChanged';
+import { ChangedSinceReady, isChangedSinceReady } from './UndoStatus';
 import { WorkDetails } from './WorkDetails';
 
 export function OrderDetail({ id }: { id: string }): ReactElement {
@@ -27,12 +29,20 @@ export function OrderDetail({ id }: { id: string }): ReactElement {
       {(order) => (
         <Page ref={page}>
           {order.prescription_changed && <PrescriptionChanged order={order} />}
+          {isChangedSinceReady(order) && <ChangedSinceReady order={order} />}
           <OrderHeading order={order} />
-          <OrderLines order={order} />
+          {order.pairs.map((pair) => (
+            <PairCard key={pair.id} order={order} pair={pair} />
+          ))}
+          {order.pairs.length === 0 && <OrderLines order={order} />}
           <AfterFirstPaint>
-            {order.prescription && (
-              <OrderPrescription values={order.prescription} orderedOn={order.day} />
+            {[order.prescription, order.contact_prescription].map(
+              (values) =>
+                values && (
+                  <OrderPrescription key={values.kind} values={values} orderedOn={order.day} />
+                ),
             )}
+            {order.pairs.length > 0 && <OrderLines order={order} />}
             <OrderDocuments order={order} />
             <OrderMoney order={order} />
             <WorkDetails order={order} />

@@ -15,18 +15,30 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
   return (
     <Card title={t('orders.lines')}>
       {order.lines.map((line) => (
-        <Line key={line.id} line={line} showRate={order.taxes.length > 1} />
+        <Line
+          key={line.id}
+          line={line}
+          showRate={order.taxes.length > 1}
+          showPair={order.pairs.length > 1}
+        />
       ))}
       <OrderTotals order={order} />
     </Card>
   );
 }
 
-function Line({ line, showRate }: { line: OrderLine; showRate: boolean }): ReactElement {
+interface LineProps {
+  line: OrderLine;
+  showRate: boolean;
+  showPair: boolean;
+}
+
+function Line({ line, showRate, showPair }: LineProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const reader = useReader();
   const particulars = [
+    showPair && line.pair !== null && t('course.pair', { number: line.pair + 1 }),
     `${line.qty} × ${money(line.unit_price)}`,
     line.discount > 0 && t('tax.lineDiscount', { amount: money(line.discount) }),
     showRate && taxLabel(reader, line.tax_rate),

@@ -1,3 +1,4 @@
+import { LAB_LISTS } from '@optical-shop/domain/lab';
 import { ORDER_SEGMENTS } from '@optical-shop/domain/order-status';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
@@ -7,6 +8,7 @@ import { useOrderCounts } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import type { ScreenParams } from '../../utils/addresses';
 import { listSegmentOf, type OrdersParamsProps, type ListSegment } from '../../utils/order-filters';
+import { LabScanner } from '../pairs/LabScanner';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
@@ -14,7 +16,7 @@ import { Segments } from '../ui/Segments';
 import { OrderSearch } from './OrderSearch';
 
 /** Takes off the quick filters, which only pending orders have. */
-export const WHOLE_SHELF = { ready: undefined, due: undefined };
+export const WHOLE_SHELF = { ready: undefined, due: undefined, lab: undefined };
 
 export function OrderListControls({ params, setParams }: OrdersParamsProps): ReactElement {
   const { t } = useTranslation();
@@ -27,6 +29,10 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
   const segments: ListSegment[] =
     shown === 'all' ? [...ORDER_SEGMENTS, 'all'] : [...ORDER_SEGMENTS];
   const quickFilters = [
+    // A shop sees a lab's list only while something is on it.
+    ...LAB_LISTS.map((lab) => ({ name: lab, isOn: params.lab === lab, change: { lab } })).filter(
+      ({ name, isOn }) => isOn || counts?.[name],
+    ),
     { name: 'ready', isOn: Boolean(params.ready), change: { ready: 'true' } },
     { name: 'due_today', isOn: params.due === 'today', change: { due: 'today' } },
     { name: 'overdue', isOn: params.due === 'overdue', change: { due: 'overdue' } },
@@ -76,7 +82,10 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
             <CustomerChip id={params.customer} onRemove={() => stay({ customer: undefined })} />
           )}
         </Box>
-      </Box>
+        {shown === 'pending' && params.lab && (
+          <LabScanner stage={params.lab === 'to_send' ? 'to_send' : 'at_lab'} />
+        )}
+      </Box>{' '}
       {isPickingDays && (
         <DayRangeDialog
           from={params.from}

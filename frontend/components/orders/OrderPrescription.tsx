@@ -19,7 +19,7 @@ export function OrderPrescription({ values, orderedOn }: Props): ReactElement {
   const { date, expires_on, notes } = values;
   return (
     <Card
-      title={t('orders.prescription')}
+      title={t(values.kind === 'glasses' ? 'orders.prescription' : 'course.contactLenses')}
       action={
         <Text variant="small" tone="muted">
           {day(date)}

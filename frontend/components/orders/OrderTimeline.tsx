@@ -1,5 +1,5 @@
-import { isOpen, type OrderStatus } from '@optical-shop/domain/order-status';
-import type { Order } from '@optical-shop/domain/orders';
+import { isOpen, undoOf, type OrderStatus } from '@optical-shop/domain/order-status';
+import type { Order, StatusEvent } from '@optical-shop/domain/orders';
 import type { TFunction } from 'i18next';
 import type { ReactElement } from 'react';
 import { tones, type Tone } from '../../constants/theme';
@@ -34,12 +34,22 @@ function stepsOf(t: TFunction, format: ShopFormat, order: Order): Step[] {
     icon: ICONS[to],
     tone: to === 'cancelled' ? 'red' : 'emerald',
   });
-  const since: (Step & { at: string })[] = [
-    ...order.status_events.map(({ to, at, by_name }) => ({ ...move(to), at, by_name })),
+  function moved({ from, to, reason }: StatusEvent): Step {
+    const undo = undoOf(from);
+    if (undo?.to !== to) return move(to);
+    return {
+      title: t(`course.undo.${undo.name}`),
+      icon: 'play-back',
+      tone: 'amber',
+      details: [reason ?? ''],
+    };
+  }
+  const since: (Step & { id: string; at: string })[] = [
+    ...order.status_events.map((event) => ({ ...event, ...moved(event) })),
     ...order.history.map((event) => ({
       ...event,
-      ...happeningStep(t, format, event),
       tone: 'blue' as const,
+      ...happeningStep(t, format, event),
     })),
   ];
   const toCome = (['ready', 'delivered'] as const).filter(
@@ -47,7 +57,9 @@ function stepsOf(t: TFunction, format: ShopFormat, order: Order): Step[] {
   );
   return [
     { ...move('pending'), at: order.created_at, by_name: order.created_by_name },
-    ...since.sort((one, other) => Date.parse(one.at) - Date.parse(other.at)),
+    ...since.sort(
+      (one, other) => Date.parse(one.at) - Date.parse(other.at) || (one.id < other.id ? -1 : 1),
+    ),
     ...toCome.map((to): Step => ({ ...move(to), tone: 'gray' })),
   ];
 }
@@ -85,8 +97,8 @@ export function OrderTimeline({ order }: { order: Order }): ReactElement {
                 <Text variant="small" tone="muted">
                   {step.at ? `${instant(step.at)} · ${step.by_name}` : t('orders.notYet')}
                 </Text>
-                {step.details?.map((detail) => (
-                  <Text key={detail} variant="small">
+                {step.details?.map((detail, at) => (
+                  <Text key={at} variant="small">
                     {detail}
                   </Text>
                 ))}

@@ -1,4 +1,5 @@
 import type { Order } from '@optical-shop/domain/orders';
+import type { PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
@@ -12,22 +13,18 @@ import { Text } from '../ui/Text';
 export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const decide = useFollowPrescription();
-  const corrected = usePrescriptions(order.customer_id).items.find(
-    ({ id }) => id === order.prescription_id,
-  );
+
   return (
     <Notice
       tone="amber"
       message={`${t('orders.prescriptionChanged.title')}. ${t('orders.prescriptionChanged.hint')}`}
     >
-      {corrected && (
-        <>
-          <Text variant="small" weight="semibold">
-            {t('orders.prescriptionChanged.corrected')}
-          </Text>
-          <PrescriptionGrid values={corrected} />
-        </>
-      )}
+      <Text variant="small" weight="semibold">
+        {t('orders.prescriptionChanged.corrected')}
+      </Text>
+      {order.changed_prescriptions.map((kind) => (
+        <Corrected key={kind} order={order} kind={kind} />
+      ))}
       <View className="flex-row flex-wrap gap-2">
         <SaveButton
           quiet
@@ -48,4 +45,12 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
       </View>
     </Notice>
   );
+}
+
+function Corrected({ order, kind }: { order: Order; kind: PrescriptionKind }): ReactElement | null {
+  const ids = [order.prescription_id, order.contact_prescription_id];
+  const corrected = usePrescriptions(order.customer_id, kind).items.find(({ id }) =>
+    ids.includes(id),
+  );
+  return corrected ? <PrescriptionGrid values={corrected} /> : null;
 }

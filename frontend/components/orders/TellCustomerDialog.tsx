@@ -1,9 +1,11 @@
+import type { Telling } from '@optical-shop/domain/order-history';
 import type { Order } from '@optical-shop/domain/orders';
 import { refundShares } from '@optical-shop/domain/totals';
 import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
+import { useCustomerTold } from '../../hooks/course';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { openLink } from '../../services/links';
 import { showErrorToast } from '../../services/toasts';
@@ -40,11 +42,13 @@ export function TellCustomerDialog({
       .join(' '),
   );
 
+  const told = useCustomerTold(order.id);
   const international = order.customer_phone_e164;
   const phone = numberToDial(order.customer_phone, international);
-  const open = (link: (text: string) => string) => (): void =>
-    void openLink(link(encodeURIComponent(message))).catch(() =>
-      showErrorToast(t('orders.tell.noApp')),
+  const open = (via: Telling['via'], link: (text: string) => string) => (): void =>
+    void openLink(link(encodeURIComponent(message))).then(
+      () => told.run({ via }),
+      () => showErrorToast(t('orders.tell.noApp')),
     );
   // iOS reads the text after an ampersand, and everything else after a question mark.
   const beforeBody = Platform.OS === 'ios' ? '&' : '?';
@@ -59,7 +63,7 @@ export function TellCustomerDialog({
             className="grow"
             icon="chatbubble"
             label="SMS"
-            onPress={open((text) => `sms:${phone}${beforeBody}body=${text}`)}
+            onPress={open('sms', (text) => `sms:${phone}${beforeBody}body=${text}`)}
           />
           {international && (
             <Button
@@ -67,7 +71,10 @@ export function TellCustomerDialog({
               tone="emerald"
               icon="logo-whatsapp"
               label="WhatsApp"
-              onPress={open((text) => `https://wa.me/${international.slice(1)}?text=${text}`)}
+              onPress={open(
+                'whatsapp',
+                (text) => `https://wa.me/${international.slice(1)}?text=${text}`,
+              )}
             />
           )}
           <Button
@@ -75,7 +82,7 @@ export function TellCustomerDialog({
             kind="outline"
             icon="call"
             label={t('orders.tell.call')}
-            onPress={open(() => `tel:${phone}`)}
+            onPress={open('call', () => `tel:${phone}`)}
           />
         </View>
       }

@@ -1,3 +1,4 @@
+import { heightsText } from '@optical-shop/domain/documents/lab-ticket';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
@@ -10,24 +11,34 @@ import { LabelValue } from '../ui/LabelValue';
 
 /** What the lab or a colleague should know, besides the lines and the prescription. */
 export function WorkDetails({ order }: { order: Order }): ReactElement {
-  const { t } = useTranslation();
-  const { day, locale } = useShopFormat();
+  const { t, language } = useTranslation();
+  const { day } = useShopFormat();
   const navigate = useNavigate();
   const { prescription, remake } = order;
-  const height = (mm: number | null): string | null =>
-    mm === null ? null : `${mm.toLocaleString(locale)} mm`;
+
   const facts = [
-    [t('orders.prescription'), prescription ? null : t('orders.noPrescription')],
+    [
+      t('orders.prescription'),
+      (prescription ?? order.contact_prescription) ? null : t('orders.noPrescription'),
+    ],
     [t('orders.doctor'), order.doctor_name],
-    [t('orders.heights.right'), height(order.r_fitting_height)],
-    [t('orders.heights.left'), height(order.l_fitting_height)],
+    [t('course.heights'), order.pairs.length === 0 && heightsText(language, order)],
     [t('orders.dueDate'), day(order.due_date)],
     [t('orders.notes'), order.notes],
+    [t('course.shopNote'), order.shop_note],
     [t('orders.remakeReason'), remake?.reason],
   ] as const;
   const links = [
     ...(remake
-      ? [{ id: remake.order_id, label: t('orders.remakeOf', { number: remake.order_no }) }]
+      ? [
+          {
+            id: remake.order_id,
+            label:
+              remake.pair === null
+                ? t('orders.remakeOf', { number: remake.order_no })
+                : t('course.remakeOfPair', { number: remake.order_no, pair: remake.pair + 1 }),
+          },
+        ]
       : []),
     ...order.remade_as.map(({ id, order_no }) => ({
       id,

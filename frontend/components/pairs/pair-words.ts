@@ -1,10 +1,18 @@
 import { labStageOf } from '@optical-shop/domain/lab';
 import type { ReadingField } from '@optical-shop/domain/lens-check';
 import { say } from '@optical-shop/domain/messages';
-import type { PairCheck, PairLab } from '@optical-shop/domain/pairs';
+import type { Order } from '@optical-shop/domain/orders';
+import type { Pair, PairCheck, PairLab } from '@optical-shop/domain/pairs';
 import type { TFunction } from 'i18next';
 import type { ShopFormat } from '../../hooks/useShopFormat';
 import { currentLanguage } from '../../services/language';
+
+/** Such as "Pair 2 · Near". */
+export function pairName(t: TFunction, { pairs }: Order, pair: Pair): string {
+  const number = pairs.findIndex(({ id }) => id === pair.id) + 1;
+  const name = pairs.length > 1 ? t('course.pair', { number }) : t('course.glasses');
+  return pair.use ? `${name} · ${say(currentLanguage(), `doc_use_${pair.use}`)}` : name;
+}
 
 type Part = ReadingField extends `${'r' | 'l'}_${infer Name}` ? Name : never;
 

@@ -32,6 +32,7 @@ const COMMON = html`
 body { font: 10pt/1.35 system-ui, 'Noto Sans', sans-serif }
 bdi { overflow-wrap: anywhere; white-space: pre-line }
 h2 { break-after: avoid }
+article + article { break-before: page }
 tr, .entry, .together, .small { break-inside: avoid }
 .shop, .sum, .warning { font-weight: 700 }
 .figure { text-align: right; white-space: nowrap; font-variant-numeric: tabular-nums }

@@ -24,16 +24,15 @@ interface Stationery {
   logo: string | null;
 }
 
+/** Documents about one thing, such as an order's tickets. Each starts a page. */
 export function printout(
   reader: Reader,
-  document: ShopDocument,
-  { size, logo }: Stationery,
+  documents: readonly ShopDocument[],
+  stationery: Stationery,
 ): Printout {
-  const { title, reference, subject, facts, blocks } = document;
+  const { size } = stationery;
+  const { title, reference, subject } = documents[0] ?? {};
   const name = present([title, reference]).join(' ');
-  const known = facts.map(
-    ([label, value]) => value && html`<div><dt>${label}</dt><dd>${typed(value)}</dd></div>`,
-  );
   const page = html`<!doctype html>
     <html lang="${reader.language}">
       <head>
@@ -43,19 +42,33 @@ export function printout(
         ${pageStyles(size, present([name, subject]).join(' · '))} ${contentStyles(size)}
       </head>
       <body>
-        <header>
-          ${letterhead(reader, document, logo)}
-          <div class="heading">
-            <h1>${title}</h1>
-            <p>${typed(reference)}</p>
-            ${document.barcode && barcode(document.barcode)}
-          </div>
-        </header>
-        <dl>${known}</dl>
-        ${blocks.map((block) => blockMarkup(reader, block, size))}
+        ${documents.map((document) => documentMarkup(reader, document, stationery))}
       </body>
     </html>`;
   return { html: page.markup, size };
+}
+
+function documentMarkup(
+  reader: Reader,
+  document: ShopDocument,
+  { size, logo }: Stationery,
+): Markup {
+  const { title, reference, facts, blocks } = document;
+  const known = facts.map(
+    ([label, value]) => value && html`<div><dt>${label}</dt><dd>${typed(value)}</dd></div>`,
+  );
+  return html`<article>
+    <header>
+      ${letterhead(reader, document, logo)}
+      <div class="heading">
+        <h1>${title}</h1>
+        <p>${typed(reference)}</p>
+        ${document.barcode && barcode(document.barcode)}
+      </div>
+    </header>
+    <dl>${known}</dl>
+    ${blocks.map((block) => blockMarkup(reader, block, size))}
+  </article>`;
 }
 
 function letterhead(reader: Reader, document: ShopDocument, logo: string | null): Markup {

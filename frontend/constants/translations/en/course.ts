@@ -5,7 +5,7 @@ export const course = {
   contactLenses: 'Contact lenses',
   ownFrame: 'Own frame',
   heights: 'Fitting height',
-  asWritten: 'As prescribed',
+
   madeTo: 'Made to',
   shopNote: 'Note for the shop',
   remakeOfPair: 'Remake of {{number}}, pair {{pair}}',
@@ -25,15 +25,18 @@ export const course = {
     sent_on: 'Sent',
     expected_on: 'Expected',
     received_on: 'Received',
+    inDays: 'In {{days}} days',
     cleared: '{{field}}: taken off',
   },
   scans: {
-    sending: 'Scan tickets to mark them sent',
-    receiving: 'Scan tickets to mark them received',
-    sent: '{{number}} is marked sent',
-    received: '{{number}} is marked received',
-    nothing: 'Nothing was marked on {{number}}. See where it stands here.',
-    choose: '{{number}} has several pairs. Tap the one that you mean.',
+    to_send: 'Scan tickets as sent',
+    at_lab: 'Scan tickets as received',
+    sent: 'Sent: {{job}}',
+    received: 'Received: {{job}}',
+    nothing: '{{job}} is not waiting for this step, so nothing changed.',
+    choose:
+      '{{job}} has several pairs, and this code names none. Scan a pair’s own ticket, or open the order.',
+    unknown: 'No order has the code {{code}}.',
   },
   check: {
     action: 'Check lenses',
@@ -42,7 +45,8 @@ export const course = {
     limits:
       'Limits of ANSI Z80.1-2015, from a published summary. ISO 21987 differs. Prism and heights are not checked.',
     within: 'Within tolerance',
-    out: 'Out of tolerance',
+    reason: 'Reason, needed to accept it',
+    acceptAndReady: 'Accept and mark ready',
     outOf: 'Out of tolerance: {{fields}}',
     ordered: 'Ordered {{figure}}',
     save: 'Save check',
@@ -66,6 +70,7 @@ export const course = {
         '{{number}} will no longer be delivered. Its payments and stock stay as they are.',
     },
     changed: 'The goods or the prescription changed after this order was marked ready.',
+    offer: 'Take it back to pending',
     changedReason: 'Changed after it was ready',
   },
   told: {

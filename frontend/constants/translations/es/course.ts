@@ -6,7 +6,7 @@ export const course: typeof english = {
   contactLenses: 'Lentes de contacto',
   ownFrame: 'Montura propia',
   heights: 'Altura de montaje',
-  asWritten: 'Según la receta',
+
   madeTo: 'Se fabrica con',
   shopNote: 'Nota para la tienda',
   remakeOfPair: 'Repetición de {{number}}, par {{pair}}',
@@ -26,15 +26,18 @@ export const course: typeof english = {
     sent_on: 'Enviado',
     expected_on: 'Previsto',
     received_on: 'Recibido',
+    inDays: 'En {{days}} días',
     cleared: '{{field}}: borrado',
   },
   scans: {
-    sending: 'Escanear órdenes para marcarlas como enviadas',
-    receiving: 'Escanear órdenes para marcarlas como recibidas',
-    sent: '{{number}} queda como enviado',
-    received: '{{number}} queda como recibido',
-    nothing: 'No se marcó nada en {{number}}. Mira aquí cómo está.',
-    choose: '{{number}} tiene varios pares. Toca el que corresponda.',
+    to_send: 'Escanear órdenes enviadas',
+    at_lab: 'Escanear órdenes recibidas',
+    sent: 'Enviado: {{job}}',
+    received: 'Recibido: {{job}}',
+    nothing: '{{job}} no espera este paso, así que no cambió nada.',
+    choose:
+      '{{job}} tiene varios pares y este código no indica cuál. Escanea la orden de un par o abre el pedido.',
+    unknown: 'Ningún pedido tiene el código {{code}}.',
   },
   check: {
     action: 'Comprobar lentes',
@@ -43,7 +46,8 @@ export const course: typeof english = {
     limits:
       'Límites de ANSI Z80.1-2015, según un resumen publicado. La ISO 21987 es distinta. No se comprueban prismas ni alturas.',
     within: 'Dentro de tolerancia',
-    out: 'Fuera de tolerancia',
+    reason: 'Motivo, necesario para aceptarlo',
+    acceptAndReady: 'Aceptar y marcar listo',
     outOf: 'Fuera de tolerancia: {{fields}}',
     ordered: 'Pedido {{figure}}',
     save: 'Guardar comprobación',
@@ -66,6 +70,7 @@ export const course: typeof english = {
       back_to_ready: '{{number}} dejará de estar entregado. Sus pagos y existencias no cambian.',
     },
     changed: 'Los artículos o la receta cambiaron después de marcar este pedido como listo.',
+    offer: 'Devolverlo a pendiente',
     changedReason: 'Cambió cuando ya estaba listo',
   },
   told: {
