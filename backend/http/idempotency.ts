@@ -2,7 +2,7 @@ import { hash } from 'node:crypto';
 import { text } from '@optical-shop/domain/fields';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import type { Db } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import type { Tables } from '../db/tables';
 import { Refusal } from './refusal';
@@ -69,6 +69,31 @@ export async function onlyOnce(
   // The id lets an app that never got the first answer find what it saved.
   const details = answer?.id === undefined ? undefined : { existing_id: answer.id };
   throw new Refusal(422, 'idempotency_mismatch', { details });
+}
+
+class NotYetDone extends Error {}
+
+/**
+ * The same, for work of many transactions that is safe to repeat. The key is taken only at its end,
+ * so the caller keeps rivals apart.
+ */
+export async function onlyOnceInSteps(
+  database: Database,
+  whose: Omit<Scope, 'db'>,
+  request: FastifyRequest,
+  work: () => Promise<unknown>,
+): Promise<unknown> {
+  if (request.headers['idempotency-key'] === undefined) return work();
+  const underKey = (answer: () => Promise<unknown>): Promise<unknown> =>
+    database.write((db) => onlyOnce({ db, ...whose }, request, answer));
+  try {
+    // A key that is free is given back by the rollback.
+    return await underKey(() => Promise.reject(new NotYetDone()));
+  } catch (error) {
+    if (!(error instanceof NotYetDone)) throw error;
+  }
+  const answer = await work();
+  return underKey(() => Promise.resolve(answer));
 }
 
 /** Taken after validation, which puts the fields in one order. */

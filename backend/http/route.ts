@@ -24,6 +24,8 @@ export interface Dependencies {
   mailer: Mailer;
   /** There are none on PostgreSQL. */
   backups?: Backups;
+  /** The built script of an import's thread. Without it, files are read on this one. */
+  importScript?: URL;
   /** The configured address that mailed links are built from. */
   publicUrl: () => string;
   /** No SMTP, loopback only and no PUBLIC_URL: the very first account needs no confirmation. */
@@ -131,7 +133,7 @@ export function shopRoute<Params, Query, Body, Answer = void, Prepared = undefin
   return { ...route, handle };
 }
 
-function whoseRequest(
+export function whoseRequest(
   { user_id, email, name, membership }: Caller,
   language: Language,
 ): Omit<Scope, 'db'> {
