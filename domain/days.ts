@@ -1,7 +1,10 @@
-const DAY_MS = 86_400_000;
-const formats = new Map<string, Intl.DateTimeFormat>();
+/** `undefined` is this machine's own. */
+type Zone = string | undefined;
 
-function dayFormat(timeZone: string): Intl.DateTimeFormat {
+const DAY_MS = 86_400_000;
+const formats = new Map<Zone, Intl.DateTimeFormat>();
+
+function dayFormat(timeZone: Zone): Intl.DateTimeFormat {
   let format = formats.get(timeZone);
   if (!format) {
     const parts = { year: 'numeric', month: '2-digit', day: '2-digit' } as const;
@@ -12,7 +15,7 @@ function dayFormat(timeZone: string): Intl.DateTimeFormat {
 }
 
 /** The plain day (YYYY-MM-DD) that a calendar in the time zone shows at an instant. */
-export function dayIn(timeZone: string, instant: Date = new Date()): string {
+export function dayIn(timeZone: Zone, instant: Date = new Date()): string {
   // Read from the text, because Hermes on iOS may lack formatToParts.
   const [month, day, year] = dayFormat(timeZone).format(instant).match(/\d+/g) ?? [];
   return `${year}-${month}-${day}`;
@@ -21,7 +24,7 @@ export function dayIn(timeZone: string, instant: Date = new Date()): string {
 let known = { at: '', day: '' };
 
 /** The same, for callers that ask all the time. A day only ever begins on a whole minute. */
-export function todayIn(timeZone: string, now: Date = new Date()): string {
+export function todayIn(timeZone: Zone, now: Date = new Date()): string {
   const at = `${timeZone} ${Math.floor(now.getTime() / 60_000)}`;
   if (known.at !== at) known = { at, day: dayIn(timeZone, now) };
   return known.day;

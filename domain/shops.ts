@@ -33,7 +33,7 @@ const shopFields = z.object({
   other_method_name: optional(text(20)),
   invoice_prefix: anyText(12).trim(),
   next_invoice_no: z.int().min(1).optional(),
-  time_zone: text(64).refine(isTimeZone, because('unknown_time_zone')),
+  time_zone: text(64),
   country: text(10)
     .toUpperCase()
     .refine((code) => /^[A-Z]{2}$/.test(code), because('unknown_country')),
@@ -42,6 +42,9 @@ const shopFields = z.object({
     z.string().refine((url) => /^data:[\w/+.-]*;base64,/.test(url), because('not_a_picture')),
   ),
 });
+
+/** Not asked by the profile's form, since an old tablet may not know the zone that the shop has. */
+const knownZone = text(64).refine(isTimeZone, because('unknown_time_zone'));
 
 type Half = 'tax_first_half' | 'tax_second_half';
 
@@ -60,11 +63,13 @@ export const shopProfileSchema = shopFields.superRefine((shop, context) => {
 export const HIGHEST_INVOICE_NO_SET = 999_999_999;
 
 export const newShopSchema = shopProfileSchema.safeExtend({
+  time_zone: knownZone,
   next_invoice_no: z.int().min(1).max(HIGHEST_INVOICE_NO_SET).optional(),
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
 export const shopChangeSchema = shopFields.partial().extend({
+  time_zone: knownZone.optional(),
   /** The rate of every line in a pair of prescription glasses. Null leaves each its own. */
   prescription_tax_rate_id: optional(id),
 });

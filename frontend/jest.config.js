@@ -16,7 +16,7 @@ function projectFor(platform) {
     transformIgnorePatterns: [
       // Published as an ES module only.
       ...preset.transformIgnorePatterns.map((pattern) =>
-        pattern.replace('(?!(', '(?!(country-to-currency|'),
+        pattern.replace('(?!(', '(?!(country-to-currency|its-fine|'),
       ),
       'testing/environment',
     ],

@@ -1,6 +1,7 @@
 import { mkdirSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
+import { refuseTooNew } from './oldest-browsers.js';
 import { fingerprint, root, run, whenOutdated } from './steps.js';
 
 /**
@@ -76,6 +77,7 @@ export function buildWeb() {
     const staged = join(root, 'frontend/dist/web');
     expoExport('--platform web --output-dir dist/web');
     await writeServiceWorker(staged);
+    await refuseTooNew(staged);
     precompress(staged);
     rmSync(join(root, 'dist/web'), { recursive: true, force: true });
     mkdirSync(join(root, 'dist'), { recursive: true });

@@ -9,6 +9,7 @@ import {
 } from '../services/api/customers';
 import { queryClient } from '../services/query-client';
 import { changedFields } from '../utils/changed-fields';
+import { customersRead } from './counter-queries';
 import { afterWrite } from './topics';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
@@ -16,9 +17,7 @@ import { usePickerSearch, type PickerSearch } from './usePickerSearch';
 import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 export function useCustomerList(filters: CustomerFilters): Paged<Customer> {
-  return usePagedList(['customers', filters.q ? 'search' : 'list', filters], (cursor) =>
-    fetchCustomers({ ...filters, cursor }),
-  );
+  return usePagedList(...customersRead(filters));
 }
 
 export function useCustomer(id: string): UseQueryResult<CustomerProfile> {

@@ -21,6 +21,7 @@ import {
 } from '../services/api/inventory';
 import { queryClient } from '../services/query-client';
 import { changedFields } from '../utils/changed-fields';
+import { itemsRead } from './counter-queries';
 import { afterWrite } from './topics';
 import { useDebounced } from './useDebounced';
 import { awaitsAnswer, useLiveQuery } from './useLiveQuery';
@@ -30,9 +31,7 @@ import { useWrite, type Write, type WriteHandlers } from './useWrite';
 const SEARCH_RESULTS = 20;
 
 export function useItemList(filters: ItemFilters): Paged<Item> {
-  return usePagedList(['items', filters.q ? 'search' : 'list', filters], (cursor) =>
-    fetchItemPage({ ...filters, cursor }),
-  );
+  return usePagedList(...itemsRead(filters));
 }
 
 export function useItem(id: string): UseQueryResult<ItemDetail> {

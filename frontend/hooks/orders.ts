@@ -3,8 +3,6 @@ import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orde
 import type { UseQueryResult } from '@tanstack/react-query';
 import { meaningOf } from '../services/api/codes';
 import {
-  fetchOrder,
-  fetchOrderCounts,
   fetchOrders,
   followPrescription,
   moveOrder,
@@ -12,23 +10,22 @@ import {
   type OrderFilters,
 } from '../services/api/orders';
 import { queryClient } from '../services/query-client';
+import { orderCountsRead, orderRead, ordersRead } from './counter-queries';
 import { afterWrite } from './topics';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
 import { useWrite, type Write, type WriteHandlers, type WriteOptions } from './useWrite';
 
 export function useOrder(id: string): UseQueryResult<Order> {
-  return useLiveQuery(['orders', 'one', id], () => fetchOrder(id));
+  return useLiveQuery(...orderRead(id));
 }
 
 export function useOrderList(filters: OrderFilters): Paged<OrderSummary> {
-  return usePagedList(['orders', filters.q ? 'search' : 'list', filters], (cursor) =>
-    fetchOrders({ ...filters, cursor }),
-  );
+  return usePagedList(...ordersRead(filters));
 }
 
 export function useOrderCounts(): UseQueryResult<OrderCounts> {
-  return useLiveQuery(['orders', 'counts'], fetchOrderCounts);
+  return useLiveQuery(...orderCountsRead);
 }
 
 /** Every write answers with the order, which goes straight into the cache. */

@@ -3,13 +3,13 @@ import type { Correction, MoneyEntry, NewPayment, NewRefund } from '@optical-sho
 import {
   correctPayment,
   enterMoney,
-  fetchOwing,
   nameCustomer,
   voidMoney,
   type MoneyKind,
   type OwingList,
 } from '../services/api/payments';
 import { voidCashMovement } from '../services/api/till';
+import { owingRead } from './counter-queries';
 import { keepOrder, useOrderWrite } from './orders';
 import { afterWrite } from './topics';
 import { usePagedList, type Paged } from './usePagedList';
@@ -18,7 +18,7 @@ import { useWrite, type Write, type WriteHandlers } from './useWrite';
 export type Owing = Paged<OrderSummary> & { sums: Pick<OwingPage, 'count' | 'total'> | undefined };
 
 export function useOwing(name: OwingList): Owing {
-  const list = usePagedList(['payments', name], (cursor) => fetchOwing(name, cursor));
+  const list = usePagedList(...owingRead(name));
   return { ...list, sums: list.query.data?.pages[0] as OwingPage | undefined };
 }
 

@@ -1,7 +1,6 @@
 import type { DayRange, Home, ReportName, Statement } from '@optical-shop/domain/reports';
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
-  fetchHome,
   fetchReport,
   fetchStatement,
   fetchStockView,
@@ -9,6 +8,7 @@ import {
   type StockRow,
   type StockView,
 } from '../services/api/reports';
+import { homeRead } from './counter-queries';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
 
@@ -16,7 +16,7 @@ import { usePagedList, type Paged } from './usePagedList';
 const UNHURRIED = { refetchInterval: 60_000, staleTime: 10_000 };
 
 export function useHome(): UseQueryResult<Home> {
-  return useLiveQuery(['home'], fetchHome);
+  return useLiveQuery(...homeRead);
 }
 
 export function useReport<Name extends ReportName>(

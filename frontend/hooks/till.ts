@@ -9,13 +9,14 @@ import type {
 } from '@optical-shop/domain/till';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { closeTill, fetchClosings, fetchTakings, moveCash } from '../services/api/till';
+import { takingsRead } from './counter-queries';
 import { useLiveQuery } from './useLiveQuery';
 import { usePagedList, type Paged } from './usePagedList';
 import { useWrite, type Write, type WriteHandlers } from './useWrite';
 
 /** Without a day, the server's today. */
 export function useTakings(day?: string, enabled = true): UseQueryResult<Takings> {
-  return useLiveQuery(['payments', 'till', day], () => fetchTakings(day), { enabled });
+  return useLiveQuery(...takingsRead(day), { enabled });
 }
 
 /** The entries that follow the first page of a day's takings. */

@@ -21,6 +21,25 @@ export interface Paged<Item> {
   query: UseInfiniteQueryResult<InfiniteData<Page<Item>>>;
 }
 
+interface PagedQuery<Item> {
+  queryKey: TopicKey;
+  queryFn: (asked: { pageParam: string }) => Promise<Page<Item>>;
+  initialPageParam: string;
+  getNextPageParam: (page: Page<Item>) => string | null;
+}
+
+export function pagedQuery<Item>(
+  queryKey: TopicKey,
+  fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
+): PagedQuery<Item> {
+  return {
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.next_cursor,
+  };
+}
+
 export function usePagedList<Item>(
   queryKey: TopicKey,
   fetchPage: (cursor: string | undefined) => Promise<Page<Item>>,
@@ -28,10 +47,7 @@ export function usePagedList<Item>(
 ): Paged<Item> {
   const { subscribed, refetchInterval } = useLiveOptions();
   const query = useInfiniteQuery({
-    queryKey,
-    queryFn: ({ pageParam }) => fetchPage(pageParam || undefined),
-    initialPageParam: '',
-    getNextPageParam: (page) => page.next_cursor,
+    ...pagedQuery(queryKey, fetchPage),
     placeholderData: keepPreviousData,
     subscribed,
     refetchInterval: ({ state }) =>

@@ -3,6 +3,7 @@ import { showAmount } from '@optical-shop/domain/money';
 import { useShop } from '../context/account';
 import { calendarLocale, deviceLocale } from '../services/language';
 import { useLanguage } from './useLanguage';
+import { useTimeZone } from './useTimeZone';
 import { useToday } from './useToday';
 
 export interface ShopFormat {
@@ -17,7 +18,7 @@ export interface ShopFormat {
 
 function buildFormat(
   currency: string,
-  timeZone: string,
+  timeZone: string | undefined,
   language: Language,
   today: string,
 ): ShopFormat {
@@ -51,6 +52,7 @@ function formatFor(...settings: Parameters<typeof buildFormat>): ShopFormat {
 }
 
 export function useShopFormat(): ShopFormat {
-  const { currency, time_zone } = useShop();
-  return formatFor(currency, time_zone, useLanguage(), useToday(time_zone));
+  const { currency } = useShop();
+  const zone = useTimeZone();
+  return formatFor(currency, zone, useLanguage(), useToday(zone));
 }

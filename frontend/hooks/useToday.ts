@@ -18,6 +18,6 @@ function watchTheClock(listener: () => void): () => void {
 }
 
 /** The shop's day. A tablet is left on overnight, so whatever shows it is redrawn when it changes. */
-export function useToday(timeZone: string): string {
+export function useToday(timeZone: string | undefined): string {
   return useSyncExternalStore(watchTheClock, () => todayIn(timeZone));
 }

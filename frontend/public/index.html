@@ -48,7 +48,17 @@
         display: -webkit-box;
         -webkit-box-orient: vertical;
         max-width: 100%;
+        overflow: hidden;
         overflow: clip;
+      }
+      .covered {
+        content-visibility: hidden;
+      }
+      /* Safari before 18 and Firefox before 125. */
+      @supports not (content-visibility: hidden) {
+        .covered {
+          visibility: hidden;
+        }
       }
       .icon {
         font-family: ionicons;
@@ -70,6 +80,14 @@
       /* Tailwind's reset leaves the text of an empty field too pale. */
       :is(#root, [aria-modal]) :placeholder-shown {
         color: #4b5563;
+      }
+      /* WebKit would draw a grey button inside the field's frame. */
+      select {
+        appearance: none;
+        padding: 0 32px 0 12px !important;
+        text-overflow: ellipsis;
+        background: no-repeat right 10px center / 16px
+          url("data:image/svg+xml,%3Csvg xmlns='http://www.w3.org/2000/svg' viewBox='0 0 16 16'%3E%3Cpath d='m3 6 5 5 5-5' fill='none' stroke='%234b5563' stroke-width='1.8'/%3E%3C/svg%3E");
       }
       /* Scrolling to a field also shows its label above and its error below. */
       input, textarea, select { scroll-margin: 32px 0 64px; }

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { Pressable, StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
 import Svg, { Line, Rect } from 'react-native-svg';
 import { palette, tones } from '../../constants/theme';
 import { Box } from '../ui/Box';
@@ -10,8 +10,6 @@ const THICKEST_COLUMN = 12;
 const SHORTEST_BAR = 0.6;
 const FILL = 0.66;
 
-const percent = (share: number): string => `${share}%`;
-
 /** The grid and the bars, which fill their parent. Each bar answers over its whole lane. */
 export function BarField({
   bars,
@@ -21,35 +19,43 @@ export function BarField({
   onChoose,
   sideways = false,
 }: Plot & { sideways?: boolean }): ReactElement {
+  // In points: on a device, shapes in percent keep their old size after a rotation.
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const across = (percent: number): number => (percent * size.width) / 100;
+  const down = (percent: number): number => (percent * size.height) / 100;
   const lane = 100 / bars.length;
   const thickness = sideways ? lane * FILL : Math.min(lane * FILL, THICKEST_COLUMN);
   const zero = scale.percent(0);
 
-  function boxOf(value: number, index: number): Record<'x' | 'y' | 'width' | 'height', string> {
-    const side = percent(index * lane + (lane - thickness) / 2);
+  function boxOf(value: number, index: number): Record<'x' | 'y' | 'width' | 'height', number> {
+    const side = index * lane + (lane - thickness) / 2;
     const length = value === 0 ? 0 : Math.max(Math.abs(scale.percent(value) - zero), SHORTEST_BAR);
     const start = value < 0 ? zero - length : zero;
     return sideways
-      ? { x: percent(start), y: side, width: percent(length), height: percent(thickness) }
+      ? { x: across(start), y: down(side), width: across(length), height: down(thickness) }
       : {
-          x: side,
-          y: percent(100 - start - length),
-          width: percent(thickness),
-          height: percent(length),
+          x: across(side),
+          y: down(100 - start - length),
+          width: across(thickness),
+          height: down(length),
         };
   }
 
-  function lineAt(tick: number): Record<'x1' | 'x2' | 'y1' | 'y2', string> {
+  function lineAt(tick: number): Record<'x1' | 'x2' | 'y1' | 'y2', number> {
     // Kept just inside the edges, which would cut a line in half.
     const along = Math.min(Math.max(scale.percent(tick), 0.2), 99.8);
     return sideways
-      ? { x1: percent(along), x2: percent(along), y1: '0%', y2: '100%' }
-      : { x1: '0%', x2: '100%', y1: percent(100 - along), y2: percent(100 - along) };
+      ? { x1: across(along), x2: across(along), y1: 0, y2: size.height }
+      : { x1: 0, x2: size.width, y1: down(100 - along), y2: down(100 - along) };
   }
 
   return (
-    <Box className="flex-1">
-      <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <View
+      testID="bar-field"
+      className="flex-1"
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+    >
+      <Svg width={size.width} height={size.height} style={StyleSheet.absoluteFill}>
         {scale.ticks.map((tick) => (
           <Line key={tick} {...lineAt(tick)} stroke={palette.gray[tick === 0 ? 400 : 200]} />
         ))}
@@ -75,6 +81,6 @@ export function BarField({
           />
         ))}
       </Box>
-    </Box>
+    </View>
   );
 }

@@ -9,6 +9,7 @@ import {
 } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ScrollRequest } from '../../hooks/editor/useEditor';
+import { NearestScroller } from '../ui/Scroller';
 
 const Reveal = createContext<(target: View) => void>(() => undefined);
 
@@ -47,7 +48,9 @@ export function TargetScrollView({ children, style, className }: ScrollProps): R
         }}
       >
         <Reveal value={reveal}>
-          <View className={className}>{children}</View>
+          <NearestScroller value={scroll}>
+            <View className={className}>{children}</View>
+          </NearestScroller>
         </Reveal>
       </ScrollView>
     </View>

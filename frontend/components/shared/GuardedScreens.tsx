@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAccount } from '../../context/account';
 import { useWide } from '../../hooks/useWide';
 import { noticesTaps } from '../../services/last-tap';
+import { ModalHost } from '../ui/ModalHost';
 import { useLaterScreens } from './deferred';
 import { SectionBar } from './SectionBar';
 
@@ -23,35 +24,37 @@ export function GuardedScreens(): ReactElement {
       className="flex-1 flex-row bg-gray-50"
       style={{ paddingLeft: left, paddingRight: right }}
     >
-      {wide && hasShop && <SectionBar rail />}
-      <View className="flex-1">
-        <Stack screenOptions={{ headerShown: false, presentation }}>
-          <Stack.Protected guard={hasShop}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="customers/[id]" />
-            <Stack.Screen name="orders/[id]" />
-            <Stack.Screen name="inventory/[id]" />
-            <Stack.Screen name="order-editor" />
-            <Stack.Screen name="shop-profile" />
-            <Stack.Screen name="support" />
-            <Stack.Screen name="account" />
-          </Stack.Protected>
-          <Stack.Protected guard={me?.role === 'owner'}>
-            <Stack.Screen name="reports" />
-            <Stack.Screen name="staff" />
-            <Stack.Screen name="import" />
-          </Stack.Protected>
-          <Stack.Protected guard={me !== null && !hasShop}>
-            <Stack.Screen name="shop-setup" />
-          </Stack.Protected>
-          <Stack.Protected guard={me === null}>
-            <Stack.Screen name="(auth)/sign-in" />
-            <Stack.Screen name="(auth)/sign-up" />
-            <Stack.Screen name="(auth)/forgot-password" />
-          </Stack.Protected>
-          <Stack.Screen name="(auth)/link" />
-        </Stack>
-      </View>
+      <ModalHost>
+        {wide && hasShop && <SectionBar rail />}
+        <View className="flex-1">
+          <Stack screenOptions={{ headerShown: false, presentation }}>
+            <Stack.Protected guard={hasShop}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="customers/[id]" />
+              <Stack.Screen name="orders/[id]" />
+              <Stack.Screen name="inventory/[id]" />
+              <Stack.Screen name="order-editor" />
+              <Stack.Screen name="shop-profile" />
+              <Stack.Screen name="support" />
+              <Stack.Screen name="account" />
+            </Stack.Protected>
+            <Stack.Protected guard={me?.role === 'owner'}>
+              <Stack.Screen name="reports" />
+              <Stack.Screen name="staff" />
+              <Stack.Screen name="import" />
+            </Stack.Protected>
+            <Stack.Protected guard={me !== null && !hasShop}>
+              <Stack.Screen name="shop-setup" />
+            </Stack.Protected>
+            <Stack.Protected guard={me === null}>
+              <Stack.Screen name="(auth)/sign-in" />
+              <Stack.Screen name="(auth)/sign-up" />
+              <Stack.Screen name="(auth)/forgot-password" />
+            </Stack.Protected>
+            <Stack.Screen name="(auth)/link" />
+          </Stack>
+        </View>
+      </ModalHost>
     </View>
   );
 }

@@ -1,27 +1,14 @@
 import { useIsFocused } from 'expo-router';
-import {
-  createContext,
-  useContext,
-  useEffect,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import {
-  KeyboardAvoidingView,
-  Modal,
-  Platform,
-  Pressable,
-  useWindowDimensions,
-} from 'react-native';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useBackGuard } from '../../hooks/useBackGuard';
-import { useDialogFocus } from '../../hooks/useDialogFocus';
 import { Box } from './Box';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './ModalLayer';
 import { Scroller } from './Scroller';
 import { TapShield } from './TapShield';
 import { Text } from './Text';
@@ -29,9 +16,6 @@ import { ToastHost } from './ToastHost';
 
 /** Below this width a dialog is a sheet at the bottom of the screen. */
 const CARD_FROM = 600;
-
-/** How a dialog tells the one it was opened from that it is covered. */
-const CoverOpener = createContext<((covered: boolean) => void) | undefined>(undefined);
 
 interface Props {
   title: string;
@@ -64,20 +48,12 @@ export function Dialog({
   const [asking, setAsking] = useState(false);
   // The browser's Back button can leave a screen whose dialog is open.
   const onScreen = useIsFocused();
-  const [covered, setCovered] = useState(false);
-  const coverOpener = useContext(CoverOpener);
-  useEffect(() => {
-    coverOpener?.(true);
-    return () => coverOpener?.(false);
-  }, [coverOpener]);
-  const { onShow } = useDialogFocus();
   const requestClose = (): void => (dirty ? setAsking(!asking) : onClose());
   useBackGuard({
     dirty: Boolean(dirty),
     shown: onScreen,
     onBack: () => (dirty ? setAsking(true) : onClose()),
   });
-  // Asked in place: iOS cannot close two stacked dialogs in one go.
   const bottom = asking ? (
     <DiscardQuestion onDiscard={onClose} onKeep={() => setAsking(false)} />
   ) : (
@@ -86,58 +62,43 @@ export function Dialog({
   const shape = sheet ? 'rounded-t-2xl' : `rounded-2xl ${wide ? 'max-w-3xl' : 'max-w-lg'}`;
 
   return (
-    <Modal
-      visible={onScreen}
-      // A device hides what is covered from screen readers by itself.
-      aria-hidden={covered && Platform.OS === 'web'}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={requestClose}
-      onShow={onShow}
-    >
-      <CoverOpener value={setCovered}>
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <Box
-            className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
-            style={{ paddingTop: insets.top + 24 }}
-          >
-            <Box
-              className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
-              style={{ paddingBottom: sheet ? insets.bottom : 0 }}
-            >
-              <Box className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
-                <Text variant="heading" heading numberOfLines={2} className="flex-1">
-                  {title}
-                </Text>
-                <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
-              </Box>
-              {scroll ? (
-                <Scroller className="shrink grow-0">
-                  <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
-                    {children}
-                  </Form>
-                </Scroller>
-              ) : (
-                <Form onSubmit={onSubmit} className="shrink">
-                  {children}
-                </Form>
-              )}
-              {bottom ? <Box className="gap-2 border-t border-gray-200 p-4">{bottom}</Box> : null}
-            </Box>
-            <Pressable
-              aria-hidden
-              tabIndex={-1}
-              onPress={requestClose}
-              className="absolute inset-0 cursor-default"
-            />
+    <ModalLayer label={title} shown={onScreen} onRequestClose={requestClose}>
+      <Box
+        className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
+        style={{ paddingTop: insets.top + 24 }}
+      >
+        <Box
+          className={`z-10 w-full shrink overflow-hidden bg-white ${shape}`}
+          style={{ paddingBottom: sheet ? insets.bottom : 0 }}
+        >
+          <Box className="flex-row items-center gap-2 border-b border-gray-200 py-2 pl-4 pr-2">
+            <Text variant="heading" heading numberOfLines={2} className="flex-1">
+              {title}
+            </Text>
+            <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
           </Box>
-        </KeyboardAvoidingView>
-      </CoverOpener>
+          {scroll ? (
+            <Scroller className="shrink grow-0">
+              <Form onSubmit={onSubmit} className={children ? 'gap-4 p-4' : ''}>
+                {children}
+              </Form>
+            </Scroller>
+          ) : (
+            <Form onSubmit={onSubmit} className="shrink">
+              {children}
+            </Form>
+          )}
+          {bottom ? <Box className="gap-2 border-t border-gray-200 p-4">{bottom}</Box> : null}
+        </Box>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={requestClose}
+          className="absolute inset-0 cursor-default"
+        />
+      </Box>
       <TapShield />
       <ToastHost />
-    </Modal>
+    </ModalLayer>
   );
 }

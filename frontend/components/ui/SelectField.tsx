@@ -47,7 +47,7 @@ export function SelectField<Value extends string>({
 
   const picker = (
     <Picker<string>
-      aria-label={field.label}
+      accessibilityLabel={field.label}
       enabled={!disabled}
       selectedValue={chosen?.value ?? ''}
       onValueChange={(next) => onChange(next as Value)}

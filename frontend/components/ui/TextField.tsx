@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { use, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { TextInput, type TextInputProps, type View } from 'react-native';
 import { palette } from '../../constants/theme';
+import { useAboveKeyboard } from '../../hooks/useAboveKeyboard';
 import { noteActivity } from '../../services/activity';
 import { selectOnFocus } from '../../utils/select-on-focus';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
+import { NearestScroller } from './Scroller';
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'onChange'> {
   /** The box is marked, and its message is shown elsewhere. */
@@ -38,8 +40,14 @@ export function TextField({
   const [focused, setFocused] = useState(false);
   const submit = useSubmitOnEnter();
   const selecting = selectTextOnFocus ? selectOnFocus : undefined;
+  const frame = useRef<View>(null);
+  // iOS scrolls a one-line field into view by itself, and not a taller one.
+  useAboveKeyboard(frame, use(NearestScroller), focused && Boolean(input.multiline));
   return (
-    <FieldFrame {...{ label, hideLabel, error, hideError, hint, className, focused }}>
+    <FieldFrame
+      {...{ label, hideLabel, error, hideError, hint, className, focused }}
+      frameRef={input.multiline ? frame : undefined}
+    >
       {leading}
       <TextInput
         aria-label={label}
