@@ -20,9 +20,7 @@ export function ModalLayer({ shown, onRequestClose, children }: ModalLayerProps)
   }, [id, shown]);
 
   const content = (
-    <CrashRelay onCrash={setCrash}>
-      {createElement(bridge, null, children)}
-    </CrashRelay>
+    <CrashRelay onCrash={setCrash}>{createElement(bridge, null, children)}</CrashRelay>
   );
   useLayoutEffect(() => {
     if (shown) showLayer({ id, content, onRequestClose });
