@@ -21,6 +21,8 @@ const shopFields = z.object({
   currency: text(10).toUpperCase().refine(isCurrency, because('unknown_currency')),
   tax_rate: percentage(3),
   prices_include_tax: z.boolean().optional(),
+  /** The rate of every line in a pair of prescription glasses. Null leaves each its own. */
+  prescription_tax_rate_id: optional(id),
   /** What documents call the tax, such as VAT. */
   tax_name: optional(text(20)),
   /** With both named, as CGST and SGST are, documents print each tax as two halves. */
@@ -68,11 +70,7 @@ export const newShopSchema = shopProfileSchema.safeExtend({
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
-export const shopChangeSchema = shopFields.partial().extend({
-  time_zone: knownZone.optional(),
-  /** The rate of every line in a pair of prescription glasses. Null leaves each its own. */
-  prescription_tax_rate_id: optional(id),
-});
+export const shopChangeSchema = shopFields.partial();
 export type ShopChange = z.output<typeof shopChangeSchema>;
 
 const choices = z.array(z.object({ value: z.string(), label: z.string() }));

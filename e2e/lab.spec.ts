@@ -1,5 +1,11 @@
 import { addGlasses, addLens, bothEyes, labStep } from '../backend/testing/glasses';
-import { addCustomer, addItem, addOrder, addPrescription } from '../backend/testing/records';
+import {
+  addCustomer,
+  addItem,
+  addOrder,
+  addPrescription,
+  addTaxRate,
+} from '../backend/testing/records';
 import { editOrder, lineOf, moveOrder } from '../backend/testing/records';
 import { counter } from './support/counter';
 import { expect, test } from './support/fixtures';
@@ -114,7 +120,7 @@ test('a lab step is put right, and the next job goes to the same lab in one tap'
   });
   await signIn(page, owner, `/orders?id=${order.id}`);
   await expect(button(page, 'Late (1)')).toBeVisible();
-  await button(page, 'Sent to Northlab').click();
+  await button(page, 'Sent to Northlab').dblclick({ delay: 100 });
   await expect(button(page, 'At lab (2)')).toBeVisible();
   await button(page, 'Lab details').click();
   await field(dialog, 'Sent').fill('');
@@ -149,4 +155,13 @@ test('a ready order that changes is offered back, and a delivery is undone', asy
   await confirm('Back to ready');
   await expect(shown(page, 'Wrong customer')).toBeVisible();
   await expect(button(page, 'Back to pending')).toBeVisible();
+});
+
+test('Shop Profile sets the rate for prescription glasses', async ({ page, owner }) => {
+  const { id } = await addTaxRate(owner, { rate: 0 });
+  await signIn(page, owner, '/shop-profile');
+  await field(page, 'Rate for prescription glasses').selectOption(id);
+  await button(page, 'Save').click();
+  await expect(shown(page, 'Saved')).toBeVisible();
+  expect((await addGlasses(owner)).tax).toBe(0);
 });

@@ -1,8 +1,10 @@
 import { usualPaperIn, type NewShop, type Shop } from '@optical-shop/domain/shops';
+import { STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 import { bit, newId } from '../db/columns';
 import type { Db } from '../db/database';
 import type { Caller } from '../http/guard';
 import { Refusal } from '../http/refusal';
+import { rateGone } from '../taxes/tax-rates';
 import { replaceLogo } from './logo';
 import { refuseUnknownCountry } from './regions';
 
@@ -13,6 +15,8 @@ export async function openShop(
   created_at: string,
 ): Promise<Shop> {
   refuseUnknownCountry(details.country);
+  if ((details.prescription_tax_rate_id ?? STANDARD_RATE) !== STANDARD_RATE)
+    throw rateGone('prescription_tax_rate_id');
   const shop = {
     tax_id: null,
     prescription_tax_rate_id: null,

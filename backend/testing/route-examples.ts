@@ -88,7 +88,10 @@ const accounts = {
     as: await newcomer(backend),
     body: { current_password: PASSWORD, password: `${PASSWORD} staple` },
   }),
-  'POST /shops': async (_, backend) => ({ as: await newcomer(backend), body: SHOP_DEFAULTS }),
+  'POST /shops': async (_, backend) => ({
+    as: await newcomer(backend),
+    body: { ...SHOP_DEFAULTS, prescription_tax_rate_id: 'standard' },
+  }),
   'PATCH /shops/current': async (owner) => ({
     body: { name: 'Renamed Optics', prescription_tax_rate_id: (await namedRate(owner)).id },
   }),

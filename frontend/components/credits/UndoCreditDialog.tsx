@@ -31,7 +31,7 @@ export function UndoCreditDialog({ order, entry, onClose }: Props): ReactElement
   const restocked = ('lines' in entry && entry.restock ? entry.lines : []).flatMap(
     ({ line_id, qty }) => {
       const line = order.lines.find(({ id }) => id === line_id);
-      return line?.item_id ? `${qty} × ${line.description}` : [];
+      return line?.item_id && !line.made_to_order ? `${qty} × ${line.description}` : [];
     },
   );
   return (

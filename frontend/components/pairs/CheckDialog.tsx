@@ -75,7 +75,8 @@ function CheckForm({ order, pair, written, others, onSaved, onClose }: FormProps
     Object.fromEntries(READING_FIELDS.map((name) => [name, null])),
   );
   const typed = useWatch({ control: form.control });
-  const [reason, setReason] = useState('');
+  // Asked for at Accept, so that the dialog keeps its size while a figure is half typed.
+  const [reason, setReason] = useState<string>();
   const [reasonFault, setReasonFault] = useState<string>();
   const save = useCheckPair({ order, pair }, { form, onDone: onSaved, onAlreadySaved: onClose });
 
@@ -91,7 +92,7 @@ function CheckForm({ order, pair, written, others, onSaved, onClose }: FormProps
     const outcome = choice && outcomeSchema.safeParse({ outcome: choice, reason });
     const [issue] = outcome?.error?.issues ?? [];
     setReasonFault(issue && describeIssue(issue, language));
-    if (issue) return;
+    if (issue) return setReason(reason ?? '');
     const markReady = isLast && choice !== 'sent_back';
     void form.handleSubmit((readings) =>
       save.run({ readings, outcome: outcome?.data, markReady }),
@@ -112,12 +113,15 @@ function CheckForm({ order, pair, written, others, onSaved, onClose }: FormProps
   ) : (
     <>
       <Notice message={failuresText(t, failures)} />
-      <TextField
-        label={t('course.check.reason')}
-        value={reason}
-        onChange={setReason}
-        error={reasonFault}
-      />
+      {reason !== undefined && (
+        <TextField
+          autoFocus
+          label={t('orders.reason')}
+          value={reason}
+          onChange={setReason}
+          error={reasonFault}
+        />
+      )}
       <Box className="flex-row flex-wrap gap-3">
         <SaveButton
           {...choice}

@@ -1,11 +1,13 @@
 import { addDays } from '@optical-shop/domain/days';
 import { labStageOf, sendingTo } from '@optical-shop/domain/lab';
 import { isOpen } from '@optical-shop/domain/order-status';
+import type { LabStep, Pair } from '@optical-shop/domain/pairs';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
 import { useLabs, useLabStep, type OnePair } from '../../hooks/course';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import type { Write } from '../../hooks/useWrite';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { SaveButton } from '../ui/SaveButton';
@@ -17,12 +19,20 @@ const USUAL_DAYS_AT_LAB = [2, 5, 7];
 const LABS_OFFERED = 2;
 const STEP = { quiet: true, kind: 'outline', className: 'grow' } as const;
 
+/** The next step's button takes the place of the last, where a double tap would press it too. */
+const outlastDoubleTap = (): Promise<void> => new Promise((resolve) => setTimeout(resolve, 500));
+
+interface StepProps {
+  step: Write<LabStep>;
+}
+
 /** Where a pair stands with its lab, and its next step in one tap. `children` join the buttons. */
 export function LabSteps({ children, ...of }: OnePair & { children: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const format = useShopFormat();
   const [isEditing, setEditing] = useState(false);
   const { order, pair } = of;
+  const step = useLabStep(of, { onDone: outlastDoubleTap });
   const facts = LAB_FIELDS.flatMap((field) => (pair[field] ? labFact(t, format, pair, field) : []));
   const stage = order.status === 'pending' && labStageOf(pair);
   return (
@@ -32,11 +42,11 @@ export function LabSteps({ children, ...of }: OnePair & { children: ReactNode })
           {facts.join(' · ')}
         </Text>
       )}
-      {stage === 'at_lab' && !pair.expected_on && <Expect {...of} />}
+      {stage === 'at_lab' && !pair.expected_on && <Expect step={step} />}
       {isOpen(order.status) && (
         <Box className="flex-row flex-wrap items-center gap-2">
-          {stage === 'to_send' && <Send {...of} />}
-          {stage === 'at_lab' && <Receive {...of} />}
+          {stage === 'to_send' && <Send step={step} pair={pair} />}
+          {stage === 'at_lab' && <Receive step={step} />}
           <SaveButton
             quiet
             kind="plain"
@@ -52,12 +62,12 @@ export function LabSteps({ children, ...of }: OnePair & { children: ReactNode })
   );
 }
 
-function Send(of: OnePair): ReactElement {
+function Send({ step, pair }: StepProps & { pair: Pair }): ReactElement {
   const { t } = useTranslation();
   const { today } = useShopFormat();
-  const step = useLabStep(of);
+
   const recent = useLabs();
-  const { lab: own } = of.pair;
+  const { lab: own } = pair;
   const labs = own
     ? [recent.find(({ name }) => name === own) ?? { name: own, days: null }]
     : recent;
@@ -70,33 +80,33 @@ function Send(of: OnePair): ReactElement {
           icon="paper-plane-outline"
           label={lab ? t('course.lab.sendTo', { lab: lab.name }) : t('course.lab.send')}
           busy={step.pending}
-          onPress={() => step.run(sendingTo(of.pair, lab, today()))}
+          onPress={() => step.run(sendingTo(pair, lab, today()))}
         />
       ))}
     </>
   );
 }
 
-function Receive(of: OnePair): ReactElement {
+function Receive({ step }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useShopFormat();
-  const step = useLabStep(of);
+
   return (
     <SaveButton
       {...STEP}
       icon="download-outline"
       label={t('course.lab.receive')}
-      busy={step.pending}
+      disabled={step.pending}
       onPress={() => step.run({ received_on: today() })}
     />
   );
 }
 
-function Expect(of: OnePair): ReactElement {
+function Expect({ step }: StepProps): ReactElement {
   const { t } = useTranslation();
   const { today } = useShopFormat();
   const online = useOnline();
-  const step = useLabStep(of);
+
   return (
     <Box className="flex-row flex-wrap items-center gap-2">
       <Text variant="small" tone="muted">
@@ -106,7 +116,7 @@ function Expect(of: OnePair): ReactElement {
         <Chip
           key={days}
           label={t('course.lab.inDays', { days })}
-          disabled={!online}
+          disabled={!online || step.pending}
           onPress={() => step.run({ expected_on: addDays(today(), days) })}
         />
       ))}

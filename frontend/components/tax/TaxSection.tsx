@@ -8,6 +8,7 @@ import { Columns } from '../ui/Columns';
 import { FormText } from '../ui/form-fields';
 import { SwitchField } from '../ui/SwitchField';
 import { OtherRates } from './OtherRates';
+import { PrescriptionRate } from './PrescriptionRate';
 import { PriceMode } from './PriceMode';
 
 const HALVES = ['tax_first_half', 'tax_second_half'] as const;
@@ -47,6 +48,7 @@ export function TaxSection({ form }: { form: ShopForm }): ReactElement {
         </Columns>
       )}
       <OtherRates />
+      <PrescriptionRate form={form} />
     </Card>
   );
 }

@@ -45,7 +45,7 @@ export const course = {
     limits:
       'Limits of ANSI Z80.1-2015, from a published summary. ISO 21987 differs. Prism and heights are not checked.',
     within: 'Within tolerance',
-    reason: 'Reason, needed to accept it',
+
     acceptAndReady: 'Accept and mark ready',
     outOf: 'Out of tolerance: {{fields}}',
     ordered: 'Ordered {{figure}}',

@@ -46,7 +46,7 @@ export const course: typeof english = {
     limits:
       'Límites de ANSI Z80.1-2015, según un resumen publicado. La ISO 21987 es distinta. No se comprueban prismas ni alturas.',
     within: 'Dentro de tolerancia',
-    reason: 'Motivo, necesario para aceptarlo',
+
     acceptAndReady: 'Aceptar y marcar listo',
     outOf: 'Fuera de tolerancia: {{fields}}',
     ordered: 'Pedido {{figure}}',
