@@ -6,7 +6,7 @@ export function counter(page: Page) {
   const dialog = page.getByRole('dialog').last();
   return {
     dialog,
-    search: page.getByRole('searchbox', { name: 'Number, name or phone' }),
+    search: page.getByRole('searchbox', { name: 'Number, name, phone or frame' }),
     /** The balance or the refund due, with its label. */
     owed: page.getByTestId('order-owed'),
     rows: page.getByRole('button', { name: /INV-\d+/ }),

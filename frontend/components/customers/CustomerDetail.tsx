@@ -1,6 +1,7 @@
 import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useNavigate } from '../../hooks/navigation';
@@ -8,11 +9,15 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
 import { PrescriptionHistory } from '../prescriptions/PrescriptionHistory';
+import { Contacts } from '../recalls/Contacts';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Button } from '../ui/Button';
 import { FigureTile } from '../ui/FigureTile';
 import { Loaded } from '../ui/Loaded';
 import { CustomerSummary } from './CustomerSummary';
+import { MergeButton } from './MergeButton';
 import { PersonPage } from './PersonPage';
+import { Purchases } from './Purchases';
 import { RecentOrders } from './RecentOrders';
 
 interface Props {
@@ -24,6 +29,7 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const navigate = useNavigate();
+  const isOwner = useIsOwner();
 
   function page(customer: CustomerProfile): ReactElement {
     return (
@@ -61,7 +67,12 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
           />
         </View>
         <PrescriptionHistory customer={customer} />
+        <AfterFirstPaint>
+          <Purchases customerId={id} />
+          <Contacts customerId={id} />
+        </AfterFirstPaint>
         <RecentOrders title={t('customers.orders')} of={{ customer: id }} />
+        {isOwner && <MergeButton customer={customer} />}
       </PersonPage>
     );
   }

@@ -1,5 +1,5 @@
 import { isOpen } from '@optical-shop/domain/order-status';
-import type { OrderSummary } from '@optical-shop/domain/orders';
+import type { ListedOrder, OrderSummary } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -13,7 +13,7 @@ import { DueNote } from './DueNote';
 import { StatusBadge } from './StatusBadge';
 
 interface Props {
-  order: OrderSummary;
+  order: OrderSummary & Partial<Pick<ListedOrder, 'goods'>>;
   onPress: () => void;
   selected?: boolean;
 }
@@ -23,7 +23,7 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, day } = useShopFormat();
   return (
-    <Card onPress={onPress} selected={selected} className="gap-1" testID="order-card">
+    <Card dense onPress={onPress} selected={selected} className="gap-0.5" testID="order-card">
       <Box className="flex-row items-center justify-between gap-3">
         <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
           {order.order_no}
@@ -41,6 +41,11 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
           {money(order.total)}
         </Text>
       </Box>
+      {order.goods && (
+        <Text variant="small" tone="muted" numberOfLines={1}>
+          {order.goods.join(', ')}
+        </Text>
+      )}
       <Box className="flex-row flex-wrap justify-between gap-x-3">
         {isOpen(order.status) || order.customer_balance > 0 ? (
           <DueNote due={order.due_date} />

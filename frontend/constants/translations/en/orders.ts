@@ -18,7 +18,7 @@ export const orders = {
     due_today: 'Due today',
     overdue: 'Overdue',
   },
-  search: 'Number, name or phone',
+  search: 'Number, name, phone or frame',
   searchAll: 'Search all orders',
   oneDoctor: 'One doctor',
   oneCustomer: 'One customer',

@@ -20,7 +20,7 @@ export const orders: typeof english = {
     due_today: 'Para hoy',
     overdue: 'Atrasados',
   },
-  search: 'N.º, nombre o teléfono',
+  search: 'N.º, nombre, teléfono o montura',
   searchAll: 'Buscar en todos los pedidos',
   oneDoctor: 'Un médico',
   oneCustomer: 'Un cliente',
