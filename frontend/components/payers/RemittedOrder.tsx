@@ -77,14 +77,16 @@ export function RemittedOrder({ order, part, onChange }: Props): ReactElement {
           <Text variant="small" weight="semibold" tone="amber">
             {t('payers.remit.rest', { amount: money(rest) })}
           </Text>
-          {outcomes.map((shortfall) => (
-            <Chip
-              key={shortfall ?? 'stays'}
-              label={t(`payers.remit.${shortfall ?? 'stays'}`)}
-              selected={shortfall === part.shortfall}
-              onPress={() => onChange(order.id, { ...part, shortfall })}
-            />
-          ))}
+          <Box className="shrink flex-row flex-wrap justify-end gap-2">
+            {outcomes.map((shortfall) => (
+              <Chip
+                key={shortfall ?? 'stays'}
+                label={t(`payers.remit.${shortfall ?? 'stays'}`)}
+                selected={shortfall === part.shortfall}
+                onPress={() => onChange(order.id, { ...part, shortfall })}
+              />
+            ))}
+          </Box>
         </Box>
       )}
     </Box>

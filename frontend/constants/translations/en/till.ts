@@ -46,7 +46,7 @@ export const till = {
     action: 'Correct',
     title: 'Correct the payment of {{amount}}',
     save: 'Save correction',
-    message: 'It stays on the order, struck through, and this one takes its place.',
+    message: 'Enter it as it should have been. The wrong entry stays, struck through.',
     unchanged: 'Change the method, the amount or the date',
     bringBack: 'Bring back',
     bringBackTitle: 'Bring back the payment of {{amount}}',

@@ -48,7 +48,7 @@ export const till: typeof english = {
     action: 'Corregir',
     title: 'Corregir el pago de {{amount}}',
     save: 'Guardar corrección',
-    message: 'Seguirá en el pedido, tachado, y este ocupará su lugar.',
+    message: 'Anótalo como debió ser. El apunte erróneo seguirá ahí, tachado.',
     unchanged: 'Cambia el método, el importe o la fecha',
     bringBack: 'Recuperar',
     bringBackTitle: 'Recuperar el pago de {{amount}}',
