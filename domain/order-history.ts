@@ -10,7 +10,15 @@ export const partySchema = z.object({
   tax_id: z.string().nullable(),
 });
 
-const parties = z.object({ seller: partySchema, buyer: partySchema });
+/** What an invoice calls its tax, and the two halves if it prints them. */
+export const taxNamesSchema = z.object({
+  tax_name: z.string().nullable(),
+  tax_first_half: z.string().nullable(),
+  tax_second_half: z.string().nullable(),
+});
+export type TaxNames = z.output<typeof taxNamesSchema>;
+
+const parties = z.object({ seller: partySchema, buyer: partySchema, tax_names: taxNamesSchema });
 const entry = z.object({
   id: z.string(),
   at: z.string(),

@@ -4,7 +4,7 @@ import { creditNoteSchema, creditSchema } from './books';
 import { pageOf } from './fields';
 import { ITEM_CATEGORIES } from './items';
 import { labStandingSchema } from './lab';
-import { orderEventSchema, partySchema } from './order-history';
+import { orderEventSchema, partySchema, taxNamesSchema } from './order-history';
 import { ORDER_STATUSES } from './order-status';
 import { pairSchema } from './pairs';
 import { payerSchema } from './payers';
@@ -144,6 +144,7 @@ export const orderSchema = orderSummarySchema.extend({
   taxes: taxesSchema,
   seller: partySchema,
   buyer: partySchema,
+  tax_names: taxNamesSchema,
   /** The phone with its country code, as WhatsApp needs it; null when it does not parse. */
   customer_phone_e164: z.string().nullable(),
   doctor_name: z.string().nullable(),

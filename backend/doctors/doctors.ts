@@ -6,14 +6,12 @@ import type {
 } from '@optical-shop/domain/doctors';
 import type { Page } from '@optical-shop/domain/fields';
 import { sql, type SqlBool } from 'kysely';
-import { backdateCommission } from '../books/backdate-commission';
 import { A_TO_Z, NAMESAKES_SHOWN } from '../customers/read-customers';
 import { personMatches } from '../customers/search';
 import { bit, newId } from '../db/columns';
 import { fetchPage, mapPage } from '../http/paging';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { lockShop } from '../shops/lock-shop';
 import { doctorKeys, doctorNameKey } from './rows';
 import type { DoctorRow } from './tables';
 
@@ -90,7 +88,6 @@ export async function changeDoctor(
 ): Promise<Doctor> {
   const { db, shop, user } = scope;
   if (commission_from && user.role !== 'owner') throw new Refusal(403, 'owner_only');
-  if (commission_from) await lockShop(scope);
   const thisDoctor = db.updateTable('doctors').where('id', '=', id).where('shop_id', '=', shop.id);
   // Setting `active` first also locks the row.
   const before = await thisDoctor
@@ -100,7 +97,6 @@ export async function changeDoctor(
   const after = { ...found(before), ...change };
   const commission_pct = after.commission_pct ?? 0;
   await thisDoctor.set({ ...change, ...doctorKeys(after, shop.country), commission_pct }).execute();
-  if (commission_from) await backdateCommission(scope, id, commission_from, commission_pct);
   return readDoctor(scope, id);
 }
 

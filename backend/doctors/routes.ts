@@ -7,6 +7,7 @@ import {
   newDoctorSchema,
 } from '@optical-shop/domain/doctors';
 import { idParams } from '@optical-shop/domain/fields';
+import { backdateCommission } from '../books/backdate-commission';
 import { shopRoute, type Route } from '../http/route';
 import { doctorFigures } from '../reports/doctors';
 import {
@@ -61,7 +62,12 @@ export const doctorRoutes: Route[] = [
     summary: 'Change or deactivate a doctor; the owner may apply the commission to past orders',
     body: doctorChangeSchema,
     answer: doctorSchema,
-    run: (scope, { params, body }) => changeDoctor(scope, params.id, body),
+    async run(scope, { params, body, dependencies, afterCommit }) {
+      const doctor = await changeDoctor(scope, params.id, body);
+      const from = body.commission_from;
+      if (from) afterCommit(() => backdateCommission(dependencies.database, scope, doctor, from));
+      return doctor;
+    },
   }),
   shopRoute({
     ...oneDoctor,

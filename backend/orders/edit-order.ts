@@ -57,7 +57,7 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
         ))),
       doctor_id,
       commission_pct,
-      issued: issuedCopy(scope, order, before.lines),
+      issued: issuedCopy(scope.today, order, before.lines),
       version: order.version + 1,
     };
     await writeLines(scope, order, priced.lines, earlier);
@@ -70,7 +70,11 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
 }
 
 /** Once its day is over an invoice prints as it was issued, so the first later edit keeps a copy. */
-function issuedCopy({ today }: Scope, order: OrderRow, lines: readonly OrderLine[]): string | null {
+export function issuedCopy(
+  today: string,
+  order: OrderRow,
+  lines: readonly OrderLine[],
+): string | null {
   if (order.issued !== null || today <= order.day) return order.issued;
 
   return JSON.stringify(issuedSchema.parse({ ...order, lines, taxes: taxesOf(lines) }));

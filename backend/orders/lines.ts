@@ -28,11 +28,17 @@ export async function writeLines(
   earlier: readonly LineRow[] = [],
 ): Promise<void> {
   await moveStockByDifference(scope, order.id, earlier, rows);
-  if (earlier.length > 0)
-    await scope.db.deleteFrom('order_lines').where('order_id', '=', order.id).execute();
+  if (earlier.length > 0) await removeLines(scope, order.id);
   for (const row of rows) await insertRow(scope.db, 'order_lines', row);
   // A remake is free, which is not the price to suggest next time.
   if (!order.remake_of) await rememberServices(scope, rows, earlier);
+}
+
+/** An open order's returns and credits have all been undone, and their notes keep what they were. */
+async function removeLines({ db }: Scope, orderId: string): Promise<void> {
+  const undone = db.selectFrom('order_returns').select('id').where('order_id', '=', orderId);
+  await db.deleteFrom('returned_lines').where('return_id', 'in', undone).execute();
+  await db.deleteFrom('order_lines').where('order_id', '=', orderId).execute();
 }
 
 async function moveStockByDifference(

@@ -1,3 +1,4 @@
+import type { TaxNames } from '@optical-shop/domain/order-history';
 import type { NewOrder } from '@optical-shop/domain/order-requests';
 import type { Shop } from '@optical-shop/domain/shops';
 import type { CustomerRow } from '../customers/tables';
@@ -39,14 +40,20 @@ export async function walkInBuyer(scope: Scope): Promise<Buyer> {
 }
 
 type Party = Pick<CustomerRow, 'name' | 'address' | 'tax_id'>;
-export type PartyColumns = Pick<OrderRow, `${'seller' | 'buyer'}_${keyof Party}`>;
+export type PartyColumns = Pick<OrderRow, `${'seller' | 'buyer'}_${keyof Party}`> & TaxNames;
 
-/** The order's own copy of whom its invoice names. */
-export function partyColumns(seller: Pick<Shop, keyof Party>, buyer: Party): PartyColumns {
+/** The order's own copy of whom its invoice names, and of what it calls the tax. */
+export function partyColumns(
+  seller: Pick<Shop, keyof Party> & Partial<TaxNames>,
+  buyer: Party,
+): PartyColumns {
   return {
     seller_name: seller.name,
     seller_address: seller.address,
     seller_tax_id: seller.tax_id,
+    tax_name: seller.tax_name ?? null,
+    tax_first_half: seller.tax_first_half ?? null,
+    tax_second_half: seller.tax_second_half ?? null,
     buyer_name: buyer.name,
     buyer_address: buyer.address,
     buyer_tax_id: buyer.tax_id,

@@ -83,8 +83,10 @@ export function presentOrder(head: OrderHead, parts: OrderParts): Order {
   };
 }
 
-export function partiesOf(row: PartyColumns): Pick<Order, 'seller' | 'buyer'> {
+export function partiesOf(row: PartyColumns): Pick<Order, 'seller' | 'buyer' | 'tax_names'> {
+  const { tax_name, tax_first_half, tax_second_half } = row;
   return {
+    tax_names: { tax_name, tax_first_half, tax_second_half },
     seller: { name: row.seller_name, address: row.seller_address, tax_id: row.seller_tax_id },
     buyer: { name: row.buyer_name, address: row.buyer_address, tax_id: row.buyer_tax_id },
   };

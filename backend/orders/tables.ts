@@ -1,5 +1,5 @@
 import type { LineCredit } from '@optical-shop/domain/credits';
-import type { OrderEvent } from '@optical-shop/domain/order-history';
+import type { OrderEvent, TaxNames } from '@optical-shop/domain/order-history';
 import type { OrderSegment, OrderStatus } from '@optical-shop/domain/order-status';
 import type { OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import type { Authored, Bit, ShopRow } from '../db/columns';
@@ -16,6 +16,7 @@ export interface PayerColumns {
 export interface OrderRow
   extends
     PayerColumns,
+    TaxNames,
     Omit<
       OrderSummary,
       'customer_name' | 'customer_phone' | 'prescription_changed' | 'walk_in' | 'payer'

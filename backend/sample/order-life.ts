@@ -9,6 +9,7 @@ import type { Moment } from './calendar';
 import { DAYS_OF_HISTORY, happen, receiveFromLab, sendToLab } from './lab-life';
 import { insure, pay, refund } from './money';
 import { post } from './postings';
+import { grantLateDiscount } from './second-thoughts';
 import { recordMovement } from './stock';
 import { giveGoodwill, takeBack } from './take-back';
 import type { Sale } from './take-order';
@@ -47,6 +48,7 @@ function make(books: Books, sale: Sale): void {
   const delay = chance.happens(0.12) ? 6 : 0;
   const sent = later(books, sale.moment, 1, 2);
   if (!sent) return;
+  if (chance.happens(0.03)) grantLateDiscount(books, sale, sent);
   sendToLab(books, sale, sent);
   if (delay > 0 && chance.happens(0.3)) putOff(books, sale.order, sent, delay);
   const ready = later(books, sale.moment, sale.daysToMake - 1, sale.daysToMake + delay);

@@ -32,9 +32,10 @@ test.each([
   ['order_lines where made_to_order = 1'],
   ['order_lines join inventory_items i on i.id = item_id where i.sph is not null'],
   ...['lab', 'check', 'told'].map((kind) => [`order_events where kind = '${kind}'`]),
-  ...['return', 'credit', 'undo', 'cancel'].map((cause) => [
+  ...['return', 'credit', 'undo', 'cancel', 'edit'].map((cause) => [
     `credit_notes where cause = '${cause}'`,
   ]),
+  ['orders where issued is not null'],
   ['orders where buyer_tax_id is not null'],
   ['order_lines where discount > 0'],
   ['order_lines where tax_rate_id is not null'],

@@ -4,7 +4,7 @@ import type { Order } from '../orders';
 import { grossOf, type NetAndTax } from '../pricing';
 import { present, sums, table, wordsFor, type Reader, type ShopDocument } from './model';
 import { partiesOf } from './parties';
-import { shownRate, taxName, taxParts, taxTable } from './taxes';
+import { shownRate, taxName, taxParts, taxTable, withTaxNamesOf } from './taxes';
 
 /** One that raises the amount is a debit note. */
 export function noteTitle(reader: Reader, { total }: CreditNote): string {
@@ -12,7 +12,8 @@ export function noteTitle(reader: Reader, { total }: CreditNote): string {
 }
 
 /** It gives the kind of change, and never the reason that staff typed. Its total is positive. */
-export function creditNote(reader: Reader, order: Order, note: CreditNote): ShopDocument {
+export function creditNote(today: Reader, order: Order, note: CreditNote): ShopDocument {
+  const reader = withTaxNamesOf(order, today);
   const word = wordsFor(reader);
   const isDebit = note.total < 0;
   const signed = (figure: number): number => (isDebit ? 0 - figure : figure);

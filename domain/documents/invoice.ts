@@ -16,7 +16,7 @@ import {
 } from './model';
 import { partiesOf } from './parties';
 import { prescriptionTable } from './prescription';
-import { shownRate, taxName, taxParts, taxTable } from './taxes';
+import { shownRate, taxName, taxParts, taxTable, withTaxNamesOf } from './taxes';
 
 type Sale = NonNullable<Order['issued']>;
 
@@ -24,7 +24,8 @@ type Sale = NonNullable<Order['issued']>;
  * The sale as it was issued, then what changed it since, then where the order stands. It is the
  * customer's copy, so it has none of the staff's notes or reasons, and no voided payments.
  */
-export function invoice(reader: Reader, order: Order): ShopDocument {
+export function invoice(today: Reader, order: Order): ShopDocument {
+  const reader = withTaxNamesOf(order, today);
   const word = wordsFor(reader);
   const { prescription, contact_prescription: contacts } = order;
   const { facts, ...parties } = partiesOf(reader, order);
@@ -121,10 +122,9 @@ function returnsWithoutNote({ returns, credit_notes }: Order): Order['returns'] 
 
 function changesTable(reader: Reader, order: Order): Block | null {
   const word = wordsFor(reader);
-  const goodsOf = (id: string): string | undefined =>
-    order.returns
-      .find((entry) => entry.id === id)
-      ?.lines.map(({ line_id, qty }) => {
+  const goodsOf = ({ lines }: Order['returns'][number]): string =>
+    lines
+      .map(({ line_id, qty }) => {
         const line = order.lines.find((sold) => sold.id === line_id);
         return `${qty} × ${line?.description}`;
       })
@@ -133,13 +133,16 @@ function changesTable(reader: Reader, order: Order): Block | null {
     ...returnsWithoutNote(order).map((entry) => ({
       ...entry,
       name: word('doc_return'),
-      details: goodsOf(entry.id) ?? '',
+      details: goodsOf(entry),
       amount: 0 - entry.amount,
     })),
     ...order.credit_notes.map((note) => ({
       ...note,
       name: `${noteTitle(reader, note)} ${note.number}`,
-      details: goodsOf(note.id) ?? word(`doc_cause_${note.cause}`),
+      details:
+        note.cause === 'return'
+          ? note.lines.map(({ qty, description }) => `${qty} × ${description}`).join('\n')
+          : word(`doc_cause_${note.cause}`),
       amount: 0 - note.total,
     })),
   ]);

@@ -1,6 +1,12 @@
 import { share } from '../money';
+import type { Order } from '../orders';
 import { grossOf, type TaxAtRate } from '../pricing';
 import { table, wordsFor, type Block, type Reader, type Sum } from './model';
+
+/** An order's tax keeps the names that the shop had for it then. */
+export function withTaxNamesOf({ tax_names }: Partial<Order>, reader: Reader): Reader {
+  return { ...reader, shop: { ...reader.shop, ...tax_names } };
+}
 
 export function taxName(reader: Reader): string {
   return reader.shop.tax_name ?? wordsFor(reader)('doc_tax');

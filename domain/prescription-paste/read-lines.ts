@@ -128,7 +128,7 @@ function readClause(context: Context, clause: Clause, line: Token[], eyes: numbe
       ? readRow(headings, clause)
       : readWords(
           tokens,
-          isOpening,
+          isOpening && !followsEmptyCells(clause),
           line.some(({ type }) => type === 'near'),
         );
 
@@ -139,6 +139,12 @@ function readClause(context: Context, clause: Clause, line: Token[], eyes: numbe
   const endsBothEyes = eyes === SIDES.length && isFirstMention && hasPower && !isPointed && !isRow;
   const isForEither = clause.sides ? endsBothEyes && named.size === 2 : named.size !== 1;
   return { placed, sides, tokens, isSphere: hasSphereMark(tokens), isForEither };
+}
+
+/** In a table copied without its headings, a lone figure far from its eye may be the ADD. */
+function followsEmptyCells({ tokens, eye }: Clause): boolean {
+  const [figure, second] = tokens.filter(isFigure);
+  return eye !== undefined && figure !== undefined && !second && figure.cell - eye.cell > 2;
 }
 
 function readRow(headings: Heading[], { tokens, eye }: Clause): Placing[] {

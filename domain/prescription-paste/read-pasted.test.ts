@@ -85,6 +85,7 @@ test.each([
     'OD -1 prism 2 BI, 1.5 BU',
     eyes([-1], [], { r_prism: 2, r_base: 'in', r_prism2: 1.5, r_base2: 'up' }),
   ],
+  ['OD +1 OE +1,25\nAdição para perto: +2', eyes([1], [1.25], adds(2, 2)), ['addForBoth']],
   ['R +1 L +1.25 Add +2.00 R&L', eyes([1], [1.25], adds(2, 2))],
   ['OD - 2.5', eyes([-2.5], []), ['looseSign']],
   ['OD +1.75 - .50 x 85', eyes([1.75, -0.5, 85], []), ['looseSign']],
@@ -173,12 +174,33 @@ test.each([
   ['DOB 01/02/1980 OD -1', eyes([-1], []), ['DOB 01/02/1980']],
   ['Date 31/02/2026 OD -1', eyes([-1], []), ['Date 31/02/2026']],
   ['OI -1 prisma 2 BI', eyes([], [-1], { l_prism: 2 }), ['BI']],
+  ['OD\t\t\t\t+2.00\nOS\t\t\t\t+2.00', {}, ['+2.00', '+2.00']],
+  ['Spherical equivalent OD -2.25, OS -2.50', {}, ['equivalent OD -2.25, OS -2.50']],
   ['OD -1.00 BC 8.6 DIA 14.2', eyes([-1], []), ['BC 8.6 DIA 14.2'], ['contactLenses']],
   ['OD -1.00 OS -1.25 PD 32', eyes([-1], [-1.25]), ['32']],
   ['OD 2.25- 0.75- 180', { r_axis: 180 }, ['2.25- 0.75-']],
   ['SPH CYL AXIS VA ADD\nOD -1.00 -0.50 90 1.0 +2.00', eyes([-1, -0.5, 90, 2], []), ['VA', '1.0']],
 ])('says what it did not read of %j', (text, values, unread, assumed = []) => {
   expect(readPasted(text)).toEqual({ values, unread, assumed });
+});
+
+test.each([
+  ['Old glasses: OD -1.00 OS -1.25\nNew Rx: OD -1.50 OS -1.75', eyes([-1.5], [-1.75])],
+  ['Current glasses\nOD -1.00\nOS -1.25\nFinal\nOD -1.50\nOS -1.75', eyes([-1.5], [-1.75])],
+  ['Autorefraction: OD -3.12 -0.62 x 177\nSubjective: OD -3 -0.5 x 180', eyes([-3, -0.5, 180], [])],
+  ['Previous: OD -1.00 -0.25 x 90\nToday OS -1.75', eyes([], [-1.75])],
+  ['Anterior\nCIL ESF\nOD -0,25 -1,00\nNueva\nOD -0,50 -1,50', eyes([-1.5, -0.5], [])],
+])('of an old and a new prescription, the new is read: %j', (text, values) => {
+  expect(readPasted(text)).toMatchObject({ assumed: ['secondPrescription'] });
+  expect(readPasted(text).values).toEqual(values);
+});
+
+test.each([
+  'My old prescription: OD -1.00 OS -1.25',
+  'I am 45 years old. OD -1.00\nNow the other line: OS -1.25',
+  'OD -1.00 (previous -0.75)\nOS -1.25 (previous -1.00)',
+])('a word for "old" sets nothing aside in %j', (text) => {
+  expect(readPasted(text).values).toEqual(eyes([-1], [-1.25]));
 });
 
 test('where the month comes first, so it does in a date that could be either', () => {

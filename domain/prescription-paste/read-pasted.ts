@@ -2,6 +2,7 @@ import type { PrescriptionKind } from '../prescriptions';
 import { takeDates } from './dates';
 import { isEye, linesOf } from './lines';
 import { isIdleDash, statementsOf } from './read-lines';
+import { withoutSetAside } from './set-aside';
 import { settle } from './settle';
 import type { Assumption, Sheet, Span } from './sheet';
 import { isLabel, plainText, tokensOf, type Token } from './tokens';
@@ -39,7 +40,7 @@ export function readPasted(
     text,
   );
   sheet.hasIdleDashes = tokens.some((_, at) => showsIdleDash(tokens, at));
-  settle(sheet, statementsOf(linesOf(tokens)));
+  settle(sheet, statementsOf(linesOf(withoutSetAside(sheet, tokens))));
 
   const isUnread = (token: Token | undefined): boolean =>
     token !== undefined && QUOTED.includes(token.type) && !sheet.used.has(token);

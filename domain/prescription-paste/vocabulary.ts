@@ -96,7 +96,10 @@ export const VOCABULARY: [pattern: string, meaning: Meaning | null][] = [
   [`[cz]${FIGURE_NEXT}`, label('cyl', 'operator')],
   [`${words('x')}|[×@]|\\*(?= ?\\d)`, label('axis', 'operator')],
   [
-    words(`(?:(?:${NEAR})[ -]?)?(?:add|addition|adicion|adicao|adic|ad)(?: power)?|nahzusatz`),
+    words(
+      `(?:(?:${NEAR})[ -]?)?(?:add|addition|adicion|adicao|adic|ad)` +
+        `(?: power| (?:for|para|de) (?:${NEAR}))?|nahzusatz`,
+    ),
     label('add'),
   ],
   [words('prism[ae]?'), label('prism')],

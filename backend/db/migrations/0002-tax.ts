@@ -51,6 +51,9 @@ async function copyTermsToOrders(tools: MigrationTools): Promise<void> {
     alter table orders add column seller_name text not null default '';
     alter table orders add column seller_address text not null default '';
     alter table orders add column seller_tax_id text;
+    alter table orders add column tax_name text;
+    alter table orders add column tax_first_half text;
+    alter table orders add column tax_second_half text;
     alter table orders add column buyer_name text not null default '';
     alter table orders add column buyer_address text;
     alter table orders add column buyer_tax_id text;

@@ -18,7 +18,7 @@ export function OutdatedDetails({ order }: { order: Order }): ReactElement | nul
   const [asking, setAsking] = useState(false);
   const close = (): void => setAsking(false);
   const refresh = useRefreshDetails(order.id, { onDone: close });
-  const changes = changedDetails(t, order, { seller, buyer });
+  const changes = changedDetails(t, order, { seller, buyer, tax_names: seller });
   if (changes.length === 0) return null;
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">

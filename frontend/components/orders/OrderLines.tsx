@@ -1,4 +1,4 @@
-import { taxLabel } from '@optical-shop/domain/documents/taxes';
+import { taxLabel, withTaxNamesOf } from '@optical-shop/domain/documents/taxes';
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
@@ -12,13 +12,14 @@ import { OrderTotals } from './OrderTotals';
 
 export function OrderLines({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const reader = withTaxNamesOf(order, useReader());
   return (
     <Card title={t('orders.lines')}>
       {order.lines.map((line) => (
         <Line
           key={line.id}
           line={line}
-          showRate={order.taxes.length > 1}
+          rate={order.taxes.length > 1 && taxLabel(reader, line.tax_rate)}
           showPair={order.pairs.length > 1}
         />
       ))}
@@ -29,19 +30,18 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
 
 interface LineProps {
   line: OrderLine;
-  showRate: boolean;
+  rate: string | false;
   showPair: boolean;
 }
 
-function Line({ line, showRate, showPair }: LineProps): ReactElement {
+function Line({ line, rate, showPair }: LineProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const reader = useReader();
   const particulars = [
     showPair && line.pair !== null && t('course.pair', { number: line.pair + 1 }),
     `${line.qty} × ${money(line.unit_price)}`,
     line.discount > 0 && t('tax.lineDiscount', { amount: money(line.discount) }),
-    showRate && taxLabel(reader, line.tax_rate),
+    rate,
     line.sku,
   ];
   return (

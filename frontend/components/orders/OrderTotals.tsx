@@ -1,4 +1,4 @@
-import { taxParts } from '@optical-shop/domain/documents/taxes';
+import { taxParts, withTaxNamesOf } from '@optical-shop/domain/documents/taxes';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
@@ -12,7 +12,7 @@ type Priced = Pick<Order, 'prices_include_tax' | 'taxes' | 'subtotal' | 'discoun
 export function OrderTotals({ order }: { order: Priced }): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const reader = useReader();
+  const reader = withTaxNamesOf(order, useReader());
   const included = order.prices_include_tax;
   const taxes = order.taxes.flatMap((atRate) =>
     taxParts(reader, atRate).map(({ label, amount }) => {

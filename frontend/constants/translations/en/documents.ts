@@ -15,6 +15,8 @@ export const documents = {
     refreshed: 'Invoice details updated',
     change: '{{what}}: {{before}} → {{after}}',
     none: 'none',
+    taxName: 'Name of the tax',
+    taxHalves: 'Halves of the tax',
     buyer: { name: 'Customer’s name', address: 'Customer’s address', tax_id: 'Customer’s tax ID' },
     seller: { name: 'Shop’s name', address: 'Shop’s address', tax_id: 'Shop’s tax ID' },
   },

@@ -17,6 +17,8 @@ export const documents: typeof english = {
     refreshed: 'Datos de la factura actualizados',
     change: '{{what}}: {{before}} → {{after}}',
     none: 'ninguno',
+    taxName: 'Nombre del impuesto',
+    taxHalves: 'Mitades del impuesto',
     buyer: {
       name: 'Nombre del cliente',
       address: 'Dirección del cliente',
