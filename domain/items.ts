@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { authorSchema } from './authors';
 import { amount, flag, id, optional, pageOf, pageQuery, searchText, text } from './fields';
 import { because } from './messages';
+import { share, sumOf } from './money';
 
 export const ITEM_CATEGORIES = [
   'frame',
@@ -31,6 +32,9 @@ export const itemSchema = z.object({
   tax_code: z.string().nullable(),
   quantity: z.number(),
   reorder_level: z.number(),
+  supplier_id: z.string().nullable(),
+  /** Units that open supplier orders have yet to bring. */
+  on_order: z.number(),
   /** It has a price and a cost and no stock, so it is never short, low or counted. */
   made_to_order: z.boolean(),
   /** The powers of a stock lens or of contact lenses. */
@@ -44,7 +48,7 @@ export type Item = z.output<typeof itemSchema>;
 
 export const itemPageSchema = pageOf(itemSchema);
 
-/** An item that is or was on an order can be deactivated, and no longer deleted. */
+/** An item that is or was on an order, or a supplier order, can be deactivated, and no longer deleted. */
 export const itemDetailSchema = itemSchema.extend({ has_orders: z.boolean() });
 export type ItemDetail = z.output<typeof itemDetailSchema>;
 
@@ -64,6 +68,15 @@ export function unitsByItem(lines: readonly Units[]): Record<string, number> {
   const units: Record<string, number> = {};
   for (const { item_id, qty } of lines) if (item_id) units[item_id] = (units[item_id] ?? 0) + qty;
   return units;
+}
+
+/** The average of the stock on hand and what arrives, rounded half up. */
+export function averageCost(
+  { quantity, cost }: { quantity: number; cost: number },
+  arrivals: readonly { qty: number; unit_cost: number }[],
+): number {
+  const value = quantity * cost + sumOf(arrivals.map(({ qty, unit_cost }) => qty * unit_cost));
+  return share(value, 1, quantity + sumOf(arrivals.map(({ qty }) => qty)));
 }
 
 export const MAX_STOCK = 1_000_000;
@@ -86,6 +99,7 @@ export const itemFieldsSchema = z.object({
   tax_code: optional(text(20)),
   quantity: units,
   reorder_level: units,
+  supplier_id: optional(id),
   made_to_order: z.boolean().optional(),
   sph: optional(power(30)),
   cyl: optional(power(10)),
@@ -137,6 +151,8 @@ export const movementSchema = z.object({
   order_id: z.string().nullable(),
   order_no: z.string().nullable(),
   note: z.string().nullable(),
+  /** The count that made this adjustment. */
+  count_id: z.string().nullish(),
   /** The item's quantity once this movement was made. */
   quantity_after: z.number(),
   created_by: z.string(),
@@ -165,9 +181,10 @@ export type Adjustment = z.output<typeof adjustmentSchema>;
 
 export const receivedGoodsSchema = z.object({
   lines: z
-    .array(z.object({ item_id: id, qty: units.min(1) }))
+    .array(z.object({ item_id: id, qty: units.min(1), unit_cost: optional(amount) }))
     .min(1)
     .max(MAX_RECEIVED_LINES),
+  supplier_order_id: optional(id),
   note: optional(text(500)),
 });
 export type ReceivedGoods = z.output<typeof receivedGoodsSchema>;

@@ -25,6 +25,7 @@ export interface AccountTables {
     is_sample: Generated<Bit>;
     orders_taken: Generated<number>;
     next_credit_note_no: Generated<number>;
+    next_supplier_order_no: Generated<number>;
     next_quote_no: Generated<number>;
     /** What the clock is held against. It lags the shop's last write by a few minutes at most. */
     newest_entry_at: Generated<string | null>;

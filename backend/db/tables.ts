@@ -1,5 +1,6 @@
 import type { AccountTables } from '../accounts/tables';
 import type { BookTables } from '../books/tables';
+import type { CountTables } from '../counts/tables';
 import type { CustomerRow } from '../customers/tables';
 import type { DoctorRow, PayoutRow } from '../doctors/tables';
 import type { ItemRow, MovementRow } from '../inventory/tables';
@@ -7,10 +8,18 @@ import type { OrderTables } from '../orders/tables';
 import type { PaymentTables } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { RecallTables } from '../recalls/tables';
+import type { SupplierTables } from '../suppliers/tables';
 import type { TaxRateRow } from '../taxes/tables';
 
 export interface Tables
-  extends AccountTables, BookTables, OrderTables, PaymentTables, RecallTables {
+  extends
+    AccountTables,
+    BookTables,
+    CountTables,
+    SupplierTables,
+    OrderTables,
+    PaymentTables,
+    RecallTables {
   server_secrets: { name: string; value: string };
   idempotency_keys: {
     user_id: string;
@@ -51,7 +60,12 @@ export const TABLES = [
   'customer_contacts',
   'prescriptions',
   'tax_rates',
+  'suppliers',
   'inventory_items',
+  'supplier_orders',
+  'supplier_order_lines',
+  'stock_counts',
+  'counted_items',
   'orders',
   'order_lines',
   'lens_supplies',

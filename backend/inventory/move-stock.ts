@@ -11,6 +11,9 @@ export interface StockChange {
   reason: MovementReason;
   order_id?: string;
   note?: string | null;
+  /** An adjustment gives the item's cost, and the count that it comes from. */
+  unit_cost?: number;
+  count_id?: string;
   /** Units that the order already has, which count towards what it may have. */
   held?: number;
 }
@@ -45,14 +48,18 @@ export async function moveStock(
     if (numAffectedRows) moved.push(change);
     else await refuseMove(scope, change);
   }
-  const movements = moved.map(({ item_id, delta, reason, order_id = null, note = null }) => ({
-    item_id,
-    delta,
-    reason,
-    order_id,
-    note,
-    ...newEntry(scope),
-  }));
+  const movements = moved.map(
+    ({ item_id, delta, reason, order_id = null, note = null, ...change }) => ({
+      item_id,
+      delta,
+      reason,
+      order_id,
+      note,
+      unit_cost: change.unit_cost ?? null,
+      count_id: change.count_id ?? null,
+      ...newEntry(scope),
+    }),
+  );
   for (const movement of movements) await insertRow(scope.db, 'stock_movements', movement);
   return movements;
 }

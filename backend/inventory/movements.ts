@@ -1,18 +1,11 @@
 import type { Page } from '@optical-shop/domain/fields';
-import {
-  unitsByItem,
-  type Adjustment,
-  type ReceivedGoods,
-  type ReceivedTotals,
-  type Movement,
-  type MovementListQuery,
-} from '@optical-shop/domain/items';
+import type { Adjustment, Movement, MovementListQuery } from '@optical-shop/domain/items';
 import { AUTHOR, authorOf } from '../db/authors';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
+import { lockItem } from './lock-items';
 import { moveStock } from './move-stock';
-import { itemsWithIds, presentItem } from './read-items';
 import { refuseOverstock } from './stock-limits';
 
 const NEWEST_FIRST: Ordering = { by: { 'stock_movements.id': 'text' }, direction: 'desc' };
@@ -62,22 +55,9 @@ async function quantityAfter(
 }
 
 export async function adjustStock(scope: Scope, adjustment: Adjustment): Promise<Movement> {
-  const movement = found((await moveStock(scope, [adjustment]))[0]);
-  const item = found((await itemsWithIds(scope, [adjustment.item_id]))[0]);
-  if (adjustment.delta > 0) refuseOverstock('delta', item);
-  return { ...movement, order_no: null, ...authorOf(scope), quantity_after: item.quantity };
-}
-
-export async function receiveGoods(
-  scope: Scope,
-  { lines, note }: ReceivedGoods,
-): Promise<ReceivedTotals> {
-  const units = new Map(Object.entries(unitsByItem(lines)));
-  await moveStock(
-    scope,
-    [...units].map(([item_id, delta]) => ({ item_id, delta, reason: 'purchase', note })),
-  );
-  const items = await itemsWithIds(scope, [...units.keys()]);
-  for (const item of items) refuseOverstock('lines', item);
-  return { items: items.map((item) => presentItem(scope, item)) };
+  const item = found(await lockItem(scope, adjustment.item_id), 'item_id');
+  const quantity = item.quantity + adjustment.delta;
+  if (adjustment.delta > 0) refuseOverstock('delta', { ...item, quantity });
+  const movement = found((await moveStock(scope, [{ ...adjustment, unit_cost: item.cost }]))[0]);
+  return { ...movement, order_no: null, ...authorOf(scope), quantity_after: quantity };
 }

@@ -3,6 +3,7 @@ import type { Page } from '@optical-shop/domain/fields';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { Item, ItemDetail, ItemListQuery } from '@optical-shop/domain/items';
 import { bothForms, type Powers } from '@optical-shop/domain/lens-matching';
+import { powersInSearch, typedPower } from '@optical-shop/domain/lens-ranges';
 import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { fetchPage, mapPage, type Ordering } from '../http/paging';
 import { unindexedShopCheck } from '../db/scoping';
@@ -14,6 +15,7 @@ import { IS_LOW_STOCK } from './low-stock';
 import type { ItemRow } from './tables';
 
 const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
+const NEAREST_FIRST: Ordering = { ...A_TO_Z, by: { nearness: 'number', ...A_TO_Z.by } };
 
 /** The one way out for an item, so that staff never receive its cost. */
 export function presentItem({ user }: Scope, row: ItemRow): Item {
@@ -30,6 +32,8 @@ export function presentItem({ user }: Scope, row: ItemRow): Item {
     tax_code,
     quantity,
     reorder_level,
+    supplier_id: row.supplier_id,
+    on_order: row.on_order,
     active,
     ...labels,
     ...lens,
@@ -49,8 +53,35 @@ export async function listItems(scope: Scope, query: ItemListQuery): Promise<Pag
   if (barcode) items = items.where('barcode_key', '=', barcodeKey(barcode));
   if (sph !== null || cyl !== null)
     items = items.where(hasPowers({ sph: sph ?? 0, cyl: cyl ?? 0 }));
+  const powers = q && powersInSearch(q);
+  if (powers)
+    return mapPage(await nearestFirst(scope, items, powers, query), (row) =>
+      presentItem(scope, row),
+    );
   if (q) items = items.where(holdsWords('search_key', wordsOf(q)));
   return mapPage(await fetchPage(items, A_TO_Z, query), (row) => presentItem(scope, row));
+}
+
+/** The exact powers, then names that give them in that order, the other cylinder form, and the rest. */
+function nearestFirst(
+  { db }: Scope,
+  items: ReturnType<typeof itemsOf>,
+  { rest, ...powers }: Powers & { rest: string },
+  query: ItemListQuery,
+): Promise<Page<ItemRow>> {
+  const inOrder = `%${typedPower(powers.sph)}%${powers.cyl ? typedPower(powers.cyl) : ''}%`;
+  const nearness = sql<number>`case
+    when ${hasPowers(powers)} then case when coalesce(cyl, 0) = ${powers.cyl} then 0 else 2 end
+    when search_key like ${inOrder} then 1 else 3 end`;
+  const matches = items
+    .select(nearness.as('nearness'))
+    .where(({ and, or }) =>
+      or([
+        and([hasPowers(powers), holdsWords('search_key', searchWords(rest))]),
+        holdsWords('search_key', searchWords(query.q ?? '')),
+      ]),
+    );
+  return fetchPage(db.selectFrom(matches.as('matches')).selectAll(), NEAREST_FIRST, query);
 }
 
 /** As `fitOf` reads an item: it must give a power, and the one that it leaves out is 0. */
@@ -113,5 +144,11 @@ export async function readItem(scope: Scope, id: string): Promise<ItemDetail> {
       .limit(sql.lit(1))
       .executeTakeFirst();
   const onAnOrder = (await inOrders('stock_movements')) ?? (await inOrders('book_entries'));
-  return { ...presentItem(scope, row), has_orders: onAnOrder !== undefined };
+  const supplied = await scope.db
+    .selectFrom('supplier_order_lines')
+    .select('item_id')
+    .where('item_id', '=', id)
+    .limit(sql.lit(1))
+    .executeTakeFirst();
+  return { ...presentItem(scope, row), has_orders: (onAnOrder ?? supplied) !== undefined };
 }

@@ -3,8 +3,6 @@ import {
   adjustmentSchema,
   codeMatchSchema,
   codeQuery,
-  receivedTotalsSchema,
-  receivedGoodsSchema,
   itemChangesSchema,
   itemDetailSchema,
   itemEditSchema,
@@ -14,9 +12,11 @@ import {
   movementSchema,
   newItemSchema,
 } from '@optical-shop/domain/items';
+import { addedRangeSchema, lensRangeSchema } from '@optical-shop/domain/lens-ranges';
 import { shopRoute, type Route } from '../http/route';
+import { addRange } from './add-range';
 import { bestSellers } from './best-sellers';
-import { adjustStock, listMovements, receiveGoods } from './movements';
+import { adjustStock, listMovements } from './movements';
 import { itemWithCode, listItems, readItem } from './read-items';
 import { changeItem, createItem, deleteItem } from './write-items';
 
@@ -55,6 +55,15 @@ export const inventoryRoutes: Route[] = [
     body: newItemSchema,
     answer: itemDetailSchema,
     run: (scope, { body }) => createItem(scope, body),
+  }),
+  shopRoute({
+    method: 'POST',
+    url: '/inventory-items/range',
+    summary: 'Add a stock lens for each SPH and CYL of a grid',
+    access: 'owner',
+    body: lensRangeSchema,
+    answer: addedRangeSchema,
+    run: (scope, { body }) => addRange(scope, body),
   }),
   shopRoute({
     method: 'GET',
@@ -111,14 +120,5 @@ export const inventoryRoutes: Route[] = [
     body: adjustmentSchema,
     answer: movementSchema,
     run: (scope, { body }) => adjustStock(scope, body),
-  }),
-  shopRoute({
-    method: 'POST',
-    url: '/stock-deliveries',
-    summary: 'Receive a supplier’s delivery: all of its items, or none',
-    access: 'owner',
-    body: receivedGoodsSchema,
-    answer: receivedTotalsSchema,
-    run: (scope, { body }) => receiveGoods(scope, body),
   }),
 ];

@@ -19,6 +19,9 @@ export interface ItemRow extends ShopRow {
   /** Always the sum of the item's movements. */
   quantity: number;
   reorder_level: number;
+  supplier_id: string | null;
+  /** Always the sum of what is still due on open supplier orders. */
+  on_order: number;
   made_to_order: Bit;
   sph: number | null;
   cyl: number | null;
@@ -33,7 +36,17 @@ export interface MovementRow extends ShopRow, Authored {
   reason: MovementReason;
   order_id: string | null;
   note: string | null;
+  /** What one unit cost at the time of an adjustment. */
+  unit_cost?: number | null;
+  count_id?: string | null;
 }
 
-/** An item that is stocked, and says nothing of powers or wear. */
-export const PLAIN_GOODS = { made_to_order: 0, sph: null, cyl: null, days_of_wear: null } as const;
+/** An item that is stocked, has no supplier, and says nothing of powers or wear. */
+export const PLAIN_GOODS = {
+  made_to_order: 0,
+  sph: null,
+  cyl: null,
+  days_of_wear: null,
+  supplier_id: null,
+  on_order: 0,
+} as const;

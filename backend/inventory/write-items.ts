@@ -4,8 +4,10 @@ import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { noteLensesOfItems } from '../recalls/lens-supplies';
 import { holdCurrency, lockShop } from '../shops/lock-shop';
+import { holdSupplier } from '../suppliers/suppliers';
 import { storedRateId } from '../taxes/tax-rates';
 import { itemKeys } from './item-keys';
+import { lockItem } from './lock-items';
 import { moveStock } from './move-stock';
 import { itemWithKey, presentItem, readItem } from './read-items';
 import { refuseOverstock } from './stock-limits';
@@ -13,6 +15,7 @@ import { PLAIN_GOODS, type ItemRow } from './tables';
 
 export async function createItem(scope: Scope, fields: ItemFields): Promise<ItemDetail> {
   await holdCurrency(scope);
+  await holdSupplier(scope, fields.supplier_id);
   const labelled = { ...fields, barcode: fields.barcode ?? null, brand: fields.brand ?? null };
   const row: ItemRow = {
     ...PLAIN_GOODS,
@@ -49,18 +52,21 @@ export async function changeItem(
   await holdCurrency(scope);
   const movesRecalls = changes.category !== undefined || changes.days_of_wear !== undefined;
   if (movesRecalls) await lockShop(scope);
+  await holdSupplier(scope, changes.supplier_id);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
-  const merged = { ...(await lockItem(scope, id)), ...changes };
+  const merged = { ...found(await lockItem(scope, id)), ...changes };
   const keys = itemKeys(merged);
   await refuseTwin(scope, { ...merged, ...keys });
   const stocked = { ...merged, quantity: merged.quantity + delta };
   if (changes.cost || delta > 0) refuseOverstock(changes.cost ? 'cost' : 'quantity', stocked);
   if (made_to_order && stocked.quantity > 0)
     throw new Refusal(409, 'has_stock', { fields: ['made_to_order'] });
+  if (made_to_order && stocked.on_order > 0)
+    throw new Refusal(409, 'has_stock', { key: 'is_on_order', fields: ['made_to_order'] });
   const thisItem = scope.db.updateTable('inventory_items').where('id', '=', id);
   // Stock moves only while the item is stocked: after it becomes so, and before it stops.
   if (made_to_order === false) await thisItem.set({ made_to_order: 0 }).execute();
-  await moveStock(scope, [{ item_id: id, delta, reason: 'adjustment' }]);
+  await moveStock(scope, [{ item_id: id, delta, reason: 'adjustment', unit_cost: merged.cost }]);
   await thisItem
     .set({
       ...changes,
@@ -79,19 +85,6 @@ export async function deleteItem(scope: Scope, id: string): Promise<void> {
   if (has_orders) throw new Refusal(409, 'has_orders', { values: { name } });
   await scope.db.deleteFrom('stock_movements').where('item_id', '=', id).execute();
   await scope.db.deleteFrom('inventory_items').where('id', '=', id).execute();
-}
-
-/** Waits for any till that is selling the item, and holds off the next. */
-async function lockItem({ db, shop }: Scope, id: string): Promise<ItemRow> {
-  return found(
-    await db
-      .updateTable('inventory_items')
-      .set((item) => ({ price: item.ref('price') }))
-      .where('id', '=', id)
-      .where('shop_id', '=', shop.id)
-      .returningAll()
-      .executeTakeFirst(),
-  );
 }
 
 async function refuseTwin(scope: Scope, row: ItemRow): Promise<void> {

@@ -7,7 +7,7 @@ import { addCustomer, addDoctor, addItem, addTaxRate } from '../testing/records'
 import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();
-const [DAYS, STEPS_A_DAY] = [12, 30];
+const [DAYS, STEPS_A_DAY] = [12, 36];
 const rangeOf = (first, last) => `from=${dayOf(first)}&to=${dayOf(last)}`;
 
 /** All that must never change about a day once it is over. */
@@ -28,6 +28,7 @@ async function closedFigures(owner, shop, index) {
     ],
     doctors: await read('/reports/doctors'),
     statement: await read(`/reports/doctors/${shop.doctors[0].id}`),
+    counts: (await read('/reports/inventory/breakdown')).counts,
     customers: (await read('/reports/customers')).rows,
     book: await read('/exports/sales-book'),
   };
@@ -73,6 +74,17 @@ async function compareRange(owner, shop, first, last) {
   expect(sales).toMatchObject({ taxes, discounts, tax: add(taxes, ({ tax }) => tax) });
   for (const name of ['sales', 'margin'])
     expect(inventory[name]).toBe(add(expected.inventory, (row) => row[name]));
+  const breakdown = await owner.ok.get(`/reports/inventory/breakdown?${rangeOf(first, last)}`);
+  const booked = shop.differences.filter(({ day }) => day >= dayOf(first) && day <= dayOf(last));
+  const corrected = (sign, name) => add(booked, (row) => Math.max(sign * row[name], 0));
+  expect(breakdown.counts).toEqual({
+    lost_units: corrected(-1, 'units'),
+    lost_value: corrected(-1, 'value'),
+    found_units: corrected(1, 'units'),
+    found_value: corrected(1, 'value'),
+  });
+  for (const sellers of [breakdown.brands, breakdown.suppliers])
+    expect(add(sellers, ({ margin }) => margin)).toBe(inventory.margin);
   expect(customers.totals.new_customers).toBe(last - first + 1);
   const kept = sales.totals.revenue - sales.totals.returned;
   expect(customers.buyers.new.spend + customers.buyers.returning.spend).toBe(kept);
@@ -99,6 +111,10 @@ test.each([11, 12])(
     const { owner, shop } = await trade(seed);
     for (const part of ['credits', 'refunds'])
       expect(shop.orders.flatMap((order) => order[part]).length).toBeGreaterThan(3);
+
+    expect(Math.min(shop.deliveries, shop.differences.length)).toBeGreaterThan(3);
+    for (const { id, cost, on_order } of shop.items)
+      expect(await owner.ok.get(`/inventory-items/${id}`)).toMatchObject({ cost, on_order });
 
     await compareRange(owner, shop, 4, 8);
     const book = await compareRange(owner, shop, 0, DAYS - 1);

@@ -1,6 +1,7 @@
 import { idParams } from '@optical-shop/domain/fields';
 import {
   customersReportSchema,
+  dayRangeSchema,
   doctorsReportSchema,
   homeSchema,
   inventoryReportQuery,
@@ -11,6 +12,7 @@ import {
   statementSchema,
   type DayRange,
 } from '@optical-shop/domain/reports';
+import { stockBreakdownSchema } from '@optical-shop/domain/stock-breakdown';
 import { csvTable, type CsvColumns, type Records } from '../http/csv';
 import type { FileAnswer } from '../http/files';
 import { shopRoute, type Route } from '../http/route';
@@ -20,6 +22,7 @@ import { doctorsReport, doctorStatement } from './doctors';
 import { home } from './home';
 import { everyItem, inventoryReport } from './inventory';
 import { salesReport } from './sales';
+import { stockBreakdown } from './stock-breakdown';
 
 const report = { method: 'GET', access: 'owner', snapshot: true } as const;
 
@@ -94,8 +97,17 @@ export const reportRoutes: Route[] = [
         category: 'plain',
         sales: 'amount',
         margin: 'amount',
+        reorder_level: 'plain',
       });
     },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/inventory/breakdown',
+    summary: 'Sales and margin by brand and by supplier, and the stock that was lost or found',
+    query: dayRangeSchema,
+    answer: stockBreakdownSchema,
+    run: (scope, { query }) => stockBreakdown(scope, query),
   }),
   shopRoute({
     ...report,

@@ -16,6 +16,7 @@ import type { Examination, Patron } from './patron';
 import { numberNotes } from './postings';
 import { currentExamination } from './sight';
 import { stockShelves } from './stock';
+import { addSupplies } from './supplies';
 import { takeOrder } from './take-order';
 import { HIGHER_RATE, TERMS } from './terms';
 import { closeTills } from './till';
@@ -63,6 +64,7 @@ function addShop({ add, shop_id, higherRateId, calendar }: Books, orders: number
     ...TERMS,
     next_invoice_no: orders + 1,
     orders_taken: orders,
+    next_supplier_order_no: 2,
     time_zone: calendar.timeZone,
     country: COUNTRY,
     is_sample: 1,
@@ -118,6 +120,7 @@ async function trade(books: Books, orders: number): Promise<void> {
     if (number % ORDERS_PER_FLUSH === 0) await books.flush();
   }
 
+  addSupplies(books, shelves);
   // These come last, now that their stock and their next eye test are known.
   for (const { row } of patrons) books.add('customers', row);
   for (const { row } of [...shelves.values()].flat()) books.add('inventory_items', row);

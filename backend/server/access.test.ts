@@ -11,7 +11,8 @@ const PUBLIC = /^GET \/health$|^POST \/auth\//;
 const OWNER_ONLY = [
   /\/(merge|payouts|earlier-orders)\b/,
   / \/backups|^PUT \/clock/,
-  /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-|shops\/current)/,
+  /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-(?!counts\/:id\/(scans|items))|shops\/current)/,
+  / \/(supplier|reorder-list)/,
   / \/(members|shared-devices|staff-invites|reports|imports|exports)/,
   /\/(returns|credits|earnings)(\/:id\/undo)?$/,
 ];

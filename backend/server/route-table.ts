@@ -4,6 +4,7 @@ import { accountRoutes } from '../accounts/routes';
 import { backupRoutes } from '../backups/routes';
 import { clockRoutes } from '../clock/routes';
 import { bookRoutes } from '../books/routes';
+import { countRoutes } from '../counts/routes';
 import { customerRoutes } from '../customers/routes';
 import { payoutRoutes } from '../doctors/payout-routes';
 import { doctorRoutes } from '../doctors/routes';
@@ -17,6 +18,7 @@ import { prescriptionRoutes } from '../prescriptions/routes';
 import { recallRoutes } from '../recalls/routes';
 import { reportRoutes } from '../reports/routes';
 import { shopRoutes } from '../shops/routes';
+import { supplierRoutes } from '../suppliers/routes';
 import { supportRoutes } from '../support/routes';
 import { taxRoutes } from '../taxes/routes';
 import { openRoute, type Route } from '../http/route';
@@ -48,6 +50,8 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...payoutRoutes,
   ...prescriptionRoutes,
   ...inventoryRoutes,
+  ...supplierRoutes,
+  ...countRoutes,
   ...orderRoutes,
   ...courseRoutes,
   ...bookRoutes,

@@ -82,4 +82,8 @@ async function changeCurrency({ db, shop }: Scope, from: string, currency: strin
     .set({ price: rescaled('price'), cost: rescaled('cost') })
     .where('shop_id', '=', shop.id)
     .execute();
+  for (const table of ['supplier_order_lines', 'stock_movements', 'counted_items'] as const) {
+    const costs = db.updateTable(table).set({ unit_cost: rescaled('unit_cost') });
+    await costs.where('shop_id', '=', shop.id).execute();
+  }
 }

@@ -1,6 +1,7 @@
 // What happens at the counter: each step is sent to the server, and noted in the ledger.
 import { balance, creditParts, dayOf, isOpen, owing, paid, priced } from './ledger';
 import { refunded, remaining, rests, returnParts, total } from './ledger';
+import { stockSteps } from './ledger-stock';
 
 export function counterSteps(owner, shop, { below, pick }) {
   const post = (order, part, body) => owner.ok.post(`/orders/${order.id}/${part}`, body);
@@ -81,6 +82,7 @@ export function counterSteps(owner, shop, { below, pick }) {
 
   return [
     ...[sell, pay, advance].flatMap((step) => [step, step, step]),
+    ...stockSteps(owner, shop, { below, pick }, sell),
     advance,
     takeBack,
     takeBack,

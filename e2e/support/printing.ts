@@ -1,5 +1,8 @@
 import { execFileSync } from 'node:child_process';
+import { readFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { test, type Locator } from '@playwright/test';
+import { prepareZXingModule, readBarcodes } from 'zxing-wasm/reader';
 
 let printouts = 0;
 
@@ -19,6 +22,26 @@ export async function printedBy(button: Locator) {
   const facts = execFileSync('pdfinfo', [file], { encoding: 'utf8' });
   const pointsWide = Number(/Page size: +([\d.]+)/.exec(facts)?.[1]);
   return { file, pointsWide, pages, text: pages.join(' ') };
+}
+
+/** What a scanner reads from pictures of the PDF's first pages. */
+export async function barcodesOn(pdf: string, pages = 1) {
+  const wasm = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
+  prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } });
+  const codes = [];
+  for (let page = 1; page <= pages; page++) {
+    const picture = execFileSync('pdftoppm', [
+      '-png',
+      '-r',
+      '203',
+      '-f',
+      `${page}`,
+      '-singlefile',
+      pdf,
+    ]);
+    codes.push(...(await readBarcodes(picture, { formats: ['Code128'] })).map(({ text }) => text));
+  }
+  return codes;
 }
 
 /** With single spaces, and without the direction marks that pdftotext adds. */

@@ -5,7 +5,9 @@ import type {
   ItemFields,
   Movement,
   ReceivedGoods,
+  ReceivedTotals,
 } from '@optical-shop/domain/items';
+import type { AddedRange, LensRange } from '@optical-shop/domain/lens-ranges';
 import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchBestSellers,
@@ -16,6 +18,7 @@ import {
   postAdjustment,
   postItem,
   postItemEdit,
+  postRange,
   postReceivedGoods,
   type ItemFilters,
 } from '../services/api/inventory';
@@ -103,10 +106,16 @@ export function useSaveItem(
   });
 }
 
+export function useAddRange(handlers: WriteHandlers<AddedRange>): Write<LensRange> {
+  return useWrite({ ...handlers, send: postRange, refresh: afterWrite.item });
+}
+
 export function useAdjustStock(handlers: WriteHandlers<Movement>): Write<Adjustment> {
   return useWrite({ ...handlers, send: postAdjustment, refresh: afterWrite.item });
 }
 
-export function useReceiveGoods(handlers: WriteHandlers): Write<ReceivedGoods> {
+export function useReceiveGoods(
+  handlers: WriteHandlers<ReceivedTotals, ReceivedGoods>,
+): Write<ReceivedGoods> {
   return useWrite({ ...handlers, send: postReceivedGoods, refresh: afterWrite.item });
 }

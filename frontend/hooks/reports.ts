@@ -1,8 +1,10 @@
 import type { DayRange, Home, ReportName, Statement } from '@optical-shop/domain/reports';
+import type { StockBreakdown } from '@optical-shop/domain/stock-breakdown';
 import type { UseQueryResult } from '@tanstack/react-query';
 import {
   fetchReport,
   fetchStatement,
+  fetchStockBreakdown,
   fetchStockView,
   type Reports,
   type StockRow,
@@ -32,6 +34,10 @@ export function useReport<Name extends ReportName>(
 
 export function useStockView(view: StockView, range: DayRange): Paged<StockRow> {
   return usePagedList(['reports', view, range], (cursor) => fetchStockView(view, range, cursor));
+}
+
+export function useStockBreakdown(range: DayRange): UseQueryResult<StockBreakdown> {
+  return useLiveQuery(['reports', 'breakdown', range], () => fetchStockBreakdown(range), UNHURRIED);
 }
 
 export function useStatement(doctorId: string, range: DayRange): UseQueryResult<Statement> {

@@ -19,6 +19,9 @@ interface ParamNames {
   inventory: 'id' | 'q' | 'category' | 'low_stock' | 'inactive';
   orderEditor: 'customer' | 'edit' | 'again' | 'boxes' | 'quote' | 'remake' | 'walk_in';
   reports: 'name' | 'from' | 'to' | 'doctor';
+  stockroom: 'view';
+  supplierOrder: 'id';
+  stockCount: 'id';
   import: 'kind';
   link: 'token';
 }
@@ -51,6 +54,9 @@ export const addresses = {
   orderEditor: at<'orderEditor'>('/order-editor'),
   reports: at<'reports'>('/reports'),
   import: at<'import'>('/import'),
+  stockroom: at<'stockroom'>('/stockroom'),
+  supplierOrder: at<'supplierOrder'>('/supplier-order'),
+  stockCount: at<'stockCount'>('/stock-count'),
   staff: at('/staff'),
   shopSetup: at('/shop-setup'),
   shopProfile: at('/shop-profile'),

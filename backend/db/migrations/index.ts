@@ -7,6 +7,7 @@ import { sharedDevices } from './0006-shared-devices';
 import { counter } from './0007-counter';
 import { pairs } from './0008-pairs';
 import { people } from './0009-people';
+import { supplies } from './0010-supplies';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -20,4 +21,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0007': counter,
   '0008': pairs,
   '0009': people,
+  '0010': supplies,
 };

@@ -5,6 +5,8 @@ import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
+import type { GoodsLine } from '../../utils/goods-lines';
+import { LabelsOffer } from '../labels/LabelsOffer';
 import { ScanButton } from '../scanning/ScanButton';
 import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
@@ -22,6 +24,7 @@ export function InventoryTab(): ReactElement {
   const isOwner = useIsOwner();
   const [{ id }, setParams, back] = useListParams('inventory');
   const [dialog, setDialog] = useState<'item' | 'delivery'>();
+  const [received, setReceived] = useState<GoodsLine[]>();
   const closeDialog = (): void => setDialog(undefined);
   const closeItem = (): void => setParams({ id: undefined });
   const covered = !wide && id !== undefined;
@@ -50,7 +53,13 @@ export function InventoryTab(): ReactElement {
       actions={isOwner && !covered && actions}
     >
       <ListAndDetail
-        list={<ItemList onAdd={() => setDialog('item')} />}
+        list={
+          <ItemList onAdd={() => setDialog('item')}>
+            {received && (
+              <LabelsOffer received={received} onDismiss={() => setReceived(undefined)} />
+            )}
+          </ItemList>
+        }
         detail={id ? <ItemPane key={id} id={id} onDeleted={closeItem} /> : null}
         onBack={back}
         scanner={<ScanButton onItem={(item) => setParams({ id: item.id })} />}
@@ -65,7 +74,9 @@ export function InventoryTab(): ReactElement {
       {dialog === 'item' && (
         <ItemFormDialog onSaved={(item) => setParams({ id: item.id })} onClose={closeDialog} />
       )}
-      {dialog === 'delivery' && <ReceiveGoodsDialog onClose={closeDialog} />}
+      {dialog === 'delivery' && (
+        <ReceiveGoodsDialog onReceived={setReceived} onClose={closeDialog} />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useRemove, useSetActive } from '../../hooks/useRetire';
 import { showToast } from '../../services/toasts';
+import { LabelsDialog } from '../labels/LabelsDialog';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
@@ -18,7 +19,7 @@ interface Props {
 /** What the owner can do with an item. */
 export function ItemActions({ item, onDeleted }: Props): ReactElement {
   const { t } = useTranslation();
-  const [dialog, setDialog] = useState<'edit' | 'adjust' | 'retire'>();
+  const [dialog, setDialog] = useState<'edit' | 'adjust' | 'labels' | 'retire'>();
   const close = (): void => setDialog(undefined);
   const { name } = item;
   const setActive = useSetActive('item', item.id, close);
@@ -44,17 +45,25 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
 
   return (
     <View className="flex-row flex-wrap items-start gap-2">
-      <Button
-        tone="emerald"
-        icon="swap-vertical"
-        label={t('inventory.adjust.title')}
-        onPress={() => setDialog('adjust')}
-      />
+      {!item.made_to_order && (
+        <Button
+          tone="emerald"
+          icon="swap-vertical"
+          label={t('inventory.adjust.title')}
+          onPress={() => setDialog('adjust')}
+        />
+      )}
       <Button
         kind="outline"
         icon="pencil"
         label={t('common.edit')}
         onPress={() => setDialog('edit')}
+      />
+      <Button
+        kind="outline"
+        icon="pricetags-outline"
+        label={t('supplies.labels.offer')}
+        onPress={() => setDialog('labels')}
       />
       {item.active ? (
         <Button
@@ -73,6 +82,12 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
       )}
       {dialog === 'edit' && <ItemFormDialog item={item} onClose={close} />}
       {dialog === 'adjust' && <AdjustStockDialog item={item} onClose={close} />}
+      {dialog === 'labels' && (
+        <LabelsDialog
+          initial={[{ item, qty: Math.max(item.quantity, 1), unit_cost: null }]}
+          onClose={close}
+        />
+      )}
       {dialog === 'retire' && <ConfirmDialog {...retire} onClose={close} />}
     </View>
   );

@@ -36,9 +36,12 @@ export function ItemCard({ item, selected, onPress }: Props): ReactElement {
       <Box className="flex-row flex-wrap items-center gap-2">
         <Badge tone="blue" label={t(`common.categories.${item.category}`)} />
         <StockBadge item={item} />
-        <Text variant="small" weight="semibold" tone={low ? 'amber' : 'gray'} className="ml-auto">
-          {t('inventory.inStock', { quantity: item.quantity })}
-        </Text>
+        {!item.made_to_order && (
+          <Text variant="small" weight="semibold" tone={low ? 'amber' : 'gray'} className="ml-auto">
+            {t('inventory.inStock', { quantity: item.quantity })}
+            {item.on_order > 0 && ` · ${t('supplies.onOrderCount', { count: item.on_order })}`}
+          </Text>
+        )}
       </Box>
     </Card>
   );

@@ -1,16 +1,20 @@
 import { productCode } from '@optical-shop/domain/barcodes';
 import { ITEM_CATEGORIES, itemFieldsSchema, type Item } from '@optical-shop/domain/items';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { z } from 'zod';
 import { useTranslation } from '../../context/wording';
 import { useSaveItem } from '../../hooks/inventory';
+import { useSuppliers } from '../../hooks/suppliers';
 import { useTaxRates } from '../../hooks/tax-rates';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useReader } from '../../hooks/useReader';
+import { fieldsInView, withoutHidden } from '../../utils/item-form';
 import { ScanDialog } from '../scanning/ScanDialog';
+import { supplierOptions } from '../suppliers/supplier-options';
 import { rateOptions } from '../tax/rate-options';
 import { Columns } from '../ui/Columns';
-import { FormAmount, FormNumber, FormSelect, FormText } from '../ui/form-fields';
+import { FormAmount, FormNumber, FormSelect, FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { IconButton } from '../ui/IconButton';
 
@@ -24,6 +28,7 @@ const itemForm = itemFieldsSchema.extend({
 });
 
 const BLANK = { name: '', sku: '', brand: '', cost: null, price: null, reorder_level: null };
+const PLAIN = { made_to_order: false, sph: null, cyl: null, days_of_wear: null, supplier_id: '' };
 const AS_TYPED = { autoCapitalize: 'none', autoComplete: 'off', autoCorrect: false } as const;
 
 interface Props {
@@ -48,7 +53,15 @@ export function ItemFormDialog({
   const [scanning, setScanning] = useState(false);
   const form = useCheckedForm(
     itemForm,
-    opened ?? { ...BLANK, barcode, tax_rate_id: '', tax_code: '', category: 'frame', quantity: 0 },
+    opened ?? {
+      ...BLANK,
+      ...PLAIN,
+      barcode,
+      tax_rate_id: '',
+      tax_code: '',
+      category: 'frame',
+      quantity: 0,
+    },
   );
   const save = useSaveItem(opened, {
     form,
@@ -74,6 +87,12 @@ export function ItemFormDialog({
   }
 
   const [reader, rates] = [useReader(), useTaxRates()];
+  const suppliers = useSuppliers().data ?? [];
+  const [category, made_to_order] = useWatch({
+    control: form.control,
+    name: ['category', 'made_to_order'],
+  });
+  const inView = fieldsInView({ category, made_to_order }, opened);
   const hasRates = rates.length > 1;
   const hasCodes = hasRates || Boolean(reader.shop.tax_first_half ?? opened?.tax_code);
   const categories = ITEM_CATEGORIES.map((value) => ({
@@ -95,7 +114,7 @@ export function ItemFormDialog({
       title={t(opened ? 'inventory.editItem' : 'inventory.newItem')}
       tone="emerald"
       form={form}
-      onSubmit={save.run}
+      onSubmit={(fields) => save.run(withoutHidden(fields, opened))}
       pending={save.pending}
       onClose={onClose}
     >
@@ -121,6 +140,23 @@ export function ItemFormDialog({
         />
         <FormText form={form} name="brand" label={t('inventory.fields.brand')} />
       </Columns>
+      {inView.madeToOrder && (
+        <FormSwitch
+          form={form}
+          name="made_to_order"
+          label={t('supplies.lens.madeToOrder')}
+          hint={t('supplies.lens.madeToOrderHint')}
+        />
+      )}
+      {inView.powers && (
+        <Columns>
+          <FormNumber signed decimal form={form} name="sph" label={t('supplies.lens.sph')} />
+          <FormNumber signed decimal form={form} name="cyl" label={t('supplies.lens.cyl')} />
+        </Columns>
+      )}
+      {inView.wear && (
+        <FormNumber form={form} name="days_of_wear" label={t('supplies.lens.days')} />
+      )}
       <Columns>
         <FormAmount form={form} name="cost" label={t('inventory.fields.cost')} />
         <FormAmount form={form} name="price" label={t('inventory.fields.price')} />
@@ -144,22 +180,34 @@ export function ItemFormDialog({
           />
         </Columns>
       )}
-      <Columns>
-        {!withoutStock && (
+      {inView.stock && (
+        <Columns>
+          {!withoutStock && (
+            <FormNumber
+              form={form}
+              name="quantity"
+              label={t('inventory.fields.quantity')}
+              hint={t(
+                opened ? 'inventory.hints.changedQuantity' : 'inventory.hints.openingQuantity',
+              )}
+            />
+          )}
           <FormNumber
             form={form}
-            name="quantity"
-            label={t('inventory.fields.quantity')}
-            hint={t(opened ? 'inventory.hints.changedQuantity' : 'inventory.hints.openingQuantity')}
+            name="reorder_level"
+            label={t('inventory.fields.reorderLevel')}
+            hint={t('inventory.hints.reorderLevel')}
           />
-        )}
-        <FormNumber
+        </Columns>
+      )}
+      {suppliers.length > 0 && (
+        <FormSelect
           form={form}
-          name="reorder_level"
-          label={t('inventory.fields.reorderLevel')}
-          hint={t('inventory.hints.reorderLevel')}
+          name="supplier_id"
+          label={t('supplies.supplier')}
+          options={supplierOptions(t, suppliers)}
         />
-      </Columns>
+      )}
       {scanning && <ScanDialog onCode={takeBarcode} onClose={() => setScanning(false)} />}
     </FormDialog>
   );

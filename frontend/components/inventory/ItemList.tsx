@@ -1,5 +1,5 @@
 import { ITEM_CATEGORIES, type Item } from '@optical-shop/domain/items';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
@@ -13,11 +13,18 @@ import { PagedList } from '../ui/PagedList';
 import { SearchBar } from '../ui/SearchBar';
 import { ItemCard } from './ItemCard';
 import { ItemFilterChips } from './ItemFilterChips';
+import { StockTools } from './StockTools';
 
 /** One word with a digit in it, as a scanner would type. */
 const LOOKS_LIKE_A_CODE = /^(?=.*\d)\S{6,}$/;
 
-export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
+interface Props {
+  onAdd: () => void;
+  /** Stands above the rows. */
+  children: ReactNode;
+}
+
+export function ItemList({ onAdd, children }: Props): ReactElement {
   const { t } = useTranslation();
   const isOwner = useIsOwner();
   const [params, setParams] = useListParams('inventory');
@@ -75,6 +82,8 @@ export function ItemList({ onAdd }: { onAdd: () => void }): ReactElement {
           trailing={<ScanButton ref={reader} onItem={open} />}
         />
         <ItemFilterChips filters={filters} onChange={setParams} choosing={choosing} />
+        {!choosing && <StockTools />}
+        {children}
       </View>
       <PagedList
         list={list}

@@ -1,8 +1,10 @@
 import { isLowStock, type Item } from '@optical-shop/domain/items';
+import { showPower } from '@optical-shop/domain/prescription-figures';
 import { findRate } from '@optical-shop/domain/tax-rates';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useSuppliers } from '../../hooks/suppliers';
 import { useTaxRates } from '../../hooks/tax-rates';
 import { useReader } from '../../hooks/useReader';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -24,6 +26,8 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
   const rate = findRate(rates, item.tax_rate_id);
   const { total, tax } = priceOfOne(price, rate?.rate ?? tax_rate, prices_include_tax);
   const net = total - tax;
+  const isStocked = !item.made_to_order;
+  const supplier = useSuppliers().data?.find(({ id }) => id === item.supplier_id);
   return (
     <>
       <Card className="gap-3">
@@ -37,12 +41,14 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
         {children}
       </Card>
       <View className="flex-row flex-wrap gap-3">
-        <FigureTile
-          icon="cube"
-          tone={isLowStock(item) ? 'amber' : 'blue'}
-          label={t('inventory.fields.inStock')}
-          value={quantity}
-        />
+        {isStocked && (
+          <FigureTile
+            icon="cube"
+            tone={isLowStock(item) ? 'amber' : 'blue'}
+            label={t('inventory.fields.inStock')}
+            value={quantity}
+          />
+        )}
         <FigureTile
           icon="pricetag"
           tone="emerald"
@@ -59,7 +65,24 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
         )}
         {item.tax_code && <LabelValue label={t('tax.code')} value={item.tax_code} />}
         {net !== price && <LabelValue label={t('tax.net')} value={money(net)} />}
-        <LabelValue label={t('inventory.fields.reorderLevel')} value={item.reorder_level} />
+        {(['sph', 'cyl'] as const).map(
+          (name) =>
+            typeof item[name] === 'number' && (
+              <LabelValue
+                key={name}
+                label={t(`supplies.lens.${name}`)}
+                value={showPower(item[name])}
+              />
+            ),
+        )}
+        {item.days_of_wear ? (
+          <LabelValue label={t('supplies.lens.days')} value={item.days_of_wear} />
+        ) : null}
+        {supplier && <LabelValue label={t('supplies.supplier')} value={supplier.name} />}
+        {item.on_order > 0 && <LabelValue label={t('supplies.onOrder')} value={item.on_order} />}
+        {isStocked && (
+          <LabelValue label={t('inventory.fields.reorderLevel')} value={item.reorder_level} />
+        )}
         {cost !== undefined && (
           <>
             <LabelValue label={t('inventory.fields.cost')} value={money(cost)} />
@@ -68,7 +91,9 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
               value={money(net - cost)}
               tone={net < cost ? 'red' : undefined}
             />
-            <LabelValue label={t('inventory.fields.stockValue')} value={money(quantity * cost)} />
+            {isStocked && (
+              <LabelValue label={t('inventory.fields.stockValue')} value={money(quantity * cost)} />
+            )}
           </>
         )}
       </Card>

@@ -23,7 +23,7 @@ export function MovementCard({ movement }: { movement: Movement }): ReactElement
       <Icon name={delta > 0 ? 'add-circle' : 'remove-circle'} size={24} tone={tone} />
       <Box className="flex-1">
         <Text variant="row">
-          {t(`inventory.reasons.${movement.reason}`)}
+          {t(movement.count_id ? 'counts.title' : `inventory.reasons.${movement.reason}`)}
           {order_no && <Text variant="row" tone="blue">{` ${order_no}`}</Text>}
         </Text>
         {note && <Text variant="small">{note}</Text>}

@@ -1,90 +1,127 @@
-import { MAX_RECEIVED_LINES, type Item } from '@optical-shop/domain/items';
-import { useState, type ReactElement } from 'react';
+import { averageCost } from '@optical-shop/domain/items';
+import { stillDue, type SupplierOrder } from '@optical-shop/domain/suppliers';
+import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useReceiveGoods } from '../../hooks/inventory';
-import { showErrorToast, showToast } from '../../services/toasts';
+import { useDeliveryDraft } from '../../hooks/useDeliveryDraft';
+import { useShopFormat } from '../../hooks/useShopFormat';
+import { showErrorToast } from '../../services/toasts';
+import { linesToSend, unitsOf, unreadLine, type GoodsLine } from '../../utils/goods-lines';
+import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { TextField } from '../ui/TextField';
-import { ReceivedLine, type Arrival } from './ReceivedLine';
-import { ReceivedItemSearch } from './ReceivedItemSearch';
+import { GoodsLines } from './GoodsLines';
 
-/** The latest item goes to the top, where the person scanning can see it. */
-function withOneMore(arrivals: readonly Arrival[], item: Item): Arrival[] {
-  const earlier = arrivals.find((arrival) => arrival.item.id === item.id);
-  return [{ item, qty: (earlier?.qty ?? 0) + 1 }, ...arrivals.filter((other) => other !== earlier)];
+interface Props {
+  order?: SupplierOrder;
+  /** With each item as it is now. */
+  onReceived: (lines: GoodsLine[]) => void;
+  onClose: () => void;
 }
 
-export function ReceiveGoodsDialog({ onClose }: { onClose: () => void }): ReactElement {
+export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const [arrivals, setArrivals] = useState<Arrival[]>([]);
-  const [note, setNote] = useState('');
-  const count = arrivals.reduce((sum, { qty }) => sum + qty, 0);
-  const unread = arrivals.find(({ qty }) => Number.isNaN(qty));
+  const { money } = useShopFormat();
+  const draft = useDeliveryDraft(order);
+  const { lines, note } = draft;
+  const [count, unread] = [unitsOf(lines), unreadLine(lines)];
+  const ordered = new Map(order?.lines.map((line) => [line.item_id, line]));
+  const dueOf = (id: string): number => stillDue(ordered.get(id) ?? { qty: 0, received: 0 });
+
+  function close(): void {
+    draft.forget();
+    onClose();
+  }
   const save = useReceiveGoods({
-    onDone() {
-      onClose();
-      showToast(t('inventory.delivery.saved', { count }));
+    idempotencyKey: draft.key,
+    onAlreadySaved: close,
+    onDone({ items }, sent) {
+      close();
+      onReceived(
+        sent.lines.flatMap(({ item_id, qty }) =>
+          items.filter(({ id }) => id === item_id).map((item) => ({ item, qty, unit_cost: null })),
+        ),
+      );
     },
-    onAlreadySaved: onClose,
   });
 
-  function add(item: Item): void {
-    if (withOneMore(arrivals, item).length > MAX_RECEIVED_LINES)
-      showErrorToast(t('inventory.delivery.full', { limit: MAX_RECEIVED_LINES }));
-    else setArrivals((now) => withOneMore(now, item));
+  function detailOf({ item, qty: typed, unit_cost }: GoodsLine): string {
+    const [qty, { sku, quantity, cost = 0 }] = [typed || 0, item];
+    const arrival = { qty, unit_cost: unit_cost ?? ordered.get(item.id)?.unit_cost ?? cost };
+    const after = qty && arrival.unit_cost >= 0 ? averageCost({ quantity, cost }, [arrival]) : cost;
+    return [
+      t('inventory.delivery.stockChange', { sku, before: quantity, after: quantity + qty }),
+      dueOf(item.id) > 0 && t('supplies.delivery.due', { count: dueOf(item.id) }),
+      after !== cost && t('supplies.delivery.cost', { before: money(cost), after: money(after) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
   }
 
-  function recount(item: Item, qty: number): void {
-    // From the latest list, since a scan's answer may have arrived since this one was drawn.
-    setArrivals((now) =>
-      now
-        .map((old) => (old.item.id === item.id ? { item, qty } : old))
-        .filter((arrival) => arrival.qty !== 0),
-    );
+  function warningOf({ item, qty }: GoodsLine): string | undefined {
+    if (!item.active) return t('supplies.delivery.inactive');
+    if (!order || !(qty > dueOf(item.id))) return undefined;
+    return t(ordered.has(item.id) ? 'supplies.delivery.surplus' : 'supplies.delivery.notOrdered');
   }
 
-  const lines = arrivals.map(({ item, qty }) => ({ item_id: item.id, qty }));
+  function submit(): void {
+    const problem = Number.isNaN(unread?.qty)
+      ? 'inventory.delivery.unread'
+      : 'supplies.lines.unread';
+    if (unread) showErrorToast(t(problem, { name: unread.item.name }));
+    else save.run({ lines: linesToSend(lines), note, supplier_order_id: order?.id });
+  }
+
   return (
     <Dialog
       wide
-      title={t('inventory.delivery.title')}
-      dirty={arrivals.length > 0 || note !== ''}
-      onClose={onClose}
+      title={order ? t('supplies.delivery.title', order) : t('inventory.delivery.title')}
+      dirty={draft.isStarted}
+      onClose={close}
       footer={
         <SaveButton
           tone="emerald"
           label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
           disabled={count === 0}
           busy={save.pending}
-          onPress={() =>
-            unread
-              ? showErrorToast(t('inventory.delivery.unread', { name: unread.item.name }))
-              : save.run({ lines, note })
-          }
+          onPress={submit}
         />
       }
     >
-      <ReceivedItemSearch onItem={add} />
-      {count === 0 && (
-        <EmptyState
-          icon="cube-outline"
-          title={t('inventory.delivery.emptyTitle')}
-          hint={t('inventory.delivery.empty')}
+      {draft.wasRestored && <Notice tone="blue" message={t('supplies.delivery.restored')} />}
+      {order && count === 0 && (
+        <Button
+          kind="outline"
+          tone="emerald"
+          icon="checkmark-done"
+          label={t('supplies.delivery.all')}
+          onPress={() =>
+            draft.setLines((now) => now.map((line) => ({ ...line, qty: dueOf(line.item.id) })))
+          }
         />
       )}
-      {arrivals.map((arrival) => (
-        <ReceivedLine
-          key={arrival.item.id}
-          {...arrival}
-          onRecount={(qty) => recount(arrival.item, qty)}
-        />
-      ))}
+      <GoodsLines
+        purpose="delivery"
+        lines={lines}
+        onChange={draft.setLines}
+        detailOf={detailOf}
+        warningOf={warningOf}
+        costOf={({ id }) => ordered.get(id)?.unit_cost}
+        empty={
+          <EmptyState
+            icon="cube-outline"
+            title={t('inventory.delivery.emptyTitle')}
+            hint={t('inventory.delivery.empty')}
+          />
+        }
+      />
       <TextField
         label={t('inventory.delivery.note')}
         value={note}
-        onChange={setNote}
+        onChange={draft.setNote}
         maxLength={500}
       />
     </Dialog>

@@ -10,7 +10,12 @@ import { Text } from '../ui/Text';
 
 const SHOWN = 6;
 
-export function ReceivedItemSearch({ onItem }: { onItem: (item: Item) => void }): ReactElement {
+interface Props {
+  onItem: (item: Item) => void;
+  inDialog?: boolean;
+}
+
+export function ReceivedItemSearch({ onItem, inDialog = true }: Props): ReactElement {
   const { t } = useTranslation();
   const [text, setText] = useState('');
   const { items, stale } = useItemSearch(text);
@@ -42,7 +47,7 @@ export function ReceivedItemSearch({ onItem }: { onItem: (item: Item) => void })
         setText('');
         reader.current?.read(code);
       }}
-      trailing={<ScanButton ref={reader} receiving onItem={onItem} />}
+      trailing={<ScanButton ref={reader} receiving underDialog={inDialog} onItem={onItem} />}
       footer={
         noMatch && (
           <>

@@ -7,6 +7,7 @@ import { Badge } from '../ui/Badge';
 export function StockBadge({ item }: { item: Item }): ReactElement | null {
   const { t } = useTranslation();
   if (!item.active) return <Badge label={t('inventory.inactive')} />;
+  if (item.made_to_order) return <Badge tone="violet" label={t('supplies.lens.madeToOrder')} />;
   if (item.quantity === 0) return <Badge tone="red" label={t('inventory.outOfStock')} />;
   return isLowStock(item) ? <Badge tone="amber" label={t('inventory.lowStock')} /> : null;
 }

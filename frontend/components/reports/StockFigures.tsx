@@ -12,6 +12,7 @@ import { NotLoaded } from '../ui/Loaded';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Breakdown } from './Breakdown';
 import { Note } from './Note';
+import { StockBreakdown } from './StockBreakdown';
 import { StockTables } from './StockTables';
 
 export function StockFigures({ range }: { range: DayRange }): ReactElement {
@@ -60,6 +61,7 @@ export function StockFigures({ range }: { range: DayRange }): ReactElement {
           )}
         </Columns>
         <StockTables report={report} range={range} />
+        <StockBreakdown range={range} />
       </AfterFirstPaint>
     </>
   );

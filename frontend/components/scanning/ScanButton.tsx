@@ -25,7 +25,7 @@ interface Props {
   onOrder?: (orderId: string) => void;
   /** Turns down an inactive item, which cannot be sold. */
   activeOnly?: boolean;
-  /** For a delivery, which is in a dialog: the camera stays on, and a new item starts without stock. */
+  /** For a delivery or a count: the camera stays on, and a new item starts without stock. */
   receiving?: boolean;
   /** A dialog over the screen takes scans too, as the order's sheet does. */
   underDialog?: boolean;
@@ -75,10 +75,7 @@ export function ScanButton(props: Props): ReactElement {
 
   useImperativeHandle(ref, () => ({ read }));
   const showsCamera = step?.at === 'camera' && !showsMisses;
-  useKeyScanner(
-    read,
-    [receiving ?? underDialog, showsCamera || showsMisses].filter(Boolean).length,
-  );
+  useKeyScanner(read, [underDialog, showsCamera || showsMisses].filter(Boolean).length);
 
   return (
     <>

@@ -34,6 +34,7 @@ export function GuardedScreens(): ReactElement {
               <Stack.Screen name="orders/[id]" />
               <Stack.Screen name="inventory/[id]" />
               <Stack.Screen name="order-editor" />
+              <Stack.Screen name="stock-count" />
               <Stack.Screen name="shop-profile" />
               <Stack.Screen name="support" />
               <Stack.Screen name="account" />
@@ -42,6 +43,8 @@ export function GuardedScreens(): ReactElement {
               <Stack.Screen name="reports" />
               <Stack.Screen name="staff" />
               <Stack.Screen name="import" />
+              <Stack.Screen name="stockroom" />
+              <Stack.Screen name="supplier-order" />
             </Stack.Protected>
             <Stack.Protected guard={me !== null && !hasShop}>
               <Stack.Screen name="shop-setup" />

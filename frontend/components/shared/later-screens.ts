@@ -1,4 +1,5 @@
 export { AccountPage } from '../accounts/AccountPage';
+export { CountPage } from '../counts/CountPage';
 export { CustomersTab } from '../customers/CustomersTab';
 export { OrderEditor } from '../editor/OrderEditor';
 export { ImportExport } from '../imports/ImportExport';
@@ -9,4 +10,6 @@ export { ReportsPage } from '../reports/ReportsPage';
 export { ShopProfile } from '../shop/ShopProfile';
 export { ShopSetup } from '../shop/ShopSetup';
 export { StaffPage } from '../staff/StaffPage';
+export { StockroomPage } from '../suppliers/StockroomPage';
+export { SupplierOrderPage } from '../suppliers/SupplierOrderPage';
 export { SupportPage } from '../support/SupportPage';

@@ -11,6 +11,7 @@ import type {
   ItemFields,
   Movement,
 } from '@optical-shop/domain/items';
+import type { AddedRange, LensRange } from '@optical-shop/domain/lens-ranges';
 import { api } from './client';
 
 const itemPath = (id: string): string => `/inventory-items/${encodeURIComponent(id)}`;
@@ -37,6 +38,10 @@ export function fetchItem(id: string): Promise<ItemDetail> {
 
 export function postItem(fields: ItemFields, key: string): Promise<ItemDetail> {
   return api.post('/inventory-items', fields, key);
+}
+
+export function postRange(range: LensRange, key: string): Promise<AddedRange> {
+  return api.post('/inventory-items/range', range, key);
 }
 
 export function patchItem(id: string, changes: ItemChanges): Promise<ItemDetail> {

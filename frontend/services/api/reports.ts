@@ -11,6 +11,7 @@ import type {
   Statement,
 } from '@optical-shop/domain/reports';
 import { shareServerFile } from '../files';
+import type { StockBreakdown } from '@optical-shop/domain/stock-breakdown';
 import { api } from './client';
 
 export interface Reports {
@@ -49,6 +50,10 @@ export async function fetchStockView(
 export function exportSalesByMember(range: DayRange): Promise<void> {
   const file = `sales-by-member-${range.from}-${range.to}.csv`;
   return shareServerFile('/reports/sales', { ...range, format: 'csv', by: 'member' }, file);
+}
+
+export function fetchStockBreakdown(range: DayRange): Promise<StockBreakdown> {
+  return api.get('/reports/inventory/breakdown', range);
 }
 
 export function fetchStatement(doctorId: string, range: DayRange): Promise<Statement> {

@@ -1,6 +1,7 @@
 import { accounts } from './accounts';
 import { common } from './common';
 import { course } from './course';
+import { counts } from './counts';
 import { credits } from './credits';
 import { customers } from './customers';
 import { doctors } from './doctors';
@@ -21,6 +22,7 @@ import { scanning } from './scanning';
 import { sharing } from './sharing';
 import { shop } from './shop';
 import { staff } from './staff';
+import { supplies } from './supplies';
 import { support } from './support';
 import { tax } from './tax';
 import { till } from './till';
@@ -30,6 +32,7 @@ export const en = {
   accounts,
   common,
   course,
+  counts,
   credits,
   customers,
   doctors,
@@ -50,6 +53,7 @@ export const en = {
   sharing,
   shop,
   staff,
+  supplies,
   support,
   tax,
   till,

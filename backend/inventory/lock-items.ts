@@ -1,0 +1,29 @@
+import { preparedQuery, type Parameter } from '../db/prepared-query';
+import { found } from '../http/refusal';
+import type { Scope } from '../http/scope';
+import type { ItemRow } from './tables';
+
+const touchItem = preparedQuery((db, parameter: Parameter<{ id: string; shop_id: string }>) =>
+  db
+    .updateTable('inventory_items')
+    .set((item) => ({ price: item.ref('price') }))
+    .where('id', '=', parameter('id'))
+    .where('shop_id', '=', parameter('shop_id'))
+    .returningAll(),
+);
+
+/** Waits for any till that is selling the item, and holds off the next. */
+export async function lockItem({ db, shop }: Scope, id: string): Promise<ItemRow | undefined> {
+  return (await touchItem(db, { id, shop_id: shop.id })).rows[0];
+}
+
+/** The lines' items by id, locked in the order in which a sale locks them. */
+export async function lockItems(
+  scope: Scope,
+  lines: readonly { item_id: string }[],
+): Promise<Map<string, ItemRow>> {
+  const items = new Map<string, ItemRow>();
+  for (const id of new Set(lines.map(({ item_id }) => item_id).sort()))
+    items.set(id, found(await lockItem(scope, id), 'item_id'));
+  return items;
+}

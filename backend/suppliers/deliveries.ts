@@ -1,0 +1,56 @@
+import {
+  averageCost,
+  unitsByItem,
+  type ReceivedGoods,
+  type ReceivedTotals,
+} from '@optical-shop/domain/items';
+import type { Scope } from '../http/scope';
+import { lockItems } from '../inventory/lock-items';
+import { moveStock } from '../inventory/move-stock';
+import { itemsWithIds, presentItem } from '../inventory/read-items';
+import { refuseOverstock } from '../inventory/stock-limits';
+import { holdCurrency } from '../shops/lock-shop';
+import { supplierOrderNo } from './read-orders';
+import { lockOpenOrder, noteArrivals } from './write-orders';
+
+/** A line without a cost arrives at the order's cost, or else at the item's own. */
+export async function receiveGoods(
+  scope: Scope,
+  { lines, note, supplier_order_id }: ReceivedGoods,
+): Promise<ReceivedTotals> {
+  await holdCurrency(scope);
+  const order = supplier_order_id
+    ? await lockOpenOrder(scope, supplier_order_id, 'supplier_order_id')
+    : undefined;
+  const items = await lockItems(scope, lines);
+  const units = unitsByItem(lines);
+  const ordered = new Map(order?.lines.map(({ item_id, unit_cost }) => [item_id, unit_cost]));
+
+  for (const item of items.values()) {
+    const usual = ordered.get(item.id) ?? item.cost;
+    const arrivals = lines
+      .filter(({ item_id }) => item_id === item.id)
+      .map(({ qty, unit_cost }) => ({ qty, unit_cost: unit_cost ?? usual }));
+    const cost = averageCost(item, arrivals);
+    refuseOverstock('lines', { ...item, cost, quantity: item.quantity + (units[item.id] ?? 0) });
+    if (cost !== item.cost)
+      await scope.db
+        .updateTable('inventory_items')
+        .set({ cost })
+        .where('id', '=', item.id)
+        .execute();
+  }
+  const fullNote = [order && supplierOrderNo(order), note].filter(Boolean).join(' · ') || null;
+  await moveStock(
+    scope,
+    Object.entries(units).map(([item_id, delta]) => ({
+      item_id,
+      delta,
+      reason: 'purchase',
+      note: fullNote,
+    })),
+  );
+  if (order) await noteArrivals(scope, order, units);
+  const stocked = await itemsWithIds(scope, [...items.keys()]);
+  return { items: stocked.map((item) => presentItem(scope, item)) };
+}

@@ -1,0 +1,3 @@
+import { deferred } from '../components/shared/deferred';
+
+export default deferred('SupplierOrderPage');
