@@ -35,7 +35,7 @@ const lineRequestSchema = z
   });
 export type LineRequest = z.output<typeof lineRequestSchema>;
 
-const orderContents = z.object({
+export const orderContentsSchema = z.object({
   prescription_id: optional(id),
   /** An edit that leaves this or `shop_note` out keeps it. */
   contact_prescription_id: optional(id),
@@ -56,9 +56,9 @@ const orderContents = z.object({
   r_fitting_height: fittingHeight,
   l_fitting_height: fittingHeight,
 });
-export type OrderContents = z.output<typeof orderContents>;
+export type OrderContents = z.output<typeof orderContentsSchema>;
 
-export const newOrderSchema = orderContents
+export const newOrderSchema = orderContentsSchema
   .extend({
     customer_id: optional(id),
     /** In place of `customer_id`, for a sale that is delivered and paid in full at once. */
@@ -67,6 +67,8 @@ export const newOrderSchema = orderContents
     advance: advanceSchema.nullish(),
     /** For more than one method. */
     advances: z.array(advanceSchema).max(10).nullish(),
+    /** The quote that becomes this order, which it can only once. */
+    quote_id: optional(id),
     deliver_now: z.boolean().optional(),
     remake: z.object({ order_id: id, reason: text(500), pair: pairIndex.nullish() }).nullish(),
   })
@@ -82,7 +84,10 @@ export const newOrderSchema = orderContents
   });
 export type NewOrder = z.output<typeof newOrderSchema>;
 
-export const orderEditSchema = orderContents.extend({ customer_id: id, version: z.int().min(0) });
+export const orderEditSchema = orderContentsSchema.extend({
+  customer_id: id,
+  version: z.int().min(0),
+});
 export type OrderEdit = z.output<typeof orderEditSchema>;
 
 /** The real customer of a walk-in sale. */

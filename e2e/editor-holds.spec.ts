@@ -38,6 +38,7 @@ test('a first prescription recorded meanwhile is filled in, and None stays once 
   owner,
 }) => {
   const { editor, customer } = await openDraft(page, owner);
+  await editor.button('Make these a pair').click();
   await editor.button('Hold').click();
   const { id } = await addPrescription(owner, customer);
   await editor.button('Ana Ruiz · €110.00').click();

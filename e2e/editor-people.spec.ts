@@ -17,6 +17,8 @@ test('the newest prescription and its doctor are offered, and go with their cust
   const choice = page.getByRole('combobox', { name: 'Prescription' });
 
   await editor.pickCustomer('Ana Ruiz');
+  await editor.addService('Lenses', '80');
+  await editor.button('Right eye: Lenses').click();
   await expect(choice).toHaveValue(newest.id);
   await expect(page.getByText(/3\.75/)).toBeVisible();
   await expect(page.getByText('Dr Imani Okoye')).toBeVisible();
@@ -41,6 +43,7 @@ test('a doctor who has been deactivated is not offered', async ({ page, owner })
   await signIn(page, owner, `/order-editor?customer=${customer.id}`);
   const editor = orderEditor(page);
   await editor.addService('Lenses', '80');
+  await editor.button('Make these a pair').click();
   const order = await owner.ok.get(`/orders/${await editor.save()}`);
   expect(order).toMatchObject({ prescription_id: prescription.id, doctor_id: null });
 });

@@ -14,7 +14,7 @@ import { keyedColumns } from './rows';
 import type { CustomerRow } from './tables';
 
 /** Tables whose rows pass to the customer who stays. `sums_by_order` follows its orders. */
-const MOVED_TABLES = ['orders', 'prescriptions', 'customer_contacts'] as const;
+const MOVED_TABLES = ['orders', 'prescriptions', 'quotes', 'customer_contacts'] as const;
 
 async function readBoth(scope: Scope, id: string, fromId: string): Promise<[Customer, Customer]> {
   const stays = await readCustomer(scope, id);

@@ -9,6 +9,7 @@ import type { PaymentTables } from '../payments/tables';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { RecallTables } from '../recalls/tables';
 import type { SupplierTables } from '../suppliers/tables';
+import type { QuoteRow } from '../quotes/tables';
 import type { TaxRateRow } from '../taxes/tables';
 
 export interface Tables
@@ -35,6 +36,7 @@ export interface Tables
   doctors: DoctorRow;
   doctor_payouts: PayoutRow;
   prescriptions: PrescriptionRow;
+  quotes: QuoteRow;
   tax_rates: TaxRateRow;
   inventory_items: ItemRow;
   stock_movements: MovementRow;
@@ -68,6 +70,7 @@ export const TABLES = [
   'counted_items',
   'orders',
   'order_lines',
+  'quotes',
   'lens_supplies',
   'services',
   'status_events',

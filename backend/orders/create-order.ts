@@ -4,10 +4,9 @@ import type { Order } from '@optical-shop/domain/orders';
 import { postToBooks } from '../books/post';
 import { countedLines } from '../books/posting';
 import { authorOf } from '../db/authors';
-import { bit } from '../db/columns';
 import { insertRow } from '../db/prepared-query';
 import { invalidField } from '../http/refusal';
-import { newEntry, type Scope } from '../http/scope';
+import type { Scope } from '../http/scope';
 import { enterPayment } from '../payments/payments';
 import { noteLensSupplies } from '../recalls/lens-supplies';
 import { derivedColumns, isUnsettledWalkIn } from './change-order';
@@ -17,7 +16,7 @@ import { orderingCustomer, partyColumns, referral, remakeLink, walkInBuyer } fro
 import { payerColumns } from './payer';
 import { prescriptionCopy } from './prescription-copies';
 import { presentLine, presentOrder } from './present';
-import { checkTotals, priceContents } from './price-contents';
+import { checkTotals, newTerms, priceContents } from './price-contents';
 import { recordMoves } from './status';
 import type { OrderRow } from './tables';
 
@@ -41,15 +40,7 @@ export async function createOrder(caller: Scope, request: NewOrder): Promise<Ord
     contact_prescription_id,
     customer_id,
   );
-  const terms = {
-    prices_include_tax: bit(shop.prices_include_tax),
-    tax_rate: shop.tax_rate,
-    tax_rates: '[]',
-    prescription_id,
-    prescription_tax_rate_id: null,
-    pairs: '[]',
-    ...newEntry(scope),
-  };
+  const terms = newTerms(scope, prescription_id);
   const priced = await priceContents(scope, terms, request);
   checkTotals(scope, priced.columns, request.expected_total, paid, payer?.amount);
 

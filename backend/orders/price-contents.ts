@@ -12,19 +12,19 @@ import {
   type RateFigure,
 } from '@optical-shop/domain/tax-rates';
 import { totalsProblem, type Totals } from '@optical-shop/domain/totals';
-import { bit, newId } from '../db/columns';
+import { bit, newId, type Authored, type ShopRow } from '../db/columns';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { unindexedShopCheck } from '../db/scoping';
 import { isAmong, packIds, type PackedIds } from '../db/searching';
 import { found, invalidField, Refusal } from '../http/refusal';
-import type { Scope } from '../http/scope';
+import { newEntry, type Scope } from '../http/scope';
 import type { ItemRow } from '../inventory/tables';
 import { rateGone, taxRatesOf } from '../taxes/tax-rates';
 import { formPairs, heightColumns, pairColumns, pairsOf } from './pairs';
 import { refuseInactive } from './parties';
 import type { LineRow, OrderRow } from './tables';
 
-/** What an order brings to its pricing. A new one has the shop's switch and rate, and no copies. */
+/** What an order brings to its pricing. */
 type Terms = Pick<
   OrderRow,
   | 'id'
@@ -35,6 +35,19 @@ type Terms = Pick<
   | 'prescription_tax_rate_id'
   | 'pairs'
 >;
+
+/** A new order has the shop's switch and rate, and no copies. */
+export function newTerms(scope: Scope, prescription_id: string | null): Terms & ShopRow & Authored {
+  return {
+    prices_include_tax: bit(scope.shop.prices_include_tax),
+    tax_rate: scope.shop.tax_rate,
+    tax_rates: '[]',
+    prescription_id,
+    prescription_tax_rate_id: null,
+    pairs: '[]',
+    ...newEntry(scope),
+  };
+}
 
 interface PricedContents {
   columns: Totals &

@@ -16,8 +16,10 @@ import {
   orderSchema,
   servicePageSchema,
 } from '@optical-shop/domain/orders';
+import { usualBoxesSchema } from '@optical-shop/domain/usual-boxes';
 import { documentCsv } from '../http/document-csv';
 import { shopRoute, type Route } from '../http/route';
+import { orderQuote } from '../quotes/write-quotes';
 import { countOrders } from './counts';
 import { createOrder } from './create-order';
 import { editOrder, followPrescription } from './edit-order';
@@ -27,6 +29,7 @@ import { readOrder } from './read-order';
 import { recordReturn } from './returns';
 import { suggestServices } from './services';
 import { moveOrder } from './status';
+import { usualBoxes } from './usual-boxes';
 
 const onOneOrder = { access: 'member', params: idParams, answer: orderSchema } as const;
 
@@ -55,7 +58,8 @@ export const orderRoutes: Route[] = [
     access: 'member',
     body: newOrderSchema,
     answer: orderSchema,
-    run: (scope, { body }) => createOrder(scope, body),
+    run: (scope, { body }) =>
+      body.quote_id ? orderQuote(scope, body.quote_id, body) : createOrder(scope, body),
   }),
   shopRoute({
     ...onOneOrder,
@@ -119,6 +123,15 @@ export const orderRoutes: Route[] = [
       const order = await readOrder(scope, params.id);
       return documentCsv(scope, (reader) => invoice(reader, order));
     },
+  }),
+  shopRoute({
+    method: 'GET',
+    url: '/customers/:id/usual-boxes',
+    summary: 'The contact lenses of a customer’s newest order of any, less what was returned',
+    access: 'member',
+    params: idParams,
+    answer: usualBoxesSchema,
+    run: (scope, { params }) => usualBoxes(scope, params.id),
   }),
   shopRoute({
     method: 'GET',

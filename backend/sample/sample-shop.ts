@@ -14,6 +14,7 @@ import { liveOrder } from './order-life';
 import { addDoctors, COUNTRY, newPatron, samplePhone } from './people';
 import type { Examination, Patron } from './patron';
 import { numberNotes } from './postings';
+import { addQuotes } from './quotes';
 import { currentExamination } from './sight';
 import { stockShelves } from './stock';
 import { addSupplies } from './supplies';
@@ -46,6 +47,7 @@ export async function addSampleShop(
     addTeam(books, domain, passwordHash);
     await trade(books, orders);
     await closeTills(books, db);
+    await addQuotes(books, db);
     await addShopToSums(db, books.shop_id);
     await db
       .updateTable('shops')

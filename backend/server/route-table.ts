@@ -16,6 +16,7 @@ import { orderRoutes } from '../orders/routes';
 import { paymentRoutes } from '../payments/routes';
 import { prescriptionRoutes } from '../prescriptions/routes';
 import { recallRoutes } from '../recalls/routes';
+import { quoteRoutes } from '../quotes/routes';
 import { reportRoutes } from '../reports/routes';
 import { shopRoutes } from '../shops/routes';
 import { supplierRoutes } from '../suppliers/routes';
@@ -53,6 +54,7 @@ export const ROUTE_TABLE: readonly Route[] = [
   ...supplierRoutes,
   ...countRoutes,
   ...orderRoutes,
+  ...quoteRoutes,
   ...courseRoutes,
   ...bookRoutes,
   ...paymentRoutes,

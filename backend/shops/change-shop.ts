@@ -54,6 +54,18 @@ async function changeCurrency({ db, shop }: Scope, from: string, currency: strin
       throw new Refusal(409, 'currency_locked', { fields: ['currency'] });
   }
 
+  const quote = await db
+    .selectFrom('quotes')
+    .select('id')
+    .where('shop_id', '=', shop.id)
+    .limit(1)
+    .executeTakeFirst();
+  if (quote)
+    throw new Refusal(409, 'currency_locked', {
+      key: 'currency_locked_by_quotes',
+      fields: ['currency'],
+    });
+
   const decimals = decimalsOf(currency);
   const gained = decimals - decimalsOf(from);
   if (gained === 0) return;

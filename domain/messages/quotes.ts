@@ -17,7 +17,6 @@ export const quoteMessages = {
   },
   doc_quote: { en: 'Quote', es: 'Presupuesto' },
   doc_valid_until: { en: 'Valid until', es: 'Válido hasta' },
-  doc_quote_pair: { en: 'Pair {number}', es: 'Gafas {number}' },
   doc_not_an_invoice: {
     en: 'This is a quote, not an invoice. Its prices hold until {day}. No goods are reserved.',
     es: 'Esto es un presupuesto, no una factura. Sus precios valen hasta el {day}. No reserva artículos.',

@@ -23,6 +23,7 @@ export function orderEditor(page: Page) {
     button,
     saveButton,
     lines: page.getByTestId('order-line'),
+    prescription: page.getByRole('combobox', { name: 'Prescription', exact: true }),
     discount: field('Discount'),
     advance: field('Advance'),
     dueDate: page.locator('input[aria-label="Due date"]'),
@@ -58,6 +59,16 @@ export function orderEditor(page: Page) {
       return savedOrderId(page);
     },
   };
+}
+
+/** Answers a function that gives the number of taps since. */
+export async function countTaps(page: Page) {
+  const count = await page.evaluateHandle(() => {
+    const seen = { taps: 0 };
+    addEventListener('pointerdown', () => seen.taps++, true);
+    return seen;
+  });
+  return () => count.evaluate(({ taps }) => taps);
 }
 
 export async function savedOrderId(page: Page) {

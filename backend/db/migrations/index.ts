@@ -8,6 +8,7 @@ import { counter } from './0007-counter';
 import { pairs } from './0008-pairs';
 import { people } from './0009-people';
 import { supplies } from './0010-supplies';
+import { quotes } from './0011-quotes';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -22,4 +23,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0008': pairs,
   '0009': people,
   '0010': supplies,
+  '0011': quotes,
 };

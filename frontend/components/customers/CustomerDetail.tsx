@@ -11,6 +11,7 @@ import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog'
 import { PrescriptionHistory } from '../prescriptions/PrescriptionHistory';
 import { Contacts } from '../recalls/Contacts';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { CustomerQuotes } from '../quotes/CustomerQuotes';
 import { Button } from '../ui/Button';
 import { FigureTile } from '../ui/FigureTile';
 import { Loaded } from '../ui/Loaded';
@@ -19,6 +20,7 @@ import { MergeButton } from './MergeButton';
 import { PersonPage } from './PersonPage';
 import { Purchases } from './Purchases';
 import { RecentOrders } from './RecentOrders';
+import { UsualBoxes } from './UsualBoxes';
 
 interface Props {
   id: string;
@@ -66,8 +68,10 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
             value={money(customer.total_spent)}
           />
         </View>
+        {customer.active && customer.has_orders && <UsualBoxes customerId={id} />}
         <PrescriptionHistory customer={customer} />
         <AfterFirstPaint>
+          <CustomerQuotes id={id} />
           <Purchases customerId={id} />
           <Contacts customerId={id} />
         </AfterFirstPaint>

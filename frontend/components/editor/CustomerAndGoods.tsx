@@ -4,12 +4,18 @@ import type { TextInput } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
 import { useSteady } from '../../hooks/useSteady';
 import type { Sellable } from '../../utils/draft/lines';
+import { slotOf } from '../../utils/draft/prescriptions';
 import { CustomerCard } from './CustomerCard';
 import { useOpenEditor } from './editor-context';
 import { GoodsPicker } from './GoodsPicker';
 import { requestFor, ScrollTarget } from './ScrollTarget';
 
-export const PARTY_FIELDS = ['customer_id', 'prescription_id', 'doctor_id'];
+export const PARTY_FIELDS = [
+  'customer_id',
+  'prescription_id',
+  'contact_prescription_id',
+  'doctor_id',
+];
 
 interface Props {
   goodsSearch: RefObject<TextInput | null>;
@@ -40,6 +46,11 @@ export function CustomerAndGoods({
   // Typing a price must not draw the item list again.
   const units = useSteady(unitsByItem(draft.lines));
   const held = useSteady(unitsByItem(draft.editing?.lines ?? []));
+  const glasses = useSteady({ ...slotOf(draft, 'glasses'), fault: faults.prescription_id });
+  const contacts = useSteady({
+    ...slotOf(draft, 'contact_lenses'),
+    fault: faults.contact_prescription_id,
+  });
 
   return (
     <>
@@ -48,14 +59,13 @@ export function CustomerAndGoods({
           customer={draft.customer}
           isWalkIn={draft.walk_in}
           payer={draft.payer}
-          prescriptionId={draft.prescription_id}
-          awaitsPrescription={draft.awaits_prescription && !draft.editing && !draft.unanswered}
-          prescriptionFault={faults.prescription_id}
+          glasses={glasses}
+          contacts={contacts}
           doctor={draft.doctor}
           doctorSearch={draft.doctor_search}
           doctorFault={faults.doctor_id}
           editing={draft.editing}
-          fixed={Boolean(draft.editing ?? draft.remake)}
+          fixed={Boolean(draft.editing ?? draft.remake ?? draft.quote)}
           fault={faults.customer_id}
           change={change}
           onChosen={onCustomer}

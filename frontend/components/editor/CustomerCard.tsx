@@ -6,7 +6,7 @@ import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useScreenParams } from '../../hooks/useScreenParams';
-import { AS_WALK_IN, withCustomer, WITHOUT_CUSTOMER } from '../../utils/draft/draft';
+import { asWalkIn, withCustomer, withoutCustomer } from '../../utils/draft/draft';
 import type { Draft, Named } from '../../utils/draft/schema';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
@@ -20,7 +20,7 @@ interface Props extends Omit<PrescriptionChoiceProps, 'customer'> {
   customer: Named | null;
   isWalkIn: boolean;
   payer: Draft['payer'];
-  /** An edit or a remake stays with its order's customer. */
+  /** An edit, a remake or a quote stays with its customer. */
   fixed: boolean;
   fault: string | undefined;
   onChosen: () => void;
@@ -33,16 +33,16 @@ export function CustomerCard(props: Props): ReactElement {
   function choose(chosen: Customer): void {
     change(withCustomer(chosen));
     // Or a reload would open a draft for the customer that the address named.
-    setParams({ customer: undefined, again: undefined, walk_in: undefined });
+    setParams({ customer: undefined, again: undefined, boxes: undefined, walk_in: undefined });
     onChosen();
   }
 
   function sellWithoutName(): void {
-    change(AS_WALK_IN);
+    change(asWalkIn);
     onChosen();
   }
 
-  if (props.isWalkIn) return <WalkInCard onChange={() => change(WITHOUT_CUSTOMER)} />;
+  if (props.isWalkIn) return <WalkInCard onChange={() => change(withoutCustomer)} />;
   if (!customer)
     return (
       <CustomerSearch missing={fault !== undefined} onPick={choose} onWalkIn={sellWithoutName} />
@@ -64,7 +64,7 @@ function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
             kind="plain"
             label={t('editor.customer.change')}
             accessibilityLabel={t('editor.customer.changeLabel')}
-            onPress={() => change(WITHOUT_CUSTOMER)}
+            onPress={() => change(withoutCustomer)}
             className="-mr-2"
           />
         )}

@@ -11,16 +11,26 @@ import { LabelledRow } from './LabelledRow';
 interface Props {
   /** The line that it comes off. Without one it is the whole order's. */
   lineName?: string;
+  /** It comes off the line of each eye. */
+  perEye?: boolean;
   discount: TypedDiscount;
   fault: string | undefined;
   onChange: (discount: TypedDiscount) => void;
 }
 
-export function DiscountField({ lineName, discount, fault, onChange }: Props): ReactElement {
+export function DiscountField({
+  lineName,
+  perEye,
+  discount,
+  fault,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const { currency } = useShopFormat();
   const named = (label: string): string => (lineName ? `${label}: ${lineName}` : label);
-  const label = t(lineName ? 'editor.line.discount' : 'editor.discount');
+  const label = t(
+    perEye ? 'pairing.offEach' : lineName ? 'editor.line.discount' : 'editor.discount',
+  );
   const field = {
     label: named(label),
     hideLabel: true,

@@ -81,13 +81,16 @@ export const ItemOption = memo(function ItemOption({
   const { name, category, brand, sku, price, quantity } = item;
   const detail = `${brand ?? t(`common.categories.${category}`)} · ${sku}`;
   const isShort = onOrder > quantity + held;
-  const tone = quantity === 0 || isShort ? 'red' : isLowStock(item) ? 'amber' : 'muted';
+  const isOut = !item.made_to_order && (quantity === 0 || isShort);
+  const tone = isOut ? 'red' : isLowStock(item) ? 'amber' : 'muted';
+  const stock =
+    quantity === 0
+      ? t('editor.goods.outOfStock')
+      : t(isShort ? 'editor.goods.onlyInStock' : 'editor.goods.inStock', { count: quantity });
   return (
     <GoodsRow icon={ICONS[category]} count={onOrder} {...{ name, detail, price }}>
       <Text variant="caption" tone={tone} weight={tone === 'muted' ? 'regular' : 'semibold'}>
-        {quantity === 0
-          ? t('editor.goods.outOfStock')
-          : t(isShort ? 'editor.goods.onlyInStock' : 'editor.goods.inStock', { count: quantity })}
+        {item.made_to_order ? t('pairing.madeToOrder') : stock}
       </Text>
     </GoodsRow>
   );

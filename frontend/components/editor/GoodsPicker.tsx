@@ -5,7 +5,7 @@ import type { Service } from '@optical-shop/domain/orders';
 import { useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { keepLineItem, useServiceSearch } from '../../hooks/editor/lookups';
+import { sellable, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
 import type { Sellable } from '../../utils/draft/lines';
 import { isLikeACode } from '../../utils/scans';
@@ -66,14 +66,7 @@ export function GoodsPicker(props: Props): ReactElement {
   }
 
   function add(option: Item | Service): void {
-    if (!('id' in option)) return onAdd({ ...option, item_id: null });
-    keepLineItem(option);
-    onAdd({
-      item_id: option.id,
-      description: option.name,
-      unit_price: option.price,
-      item_tax_rate_id: option.tax_rate_id,
-    });
+    onAdd('id' in option ? sellable(option) : { ...option, item_id: null });
   }
 
   function clearSearch(): void {

@@ -4,11 +4,12 @@ import { Text } from '../ui/Text';
 
 interface Props<Value> {
   options: readonly { value: Value; text: string; label: string }[];
+  /** A list, where both can be down. */
   value: unknown;
   onPress: (value: Value) => void;
 }
 
-/** Two joined keys, of which at most one is down: right or left, amount or percentage. */
+/** Two joined keys, such as right and left, or amount or percentage. */
 export function KeyPair<Value extends string>({
   options,
   value,
@@ -17,7 +18,7 @@ export function KeyPair<Value extends string>({
   return (
     <Box className="flex-row">
       {options.map((option, index) => {
-        const down = option.value === value;
+        const down = [value].flat().includes(option.value);
         return (
           <Tappable
             key={option.value}

@@ -1,29 +1,55 @@
-import { unitsByItem } from '@optical-shop/domain/items';
+import { EYES } from '@optical-shop/domain/orders';
+import { MAX_PAIRS } from '@optical-shop/domain/pairs';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useSteady } from '../../hooks/useSteady';
+import { isFrame, isLens, isService, linesIn, withAnotherPair } from '../../utils/draft/pairs';
 import { Box } from '../ui/Box';
+import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { LineRow } from './LineRow';
-import { requestFor, ScrollTarget } from './ScrollTarget';
+import { LineRows } from './LineRows';
+import { PairBlock } from './PairBlock';
+import { ScrollTarget } from './ScrollTarget';
+import { StockOffers } from './StockOffers';
 import { useOpenEditor } from './editor-context';
 
-/** From this width of the window, the order's panel has room for a whole line in one row. */
-const ONE_ROW_FROM = 1150;
+/** Lenses for a frame that has none yet, and boxes for someone who has come for them. */
+function LooseOffers(): ReactElement {
+  const { draft, prescribed, add } = useOpenEditor();
+  const { lines, pairs, contact_prescription_id } = draft;
+  const boxes = lines.filter(({ category }) => category === 'contact_lens');
+  const bare = useSteady(EYES.filter((eye) => !boxes.some((line) => (line.eye ?? eye) === eye)));
+  const { glasses, contact_lenses } = prescribed;
+  const wantsBoxes = bare.length > 0 && (contact_prescription_id !== null || lines.length === 0);
+  return (
+    <>
+      {glasses && pairs.length === 0 && lines.some(isFrame) && (
+        <StockOffers category="lens" values={glasses} eyes={EYES} onAdd={add} />
+      )}
+      {contact_lenses && wantsBoxes && (
+        <StockOffers category="contact_lens" values={contact_lenses} eyes={bare} onAdd={add} />
+      )}
+    </>
+  );
+}
 
 export function LineList(): ReactElement {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
-  const { draft, figures, faults, scrollRequest, change } = useOpenEditor();
-  // After an unanswered save, what is missing from the shelf may be this very order's.
-  const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
-  const held = unitsByItem(draft.editing?.lines ?? []);
+  const { draft, faults, scrollRequest, change } = useOpenEditor();
+  const { lines, pairs } = draft;
+  const isPaired = pairs.length > 0;
+  const hasLoose = linesIn(draft, null).length > 0;
+  const mayPair = isPaired
+    ? pairs.length < MAX_PAIRS &&
+      !draft.remake &&
+      lines.some(({ pair }) => pair === pairs.at(-1)?.key)
+    : !draft.deliver_now && lines.some((line) => isService(line) || isLens(line));
   return (
     // As a flex column, a browser would lay out every line again at each keystroke.
     <Box className="web:block">
-      {draft.lines.length === 0 && (
+      {lines.length === 0 && !isPaired && (
         <Box className="items-center gap-1 border-b border-gray-200 px-4 py-7">
           <Icon name="glasses-outline" size={56} tone="faint" />
           <Text variant="row">{t('editor.noLines')}</Text>
@@ -32,21 +58,36 @@ export function LineList(): ReactElement {
           </Text>
         </Box>
       )}
-      {draft.lines.map((line, index) => (
-        <LineRow
-          key={line.key}
-          line={line}
-          wanted={wanted[line.item_id ?? ''] ?? 0}
-          held={held[line.item_id ?? ''] ?? 0}
-          rate={figures.taxes.length > 1 ? figures.lines[index]?.tax_rate : undefined}
-          oneRow={width / fontScale >= ONE_ROW_FROM}
-          discountFault={faults[`lines.${index}.discount`]}
-          priceFault={faults[`lines.${index}.unit_price`]}
-          fault={faults[`lines.${index}.item_id`] ?? faults[`lines.${index}.tax_rate_id`]}
-          request={requestFor(scrollRequest, `lines.${index}`)}
-          change={change}
-        />
+      {pairs.map((pair, index) => (
+        <PairBlock key={pair.key} pair={pair} index={index} />
       ))}
+      {(mayPair && isPaired) || (isPaired && hasLoose) ? (
+        <Box className="min-h-8 flex-row items-center justify-between border-b border-gray-200 bg-gray-50 pl-4 pr-1">
+          <Text variant="small" weight="semibold" tone="muted" className="shrink">
+            {hasLoose ? t('pairing.loose') : ''}
+          </Text>
+          {mayPair && (
+            <Button
+              kind="plain"
+              icon="add"
+              label={t('pairing.add')}
+              onPress={() => change(withAnotherPair)}
+            />
+          )}
+        </Box>
+      ) : null}
+      <LineRows pair={null} />
+      <LooseOffers />
+      {mayPair && !isPaired && (
+        <Box className="items-end border-b border-gray-200 pr-1">
+          <Button
+            kind="plain"
+            icon="glasses-outline"
+            label={t('pairing.addFirst')}
+            onPress={() => change(withAnotherPair)}
+          />
+        </Box>
+      )}
       {faults.lines && (
         <ScrollTarget
           request={scrollRequest?.field === 'lines' ? scrollRequest : undefined}

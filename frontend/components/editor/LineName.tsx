@@ -11,6 +11,8 @@ import { Text } from '../ui/Text';
 
 interface Props {
   line: DraftLine;
+  /** It stands for both eyes. */
+  isTwin: boolean;
   /** Given where the order has more than one. */
   rate: number | undefined;
   open: boolean;
@@ -18,15 +20,17 @@ interface Props {
 }
 
 /** A line's name, and beneath it whatever its price does not say. It opens the line's terms. */
-export function LineName({ line, rate, open, onPress }: Props): ReactElement {
+export function LineName({ line, isTwin, rate, open, onPress }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const taxLabel = useTaxLabel();
   const figures = priced(line);
-  const total = lineTotal(figures);
+  const times = isTwin ? 2 : 1;
+  const total = lineTotal(figures) * times;
   const remarks = [
+    isTwin && t('pairing.bothEyes'),
     total !== figures.unit_price && money(total),
-    figures.discount && t('editor.line.off', { amount: money(figures.discount) }),
+    figures.discount && t('editor.line.off', { amount: money(figures.discount * times) }),
     rate !== undefined && taxLabel(rate),
   ].filter(Boolean);
   return (

@@ -1,7 +1,9 @@
 import type { ItemCategory } from '@optical-shop/domain/items';
 import { say } from '@optical-shop/domain/messages';
 import { MAX_QTY } from '@optical-shop/domain/order-requests';
-import { EYES } from '@optical-shop/domain/orders';
+import { EYES, type Eye } from '@optical-shop/domain/orders';
+import { joinsImpliedPair } from '@optical-shop/domain/pairs';
+import type { Refraction } from '@optical-shop/domain/prescriptions';
 import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { type TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
@@ -11,6 +13,8 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useLatest } from '../../hooks/useLatest';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import { stockProblem } from '../../utils/draft/lines';
+import { withoutLines } from '../../utils/draft/pairs';
+import { withEyePressed, withLinesChanged } from '../../utils/draft/rows';
 import type { DraftLine } from '../../utils/draft/schema';
 import { AmountField } from '../ui/AmountField';
 import { Box } from '../ui/Box';
@@ -18,6 +22,7 @@ import { FieldError } from '../ui/FieldFrame';
 import { IconButton } from '../ui/IconButton';
 import { Stepper } from '../ui/Stepper';
 import { KeyPair } from './KeyPair';
+import { LineMisfit } from './LineMisfit';
 import { LineName } from './LineName';
 import { LineTerms } from './LineTerms';
 import { ScrollTarget } from './ScrollTarget';
@@ -27,12 +32,13 @@ const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_57px] web:[content-vis
 
 const FOR_NO_EYE: readonly ItemCategory[] = ['frame', 'solution', 'accessory'];
 
-interface EyeProps extends Pick<DraftLine, 'eye'> {
+interface EyeProps {
   name: string;
-  set: (changes: Partial<DraftLine>) => void;
+  eyes: readonly Eye[];
+  onPress: (eye: Eye) => void;
 }
 
-function EyeKeys({ name, eye, set }: EyeProps): ReactElement {
+function EyeKeys({ name, eyes, onPress }: EyeProps): ReactElement {
   const { t } = useTranslation();
   return (
     <KeyPair
@@ -41,14 +47,18 @@ function EyeKeys({ name, eye, set }: EyeProps): ReactElement {
         text: t(`editor.line.${value}Key`),
         label: t(`editor.line.${value}`, { name }),
       }))}
-      value={eye}
-      onPress={(pressed) => set({ eye: pressed === eye ? null : pressed })}
+      value={eyes}
+      onPress={onPress}
     />
   );
 }
 
 interface Props {
   line: DraftLine;
+  /** The same for the left eye, which every change also goes to. */
+  twin: DraftLine | undefined;
+  /** What a stock lens or a box on this line should have. */
+  powers: Refraction | undefined;
   /** Units of this line's item on the whole draft. */
   wanted: number;
   /** Units of it that the saved order already has. */
@@ -65,8 +75,20 @@ interface Props {
 
 // The compiler does not keep a list's rows apart, and an order may have two hundred.
 export const LineRow = memo(function LineRow(props: Props): ReactElement {
-  const { line, wanted, held, rate, oneRow, priceFault, discountFault, fault, request, change } =
-    props;
+  const {
+    line,
+    twin,
+    powers,
+    wanted,
+    held,
+    rate,
+    oneRow,
+    priceFault,
+    discountFault,
+    fault,
+    request,
+    change,
+  } = props;
   const { t } = useTranslation();
   const language = useLanguage();
   const [opened, setOpened] = useState(false);
@@ -80,14 +102,20 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
     if (asksForPrice) price.current?.focus();
   }, [asksForPrice, request]);
 
+  const keys = twin ? [line.key, twin.key] : [line.key];
   const set = useLatest((changes: Partial<DraftLine>) =>
-    change(({ lines }) => ({
-      lines: lines.map((old) => (old.key === line.key ? { ...old, ...changes } : old)),
-    })),
+    change((draft) => withLinesChanged(draft, keys, changes)),
   );
-  const remove = useLatest(() =>
-    change(({ lines }) => ({ lines: lines.filter(({ key }) => key !== line.key) })),
+  const remove = useLatest(() => change((draft) => withoutLines(draft, keys)));
+  const pressEye = useLatest((eye: Eye) =>
+    change((draft) => withEyePressed(draft, { line, twin }, eye)),
   );
+
+  // A draft from version 1.0.0 does not say what kind of item a line has.
+  const category = line.category ? undefined : item?.category;
+  useEffect(() => {
+    if (category) set(joinsImpliedPair(category) ? { category } : { category, pair: null });
+  }, [category, set]);
 
   // The item may have been given another rate while the draft was on hold.
   const itemRate = item && held === 0 ? item.tax_rate_id : line.item_tax_rate_id;
@@ -98,8 +126,10 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
   // It stays open once the fault is mended, or the field would go from under the cursor.
   if (discountFault && !opened) setOpened(true);
   const error = fault ?? (problem && say(language, problem.key, problem.values));
-  const hasEye = line.eye !== null || !(item && FOR_NO_EYE.includes(item.category));
-  const eyeKeys = hasEye && <EyeKeys name={name} eye={line.eye} set={set} />;
+  const eyes = twin ? EYES : EYES.filter((eye) => eye === line.eye);
+  const hasEye = line.eye !== null || !(line.category && FOR_NO_EYE.includes(line.category));
+  const eyeKeys = hasEye && <EyeKeys name={name} eyes={eyes} onPress={pressEye} />;
+  const isLens = line.category === 'lens' || line.category === 'contact_lens';
   const figures = (
     <>
       <Stepper
@@ -129,7 +159,13 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
       className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${PAINTED_IN_VIEW}`}
     >
       <Box className="flex-row items-start gap-2">
-        <LineName line={line} rate={rate} open={opened} onPress={() => setOpened(!opened)} />
+        <LineName
+          line={line}
+          isTwin={twin !== undefined}
+          rate={rate}
+          open={opened}
+          onPress={() => setOpened(!opened)}
+        />
         {oneRow && eyeKeys}
         {oneRow && figures}
         <IconButton
@@ -147,7 +183,15 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
         </Box>
       )}
       {error ? <FieldError>{error}</FieldError> : null}
-      {opened && <LineTerms line={line} discountFault={discountFault} set={set} />}
+      {isLens && item && powers && <LineMisfit item={item} values={powers} eyes={eyes} />}
+      {opened && (
+        <LineTerms
+          line={line}
+          isTwin={twin !== undefined}
+          discountFault={discountFault}
+          set={set}
+        />
+      )}
     </ScrollTarget>
   );
 });

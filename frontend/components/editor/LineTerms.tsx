@@ -1,3 +1,4 @@
+import { isImplied } from '@optical-shop/domain/pairs';
 import { findRate, STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -5,6 +6,7 @@ import { useTranslation } from '../../context/wording';
 import { useTaxLabel, useTaxTerms } from '../../hooks/editor/useTaxTerms';
 import { termsFor, usualRateId } from '../../utils/draft/figures';
 import type { DraftLine } from '../../utils/draft/schema';
+import { Button } from '../ui/Button';
 import { SelectField } from '../ui/SelectField';
 import { DiscountField } from './DiscountField';
 import { useOpenEditor } from './editor-context';
@@ -12,18 +14,20 @@ import { LabelledRow } from './LabelledRow';
 
 interface Props {
   line: DraftLine;
+  isTwin: boolean;
   discountFault: string | undefined;
   set: (changes: Partial<DraftLine>) => void;
 }
 
-/** What opens from a line: its own discount and, in a shop with more than one, its tax rate. */
-export function LineTerms({ line, discountFault, set }: Props): ReactElement {
+/** What opens from a line: its own discount, its pair and, in a shop with more than one, its rate. */
+export function LineTerms({ line, isTwin, discountFault, set }: Props): ReactElement {
   const { t } = useTranslation();
   const taxLabel = useTaxLabel();
-  const { editing } = useOpenEditor().draft;
+  const { draft } = useOpenEditor();
   const shop = useTaxTerms();
-  const { rates } = termsFor(editing, shop);
-  const usual = usualRateId(line, editing) ?? STANDARD_RATE;
+  const terms = termsFor(draft.editing, shop);
+  const { rates } = terms;
+  const usual = usualRateId(line, draft, terms) ?? STANDARD_RATE;
   const current = line.tax_rate_id ?? usual;
 
   // An order may go on using a rate that the shop has deleted.
@@ -33,11 +37,16 @@ export function LineTerms({ line, discountFault, set }: Props): ReactElement {
     const figure = findRate(rates, id);
     return { value: id, label: figure ? taxLabel(figure.rate, name) : '…' };
   });
+  const pairs = draft.pairs.map(({ key }, at) => ({
+    value: key,
+    label: t('pairing.pair', { number: at + 1 }),
+  }));
 
   return (
     <View className="mb-1 gap-2 rounded-lg bg-gray-100 p-2">
       <DiscountField
         lineName={line.description}
+        perEye={isTwin}
         discount={line.discount}
         fault={discountFault}
         onChange={(discount) => set({ discount })}
@@ -53,6 +62,26 @@ export function LineTerms({ line, discountFault, set }: Props): ReactElement {
             className="flex-1"
           />
         </LabelledRow>
+      )}
+      {pairs.length > 0 && !isImplied(draft.pairs) && (
+        <LabelledRow label={t('pairing.inPair')}>
+          <SelectField
+            hideLabel
+            label={`${t('pairing.inPair')}: ${line.description}`}
+            options={[...pairs, { value: '', label: t('pairing.noPair') }]}
+            value={line.pair}
+            onChange={(pair) => set({ pair: pair || null })}
+            className="flex-1"
+          />
+        </LabelledRow>
+      )}
+      {isTwin && (
+        <Button
+          kind="plain"
+          label={t('pairing.eachEye')}
+          onPress={() => set({ both_eyes: false })}
+          className="self-start"
+        />
       )}
     </View>
   );

@@ -12,7 +12,8 @@ import { PARTY_FIELDS } from './CustomerAndGoods';
 import { EditorContext } from './editor-context';
 import { EditorLayout } from './EditorLayout';
 
-function titleOf({ editing, remake }: Draft, t: TFunction): string {
+function titleOf({ editing, remake, quote }: Draft, t: TFunction): string {
+  if (quote) return t('quotes.editing', { number: quote.quote_no });
   if (editing) return t('editor.title.edit', { number: editing.order_no });
   return remake ? t('editor.title.remake') : t('editor.title.new');
 }
@@ -31,7 +32,9 @@ interface Props {
 
 export function OpenDraft({ opened, switchTo }: Props): ReactElement {
   const { t } = useTranslation();
-  const [sheetOpen, setSheetOpen] = useState(opened.remake !== null);
+  const [sheetOpen, setSheetOpen] = useState(
+    Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only),
+  );
   const editor = useEditor(opened, switchTo, (field) =>
     setSheetOpen(!PARTY_FIELDS.includes(field)),
   );

@@ -4,7 +4,8 @@ import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 import { DiscountField } from './DiscountField';
 import { DueDate } from './DueDate';
-import { LabFields } from './LabFields';
+import { NoteFields } from './NoteFields';
+import { RemakeChoice } from './RemakeChoice';
 import { requestFor, ScrollTarget } from './ScrollTarget';
 import { useOpenEditor } from './editor-context';
 
@@ -16,6 +17,7 @@ export function RemakeReason(): ReactElement | null {
   return (
     <ScrollTarget request={requestFor(editor.scrollRequest, 'remake')} className="px-4 pt-3">
       <Notice tone="blue" message={t('editor.remake.hint')}>
+        <RemakeChoice remake={remake} change={editor.change} />
         <TextField
           label={t('editor.remake.reason')}
           value={remake.reason}
@@ -46,20 +48,18 @@ export function Terms(): ReactElement {
   );
 }
 
-export function ForTheLab(): ReactElement {
+export function Notes(): ReactElement {
   const { draft, faults, scrollRequest, change } = useOpenEditor();
   return (
     <ScrollTarget
-      request={requestFor(scrollRequest, 'r_fitting_height', 'l_fitting_height', 'notes')}
+      request={requestFor(scrollRequest, 'notes', 'shop_note')}
       className="gap-2 border-t border-gray-200 px-4 py-2"
     >
-      <LabFields
-        r_fitting_height={draft.r_fitting_height}
-        l_fitting_height={draft.l_fitting_height}
+      <NoteFields
         notes={draft.notes}
-        rightFault={faults.r_fitting_height}
-        leftFault={faults.l_fitting_height}
+        shop_note={draft.shop_note}
         notesFault={faults.notes}
+        shopNoteFault={faults.shop_note}
         change={change}
       />
     </ScrollTarget>

@@ -4,7 +4,8 @@ import { useTranslation } from '../../context/wording';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
 import { LineList } from './LineList';
-import { ForTheLab, RemakeReason, Terms } from './OrderFields';
+import { Notes, RemakeReason, Terms } from './OrderFields';
+import { QuoteNotice } from './QuoteNotice';
 import { SaveBar } from './SaveBar';
 import { TargetScrollView } from './ScrollTarget';
 
@@ -30,11 +31,12 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
         <Form onSubmit={onSave} className="grow">
           <TargetScrollView style={LINES}>
             <RemakeReason />
+            <QuoteNotice />
             <Form onSubmit={onLineDone} className="">
               <LineList />
             </Form>
             <Terms />
-            <ForTheLab />
+            <Notes />
           </TargetScrollView>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-2">
             <Checkout sideBySide />

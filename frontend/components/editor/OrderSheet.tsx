@@ -8,7 +8,8 @@ import { LabelValue } from '../ui/LabelValue';
 import { Checkout } from './Checkout';
 import { useOpenEditor } from './editor-context';
 import { LineList } from './LineList';
-import { ForTheLab, RemakeReason, Terms } from './OrderFields';
+import { Notes, RemakeReason, Terms } from './OrderFields';
+import { QuoteNotice } from './QuoteNotice';
 import { SaveBar } from './SaveBar';
 import { TargetScrollView } from './ScrollTarget';
 
@@ -41,6 +42,7 @@ export function OrderSheet({ title, onSave, onClose }: Props): ReactElement {
     >
       <TargetScrollView style={{ flexShrink: 1 }}>
         <RemakeReason />
+        <QuoteNotice />
         <Form className="">
           <LineList />
         </Form>
@@ -48,7 +50,7 @@ export function OrderSheet({ title, onSave, onClose }: Props): ReactElement {
         <View className="border-t border-gray-200 bg-gray-50 px-4 py-3">
           <Checkout />
         </View>
-        <ForTheLab />
+        <Notes />
       </TargetScrollView>
     </Dialog>
   );

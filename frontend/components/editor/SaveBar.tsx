@@ -11,7 +11,12 @@ import { AlreadySaved } from './AlreadySaved';
 import { ChangedElsewhere } from './ChangedElsewhere';
 import { useOpenEditor } from './editor-context';
 
-interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
+interface ControlProps extends Pick<
+  Editor,
+  'pending' | 'quoting' | 'save' | 'saveQuote' | 'change'
+> {
+  /** What the draft would be as a quote. One that takes money or is already an order is none. */
+  asQuote: 'new' | 'saved' | null;
   /** null where the draft cannot be sold at once. */
   sellNow: boolean | null;
   /** A walk-in sale can be nothing else. */
@@ -19,7 +24,7 @@ interface ControlProps extends Pick<Editor, 'pending' | 'save' | 'change'> {
 }
 
 function SaveControls(props: ControlProps): ReactElement {
-  const { sellNow, isWalkIn, pending, save, change } = props;
+  const { sellNow, isWalkIn, asQuote, pending, quoting, save, saveQuote, change } = props;
   const { t } = useTranslation();
   return (
     <View className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
@@ -31,11 +36,21 @@ function SaveControls(props: ControlProps): ReactElement {
           className="pt-0.5"
         />
       )}
+      {asQuote && (
+        <SaveButton
+          quiet
+          kind="outline"
+          label={t(asQuote === 'new' ? 'quotes.save' : 'quotes.saveAgain')}
+          busy={quoting}
+          onPress={saveQuote}
+          className="grow"
+        />
+      )}
       <SaveButton
         icon="checkmark-circle"
         tone={sellNow ? 'emerald' : 'blue'}
         label={t(sellNow ? 'editor.saveSale' : 'editor.save')}
-        busy={pending}
+        busy={pending && !quoting}
         onPress={save}
         className="grow"
       />
@@ -47,16 +62,21 @@ function SaveControls(props: ControlProps): ReactElement {
 export function SaveBar(): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
-  const { draft, change, save, pending, savedAs, newTotal } = useOpenEditor();
+  const { draft, change, save, saveQuote, pending, quoting, savedAs, newTotal } = useOpenEditor();
   if (savedAs) return <AlreadySaved orderId={savedAs} />;
 
   const sellNow = draft.editing || draft.remake ? null : draft.deliver_now;
+  const mayQuote = sellNow === false && draft.advance === null && !draft.payer && !draft.unanswered;
+  const asQuote = mayQuote ? (draft.quote ? 'saved' : 'new') : null;
   const controls = (
     <>
       {newTotal !== undefined && !pending && (
         <Notice tone="amber" message={t('editor.newTotal', { total: money(newTotal) })} />
       )}
-      <SaveControls isWalkIn={draft.walk_in} {...{ sellNow, pending, save, change }} />
+      <SaveControls
+        isWalkIn={draft.walk_in}
+        {...{ sellNow, asQuote, pending, quoting, save, saveQuote, change }}
+      />
     </>
   );
   if (draft.editing) return <ChangedElsewhere began={draft.editing}>{controls}</ChangedElsewhere>;

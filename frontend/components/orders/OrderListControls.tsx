@@ -9,6 +9,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import type { ScreenParams } from '../../utils/addresses';
 import { listSegmentOf, type OrdersParamsProps, type ListSegment } from '../../utils/order-filters';
 import { LabScanner } from '../pairs/LabScanner';
+import { QuotesChip } from '../quotes/QuoteList';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
@@ -68,6 +69,7 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
                 onPress={() => stay({ ...WHOLE_SHELF, ...(isOn ? {} : change) })}
               />
             ))}
+          <QuotesChip params={params} setParams={setParams} />
           {days !== '' && (
             <Chip
               icon="calendar"

@@ -4,6 +4,8 @@ import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
+import { QuoteDetail } from '../quotes/QuoteDetail';
+import { QuoteList } from '../quotes/QuoteList';
 import { ScanButton } from '../scanning/ScanButton';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
@@ -17,9 +19,24 @@ export function OrdersTab(): ReactElement {
   const navigate = useNavigate();
   const [params, setParams, back] = useListParams('orders');
   const isCovered = !useWide() && params.id !== undefined;
+  const { id, quotes } = params;
+  const showOrder = (order: string): void => setParams({ id: order, quotes: undefined });
+  const List = quotes ? QuoteList : OrderList;
+  const detail = (open: string): ReactElement =>
+    quotes ? (
+      <QuoteDetail
+        key={open}
+        id={open}
+        showOrder={showOrder}
+        onDeleted={() => setParams({ id: undefined })}
+      />
+    ) : (
+      <OrderDetail key={open} id={open} />
+    );
+  const recordTitle = quotes ? 'quotes.one' : 'orders.order';
   return (
     <Screen
-      title={t(isCovered ? 'orders.order' : 'common.tabs.orders')}
+      title={t(isCovered ? recordTitle : 'common.tabs.orders')}
       tone="orange"
       onBack={back}
       actions={
@@ -33,11 +50,15 @@ export function OrdersTab(): ReactElement {
     >
       <ListAndDetail
         onBack={back}
-        scanner={<ScanButton onOrder={(id) => setParams({ id })} />}
-        list={<OrderList params={params} setParams={setParams} />}
-        detail={params.id ? <OrderDetail key={params.id} id={params.id} /> : null}
+        scanner={<ScanButton onOrder={showOrder} />}
+        list={<List params={params} setParams={setParams} />}
+        detail={id ? detail(id) : null}
         placeholder={
-          <EmptyState icon="receipt" title={t('orders.pickOne')} hint={t('orders.pickOneHint')} />
+          quotes ? (
+            <EmptyState icon="document-text" title={t('quotes.pickOne')} />
+          ) : (
+            <EmptyState icon="receipt" title={t('orders.pickOne')} hint={t('orders.pickOneHint')} />
+          )
         }
       />
     </Screen>

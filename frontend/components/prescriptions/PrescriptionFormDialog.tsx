@@ -3,7 +3,7 @@ import {
   newPrescriptionSchema,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
-import type { Prescription } from '@optical-shop/domain/prescriptions';
+import type { Prescription, PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -37,8 +37,9 @@ interface Props {
   customer: { id: string; name: string };
   /** The one to correct. */
   prescription?: Prescription;
-  /** Offers contact lenses too. Otherwise a new one is for glasses. */
+  /** Offers both kinds. Otherwise a new one is of `newKind`, or for glasses. */
   offersKinds?: boolean;
+  newKind?: PrescriptionKind;
   onSaved?: (prescription: Prescription) => void;
   onClose: () => void;
 }
@@ -53,6 +54,7 @@ export function PrescriptionFormDialog({
   customer,
   prescription,
   offersKinds,
+  newKind,
   onSaved,
   onClose,
 }: Props): ReactElement {
@@ -61,7 +63,11 @@ export function PrescriptionFormDialog({
   // The list behind the dialog goes on refreshing, but the form holds what was there at first.
   const [seen] = useState(prescription);
   const { date = today(), expires_on = null, doctor_id = null, notes } = prescription ?? {};
-  const opened = { ...asBoxes(prescription ?? {}), date, expires_on };
+  const opened = {
+    ...asBoxes(prescription ?? (newKind ? { kind: newKind } : {})),
+    date,
+    expires_on,
+  };
   const form = useCheckedForm(newPrescriptionSchema, { ...opened, doctor_id, notes: notes ?? '' });
   const kind = useWatch({ control: form.control, name: 'kind' }) ?? 'glasses';
   const isForGlasses = kind === 'glasses';

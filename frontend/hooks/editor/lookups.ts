@@ -1,9 +1,14 @@
 import { unitsByItem, type Item } from '@optical-shop/domain/items';
+import { fitOf, stockPowersFor } from '@optical-shop/domain/lens-matching';
 import type { Service } from '@optical-shop/domain/orders';
+import type { Refraction, Side } from '@optical-shop/domain/prescriptions';
+import type { UsualBoxes } from '@optical-shop/domain/usual-boxes';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { fetchItem } from '../../services/api/inventory';
+import { fetchItem, fetchItemPage } from '../../services/api/inventory';
 import { fetchServices } from '../../services/api/orders';
+import { fetchUsualBoxes } from '../../services/api/usual-boxes';
 import { queryClient } from '../../services/query-client';
+import type { Sellable } from '../../utils/draft/lines';
 import type { EditedOrder } from '../../utils/draft/schema';
 import { useDebounced } from '../useDebounced';
 import { awaitsAnswer } from '../useLiveQuery';
@@ -19,6 +24,38 @@ export function useItemOnLine(id: string | null): Item | undefined {
 /** A picked item's line can then show its stock at once. */
 export function keepLineItem(item: Item): void {
   queryClient.setQueryData(keyOf(item.id), item);
+}
+
+/** A picked item, on its way to a draft. */
+export function sellable(item: Item): Sellable {
+  keepLineItem(item);
+  const { id: item_id, name: description, price: unit_price, category, tax_rate_id } = item;
+  return { item_id, description, unit_price, category, item_tax_rate_id: tax_rate_id, stock: item };
+}
+
+/** The items that can be sold today in one eye's power and brand. */
+export function useStockMatches(
+  category: 'lens' | 'contact_lens',
+  values: Refraction,
+  side: Side,
+  enabled: boolean,
+): Item[] {
+  const [powers] = enabled ? stockPowersFor(values, side) : [];
+  const { data } = useQuery({
+    queryKey: ['items', 'search', 'powers', category, powers],
+    queryFn: () => fetchItemPage({ category, ...powers }),
+    enabled: powers !== undefined,
+  });
+  return (data?.items ?? []).filter(
+    (item) => (item.quantity > 0 || item.made_to_order) && fitOf(item, values, side) === 'matches',
+  );
+}
+
+export function useUsualBoxes(customerId: string): UsualBoxes | undefined {
+  return useQuery({
+    queryKey: ['customers', 'usual-boxes', customerId],
+    queryFn: () => fetchUsualBoxes(customerId),
+  }).data;
 }
 
 /** Takes in the server's "Only N left", whose N includes what the saved order already has. */

@@ -1,15 +1,20 @@
 import type { Order, OrderLine } from '@optical-shop/domain/orders';
 import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { hasLapsed } from '@optical-shop/domain/quotes';
 import { onlineManager } from '@tanstack/react-query';
 import { fetchCustomer } from '../../services/api/customers';
 import { fetchDoctor } from '../../services/api/doctors';
 import { fetchItem } from '../../services/api/inventory';
 import { fetchOrder, fetchServices } from '../../services/api/orders';
-import { fetchPrescriptions } from '../../services/api/prescriptions';
+import { fetchQuote } from '../../services/api/quotes';
+import { asRefusal } from '../../services/api/refusal';
 import { queryClient } from '../../services/query-client';
 import type { ScreenParams } from '../../utils/addresses';
-import { againOf, AS_WALK_IN, editOf, remakeOf, withCustomer } from '../../utils/draft/draft';
+import { asWalkIn, editOf, withCustomer } from '../../utils/draft/draft';
+import { fromQuote } from '../../utils/draft/from-quote';
+import { againOf, boxesOf, keptBoxes, remakeOf } from '../../utils/draft/repeats';
 import type { Draft, Named } from '../../utils/draft/schema';
+import { quoteKey } from '../quotes';
 import type { TopicKey } from '../topics';
 import { keepLineItem } from './lookups';
 
@@ -37,16 +42,10 @@ export async function prescriberOf({
   return id && name ? { id, name } : null;
 }
 
-/** Filled in before the editor opens, so that merely opening it leaves no draft behind. */
-async function newestPrescription(customerId: string): Promise<Partial<Draft>> {
-  if (!onlineManager.isOnline()) return {};
-  const [newest] = (await fetchPrescriptions(customerId)).items;
-  if (!newest) return {};
-  const doctor = await prescriberOf(newest);
-  return { prescription_id: newest.id, awaits_prescription: false, doctor };
-}
-
-async function priceToday({ item_id, description }: OrderLine): Promise<number | undefined> {
+async function priceToday({
+  item_id,
+  description,
+}: Pick<OrderLine, 'item_id' | 'description'>): Promise<number | undefined> {
   if (!item_id) {
     const { items } = await fetchServices(description.slice(0, 100));
     return items.find((service) => service.description === description)?.unit_price;
@@ -60,13 +59,32 @@ function orderWithId(id: string): Promise<Order> {
   return latest(['orders', 'one', id], () => fetchOrder(id));
 }
 
+/** A quote may name an item or a doctor that has been deleted since. */
+function unlessDeleted(error: unknown): undefined {
+  if (asRefusal(error).status !== 404) throw error;
+}
+
+async function draftOfQuote(id: string, blank: Draft, today: string): Promise<Draft> {
+  const quote = await latest(quoteKey(id), () => fetchQuote(id));
+  const repriced = hasLapsed(quote, today) ? quote.lines : [];
+  const prices = await Promise.all(repriced.map((line) => priceToday(line).catch(unlessDeleted)));
+  const doctor = (await activeDoctor(quote.doctor_id).catch(unlessDeleted)) ?? null;
+  return { ...fromQuote(quote, blank, prices), doctor };
+}
+
 /** A new draft for what the editor's address names. */
 export async function startDraft(
   params: ScreenParams<'orderEditor'>,
   blank: Draft,
+  today: string,
 ): Promise<Draft> {
-  const { edit, again, remake, customer } = params;
+  const { edit, again, remake, boxes, quote, customer } = params;
   if (edit) return editOf(await orderWithId(edit), blank);
+  if (quote) return draftOfQuote(quote, blank, today);
+  if (boxes) {
+    const order = await orderWithId(boxes);
+    return boxesOf(order, blank, await Promise.all(keptBoxes(order).map(priceToday)));
+  }
 
   const repeated = remake ?? again;
   if (repeated) {
@@ -77,10 +95,7 @@ export async function startDraft(
     return { ...draft, doctor: await activeDoctor(order.doctor_id) };
   }
 
-  if (!customer) return params.walk_in ? { ...blank, ...AS_WALK_IN } : blank;
-  const [named, offer] = await Promise.all([
-    latest(['customers', 'one', customer], () => fetchCustomer(customer)),
-    newestPrescription(customer),
-  ]);
-  return { ...blank, ...withCustomer(named), ...offer };
+  if (!customer) return params.walk_in ? { ...blank, ...asWalkIn(blank) } : blank;
+  const named = await latest(['customers', 'one', customer], () => fetchCustomer(customer));
+  return { ...blank, ...withCustomer(named) };
 }

@@ -7,7 +7,7 @@ import { createOrder, editOrder, fetchOrder } from '../../services/api/orders';
 import { asRefusal, type Refusal } from '../../services/api/refusal';
 import { markBeingSaved, replaceDraft } from '../../services/draft-storage';
 import { hideToast, showErrorToast, showToast } from '../../services/toasts';
-import { addresses } from '../../utils/addresses';
+import { addresses, type ScreenParams } from '../../utils/addresses';
 import { blankDraft } from '../../utils/draft/draft';
 import { isSavedAs } from '../../utils/draft/merge';
 import type { Draft, EditedOrder } from '../../utils/draft/schema';
@@ -24,8 +24,8 @@ export interface DraftSave {
   pending: boolean;
   /** The order that an earlier attempt made, although its reply never came. */
   savedAs: string | undefined;
-  /** Drops the draft and shows this order. */
-  finish: (orderId: string) => void;
+  /** Drops the draft and shows this order, or this quote. */
+  finish: (id: string, kind?: 'quote') => void;
 }
 
 /** An edit whose reply was lost comes back as outdated, with the order already as it asks. */
@@ -54,7 +54,7 @@ export function useDraftSave(
   const navigate = useNavigate();
   const { today, money } = useShopFormat();
   const [savedAs, setSavedAs] = useState<string>();
-  const [finishedAs, setFinishedAs] = useState<string>();
+  const [finishedAs, setFinishedAs] = useState<ScreenParams<'orders'>>();
 
   // A slow answer may find the person on another screen, or with the next customer.
   const focused = useIsFocused();
@@ -65,18 +65,20 @@ export function useDraftSave(
   }, [focused]);
 
   // In the Orders tab, and not above the editor, or a day's orders would pile up there.
-  const show = (id: string): void => navigate({ ...addresses.orders(), params: { id } });
+  const show = (params: ScreenParams<'orders'>): void =>
+    navigate({ ...addresses.orders(), params });
   const showOnReturn = useEffectEvent(show);
   useEffect(() => {
     if (focused && finishedAs) showOnReturn(finishedAs);
   }, [focused, finishedAs]);
 
-  function finish(orderId: string): void {
+  function finish(id: string, kind?: 'quote'): void {
+    const params = kind ? { quotes: 'true', id } : { id };
     setLocked(true);
     // The next New order starts blank, and leaves the drafts on hold where they are.
     replaceDraft(draft, draft.editing ? undefined : blankDraft(newKey(), today()));
-    if (inView.current) show(orderId);
-    else setFinishedAs(orderId);
+    if (inView.current) show(params);
+    else setFinishedAs(params);
   }
 
   function answered(): void {

@@ -1,14 +1,15 @@
-import { MAX_LINES } from '@optical-shop/domain/order-requests';
+import { MAX_LINES, type NewOrder } from '@optical-shop/domain/order-requests';
 import { useState } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import type { Refusal } from '../../services/api/refusal';
 import { forgetDraft } from '../../services/draft-storage';
-import { showErrorToast, showFailure } from '../../services/toasts';
+import { showErrorToast, showFailure, showToast } from '../../services/toasts';
+import { withGoods, type Prescribed } from '../../utils/draft/add-goods';
 import { checkDraft, figureFaults, recordsOn, type Faults } from '../../utils/draft/check';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
-import { lineFor, withLine, type Sellable } from '../../utils/draft/lines';
+import type { Sellable } from '../../utils/draft/lines';
 import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
 import { refreshTopics } from '../topics';
@@ -17,8 +18,10 @@ import { useLatest } from '../useLatest';
 import { useShopFormat } from '../useShopFormat';
 import { noteStock } from './lookups';
 import { useDraft } from './useDraft';
+import { usePrescribed } from './useDraftPrescriptions';
 import { useDraftSave, type DraftSave } from './useDraftSave';
 import type { SwitchDraft } from './useOpenDraft';
+import { useQuoteSave } from './useQuoteSave';
 import { useTaxTerms } from './useTaxTerms';
 
 /** Where the person should look next. A new object asks again for the same place. */
@@ -30,6 +33,7 @@ export interface ScrollRequest {
 export interface Editor extends Omit<DraftSave, 'send'> {
   draft: Draft;
   figures: DraftFigures;
+  prescribed: Prescribed;
   faults: Faults;
   scrollRequest: ScrollRequest | undefined;
   /** The device could not store the draft. */
@@ -39,6 +43,9 @@ export interface Editor extends Omit<DraftSave, 'send'> {
   change: ChangeDraft;
   add: (goods: Sellable) => void;
   save: () => void;
+  saveQuote: () => void;
+  /** The save that is pending is the quote's. */
+  quoting: boolean;
   /** Puts the draft on hold, and opens this one or a blank one. */
   holdFor: SwitchDraft;
   /** Drops the draft, and opens this one or a blank one. */
@@ -65,6 +72,7 @@ export function useEditor(
   const [refusedTotal, setRefusedTotal] = useState<{ shown: number; now: number }>();
   const { reloadMe } = useAccount();
   const figures = figuresOf(draft, useTaxTerms());
+  const prescribed = usePrescribed(draft);
   const check = (): ReturnType<typeof checkDraft> =>
     checkDraft(draft, figures, { today: today(), language });
 
@@ -87,6 +95,11 @@ export function useEditor(
       return true;
     }
     const [field] = Object.keys(fields);
+    if (code === 'not_found' && draft.quote && (field ?? 'quote_id') === 'quote_id') {
+      change({ quote: null });
+      showErrorToast(t('quotes.gone'));
+      return true;
+    }
     if (field) pointAt(field);
     const deleted = code === 'not_found' && recordsOn(draft).find((one) => one.field === field);
     if (!deleted) return CHANGED_ELSEWHERE.includes(code);
@@ -97,20 +110,29 @@ export function useEditor(
 
   const { send, ...saving } = useDraftSave(draft, handle, explain);
 
-  const save = useLatest(() => {
+  const quoting = useQuoteSave(draft, handle, ({ id }) => saving.finish(id, 'quote'), explain);
+
+  function submit(to: (request: NewOrder) => void): void {
+    if (handle.isLocked()) return;
     const { request, faults } = check();
     setTriedToSave(true);
-    if (request) send(request);
+    if (request) to(request);
     else pointAt(Object.keys(faults)[0] ?? '');
-  });
+  }
+  const save = useLatest(() => submit(send));
+  const saveQuote = useLatest(() =>
+    submit((request) => quoting.run({ ...request, customer_id: request.customer_id ?? '' })),
+  );
 
   const add = useLatest((goods: Sellable) => {
-    if (handle.isLocked()) return showErrorToast(t('editor.tooLate', { name: goods.description }));
-    const line = lineFor(current(), goods);
-    const lines = withLine(current().lines, line);
+    const name = goods.description;
+    if (handle.isLocked()) return showErrorToast(t('editor.tooLate', { name }));
+    const next = withGoods(current(), goods, prescribed);
+    if (!next) return showToast(t('pairing.hasLenses', { name }));
+    const { lines, pairs, added } = next;
     if (lines.length > MAX_LINES) return showErrorToast(t('editor.full', { limit: MAX_LINES }));
-    change({ lines });
-    setScrollRequest({ field: `lines.${lines.indexOf(line)}`, reason: 'added' });
+    change({ lines, pairs });
+    setScrollRequest({ field: `lines.${lines.indexOf(added)}`, reason: 'added' });
   });
 
   const holdFor = useLatest(async (next?: Draft) => {
@@ -134,6 +156,18 @@ export function useEditor(
   // It is news until the person changes the order.
   const isNews = [refusedTotal?.shown, refusedTotal?.now].includes(figures.total);
   const newTotal = isNews ? refusedTotal?.now : undefined;
-  const actions = { change, add, save, holdFor, dropFor, discard };
-  return { ...saving, ...actions, draft, figures, faults, scrollRequest, unstored, newTotal };
+  const actions = { change, add, save, saveQuote, holdFor, dropFor, discard };
+  const waiting = { pending: saving.pending || quoting.pending, quoting: quoting.pending };
+  return {
+    ...saving,
+    ...waiting,
+    ...actions,
+    draft,
+    figures,
+    prescribed,
+    faults,
+    scrollRequest,
+    unstored,
+    newTotal,
+  };
 }

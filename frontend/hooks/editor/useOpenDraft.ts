@@ -24,7 +24,7 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
     async queryFn() {
       const unfinished = draftAt((await readDrafts()).drafts, params);
       if (unfinished && !isBeingSaved(unfinished)) return unfinished;
-      return startDraft(params, blankDraft(newKey(), today()));
+      return startDraft(params, blankDraft(newKey(), today()), today());
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -40,6 +40,8 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
       customer: undefined,
       again: undefined,
       remake: undefined,
+      boxes: undefined,
+      quote: undefined,
       walk_in: undefined,
     });
     setSwitches((count) => count + 1);

@@ -1,58 +1,64 @@
-import type { Prescription, PrescriptionValues } from '@optical-shop/domain/prescriptions';
+import type { Prescription } from '@optical-shop/domain/prescriptions';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
-import { fetchOrder } from '../../services/api/orders';
 import { showFailure } from '../../services/toasts';
-import { withPrescriber, withPrescription, type ChangeDraft } from '../../utils/draft/draft';
-import type { EditedOrder } from '../../utils/draft/schema';
-import { usePrescriptions } from '../prescriptions';
+import type { ChangeDraft } from '../../utils/draft/draft';
+import {
+  PRESCRIPTION_FIELDS,
+  withPrescriber,
+  withPrescription,
+  type PrescriptionSlot,
+} from '../../utils/draft/prescriptions';
+import type { Named } from '../../utils/draft/schema';
 import { prescriberOf } from './start-draft';
+import { useDraftPrescription, type Found, type Sought } from './useDraftPrescriptions';
 
-interface Chosen {
-  customerId: string;
-  prescriptionId: string | null;
-  /** The newest is filled in as soon as there is one. */
-  awaitsPrescription: boolean;
-  editing: EditedOrder | null;
-  change: ChangeDraft;
-}
-
-interface Choice {
-  prescriptions: Prescription[];
-  chosen: Prescription | undefined;
-  /** What the order will be made to. */
-  values: PrescriptionValues | null | undefined;
+interface Choice extends Found {
   choose: (prescription: Prescription | undefined) => void;
 }
 
-export function usePrescriptionChoice(draft: Chosen): Choice {
-  const { customerId, prescriptionId, awaitsPrescription, editing, change } = draft;
-  const { items: prescriptions, query } = usePrescriptions(customerId);
-  const chosen = prescriptions.find(({ id }) => id === prescriptionId);
-  // A saved order keeps its own copy, which a later correction has not changed.
-  const orderId = editing?.prescription_id === prescriptionId ? editing.id : undefined;
-  const order = useQuery({
-    queryKey: ['orders', 'one', orderId],
-    queryFn: orderId ? () => fetchOrder(orderId) : skipToken,
+/** The newest is filled in while the order needs one, unless someone has chosen. */
+export function usePrescriptionChoice(
+  slot: PrescriptionSlot & Sought,
+  change: ChangeDraft,
+): Choice {
+  const { kind, awaits, needed, filledIn } = slot;
+  const found = useDraftPrescription(slot);
+  const { chosen } = found;
+  const newest = awaits && found.isKnown ? found.prescriptions[0] : undefined;
+  // Asked for ahead, so that Save straight after the lenses finds the doctor there too.
+  const prescriber = useQuery({
+    queryKey: ['doctors', 'search', 'prescriber', newest?.doctor_id],
+    queryFn: newest?.doctor_id ? () => prescriberOf(newest) : skipToken,
+    networkMode: 'always',
   }).data;
 
   function choose(prescription: Prescription | undefined): void {
-    change((now) => withPrescription(now, chosen, prescription));
+    change((now) => withPrescription(now, chosen, prescription, kind));
     if (!prescription) return;
-    prescriberOf(prescription).then(
-      (doctor) => change((now) => withPrescriber(now, prescription.id, doctor)),
-      showFailure,
-    );
+    const fillDoctor = (doctor: Named | null): void =>
+      change((now) => withPrescriber(now, prescription.id, doctor));
+    if (prescriber && prescriber.id === prescription.doctor_id) fillDoctor(prescriber);
+    else prescriberOf(prescription).then(fillDoctor, showFailure);
   }
 
-  // A stored list may lack the newest, so it counts only while offline.
-  const isKnown = query.isFetchedAfterMount || query.isPaused;
-  const offer = awaitsPrescription && isKnown ? prescriptions[0] : undefined;
-  const fillIn = useEffectEvent(choose);
+  const offer = needed ? newest : undefined;
+  const fillIn = useEffectEvent((prescription: Prescription) => {
+    choose(prescription);
+    change(({ filled_in }) => ({ filled_in: [...filled_in, kind] }));
+  });
   useEffect(() => {
     if (offer) fillIn(offer);
   }, [offer]);
 
-  const hasOwnCopy = order?.prescription_id === prescriptionId;
-  return { prescriptions, chosen, values: hasOwnCopy ? order.prescription : chosen, choose };
+  const isSpare = filledIn && !needed;
+  const withdraw = useEffectEvent(() => {
+    choose(undefined);
+    change({ [PRESCRIPTION_FIELDS[kind].awaits]: true });
+  });
+  useEffect(() => {
+    if (isSpare) withdraw();
+  }, [isSpare]);
+
+  return { ...found, choose };
 }

@@ -7,11 +7,11 @@ import { useReader } from '../useReader';
 
 /** How the shop taxes a new order. Until its list of rates has come, it has the standard one. */
 export function useTaxTerms(): TaxTerms & { rates: TaxRate[] } {
-  const { prices_include_tax, tax_rate } = useShop();
+  const { prices_include_tax, prescription_tax_rate_id, tax_rate } = useShop();
   const listed = useTaxRates();
   const rates =
     listed.length > 0 ? listed : [{ id: STANDARD_RATE, name: '', rate: tax_rate, standard: true }];
-  return { prices_include_tax, rates };
+  return { prices_include_tax, prescription_tax_rate_id, rates };
 }
 
 /** As the invoice has it, such as "VAT 21%". The rate's own name can stand in for the tax's. */

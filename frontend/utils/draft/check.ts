@@ -2,8 +2,10 @@ import { percentage } from '@optical-shop/domain/fields';
 import { describeIssue, say, type Language } from '@optical-shop/domain/messages';
 import { MAX_AMOUNT } from '@optical-shop/domain/money';
 import { newOrderSchema, type NewOrder } from '@optical-shop/domain/order-requests';
+import { isImplied } from '@optical-shop/domain/pairs';
 import { totalsProblem } from '@optical-shop/domain/totals';
 import { isOverDiscounted, lineDiscount, type DraftFigures } from './figures';
+import { linesIn, pairIndexOf } from './pairs';
 import type { Draft, TypedDiscount } from './schema';
 import { tenderOf } from './tender';
 
@@ -42,10 +44,13 @@ interface NamedRecord {
 }
 
 /** The records that a draft names, any of which may have been deleted while it was on hold. */
-export function recordsOn({ customer, prescription_id, doctor, lines }: Draft): NamedRecord[] {
+export function recordsOn(draft: Draft): NamedRecord[] {
+  const { customer, doctor, lines } = draft;
   const records: (NamedRecord | '' | null)[] = [
     customer && { field: 'customer_id', kind: 'customer', ...customer },
-    prescription_id && { field: 'prescription_id', kind: 'prescription', id: prescription_id },
+    ...(['prescription_id', 'contact_prescription_id'] as const).map((field) =>
+      draft[field] ? ({ field, kind: 'prescription', id: draft[field] } as const) : null,
+    ),
     doctor && { field: 'doctor_id', kind: 'doctor', ...doctor },
     ...lines.flatMap(({ item_id, tax_rate_id, description: name }, at): typeof records => [
       item_id && { field: `lines.${at}.item_id`, kind: 'item', id: item_id, name },
@@ -60,15 +65,29 @@ function ifReadable(typed: unknown, amount: number): number {
   return Number.isNaN(typed) ? NaN : amount;
 }
 
+/** An implied pair is left for the server to imply, from the order's own two heights. */
+function pairsRequestOf({ pairs }: Draft): object {
+  const { r_fitting_height, l_fitting_height } = pairs[0] ?? {};
+  if (isImplied(pairs)) return { pairs: undefined, r_fitting_height, l_fitting_height };
+  return {
+    pairs: pairs.map((pair) =>
+      pair.use === 'intermediate' ? pair : { ...pair, intermediate_add: null },
+    ),
+  };
+}
+
 function requestOf(draft: Draft, figures: DraftFigures, today: string): unknown {
   const amount = ifReadable(draft.advance, tenderOf(draft, figures.paid).first);
   const second = figures.paid > 0 ? draft.second : null;
   return {
     ...draft,
+    ...pairsRequestOf(draft),
+    quote_id: draft.quote?.id,
     customer_id: draft.customer?.id,
     doctor_id: draft.doctor?.id ?? null,
     lines: draft.lines.map((line) => ({
       ...line,
+      pair: pairIndexOf(draft, line),
       discount: ifReadable(line.discount.value, lineDiscount(line)),
     })),
     discount: ifReadable(draft.discount.value, figures.discount),
@@ -98,6 +117,10 @@ export function checkDraft(
   for (const issue of checked.error?.issues ?? []) {
     faults[issue.path.join('.')] ??= describeIssue(issue, language);
   }
+  draft.pairs.forEach(({ key, use }, index) => {
+    if (use && linesIn(draft, key).length === 0)
+      faults[`pairs.${index}`] = say(language, 'pair_empty');
+  });
   if (!draft.doctor && draft.doctor_search) faults.doctor_id = say(language, 'doctor_not_picked');
   Object.assign(
     faults,

@@ -1,18 +1,11 @@
 import { checkDraft } from './check';
-import {
-  againOf,
-  blankDraft,
-  editOf,
-  remakeOf,
-  withPrescriber,
-  withPrescription,
-  WITHOUT_CUSTOMER,
-  withSellNow,
-} from './draft';
+import { blankDraft, editOf, withoutCustomer, withSellNow } from './draft';
 import { discountAs, figuresOf } from './figures';
 import { lineFor, stockProblem, withLine } from './lines';
 import { carriedInto, mergedWith } from './merge';
-import { draftLineSchema } from './schema';
+import { withPrescriber, withPrescription } from './prescriptions';
+import { againOf, remakeOf } from './repeats';
+import { draftLineSchema, draftPairSchema } from './schema';
 import { draftAt, draftsOnHold, withDraftOnTop } from './stored-drafts';
 
 const shopAt = (rate) => ({ prices_include_tax: false, rates: [{ id: 'standard', rate }] });
@@ -30,10 +23,10 @@ const draftOf = (lines, fields = {}) => ({
 });
 const orderOf = (lines, fields = {}) => ({
   ...{ id: 'o1', order_no: 'INV-1', version: 1, customer_id: 'ana', customer_name: 'Ana' },
-  ...{ prescription_id: null, doctor_id: null, r_fitting_height: null, l_fitting_height: null },
+  ...{ prescription_id: null, doctor_id: null, contact_prescription_id: null, pairs: [] },
   ...{ discount: 0, tax_rate: 10, paid: 0, refunded: 0, due_date: '2029-05-05', notes: null },
   ...fields,
-  lines: lines.map((one) => ({ ...one, discount: one.discount.value ?? 0 })),
+  lines: lines.map((one) => ({ ...one, returned_qty: 0, discount: one.discount.value ?? 0 })),
 });
 const check = (draft) =>
   checkDraft(draft, figuresOf(draft, shopAt(10)), { today: TODAY, language: 'en' });
@@ -98,7 +91,7 @@ describe('checking', () => {
     [{ advance: NaN }, 'advance.amount'],
     [{ advance: 11001 }, 'advance.amount'],
     [{ due_date: null }, 'due_date'],
-    [{ r_fitting_height: 4 }, 'r_fitting_height'],
+    [{ pairs: [{ key: 'implied', use: null, r_fitting_height: 4 }] }, 'r_fitting_height'],
     [{ remake: { order_id: 'o1', reason: ' ' } }, 'remake.reason'],
   ])('%j is refused at %s', (fields, field) => {
     const { request, faults } = check(draftOf([line('Frame', 10000)], fields));
@@ -170,14 +163,14 @@ describe('starting from an order', () => {
     const draft = draftOf([], {
       prescription_id: 'p',
       doctor: ana,
-      l_fitting_height: 18,
+      pairs: [draftPairSchema.parse({ key: 'a', l_fitting_height: 18, own_frame: 'Red' })],
       notes: 'Thin',
     });
-    expect({ ...draft, ...WITHOUT_CUSTOMER }).toMatchObject({
+    expect({ ...draft, ...withoutCustomer(draft) }).toMatchObject({
       notes: '',
       prescription_id: null,
       doctor: null,
-      l_fitting_height: null,
+      pairs: [{ l_fitting_height: null, own_frame: '' }],
     });
   });
 });

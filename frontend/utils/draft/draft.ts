@@ -1,13 +1,15 @@
 import { addDays } from '@optical-shop/domain/days';
 import type { Order } from '@optical-shop/domain/orders';
-import type { Prescription } from '@optical-shop/domain/prescriptions';
+import { areTwins } from './lines';
+import { needsPrescription } from './prescriptions';
 import {
   draftLineSchema,
+  draftPairSchema,
   draftSchema,
   editedOrderSchema,
+  IMPLIED_PAIR,
   type Draft,
   type DraftContents,
-  type DraftLine,
   type EditedOrder,
   type Named,
   type TypedDiscount,
@@ -22,104 +24,100 @@ export function blankDraft(key: string, today: string): Draft {
 }
 
 export function isBlank(draft: Draft): boolean {
-  return !draft.customer && draft.lines.length === 0 && draft.notes === '';
+  return !draft.customer && draft.lines.length === 0 && draft.notes + draft.shop_note === '';
 }
 
 export function amountDiscount(amount: number): TypedDiscount {
   return { as: 'amount', value: amount || null };
 }
 
-export function contentsOf(order: EditedOrder): DraftContents {
-  const { prescription_id, doctor_id, due_date, r_fitting_height, l_fitting_height } = order;
+type Saved = Pick<DraftContents, 'due_date'> &
+  Pick<
+    EditedOrder,
+    Exclude<keyof DraftContents, 'doctor' | 'due_date'> | 'doctor_id' | 'doctor_name'
+  >;
+
+/** Of an order or a quote. */
+export function contentsOf(order: Saved): DraftContents {
+  const { prescription_id, contact_prescription_id, doctor_id, due_date } = order;
+  const pairs = order.pairs.map((pair, index) =>
+    draftPairSchema.parse({
+      ...pair,
+      key: pair.use === null ? IMPLIED_PAIR : (pair.id ?? `new-${index}`),
+      own_frame: pair.own_frame ?? '',
+    }),
+  );
+  const lines = order.lines.map((line, key) =>
+    draftLineSchema.parse({
+      ...line,
+      key,
+      pair: pairs[line.pair ?? -1]?.key,
+      discount: amountDiscount(line.discount),
+      tax_rate_id: line.tax_rate_chosen ? line.tax_rate_id : null,
+    }),
+  );
   return {
-    prescription_id,
+    ...{ prescription_id, contact_prescription_id, due_date, pairs },
     doctor: doctor_id ? { id: doctor_id, name: order.doctor_name ?? '' } : null,
-    lines: order.lines.map((line, key) =>
-      draftLineSchema.parse({
-        ...line,
-        key,
-        discount: amountDiscount(line.discount),
-        tax_rate_id: line.tax_rate_chosen ? line.tax_rate_id : null,
-      }),
-    ),
+    lines: lines.map((line, at) => ({
+      ...line,
+      both_eyes: areTwins(line, lines[at + 1]) || areTwins(lines[at - 1], line),
+    })),
     discount: amountDiscount(order.discount),
-    due_date,
     notes: order.notes ?? '',
-    r_fitting_height,
-    l_fitting_height,
+    shop_note: order.shop_note ?? '',
   };
 }
 
+/** An order that needed no prescription so far gets one as a new order does. */
 export function editOf(order: Order, blank: Draft): Draft {
-  const customer = { id: order.customer_id, name: order.customer_name };
-  return { ...blank, ...contentsOf(order), customer, editing: editedOrderSchema.parse(order) };
-}
-
-/** The same job once more. The old discounts and due date belonged to the old sale. */
-function repeatOf(order: Order, blank: Draft, priceOf: (line: DraftLine) => number | null): Draft {
-  const copy = editOf(order, blank);
-  const lines = copy.lines.map((line) => ({
-    ...line,
-    unit_price: priceOf(line),
-    discount: blank.discount,
-  }));
-  return { ...copy, lines, discount: blank.discount, due_date: blank.due_date, editing: null };
-}
-
-/** `prices` holds today's price for each line of the order, where there is one. */
-export function againOf(order: Order, blank: Draft, prices: (number | undefined)[]): Draft {
-  const draft = repeatOf(order, blank, (line) => prices[line.key] ?? line.unit_price);
-  return { ...draft, again: { order_id: order.id, order_no: order.order_no } };
-}
-
-export function remakeOf(order: Order, blank: Draft): Draft {
-  const remake = { order_id: order.id, order_no: order.order_no, reason: '' };
-  return { ...repeatOf(order, blank, () => 0), remake };
+  const editing = editedOrderSchema.parse(order);
+  const contents = contentsOf(editing);
+  return {
+    ...blank,
+    ...contents,
+    customer: { id: order.customer_id, name: order.customer_name },
+    editing,
+    awaits_prescription: !editing.prescription_id && !needsPrescription(contents, 'glasses'),
+    awaits_contact_prescription:
+      !editing.contact_prescription_id && !needsPrescription(contents, 'contact_lenses'),
+  };
 }
 
 export function withCustomer({ id, name }: Named): Partial<Draft> {
-  return { customer: { id, name }, walk_in: false, awaits_prescription: true };
-}
-
-/** Nothing measured, prescribed or noted for one person may stay on another's order. */
-export const WITHOUT_CUSTOMER: Partial<Draft> = {
-  customer: null,
-  walk_in: false,
-  payer: null,
-  prescription_id: null,
-  doctor: null,
-  doctor_by_hand: false,
-  doctor_search: '',
-  r_fitting_height: null,
-  l_fitting_height: null,
-  notes: '',
-  again: null,
-};
-
-export const AS_WALK_IN: Partial<Draft> = { walk_in: true, deliver_now: true, advance: 'all' };
-
-type Prescribed = Pick<Prescription, 'id' | 'doctor_id'> | undefined;
-
-/** The doctor who came with the last prescription goes with it. Any other stays. */
-export function withPrescription(draft: Draft, last: Prescribed, next: Prescribed): Partial<Draft> {
-  const { doctor } = draft;
-  const cameWithIt = !draft.doctor_by_hand && doctor?.id === last?.doctor_id;
   return {
-    prescription_id: next?.id ?? null,
-    awaits_prescription: false,
-    doctor: cameWithIt && doctor?.id !== next?.doctor_id ? null : doctor,
-    doctor_by_hand: doctor !== null && !cameWithIt,
+    customer: { id, name },
+    walk_in: false,
+    awaits_prescription: true,
+    awaits_contact_prescription: true,
   };
 }
 
-/** A prescription's doctor only ever fills an empty field. */
-export function withPrescriber(
-  draft: Draft,
-  prescriptionId: string,
-  doctor: Named | null,
-): Partial<Draft> {
-  const isFree = !draft.doctor && draft.doctor_search === '';
-  return doctor && isFree && draft.prescription_id === prescriptionId ? { doctor } : {};
+/** Nothing measured, prescribed or noted for one person may stay on another's order. */
+export function withoutCustomer({ pairs }: Draft): Partial<Draft> {
+  return {
+    customer: null,
+    walk_in: false,
+    payer: null,
+    prescription_id: null,
+    contact_prescription_id: null,
+    filled_in: [],
+    doctor: null,
+    doctor_by_hand: false,
+    doctor_search: '',
+    pairs: pairs.map(({ key, use, use_guessed }) =>
+      draftPairSchema.parse({ key, use, use_guessed }),
+    ),
+    notes: '',
+    shop_note: '',
+    again: null,
+  };
+}
+
+/** Nothing is made for someone without a name, so their goods form no pair. */
+export function asWalkIn({ lines }: Draft): Partial<Draft> {
+  const loose = lines.map((line) => ({ ...line, pair: null }));
+  return { walk_in: true, deliver_now: true, advance: 'all', lines: loose, pairs: [] };
 }
 
 /** Goods that leave at once are paid in full, unless an amount was already chosen. */

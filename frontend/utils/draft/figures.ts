@@ -1,6 +1,13 @@
 import { amountAsDecimal, percentOf, readAmount, share } from '@optical-shop/domain/money';
 import { priceOrder, subtotalOf, type TaxAtRate } from '@optical-shop/domain/pricing';
-import { findRate, rateIdOf, STANDARD_RATE, type RateFigure } from '@optical-shop/domain/tax-rates';
+import {
+  findRate,
+  prescriptionRateFor,
+  prescriptionRateOf,
+  rateIdOf,
+  STANDARD_RATE,
+  type RateFigure,
+} from '@optical-shop/domain/tax-rates';
 import {
   balanceShares,
   lineTotal,
@@ -12,6 +19,7 @@ import type { Draft, DraftContents, DraftLine, EditedOrder, TypedDiscount } from
 
 export interface TaxTerms {
   prices_include_tax: boolean;
+  prescription_tax_rate_id: string | null;
   /** Where an id comes twice, the first counts. */
   rates: readonly RateFigure[];
 }
@@ -84,22 +92,33 @@ function paidOn({ editing, advance }: Draft, total: number): number {
 export function termsFor(editing: EditedOrder | null, shop: TaxTerms): TaxTerms {
   if (!editing) return shop;
   const copies = editing.tax_rates ?? [{ id: STANDARD_RATE, rate: editing.tax_rate }];
-  return { prices_include_tax: editing.prices_include_tax, rates: [...copies, ...shop.rates] };
+  return {
+    prices_include_tax: editing.prices_include_tax,
+    prescription_tax_rate_id: prescriptionRateOf(shop, editing),
+    rates: [...copies, ...shop.rates],
+  };
 }
 
 /** The rate that a line has when none is chosen for it. An item already on the order keeps its own. */
-export function usualRateId(line: DraftLine, editing: EditedOrder | null): string | null {
+export function usualRateId(line: DraftLine, draft: Draft, terms: TaxTerms): string | null {
+  const { editing, pairs, prescription_id } = draft;
   const kept = line.item_id
     ? editing?.lines.find((old) => old.item_id === line.item_id)
     : undefined;
-  return (kept ?? line).item_tax_rate_id;
+  const use = pairs.find(({ key }) => key === line.pair)?.use;
+  const hasPrescription = prescription_id !== null;
+  return rateIdOf({
+    prescription: prescriptionRateFor({ hasPrescription, use }, terms.prescription_tax_rate_id),
+    item: (kept ?? line).item_tax_rate_id,
+  });
 }
 
 export function figuresOf(draft: Draft, shop: TaxTerms): DraftFigures {
-  const { prices_include_tax, rates } = termsFor(draft.editing, shop);
+  const terms = termsFor(draft.editing, shop);
+  const { prices_include_tax, rates } = terms;
   const standard = findRate(rates, STANDARD_RATE)?.rate ?? 0;
   const lines = draft.lines.map((line) => {
-    const rateId = rateIdOf({ chosen: line.tax_rate_id, item: usualRateId(line, draft.editing) });
+    const rateId = rateIdOf({ chosen: line.tax_rate_id, item: usualRateId(line, draft, terms) });
     // Save names a rate that is gone.
     return { ...priced(line), tax_rate: findRate(rates, rateId)?.rate ?? standard };
   });

@@ -12,9 +12,18 @@ const [, again, remake, edit, fresh] = drafts;
 describe('what version 1.0.0 stored', () => {
   test('opens whole', () => {
     expect(unreadable).toEqual([]);
-    released.forEach(({ editing: _order, ...typed }, at) =>
-      expect(drafts[at]).toMatchObject(typed),
-    );
+    released.forEach(({ editing: _order, r_fitting_height, l_fitting_height, ...typed }, at) => {
+      expect(drafts[at]).toMatchObject(typed);
+      const [pair = { r_fitting_height: null, l_fitting_height: null }] = drafts[at].pairs;
+      expect(pair).toMatchObject({ r_fitting_height, l_fitting_height });
+    });
+  });
+
+  test('a job for glasses is sent as it was then, for the server to imply its pair', () => {
+    const [job] = parseDrafts(JSON.stringify({ ...released[4], r_fitting_height: 18 })).drafts;
+    const figures = figuresOf(job, { prices_include_tax: false, rates: [] });
+    const { request } = checkDraft(job, figures, { today: '2027-01-10', language: 'en' });
+    expect([request.pairs, request.r_fitting_height]).toEqual([undefined, 18]);
   });
 
   test('an edit knows its order, and what it changed', () => {

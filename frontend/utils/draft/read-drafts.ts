@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withPairs } from './before-pairs';
 import { draftSchema, type Draft } from './schema';
 
 export interface StoredDrafts {
@@ -20,7 +21,7 @@ function entriesOf(text: string | null): unknown[] {
 export function parseDrafts(...texts: (string | null)[]): StoredDrafts {
   const stored: StoredDrafts = { drafts: [], unreadable: [] };
   for (const entry of texts.flatMap(entriesOf)) {
-    const { data } = draftSchema.safeParse(entry);
+    const { data } = draftSchema.safeParse(withPairs(entry));
     if (data) stored.drafts.push(data);
     else stored.unreadable.push(entry);
   }

@@ -1,6 +1,9 @@
+import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
+import { PAIR_USES } from '@optical-shop/domain/made-to';
 import { EYES } from '@optical-shop/domain/orders';
 import { payerSchema } from '@optical-shop/domain/payers';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
+import { PRESCRIPTION_KINDS } from '@optical-shop/domain/prescriptions';
 import { rateFigureSchema } from '@optical-shop/domain/tax-rates';
 import { z } from 'zod';
 
@@ -22,6 +25,8 @@ export type TypedDiscount = z.output<typeof discount>;
 const goods = {
   item_id: idOrNone,
   description: z.string(),
+  /** Null for a service, and for an item that has yet to be looked up. */
+  category: z.enum(ITEM_CATEGORIES).nullable().default(null),
   eye: z.enum(EYES).nullable().default(null),
   item_tax_rate_id: idOrNone,
 };
@@ -35,8 +40,33 @@ export const draftLineSchema = z.object({
   discount,
   /** Only a rate that was chosen for the line, or that its service remembers. */
   tax_rate_id: idOrNone,
+  /** The key of its pair. */
+  pair: idOrNone,
+  /** It is drawn in one row with the same lens for the other eye. */
+  both_eyes: off,
 });
 export type DraftLine = z.output<typeof draftLineSchema>;
+
+/** The key of a pair that has no use. */
+export const IMPLIED_PAIR = 'implied';
+
+const savedPair = z.object({
+  /** Null until the order has it. */
+  id: idOrNone,
+  use: z.enum(PAIR_USES).nullable().default(null),
+  own_frame: z.string().nullable().default(null),
+  intermediate_add: typed,
+  r_fitting_height: typed,
+  l_fitting_height: typed,
+});
+
+export const draftPairSchema = savedPair.extend({
+  key: z.string(),
+  own_frame: z.string().default(''),
+  /** Nobody has chosen its use. */
+  use_guessed: off,
+});
+export type DraftPair = z.output<typeof draftPairSchema>;
 
 /** What an edit can change. Whatever is here is compared, and merged with another device's edit. */
 export const contentsSchema = z.object({
@@ -44,10 +74,11 @@ export const contentsSchema = z.object({
   discount,
   doctor: named.nullable().default(null),
   notes: z.string().default(''),
+  shop_note: z.string().default(''),
   prescription_id: idOrNone,
+  contact_prescription_id: idOrNone,
   due_date: z.string().nullable(),
-  r_fitting_height: typed,
-  l_fitting_height: typed,
+  pairs: z.array(draftPairSchema).default([]),
 });
 export type DraftContents = z.output<typeof contentsSchema>;
 
@@ -58,6 +89,7 @@ const savedLine = z.object({
   discount: z.number().default(0),
   tax_rate_id: idOrNone,
   tax_rate_chosen: off,
+  pair: typed,
 });
 
 /** What an edit needs of its order. An `Order` fits it, and can grow without outdating a draft. */
@@ -77,20 +109,36 @@ export const editedOrderSchema = z.object({
   doctor_name: z.string().nullable().default(null),
   notes: z.string().nullable(),
   prescription_id: idOrNone,
+  contact_prescription_id: idOrNone,
+  prescription_tax_rate_id: idOrNone,
+  shop_note: z.string().nullable().default(null),
   due_date: z.string(),
-  r_fitting_height: typed,
-  l_fitting_height: typed,
+  pairs: z.array(savedPair).default([]),
 });
 export type EditedOrder = z.output<typeof editedOrderSchema>;
 
 const earlierOrder = z.object({ order_id: z.string(), order_no: z.string() });
 
+const sourceQuote = z.object({
+  id: z.string(),
+  quote_no: z.string(),
+  version: z.number(),
+  total: z.number(),
+  valid_until: z.string(),
+  /** It had lapsed, so the draft has today's prices. */
+  repriced: off,
+  changes: z.array(z.object({ description: z.string(), was: z.number(), now: z.number() })),
+});
+
 export const draftSchema = contentsSchema.extend({
   /** The idempotency key: however often a draft is sent, it makes one order. */
   key: z.string(),
   customer: named.nullable().default(null),
-  /** No prescription has been chosen, not even None, so the customer's newest is filled in. */
+  /** No prescription has been chosen, not even None, so the newest is filled in when one is needed. */
   awaits_prescription: off,
+  awaits_contact_prescription: off,
+  /** The kinds that were filled in, which go again with the goods that needed them. */
+  filled_in: z.array(z.enum(PRESCRIPTION_KINDS)).default([]),
   /** The doctor was picked, and did not come with a prescription. */
   doctor_by_hand: off,
   /** What stands in the doctor's field while none is picked. */
@@ -110,8 +158,9 @@ export const draftSchema = contentsSchema.extend({
   payer: payerSchema.nullable().default(null),
   /** The order that is being edited, as it was when the edit began. */
   editing: editedOrderSchema.nullable().default(null),
-  again: earlierOrder.nullable().default(null),
-  remake: earlierOrder.extend({ reason: z.string() }).nullable().default(null),
+  again: earlierOrder.extend({ boxes_only: off }).nullable().default(null),
+  remake: earlierOrder.extend({ reason: z.string(), pair: typed }).nullable().default(null),
+  quote: sourceQuote.nullable().default(null),
   /** It was sent and no answer came, so its order may exist. */
   unanswered: off,
 });

@@ -23,10 +23,19 @@ export function draftAt(
 ): Draft | undefined {
   if (params.edit) return drafts.find((draft) => draft.editing?.id === params.edit);
   if (params.remake) return drafts.find((draft) => draft.remake?.order_id === params.remake);
-  if (params.again) return drafts.find((draft) => draft.again?.order_id === params.again);
+  if (params.quote) return drafts.find((draft) => draft.quote?.id === params.quote);
+  const repeated = params.again ?? params.boxes;
+  if (repeated) {
+    const boxesOnly = repeated === params.boxes;
+    return drafts.find(
+      ({ again }) => again?.order_id === repeated && again.boxes_only === boxesOnly,
+    );
+  }
   const newOrders = drafts.filter((draft) => !draft.editing);
   if (params.customer) {
-    return newOrders.find((draft) => draft.customer?.id === params.customer && !draft.remake);
+    return newOrders.find(
+      (draft) => draft.customer?.id === params.customer && !draft.remake && !draft.quote,
+    );
   }
   return newOrders
     .slice(0, 1)
