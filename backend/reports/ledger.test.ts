@@ -2,6 +2,7 @@ import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
 import { diceFor } from '../testing/dice';
 import { add, balance, dayOf, expectedReports, isLive, isOpen, remaining } from '../testing/ledger';
+import { cashOn, closeTill, customerBalance, payerBalance } from '../testing/ledger-money';
 import { changeTerms, counterSteps } from '../testing/ledger-steps';
 import { addCustomer, addDoctor, addItem, addTaxRate } from '../testing/records';
 import { backendForSuite, setClock } from '../testing/suite';
@@ -37,7 +38,16 @@ async function closedFigures(owner, shop, index) {
 async function trade(seed) {
   const dice = diceFor(seed, DAYS * STEPS_A_DAY * 40);
   const owner = await backend.openShop({ tax_rate: 8.875, time_zone: 'America/New_York' });
-  const shop = { items: [], doctors: [], customers: [], orders: [], evenings: [], closed: [] };
+  const shop = {
+    items: [],
+    doctors: [],
+    customers: [],
+    orders: [],
+    evenings: [],
+    closed: [],
+    cash: [],
+    closings: [],
+  };
   for (const rate of [0, 21]) await addTaxRate(owner, { rate });
   shop.rates = (await owner.ok.get('/tax-rates')).items;
   for (const [index, cost] of [333, 1250, 4999, 70].entries()) {
@@ -53,6 +63,7 @@ async function trade(seed) {
     shop.customers.push(await addCustomer(owner));
     await changeTerms(owner, shop, dice, index);
     for (let step = 0; step < STEPS_A_DAY; step++) await dice.pick(steps)(dayOf(index));
+    await closeTill(owner, shop, dice, dayOf(index));
     shop.evenings.push(structuredClone(shop.orders));
     shop.closed.push(await closedFigures(owner, shop, index));
   }
@@ -91,7 +102,7 @@ async function compareRange(owner, shop, first, last) {
   expect(customers.buyers.new.customers + customers.buyers.returning.customers).toBe(
     expected.customers.length,
   );
-  expect(add(Object.values(customers.owed), Number)).toBe(add(shop.orders, balance));
+  expect(add(Object.values(customers.owed), Number)).toBe(add(shop.orders, customerBalance));
   expect(add(sales.methods, ({ collected }) => collected)).toBe(sales.totals.collected);
 
   const csv = await owner.ok.get(`/exports/sales-book?${rangeOf(first, last)}`);
@@ -105,6 +116,24 @@ async function compareRange(owner, shop, first, last) {
   return book;
 }
 
+async function compareMoney(owner, shop) {
+  const payers = ['Acme', 'Mutual'].flatMap((name) => {
+    const owed = shop.orders.filter((order) => order.payer?.name === name && payerBalance(order));
+    const since = owed[0]?.day;
+    return since ? { name, orders: owed.length, balance: add(owed, payerBalance), since } : [];
+  });
+  expect(payers).not.toEqual([]);
+  expect((await owner.ok.get('/payments/payers')).items).toEqual(payers);
+  const closings = shop.closings.map((count) => ({
+    ...count,
+    difference: count.counted - count.expected,
+    changed_since: count.float + cashOn(shop, count.day) - count.expected,
+  }));
+  expect(closings.some(({ changed_since }) => changed_since !== 0)).toBe(true);
+  const { items } = await owner.ok.get(`/till-closings?${rangeOf(0, DAYS - 1)}`);
+  expect(items).toMatchObject(closings);
+}
+
 test.each([11, 12])(
   'reports, Home and Payments agree with a ledger kept apart (seed %i)',
   async (seed) => {
@@ -116,6 +145,7 @@ test.each([11, 12])(
     for (const { id, cost, on_order } of shop.items)
       expect(await owner.ok.get(`/inventory-items/${id}`)).toMatchObject({ cost, on_order });
 
+    await compareMoney(owner, shop);
     await compareRange(owner, shop, 4, 8);
     const book = await compareRange(owner, shop, 0, DAYS - 1);
     expect(new Set(book.map(({ kind }) => kind))).toEqual(
@@ -136,6 +166,7 @@ test.each([11, 12])(
       expect(await owner.ok.get(`/customers/${id}`)).toMatchObject({
         order_count: own.length,
         total_spent: add(own, remaining),
+        balance_due: add(own, customerBalance),
       });
     }
     const open = shop.orders.filter(isOpen);

@@ -2,6 +2,7 @@
 import { balance, creditParts, dayOf, isOpen, owing, paid, priced } from './ledger';
 import { refunded, remaining, rests, returnParts, total } from './ledger';
 import { stockSteps } from './ledger-stock';
+import { customerPaid, moneySteps, payerPaid } from './ledger-money';
 
 export function counterSteps(owner, shop, { below, pick }) {
   const post = (order, part, body) => owner.ok.post(`/orders/${order.id}/${part}`, body);
@@ -83,6 +84,7 @@ export function counterSteps(owner, shop, { below, pick }) {
   return [
     ...[sell, pay, advance].flatMap((step) => [step, step, step]),
     ...stockSteps(owner, shop, { below, pick }, sell),
+    ...moneySteps(owner, shop, { below, pick }, onOne),
     advance,
     takeBack,
     takeBack,
@@ -102,9 +104,11 @@ export function counterSteps(owner, shop, { below, pick }) {
     onOne(
       (order) => owing(order) < 0,
       async (order, day) => {
-        const refund = { amount: 1 + below(-owing(order)), method: 'cash', paid_at: day };
-        await post(order, 'refunds', refund);
-        order.refunds.push(refund);
+        const to_payer = customerPaid(order) === 0 || (payerPaid(order) > 0 && below(2) === 0);
+        const most = Math.min(-owing(order), to_payer ? payerPaid(order) : customerPaid(order));
+        const refund = { amount: 1 + below(most), method: 'cash', paid_at: day, to_payer };
+        const { refunds } = await post(order, 'refunds', refund);
+        order.refunds.push({ ...refund, id: refunds.at(-1).id });
       },
     ),
     onOne(
@@ -118,7 +122,11 @@ export function counterSteps(owner, shop, { below, pick }) {
     ),
     onOne(
       (order) => order.credits.length > 0,
-      (order) => owner.ok.post(`${order.credits.pop().address}/undo`, { reason: 'A slip' }),
+      async (order) => {
+        const { address, forPayer = 0 } = order.credits.pop();
+        await owner.ok.post(`${address}/undo`, { reason: 'A slip' });
+        if (order.payer) order.payer.amount = Math.min(order.payer.amount + forPayer, total(order));
+      },
     ),
   ];
 }

@@ -61,7 +61,7 @@ export const creditParts = (order, amount) =>
 export const total = (order) => add(order.lines, ({ gross }) => gross);
 export const remaining = (order) => add(rests(order), ({ gross }) => gross);
 export const paid = (order) => add(order.payments, (entry) => (entry.voided ? 0 : entry.amount));
-export const refunded = (order) => add(order.refunds, ({ amount }) => amount);
+export const refunded = (order) => add(order.refunds, (entry) => (entry.voided ? 0 : entry.amount));
 export const isLive = (order) => order.status !== 'cancelled';
 export const isOpen = (order) => ['pending', 'ready'].includes(order.status);
 export const owing = (order) =>
