@@ -23,10 +23,27 @@ test.each([
 
 test('an EAN-8 is a GTIN too', () => expect(gtinOf('96385074')).toBe('00000096385074'));
 
-test.each(['036000291453', '36000291452', '(01)00036000291453', 'INV-000012', 'ab-12', '0', ''])(
-  '%j matches only as typed',
-  (code) => expect(barcodeKey(code)).toBe(code),
-);
+test.each([
+  ['04252614', '042100005264'],
+  ['01234505', '012000003455'],
+  ['01234531', '012300000451'],
+  ['01234543', '012340000053'],
+  ['01234565', '012345000065'],
+])('the UPC-E %s is the UPC-A %s', (short, long) => {
+  expect([short, long, `0${long}`].map(barcodeKey)).toEqual(Array(3).fill(`00${long}`));
+  expect(productCode(short)).toBe(short);
+});
+
+test.each([
+  '04252615',
+  '036000291453',
+  '36000291452',
+  '(01)00036000291453',
+  'INV-000012',
+  'ab-12',
+  '0',
+  '',
+])('%j matches only as typed', (code) => expect(barcodeKey(code)).toBe(code));
 
 test('an item keeps the product of a GS1 code, and any other code as it is', () => {
   expect(productCode('(01)00036000291452(17)300630(10)A1')).toBe('0036000291452');

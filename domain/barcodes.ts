@@ -23,10 +23,20 @@ export function checkDigit(digits: string): number {
   return (10 - (weighted.reduce((sum, value) => sum + value, 0) % 10)) % 10;
 }
 
+/** A UPC-E is a UPC-A without a run of zeros. Its seventh digit says where they go. */
+function expandUpcE(code: string): string {
+  const [place, check] = [Number(code[6]), code.slice(7)];
+  if (place <= 2) return `${code.slice(0, 3)}${place}0000${code.slice(3, 6)}${check}`;
+  if (place <= 4) return `${code.slice(0, place + 1)}00000${code.slice(place + 1, 6)}${check}`;
+  return `${code.slice(0, 6)}0000${place}${check}`;
+}
+
 function asGtin(digits: string | undefined): string | null {
   if (!digits || !/^(\d{8}|\d{12,14})$/.test(digits)) return null;
-  const isValid = checkDigit(digits.slice(0, -1)) === Number(digits.slice(-1));
-  return isValid ? digits.padStart(14, '0') : null;
+  // UPC-E comes first: no maker's EAN-8 starts with a zero.
+  const readings = /^0\d{7}$/.test(digits) ? [expandUpcE(digits), digits] : [digits];
+  const valid = readings.find((code) => checkDigit(code.slice(0, -1)) === Number(code.slice(-1)));
+  return valid?.padStart(14, '0') ?? null;
 }
 
 /** Field 01 of a GS1 code as a scanner sends it, with no brackets. */
@@ -64,6 +74,13 @@ export function productCode(scanned: string): string {
   const code = scanned.trim();
   const gtin = asGtin(code) ? null : gtinOf(code);
   return gtin?.replace(/^0/, '') ?? code;
+}
+
+/** What a search finds an item by. A GTIN's 14 digits hold each shorter spelling but a UPC-E. */
+export function searchedCodes(barcode: string): string {
+  const gtin = gtinOf(barcode);
+  if (!gtin) return barcode;
+  return barcode.length === 8 && !gtin.endsWith(barcode) ? `${gtin} ${barcode}` : gtin;
 }
 
 export function skuKey(sku: string): string {

@@ -25,7 +25,7 @@ test('tabs and open orders that were never opened can be read offline', async ({
   await section('Payments');
   await expect(shown(page, order.order_no)).toBeVisible();
   await segment('Today’s takings');
-  await expect(page.getByTestId('takings-net')).toBeVisible();
+  await expect(shown(page, 'No money was taken on this day')).toBeVisible();
   await section('Orders');
   await row(order).click();
   await expect(owed).toContainText('Balance');

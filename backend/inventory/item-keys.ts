@@ -1,4 +1,4 @@
-import { barcodeKey, gtinOf, skuKey } from '@optical-shop/domain/barcodes';
+import { barcodeKey, searchedCodes, skuKey } from '@optical-shop/domain/barcodes';
 import { foldedKey } from '../db/searching';
 import type { ItemRow } from './tables';
 
@@ -7,8 +7,7 @@ type Labels = Pick<ItemRow, 'sku' | 'name' | 'brand' | 'barcode'>;
 
 /** The columns that an item is matched, sorted and searched by. */
 export function itemKeys({ sku, name, brand, barcode }: Labels): ItemKeys {
-  // A GTIN's 14 digits hold each of its shorter spellings.
-  const code = barcode && (gtinOf(barcode) ?? barcode);
+  const code = barcode && searchedCodes(barcode);
   return {
     sku_key: skuKey(sku),
     barcode_key: barcode && barcodeKey(barcode),

@@ -50,7 +50,7 @@ export async function listItems(scope: Scope, query: ItemListQuery): Promise<Pag
   if (!query.inactive) items = items.where('active', '=', sql.lit(1 as const));
   if (category) items = items.where('category', '=', category);
   if (query.low_stock) items = items.where(IS_LOW_STOCK);
-  if (barcode) items = items.where('barcode_key', '=', barcodeKey(barcode));
+  if (barcode) items = items.where('barcode_key', 'in', [barcode, barcodeKey(barcode)]);
   if (sph !== null || cyl !== null)
     items = items.where(hasPowers({ sph: sph ?? 0, cyl: cyl ?? 0 }));
   const powers = q && powersInSearch(q);
@@ -113,6 +113,8 @@ export function itemWithKey(
 /** By barcode, or else by SKU, since many shops print their own labels from it. */
 export async function itemWithCode(scope: Scope, code: string): Promise<Item | null> {
   const row =
+    // Stored by the first release, a UPC-E and its UPC-A may be two items.
+    (/^0\d{7}$/.test(code) ? await itemWithKey(scope, 'barcode_key', code) : undefined) ??
     (await itemWithKey(scope, 'barcode_key', barcodeKey(code))) ??
     (await itemWithKey(scope, 'sku_key', skuKey(code)));
   return row ? presentItem(scope, row) : null;

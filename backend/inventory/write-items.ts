@@ -54,8 +54,11 @@ export async function changeItem(
   if (movesRecalls) await lockShop(scope);
   await holdSupplier(scope, changes.supplier_id);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
-  const merged = { ...found(await lockItem(scope, id)), ...changes };
+  const stored = found(await lockItem(scope, id));
+  const merged = { ...stored, ...changes };
   const keys = itemKeys(merged);
+  // An item that was stored beside its UPC-A twin has a key of its own.
+  if (merged.barcode === stored.barcode) keys.barcode_key = stored.barcode_key;
   await refuseTwin(scope, { ...merged, ...keys });
   const stocked = { ...merged, quantity: merged.quantity + delta };
   if (changes.cost || delta > 0) refuseOverstock(changes.cost ? 'cost' : 'quantity', stocked);

@@ -82,16 +82,23 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
     .select('customers.id')
     .where('customers.id', '=', sql.ref<string>('orders.customer_id'))
     .where(customerMatches(typed, shop.country));
-  return (orders) => {
-    const found = orders.or([
-      ...(few?.length ? [isAmong('customer_id', packIds(few))] : []),
-      ...(few ? [] : [orders.exists(itsCustomer)]),
-      ...(numbers.length > 0 ? [byNumber(orders)] : []),
-      ...(frames ? [frames.condition] : []),
-    ]);
-    // Where each part names its own orders, the shop's index would only mislead the planner.
-    return few && (frames?.isFew ?? true) ? found : orders.and([inShop(orders), found]);
-  };
+  const parts: Condition[] = [
+    ...(few?.length ? [() => isAmong('customer_id', packIds(few))] : []),
+    ...(few ? [] : [(orders: Orders) => orders.exists(itsCustomer)]),
+    ...(numbers.length > 0 ? [byNumber] : []),
+    ...(frames ? [() => frames.condition] : []),
+  ];
+  const anyPart: Condition = (orders) => orders.or(parts.map((part) => part(orders)));
+  if (!few || frames?.isFew === false)
+    return (orders) => orders.and([inShop(orders), anyPart(orders)]);
+
+  // Each part names its own orders, so the shop's index would only mislead the planner.
+  if (parts.length <= 1) return anyPart;
+  // Given `or` between them, PostgreSQL would walk the whole list.
+  const named = parts
+    .map((part) => db.selectFrom('orders').select('id').where(part))
+    .reduce((all, next) => all.unionAll(next));
+  return (orders) => orders('id', 'in', named);
 }
 
 /** A ticket's barcode holds the order number, or its digits where a barcode cannot spell the prefix. */

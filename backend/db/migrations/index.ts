@@ -9,6 +9,8 @@ import { pairs } from './0008-pairs';
 import { people } from './0009-people';
 import { supplies } from './0010-supplies';
 import { quotes } from './0011-quotes';
+import { shortBarcodes } from './0012-short-barcodes';
+import { searchIndex } from './0013-search-index';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -24,4 +26,6 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0009': people,
   '0010': supplies,
   '0011': quotes,
+  '0012': shortBarcodes,
+  '0013': searchIndex,
 };
