@@ -3,9 +3,13 @@ import { flag, id, optional, pageQuery } from './fields';
 import { ITEM_CATEGORIES, MAX_STOCK } from './items';
 import { because } from './messages';
 
-export const newCountSchema = z
-  .object({ category: optional(z.enum(ITEM_CATEGORIES)) })
-  .prefault({});
+/** A request with no body arrives as null. */
+const orNothing = (body: unknown): unknown => body ?? {};
+
+export const newCountSchema = z.preprocess(
+  orNothing,
+  z.object({ category: optional(z.enum(ITEM_CATEGORIES)) }),
+);
 export type NewCount = z.output<typeof newCountSchema>;
 
 export const countListQuery = pageQuery.extend({ open: flag });
@@ -77,9 +81,10 @@ export const scanSchema = z.object({
 });
 export type Scan = z.output<typeof scanSchema>;
 
-export const finishingSchema = z
-  .object({ uncounted_are_gone: z.boolean().default(false) })
-  .prefault({});
+export const finishingSchema = z.preprocess(
+  orNothing,
+  z.object({ uncounted_are_gone: z.boolean().default(false) }),
+);
 export type Finishing = z.output<typeof finishingSchema>;
 
 export const finishedCountSchema = countSummarySchema.extend({
