@@ -109,6 +109,9 @@ export function isEyeBlank(values: Refraction, side: Side): boolean {
   );
 }
 
+/** The date of one that was imported without: the first there is, so that it outranks no other. */
+export const UNDATED = '1900-01-01';
+
 type Dated = Pick<PrescriptionValues, 'date' | 'expires_on'>;
 
 /** A prescription is still good on the day that it expires. */
@@ -118,6 +121,7 @@ export function isExpired({ expires_on }: Dated, today: string): boolean {
 
 /** The first day on which the prescription is expired or over two years old. */
 export function eyeTestDue({ date, expires_on }: Dated): string {
+  if (date === UNDATED) return UNDATED;
   const twoYearsOn = `${Number(date.slice(0, 4)) + 2}${date.slice(4).replace('-02-29', '-02-28')}`;
   return addDays(expires_on !== null && expires_on < twoYearsOn ? expires_on : twoYearsOn, 1);
 }

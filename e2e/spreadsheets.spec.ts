@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import writeWorkbook from 'write-excel-file/node';
-import { addCustomer } from '../backend/testing/records';
+import { addCustomer, addItem, addOrder, lineOf } from '../backend/testing/records';
 import { orderEditor } from './support/editor';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
@@ -74,4 +74,31 @@ test('a workbook’s sheets are imported one after another', async ({ page, owne
     await expect(page.getByText('1 item was added.')).toBeVisible();
   }
   expect((await owner.ok.get('/inventory-items')).items.map(({ name }) => name)).toEqual(names);
+});
+
+test('a price list shows old and new, and order lines are exported by date', async ({
+  page,
+  owner,
+}) => {
+  const item = await addItem(owner, { sku: 'A1', name: 'Panto' });
+  await signIn(page, owner, '/import?kind=items');
+  await choose(page, 'prices.csv', 'SKU,Price,Season\nA1,120.00,Spring\n');
+  await page.getByRole('switch', { name: 'Update the items that are already there' }).click();
+  await expect(page.getByText('Price: €100.00 → €120.00')).toBeVisible();
+  await expect(page.getByText('are left out: Season')).toBeVisible();
+  await expectAccessible(page);
+  await page.getByRole('button', { name: 'Import 1 row' }).click();
+  await expect(page.getByText('1 row updated what was there.')).toBeVisible();
+  const repriced = await owner.ok.get(`/inventory-items/${item.id}`);
+  expect(repriced).toMatchObject({ price: 12000, quantity: 5 });
+
+  await addOrder(owner, { lines: [lineOf(repriced)] });
+  await page.getByRole('tab', { name: 'Export' }).click();
+  await page.getByText('Choose dates').click();
+  await page.getByText('Last 7 days').click();
+  const started = page.waitForEvent('download');
+  await page.getByRole('button', { name: 'Download Order lines as CSV' }).click();
+  const download = await started;
+  expect(download.suggestedFilename()).toMatch(/^order-lines-[\d-]{21}\.csv$/);
+  expect(await readFile(await download.path(), 'utf8')).toContain('A1,frame,,Panto');
 });

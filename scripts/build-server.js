@@ -18,6 +18,7 @@ export function buildServer() {
       entryPoints: {
         cli: 'backend/cli/main.ts',
         'sqlite-reader': 'backend/db/sqlite-reader.ts',
+        'import-job': 'backend/imports/job-thread.ts',
         'backup-job': 'backend/backups/job-process.ts',
       },
       outdir: 'dist/server',

@@ -1,11 +1,10 @@
 import { newCreditSchema, undoingSchema } from '@optical-shop/domain/books';
 import { idParams } from '@optical-shop/domain/fields';
 import { orderSchema } from '@optical-shop/domain/orders';
-import { dayRangeSchema } from '@optical-shop/domain/reports';
 import { shopRoute, type Route } from '../http/route';
 import { refreshParties } from '../orders/refresh-parties';
 import { creditAmount, undoCredit } from '../orders/returns';
-import { salesBook } from './sales-book';
+import { salesBookRoute } from './sales-book';
 
 const onOneOrder = { method: 'POST', params: idParams, answer: orderSchema } as const;
 
@@ -37,13 +36,5 @@ export const bookRoutes: Route[] = [
     status: 200,
     run: (scope, { params }) => refreshParties(scope, params.id),
   }),
-  shopRoute({
-    method: 'GET',
-    url: '/exports/sales-book',
-    summary: 'Download a range’s invoices and credit notes as CSV, by tax rate',
-    access: 'owner',
-    query: dayRangeSchema,
-    snapshot: true,
-    run: (scope, { query }) => salesBook(scope, query),
-  }),
+  salesBookRoute,
 ];

@@ -1,7 +1,7 @@
-import type { DayRange } from '@optical-shop/domain/reports';
+import { dayRangeSchema, type DayRange } from '@optical-shop/domain/reports';
 import { sql } from 'kysely';
-import { CSV_BATCH, csvTable } from '../http/csv';
-import type { FileAnswer } from '../http/files';
+import { CSV_BATCH } from '../http/csv';
+import { exportRoute } from '../http/export-route';
 import type { Scope } from '../http/scope';
 import { noteNoOf } from './credit-notes';
 
@@ -66,9 +66,13 @@ async function* numbered(
   }
 }
 
-export function salesBook(scope: Scope, range: DayRange): Promise<FileAnswer> {
-  const name = `sales-book-${range.from}-${range.to}`;
-  return csvTable(name, scope.shop.currency, numbered(rowsOf(scope, range)), {
+export const salesBookRoute = exportRoute({
+  url: '/exports/sales-book',
+  summary: 'Download a range’s invoices and credit notes as CSV, by tax rate',
+  query: dayRangeSchema,
+  fileName: ({ from, to }) => `sales-book-${from}-${to}`,
+  records: (scope, range: DayRange) => numbered(rowsOf(scope, range)),
+  columns: {
     day: 'plain',
     number: 'plain',
     kind: 'plain',
@@ -78,5 +82,5 @@ export function salesBook(scope: Scope, range: DayRange): Promise<FileAnswer> {
     net: 'amount',
     tax: 'amount',
     total: 'amount',
-  });
-}
+  },
+});

@@ -44,6 +44,7 @@ export async function serve(
   const server = await buildServer({
     database,
     backups,
+    importScript: new URL('./import-job.js', import.meta.url),
     mailer: createMailer({
       smtpUrl: settings.smtpUrl,
       from: settings.mailFrom,

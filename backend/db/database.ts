@@ -12,6 +12,8 @@ export interface Database {
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** A consistent read-only view, for long reads that must not hold up the tills. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /** The same for an export, which waits for other exports and never makes a report wait. */
+  longSnapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs several statements, which have no parameters, on `db`. */
   runScript(db: Db, script: string): Promise<void>;
   /** Tells the query planner that tables have grown. */

@@ -8,7 +8,7 @@ const TILLS: PoolLimits = {
   queue: 10_000,
   timeouts: { idleTransaction: 8000, statement: 12_000, silence: 14_000 },
 };
-/** Reports and exports take turns, so that they never use a sale's connection. */
+/** Reports take turns in one such pool and exports in another, so neither uses a sale's connection. */
 const LONG_READS: PoolLimits = {
   size: 2,
   queue: 120_000,
@@ -21,18 +21,22 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
   const { openPool } = await import('./postgres-pool');
   const open = (limits: PoolLimits): ReturnType<typeof openPool> =>
     openPool(url, purpose === 'serving' ? limits : { ...limits, timeouts: undefined });
-  const [tills, longReads] = [open(TILLS), open(LONG_READS)];
+  const [tills, reports, exports] = [open(TILLS), open(LONG_READS), open(LONG_READS)];
+  const snapshotIn =
+    (pool: typeof reports): Database['snapshot'] =>
+    (work) =>
+      pool.db
+        .transaction()
+        .setIsolationLevel('repeatable read')
+        .setAccessMode('read only')
+        .execute(work);
   const { db } = tills;
   return {
     engine: 'postgres',
     db,
     write: (work) => db.transaction().execute(work),
-    snapshot: (work) =>
-      longReads.db
-        .transaction()
-        .setIsolationLevel('repeatable read')
-        .setAccessMode('read only')
-        .execute(work),
+    snapshot: snapshotIn(reports),
+    longSnapshot: snapshotIn(exports),
     async runScript(transaction, script) {
       await sql.raw(script).execute(transaction);
     },
@@ -40,7 +44,7 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
       await sql`analyze`.execute(db);
     },
     async close() {
-      await Promise.all([tills.close(), longReads.close()]);
+      await Promise.all([tills.close(), reports.close(), exports.close()]);
     },
   };
 }

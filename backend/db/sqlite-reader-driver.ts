@@ -36,10 +36,13 @@ export function readerDriver(file: string, script: URL): Driver {
     executeQuery: ({ sql, parameters }) => askInTurn({ sql, parameters }),
     async *streamQuery<Row>({ sql, parameters }: CompiledQuery, chunkSize = 100) {
       await askInTurn({ sql, parameters, inTurns: true });
-      for (;;) {
-        const chunk = await askInTurn<Row>({ fetch: chunkSize });
+      const fetch = (): Promise<QueryResult<Row>> => askInTurn({ fetch: chunkSize });
+      for (let coming: ReturnType<typeof fetch> | undefined = fetch(); coming;) {
+        const chunk: QueryResult<Row> = await coming;
+        // The thread reads the next rows while these are used, which may be the last that are wanted.
+        coming = chunk.rows.length < chunkSize ? undefined : fetch();
+        coming?.catch(() => undefined);
         yield chunk;
-        if (chunk.rows.length < chunkSize) return;
       }
     },
   };

@@ -42,19 +42,22 @@ function kyselyOn(driver: Driver): Db {
 export function openSqlite(file: string, readerScript?: URL): Database {
   const connection = connectSqlite(file, 'write');
   const db = kyselyOn(new ImmediateDriver({ database: connection }));
-  const reader = readerScript && kyselyOn(readerDriver(file, readerScript));
+  const openReader = (): Db | undefined =>
+    readerScript && kyselyOn(readerDriver(file, readerScript));
+  const [reader, exporter] = [openReader(), openReader()];
   return {
     engine: 'sqlite',
     db,
     write: (work) => db.transaction().execute(work),
     snapshot: (work) => (reader ?? db).transaction().execute(work),
+    longSnapshot: (work) => (exporter ?? db).transaction().execute(work),
     runScript: async (_, script) => connection.exec(script),
     async refreshStatistics() {
       // 0x10002 samples every table that has outgrown its statistics, and no others.
       await sql`pragma optimize = 0x10002`.execute(db);
     },
     async close() {
-      await reader?.destroy();
+      await Promise.all([reader?.destroy(), exporter?.destroy()]);
       await db.destroy();
       connection.close();
     },

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { open, rm } from 'node:fs/promises';
+import { open, rm, type FileHandle } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Cell } from '@optical-shop/domain/documents/model';
@@ -8,8 +8,9 @@ import { stringify } from 'csv-stringify/sync';
 import { FileAnswer } from './files';
 
 export type CsvCell = Cell;
+export type CsvKind = 'amount' | 'power' | 'plain';
 /** The columns of a table, in order, and the kind of figure in each. */
-export type CsvColumns<Row> = { [Column in keyof Row]?: 'amount' | 'power' | 'plain' };
+export type CsvColumns<Row> = { [Column in keyof Row]?: CsvKind };
 export type Records<Row> = Iterable<Row> | AsyncIterable<Row>;
 
 /** How many rows of a long table are read, and held, at a time. */
@@ -35,7 +36,7 @@ function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): stri
   });
 }
 
-function csvAnswer(name: string, content: FileAnswer['content']): FileAnswer {
+export function csvAnswer(name: string, content: FileAnswer['content']): FileAnswer {
   const fileName = `${name.replace(/[^\w.-]+/g, '_')}.csv`;
   return new FileAnswer('text/csv; charset=utf-8', content, fileName);
 }
@@ -48,7 +49,7 @@ export function csvFile(
   return csvAnswer(name, BYTE_ORDER_MARK + csvLines(currency, rows));
 }
 
-async function* tableText<Row extends object>(
+export async function* tableText<Row extends object>(
   currency: string,
   records: Records<Row>,
   columns: CsvColumns<Row>,
@@ -60,13 +61,24 @@ async function* tableText<Row extends object>(
     if (typeof value !== 'number' || columns[header] === 'plain') return value;
     return columns[header] === 'amount' ? { amount: value } : { figure: value.toFixed(2) };
   };
-  yield BYTE_ORDER_MARK;
-  const rows: CsvCell[][] = [headers];
+  // The header waits for the first rows, so that a failed query is known before anything is sent.
+  let start = BYTE_ORDER_MARK + csvLines(currency, [headers]);
+  const rows: CsvCell[][] = [];
   for await (const record of records) {
     rows.push(headers.map((header) => cellOf(record, header)));
-    if (rows.length === CSV_BATCH) yield csvLines(currency, rows.splice(0));
+    if (rows.length < CSV_BATCH) continue;
+    yield start + csvLines(currency, rows.splice(0));
+    start = '';
   }
-  yield csvLines(currency, rows);
+  yield start + csvLines(currency, rows);
+}
+
+/** It is gone once it is closed, however the server stops. */
+export async function namelessFile(): Promise<FileHandle> {
+  const path = join(tmpdir(), `optical-shop-${randomUUID()}`);
+  const file = await open(path, 'wx+', 0o600);
+  await rm(path);
+  return file;
 }
 
 /**
@@ -79,10 +91,8 @@ export async function csvTable<Row extends object>(
   records: Records<Row>,
   columns: CsvColumns<NoInfer<Row>>,
 ): Promise<FileAnswer> {
-  const path = join(tmpdir(), `optical-shop-${randomUUID()}`);
-  const file = await open(path, 'wx+', 0o600);
+  const file = await namelessFile();
   try {
-    await rm(path);
     for await (const text of tableText(currency, records, columns)) await file.appendFile(text);
   } catch (error) {
     await file.close();

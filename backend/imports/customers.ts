@@ -1,157 +1,103 @@
-import { customerFields, phoneNumber } from '@optical-shop/domain/customers';
-import { searchWords } from '@optical-shop/domain/folding';
-import type { PrescriptionEntry } from '@optical-shop/domain/prescription-entry';
-import { eyeTestDue } from '@optical-shop/domain/prescriptions';
 import { phoneKeys } from '../customers/phones';
 import { customerRow, keyedColumns } from '../customers/rows';
 import type { CustomerRow } from '../customers/tables';
-import { bit, newId } from '../db/columns';
-import type { Scope } from '../http/scope';
-import type { PrescriptionRow } from '../prescriptions/tables';
-import { skipAsKnown, type Importer, type Intake, type Known } from './importer';
-import { readPrescription, shownPrescription } from './prescriptions';
+import { bit } from '../db/columns';
+import { readCustomer, type CustomerEntry } from './customer-row';
+import { Doctors } from './doctors';
+import { fillIn } from './fill-in';
+import type { Importer, ImportScope, Shown, Verdict } from './importer';
+import { People, type Holder, type Person } from './people';
+import { shownPrescription } from './prescription-row';
+import { Prescriptions } from './prescriptions';
+import { idFor } from './record-keys';
 import type { RowReader } from './row-reader';
+import type { Sheet } from './sheet';
+import type { Writes } from './writes';
 
-/** Read as the holder of their phone; they become a family member if it turns out to have one. */
-interface Entry {
-  customer: CustomerRow;
-  prescription: PrescriptionEntry | undefined;
-  /** Several phones that were typed into the form's one field are stored under one key. */
-  wholeCellKey: string | undefined;
+const LONGEST_NOTES = 4000;
+
+function shown({ fields, prescription }: CustomerEntry): Shown {
+  const { name, phone, email, birth_date, address, tax_id } = fields;
+  const details = { name, phone, email, birth_date, address, tax_id };
+  return { ...details, ...(prescription && shownPrescription(prescription)) };
 }
 
-const rowSchema = customerFields.extend({ phone: phoneNumber });
-const NAME_PARTS = ['first_name', 'middle_name', 'last_name', 'name_suffix'] as const;
-const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
-/** A birthday without its year is `--05-12` in Google Contacts, and `0000-05-12` in Square. */
-const YEARLESS = /^(?:-|0000)-\d\d-\d\d$/;
+export function customerImporter(scope: ImportScope, sheet: Sheet, writes: Writes): Importer {
+  const { shop, now } = scope;
+  const people = new People(scope, sheet);
+  const doctors = new Doctors(scope, sheet, writes);
+  const prescriptions = new Prescriptions(scope, sheet, writes, doctors);
 
-function phonesIn(cell: string): string[] {
-  const split = (text: string, at: RegExp): string[] => {
-    const parts = text
-      .split(at)
-      .map((part) => part.trim())
-      .filter(Boolean);
-    // A slash or a comma can also stand inside one number, as in 030/1234567.
-    return parts.every((part) => digitsIn(part) >= 7) ? parts : [text];
-  };
-  return split(cell.slice(0, 500), /:::|[;|\n]|\b(?:or|o)\b/).flatMap((part) =>
-    split(part, /[/,]|(?<=\d) (?=\+)/),
-  );
-}
-
-function nameIn(row: RowReader): string {
-  const [first, middle, last, suffix] = NAME_PARTS.map((field) => row.text(field));
-  const whole = row.text('name');
-  const isInWhole = (part = ''): boolean =>
-    searchWords(part).every((word) => searchWords(whole ?? '').includes(word));
-  if (whole && ((first && last) || [first, middle, last].every(isInWhole))) return whole;
-  // Beside one half of a name, a column headed "Name" is the other half.
-  const parts = first ? [first, middle, last ?? whole, suffix] : [whole, middle, last, suffix];
-  return parts.filter(Boolean).join(' ');
-}
-
-function readCustomer(row: RowReader): Entry | undefined {
-  const phoneCells = row.codes('phone');
-  const [phone, ...otherPhones] = new Set(phoneCells.flatMap(phonesIn));
-  if (phone && digitsIn(phone) > 18) row.unreadable('phone', phone);
-  const [email, ...otherEmails] = new Set(
-    row
-      .texts('email')
-      .flatMap((cell) => cell.split(/:::|[;,\s]/))
-      .filter(Boolean),
-  );
-  const birthday = row.texts('birth_date').filter((text) => YEARLESS.test(text));
-
-  const fields = row.check(rowSchema, {
-    name: nameIn(row).replace(/\s+/g, ' '),
-    phone,
-    email,
-    birth_date: birthday.length > 0 ? undefined : row.day('birth_date'),
-    gender: row.text('gender'),
-    address: row.text('address'),
-    tax_id: row.codes('tax_id')[0],
-    // What has no field of its own is kept in the notes, not lost.
-    notes: [...row.texts('notes'), ...otherPhones, ...otherEmails, ...birthday].join('\n'),
-  });
-  const prescription = readPrescription(row);
-  const active = bit(row.isActive());
-  if (!fields) return undefined;
-  const { shop, now } = row.scope;
-  const customer = customerRow(
-    { id: newId(), shop_id: shop.id, created_at: now, new_on: null },
-    fields,
-    shop.country,
-  );
-  customer.active = active;
-  if (prescription) customer.eye_test_due = eyeTestDue(prescription);
-  const [cell = ''] = phoneCells;
-  const wholeCellKey = cell === phone ? undefined : phoneKeys(cell, shop.country).key;
-  return { customer, prescription, wholeCellKey };
-}
-
-type Person = Known & Pick<CustomerRow, 'birth_date'>;
-
-/** One name on one phone, whatever the order of its words. */
-function personKey(holderId: string, foldedName: string): string {
-  return `${holderId} ${foldedName.split(/[ ,]+/).sort().join(' ')}`;
-}
-
-async function intake({ db, shop, now }: Scope): Promise<Intake<Entry>> {
-  const holders = new Map<string | null, Pick<CustomerRow, 'id' | 'phone'>>();
-  const people = new Map<string, Person[]>();
-  function remember(key: string, person: Person): void {
-    people.set(key, [...(people.get(key) ?? []), person]);
-  }
-  const existing = db
-    .selectFrom('customers')
-    .select(['id', 'name', 'sort_key', 'phone', 'phone_key', 'contact_id', 'birth_date'])
-    .where('shop_id', '=', shop.id);
-  for (const customer of await existing.execute()) {
-    if (customer.phone_key !== null) holders.set(customer.phone_key, customer);
-    remember(personKey(customer.contact_id ?? customer.id, customer.sort_key), customer);
+  function add(
+    row: RowReader,
+    entry: CustomerEntry,
+    customer: CustomerRow,
+    holder?: Holder,
+  ): Verdict {
+    customer.active = bit(entry.isActive ?? true);
+    customer.do_not_contact = bit(entry.wantsNoContact ?? false);
+    if (holder) {
+      const source = { phone: holder.phone, contact_id: holder.id };
+      Object.assign(customer, keyedColumns(customer.name, source, shop.country));
+      row.remark({ key: 'linked_as_family', values: { name: holder.name, phone: holder.phone } });
+    }
+    writes.insert('customers', customer);
+    const person = people.learn(customer);
+    person.key = entry.key;
+    person.row = row.number;
+    if (entry.prescription) prescriptions.add(row, person, entry.prescription);
+    return { shown: () => shown(entry) };
   }
 
-  const [customers, prescriptions]: [CustomerRow[], PrescriptionRow[]] = [[], []];
+  function complete(row: RowReader, entry: CustomerEntry, person: Person): Verdict {
+    const { email, birth_date, gender, address, tax_id, notes } = entry.fields;
+    const active = entry.isActive === undefined ? undefined : bit(entry.isActive);
+    const stated = { email, birth_date, gender, address, tax_id, notes, active };
+    const { set, changes } = fillIn(row, person, stated, LONGEST_NOTES);
+    // A wish not to be contacted is always taken, and no file takes it back.
+    if (entry.wantsNoContact && !person.do_not_contact) {
+      set.do_not_contact = 1;
+      changes.push({ field: 'do_not_contact', from: 0, to: 1 });
+    } else if (entry.wantsNoContact === false && person.do_not_contact)
+      row.leaveOut('do_not_contact', { key: 'value_left_out', values: { name: person.name } });
+    if (changes.length > 0) writes.change('customers', person, set, { updated_at: now });
+    person.key = entry.key ?? person.key;
+
+    const outcome = entry.prescription && prescriptions.add(row, person, entry.prescription);
+    const isNew = outcome === 'added';
+    if (Array.isArray(outcome)) changes.push(...outcome);
+    const { name } = person;
+    if (!isNew && changes.length === 0) return row.skipAsKnown(name, person.row);
+    row.remark(
+      person.row
+        ? { key: 'joined_to_row', values: { name, row: person.row } }
+        : { key: 'joined_to_customer', values: { name } },
+    );
+    return { updated: name, changes, shown: isNew ? () => shown(entry) : undefined };
+  }
+
+  function take(row: RowReader): Verdict | undefined {
+    const entry = readCustomer(row);
+    if (!entry || row.hasErrors) return undefined;
+    const { fields, phoneCell } = entry;
+    const identity = { id: idFor(entry.key), shop_id: shop.id, created_at: now, new_on: null };
+    const read = customerRow(identity, fields, shop.country);
+    // Several phones that were typed into the form's one field are stored under one key.
+    const wholeCellKey = phoneCell === fields.phone ? null : phoneKeys(phoneCell, shop.country).key;
+    const holder = people.holderOf(wholeCellKey) ?? people.holderOf(read.phone_key);
+
+    const [person, namesake] = holder ? people.meantBy(entry, holder, read.sort_key) : [];
+    if (!person) return add(row, entry, read, holder);
+    if (!namesake) return complete(row, entry, person);
+    return row.complain('name', { key: 'several_customers', values: { name: fields.name } });
+  }
+
   return {
-    rows: { customers, prescriptions },
-    admit({ customer, prescription, wholeCellKey }, row) {
-      const { id, name, phone, email, birth_date } = customer;
-      const holder = holders.get(wholeCellKey ?? null) ?? holders.get(customer.phone_key);
-      const key = personKey(holder?.id ?? id, customer.sort_key);
-      // A father and a son can share a name and a phone, but not a birthday.
-      const known = people
-        .get(key)
-        ?.find((other) => !birth_date || !other.birth_date || other.birth_date === birth_date);
-      if (known) return skipAsKnown(known, 'person');
-
-      remember(key, { name, row, birth_date });
-      if (!holder) holders.set(customer.phone_key, customer);
-      const inFamily =
-        holder &&
-        keyedColumns(name, { phone: holder.phone ?? '', contact_id: holder.id }, shop.country);
-      customers.push(inFamily ? { ...customer, ...inFamily } : customer);
-      if (prescription)
-        prescriptions.push({
-          id: newId(),
-          shop_id: shop.id,
-          customer_id: id,
-          created_at: now,
-          ...prescription,
-        });
-      return {
-        added: () => ({
-          name,
-          phone,
-          email,
-          birth_date,
-          address: customer.address,
-          tax_id: customer.tax_id,
-          ...(prescription && shownPrescription(prescription)),
-        }),
-      };
+    learn: {
+      doctors: doctors.learn,
+      customers: (customer) => void people.learn(customer),
+      prescriptions: prescriptions.learn,
     },
+    take,
   };
 }
-
-export const customerImporter: Importer<Entry> = { reader: () => readCustomer, intake };

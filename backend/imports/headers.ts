@@ -1,5 +1,6 @@
 import { foldText } from '@optical-shop/domain/folding';
 import type { ImportField, ImportKind } from '@optical-shop/domain/imports';
+import { SIDES, type Side } from '@optical-shop/domain/prescriptions';
 
 /**
  * The headers that mean each field, besides its own name, best first. They are compared as
@@ -8,8 +9,8 @@ import type { ImportField, ImportKind } from '@optical-shop/domain/imports';
 type Aliases<Kind extends ImportKind> = Record<ImportField<Kind>, string>;
 
 const EYE_WORDS = {
-  r: ['r', 'right', 'right eye', 'od', 're', 'derecho'],
-  l: ['l', 'left', 'left eye', 'os', 'le', 'oi', 'izquierdo'],
+  r: ['r', 'right', 'right eye', 'od', 're', 'derecho', 'ojo derecho'],
+  l: ['l', 'left', 'left eye', 'os', 'le', 'oi', 'izquierdo', 'ojo izquierdo'],
 };
 
 function perEye<Figure extends string>(
@@ -62,6 +63,12 @@ const CUSTOMERS: Aliases<'customers'> = {
   near_pd: 'pd near',
   expires_on: 'expiry, expiry date, expires, rx expiry, caducidad',
   prescription_notes: 'rx notes',
+  doctor:
+    'prescriber, prescribed by, doctor name, optometrist, ophthalmologist, medico, optometrista',
+  do_not_contact: 'no contact, no contactar',
+  customer_key: '',
+  prescription_key: '',
+  doctor_key: '',
 };
 
 const ITEMS: Aliases<'items'> = {
@@ -70,28 +77,42 @@ const ITEMS: Aliases<'items'> = {
     'variant barcode, variant barcodes, gtin, ean, ean 13, upc, upc ean, upc ean isbn, item number, codigo de barras',
   name: 'item name, product name, title, item, product, model, description, model no, nombre, articulo, producto, descripcion',
   variant:
-    'variation name, option # value, variant option one value, variant option two value, variant option three value',
+    'variation name, option # value, variant option one value, variant option two value, variant option three value, opcion # valor, colour, color, size, talla',
   handle: 'url handle',
   category: 'type, product type, categories, reporting category, product category, categoria, tipo',
   brand: 'brand name, vendor, manufacturer, make, marca',
-  cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, wholesale price, wholesale, coste, costo',
+  cost: 'cost price, unit cost, default unit cost, cost per item, supply price, default cost, purchase price, buy price, wholesale price, wholesale, cost manufacturer price, coste, costo, precio de coste, precio coste, precio de costo, precio costo, precio de compra, precio compra',
   price:
-    'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis, price *',
+    'variant price, retail price, unit price, selling price, sell price, default price, sales price, sale price, retail, rrp, msrp, precio, pvp, precio de venta, preis, price *, precio *',
   tax_rate: 'vat rate, gst rate, tipo de iva, tipo de impuesto, tax, vat, gst, iva, impuesto',
   tax_rate_name: 'tax name, tax class',
   tax_code: 'hsn, hsn code, hsn sac, codigo fiscal',
   quantity:
-    'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, in stock *, inventory *, location *',
+    'qty, stock, in stock, on hand, quantity on hand, qty on hand, stock quantity, stock qty, stock level, opening stock, variant inventory qty, inventory quantity, current quantity, inventory, cantidad, existencias, current quantity *, in stock *, inventory *, location *, en inventario, en inventario *',
   reorder_level:
-    'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, low stock, stock alert count *, low stock *, reorder point *',
+    'reorder point, reorder, min stock, minimum stock, stock alert count, stock minimo, low stock, stock alert count *, low stock *, reorder point *, existencias bajas, existencias bajas *',
   active: 'activo',
   archived: 'discontinued, archivado',
   status: 'estado',
+  made_to_order: 'por encargo, bajo pedido',
+  sph: 'sphere, power, esf, esfera',
+  cyl: 'cylinder, cil, cilindro',
+  days_of_wear: 'dias de uso',
+};
+
+const DOCTORS: Aliases<'doctors'> = {
+  name: 'doctor, doctor name, full name, prescriber, nombre, medico',
+  clinic: 'practice, hospital, clinica, centro',
+  phone: CUSTOMERS.phone,
+  registration_no: 'registration, registration number, reg no, licence no, license no, colegiado',
+  commission_pct: 'commission, comision',
+  active: 'activo',
+  doctor_key: '',
 };
 
 /** Headers that a wildcard above would take, and that hold something else. */
 const NOT_A_LOCATION =
-  /^(inventory|location|price) (policy|tracker|value|cost|price|account|date|id|no|nr|num|number|ref|code|name|item|type|status|list|level|group|shelf|bin|rack|row|aisle|drawer|tray|incl?|including|with|gross|vat|tax)\b/;
+  /^(inventory|location|price|precio) (de|con|sin|iva|anterior|mayorista|proveedor|policy|tracker|value|cost|price|account|date|id|no|nr|num|number|ref|code|name|item|type|status|list|level|group|shelf|bin|rack|row|aisle|drawer|tray|incl?|including|with|gross|vat|tax)\b/;
 
 const NUMBERS: readonly ImportField[] = ['phone', 'sku', 'barcode'];
 
@@ -113,7 +134,7 @@ export interface HeaderMeaning {
 function dictionary(aliases: Partial<Aliases<ImportKind>>): Map<string, HeaderMeaning> {
   return new Map(
     Object.entries(aliases).flatMap(([field, others]) =>
-      [field, ...others.split(', ')].map(
+      [field, ...others.split(', ').filter(Boolean)].map(
         (alias, rank) =>
           [alias.replace(/[ _]/g, ''), { field: field as ImportField, rank }] as const,
       ),
@@ -121,7 +142,18 @@ function dictionary(aliases: Partial<Aliases<ImportKind>>): Map<string, HeaderMe
   );
 }
 
-const DICTIONARIES = { customers: dictionary(CUSTOMERS), items: dictionary(ITEMS) };
+const DICTIONARIES = {
+  customers: dictionary(CUSTOMERS),
+  items: dictionary(ITEMS),
+  doctors: dictionary(DOCTORS),
+};
+
+/** The eye that a short heading such as "Right Eye (OD)" names. */
+export function eyeNamedBy(heading: string): Side | undefined {
+  const words = headerWords(heading).split(' ');
+  const named = SIDES.filter((side) => words.some((word) => EYE_WORDS[side].includes(word)));
+  return named.length === 1 && words.length <= 4 ? named[0] : undefined;
+}
 
 export function meaningOf(kind: ImportKind, header: string): HeaderMeaning | undefined {
   const phrase = headerWords(header);

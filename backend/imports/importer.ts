@@ -1,42 +1,38 @@
-import type { ImportField } from '@optical-shop/domain/imports';
+import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import type { Problem } from '@optical-shop/domain/messages';
+import type { TaxRate } from '@optical-shop/domain/tax-rates';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import type { RowReader } from './row-reader';
+import type { Sheet } from './sheet';
+import type { Writes } from './writes';
 
-/** Skipped as already there; refused for a cause in one field; or new, with its values to show. */
+/** Whose import it is. A file is judged away from the database. */
+export type ImportScope = Omit<Scope, 'db'> & { rates: TaxRate[]; updates: boolean };
+
+export type Shown = Partial<Record<ImportField, string | number | null>>;
+export type Change = Omit<ImportResult['changes'][number], 'row' | 'name'>;
+
+/** What became of a row. `shown` gives its values as they were understood. */
 export type Verdict =
   | { skipped: Problem }
-  | { refused: Problem; field: ImportField }
-  | { added: () => Partial<Record<ImportField, string | number | null>>; remark?: Problem };
+  | { shown: () => Shown }
+  | { updated: string; changes: Change[]; shown?: () => Shown };
 
-export interface Intake<Entry> {
-  /** Judges an entry against the shop and the rows before it, and keeps it if it is new. */
-  admit(entry: Entry, row: number): Verdict;
-  /** What was kept, each table after those it points at. */
-  rows: { [Table in keyof Tables]?: Tables[Table][] };
+export type ShopTable = 'doctors' | 'customers' | 'prescriptions' | 'inventory_items';
+
+/** Judges one file's rows against the shop and against the rows before them. */
+export interface Importer {
+  /** The tables that it must know, each with a function that is handed every row of the shop. */
+  learn: { [Table in ShopTable]?: (row: Tables[Table]) => void };
+  /** Notes what the row adds or changes. A row with an error writes nothing and has no verdict. */
+  take(row: RowReader): Verdict | undefined;
 }
 
-/** What one kind of file means. */
-export interface Importer<Entry> {
-  /** Starts on a file. The function answers nothing for a row with errors. */
-  reader(): (row: RowReader) => Entry | { skipped: Problem } | undefined;
-  intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<Entry>>;
-}
+export type StartImporter = (scope: ImportScope, sheet: Sheet, writes: Writes) => Importer;
 
-/** A record that is in the shop, or on an earlier row of the file. */
-export interface Known {
-  name: string;
-  row?: number;
-}
-
-export function skipAsKnown(
-  { name, row }: Known,
-  shared: 'sku' | 'barcode' | 'label' | 'person',
-): Verdict {
-  return {
-    skipped: row
-      ? { key: `repeated_${shared}`, values: { row } }
-      : { key: 'already_there', values: { name } },
-  };
+export function addTo<Key, Value>(lists: Map<Key, Value[]>, key: Key, value: Value): void {
+  const list = lists.get(key);
+  if (list) list.push(value);
+  else lists.set(key, [value]);
 }

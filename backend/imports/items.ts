@@ -1,172 +1,134 @@
-import { gtinOf, skuKey } from '@optical-shop/domain/barcodes';
-import { foldText } from '@optical-shop/domain/folding';
-import { newItemSchema, type ItemCategory } from '@optical-shop/domain/items';
-import type { Problem } from '@optical-shop/domain/messages';
 import { MAX_AMOUNT } from '@optical-shop/domain/money';
-import type { z } from 'zod';
-import { bit, newId, type Bit } from '../db/columns';
-import { newEntry, type Scope } from '../http/scope';
+import { newId } from '../db/columns';
 import { itemKeys } from '../inventory/item-keys';
-import { PLAIN_GOODS, type ItemRow, type MovementRow } from '../inventory/tables';
-import { holdCurrency } from '../shops/lock-shop';
-import { taxRatesOf } from '../taxes/tax-rates';
-import { skipAsKnown, type Importer, type Intake, type Known } from './importer';
-import { matchingRate, writtenRate, type WrittenRate } from './item-rates';
+import { PLAIN_GOODS, type ItemRow } from '../inventory/tables';
+import { Catalogue, type KnownItem } from './catalogue';
+import type { Change, Importer, ImportScope, Shown, Verdict } from './importer';
+import { itemReader, type ItemEntry, type Stated } from './item-row';
 import type { RowReader } from './row-reader';
+import type { Sheet } from './sheet';
+import type { Writes } from './writes';
 
-const rowSchema = newItemSchema.partial({ sku: true });
-type Entry = z.output<typeof rowSchema> & { active: Bit; rate: WrittenRate };
+const UNSTATED = {
+  barcode: null,
+  brand: null,
+  category: 'other',
+  cost: 0,
+  reorder_level: 0,
+  tax_rate_id: null,
+  tax_code: null,
+  active: 1,
+  ...PLAIN_GOODS,
+} as const;
 
-/** The first that matches wins, so that "lens cleaner" is no lens and "frame case" no frame. */
-const CATEGORY_WORDS: [ItemCategory, RegExp][] = [
-  ['solution', /solution|solucion|liquido|drops/],
-  ['accessory', /accessor|accesor|\bcases?\b|cloth|clean|estuche/],
-  ['contact_lens', /contact|lentilla/],
-  ['lens', /\blens|lente|cristal/],
-  ['frame', /frame|montura|armazon|glasses|gafas/],
-];
-
-/** What Square and Shopify call the one variant of an item that has none. */
-const NO_VARIANT = /^(?:regular|default title)$/i;
-
-function categoryOf(texts: readonly string[]): ItemCategory {
-  // Of a path such as "Eyewear > Lenses", the last step says the most.
-  const steps = texts.flatMap((text) => foldText(text).split('>').reverse());
-  return (
-    steps.flatMap((step) => CATEGORY_WORDS.find(([, words]) => words.test(step))?.[0] ?? [])[0] ??
-    'other'
-  );
+/** The rules that hold between an item's fields. */
+function checkStock(row: RowReader, item: Pick<KnownItem, keyof Stated | 'quantity'>): void {
+  if (item.quantity * item.cost > MAX_AMOUNT)
+    row.complain('cost', { key: 'stock_value_too_large', values: { item: item.name } });
+  if (item.made_to_order && item.quantity > 0) row.complain('made_to_order', { key: 'has_stock' });
 }
 
-function barcodeOf(row: RowReader): string | undefined {
-  const [code] = row.codes('barcode');
-  // A number cell drops a UPC's leading zero. The check digit shows that it had one.
-  return row.isNumberCell('barcode') && code?.length === 11 && gtinOf(`0${code}`)
-    ? `0${code}`
-    : code;
-}
+export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): Importer {
+  const { shop, user, now, rates } = scope;
+  const read = itemReader();
+  const catalogue = new Catalogue(sheet);
 
-function reader(): (row: RowReader) => Entry | { skipped: Problem } | undefined {
-  // Shopify names a product on its first row only; its further rows repeat the handle.
-  const products = new Map<string | undefined, RowReader>();
-  return (row) => {
-    const handle = row.text('handle');
-    const product = (row.text('name') === undefined && products.get(handle)) || row;
-    if (handle && product === row) products.set(handle, row);
-    const variants = row.texts('variant').filter((variant) => !NO_VARIANT.test(variant));
-    const [sku] = row.codes('sku');
-    if (product !== row && !sku && variants.length === 0 && !row.text('price'))
-      return { skipped: { key: 'picture_row' } };
+  function changeOf(field: keyof Stated, from: Change['from'], to: Change['to']): Change {
+    if (field !== 'tax_rate_id') return { field, from, to };
+    const percent = (id: unknown): string =>
+      `${rates.find((rate) => rate.id === id)?.rate ?? shop.tax_rate}%`;
+    return { field: 'tax_rate', from: percent(from), to: percent(to) };
+  }
 
-    const fields = row.check(rowSchema, {
+  function shown({ stated, quantity }: ItemEntry, item: ItemRow): Shown {
+    const { tax_rate_id, active, made_to_order, ...values } = stated;
+    const { sku, category } = item;
+    return {
       sku,
-      barcode: barcodeOf(row),
-      name:
-        product.text('name') &&
-        [product.text('name'), ...variants].join(' – ').replace(/\s+/g, ' '),
-      category: categoryOf(product.texts('category')),
-      brand: product.text('brand'),
-      cost: row.amount('cost'),
-      price: row.amount('price'),
-      tax_code: row.codes('tax_code')[0] ?? product.codes('tax_code')[0],
-      quantity: row.count('quantity'),
-      reorder_level: row.count('reorder_level'),
-    });
-    if (fields && fields.quantity * fields.cost > MAX_AMOUNT)
-      row.complain('cost', { key: 'stock_value_too_large', values: { item: fields.name } });
-    return fields && { ...fields, active: bit(row.isActive()), rate: writtenRate(row) };
-  };
-}
-
-type KnownItem = Known & Pick<ItemRow, 'sku_key' | 'barcode_key' | 'brand'>;
-
-const labelOf = ({ name, brand }: Pick<ItemRow, 'name' | 'brand'>): string =>
-  `${foldText(name)}\n${foldText(brand ?? '')}`;
-
-async function intake(scope: Scope, entries: readonly Entry[]): Promise<Intake<Entry>> {
-  const { db, shop, now } = scope;
-  await holdCurrency(scope);
-  const rates = await taxRatesOf(scope);
-  const known = {
-    sku: new Map<string, KnownItem>(),
-    barcode: new Map<string | null, KnownItem>(),
-    label: new Map<string, KnownItem>(),
-  };
-  function remember(item: KnownItem): void {
-    known.sku.set(item.sku_key, item);
-    if (item.barcode_key) known.barcode.set(item.barcode_key, item);
-    if (!known.label.has(labelOf(item))) known.label.set(labelOf(item), item);
-  }
-  (
-    await db
-      .selectFrom('inventory_items')
-      .select(['name', 'brand', 'sku_key', 'barcode_key'])
-      .where('shop_id', '=', shop.id)
-      .execute()
-  ).forEach(remember);
-
-  const skusInFile = new Set(entries.map(({ sku }) => skuKey(sku ?? '')));
-  let serial = 1;
-  function freeSku(): string {
-    for (; ; serial++) {
-      const sku = `ITEM-${String(serial).padStart(5, '0')}`;
-      if (!known.sku.has(skuKey(sku)) && !skusInFile.has(skuKey(sku))) return sku;
-    }
+      category,
+      ...values,
+      quantity,
+      tax_rate: tax_rate_id === undefined ? null : changeOf('tax_rate_id', null, tax_rate_id).to,
+      active: active === 0 ? 0 : null,
+      made_to_order: made_to_order || null,
+    };
   }
 
-  const [inventory_items, stock_movements]: [ItemRow[], MovementRow[]] = [[], []];
-  return {
-    rows: { inventory_items, stock_movements },
-    admit({ rate: written, ...entry }, row) {
-      const rate = matchingRate(rates, written);
-      const fields = {
-        ...entry,
-        sku: entry.sku ?? freeSku(),
-        barcode: entry.barcode ?? null,
-        brand: entry.brand ?? null,
-        tax_code: entry.tax_code ?? null,
-      };
-      const item: ItemRow = {
-        ...fields,
-        ...PLAIN_GOODS,
-        ...itemKeys(fields),
-        tax_rate_id: rate && !rate.standard ? rate.id : null,
+  function add(row: RowReader, entry: ItemEntry): Verdict | undefined {
+    const { stated, quantity = 0 } = entry;
+    const { name, price } = stated;
+    if (name === undefined || price === undefined)
+      return row.complain(name === undefined ? 'name' : 'price', { key: 'no_item_to_update' });
+    const sku = stated.sku ?? catalogue.freeSku();
+    const fields = { id: newId(), ...UNSTATED, ...stated, name, price, sku, quantity };
+    checkStock(row, fields);
+    if (row.hasErrors) return undefined;
+
+    const item: ItemRow = { shop_id: shop.id, created_at: now, ...fields, ...itemKeys(fields) };
+    writes.insert('inventory_items', item);
+    catalogue.claim(catalogue.learn(item), row, entry);
+    for (const remark of entry.remarksIfNew) row.remark(remark);
+    if (quantity > 0)
+      writes.insert('stock_movements', {
         id: newId(),
         shop_id: shop.id,
+        created_by: user.id,
         created_at: now,
-      };
-      const sameCode = known.barcode.get(item.barcode_key);
-      const sameLabel = known.label.get(labelOf(item));
-      // Two barcodes under one name are two items, such as two colours of a frame.
-      const namesake = item.barcode_key && sameLabel?.barcode_key ? undefined : sameLabel;
-      const twin = entry.sku ? known.sku.get(item.sku_key) : (sameCode ?? namesake);
-      if (twin) return skipAsKnown(twin, entry.sku ? 'sku' : sameCode ? 'barcode' : 'label');
-      if (sameCode)
-        return {
-          field: 'barcode',
-          refused: { key: 'barcode_of_another', values: { name: sameCode.name } },
-        };
+        item_id: item.id,
+        delta: quantity,
+        reason: 'purchase',
+        order_id: null,
+        note: null,
+      });
+    return { shown: () => shown(entry, item) };
+  }
 
-      remember({ ...item, row });
-      inventory_items.push(item);
-      if (item.quantity > 0) {
-        stock_movements.push({
-          ...newEntry(scope),
-          item_id: item.id,
-          delta: item.quantity,
-          reason: 'purchase',
-          order_id: null,
-          note: null,
-        });
-      }
-      const { active: _, ...added } = fields;
-      const text = written.texts.join(' ').slice(0, 60);
-      return {
-        added: () => ({ ...added, tax_rate: rate ? `${rate.rate}%` : null }),
-        remark: text && !rate ? { key: 'unknown_rate', values: { text } } : undefined,
-      };
-    },
-  };
+  function compare(row: RowReader, entry: ItemEntry, item: KnownItem): Verdict | undefined {
+    const { stated, quantity = item.quantity } = entry;
+    const { name } = item;
+    const differing = catalogue.differences(stated, item);
+    if (scope.updates && differing.length > 0) checkStock(row, { ...item, ...stated });
+    if (row.hasErrors) return undefined;
+    catalogue.claim(item, row, entry);
+    const changes = differing.map((field) => changeOf(field, item[field], stated[field] ?? null));
+
+    if (quantity !== item.quantity)
+      row.leaveOut('quantity', { key: 'stock_kept', values: { name, quantity: item.quantity } });
+    for (const field of entry.unknown)
+      row.leaveOut(field, { key: 'value_left_out', values: { name } });
+    if (changes.length > 0 && !scope.updates) {
+      row.undecided.push('update');
+      const columns = changes.map(({ field }) => row.headerOf(field)).join(', ');
+      row.leaveOut('row', { key: 'item_differs', values: { name, columns } });
+    }
+    if (changes.length === 0 || !scope.updates) return row.skipAsKnown(name);
+
+    // The keys follow from all four labels, so none of them may have changed meanwhile.
+    const { sku, barcode, brand } = item;
+    const labels = { sku, name, barcode, brand };
+    const set = Object.fromEntries(differing.map((field) => [field, stated[field]]));
+    const stock = set.made_to_order ? { quantity: 0 } : {};
+    const keys = differing.some((field) => field in labels) && itemKeys({ ...labels, ...set });
+    writes.change('inventory_items', item, { ...(keys && labels), ...stock, ...set }, keys || {});
+    if (keys) catalogue.noteBarcode(item, keys.barcode_key);
+    return { updated: name, changes };
+  }
+
+  function take(row: RowReader): Verdict | undefined {
+    const entry = read(row);
+    if (!entry || row.hasErrors) return undefined;
+    if ('skipped' in entry) return entry;
+    const match = catalogue.match(row, entry);
+    if (row.hasErrors) return undefined;
+    if (!match) return add(row, entry);
+
+    const { item, by } = match;
+    if (!item.row) return compare(row, entry, item);
+    const columns = row.headersUnlike(item.row).join(', ');
+    const values = { row: item.row.number, columns };
+    if (columns === '') return { skipped: { key: 'repeated_row', values } };
+    return row.complain(by, { key: `repeated_${by}`, values });
+  }
+
+  return { learn: { inventory_items: (item) => void catalogue.learn(item) }, take };
 }
-
-export const itemImporter: Importer<Entry> = { reader, intake };

@@ -1,95 +1,102 @@
-import { foldText } from '@optical-shop/domain/folding';
-import type { ImportField } from '@optical-shop/domain/imports';
-import { say } from '@optical-shop/domain/messages';
 import {
-  newPrescriptionSchema,
-  type FigureKind,
-  type PrescriptionEntry,
-} from '@optical-shop/domain/prescription-entry';
-import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
-import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
+  BLANK_REFRACTION,
+  eyeTestDue,
+  UNDATED,
+  type PrescriptionValues,
+  type Refraction,
+} from '@optical-shop/domain/prescriptions';
+import type { PrescriptionRow } from '../prescriptions/tables';
+import type { Doctors } from './doctors';
+import { fillIn } from './fill-in';
+import { addTo, type Change, type ImportScope } from './importer';
+import type { Person } from './people';
+import type { WrittenPrescription } from './prescription-row';
+import { idFor, notSpokenFor, withKey, type Keyed } from './record-keys';
 import type { RowReader } from './row-reader';
+import type { Sheet } from './sheet';
+import type { Writes } from './writes';
 
-const FIGURES = Object.entries({
-  r_sph: 'sph',
-  r_cyl: 'cyl',
-  r_axis: 'axis',
-  r_add: 'add',
-  r_pd: 'eye_pd',
-  r_prism: 'prism',
-  l_sph: 'sph',
-  l_cyl: 'cyl',
-  l_axis: 'axis',
-  l_add: 'add',
-  l_pd: 'eye_pd',
-  l_prism: 'prism',
-  ...{ r_prism2: 'prism', r_bc: 'bc', r_dia: 'dia', l_prism2: 'prism', l_bc: 'bc', l_dia: 'dia' },
-  pd: 'pd',
-  near_pd: 'pd',
-}) as [ImportField & keyof PrescriptionEntry, FigureKind][];
-
-const COLUMN_OF: Partial<Record<string, ImportField>> = {
-  kind: 'prescription_kind',
-  date: 'prescription_date',
-  notes: 'prescription_notes',
-};
-
-function figureOf(
-  row: RowReader,
-  field: ImportField,
-  kind: FigureKind,
-  text: string,
-): number | undefined {
-  // A form shows what it made of a bare 25; in a file nobody would see the guess.
-  if (kind === 'sph' && /^\D?25$/.test(text))
-    return row.complain(field, { key: 'ambiguous_power', values: { text } });
-  const figure = readFigure(kind, text);
-  return Number.isNaN(figure) ? row.unreadable(field, text) : figure;
+interface Kept extends Keyed, Pick<PrescriptionRow, 'date' | 'expires_on' | 'notes' | 'doctor_id'> {
+  figures: string;
 }
 
-/** `31.5/32` is right and left, and `60/57` far and near. */
-function pairedPds(row: RowReader, text: string): object | undefined {
-  const { values, unread } = readPasted(`PD ${text.slice(0, 60)}`);
-  const arePds = Object.keys(values).filter((field) => field.endsWith('pd')).length === 2;
-  return arePds && unread.length === 0 ? values : row.unreadable('pd', text);
-}
+const LONGEST_NOTES = 2000;
+const FIGURES = Object.keys(BLANK_REFRACTION) as (keyof Refraction)[];
+const figuresOf = (values: PrescriptionValues): string =>
+  FIGURES.map((field) => values[field]).join();
 
-/** The prescription in a customer's row, if the row has any figure. */
-export function readPrescription(row: RowReader): PrescriptionEntry | undefined {
-  const figures: Record<string, unknown> = {};
-  for (const [field, kind] of FIGURES) {
-    const source = kind === 'add' && row.text(field) === undefined ? 'add' : field;
-    const text = row.text(source);
-    if (text === undefined) continue;
-    if (field === 'pd' && text.includes('/')) Object.assign(figures, pairedPds(row, text));
-    else figures[field] = figureOf(row, source, kind, text);
+/** The prescriptions of the shop's customers, and those that the file has added. */
+export class Prescriptions {
+  private readonly byCustomer = new Map<string, Kept[]>();
+  private readonly keysInFile: Set<string>;
+
+  constructor(
+    private readonly scope: ImportScope,
+    sheet: Sheet,
+    private readonly writes: Writes,
+    private readonly doctors: Doctors,
+  ) {
+    this.keysInFile = new Set(sheet.textsIn('prescription_key'));
   }
-  if (Object.keys(figures).length === 0) return undefined;
 
-  const date = row.day('prescription_date');
-  const undated = date ? [] : [say(row.scope.language, 'undated_prescription')];
-  const kind = row.text('prescription_kind');
-  const baseOf = (field: ImportField): string =>
-    foldText(row.text(field) ?? '').replace(/^base /, '');
-  const values = Object.assign(figures, {
-    date: date ?? row.scope.today,
-    expires_on: row.day('expires_on'),
-    r_base: baseOf('r_base'),
-    l_base: baseOf('l_base'),
-    r_base2: baseOf('r_base2'),
-    l_base2: baseOf('l_base2'),
-    kind: kind && foldText(kind).replace(' ', '_'),
-    r_brand: row.text('r_brand'),
-    l_brand: row.text('l_brand'),
-    notes: [...row.texts('prescription_notes'), ...undated].join('\n'),
-  });
-  return row.check(newPrescriptionSchema, values, (name) => COLUMN_OF[name] ?? name);
-}
+  readonly learn = (row: PrescriptionRow, key?: string): void => {
+    const { id, date, expires_on, notes, doctor_id } = row;
+    const kept = { id, key, date, expires_on, notes, doctor_id, figures: figuresOf(row) };
+    addTo(this.byCustomer, row.customer_id, kept);
+  };
 
-export function shownPrescription(entry: PrescriptionEntry): Partial<Record<ImportField, string>> {
-  const shown = FIGURES.flatMap(([field, kind]) => {
-    const figure = entry[field];
-    return typeof figure === 'number' ? [[field, showFigure(kind, figure)]] : [];
-  });
-  return { prescription_date: entry.date, ...(Object.fromEntries(shown) as object) };
+  /** Adds a prescription once. For one that the person has, it answers what the row filled in. */
+  add(row: RowReader, person: Person, written: WrittenPrescription): 'added' | Change[] {
+    const { values, key, doctor } = written;
+    const doctor_id = doctor === undefined ? null : this.doctors.prescriber(row, doctor);
+    const theirs = this.byCustomer.get(person.id) ?? [];
+    const figures = figuresOf(values);
+    const alike = theirs.filter(
+      (kept) =>
+        kept.figures === figures &&
+        (kept.date === values.date || (values.date === UNDATED && key === undefined)) &&
+        (kept.doctor_id === doctor_id || kept.doctor_id === null || doctor_id === null),
+    );
+    const twin = withKey(alike, key) ?? notSpokenFor(alike, key, this.keysInFile)[0];
+    if (twin) return this.complete(row, person, twin, written, doctor_id);
+
+    const { shop, now } = this.scope;
+    const id = idFor(key);
+    const stored = { id, shop_id: shop.id, customer_id: person.id, created_at: now, ...values };
+    stored.doctor_id = doctor_id;
+    if (values.date === UNDATED) row.remark({ key: 'no_prescription_date' });
+    const isNewest = theirs.every(
+      (kept) => kept.date < values.date || (kept.date === values.date && kept.id < id),
+    );
+    const eye_test_due = eyeTestDue(values);
+    if (isNewest && person.eye_test_due !== eye_test_due)
+      this.writes.change('customers', person, { eye_test_due });
+    this.writes.insert('prescriptions', stored);
+    this.learn(stored, key);
+    return 'added';
+  }
+
+  /** Its figures and dates stay as they are, since orders hold copies of them. */
+  private complete(
+    row: RowReader,
+    { name }: Person,
+    kept: Kept,
+    { values, key, doctor }: WrittenPrescription,
+    doctor_id: string | null,
+  ): Change[] {
+    kept.key = key ?? kept.key;
+    if (values.expires_on !== null && values.expires_on !== kept.expires_on)
+      row.leaveOut('expires_on', { key: 'value_left_out', values: { name } });
+    const { set, changes } = fillIn(
+      row,
+      { name, prescription_notes: kept.notes },
+      { prescription_notes: values.notes },
+      LONGEST_NOTES,
+    );
+    if (changes.length > 0)
+      this.writes.change('prescriptions', kept, { notes: set.prescription_notes });
+    if (doctor === undefined || kept.doctor_id !== null) return changes;
+    this.writes.change('prescriptions', kept, { doctor_id });
+    return [...changes, { field: 'doctor', from: null, to: doctor }];
+  }
 }

@@ -40,7 +40,14 @@ export function readCsv(
     score(split(text.slice(0, 2 ** 16), separator, HEADER_WITHIN)),
   );
   const separator = SEPARATORS[scores.indexOf(Math.max(...scores))] ?? ',';
-  return { rows: split(text, separator), separator };
+  return { rows: split(withoutEmptyEnd(text), separator), separator, signs: [] };
+}
+
+/** A sheet that was formatted to its last row is saved with a million empty ones. */
+function withoutEmptyEnd(text: string): string {
+  let end = text.length;
+  while (end > 0 && /[\s,;|]/.test(text.charAt(end - 1))) end--;
+  return text.slice(0, end + text.slice(end).search(/[\r\n]|$/));
 }
 
 function split(text: string, delimiter: string, firstRows?: number): TableRow[] {

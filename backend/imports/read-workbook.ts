@@ -4,6 +4,7 @@ import { zipSync } from 'fflate';
 import readWorkbookFile from 'read-excel-file/node';
 import { fromBufferPromise } from 'yauzl';
 import { Refusal } from '../http/refusal';
+import { asShown, formatsIn } from './number-formats';
 import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Cell, type Table } from './table';
 
 const MOST_PARTS = 2000;
@@ -13,11 +14,19 @@ const HIDDEN_SHEET = /<sheet\s[^<>]{0,400}state="(?:hidden|veryHidden)"[^<>]{0,4
 /** The sheets that an xlsx file shows. */
 export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
   try {
+    const parts = await checkedParts(bytes);
+    const formats = formatsIn(parts.get('xl/styles.xml') ?? '');
+    const signs = new Set<string>();
+    const shown = [...parts].map(([name, xml]) => [
+      name,
+      Buffer.from(asShown(xml, formats, signs)),
+    ]);
     const sheets = await readWorkbookFile(
-      Buffer.from(zipSync(await checkedParts(bytes), { level: 0 })),
+      Buffer.from(zipSync(Object.fromEntries(shown), { level: 0 })),
     );
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
+      signs: [...signs],
       rows: data.flatMap((row, index) => {
         const cells = row as Cell[];
         return cells.every(isBlank) ? [] : [{ number: index + 1, cells }];
@@ -29,10 +38,10 @@ export async function readWorkbook(bytes: Buffer): Promise<Table[]> {
 }
 
 /** The reader has no limits of its own, so it is given only parts that passed ours. */
-async function checkedParts(bytes: Buffer): Promise<Record<string, Buffer>> {
+async function checkedParts(bytes: Buffer): Promise<Map<string, string>> {
   const archive = await fromBufferPromise(bytes);
   if (archive.entryCount > MOST_PARTS) throw tooLarge('workbook_too_large');
-  const parts: Record<string, Buffer> = {};
+  const parts = new Map<string, string>();
   let [size, cells] = [0, 0];
   for await (const entry of archive.eachEntry()) {
     if (!/\.(xml|rels)$/.test(entry.fileName)) continue;
@@ -43,9 +52,7 @@ async function checkedParts(bytes: Buffer): Promise<Record<string, Buffer>> {
     cells += gridSize(xml);
     if (cells > MOST_CELLS) throw tooLarge('workbook_too_large');
     // The reader gives an error cell (#N/A) as blank; as text, it can be reported.
-    parts[entry.fileName] = Buffer.from(
-      xml.replaceAll(' t="e"', ' t="str"').replace(HIDDEN_SHEET, ''),
-    );
+    parts.set(entry.fileName, xml.replaceAll(' t="e"', ' t="str"').replace(HIDDEN_SHEET, ''));
   }
   return parts;
 }

@@ -4,59 +4,77 @@ import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import { describeIssue, say, type Problem } from '@optical-shop/domain/messages';
 import { decimalsOf, readAmount } from '@optical-shop/domain/money';
 import type { z } from 'zod';
+import { CELL_ERROR, KEPT_AS_WRITTEN, NOTHING, PROSE, SHORTENED, textOf } from './cell-text';
 import { compiled } from './compiled';
-import type { Scope } from '../http/scope';
 import { readDay } from './days';
+import type { ImportScope, Verdict } from './importer';
 import type { Sheet } from './sheet';
-import type { Cell, TableRow } from './table';
+import type { TableRow } from './table';
 
-/** Outlook writes a missing date as `0/0/00`, and a missing gender as `Unspecified`. */
-const NOTHING = /^(?:n\/?a|null|none|unspecified|[-–—]+|0+[/.-]0+[/.-]0+)$/i;
-const PLAIN = /^[\w.,/@+-]+$/;
-const CELL_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
-const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
-/** What keeps a spreadsheet from taking text for a number or a formula: `'+34…` and `="036…"`. */
-const PROTECTED = /^'(\s*[\d=+\-@＝＋－＠].*)$|^="(.*)"$/s;
 /** A status column may hold anything, such as "In stock"; only these words mean something here. */
-const RETIRED = /^(?:archived|discontinued|inactiv[eoa]|descatalogad[oa])$/i;
-const KEPT_AS_WRITTEN: readonly ImportField[] = [
-  'name',
-  'first_name',
-  'last_name',
-  'notes',
-  'prescription_notes',
-  'sku',
-];
+const RETIRED =
+  /^(?:archived|discontinued|draft|inactiv[eoa]|descatalogad[oa]|archivado|borrador)$/i;
+const CURRENT = /^activ[eoa]$/i;
 /** `readAmount` tells the mark by a locale. */
 const LOCALES = { '.': 'en', ',': 'de' };
-
-function textOf(cell: Cell): string {
-  if (typeof cell === 'string' && PLAIN.test(cell)) return cell;
-  if (cell instanceof Date) return cell.toISOString().slice(0, 10);
-  // A spreadsheet shows 15 digits; past them lies the noise of binary fractions.
-  if (typeof cell === 'number')
-    return Math.abs(cell) < 1e15 ? String(Number(cell.toPrecision(15))) : cell.toExponential();
-  return String(cell)
-    .trim()
-    .replace(PROTECTED, '$1$2')
-    .trim()
-    .replace(/\p{Cs}/gu, '\ufffd')
-    .normalize('NFC');
-}
 
 /** Reads one row's cells as the values of fields, and notes each one that it cannot. */
 export class RowReader {
   readonly errors: ImportResult['errors'] = [];
   readonly undecided: ImportResult['undecided'] = [];
+  /** What is assumed or changed if the row goes in, and what stays out whether it does or not. */
+  readonly remarks: Problem[] = [];
+  readonly leftOut: Problem[] = [];
 
   constructor(
     private readonly sheet: Sheet,
-    private readonly row: TableRow,
-    readonly scope: Omit<Scope, 'db'>,
+    readonly source: TableRow,
+    readonly scope: ImportScope,
   ) {}
 
   get number(): number {
-    return this.row.number;
+    return this.source.number;
+  }
+
+  get hasErrors(): boolean {
+    return this.errors.length > 0;
+  }
+
+  get isOwnExport(): boolean {
+    return this.sheet.isOwnExport;
+  }
+
+  headerOf(field: string): string {
+    return this.sheet.feeding.get(field as ImportField)?.[0]?.header ?? field;
+  }
+
+  headersUnlike({ cells }: TableRow): string[] {
+    return this.sheet.columns
+      .filter(({ index }) => textOf(cells[index] ?? '') !== textOf(this.source.cells[index] ?? ''))
+      .map(({ header }) => header.slice(0, 60))
+      .slice(0, 5);
+  }
+
+  remark(problem: Problem): undefined {
+    this.remarks.push(problem);
+  }
+
+  /** The message is given the field's `column` and `text`. */
+  leaveOut(field: string, { key, values }: Problem): void {
+    const text = this.text(field as ImportField)?.slice(0, 60) ?? '';
+    this.leftOut.push({ key, values: { column: this.headerOf(field), text, ...values } });
+  }
+
+  /** A row is said to be there already only if all of it is. */
+  skipAsKnown(name: string, earlierRow?: number): Verdict {
+    const known: Problem = earlierRow
+      ? { key: 'repeated_person', values: { row: earlierRow } }
+      : { key: 'already_there', values: { name } };
+    return { skipped: this.leftOut.at(-1) ?? known };
+  }
+
+  oneLine(text: string): string {
+    return this.isOwnExport ? text : text.replace(/\s+/g, ' ');
   }
 
   /** The first complaint about a field stands, since a later one only follows from it. */
@@ -86,8 +104,12 @@ export class RowReader {
   texts(field: ImportField): string[] {
     const texts: string[] = [];
     for (const { index } of this.sheet.feeding.get(field) ?? []) {
-      const text = textOf(this.row.cells[index] ?? '');
-      if (CELL_ERROR.test(text)) this.complain(field, { key: 'cell_error', values: { text } });
+      const cell = this.source.cells[index] ?? '';
+      if (cell === '') continue;
+      const isProse = PROSE.includes(field);
+      const text = textOf(cell, isProse);
+      if (text && isProse && this.isOwnExport) texts.push(text);
+      else if (CELL_ERROR.test(text)) this.complain(field, { key: 'cell_error', values: { text } });
       else if (text && (!NOTHING.test(text) || KEPT_AS_WRITTEN.includes(field))) texts.push(text);
     }
     return texts;
@@ -107,7 +129,7 @@ export class RowReader {
 
   isNumberCell(field: ImportField): boolean {
     return (this.sheet.feeding.get(field) ?? []).some(
-      ({ index }) => typeof this.row.cells[index] === 'number',
+      ({ index }) => typeof this.source.cells[index] === 'number',
     );
   }
 
@@ -122,6 +144,11 @@ export class RowReader {
         return {
           problem: { key: 'other_currency', values: { text: text.slice(0, 60), currency } },
         };
+      const { foreignThroughout: sign } = this.sheet;
+      if (sign) {
+        this.undecided.push('face_value');
+        return { problem: { key: 'file_in_other_currency', values: { sign, currency } } };
+      }
       // Yen have no decimals, so a mark before three digits groups thousands.
       const isGrouped = !mark && decimalsOf(currency) === 0;
       return readAmount(
@@ -134,12 +161,21 @@ export class RowReader {
 
   count(field: ImportField): number | undefined {
     return this.figure(field, (text, mark) => {
-      const reading = readDecimal(text, 0, mark);
+      const size = text.replace(/^[-−] ?/, '');
+      const reading = readDecimal(size, 0, mark);
+      if (reading.units && size !== text) return { units: -reading.units };
       if (reading.problem?.key === 'no_decimals') return { problem: { key: 'not_whole' } };
       return reading.problem?.key === 'not_an_amount'
         ? { problem: { key: 'not_a_number' } }
         : reading;
     });
+  }
+
+  percent(field: ImportField): number | undefined {
+    const hundredths = this.figure(field, (text, mark) =>
+      readDecimal(text.replace(/ ?%$/, ''), 2, mark),
+    );
+    return hundredths && hundredths / 100;
   }
 
   private figure(
@@ -175,12 +211,15 @@ export class RowReader {
     return this.complain(field, day);
   }
 
-  isActive(): boolean {
-    const isRetired = this.truth('archived') || RETIRED.test(this.text('status') ?? '');
-    return (this.truth('active') ?? true) && !isRetired;
+  /** Nothing when the row does not say. */
+  isActive(): boolean | undefined {
+    const [active, archived] = [this.truth('active'), this.truth('archived')];
+    const status = this.text('status') ?? '';
+    if (archived || RETIRED.test(status)) return false;
+    return active ?? (archived === false || CURRENT.test(status) || undefined);
   }
 
-  private truth(field: ImportField): boolean | undefined {
+  truth(field: ImportField): boolean | undefined {
     const text = this.text(field);
     if (text === undefined) return undefined;
     if (/^(?:0|false|falso|no?|inactive)$/.test(foldText(text))) return false;

@@ -1,160 +1,137 @@
-import { setImmediate } from 'node:timers/promises';
-import type { ImportKind, ImportQuery, ImportResult } from '@optical-shop/domain/imports';
-import { say, type Problem } from '@optical-shop/domain/messages';
-import type { Engine } from '../db/database';
+import { setTimeout as pause } from 'node:timers/promises';
+import type { ImportProgress, ImportResult } from '@optical-shop/domain/imports';
+import { sql } from 'kysely';
+import type { Database, Engine } from '../db/database';
 import { insertRows } from '../db/insert-rows';
+import { unindexedShopCheck } from '../db/scoping';
+import { refusalForFailure } from '../http/database-failures';
 import { Refusal } from '../http/refusal';
+import type { Dependencies } from '../http/route';
 import type { Scope } from '../http/scope';
-import { columnProblems } from './columns';
-import type { Importer } from './importer';
-import { RowReader } from './row-reader';
-import { readSheet, type Sheet } from './sheet';
-import { isBlank, type Cell, type TableRow } from './table';
+import { holdCurrency, lockShop } from '../shops/lock-shop';
+import { taxRatesOf } from '../taxes/tax-rates';
+import type { ShopTable } from './importer';
+import type { Job, JobOrder } from './job';
+import { startJob } from './start-job';
+import { WRITTEN_TABLES, type Batch } from './writes';
 
-/** A file once its rows are understood, before they are compared with the shop. */
-export interface ReadFile<Entry> {
-  entries: { row: number; entry: Entry }[];
-  result: ImportResult;
+const ROWS_PER_PAGE = 500;
+const MOST_REWINDS = 3;
+
+interface Watch {
+  progress: ImportProgress;
+  /** A dry run stops when nobody waits for it. An import goes on to its end. */
+  left: AbortSignal;
 }
 
-const FIRST_ROWS = 5;
-const ROWS_AT_A_TIME = 200;
-const TOTAL = /^(?:grand |sub)?total(?:s|es)?:?$/i;
-
-export async function readFile<Entry extends object>(
-  scope: Omit<Scope, 'db'>,
-  kind: ImportKind,
-  importer: Importer<Entry>,
-  bytes: Buffer,
-  choices: ImportQuery,
-): Promise<ReadFile<Entry>> {
-  const sheet = await readSheet(kind, bytes, scope.shop, choices);
-  const inFileOrder = [...sheet.columns].sort((a, b) => a.index - b.index);
-  const columns = Object.fromEntries(inFileOrder.map(({ header, field }) => [header, field]));
-  const result: ImportResult = {
-    columns,
-    created: 0,
-    skipped: 0,
-    errors: [],
-    skipped_rows: [],
-    remarks: [],
-    first_rows: [],
-    undecided: [],
-    sheets: sheet.rivals,
-  };
-  const entries: ReadFile<Entry>['entries'] = [];
-
-  const problems = columnProblems(kind, sheet.columns);
-  if (sheet.rivals.length > 0 && !choices.sheet)
-    problems.unshift({
-      field: 'sheet',
-      key: 'several_sheets',
-      values: { names: sheet.rivals.join(', ') },
-    });
-  // A dry run still answers, so that the person can see the choices and make them.
-  for (const { field, key, values } of problems) {
-    if (!choices.dry_run)
-      throw new Refusal(422, 'unreadable_file', { key, values, fields: [field] });
-    result.errors.push({
-      row: sheet.header.number,
-      field,
-      column: null,
-      message: say(scope.language, key, values),
-    });
-  }
-  if (result.errors.length > 0) return { entries, result };
-
-  const read = importer.reader();
-  for (const [index, row] of sheet.rows.entries()) {
-    if (index % ROWS_AT_A_TIME === 0) await setImmediate();
-    const reader = new RowReader(sheet, row, scope);
-    const entry = misfit(sheet, row, reader) ?? read(reader);
-    result.errors.push(...reader.errors);
-    for (const habit of reader.undecided)
-      if (!result.undecided.includes(habit)) result.undecided.push(habit);
-    if (!entry || reader.errors.length > 0) continue;
-    if ('skipped' in entry) skip(scope, result, row.number, entry.skipped);
-    else entries.push({ row: row.number, entry });
-  }
-  return { entries, result };
-}
-
-/** A row that is no record: a total, or one whose cells have slipped from under their headers. */
-function misfit(
-  sheet: Sheet,
-  { cells }: TableRow,
-  reader: RowReader,
-): { skipped: Problem } | undefined {
-  if (TOTAL.test(String(cells.find((cell) => !isBlank(cell))).trim()))
-    return { skipped: { key: 'total_row' } };
-  const slip = slipIn(sheet, cells);
-  if (slip) reader.complain('row', slip);
-  return slip && { skipped: slip };
-}
-
-function slipIn({ separator, header, columns }: Sheet, cells: Cell[]): Problem | undefined {
-  if (separator === undefined) return undefined;
-  const width = header.cells.length;
-  if (!cells.slice(width).every(isBlank)) return { key: 'extra_cells' };
-  // Two stray quotation marks, or two ditto marks, make one cell of all that lies between them.
-  const holdsRows = cells.some((cell, index) => {
-    if (typeof cell !== 'string' || !/[\r\n]/.test(cell)) return false;
-    const field = columns.find((column) => column.index === index)?.field;
-    const mayBeProse = !field || field.endsWith('notes');
-    return cell.split(separator).length >= width && (!mayBeProse || cell.endsWith(separator));
-  });
-  return holdsRows ? { key: 'swallowed_rows' } : undefined;
-}
-
-function skip(
-  { language }: Pick<Scope, 'language'>,
-  result: ImportResult,
-  row: number,
-  { key, values }: Problem,
-): void {
-  result.skipped++;
-  result.skipped_rows.push({ row, message: say(language, key, values) });
-}
-
-/** Adds what is new, in the caller's one transaction. A dry run judges the same and writes nothing. */
-export async function takeIn<Entry>(
-  scope: Scope,
-  importer: Importer<Entry>,
-  { entries, result }: ReadFile<Entry>,
-  { engine, isDry }: { engine: Engine; isDry: boolean },
+/**
+ * Has the file judged on another thread, and writes it in short transactions, the next being
+ * judged while one is written. What is already there is skipped, so it can always be run again.
+ */
+export async function runImport(
+  { database, importScript }: Dependencies,
+  whose: Omit<Scope, 'db'>,
+  upload: Omit<JobOrder, 'scope'>,
+  { progress, left }: Watch,
 ): Promise<ImportResult> {
-  const intake = await importer.intake(
-    scope,
-    entries.map(({ entry }) => entry),
-  );
-  for (const { row, entry } of entries) {
-    const verdict = intake.admit(entry, row);
-    if ('added' in verdict && verdict.remark) {
-      const { key, values } = verdict.remark;
-      result.remarks.push({ row, message: say(scope.language, key, values) });
-    }
-    if ('skipped' in verdict) skip(scope, result, row, verdict.skipped);
-    else if ('refused' in verdict) {
-      const { field, refused } = verdict;
-      const column =
-        Object.keys(result.columns).find((header) => result.columns[header] === field) ?? null;
-      result.errors.push({
-        row,
-        field,
-        column,
-        message: say(scope.language, refused.key, refused.values),
-      });
-    } else if (++result.created <= FIRST_ROWS) {
-      const filled = Object.entries(verdict.added()).flatMap(([field, value]) =>
-        value === null || value === undefined ? [] : [[field, value] as const],
-      );
-      result.first_rows.push({ row, values: Object.fromEntries(filled) });
+  const { dry_run: isDry, update: updates = false } = upload.choices;
+  const job = await startJob(importScript);
+  let written = 0;
+
+  async function takeSteps(rows: number): Promise<void> {
+    let coming = rows > 0 ? job.step() : undefined;
+    try {
+      while (coming) {
+        const { done, batch } = await coming;
+        coming = done < rows ? job.step() : undefined;
+        coming?.catch(() => undefined);
+        if (isDry) left.throwIfAborted();
+        else if (done > written && hasWork(batch)) {
+          await database.write((db) => write({ db, ...whose }, database.engine, batch));
+          // A sale takes several turns of the event loop, and should get them all now.
+          await pause(2);
+        }
+        progress.done = written = Math.max(written, done);
+      }
+    } finally {
+      await coming?.catch(() => undefined);
     }
   }
-  if (!isDry) {
-    for (const [table, rows] of Object.entries(intake.rows))
-      await insertRows(scope.db, engine, table, rows as never[]);
+
+  try {
+    if (isDry) left.throwIfAborted();
+    const rates = await taxRatesOf({ db: database.db, ...whose });
+    const { rows, tables } = await job.open({ ...upload, scope: { ...whose, rates, updates } });
+    progress.rows = rows;
+    for (let rewinds = 0; ; rewinds++) {
+      for (const table of tables) await teach(job, database, whose.shop.id, table);
+      try {
+        await takeSteps(rows);
+        break;
+      } catch (error) {
+        // The counter has saved a customer or an item that this step was about to.
+        if (!isLostRace(error)) throw error;
+        if (rewinds === MOST_REWINDS) throw new Refusal(409, 'changed_meanwhile', STOPPED);
+        await job.rewind(written);
+      }
+    }
+    if (!isDry && database.engine === 'sqlite') await database.refreshStatistics();
+    return await job.result();
+  } finally {
+    job.end();
   }
-  for (const remarks of [result.errors, result.skipped_rows]) remarks.sort((a, b) => a.row - b.row);
-  return result;
+}
+
+const STOPPED = { key: 'import_interrupted' } as const;
+
+function isLostRace(error: unknown): boolean {
+  const refusal = error instanceof Refusal ? error : refusalForFailure(error as Error);
+  return refusal?.code === 'changed_meanwhile';
+}
+
+function hasWork({ inserts, updates }: Batch): boolean {
+  return Object.keys(inserts).length + updates.length > 0;
+}
+
+/** A page at a time, so that neither a sale nor a report waits for the whole table. */
+async function teach(
+  job: Job,
+  database: Database,
+  shopId: string,
+  table: ShopTable,
+): Promise<void> {
+  const pageAfter = (id: string): Promise<{ id: string }[]> =>
+    database.snapshot((db) =>
+      db
+        .selectFrom(table)
+        .selectAll()
+        .where(unindexedShopCheck(shopId))
+        .where('id', '>', id)
+        .orderBy('id')
+        .limit(ROWS_PER_PAGE)
+        .execute(),
+    );
+  let page = await pageAfter('');
+  for (let last = page.at(-1); last; last = page.at(-1))
+    [page] = await Promise.all([pageAfter(last.id), job.learn(table, page)]);
+}
+
+async function write(scope: Scope, engine: Engine, { inserts, updates }: Batch): Promise<void> {
+  // A sale takes this lock before any other, so the two cannot each hold what the other needs.
+  if (updates.length > 0) await lockShop(scope);
+  if (updates.length > 0 || inserts.inventory_items) await holdCurrency(scope);
+  for (const table of WRITTEN_TABLES)
+    await insertRows(scope.db, engine, table, inserts[table] ?? []);
+  for (const { table, id, was, set } of updates) {
+    const unchanged = Object.entries(was).map(
+      ([column, value]) => sql`${sql.ref(column)} is not distinct from ${value}`,
+    );
+    const { numUpdatedRows } = await scope.db
+      .updateTable(table)
+      .set(set)
+      .where('id', '=', id)
+      .where(sql<boolean>`${sql.join(unchanged, sql` and `)}`)
+      .executeTakeFirstOrThrow();
+    if (!numUpdatedRows) throw new Refusal(409, 'changed_meanwhile');
+  }
 }

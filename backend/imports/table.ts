@@ -1,4 +1,5 @@
 import type { MessageKey, MessageValues } from '@optical-shop/domain/messages';
+import type { Side } from '@optical-shop/domain/prescriptions';
 import { Refusal } from '../http/refusal';
 
 /** A CSV file holds only text; a workbook also holds numbers, days and truth values. */
@@ -8,6 +9,8 @@ export interface TableRow {
   /** As a spreadsheet shows it. */
   number: number;
   cells: Cell[];
+  /** In a header, the eye that the row above it named first. */
+  firstEye?: Side;
 }
 
 /** A CSV file with its separator, or a workbook's sheet with its name. */
@@ -15,10 +18,13 @@ export interface Table {
   rows: TableRow[];
   separator?: string;
   name?: string;
+  /** The currency signs that a workbook shows beside its numbers. */
+  signs: string[];
 }
 
 /** A title and notes may stand above the header, but not more than this many rows of them. */
 export const HEADER_WITHIN = 30;
+export const MOST_COLUMNS = 500;
 
 export function isBlank(cell: Cell | undefined): boolean {
   return cell === undefined || cell === null || (typeof cell === 'string' && cell.trim() === '');

@@ -8,3 +8,5 @@ export const importingItems = (backend) => async (file, query, shop) => {
 };
 
 export const faults = ({ errors }) => errors.map(({ row, field }) => `${row} ${field}`);
+
+export const remarksOf = ({ remarks }) => remarks.map(({ row, message }) => `${row} ${message}`);

@@ -222,6 +222,7 @@ const reports = {
 
 const imports = {
   'POST /imports/customers': fixed({ body: Buffer.from('name,phone\nAda,202 555 0143\n') }),
+  'POST /imports/doctors': fixed({ body: Buffer.from('name,clinic\nDr Vega,Sample clinic\n') }),
   'POST /imports/items': fixed({ body: Buffer.from('sku,name,price\nF1,Case,12.50\n') }),
 };
 

@@ -1,3 +1,5 @@
+import { importRemarks } from './import-remarks';
+
 export const importMessages = {
   unreadable_file: {
     en: 'This is not a CSV or xlsx file with a header row. Save it as one and try again',
@@ -62,14 +64,53 @@ export const importMessages = {
     en: 'Row {row} has the same name and phone',
     es: 'La fila {row} tiene el mismo nombre y teléfono',
   },
-  repeated_sku: { en: 'Row {row} has the same SKU', es: 'La fila {row} tiene el mismo SKU' },
-  repeated_barcode: {
-    en: 'Row {row} has the same barcode',
-    es: 'La fila {row} tiene el mismo código de barras',
+  repeated_row: {
+    en: 'Row {row} is the same',
+    es: 'La fila {row} es igual',
   },
-  repeated_label: {
-    en: 'Row {row} has the same name and brand. If a column such as the colour tells them apart, read it as “Variant”',
-    es: 'La fila {row} tiene el mismo nombre y marca. Si una columna como el color las distingue, léela como «Variante»',
+  repeated_sku: {
+    en: 'Row {row} has the same SKU, and differs in {columns}. Give one of them another SKU',
+    es: 'La fila {row} tiene el mismo SKU y difiere en {columns}. Da otro SKU a una de las dos',
+  },
+  repeated_barcode: {
+    en: 'Row {row} has the same barcode, and differs in {columns}',
+    es: 'La fila {row} tiene el mismo código de barras y difiere en {columns}',
+  },
+  repeated_name: {
+    en: 'Row {row} has the same name, and differs in {columns}. If a column tells the two apart, read it as “Variant”',
+    es: 'La fila {row} tiene el mismo nombre y difiere en {columns}. Si una columna las distingue, léela como «Variante»',
+  },
+  several_items: {
+    en: 'Several items are called {name}. Give the row a SKU',
+    es: 'Hay varios artículos llamados {name}. Indica el SKU en la fila',
+  },
+  several_customers: {
+    en: 'Several customers called {name} share this phone. Give the row a date of birth',
+    es: 'Varios clientes llamados {name} comparten este teléfono. Indica la fecha de nacimiento en la fila',
+  },
+  no_item_to_update: {
+    en: 'No item matches this row, and a new one needs a name and a price',
+    es: 'Ningún artículo coincide con esta fila, y uno nuevo necesita nombre y precio',
+  },
+  file_in_other_currency: {
+    en: 'The file’s prices are marked {sign}, and the shop’s currency is {currency}. Convert them, or choose to take them as they are',
+    es: 'Los precios del archivo están en {sign} y la moneda de la tienda es {currency}. Conviértelos o elige tomarlos tal cual',
+  },
+  no_header: {
+    en: 'The file seems to have no header row. Choose the column that is “{field}”, or add a header',
+    es: 'Parece que el archivo no tiene encabezados. Elige la columna de «{field}» o añade un encabezado',
+  },
+  file_too_heavy: {
+    en: 'The file holds too much to be read at once. Split it and import each part',
+    es: 'El archivo contiene demasiado para leerlo de una vez. Divídelo e importa cada parte',
+  },
+  import_under_way: {
+    en: 'Other files are being imported. Try again when they are done',
+    es: 'Se están importando otros archivos. Vuelve a intentarlo cuando terminen',
+  },
+  import_interrupted: {
+    en: 'The shop kept changing, so only part of the file is in. Import it again: nothing is added twice',
+    es: 'La tienda no dejó de cambiar y solo entró parte del archivo. Vuelve a importarlo: nada se añade dos veces',
   },
   other_currency: {
     en: '“{text}” is not in the shop’s currency, {currency}',
@@ -83,14 +124,15 @@ export const importMessages = {
     en: '“{text}” could be 0.25 or 25.00. Write its decimals',
     es: '«{text}» puede ser 0,25 o 25,00. Escribe sus decimales',
   },
-  undated_prescription: { en: 'Imported without a date', es: 'Importada sin fecha' },
   unknown_rate: {
     en: 'The shop has no tax rate “{text}”, so the item has the standard one',
     es: 'La tienda no tiene el tipo de impuesto «{text}», así que el artículo lleva el general',
   },
+  no_date: { en: 'No date', es: 'Sin fecha' },
   picture_row: {
     en: 'This row only adds a picture to the item above',
     es: 'Esta fila solo añade una imagen al artículo anterior',
   },
   total_row: { en: 'This row is a total', es: 'Esta fila es un total' },
+  ...importRemarks,
 };

@@ -15,7 +15,8 @@ function useDownload(mutationFn: () => Promise<void>): Download {
   return { start: () => mutate(), pending: isPending };
 }
 
-export const useExport = (name: ExportName): Download => useDownload(() => shareExport(name));
+export const useExport = (name: ExportName, range?: DayRange): Download =>
+  useDownload(() => shareExport(name, range));
 
 export const useSalesByMemberExport = (range: DayRange): Download =>
   useDownload(() => exportSalesByMember(range));

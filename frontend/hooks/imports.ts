@@ -1,13 +1,14 @@
 import {
   MAX_IMPORT_BYTES,
   type ImportKind,
+  type ImportProgress,
   type ImportQuery,
   type ImportResult,
 } from '@optical-shop/domain/imports';
-import { useMutation } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from '../context/wording';
-import { sendImport, type Upload } from '../services/api/imports';
+import { readImportProgress, sendImport, type Upload } from '../services/api/imports';
 import { pickFile } from '../services/pick-file';
 import { afterWrite } from './topics';
 import { useWrite } from './useWrite';
@@ -26,6 +27,18 @@ export interface Importing {
   confirm: () => void;
 }
 
+const ASK_EVERY_MS = 700;
+
+/** How far the server has come with the file. It is asked for as long as this is shown. */
+export function useImportProgress(): ImportProgress | undefined {
+  return useQuery({
+    queryKey: ['import-progress'],
+    queryFn: readImportProgress,
+    refetchInterval: ASK_EVERY_MS,
+    gcTime: 0,
+  }).data;
+}
+
 /** Pick a file, try it dry after every correction, then import it. */
 export function useImporting(kind: ImportKind): Importing {
   const { t } = useTranslation();
@@ -34,6 +47,8 @@ export function useImporting(kind: ImportKind): Importing {
   const [sent, setSent] = useState(0);
 
   const check = useMutation({
+    // The server takes one file at a time, and lets few wait.
+    scope: { id: 'import' },
     mutationFn({ file, choices }: Upload) {
       if (file.size > MAX_IMPORT_BYTES) throw new Error(t('imports.tooLarge'));
       return sendImport(kind, { file, choices: { ...choices, dry_run: true } }, setSent);

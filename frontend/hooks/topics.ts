@@ -34,7 +34,7 @@ export const afterWrite = {
   item: ['items', 'home', 'reports'],
   member: ['staff', 'orders', 'payments', 'items', 'reports'],
   shop: ['shop', 'items', 'home', 'reports'],
-  import: ['customers', 'prescriptions', 'items', 'home', 'reports'],
+  import: ['customers', 'prescriptions', 'doctors', 'items', 'home', 'reports'],
 } satisfies Record<string, Topic[]>;
 
 export function refreshTopics(topics: readonly Topic[]): void {

@@ -1,5 +1,6 @@
-import type { Language } from '@optical-shop/domain/messages';
+import { say, type Language } from '@optical-shop/domain/messages';
 import { showAmount } from '@optical-shop/domain/money';
+import { UNDATED } from '@optical-shop/domain/prescriptions';
 import { useShop } from '../context/account';
 import { calendarLocale, deviceLocale } from '../services/language';
 import { useLanguage } from './useLanguage';
@@ -34,7 +35,7 @@ function buildFormat(
   });
   return {
     money: (amount) => showAmount(amount, currency, locale),
-    day: (day) => days.format(new Date(day)),
+    day: (day) => (day === UNDATED ? say(language, 'no_date') : days.format(new Date(day))),
     instant: (instant) => instants.format(new Date(instant)),
     today: () => today,
     currency,

@@ -1,25 +1,17 @@
 import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
-import type { ItemCategory } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
-import { useShopFormat } from '../../hooks/useShopFormat';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { fieldName } from './field-names';
+import { useShownValue } from './useShownValue';
 
 /** The first records as the server understood them, so that a misread shows before it is saved. */
 export function FirstRows({ rows }: { rows: ImportResult['first_rows'] }): ReactElement | null {
   const { t } = useTranslation();
-  const { money, day } = useShopFormat();
+  const shown = useShownValue();
   if (rows.length === 0) return null;
-
-  function shown(field: string, value: string | number): string | number {
-    if (field === 'price' || field === 'cost') return money(Number(value));
-    if (field === 'category') return t(`common.categories.${value as ItemCategory}`);
-    return /_(date|on)$/.test(field) ? day(String(value)) : value;
-  }
-
   return (
     <Card title={t('imports.firstRows')}>
       {rows.map(({ row, values: { name, ...values } }) => (

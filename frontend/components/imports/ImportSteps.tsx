@@ -1,23 +1,27 @@
-import type { ImportKind, ImportResult } from '@optical-shop/domain/imports';
+import type { ImportKind } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
-import { tones } from '../../constants/theme';
+import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useTemplate } from '../../hooks/downloads';
-import { useImporting, type Importing } from '../../hooks/imports';
+import { useImporting } from '../../hooks/imports';
 import { useNavigate } from '../../hooks/navigation';
 import { showFailure } from '../../services/toasts';
 import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
-import { FigureTile } from '../ui/FigureTile';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { SelectField } from '../ui/SelectField';
+import { SwitchField } from '../ui/SwitchField';
 import { Text } from '../ui/Text';
+import { Changes } from './Changes';
 import { ColumnChoices } from './ColumnChoices';
+import { Counts } from './Counts';
 import { FirstRows } from './FirstRows';
+import { Progress } from './Progress';
 import { RowRemarks } from './RowRemarks';
+
+const SWITCHES = ['update', 'face_value'] as const;
 
 export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const { t } = useTranslation();
@@ -28,9 +32,17 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
   const isBusy = stage === 'checking' || stage === 'importing';
   const sheets = result?.sheets ?? [];
   const awaitsSheet = result?.errors.some(({ field }) => field === 'sheet');
+  const { created = 0, updated = 0 } = result ?? {};
+  const switches = SWITCHES.filter(
+    (option) => stage !== 'done' && (result?.undecided.includes(option) || upload?.choices[option]),
+  );
+  const outcome = [
+    (created > 0 || updated === 0) && t(`imports.added.${kind}`, { count: created }),
+    updated > 0 && t('imports.rowsUpdated', { count: updated }),
+  ];
   return (
     <>
-      <Card title={upload?.file.name ?? t(`imports.views.${kind}`)}>
+      <Card title={upload?.file.name ?? t(`imports.titles.${kind}`)}>
         {!upload && (
           <Text variant="small" tone="muted">
             {t(`imports.hints.${kind}`)} {t('imports.limits')}
@@ -66,6 +78,16 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
             />
           </>
         )}
+        {switches.map((option) => (
+          <SwitchField
+            key={option}
+            label={t(`imports.switches.${option}`)}
+            hint={t(`imports.switchHints.${option}`)}
+            disabled={stage === 'importing'}
+            value={upload?.choices[option]}
+            onChange={(isOn) => importing.choose({ [option]: isOn })}
+          />
+        ))}
         {stage === 'checking' && <Progress {...importing} />}
         {problem !== undefined && <Notice message={problem} />}
       </Card>
@@ -74,21 +96,29 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
         <>
           <Counts result={result} isDone={stage === 'done'} />
           {stage === 'done' && (
-            <Notice tone="emerald" message={t(`imports.added.${kind}`, { count: result.created })}>
-              <Button
-                label={t(`imports.see.${kind}`)}
-                onPress={() =>
-                  navigate(kind === 'items' ? addresses.inventory() : addresses.customers())
-                }
-              />
+            <Notice tone="emerald" message={outcome.filter(Boolean).join(' ')}>
+              {kind !== 'doctors' && (
+                <Button
+                  label={t(`imports.see.${kind}`)}
+                  onPress={() =>
+                    navigate(kind === 'items' ? addresses.inventory() : addresses.customers())
+                  }
+                />
+              )}
             </Notice>
           )}
           <RowRemarks
             title={t('imports.errors')}
             hint={t('imports.errorsHint')}
             remarks={result.errors}
+            unlisted={result.failed - new Set(result.errors.map(({ row }) => row)).size}
           />
-          <RowRemarks title={t('imports.remarks')} remarks={result.remarks} />
+          <RowRemarks
+            title={t('imports.remarks')}
+            remarks={result.remarks}
+            unlisted={result.remark_count - result.remarks.length}
+          />
+          <Changes result={result} />
           {stage !== 'done' && (
             <>
               <ColumnChoices
@@ -100,60 +130,25 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
               />
               <FirstRows rows={result.first_rows} />
               <SaveButton
-                label={t(`imports.confirm.${kind}`, { count: result.created })}
+                label={
+                  updated > 0
+                    ? t('imports.confirmRows', { count: created + updated })
+                    : t(`imports.confirm.${kind}`, { count: created })
+                }
                 busy={isBusy}
-                disabled={stage !== 'checked' || result.created === 0}
+                disabled={stage !== 'checked' || created + updated === 0}
                 onPress={importing.confirm}
               />
               {stage === 'importing' && <Progress {...importing} />}
             </>
           )}
-          <RowRemarks title={t('imports.skipped')} remarks={result.skipped_rows} />
+          <RowRemarks
+            title={t('imports.skipped')}
+            remarks={result.skipped_rows}
+            unlisted={result.skipped - result.skipped_rows.length}
+          />
         </>
       )}
     </>
-  );
-}
-
-function Counts({ result, isDone }: { result: ImportResult; isDone: boolean }): ReactElement {
-  const { t } = useTranslation();
-  const badRows = new Set(result.errors.map(({ row }) => row)).size;
-  return (
-    <View className="flex-row flex-wrap gap-3">
-      <FigureTile
-        icon="add-circle"
-        tone="emerald"
-        label={t(isDone ? 'imports.created' : 'imports.toCreate')}
-        value={result.created}
-      />
-      <FigureTile
-        icon="play-skip-forward"
-        tone="gray"
-        label={t('imports.skipped')}
-        value={result.skipped}
-      />
-      <FigureTile
-        icon="alert-circle"
-        tone={badRows > 0 ? 'red' : 'gray'}
-        label={t('imports.errors')}
-        value={badRows}
-      />
-    </View>
-  );
-}
-
-function Progress({ stage, sent, result }: Importing): ReactElement {
-  const { t } = useTranslation();
-  const working =
-    stage === 'importing'
-      ? t('imports.saving', { count: result?.created ?? 0 })
-      : t('imports.checking');
-  return (
-    <View role="status" className="flex-row items-center gap-3">
-      <ActivityIndicator color={tones.blue.strong} aria-hidden />
-      <Text variant="small">
-        {sent < 1 ? t('imports.sending', { percent: Math.round(sent * 100) }) : working}
-      </Text>
-    </View>
   );
 }

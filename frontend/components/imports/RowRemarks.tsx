@@ -9,12 +9,14 @@ interface Props {
   title: string;
   hint?: string;
   remarks: readonly { row: number; message: string; column?: string | null }[];
+  /** How many more there are than the server lists. */
+  unlisted: number;
 }
 
 const AT_FIRST = 10;
 const AT_A_TIME = 200;
 
-export function RowRemarks({ title, hint, remarks }: Props): ReactElement | null {
+export function RowRemarks({ title, hint, remarks, unlisted }: Props): ReactElement | null {
   const { t } = useTranslation();
   const [count, setCount] = useState(AT_FIRST);
   if (remarks.length === 0) return null;
@@ -36,9 +38,14 @@ export function RowRemarks({ title, hint, remarks }: Props): ReactElement | null
       {remarks.length > count && (
         <Button
           kind="plain"
-          label={t('imports.showMore', { count: remarks.length - count })}
+          label={t('imports.showMore', { count: remarks.length + unlisted - count })}
           onPress={() => setCount(count + AT_A_TIME)}
         />
+      )}
+      {unlisted > 0 && remarks.length <= count && (
+        <Text variant="small" tone="muted">
+          {t('imports.unlisted', { count: unlisted })}
+        </Text>
       )}
     </Card>
   );

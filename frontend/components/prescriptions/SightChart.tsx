@@ -1,6 +1,6 @@
 import { showPower } from '@optical-shop/domain/prescription-figures';
 import { lensOf, sphericalEquivalent } from '@optical-shop/domain/prescription-optics';
-import { SIDES, type Prescription } from '@optical-shop/domain/prescriptions';
+import { SIDES, UNDATED, type Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as Label } from 'react-native-svg';
@@ -27,7 +27,8 @@ export function SightChart({ prescriptions }: { prescriptions: Prescription[] })
   const [width, setWidth] = useState(0);
   const history = [...prescriptions].reverse();
   const [first = '', last = ''] = [history[0]?.date, history.at(-1)?.date];
-  const span = Date.parse(last) - Date.parse(first);
+  // An undated one has no place in time, so then they are spaced evenly.
+  const span = first === UNDATED ? 0 : Date.parse(last) - Date.parse(first);
   const eyes = SIDES.map((side) => ({
     side,
     points: history.flatMap((prescription, at) => {

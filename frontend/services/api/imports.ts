@@ -1,15 +1,15 @@
 import type {
   ExportName,
   ImportKind,
+  ImportProgress,
   ImportQuery,
   ImportResult,
 } from '@optical-shop/domain/imports';
+import type { DayRange } from '@optical-shop/domain/reports';
 import { shareServerFile } from '../files';
 import type { PickedFile } from '../pick-file';
-import { sendRequest } from './client';
-
-/** A file at the limit takes longer than the 15 s that count as offline elsewhere. */
-const PATIENCE_MS = 180_000;
+import { api, sendRequest } from './client';
+import { LONG_WAIT_MS } from './long-wait';
 
 export interface Upload {
   file: PickedFile;
@@ -28,16 +28,19 @@ export async function sendImport(
     params: { ...choices, columns: choices.columns ? JSON.stringify(choices.columns) : undefined },
     data: await file.read(),
     headers: { 'Content-Type': 'application/octet-stream', ...(key && { 'Idempotency-Key': key }) },
-    timeout: PATIENCE_MS,
+    timeout: LONG_WAIT_MS,
     onUploadProgress: ({ progress }) => onSent(progress ?? 0),
   });
   return data;
 }
 
+export const readImportProgress = (): Promise<ImportProgress> => api.get('/imports/progress');
+
 export function shareTemplate(kind: ImportKind): Promise<void> {
   return shareServerFile(`/imports/${kind}/template.csv`, undefined, `${kind}-template.csv`);
 }
 
-export function shareExport(name: ExportName): Promise<void> {
-  return shareServerFile(`/exports/${name}`, undefined, `${name}.csv`);
+export function shareExport(name: ExportName, range?: DayRange): Promise<void> {
+  const fileName = range ? `${name}-${range.from}-${range.to}` : name;
+  return shareServerFile(`/exports/${name}`, range, `${fileName}.csv`);
 }

@@ -1,0 +1,101 @@
+import { foldText } from '@optical-shop/domain/folding';
+import type { CustomerRow } from '../customers/tables';
+import { nameIn, type CustomerEntry } from './customer-row';
+import { addTo, type ImportScope } from './importer';
+import { notSpokenFor, withKey, type Keyed } from './record-keys';
+import { RowReader } from './row-reader';
+import type { Sheet } from './sheet';
+
+type Details = 'email' | 'birth_date' | 'gender' | 'address' | 'tax_id' | 'notes';
+
+export interface Person
+  extends
+    Keyed,
+    Pick<CustomerRow, 'name' | 'active' | 'do_not_contact' | 'eye_test_due' | Details> {
+  /** The row of this file that added them. */
+  row?: number;
+}
+
+export interface Holder {
+  id: string;
+  name: string;
+  phone: string;
+}
+
+/** A name is the same whatever the order of its words. */
+const inAnyOrder = (foldedName: string): string => foldedName.split(/[ ,]+/).sort().join(' ');
+
+function spelling(name: string, phoneCell: string, hasBirthDate: boolean): string {
+  return `${inAnyOrder(foldText(name))} ${phoneCell.replace(/\D/g, '').slice(-7)} ${hasBirthDate}`;
+}
+
+/** The shop's customers, and those that the file has added. */
+export class People {
+  private readonly holders = new Map<string | null, Holder>();
+  private readonly byPhoneAndName = new Map<string, Person[]>();
+  private readonly keysInFile: Set<string>;
+  private spellings?: Set<string>;
+
+  constructor(
+    private readonly scope: ImportScope,
+    private readonly sheet: Sheet,
+  ) {
+    this.keysInFile = new Set(sheet.textsIn('customer_key'));
+  }
+
+  learn(customer: CustomerRow): Person {
+    const { id, name, phone, phone_key, active, do_not_contact, eye_test_due } = customer;
+    const { email, birth_date, gender, address, tax_id, notes } = customer;
+    const person: Person = {
+      id,
+      name,
+      active,
+      do_not_contact,
+      eye_test_due,
+      email,
+      birth_date,
+      gender,
+      address,
+      tax_id,
+      notes,
+      key: undefined,
+      row: undefined,
+    };
+    if (phone_key !== null) this.holders.set(phone_key, { id, name, phone: phone ?? '' });
+    const holderId = customer.contact_id ?? id;
+    addTo(this.byPhoneAndName, `${holderId} ${inAnyOrder(customer.sort_key)}`, person);
+    return person;
+  }
+
+  holderOf(phoneKey: string | null): Holder | undefined {
+    return this.holders.get(phoneKey);
+  }
+
+  /** Who a row can mean. A father and a son can share a name and a phone, but not a birthday. */
+  meantBy(entry: CustomerEntry, holder: Holder, foldedName: string): readonly Person[] {
+    const namesakes = this.byPhoneAndName.get(`${holder.id} ${inAnyOrder(foldedName)}`) ?? [];
+    const keyed = withKey(namesakes, entry.key);
+    if (keyed) return [keyed];
+    const free = notSpokenFor(namesakes, entry.key, this.keysInFile);
+    if (!this.sheet.feeding.has('birth_date')) return free;
+
+    const born = entry.fields.birth_date ?? null;
+    const exact = free.filter(({ birth_date }) => birth_date === born);
+    if (exact.length > 0) return exact;
+    const possible = free.filter(({ birth_date }) => birth_date === null || born === null);
+    return possible.length > 0 && this.isWrittenBothWays(entry) ? [] : possible;
+  }
+
+  /** A file that has one name both with and without a birth date has two people. */
+  private isWrittenBothWays({ fields, phoneCell }: CustomerEntry): boolean {
+    this.spellings ??= new Set(
+      this.sheet.rows.map((cells) => {
+        const row = new RowReader(this.sheet, cells, this.scope);
+        return spelling(nameIn(row), row.codes('phone')[0] ?? '', Boolean(row.text('birth_date')));
+      }),
+    );
+    return [true, false].every((hasBirthDate) =>
+      this.spellings?.has(spelling(fields.name, phoneCell, hasBirthDate)),
+    );
+  }
+}
