@@ -12,10 +12,17 @@ export function stockSteps(owner, shop, { below, pick }, sell) {
   let [order, count] = [null, null];
   Object.assign(shop, { differences: [], deliveries: 0 });
 
+  async function costOfSales(item, day) {
+    const { rows } = await owner.ok.get(`/reports/inventory?from=${day}&to=${day}`);
+    const { sales, margin } = rows.find(({ item_id }) => item_id === item.id);
+    return sales - margin;
+  }
+
   async function receive(day) {
     const item = order?.item ?? pick(shop.items);
     const [qty, unit_cost] = [1 + below(9), below(5000)];
     const [held, oldCost, earlier] = [onShelf(item), item.cost, new Set(shop.orders)];
+    const spent = await costOfSales(item, day);
     const [{ items }] = await Promise.all([
       deliver(owner.ok, [[item, qty, unit_cost]], order),
       sell(day),
@@ -27,7 +34,10 @@ export function stockSteps(owner, shop, { below, pick }, sell) {
     const soldFirst = items[0].quantity < held + qty;
     const before = held - (soldFirst ? add(raced, (line) => line.qty) : 0);
     item.cost = halfUp(before * oldCost + qty * unit_cost, before + qty);
-    for (const line of raced) line.unit_cost = soldFirst ? oldCost : item.cost;
+    // A sale that waited for the delivery may have read the cost before it. No third cost will do.
+    const atOldCost =
+      (await costOfSales(item, day)) - spent === oldCost * add(raced, ({ qty }) => qty);
+    for (const line of raced) line.unit_cost = soldFirst || atOldCost ? oldCost : item.cost;
     item.quantity += qty;
     shop.deliveries++;
     if (!order) return;

@@ -20,6 +20,7 @@ import {
 } from './records';
 import { SHARED_DEVICE_EXAMPLES } from './shared-devices';
 import { SHOP_DEFAULTS } from './shop-defaults';
+import { itemLinks, SUPPLY_EXAMPLES } from './supply-examples';
 import { upkeepExamples } from './upkeep';
 
 const TODAY = dayIn('UTC', new Date());
@@ -149,7 +150,7 @@ const stock = {
       price: 100,
       cost: 50,
       quantity: 1,
-      ...(await rateId(owner)),
+      ...(await itemLinks(owner)),
     },
   }),
   'POST /inventory-items/tax-rate': async (owner) => ({
@@ -161,16 +162,13 @@ const stock = {
   'GET /inventory-items/lookup': async (owner) => ({ query: { code: (await addItem(owner)).sku } }),
   'GET /inventory-items/:id': on(addItem),
   'PATCH /inventory-items/:id': async (owner) =>
-    at(await addItem(owner), { body: { price: 1, ...(await rateId(owner)) } }),
+    at(await addItem(owner), { body: { price: 1, ...(await itemLinks(owner)) } }),
   'POST /inventory-items/:id/edits': async (owner) =>
-    at(await addItem(owner), { body: { price: 1, ...(await rateId(owner)) } }),
+    at(await addItem(owner), { body: { price: 1, ...(await itemLinks(owner)) } }),
   'DELETE /inventory-items/:id': on(addItem),
   'GET /stock-movements': async (owner) => ({ query: await itemId(owner) }),
   'POST /stock-movements': async (owner) => ({
     body: { ...(await itemId(owner)), delta: 1, reason: 'adjustment' },
-  }),
-  'POST /stock-deliveries': async (owner) => ({
-    body: { lines: [{ ...(await itemId(owner)), qty: 1 }] },
   }),
 };
 
@@ -215,6 +213,7 @@ const reports = {
   'GET /exports/sales-book': fixed({ query: RANGE }),
   'GET /reports/sales': fixed({ query: RANGE }),
   'GET /reports/inventory': fixed({ query: { ...RANGE, view: 'low_stock' } }),
+  'GET /reports/inventory/breakdown': fixed({ query: RANGE }),
   'GET /reports/doctors': fixed({ query: RANGE }),
   'GET /reports/customers': fixed({ query: RANGE }),
   'GET /reports/doctors/:id': on(addDoctor, { query: RANGE }),
@@ -232,6 +231,7 @@ export const ROUTE_EXAMPLES = {
   ...people,
   ...PEOPLE_EXAMPLES,
   ...stock,
+  ...SUPPLY_EXAMPLES,
   ...orders,
   ...BOOK_EXAMPLES,
   ...COURSE_EXAMPLES,
