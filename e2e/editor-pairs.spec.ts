@@ -100,6 +100,15 @@ test('the prescription comes and goes with the lenses, and stays when picked by 
   });
 });
 
+test('a line that joins a pair keeps the keyboard’s focus', async ({ page, owner }) => {
+  const { editor, open } = await openFor(page, owner);
+  await open();
+  await editor.addService('Lenses', '80');
+  await editor.button('Right eye: Lenses').press('Space');
+  await expect(editor.field('Own frame')).toBeVisible();
+  await expect(editor.button('Right eye: Lenses')).toBeFocused();
+});
+
 test('the stock lens for each eye is offered, and another warns', async ({ page, owner }) => {
   const { editor, open } = await openFor(page, owner, { l_sph: -2, l_cyl: 0.5, l_axis: 90 });
   const lens = (name, sph, cyl = 0) =>

@@ -9,8 +9,8 @@ const EAN_8 = '96385074';
 /** Ana's draft with a repair on it, in a shop with a saline, a cloth and a case. */
 async function openDraft(page, owner) {
   const customer = await addCustomer(owner, { name: 'Ana Ruiz' });
-  await addItem(owner, { name: 'Saline', barcode: EAN_8, quantity: 20 });
-  await addItem(owner, { name: 'Cloth', sku: '2040', quantity: 20 });
+  await addItem(owner, { name: 'Saline', category: 'solution', barcode: EAN_8, quantity: 20 });
+  await addItem(owner, { name: 'Cloth', category: 'accessory', sku: '2040', quantity: 20 });
   await addItem(owner, { name: 'Case', sku: '104570' });
   await signIn(page, owner, `/order-editor?customer=${customer.id}`);
   const editor = orderEditor(page);

@@ -85,8 +85,9 @@ test('two pairs and a box go from quote to hand-over, and one pair goes back to 
     await enter('517', 'Card');
     await confirm('Save payment');
     await button(page, 'Mark delivered').click();
-    await expect
-      .poll(async () => (await owner.ok.get('/orders')).items)
-      .toMatchObject([{ status: 'delivered', total: 51700, balance: 0 }]);
+    await confirm('Deliver');
+    expect((await owner.ok.get('/orders')).items).toMatchObject([
+      { status: 'delivered', total: 51700, balance: 0 },
+    ]);
   });
 });

@@ -35,7 +35,7 @@ test('a quote has a number of its own, holds for 30 days, and touches no stock o
 test('it is priced as its order is, with the prescription rate on its pair alone', async () => {
   const owner = await backend.openShop();
   const reduced = await addTaxRate(owner, { rate: 4 });
-  await owner.ok.patch(`/shops/${owner.shop.id}`, { prescription_tax_rate_id: reduced.id });
+  await owner.ok.patch('/shops/current', { prescription_tax_rate_id: reduced.id });
   const customer = await addCustomer(owner);
   const frame = await addItem(owner);
   const quote = await addQuote(owner, {
@@ -123,9 +123,9 @@ test('it follows its customer through a merge', async () => {
 test('the currency cannot change under a quote', async () => {
   const owner = await backend.openShop();
   const quote = await addQuote(owner);
-  expect((await owner.patch(`/shops/${owner.shop.id}`, { currency: 'JPY' })).status).toBe(409);
+  expect((await owner.patch('/shops/current', { currency: 'JPY' })).status).toBe(409);
   await owner.ok.delete(`/quotes/${quote.id}`);
-  expect((await owner.patch(`/shops/${owner.shop.id}`, { currency: 'JPY' })).status).toBe(200);
+  expect((await owner.patch('/shops/current', { currency: 'JPY' })).status).toBe(200);
 });
 
 test('the usual boxes are those kept from the newest order of any that stands', async () => {

@@ -18,7 +18,7 @@ const NEWEST_FIRST: Ordering = { by: { 'quotes.number': 'number' }, direction: '
 /** `Q-000012`, `q 12` or `12`. */
 const TYPED_NUMBER = /^(q\W*)?(\d{1,9})$/i;
 
-async function quotePage(
+export async function listQuotes(
   { db, shop }: Scope,
   { id, q, customer_id, open, ...page }: QuoteListQuery & { id?: string },
 ): Promise<Page<Quote>> {
@@ -59,8 +59,6 @@ async function quotePage(
   }));
 }
 
-export const listQuotes: (scope: Scope, query: QuoteListQuery) => Promise<Page<Quote>> = quotePage;
-
 export async function readQuote(scope: Scope, id: string, field?: string): Promise<Quote> {
-  return found((await quotePage(scope, { id, limit: 1 })).items[0], field);
+  return found((await listQuotes(scope, { id, limit: 1 })).items[0], field);
 }

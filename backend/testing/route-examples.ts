@@ -4,6 +4,7 @@ import { addDays, dayIn } from '@optical-shop/domain/days';
 import { BOOK_EXAMPLES } from './book-examples';
 import { counterExamples } from './counter-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
+import { addQuote, QUOTE_EXAMPLES } from './quote-examples';
 import { COURSE_EXAMPLES } from './course-examples';
 import { PEOPLE_EXAMPLES } from './people-examples';
 import { dataUrl, png } from './pictures';
@@ -180,7 +181,8 @@ const orders = {
   'POST /orders': async (owner) => {
     const body = await fullOrder(owner);
     const remake = { order_id: (await addOrder(owner, body)).id, reason: 'Scratched' };
-    return { body: { ...body, advance, remake } };
+    const quote_id = (await addQuote(owner, body)).id;
+    return { body: { ...body, advance, remake, quote_id } };
   },
   'GET /orders/:id': on(soldOrder),
   'GET /orders/:id/invoice.csv': on(soldOrder),
@@ -235,6 +237,7 @@ export const ROUTE_EXAMPLES = {
   ...orders,
   ...BOOK_EXAMPLES,
   ...COURSE_EXAMPLES,
+  ...QUOTE_EXAMPLES,
   ...counterExamples(RANGE),
   ...reports,
   ...imports,

@@ -1,3 +1,4 @@
+import { madeTo } from '@optical-shop/domain/made-to';
 import { EYES } from '@optical-shop/domain/orders';
 import { MAX_PAIRS } from '@optical-shop/domain/pairs';
 import type { ReactElement } from 'react';
@@ -9,11 +10,11 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
-import { LineRows } from './LineRows';
-import { PairBlock } from './PairBlock';
+import { PairOffers, PairTop } from './PairParts';
 import { ScrollTarget } from './ScrollTarget';
 import { StockOffers } from './StockOffers';
 import { useOpenEditor } from './editor-context';
+import { useLineRows } from './useLineRows';
 
 /** Lenses for a frame that has none yet, and boxes for someone who has come for them. */
 function LooseOffers(): ReactElement {
@@ -37,8 +38,18 @@ function LooseOffers(): ReactElement {
 
 export function LineList(): ReactElement {
   const { t } = useTranslation();
-  const { draft, faults, scrollRequest, change } = useOpenEditor();
+  const { draft, prescribed, faults, scrollRequest, change } = useOpenEditor();
   const { lines, pairs } = draft;
+  const { glasses } = prescribed;
+  const rowsIn = useLineRows();
+  const powers = useSteady(
+    glasses
+      ? pairs.map(
+          ({ use, intermediate_add }) =>
+            madeTo(glasses, { use, intermediate_add: intermediate_add || null }).powers,
+        )
+      : [],
+  );
   const isPaired = pairs.length > 0;
   const hasLoose = linesIn(draft, null).length > 0;
   const mayPair = isPaired
@@ -58,25 +69,33 @@ export function LineList(): ReactElement {
           </Text>
         </Box>
       )}
-      {pairs.map((pair, index) => (
-        <PairBlock key={pair.key} pair={pair} index={index} />
-      ))}
-      {(mayPair && isPaired) || (isPaired && hasLoose) ? (
-        <Box className="min-h-8 flex-row items-center justify-between border-b border-gray-200 bg-gray-50 pl-4 pr-1">
-          <Text variant="small" weight="semibold" tone="muted" className="shrink">
-            {hasLoose ? t('pairing.loose') : ''}
-          </Text>
-          {mayPair && (
-            <Button
-              kind="plain"
-              icon="add"
-              label={t('pairing.add')}
-              onPress={() => change(withAnotherPair)}
-            />
-          )}
-        </Box>
-      ) : null}
-      <LineRows pair={null} />
+      {/* One list, so that a line which joins a pair keeps its fields, and the cursor in them. */}
+      {[
+        ...pairs.flatMap((pair, index) => [
+          <PairTop key={`top-${pair.key}`} pair={pair} index={index} powers={powers[index]} />,
+          ...rowsIn(pair.key, powers[index]),
+          <PairOffers key={`offers-${pair.key}`} pair={pair} powers={powers[index]} />,
+        ]),
+        isPaired && (mayPair || hasLoose) && (
+          <Box
+            key="loose"
+            className="min-h-8 flex-row items-center justify-between border-b border-gray-200 bg-gray-50 pl-4 pr-1"
+          >
+            <Text variant="small" weight="semibold" tone="muted" className="shrink">
+              {hasLoose ? t('pairing.loose') : ''}
+            </Text>
+            {mayPair && (
+              <Button
+                kind="plain"
+                icon="add"
+                label={t('pairing.add')}
+                onPress={() => change(withAnotherPair)}
+              />
+            )}
+          </Box>
+        ),
+        ...rowsIn(null),
+      ]}
       <LooseOffers />
       {mayPair && !isPaired && (
         <Box className="items-end border-b border-gray-200 pr-1">

@@ -19,6 +19,9 @@ import { useShopFormat } from '../useShopFormat';
 import { useWrite } from '../useWrite';
 import { useTaxTerms } from './useTaxTerms';
 
+/** Shown any sooner, the order's own main button could take the second half of a double tap. */
+const SHOWN_AFTER_MS = 400;
+
 /** The eye test often comes between the quote and the order. */
 async function hasNewerPrescription(draft: Draft, customerId: string): Promise<boolean> {
   for (const kind of PRESCRIPTION_KINDS.filter((one) => needsPrescription(draft, one))) {
@@ -40,10 +43,13 @@ export function useOrderQuote(
   const toEditor = (): void => navigate(addresses.orderEditor({ quote: quote.id }));
   const write = useWrite({
     async send(_: void, key): Promise<Order | undefined> {
+      const tapsAreOver = new Promise((resolve) => setTimeout(resolve, SHOWN_AFTER_MS));
       const draft = fromQuote(quote, blankDraft(key, today()));
       const { request } = checkDraft(draft, figuresOf(draft, terms), { today: today(), language });
       if (!request || (await hasNewerPrescription(draft, quote.customer_id))) return undefined;
-      return createOrder({ ...request, expected_total: quote.total }, key);
+      const order = await createOrder({ ...request, expected_total: quote.total }, key);
+      await tapsAreOver;
+      return order;
     },
     refresh: afterWrite.order,
     keep: (order) => order && keepOrder(order),

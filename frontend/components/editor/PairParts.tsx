@@ -1,5 +1,5 @@
-import { madeTo } from '@optical-shop/domain/made-to';
 import { EYES } from '@optical-shop/domain/orders';
+import type { Refraction } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useSteady } from '../../hooks/useSteady';
@@ -12,7 +12,6 @@ import { Box } from '../ui/Box';
 import { FieldError } from '../ui/FieldFrame';
 import { Text } from '../ui/Text';
 import { useOpenEditor } from './editor-context';
-import { LineRows } from './LineRows';
 import { PairHeader } from './PairHeader';
 import { Remark } from './Remark';
 import { requestFor, ScrollTarget } from './ScrollTarget';
@@ -29,18 +28,20 @@ function faultsUnder(faults: Faults, path: string): Faults {
   return Object.fromEntries(entries) as Faults;
 }
 
-export function PairBlock({ pair, index }: { pair: DraftPair; index: number }): ReactElement {
+interface Props {
+  pair: DraftPair;
+  /** What its lenses are made to. */
+  powers: Refraction | undefined;
+}
+
+/** What stands above a pair's lines. */
+export function PairTop({ pair, powers, index }: Props & { index: number }): ReactElement {
   const { t } = useTranslation();
-  const { draft, prescribed, faults, scrollRequest, change, add } = useOpenEditor();
+  const { draft, prescribed, faults, scrollRequest, change } = useOpenEditor();
   const path = `pairs.${index}`;
   const lines = linesIn(draft, pair.key);
   const written = prescribed.glasses;
-  const intermediate_add = pair.intermediate_add || null;
-  const { powers } = useSteady({
-    powers: written && madeTo(written, { use: pair.use, intermediate_add }).powers,
-  });
   const ownFaults = useSteady(faultsUnder(faults, path));
-  const bare = useSteady(eyesWithoutLens(lines));
   const remarks = remarksOn(pair, lines, written).map((name) => t(`pairing.remarks.${name}`));
   const made =
     (pair.use === 'near' || pair.use === 'intermediate') &&
@@ -49,34 +50,32 @@ export function PairBlock({ pair, index }: { pair: DraftPair; index: number }): 
   const isEmpty = lines.length === 0;
 
   return (
-    <Box testID="order-pair" className="web:block">
-      <ScrollTarget request={requestFor(scrollRequest, path, ...OWN_HEIGHTS)}>
-        <PairHeader
-          {...{ pair, index, change }}
-          hasFrame={lines.some(isFrame)}
-          faults={ownFaults}
-        />
-        {(made || isEmpty || remarks.length > 0) && (
-          <Box className="gap-0.5 bg-blue-50 px-4 pb-1">
-            {made && (
-              <Text variant="small" weight="semibold" figure>
-                {t('pairing.madeTo', { powers: made.join(' · ') })}
-              </Text>
-            )}
-            {remarks.length > 0 && <Remark text={remarks.join(' ')} />}
-            {isEmpty && faults[path] && <FieldError>{faults[path]}</FieldError>}
-            {isEmpty && !faults[path] && (
-              <Text variant="small" tone="muted">
-                {t('pairing.empty')}
-              </Text>
-            )}
-          </Box>
-        )}
-      </ScrollTarget>
-      <LineRows pair={pair.key} powers={powers} />
-      {powers && bare.length > 0 && (
-        <StockOffers category="lens" values={powers} eyes={bare} pair={pair.key} onAdd={add} />
+    <ScrollTarget request={requestFor(scrollRequest, path, ...OWN_HEIGHTS)}>
+      <PairHeader {...{ pair, index, change }} hasFrame={lines.some(isFrame)} faults={ownFaults} />
+      {(made || isEmpty || remarks.length > 0) && (
+        <Box className="gap-0.5 bg-blue-50 px-4 pb-1">
+          {made && (
+            <Text variant="small" weight="semibold" figure>
+              {t('pairing.madeTo', { powers: made.join(' · ') })}
+            </Text>
+          )}
+          {remarks.length > 0 && <Remark text={remarks.join(' ')} />}
+          {isEmpty && faults[path] && <FieldError>{faults[path]}</FieldError>}
+          {isEmpty && !faults[path] && (
+            <Text variant="small" tone="muted">
+              {t('pairing.empty')}
+            </Text>
+          )}
+        </Box>
       )}
-    </Box>
+    </ScrollTarget>
   );
+}
+
+/** The stock lenses for each of its eyes that has none. */
+export function PairOffers({ pair, powers }: Props): ReactElement | null {
+  const { draft, add } = useOpenEditor();
+  const bare = useSteady(eyesWithoutLens(linesIn(draft, pair.key)));
+  if (!powers || bare.length === 0) return null;
+  return <StockOffers category="lens" values={powers} eyes={bare} pair={pair.key} onAdd={add} />;
 }
