@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { authorSchema } from './authors';
-import { amount, text } from './fields';
+import { amount, day, text } from './fields';
 import { taxesSchema } from './tax-rates';
 
 /** What counts in `revenue`, and what in `returned`. */
@@ -51,6 +51,21 @@ export const creditSchema = z.object({
   ...authorSchema.shape,
   created_at: z.string(),
 });
+
+export const dayChangesQuery = z.object({ day });
+export const dayChangesSchema = z.object({
+  /** What comes off the sales is negative. */
+  rows: z.array(
+    z.object({
+      kind: z.enum(ENTRY_KINDS),
+      order_id: z.string(),
+      order_no: z.string(),
+      buyer_name: z.string(),
+      amount: z.number(),
+    }),
+  ),
+});
+export type DayChange = z.output<typeof dayChangesSchema>['rows'][number];
 
 export const undoingSchema = z.object({ reason: text(500) });
 export const newCreditSchema = undoingSchema.extend({

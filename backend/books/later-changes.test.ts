@@ -1,6 +1,13 @@
 import { expect, test, vi } from 'vitest';
-import { addDoctor, addOrder, editOrder, giveBack, giveCredit } from '../testing/records';
-import { backendForSuite } from '../testing/suite';
+import {
+  addDoctor,
+  addOrder,
+  editOrder,
+  giveBack,
+  giveCredit,
+  moveOrder,
+} from '../testing/records';
+import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();
 const reason = 'A slip';
@@ -39,6 +46,26 @@ test('an invoice keeps the names of its tax, until it is given today’s details
     { before: { tax_names: { tax_name: 'VAT' } }, after: { tax_names: names } },
   ]);
   expect(await invoiceOf(owner, order)).toContain('SGST 5%');
+});
+
+test('a day’s changes name their orders, and add up to the report’s', async () => {
+  setClock('2026-12-15T12:00:00Z');
+  const owner = await backend.openShop();
+  const [first, second] = [await addDoctor(owner), await addDoctor(owner)];
+  const cancelled = await addOrder(owner, { doctor_id: first.id });
+  setClock('2027-01-05T12:00:00Z');
+  await editOrder(owner.ok, cancelled, { doctor_id: second.id });
+  await moveOrder(owner.ok, cancelled, 'cancelled');
+  await moveOrder(owner.ok, await addOrder(owner), 'cancelled');
+  const credited = await giveCredit(owner.ok, await addOrder(owner, { deliver_now: true }), 500);
+
+  expect((await owner.ok.get('/reports/changes?day=2027-01-05')).rows).toMatchObject([
+    { kind: 'cancel', order_id: cancelled.id, buyer_name: cancelled.buyer.name, amount: -19800 },
+    { kind: 'credit', order_no: credited.order_no, amount: -500 },
+  ]);
+  expect((await owner.ok.get('/reports/sales?from=2027-01-05&to=2027-01-05')).rows).toMatchObject([
+    { changes: -19800, returned: 500 },
+  ]);
 });
 
 /** A doctor at 5%, with more orders of 198.00 than one transaction takes. */

@@ -1,3 +1,4 @@
+import { dayChangesQuery, dayChangesSchema } from '@optical-shop/domain/books';
 import { idParams } from '@optical-shop/domain/fields';
 import {
   customersReportSchema,
@@ -13,6 +14,7 @@ import {
   type DayRange,
 } from '@optical-shop/domain/reports';
 import { stockBreakdownSchema } from '@optical-shop/domain/stock-breakdown';
+import { changesOfDay } from '../books/changes-of-day';
 import { csvTable, type CsvColumns, type Records } from '../http/csv';
 import type { FileAnswer } from '../http/files';
 import { shopRoute, type Route } from '../http/route';
@@ -77,6 +79,14 @@ export const reportRoutes: Route[] = [
         changes: 'amount',
       });
     },
+  }),
+  shopRoute({
+    ...report,
+    url: '/reports/changes',
+    summary: 'A day’s returns and credits, and its edits and cancellations of earlier orders',
+    query: dayChangesQuery,
+    answer: dayChangesSchema,
+    run: async (scope, { query }) => ({ rows: await changesOfDay(scope, query.day) }),
   }),
   shopRoute({
     ...report,

@@ -12,5 +12,6 @@ export const BOOK_EXAMPLES = {
     undoing((await giveBack(owner.ok, await delivered(owner))).returns),
   'POST /credits/:id/undo': async (owner) =>
     undoing((await giveCredit(owner.ok, await delivered(owner), 100)).credits),
+  'GET /reports/changes': async () => ({ query: { day: '2026-01-15' } }),
   'POST /orders/:id/details': async (owner) => ({ params: { id: (await addOrder(owner)).id } }),
 };

@@ -1,7 +1,9 @@
-import type { NewCredit } from '@optical-shop/domain/books';
+import type { DayChange, NewCredit } from '@optical-shop/domain/books';
 import type { Order } from '@optical-shop/domain/orders';
-import { postCredit, refreshDetails, undoCredit } from '../services/api/credits';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { fetchDayChanges, postCredit, refreshDetails, undoCredit } from '../services/api/credits';
 import { useOrderWrite } from './orders';
+import { useLiveQuery } from './useLiveQuery';
 import type { Write, WriteHandlers } from './useWrite';
 
 /** A return, or an amount credited with the goods kept. */
@@ -9,6 +11,10 @@ export type Credited = Order['returns'][number] | Order['credits'][number];
 
 export function kindOfCredit(entry: Credited): 'return' | 'credit' {
   return 'lines' in entry ? 'return' : 'credit';
+}
+
+export function useDayChanges(day: string): UseQueryResult<{ rows: DayChange[] }> {
+  return useLiveQuery(['reports', 'changes', day], () => fetchDayChanges(day));
 }
 
 export function useCreditAmount(orderId: string, handlers: WriteHandlers<Order>): Write<NewCredit> {

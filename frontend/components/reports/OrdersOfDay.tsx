@@ -9,6 +9,7 @@ import { addresses } from '../../utils/addresses';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { NotLoaded } from '../ui/Loaded';
+import { ChangesOfDay } from './ChangesOfDay';
 import { Note } from './Note';
 import { restOf, Table } from './Table';
 
@@ -71,6 +72,7 @@ export function OrdersOfDay({ sales, onClose }: Props): ReactElement {
         <Note>{t('reports.sales.changesOfDay', { amount: money(sales.changes) })}</Note>
       )}
       {changedLater && <Note>{t('reports.sales.changedLater')}</Note>}
+      {query.data && <ChangesOfDay day={sales.day} />}
       {(!query.data || query.isFetchNextPageError) && <NotLoaded query={query} />}
     </Dialog>
   );

@@ -1,4 +1,4 @@
-import type { NewCredit } from '@optical-shop/domain/books';
+import type { DayChange, NewCredit } from '@optical-shop/domain/books';
 import type { Order } from '@optical-shop/domain/orders';
 import { api } from './client';
 
@@ -11,6 +11,9 @@ export const undoCredit = (
   reason: string,
   key: string,
 ): Promise<Order> => api.post(`/${kind}s/${id}/undo`, { reason }, key);
+
+export const fetchDayChanges = (day: string): Promise<{ rows: DayChange[] }> =>
+  api.get('/reports/changes', { day });
 
 export const refreshDetails = (orderId: string, key: string): Promise<Order> =>
   api.post(`/orders/${orderId}/details`, {}, key);

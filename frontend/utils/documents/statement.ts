@@ -8,7 +8,10 @@ interface Wording {
   rate: (percent: number) => string;
 }
 
-export function entryName(t: TFunction, { kind, order_no }: Statement['rows'][number]): string {
+export function entryName(
+  t: TFunction,
+  { kind, order_no }: Pick<Statement['rows'][number], 'kind' | 'order_no'>,
+): string {
   return t(`reports.statement.kinds.${kind}`, { order: order_no });
 }
 
