@@ -14,7 +14,7 @@ import { hasNotMoved, itemsOfCount, listLines } from './lines';
 import { summarizeCount } from './summary';
 import type { CountRow } from './tables';
 
-const ITEMS_READ = 500;
+const ITEMS_READ = 100;
 const STEP_MS = 15;
 /** Long enough for a waiting sale to go all the way through. */
 const PAUSE_MS = 3;

@@ -25,7 +25,7 @@ export async function printedBy(button: Locator) {
 }
 
 /** What a scanner reads from pictures of the PDF's first pages. */
-export async function barcodesOn(pdf: string, pages = 1) {
+export async function barcodesOn(pdf: string, pages = 1, dotsPerInch = 203) {
   const wasm = createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm');
   prepareZXingModule({ overrides: { wasmBinary: readFileSync(wasm) } });
   const codes = [];
@@ -33,7 +33,7 @@ export async function barcodesOn(pdf: string, pages = 1) {
     const picture = execFileSync('pdftoppm', [
       '-png',
       '-r',
-      '203',
+      `${dotsPerInch}`,
       '-f',
       `${page}`,
       '-singlefile',

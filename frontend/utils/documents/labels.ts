@@ -45,10 +45,11 @@ const PADDING = 1;
 const [BAR_MM, THINNEST_BAR_MM] = [0.25, 0.19];
 
 /** Null when the code cannot be printed on this paper so that it scans. */
-export function barWidthFor(code: string, { width }: LabelPaper): number | null {
+export function barWidthFor(code: string, { width, page }: LabelPaper): number | null {
   if (!/^[ -~]+$/.test(code)) return null;
   const bar = Math.min(BAR_MM, (width - 2 * PADDING) / barcodeModules(code));
-  return bar >= THINNEST_BAR_MM ? bar : null;
+  // A sheet's printer has dots fine enough for a thinner bar. A roll's has not.
+  return bar >= (page.isRoll ? BAR_MM : THINNEST_BAR_MM) ? bar : null;
 }
 
 function labelMarkup({ name, price, code }: Label, paper: LabelPaper, place: number): Markup {
