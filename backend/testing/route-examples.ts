@@ -4,7 +4,7 @@ import { addDays, dayIn } from '@optical-shop/domain/days';
 import { BOOK_EXAMPLES } from './book-examples';
 import { counterExamples } from './counter-examples';
 import { confirmedAccount, mailedToken, newEmail, PASSWORD, visitorOf } from './accounts';
-import { addQuote, QUOTE_EXAMPLES } from './quote-examples';
+import { addQuote, quoteExamples } from './quote-examples';
 import { COURSE_EXAMPLES } from './course-examples';
 import { PEOPLE_EXAMPLES } from './people-examples';
 import { dataUrl, png } from './pictures';
@@ -237,7 +237,7 @@ export const ROUTE_EXAMPLES = {
   ...orders,
   ...BOOK_EXAMPLES,
   ...COURSE_EXAMPLES,
-  ...QUOTE_EXAMPLES,
+  ...quoteExamples(fullOrder),
   ...counterExamples(RANGE),
   ...reports,
   ...imports,
