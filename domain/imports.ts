@@ -107,6 +107,7 @@ export const IMPORT_FIELDS = {
     'sph',
     'cyl',
     'days_of_wear',
+    'supplier',
   ],
   doctors: ['name', 'clinic', 'phone', 'registration_no', 'commission_pct', 'active', 'doctor_key'],
 } as const;

@@ -99,11 +99,13 @@ export const items: ExportTable = {
     ...columnsOf('items', 'plain', ['tax_code', 'made_to_order']),
     ...columnsOf('items', 'power', ['sph', 'cyl']),
     days_of_wear: ['plain', 'items'],
+    supplier: ['plain', sql`suppliers.name`],
   },
   sources: ({ shop }) => [
     {
       from: sql`from inventory_items as items
         join shops on shops.id = items.shop_id
+        left join suppliers on suppliers.id = items.supplier_id
         left join tax_rates on tax_rates.id = items.tax_rate_id
         where ${unindexedShopCheck(shop.id, 'items.shop_id')} order by items.id`,
     },

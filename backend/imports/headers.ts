@@ -94,6 +94,7 @@ const ITEMS: Aliases<'items'> = {
   active: 'activo',
   archived: 'discontinued, archivado',
   status: 'estado',
+  supplier: 'supplier name, default vendor name, proveedor',
   made_to_order: 'por encargo, bajo pedido',
   sph: 'sphere, power, esf, esfera',
   cyl: 'cylinder, cil, cilindro',

@@ -19,7 +19,7 @@ export type Verdict =
   | { shown: () => Shown }
   | { updated: string; changes: Change[]; shown?: () => Shown };
 
-export type ShopTable = 'doctors' | 'customers' | 'prescriptions' | 'inventory_items';
+export type ShopTable = 'doctors' | 'customers' | 'prescriptions' | 'suppliers' | 'inventory_items';
 
 /** Judges one file's rows against the shop and against the rows before them. */
 export interface Importer {

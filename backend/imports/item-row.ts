@@ -9,7 +9,7 @@ import { matchingRate, writtenRate } from './item-rates';
 import { figureOf } from './prescription-row';
 import type { RowReader } from './row-reader';
 
-type Labels = 'sku' | 'barcode' | 'name' | 'category' | 'brand';
+type Labels = 'sku' | 'barcode' | 'name' | 'category' | 'brand' | 'supplier_id';
 type Terms = 'cost' | 'price' | 'tax_rate_id' | 'tax_code' | 'reorder_level' | 'active';
 type Lens = 'made_to_order' | 'sph' | 'cyl' | 'days_of_wear';
 
@@ -113,7 +113,7 @@ export function itemReader(): (row: RowReader) => ItemEntry | { skipped: Problem
       quantity,
       handle,
       productName: variants.length > 0 ? title : undefined,
-      unknown: [],
+      unknown: !title && variants.length > 0 ? ['variant'] : [],
       remarksIfNew: [],
     };
     for (const field of ['active', 'made_to_order'] as const)

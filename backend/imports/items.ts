@@ -5,6 +5,7 @@ import { PLAIN_GOODS, type ItemRow } from '../inventory/tables';
 import { Catalogue, type KnownItem } from './catalogue';
 import type { Change, Importer, ImportScope, Shown, Verdict } from './importer';
 import { itemReader, type ItemEntry, type Stated } from './item-row';
+import { ItemSuppliers } from './item-suppliers';
 import type { RowReader } from './row-reader';
 import type { Sheet } from './sheet';
 import type { Writes } from './writes';
@@ -32,8 +33,11 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
   const { shop, user, now, rates } = scope;
   const read = itemReader();
   const catalogue = new Catalogue(sheet);
+  const suppliers = new ItemSuppliers(writes);
 
   function changeOf(field: keyof Stated, from: Change['from'], to: Change['to']): Change {
+    if (field === 'supplier_id')
+      return { field: 'supplier', from: suppliers.nameOf(from), to: suppliers.nameOf(to) };
     if (field !== 'tax_rate_id') return { field, from, to };
     const percent = (id: unknown): string =>
       `${rates.find((rate) => rate.id === id)?.rate ?? shop.tax_rate}%`;
@@ -41,13 +45,14 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
   }
 
   function shown({ stated, quantity }: ItemEntry, item: ItemRow): Shown {
-    const { tax_rate_id, active, made_to_order, ...values } = stated;
+    const { tax_rate_id, supplier_id, active, made_to_order, ...values } = stated;
     const { sku, category } = item;
     return {
       sku,
       category,
       ...values,
       quantity,
+      supplier: supplier_id && suppliers.nameOf(supplier_id),
       tax_rate: tax_rate_id === undefined ? null : changeOf('tax_rate_id', null, tax_rate_id).to,
       active: active === 0 ? 0 : null,
       made_to_order: made_to_order || null,
@@ -65,6 +70,7 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
     if (row.hasErrors) return undefined;
 
     const item: ItemRow = { shop_id: shop.id, created_at: now, ...fields, ...itemKeys(fields) };
+    suppliers.keep(row);
     writes.insert('inventory_items', item);
     catalogue.claim(catalogue.learn(item), row, entry);
     for (const remark of entry.remarksIfNew) row.remark(remark);
@@ -109,6 +115,7 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
     const set = Object.fromEntries(differing.map((field) => [field, stated[field]]));
     const stock = set.made_to_order ? { quantity: 0 } : {};
     const keys = differing.some((field) => field in labels) && itemKeys({ ...labels, ...set });
+    suppliers.keep(row);
     writes.change('inventory_items', item, { ...(keys && labels), ...stock, ...set }, keys || {});
     if (keys) catalogue.noteBarcode(item, keys.barcode_key);
     return { updated: name, changes };
@@ -118,6 +125,7 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
     const entry = read(row);
     if (!entry || row.hasErrors) return undefined;
     if ('skipped' in entry) return entry;
+    suppliers.read(row, entry);
     const match = catalogue.match(row, entry);
     if (row.hasErrors) return undefined;
     if (!match) return add(row, entry);
@@ -130,5 +138,8 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
     return row.complain(by, { key: `repeated_${by}`, values });
   }
 
-  return { learn: { inventory_items: (item) => void catalogue.learn(item) }, take };
+  return {
+    learn: { suppliers: suppliers.learn, inventory_items: (item) => void catalogue.learn(item) },
+    take,
+  };
 }

@@ -52,6 +52,7 @@ const item = fc.record({
   category: among('frame', 'lens', 'contact_lens', 'solution', 'accessory', 'other'),
   price: among(0, 1000, 1_234_567),
   cost: among(0, 1234),
+  isSupplied: fc.boolean(),
   goods: among(
     { quantity: 1000 },
     { quantity: 0, made_to_order: true },
@@ -90,7 +91,10 @@ async function fill(owner, { doctors, customers, items }) {
       await addPrescription(owner, saved, { ...values, ...rest, doctor_id: doctorIds[by] });
     patches.push([`/customers/${saved.id}`, later]);
   }
-  for (const [at, { goods, active, ...fields }] of items.entries()) {
+  let supplier;
+  for (const [at, { goods, active, isSupplied, ...fields }] of items.entries()) {
+    if (isSupplied)
+      fields.supplier_id = (supplier ??= await owner.ok.post('/suppliers', { name: 'Acme' })).id;
     const { id } = await addItem(owner, { ...fields, ...goods, sku: `00${at}`, barcode: `0${at}` });
     patches.push([`/inventory-items/${id}`, { active }]);
   }
@@ -101,7 +105,7 @@ async function fill(owner, { doctors, customers, items }) {
 /** All that the tables hold, with each id replaced by its place in time. */
 async function contentsOf({ shop: { id: shopId } }) {
   const tables = {};
-  for (const table of ['doctors', 'customers', 'prescriptions', 'inventory_items']) {
+  for (const table of ['doctors', 'customers', 'prescriptions', 'suppliers', 'inventory_items']) {
     const rows = backend.database.db.selectFrom(table).selectAll().where('shop_id', '=', shopId);
     tables[table] = await rows.where('id', '<>', shopId).orderBy('id').execute();
   }

@@ -5,6 +5,7 @@ export const WRITTEN_TABLES = [
   'doctors',
   'customers',
   'prescriptions',
+  'suppliers',
   'inventory_items',
   'stock_movements',
 ] as const;

@@ -64,6 +64,14 @@ export const importRemarks = {
     en: 'Several doctors are called {name}. The prescription gets the first',
     es: 'Hay varios médicos llamados {name}. La receta se asigna al primero',
   },
+  supplier_added: {
+    en: '{name} is added to the suppliers',
+    es: '{name} se añade a los proveedores',
+  },
+  supplier_left_out: {
+    en: 'A shop has at most {most} suppliers, so “{text}” is left out',
+    es: 'Una tienda tiene como máximo {most} proveedores, así que «{text}» queda fuera',
+  },
   second_code: {
     en: 'An item has one SKU and one barcode, so {text} is left out',
     es: 'Un artículo tiene un solo SKU y un solo código de barras, así que {text} queda fuera',

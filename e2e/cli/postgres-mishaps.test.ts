@@ -46,7 +46,7 @@ describe.runIf(canStartPostgres)('on PostgreSQL', () => {
     expect(await server.stop()).toBe(0);
   });
 
-  test('twelve exports take two connections, and leave the tills theirs', async () => {
+  test('twelve exports take two connections, and leave the tills and the reports theirs', async () => {
     const { cable, server, tills, api } = await shopOnCable();
     cable.muteAfter(/repeatable read/);
     const exports = Array.from({ length: 12 }, () => api.get(EXPORT));
@@ -55,6 +55,7 @@ describe.runIf(canStartPostgres)('on PostgreSQL', () => {
     expect(cable.mutedCount()).toBe(2);
 
     cable.muteAfter();
+    expect((await api.get('/reports/sales?from=2020-01-01&to=2020-01-31')).status).toBe(200);
     cable.cutMuted();
     const statuses = (await Promise.all(exports)).map(({ status }) => status);
     expect(statuses.sort()).toEqual([...Array(10).fill(200), 503, 503]);

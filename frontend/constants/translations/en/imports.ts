@@ -127,6 +127,7 @@ export const imports = {
     quantity: 'Quantity',
     reorder_level: 'Reorder level',
     made_to_order: 'Made to order',
+    supplier: 'Supplier',
     days_of_wear: 'Days of wear',
     doctor: 'Prescriber',
     do_not_contact: 'Do not contact',

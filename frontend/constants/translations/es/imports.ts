@@ -129,6 +129,7 @@ export const imports: typeof english = {
     quantity: 'Cantidad',
     reorder_level: 'Stock mínimo',
     made_to_order: 'Por encargo',
+    supplier: 'Proveedor',
     days_of_wear: 'Días de uso',
     doctor: 'Prescriptor',
     do_not_contact: 'No contactar',
