@@ -160,6 +160,7 @@ test('a ticket is answered from the command line, and the Help centre opens', as
   const opened = page.context().waitForEvent('page');
   await button(page, 'Help centre').click();
   const help = await opened;
+  await expect(help).toHaveURL(/\/help\?lang=en$/);
   await help.getByRole('navigation').getByRole('link', { name: 'Your account' }).click();
   await expect(heading(help, 'Signing in')).toBeInViewport();
   await expectAccessible(help);

@@ -1,5 +1,6 @@
 import { readdir, readFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import { languageOf, type Language } from '@optical-shop/domain/messages';
 import type { FastifyInstance } from 'fastify';
 
 /** The counter's work comes first. A page that is not named here follows these, A to Z. */
@@ -10,12 +11,25 @@ const ORDER = [
   'documents',
   'customers',
   'prescriptions',
-  'doctors',
   'inventory',
+  'stockroom',
   'reports',
   'tax',
   'spreadsheets',
+  'accounts',
+  'shared-tablet',
 ];
+
+/** Where each language's pages are, inside the guide's folder, and the words around them. */
+const EDITIONS = {
+  en: { folder: '.', title: 'Help centre', contents: 'Contents', note: '' },
+  es: {
+    folder: 'es',
+    title: 'Centro de ayuda',
+    contents: 'Índice',
+    note: '<p>Un modelo de lenguaje hizo esta traducción. <a href="?lang=en" lang="en">Read the original in English</a>.</p>',
+  },
+} satisfies Record<Language, object>;
 
 const STYLE = `
 body { margin: 0; font: 16px/1.6 system-ui, sans-serif; color: #1f2937; background: #f9fafb }
@@ -32,16 +46,21 @@ code { padding: 1px 4px; background: #f3f4f6; border-radius: 4px; overflow-wrap:
 pre { white-space: pre-wrap }
 img { max-width: 100% }`;
 
-/** GET /help: the Markdown pages in `folder` as one page, which needs no sign-in and no script. */
-export function serveHelp(server: FastifyInstance, folder: string): void {
-  let page: string | undefined;
-  server.get('/help', async (_, reply) => {
-    page ??= await helpPage(folder);
+/** GET /help: the Markdown pages in `guide` as one page, which needs no sign-in and no script. */
+export function serveHelp(server: FastifyInstance, guide: string): void {
+  const pages: Partial<Record<Language, string>> = {};
+  server.get<{ Querystring: { lang?: string | string[] } }>('/help', async (request, reply) => {
+    const language = languageOf(
+      request.query.lang?.toString() ?? request.headers['accept-language'],
+    );
+    const page = (pages[language] ??= await helpPage(guide, language));
     return reply.type('text/html; charset=utf-8').header('cache-control', 'no-cache').send(page);
   });
 }
 
-async function helpPage(folder: string): Promise<string> {
+async function helpPage(guide: string, language: Language): Promise<string> {
+  const edition = EDITIONS[language];
+  const folder = join(guide, edition.folder);
   const rank = (name: string): number => [...ORDER, name].indexOf(name);
   const names = (await readdir(folder))
     .flatMap((file) => /^([\w-]+)\.md$/.exec(file)?.[1] ?? [])
@@ -53,15 +72,16 @@ async function helpPage(folder: string): Promise<string> {
     }),
   );
   return `<!doctype html>
-<html lang="en">
+<html lang="${language}">
 <meta charset="utf-8">
 <meta name="viewport" content="width=device-width, initial-scale=1">
 <link rel="icon" href="data:,">
-<title>Optical Shop help centre</title>
+<title>${edition.title} · Optical Shop</title>
 <style>${STYLE}</style>
-<header><h1>Help centre</h1></header>
+<header><h1>${edition.title}</h1></header>
 <main>
-<nav aria-label="Contents">${chapters.map(({ name, title }) => `<a href="#${name}">${title}</a>`).join('')}</nav>
+${edition.note}
+<nav aria-label="${edition.contents}">${chapters.map(({ name, title }) => `<a href="#${name}">${title}</a>`).join('')}</nav>
 ${chapters.map(({ name, html }) => `<section id="${name}">${html}</section>`).join('\n')}
 </main>
 </html>`;

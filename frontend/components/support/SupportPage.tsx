@@ -13,7 +13,7 @@ import { TicketCard } from './TicketCard';
 import { TicketDialog } from './TicketDialog';
 
 export function SupportPage(): ReactElement {
-  const { t } = useTranslation();
+  const { t, language } = useTranslation();
   const tickets = useTickets();
   const [writing, setWriting] = useState(false);
   return (
@@ -30,7 +30,7 @@ export function SupportPage(): ReactElement {
             kind="outline"
             icon="open-outline"
             label={t('support.helpCentre')}
-            onPress={() => void openLink('/help').catch(showFailure)}
+            onPress={() => void openLink(`/help?lang=${language}`).catch(showFailure)}
             className="grow"
           />
         </View>
