@@ -39,8 +39,9 @@ export async function matchFrames({ db, shop }: Scope, text: string): Promise<Fr
     .executeTakeFirstOrThrow();
   if (lines === 0) return null;
   if (lines < FEW_ORDERS) return { isFew: true, condition: sql`orders.id in ${sold}` };
-  // Made into an expression, so that the order's few lines are read and not the frames' many.
+  // Written so that neither engine can start from the frames' many lines: each walks the list, and
+  // looks up the order's few lines in a set that it builds once.
   const itsLines = sql`select 1 from order_lines where order_id = orders.id
-    and item_id || '' in (select key from json_each(${packed}))`;
-  return { isFew: false, condition: sql`exists (${itsLines})` };
+    and (item_id || '' in (select key from json_each(${packed}))) is true limit 1`;
+  return { isFew: false, condition: sql`(${itsLines}) is not null` };
 }

@@ -104,6 +104,8 @@ async function ordersWaiting({ db, shop, today }: Scope, page: PageQuery): Promi
   const ready = await orders
     .where('shop_id', '=', shop.id)
     .where(sql<SqlBool>`segment = 'pending' and status = 'ready' and ready_at is not null`)
+    // No time zone is a whole day from UTC.
+    .where('ready_at', '<', addDays(today, 2 - DAYS_TO_COLLECT))
     .execute();
   const waiting = ready.filter(({ ready_at, told_at }) => {
     const [due, told] = [dueOn(ready_at), told_at && dayOf(told_at)];

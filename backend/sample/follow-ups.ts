@@ -1,5 +1,4 @@
 import { addDays } from '@optical-shop/domain/days';
-import { createCustomer } from '../customers/write-customers';
 import type { Db } from '../db/database';
 import { presentShop } from '../db/stored-shop';
 import { recordPayout } from '../doctors/payouts';
@@ -10,12 +9,11 @@ import { listRecalls } from '../recalls/recalls';
 import { doctorsReport } from '../reports/doctors';
 import type { Books } from './books';
 import type { Moment } from './calendar';
-import { samplePhone } from './people';
 
 const PAYOUTS_DAYS_AGO = [1130, 765, 400, 35];
 const CONTACT_NOTES = ['No answer, left a message.', 'Will book after the holidays.', null];
 
-/** What follows from the shop's trade: recalls, commission paid, and one person entered twice. */
+/** What follows from the shop's trade: recalls, their contacts, and commission paid. */
 export async function addFollowUps(db: Db, books: Books): Promise<void> {
   const { shop_id, ownerId, calendar } = books;
   const row = db.selectFrom('shops').selectAll().where('id', '=', shop_id);
@@ -49,6 +47,4 @@ export async function addFollowUps(db: Db, books: Books): Promise<void> {
     const contact = { about: 'eye_test', note: CONTACT_NOTES[at] } as const;
     await recordContact(scopeOn(45 - at * 20), customer_id, contact);
   }
-  const twice = items[0] && { name: items[0].name, phone: samplePhone(899_999) };
-  if (twice) await createCustomer(scopeOn(20), twice);
 }

@@ -10,6 +10,7 @@ import { openBooks, type Books } from './books';
 import { orderMoments, sampleCalendar } from './calendar';
 import { SERVICES } from './catalogue';
 import { chanceFrom } from './chance';
+import { addFollowUps } from './follow-ups';
 import { liveOrder } from './order-life';
 import { addDoctors, COUNTRY, newPatron, samplePhone } from './people';
 import type { Examination, Patron } from './patron';
@@ -30,7 +31,7 @@ export interface SampleSignIn {
 
 const ORDERS_PER_FLUSH = 1000;
 
-/** Adds an invented shop with five years of trade, all of it or none. */
+/** Adds an invented shop with five years of trade. */
 export async function addSampleShop(
   database: Database,
   orders: number,
@@ -41,7 +42,7 @@ export async function addSampleShop(
   // A database can hold several sample shops, so each has a domain of its own.
   const domain = `sample-${randomBytes(3).toString('hex')}.example`;
 
-  await bulkLoad(database, async (insert, db) => {
+  const books = await bulkLoad(database, async (insert, db) => {
     const books = openBooks(insert, chanceFrom(seed), sampleCalendar(new Date()));
     addShop(books, orders);
     addTeam(books, domain, passwordHash);
@@ -54,7 +55,11 @@ export async function addSampleShop(
       .set({ next_credit_note_no: books.notes.length + 1 })
       .where('id', '=', books.shop_id)
       .execute();
+    return books;
   });
+  // These read the shop back, and so wait for its indexes.
+  await database.write((db) => addFollowUps(db, books));
+  await database.refreshStatistics();
   return { email: `owner@${domain}`, staffEmail: `counter@${domain}`, password };
 }
 
