@@ -1,5 +1,5 @@
 import type { NewReturn, StatusMove } from '@optical-shop/domain/order-requests';
-import type { ListedOrder, Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
+import type { Order, OrderCounts, OrderSummary } from '@optical-shop/domain/orders';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { meaningOf } from '../services/api/codes';
 import {
@@ -20,7 +20,7 @@ export function useOrder(id: string): UseQueryResult<Order> {
   return useLiveQuery(...orderRead(id));
 }
 
-export function useOrderList(filters: OrderFilters): Paged<ListedOrder> {
+export function useOrderList(filters: OrderFilters): Paged<OrderSummary> {
   return usePagedList(...ordersRead(filters));
 }
 

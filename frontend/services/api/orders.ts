@@ -6,12 +6,12 @@ import type {
   OrderListQuery,
   StatusMove,
 } from '@optical-shop/domain/order-requests';
-import type { Order, OrderCounts, ListedOrder, Service } from '@optical-shop/domain/orders';
+import type { Order, OrderCounts, OrderSummary, Service } from '@optical-shop/domain/orders';
 import { api } from './client';
 
 export type OrderFilters = Partial<OrderListQuery>;
 
-export const fetchOrders = (filters: OrderFilters): Promise<Page<ListedOrder>> =>
+export const fetchOrders = (filters: OrderFilters): Promise<Page<OrderSummary>> =>
   api.get('/orders', filters);
 
 export const fetchOrderCounts = (): Promise<OrderCounts> => api.get('/orders/counts');
