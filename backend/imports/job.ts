@@ -95,7 +95,7 @@ export function newJob(): Job {
     async step() {
       if (next >= written) report.mark(next);
       for (const cells of sheet.rows.slice(next, next + ROWS_PER_STEP)) {
-        const row = new RowReader(sheet, cells, order.scope);
+        const row = new RowReader(sheet, cells, order.scope, !report.listsErrors);
         const verdict = misfit(sheet, row) ?? (row.hasErrors ? undefined : importer.take(row));
         // After a rewind, the rows that went in are met again, as rows that are already there.
         if (next++ >= written) report.add(row, verdict);

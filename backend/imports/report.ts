@@ -38,6 +38,10 @@ export class Report {
     return this.tally.result;
   }
 
+  get listsErrors(): boolean {
+    return this.result.errors.length < MOST_LISTED;
+  }
+
   mark(done: number): void {
     const { result, remarksOfKind } = this.tally;
     const copied = Object.entries(result).map(([name, part]) => [
@@ -73,7 +77,7 @@ export class Report {
       if (!result.undecided.includes(option)) result.undecided.push(option);
     if (!verdict) {
       result.failed++;
-      if (result.errors.length < MOST_LISTED) result.errors.push(...reader.errors);
+      if (this.listsErrors) result.errors.push(...reader.errors);
       return;
     }
     for (const problem of reader.leftOut) this.remark(row, problem);

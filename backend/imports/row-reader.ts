@@ -30,6 +30,8 @@ export class RowReader {
     private readonly sheet: Sheet,
     readonly source: TableRow,
     readonly scope: ImportScope,
+    /** Past the errors that are listed, it only matters whether a row has one. */
+    private readonly isOnlyCounted = false,
   ) {}
 
   get number(): number {
@@ -92,8 +94,10 @@ export class RowReader {
     values: object,
     fieldOf = (name: string): string => name,
   ): Checked | undefined {
+    if (this.isOnlyCounted && this.hasErrors) return undefined;
     // Asking for the inputs slows every parse, and only a failed one needs them.
     const { data, success } = compiled(schema).safeParse(values);
+    if (this.isOnlyCounted && !success) return this.complain('row', { key: 'invalid' });
     const error = success ? undefined : schema.safeParse(values, { reportInput: true }).error;
     for (const issue of error?.issues ?? [])
       this.complain(fieldOf(issue.path.join('.')), describeIssue(issue, this.scope.language));
