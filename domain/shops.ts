@@ -70,7 +70,7 @@ export const newShopSchema = shopProfileSchema.safeExtend({
 });
 export type NewShop = z.output<typeof newShopSchema>;
 
-export const shopChangeSchema = shopFields.partial();
+export const shopChangeSchema = shopFields.extend({ time_zone: knownZone }).partial();
 export type ShopChange = z.output<typeof shopChangeSchema>;
 
 const choices = z.array(z.object({ value: z.string(), label: z.string() }));

@@ -7,6 +7,7 @@ import {
   addOrder,
   addPrescription,
   lineOf,
+  orderBody,
 } from '../testing/records';
 import { backendForSuite, setClock } from '../testing/suite';
 
@@ -22,6 +23,7 @@ async function giveEverything(owner, customer) {
   await addOrder(owner, { customer_id: customer.id, lines: [lineOf(box, 2)], deliver_now: true });
   await addPrescription(owner, customer);
   await addKin(owner, customer);
+  await owner.ok.post('/quotes', await orderBody(owner, { customer_id: customer.id }));
   await owner.ok.post(`/customers/${customer.id}/contacts`, { about: 'eye_test' });
 }
 

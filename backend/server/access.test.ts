@@ -10,6 +10,7 @@ const backend = backendForSuite();
 const PUBLIC = /^GET \/health$|^POST \/auth\//;
 const OWNER_ONLY = [
   /\/(merge|payouts|earlier-orders)\b/,
+  /^POST \/orders\/:id\/customer|^GET \/till-closings/,
   / \/backups|^PUT \/clock/,
   /^(POST|PATCH|DELETE) \/(inventory-items|tax-rates|stock-(?!counts\/:id\/(scans|items))|shops\/current)/,
   / \/(supplier|reorder-list)/,

@@ -1,11 +1,10 @@
 import { randomBytes } from 'node:crypto';
 import fc from 'fast-check';
-import { describe, expect, test } from 'vitest';
-import { itemImporter } from '../imports/items';
+import { describe, expect, test, vi } from 'vitest';
 import { changeItem, createItem } from '../inventory/write-items';
 import { confirmedAccount } from '../testing/accounts';
 import { dataUrl, png } from '../testing/pictures';
-import { addCustomer, addItem, addOrder } from '../testing/records';
+import { addCustomer, addItem, addOrder, upload } from '../testing/records';
 import { SHOP_DEFAULTS } from '../testing/shop-defaults';
 import { backendForSuite } from '../testing/suite';
 import { readPicture } from './pictures';
@@ -97,6 +96,11 @@ describe('the profile', () => {
   });
 });
 
+test('a change to an unknown time zone is refused', async () => {
+  const { status, body } = await change(await backend.openShop(), { time_zone: 'Mars/Olympus' });
+  expect([status, Object.keys(body.fields)]).toEqual([422, ['time_zone']]);
+});
+
 describe('the currency', () => {
   test('changes with prices and costs at their face value, in this shop alone', async () => {
     const [owner, neighbour] = [await backend.openShop(), await backend.openShop()];
@@ -139,9 +143,21 @@ describe('the currency', () => {
     for (const save of [
       (scope) => createItem(scope, { ...item, sku: 'LATE' }),
       (scope) => changeItem(scope, item.id, { price: 12000 }),
-      (scope) => itemImporter.intake(scope, []),
     ])
       await expect(late(save)).rejects.toMatchObject({ code: 'changed_meanwhile' });
+  });
+
+  test('is never changed under items that are being imported', async () => {
+    const owner = await backend.openShop();
+    const { write } = backend.database;
+    const spy = vi.spyOn(backend.database, 'write').mockImplementationOnce(async (work) => {
+      await change(owner, { currency: 'JPY' });
+      return write(work);
+    });
+    const { status } = await upload(owner, 'items', 'Name,Price\nCase,12.50');
+    spy.mockRestore();
+    expect(status).toBe(409);
+    expect((await owner.ok.get('/inventory-items')).items).toEqual([]);
   });
 
   test('is fixed by the first order', async () => {

@@ -8,7 +8,7 @@ export function counter(page: Page) {
     dialog,
     search: page.getByRole('searchbox', { name: 'Number, name, phone or frame' }),
     /** The balance or the refund due, with its label. */
-    owed: page.getByTestId('order-owed'),
+    owed: page.getByRole('main').getByTestId('order-owed'),
     rows: page.getByRole('button', { name: /INV-\d+/ }),
     row: (order) => page.getByRole('button', { name: order.order_no }),
     section: (name: string) => page.getByRole('navigation').getByRole('tab', { name }).click(),
