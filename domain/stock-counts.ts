@@ -40,6 +40,8 @@ export const countSummarySchema = countSchema.extend({
   gone: tally,
   /** Items whose difference is cut short, so as not to go below 0. */
   stopped_items: z.number(),
+  /** Items whose difference is yet to be booked. It falls to 0 while the count is `finishing`. */
+  unbooked: z.number(),
 });
 export type CountSummary = z.output<typeof countSummarySchema>;
 

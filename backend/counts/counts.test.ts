@@ -121,11 +121,35 @@ test('a count that was cut short is resumed, and books each item once', async ()
     true,
     true,
   ]);
+  expect(halfway.unbooked).toBe(600 - halfway.lost.items);
 
   const answers = await Promise.all([1, 2].map(() => owner.ok.post(`${count.path}/resume`)));
   for (const answer of answers)
     expect(answer.lost).toEqual({ items: 600, units: 1800, value: 180_000 });
   expect((await breakdown('2027-03-10')).counts.lost_units).toBe(1800);
+});
+
+test('a sale between two steps of the booking is kept, and spares an uncounted item', async () => {
+  const rows = Array.from({ length: 150 }, (_, index) => `S${index},Case ${index},9,1,3`);
+  await upload(owner.ok, 'items', ['sku,name,price,cost,quantity', ...rows].join('\n'));
+  const [counted, uncounted] = [await addItem(owner), await addItem(owner)];
+  const count = await startCount(owner);
+  await count.set(counted, 2);
+  const { write } = backend.database;
+  let writes = 0;
+  backend.database.write = async (work) => {
+    if (++writes === 3)
+      await addOrder(owner, { lines: [lineOf(counted, 4), lineOf(uncounted, 1)] });
+    return write(work);
+  };
+  const finished = await count.finish({ uncounted_are_gone: true });
+  backend.database.write = write;
+  expect(finished).toMatchObject({
+    unbooked: 0,
+    lost: { items: 151, units: 451 },
+    stopped_items: 1,
+  });
+  expect([await stockOf(owner, counted), await stockOf(owner, uncounted)]).toEqual([0, 4]);
 });
 
 test('the report has losses and finds at the cost of their day, and sales by brand and supplier', async () => {

@@ -30,7 +30,6 @@ export async function startCount(scope: Scope, { category = null }: NewCount): P
     category,
     status: 'open',
     uncounted_are_gone: 0,
-    booked_through: '',
     finished_at: null,
   };
   await scope.db.insertInto('stock_counts').values(count).execute();

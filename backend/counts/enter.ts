@@ -21,11 +21,11 @@ async function itemInCount(scope: Scope, countId: string, itemId: string): Promi
 }
 
 /** Writes the item’s line, which becomes the latest. */
-export async function keepEntry(
+async function keepEntry(
   { db, shop }: Scope,
   count_id: string,
   item_id: string,
-  entry: Partial<CountTables['counted_items']> & Pick<Entry, 'expected'>,
+  entry: Entry,
 ): Promise<void> {
   const entry_id = newId();
   await db

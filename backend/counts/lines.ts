@@ -1,6 +1,6 @@
 import type { Page } from '@optical-shop/domain/fields';
 import type { CountLine, CountLinesQuery } from '@optical-shop/domain/stock-counts';
-import { sql, type Expression, type SelectQueryBuilder, type SqlBool } from 'kysely';
+import { sql, type RawBuilder, type SelectQueryBuilder, type SqlBool } from 'kysely';
 import { sum } from '../db/sums';
 import type { Tables } from '../db/tables';
 import { fetchPage, type Ordering } from '../http/paging';
@@ -18,6 +18,7 @@ export const DIFFERENCE = sql<number>`coalesce(booked,
   case when ${SEEN} < -quantity then -quantity else ${SEEN} end)`;
 export const VALUE = sql<number>`${DIFFERENCE} * coalesce(unit_cost, cost)`;
 export const IS_STOPPED = sql<SqlBool>`${DIFFERENCE} <> ${SEEN}`;
+export const IS_UNBOOKED = sql<SqlBool>`(booked is null and counted <> expected)`;
 
 type Counted = SelectQueryBuilder<Tables, 'counted_items' | 'inventory_items', object>;
 type Items = SelectQueryBuilder<Tables, 'inventory_items', object>;
@@ -32,7 +33,7 @@ export function countedItems({ db }: Scope, countId: string): Counted {
 }
 
 /** The items that the count covers. */
-export function itemsOfCount({ db }: Scope, { shop_id, category }: CountRow): Items {
+function itemsOfCount({ db }: Scope, { shop_id, category }: CountRow): Items {
   const items = db.selectFrom('inventory_items').where('inventory_items.shop_id', '=', shop_id);
   return category ? items.where('category', '=', category) : items;
 }
@@ -48,7 +49,7 @@ export function missingItems(scope: Scope, count: CountRow): Items {
 }
 
 /** Ids sort by age, so a movement with a greater one was made after the count began. */
-export function hasNotMoved({ id }: CountRow): Expression<SqlBool> {
+export function hasNotMoved({ id }: CountRow): RawBuilder<SqlBool> {
   return sql`not exists (select 1 from stock_movements as moved
     where moved.item_id = inventory_items.id and moved.id > ${id})`;
 }

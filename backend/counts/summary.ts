@@ -3,7 +3,15 @@ import { sql } from 'kysely';
 import { count, sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { readCount } from './counts';
-import { countedItems, DIFFERENCE, hasNotMoved, IS_STOPPED, missingItems, VALUE } from './lines';
+import {
+  countedItems,
+  DIFFERENCE,
+  hasNotMoved,
+  IS_STOPPED,
+  IS_UNBOOKED,
+  missingItems,
+  VALUE,
+} from './lines';
 
 export async function summarizeCount(scope: Scope, id: string): Promise<CountSummary> {
   const stockCount = await readCount(scope, id);
@@ -11,6 +19,7 @@ export async function summarizeCount(scope: Scope, id: string): Promise<CountSum
   const lines = await countedItems(scope, id)
     .select([
       count(sql`counted is not null`).as('counted'),
+      count(IS_UNBOOKED).as('unbooked'),
       count(IS_STOPPED).as('stopped'),
       count(isLost).as('lostItems'),
       sum(sql`-${DIFFERENCE}`, isLost).as('lostUnits'),
@@ -20,11 +29,12 @@ export async function summarizeCount(scope: Scope, id: string): Promise<CountSum
       sum(VALUE, isFound).as('foundValue'),
     ])
     .executeTakeFirstOrThrow();
-  const missing = missingItems(scope, stockCount).select(count().as('items'));
-  const gone = await missing
+  const missing = await missingItems(scope, stockCount)
+    .select([hasNotMoved(stockCount).as('is_gone'), count().as('items')])
     .select([sum('quantity').as('units'), sum(sql`quantity * cost`).as('value')])
-    .where(hasNotMoved(stockCount))
-    .executeTakeFirstOrThrow();
+    .groupBy('is_gone')
+    .execute();
+  const gone = missing.find(({ is_gone }) => is_gone) ?? { items: 0, units: 0, value: 0 };
 
   const tally = (items: number, units: number, value: number): Tally =>
     scope.user.role === 'owner' ? { items, units, value } : { items, units };
@@ -33,8 +43,9 @@ export async function summarizeCount(scope: Scope, id: string): Promise<CountSum
     counted: lines.counted,
     lost: tally(lines.lostItems, lines.lostUnits, lines.lostValue),
     found: tally(lines.foundItems, lines.foundUnits, lines.foundValue),
-    missing: (await missing.executeTakeFirstOrThrow()).items,
+    missing: missing.reduce((all, { items }) => all + items, 0),
     gone: tally(gone.items, gone.units, gone.value),
     stopped_items: lines.stopped,
+    unbooked: lines.unbooked + (stockCount.uncounted_are_gone ? gone.items : 0),
   };
 }

@@ -3,8 +3,6 @@ import type { Authored, Bit, ShopRow } from '../db/columns';
 
 export interface CountRow extends ShopRow, Authored, StockCount {
   uncounted_are_gone: Bit;
-  /** Finishing goes through the items in the order of their ids, and has come this far. */
-  booked_through: string;
 }
 
 export interface CountTables {

@@ -1,5 +1,7 @@
 import type { MovementReason } from '@optical-shop/domain/items';
 import { sql } from 'kysely';
+import type { Engine } from '../db/database';
+import { insertRows } from '../db/insert-rows';
 import { insertRow, preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
@@ -29,7 +31,13 @@ const changeQuantity = preparedQuery(
       .where('made_to_order', '=', sql.lit(0 as const)),
 );
 
-/** The only way a quantity changes. Give it one change for each item. */
+function movementOf(scope: Scope, change: StockChange): MovementRow {
+  const { item_id, delta, reason, order_id = null, note = null } = change;
+  const { unit_cost = null, count_id = null } = change;
+  return { item_id, delta, reason, order_id, note, unit_cost, count_id, ...newEntry(scope) };
+}
+
+/** A quantity changes only in this file. Give it one change for each item. */
 export async function moveStock(
   scope: Scope,
   changes: readonly StockChange[],
@@ -48,20 +56,38 @@ export async function moveStock(
     if (numAffectedRows) moved.push(change);
     else await refuseMove(scope, change);
   }
-  const movements = moved.map(
-    ({ item_id, delta, reason, order_id = null, note = null, ...change }) => ({
-      item_id,
-      delta,
-      reason,
-      order_id,
-      note,
-      unit_cost: change.unit_cost ?? null,
-      count_id: change.count_id ?? null,
-      ...newEntry(scope),
-    }),
-  );
+  const movements = moved.map((change) => movementOf(scope, change));
   for (const movement of movements) await insertRow(scope.db, 'stock_movements', movement);
   return movements;
+}
+
+/** The same for many stocked items at once, which the caller has locked and kept from going below 0. */
+export async function adjustLockedItems(
+  scope: Scope,
+  engine: Engine,
+  changes: readonly Omit<StockChange, 'reason'>[],
+): Promise<void> {
+  const movements = changes
+    .filter(({ delta }) => delta !== 0)
+    .map((change) => movementOf(scope, { ...change, reason: 'adjustment' }));
+  if (movements.length === 0) return;
+  await insertRows(
+    scope.db,
+    engine,
+    'stock_movements',
+    movements.map((row) => ({ ...row })),
+  );
+  await scope.db
+    .updateTable('inventory_items')
+    .from('stock_movements as moved')
+    .set({ quantity: sql`quantity + moved.delta` })
+    .whereRef('inventory_items.id', '=', 'moved.item_id')
+    .where(
+      'moved.id',
+      'in',
+      movements.map(({ id }) => id),
+    )
+    .execute();
 }
 
 /** It lets pass only an order whose item has since become made to order, and so has no shelf. */

@@ -52,7 +52,7 @@ function orderGoods(books: Books, supplier_id: string, items: Stocked[], now: Mo
 
 /** Every third item is one short. */
 function countAccessories(books: Books, items: Stocked[], now: Moment): void {
-  const over = { status: 'finished', booked_through: '', finished_at: now.instant } as const;
+  const over = { status: 'finished', finished_at: now.instant } as const;
   const count = { category: 'accessory', uncounted_are_gone: 0, ...over } as const;
   const { id: count_id, shop_id } = books.enter('stock_counts', now, count, books.ownerId);
   items.forEach(({ row }, index) => {

@@ -48,7 +48,6 @@ create table stock_counts (
   category text,
   status text not null,
   uncounted_are_gone integer not null,
-  booked_through ${key} not null,
   finished_at ${key},
   created_by ${key} not null constraint counts_author references users (id),
   created_at ${key} not null

@@ -1,8 +1,13 @@
 import type { CountSummary } from '@optical-shop/domain/stock-counts';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/navigation';
-import { refreshCount, useDiscardCount, useResumeCount } from '../../hooks/stock-counts';
+import {
+  refreshCount,
+  useDiscardCount,
+  useFinishCount,
+  useResumeCount,
+} from '../../hooks/stock-counts';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
@@ -10,6 +15,8 @@ import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
 import { FinishDialog } from './FinishDialog';
+
+const PROGRESS_EVERY_MS = 2000;
 
 interface Props {
   count: CountSummary;
@@ -25,7 +32,14 @@ export function CountFooter({ count, unsent, onFinished }: Props): ReactElement 
   const [dialog, setDialog] = useState<'finish' | 'discard'>();
   const close = (): void => setDialog(undefined);
   const discard = useDiscardCount({ onDone: goBack });
+  const finish = useFinishCount(count.id, { onDone: onFinished, onAlreadySaved: close });
   const resume = useResumeCount();
+  const isBooking = finish.pending || resume.pending;
+  useEffect(() => {
+    if (!isBooking) return;
+    const timer = setInterval(() => refreshCount(count.id), PROGRESS_EVERY_MS);
+    return () => clearInterval(timer);
+  }, [isBooking, count.id]);
   const difference = (count.found.value ?? 0) - (count.lost.value ?? 0);
   return (
     <Box className="flex-row flex-wrap items-center gap-2 border-t border-gray-200 bg-white px-4 py-3">
@@ -56,15 +70,20 @@ export function CountFooter({ count, unsent, onFinished }: Props): ReactElement 
         </>
       )}
       {count.status === 'finishing' && (
+        <Box role="status">
+          <Text figure>{t('counts.unbooked', { count: count.unbooked })}</Text>
+        </Box>
+      )}
+      {count.status === 'finishing' && (
         <SaveButton
           tone="emerald"
           label={t('counts.resume')}
-          busy={resume.pending}
+          busy={isBooking}
           onPress={() => resume.run(count.id)}
         />
       )}
       {dialog === 'finish' && count.status === 'open' && (
-        <FinishDialog count={count} unsent={unsent} onFinished={onFinished} onClose={close} />
+        <FinishDialog count={count} unsent={unsent} finish={finish} onClose={close} />
       )}
       {dialog === 'discard' && (
         <ConfirmDialog

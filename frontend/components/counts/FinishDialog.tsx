@@ -1,8 +1,8 @@
-import type { CountSummary, Tally } from '@optical-shop/domain/stock-counts';
+import type { CountSummary, Finishing, Tally } from '@optical-shop/domain/stock-counts';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useFinishCount } from '../../hooks/stock-counts';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import type { Write } from '../../hooks/useWrite';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { LabelValue } from '../ui/LabelValue';
 import { Notice } from '../ui/Notice';
@@ -12,15 +12,14 @@ import { Text } from '../ui/Text';
 interface Props {
   count: CountSummary;
   unsent: number;
-  onFinished: (count: CountSummary) => void;
+  finish: Write<Finishing>;
   onClose: () => void;
 }
 
-export function FinishDialog({ count, unsent, onFinished, onClose }: Props): ReactElement {
+export function FinishDialog({ count, unsent, finish, onClose }: Props): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const [areGone, setAreGone] = useState(false);
-  const finish = useFinishCount(count.id, { onDone: onFinished, onAlreadySaved: onClose });
   const { lost, found, gone, missing, stopped_items } = count;
   const parts: ['lost' | 'found' | 'gone', Tally, number][] = [
     ['lost', lost, -1],

@@ -1,5 +1,5 @@
 import { MAX_STOCK } from '@optical-shop/domain/items';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from '../../context/wording';
 import type { GoodsLine } from '../../utils/goods-lines';
 import { AmountField } from '../ui/AmountField';
@@ -15,6 +15,18 @@ interface Props {
   warning: string | undefined;
   /** Null takes the line off. */
   onChange: (change: Partial<GoodsLine> | null) => void;
+}
+
+/** A field's own label also names the item, which is too long to show. */
+function Captioned({ caption, children }: { caption: string; children: ReactNode }): ReactElement {
+  return (
+    <Box className="gap-1">
+      <Text variant="caption" tone="muted">
+        {caption}
+      </Text>
+      {children}
+    </Box>
+  );
 }
 
 export function GoodsRow({ line, purpose, detail, warning, onChange }: Props): ReactElement {
@@ -35,30 +47,35 @@ export function GoodsRow({ line, purpose, detail, warning, onChange }: Props): R
       </Box>
       <Box className="flex-row items-start gap-2">
         {purpose !== 'labels' && (
-          <AmountField
-            hideLabel
-            className="w-32"
-            label={t('supplies.lines.cost', { name })}
-            placeholder={t('inventory.fields.cost')}
-            value={line.unit_cost}
-            error={Number.isNaN(line.unit_cost) ? t('supplies.lines.badCost') : undefined}
-            onChange={(unit_cost) => onChange({ unit_cost })}
-          />
+          <Captioned caption={t('supplies.lines.captions.cost')}>
+            <AmountField
+              hideLabel
+              className="w-32"
+              label={t('supplies.lines.cost', { name })}
+              value={line.unit_cost}
+              error={Number.isNaN(line.unit_cost) ? t('supplies.lines.badCost') : undefined}
+              onChange={(unit_cost) => onChange({ unit_cost })}
+            />
+          </Captioned>
         )}
-        <Stepper
-          hideLabel
-          label={t(`supplies.lines.${purpose}`, { name })}
-          value={line.qty}
-          min={0}
-          max={MAX_STOCK}
-          onChange={(qty) => onChange({ qty })}
-        />
-        <IconButton
-          icon="trash-outline"
-          tone="red"
-          label={t('common.remove', { label: name })}
-          onPress={() => onChange(null)}
-        />
+        <Captioned caption={t(`supplies.lines.captions.${purpose}`)}>
+          <Stepper
+            hideLabel
+            label={t(`supplies.lines.${purpose}`, { name })}
+            value={line.qty}
+            min={0}
+            max={MAX_STOCK}
+            onChange={(qty) => onChange({ qty })}
+          />
+        </Captioned>
+        <Box className="self-end">
+          <IconButton
+            icon="trash-outline"
+            tone="red"
+            label={t('common.remove', { label: name })}
+            onPress={() => onChange(null)}
+          />
+        </Box>
       </Box>
     </Box>
   );

@@ -9,7 +9,8 @@ import type {
   Scan,
   StockCount,
 } from '@optical-shop/domain/stock-counts';
-import { api } from './client';
+import { api, sendRequest } from './client';
+import { LONG_WAIT_MS } from './long-wait';
 
 const countPath = (id: string): string => `/stock-counts/${encodeURIComponent(id)}`;
 
@@ -47,10 +48,16 @@ export function putCounted(id: string, itemId: string, counted: number | null): 
   return counted === null ? api.delete(path) : api.put(path, { counted });
 }
 
+async function book(url: string, how: Partial<Finishing>, key?: string): Promise<FinishedCount> {
+  const headers = key ? { 'Idempotency-Key': key } : {};
+  const request = { method: 'post', url, data: how, headers, timeout: LONG_WAIT_MS };
+  return (await sendRequest<FinishedCount>(request)).data;
+}
+
 export function postFinishing(id: string, how: Finishing, key: string): Promise<FinishedCount> {
-  return api.post(`${countPath(id)}/finish`, how, key);
+  return book(`${countPath(id)}/finish`, how, key);
 }
 
 export function postResuming(id: string): Promise<FinishedCount> {
-  return api.post(`${countPath(id)}/resume`);
+  return book(`${countPath(id)}/resume`, {});
 }

@@ -27,7 +27,7 @@ export const LABEL_PAPERS = {
   a4_24: { page: a4, width: 63.5, height: 33.9, columns: 3, rows: 8, gap: 2.54 },
   a4_65: { page: a4, width: 38.1, height: 21.2, columns: 5, rows: 13, gap: 2.54 },
   letter_30: { page: letter, width: 66.675, height: 25.4, columns: 3, rows: 10, gap: 3.175 },
-  letter_60: { page: letter, width: 44.45, height: 16.933, columns: 4, rows: 15, gap: 7.62 },
+  letter_60: { page: letter, width: 44.45, height: 16.933, columns: 4, rows: 15, gap: 7.14 },
   roll_50: roll(50, 25),
   roll_57: roll(57, 32),
   roll_62: roll(62, 29),

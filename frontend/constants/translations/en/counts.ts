@@ -41,6 +41,8 @@ export const counts = {
   finishTitle: 'Finish this count?',
   book: 'Book the differences',
   resume: 'Book the rest',
+  unbooked_one: '{{count}} item to go',
+  unbooked_other: '{{count}} items to go',
   lost_one: '{{count}} unit lost',
   lost_other: '{{count}} units lost',
   found_one: '{{count}} unit found',

@@ -15,6 +15,7 @@ export const supplies = {
     delivery: 'Received: {{name}}',
     labels: 'Labels: {{name}}',
     cost: 'Cost of one: {{name}}',
+    captions: { cost: 'Cost of one', order: 'To order', delivery: 'Received', labels: 'Labels' },
     badCost: 'Not an amount',
     unread: 'Correct the quantity or cost of {{name}} first',
     full: 'The list holds {{limit}} items. Finish it and start another.',

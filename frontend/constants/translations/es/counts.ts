@@ -43,6 +43,8 @@ export const counts: typeof english = {
   finishTitle: '¿Terminar este recuento?',
   book: 'Registrar diferencias',
   resume: 'Registrar el resto',
+  unbooked_one: 'Queda {{count}} artículo',
+  unbooked_other: 'Quedan {{count}} artículos',
   lost_one: '{{count}} unidad de menos',
   lost_other: '{{count}} unidades de menos',
   found_one: '{{count}} unidad de más',

@@ -17,6 +17,12 @@ export const supplies: typeof english = {
     delivery: 'Recibido: {{name}}',
     labels: 'Etiquetas: {{name}}',
     cost: 'Coste por unidad: {{name}}',
+    captions: {
+      cost: 'Coste por unidad',
+      order: 'A pedir',
+      delivery: 'Recibido',
+      labels: 'Etiquetas',
+    },
     badCost: 'No es un importe',
     unread: 'Corrige antes la cantidad o el coste de {{name}}',
     full: 'La lista admite {{limit}} artículos. Termínala y empieza otra.',
