@@ -48,7 +48,6 @@ export async function addSampleShop(
     addTeam(books, domain, passwordHash);
     await trade(books, orders);
     await closeTills(books, db);
-    await addQuotes(books, db);
     await addShopToSums(db, books.shop_id);
     await db
       .updateTable('shops')
@@ -58,6 +57,7 @@ export async function addSampleShop(
     return books;
   });
   // These read the shop back, and so wait for its indexes.
+  await database.write((db) => addQuotes(books, db));
   await database.write((db) => addFollowUps(db, books));
   await database.refreshStatistics();
   return { email: `owner@${domain}`, staffEmail: `counter@${domain}`, password };
