@@ -19,6 +19,7 @@ const lineRequestSchema = z
     description: optional(text(300)),
     qty,
     unit_price: amount,
+    /** An edit that leaves this or `tax_rate_id` out keeps what the line had. */
     discount: amount.nullish(),
     tax_rate_id: optional(id),
     eye: optional(z.enum(EYES)),

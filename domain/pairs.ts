@@ -126,6 +126,10 @@ export function hasOpenFailure(pair: Pair): boolean {
   return pair.check !== null && !isCleared(pair) && !isRemade;
 }
 
+export function hasGoneToLab({ pairs }: { pairs: readonly Pair[] }): boolean {
+  return pairs.some(({ sent_on }) => sent_on !== null);
+}
+
 /** An implied pair stands alone and has no use. Its lines follow from their categories. */
 export function isImplied(pairs: readonly Pick<Pair, 'use'>[]): boolean {
   return pairs.length === 1 && pairs[0]?.use === null;

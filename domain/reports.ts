@@ -161,6 +161,8 @@ export const customersReportSchema = z.object({
   totals: z.object({ new_customers: figure }),
   /** Everyone who ordered or was credited in the range, split by whether they became a customer in it. */
   buyers: z.object({ new: buyers, returning: buyers }),
+  /** Sales with no name, which no other figure here counts. */
+  walk_ins: buyers.omit({ customers: true }),
   /** What is owed now, by days past the due date. */
   owed: z.object({ not_yet_due: figure, days_1_30: figure, days_31_60: figure, over_60: figure }),
 });

@@ -114,3 +114,17 @@ test('the day and the doctor’s statement name each later change', async ({
   await rowOf(changes[1]).click();
   await expect(button(page, 'Credit note CN-000002 PDF')).toBeVisible();
 });
+
+test('an edit of an earlier day’s order names its note before it is saved', async ({
+  page,
+  earlier: { owner, orders },
+}) => {
+  await signIn(page, owner, `/order-editor?edit=${orders[0].id}`);
+  const price = page.getByRole('textbox', { name: 'Price of Lenses' });
+  await expect(price).toBeVisible();
+  await expect(page.getByText(/saving issues/)).toHaveCount(0);
+  await price.fill('200');
+  await expect(page.getByText('saving issues a debit note of €22.00')).toBeVisible();
+  await price.fill('170');
+  await expect(page.getByText('saving issues a credit note of €11.00')).toBeVisible();
+});

@@ -7,6 +7,7 @@ import { invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { changeOrder } from './change-order';
 import { noteEdit } from './edit-changes';
+import { withKeptTerms } from './kept-terms';
 import { writeLines } from './lines';
 import { orderingCustomer, referral } from './parties';
 import {
@@ -38,7 +39,8 @@ export function editOrder(scope: Scope, id: string, edit: OrderEdit): Promise<Or
       edit;
     const { commission_pct } =
       doctor_id === order.doctor_id ? order : await referral(scope, doctor_id);
-    const priced = await priceContents(scope, order, edit, earlier);
+    const contents = { ...edit, lines: withKeptTerms(edit.lines, earlier) };
+    const priced = await priceContents(scope, order, contents, earlier);
     checkTotals(scope, priced.columns, edit.expected_total);
     const before = { order, lines: await readLines(scope.db, id) };
     const changes = {

@@ -18,6 +18,8 @@ export function nameCustomer(scope: Scope, id: string, customer_id: string): Pro
       .executeTakeFirst();
     if (!isWalkIn(order) && !wasNamed) throw new Refusal(409, 'customer_fixed');
     if (order.customer_id === customer_id) return {};
+    if (order.prescription_id ?? order.contact_prescription_id)
+      throw new Refusal(409, 'customer_fixed', { key: 'customer_has_prescription_on_it' });
     await recordHappening(scope, id, { kind: 'customer_named', name });
     return { customer_id, buyer_name: name, buyer_address: address, buyer_tax_id: tax_id };
   });

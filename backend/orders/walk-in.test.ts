@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addPrescription, editOrder } from '../testing/records';
 import { addCustomer, addWalkIn, giveBack, orderBody, walkInBody } from '../testing/records';
 import { backendForSuite } from '../testing/suite';
 
@@ -41,6 +42,7 @@ test('the built-in customer is in no list, ranking or export, and cannot be chan
   expect(await owner.ok.get(`/reports/customers?from=${day}&to=${day}`)).toMatchObject({
     rows: [],
     buyers: { new: nobody, returning: nobody },
+    walk_ins: { orders: 2, spend: 4400 },
   });
   const path = `/customers/${customer_id}`;
   const refused = [
@@ -82,4 +84,16 @@ test('nothing leaves it owing until the owner puts a customer on it', async () =
     balance_due: 2200,
   });
   expect((await owner.ok.get(`/customers/${wrong.id}`)).has_orders).toBe(false);
+});
+
+test('one person’s prescription does not go with the sale to another', async () => {
+  const owner = await backend.openShop();
+  const [first, second] = [await addCustomer(owner), await addCustomer(owner)];
+  const path = `/orders/${(await addWalkIn(owner)).id}`;
+  await owner.ok.post(`${path}/customer`, { customer_id: first.id });
+  await editOrder(owner.ok, await owner.ok.post(`${path}/undo`, { reason }), {
+    prescription_id: (await addPrescription(owner, first)).id,
+  });
+  const { status, body } = await owner.post(`${path}/customer`, { customer_id: second.id });
+  expect([status, body.code]).toEqual([409, 'customer_fixed']);
 });

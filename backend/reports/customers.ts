@@ -79,6 +79,7 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
     rows,
     totals: { new_customers: everyone },
     buyers: { new: fresh, returning },
+    walk_ins,
     owed: await owedByAge(scope),
   };
 }

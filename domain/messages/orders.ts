@@ -24,6 +24,10 @@ export const orderMessages = {
     en: 'The customer of an order cannot change',
     es: 'El cliente de un pedido no se puede cambiar',
   },
+  customer_has_prescription_on_it: {
+    en: 'This order holds its customer’s prescription. Take that off it first',
+    es: 'Este pedido lleva la receta de su cliente. Quítala primero del pedido',
+  },
   prescription_of_another: {
     en: 'This prescription belongs to another customer',
     es: 'Esta receta es de otro cliente',

@@ -5,6 +5,14 @@ export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
 }
 
+const UPRIGHT_TABLET = { width: 768, height: 500 };
+
+/** The editor has no rail, so an upright tablet has room for its panel too. A phone on its side has not. */
+export function useHasOrderPanel(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= WIDE_FROM || (width >= UPRIGHT_TABLET.width && height >= UPRIGHT_TABLET.height);
+}
+
 /** Elsewhere, putting the cursor in a field would bring up a keyboard over the screen. */
 export function useHasKeyboard(): boolean {
   return useWide() && Platform.OS === 'web';

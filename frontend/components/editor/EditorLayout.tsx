@@ -1,7 +1,7 @@
 import { useRef, type ReactElement } from 'react';
 import { View, type TextInput } from 'react-native';
 import { goBack } from '../../hooks/navigation';
-import { useHasKeyboard, useWide } from '../../hooks/useWide';
+import { useHasKeyboard, useHasOrderPanel } from '../../hooks/useWide';
 import { Screen } from '../shared/Screen';
 import { CustomerAndGoods } from './CustomerAndGoods';
 import { DraftActions } from './DraftActions';
@@ -24,7 +24,7 @@ interface Props {
 
 export function EditorLayout(props: Props): ReactElement {
   const { title, subtitle, sheetTitle, hasActions, sheetOpen, setSheetOpen, save } = props;
-  const wide = useWide();
+  const wide = useHasOrderPanel();
   const goodsSearch = useRef<TextInput>(null);
   const hasKeyboard = useHasKeyboard();
   const toGoods = (): void => {

@@ -5,7 +5,7 @@ import { useTranslation } from '../../context/wording';
 import type { SwitchDraft } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
-import { useWide } from '../../hooks/useWide';
+import { useHasOrderPanel } from '../../hooks/useWide';
 import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
 import { PARTY_FIELDS } from './CustomerAndGoods';
@@ -41,7 +41,8 @@ export function OpenDraft({ opened, switchTo }: Props): ReactElement {
   const { draft, pending, save } = editor;
   const { day } = useShopFormat();
   // In the wide layout, many lines push the due date's field out of view.
-  const dueDate = useWide() && !draft.deliver_now && realDay.safeParse(draft.due_date).data;
+  const dueDate =
+    useHasOrderPanel() && !draft.deliver_now && realDay.safeParse(draft.due_date).data;
   const dueDay = dueDate ? day(dueDate) : undefined;
   return (
     <EditorContext value={editor}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { useWide } from '../../hooks/useWide';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
 import { LineList } from './LineList';
@@ -21,6 +22,7 @@ interface Props {
 /** The order in the wide layout, with its totals, advance and Save always in view. */
 export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
   const { t } = useTranslation();
+  const wide = useWide();
   return (
     <View
       role="region"
@@ -39,7 +41,7 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
             <Notes />
           </TargetScrollView>
           <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-2">
-            <Checkout sideBySide />
+            <Checkout sideBySide={wide} />
             <SaveBar />
           </View>
         </Form>

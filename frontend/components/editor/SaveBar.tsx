@@ -9,6 +9,7 @@ import { SaveButton } from '../ui/SaveButton';
 import { SwitchField } from '../ui/SwitchField';
 import { AlreadySaved } from './AlreadySaved';
 import { ChangedElsewhere } from './ChangedElsewhere';
+import { EditNotices } from './EditNotices';
 import { useOpenEditor } from './editor-context';
 
 interface ControlProps extends Pick<
@@ -79,7 +80,13 @@ export function SaveBar(): ReactElement {
       />
     </>
   );
-  if (draft.editing) return <ChangedElsewhere began={draft.editing}>{controls}</ChangedElsewhere>;
+  if (draft.editing)
+    return (
+      <ChangedElsewhere began={draft.editing}>
+        <EditNotices began={draft.editing} />
+        {controls}
+      </ChangedElsewhere>
+    );
   return (
     <>
       {draft.unanswered && !pending && <Notice tone="amber" message={t('editor.unanswered')} />}

@@ -81,7 +81,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
             />
           ))}
         </Box>
-      )}{' '}
+      )}
     </>
   );
 }

@@ -12,6 +12,7 @@ import { LabScanner } from '../pairs/LabScanner';
 import { QuotesChip } from '../quotes/QuoteList';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
+import { ChipRow, useChipsSlide } from '../ui/ChipRow';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 import { Segments } from '../ui/Segments';
 import { OrderSearch } from './OrderSearch';
@@ -38,6 +39,9 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
     { name: 'due_today', isOn: params.due === 'today', change: { due: 'today' } },
     { name: 'overdue', isOn: params.due === 'overdue', change: { due: 'overdue' } },
   ] as const;
+  // In a row that slides, what narrows the list comes first, so that it is never out of sight.
+  const first = useChipsSlide() ? quickFilters.find(({ isOn }) => isOn) : undefined;
+  const inRow = first ? [first, ...quickFilters.filter((other) => other !== first)] : quickFilters;
   const days = [...new Set([params.from, params.to])]
     .flatMap((end) => (end && Date.parse(end) ? day(end) : []))
     .join(' – ');
@@ -56,20 +60,7 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
       />
       <Box className="gap-2 px-4 pt-3">
         <OrderSearch params={params} setParams={setParams} onFilter={() => setPickingDays(true)} />
-        <Box className="flex-row flex-wrap gap-2">
-          {shown === 'pending' &&
-            quickFilters.map(({ name, isOn, change }) => (
-              <Chip
-                key={name}
-                label={
-                  t(`orders.quick.${name}`) +
-                  (counts ? ` (${counts[name].toLocaleString(locale)})` : '')
-                }
-                selected={isOn}
-                onPress={() => stay({ ...WHOLE_SHELF, ...(isOn ? {} : change) })}
-              />
-            ))}
-          <QuotesChip params={params} setParams={setParams} />
+        <ChipRow key={first?.name}>
           {days !== '' && (
             <Chip
               icon="calendar"
@@ -83,11 +74,24 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
           {params.customer && (
             <CustomerChip id={params.customer} onRemove={() => stay({ customer: undefined })} />
           )}
-        </Box>
+          {shown === 'pending' &&
+            inRow.map(({ name, isOn, change }) => (
+              <Chip
+                key={name}
+                label={
+                  t(`orders.quick.${name}`) +
+                  (counts ? ` (${counts[name].toLocaleString(locale)})` : '')
+                }
+                selected={isOn}
+                onPress={() => stay({ ...WHOLE_SHELF, ...(isOn ? {} : change) })}
+              />
+            ))}
+          <QuotesChip params={params} setParams={setParams} />
+        </ChipRow>
         {shown === 'pending' && params.lab && (
           <LabScanner stage={params.lab === 'to_send' ? 'to_send' : 'at_lab'} />
         )}
-      </Box>{' '}
+      </Box>
       {isPickingDays && (
         <DayRangeDialog
           from={params.from}

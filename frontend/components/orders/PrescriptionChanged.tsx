@@ -1,4 +1,5 @@
 import type { Order } from '@optical-shop/domain/orders';
+import { hasGoneToLab } from '@optical-shop/domain/pairs';
 import type { PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
@@ -25,6 +26,11 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
       {order.changed_prescriptions.map((kind) => (
         <Corrected key={kind} order={order} kind={kind} />
       ))}
+      {order.changed_prescriptions.includes('glasses') && hasGoneToLab(order) && (
+        <Text variant="small" weight="semibold">
+          {t('editor.labHasTicket')}
+        </Text>
+      )}
       <View className="flex-row flex-wrap gap-2">
         <SaveButton
           quiet

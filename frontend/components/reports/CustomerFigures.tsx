@@ -29,7 +29,7 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
   const query = useReport('customers', range);
   const { money, count, tally } = useReportFormat();
   if (!query.data) return <NotLoaded query={query} />;
-  const { rows, totals, buyers, owed } = query.data;
+  const { rows, totals, buyers, walk_ins, owed } = query.data;
   const all = (figure: keyof typeof buyers.new): number =>
     buyers.new[figure] + buyers.returning[figure];
   const title = t('reports.customers.chart');
@@ -68,6 +68,9 @@ export function CustomerFigures({ range }: { range: DayRange }): ReactElement {
           onPress={() => router.push(addresses.payments({ back: 'true' }))}
         />
       </Box>
+      {(walk_ins.orders !== 0 || walk_ins.spend !== 0) && (
+        <Note>{t('reports.customers.walkIns', { amount: money(walk_ins.spend) })}</Note>
+      )}
       <AfterFirstPaint>
         <Columns>
           <Card title={title}>

@@ -110,6 +110,12 @@ export const editor = {
   notes: 'Notes',
   subtotal: 'Subtotal',
   taxIncluded: '{{tax}}, included',
+  issuesCreditNote:
+    'The invoice is from an earlier day, so saving issues a credit note of {{amount}}.',
+  issuesDebitNote:
+    'The invoice is from an earlier day, so saving issues a debit note of {{amount}}.',
+  labHasTicket:
+    'The lab already has its ticket. If the lenses, frame or prescription change, tell the lab and print a new one.',
   newTotal:
     'Not saved: the tax has changed, and the total is now {{total}}. Check it, and save again.',
   total: 'Total',

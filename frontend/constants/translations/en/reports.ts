@@ -143,6 +143,7 @@ export const reports = {
       days_31_60: '31–60 days',
       over_60: 'Over 60 days',
     },
+    walkIns: 'Walk-in sales of {{amount}} have no customer, and are left out here.',
     table: 'Customer by customer',
     none: 'Nobody ordered in these dates',
   },

@@ -114,6 +114,12 @@ export const editor: typeof english = {
   notes: 'Notas',
   subtotal: 'Subtotal',
   taxIncluded: '{{tax}}, incluido',
+  issuesCreditNote:
+    'La factura es de un día anterior: al guardar se emite una nota de crédito de {{amount}}.',
+  issuesDebitNote:
+    'La factura es de un día anterior: al guardar se emite una nota de débito de {{amount}}.',
+  labHasTicket:
+    'El taller ya tiene su orden. Si cambian las lentes, la montura o la receta, avísale e imprime una nueva.',
   newTotal:
     'No se guardó: el impuesto ha cambiado y el total es ahora {{total}}. Revísalo y vuelve a guardar.',
   total: 'Total',

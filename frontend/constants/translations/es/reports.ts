@@ -149,6 +149,7 @@ export const reports: typeof english = {
       days_31_60: '31–60 días',
       over_60: 'Más de 60 días',
     },
+    walkIns: 'Las ventas de paso, por {{amount}}, no tienen cliente y no se cuentan aquí.',
     table: 'Por cliente',
     none: 'Nadie hizo pedidos en estas fechas',
   },
