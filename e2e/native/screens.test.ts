@@ -3,6 +3,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { startBackend } from '../../backend/testing/backend';
 import { addCustomer, addItem, addOrder, lineOf } from '../../backend/testing/records';
+import { queryOfScreen } from '../../backend/testing/screen-queries';
 import { exportedBundle, startApp } from './device';
 
 const screens = readdirSync(new URL('../../frontend/app', import.meta.url), { recursive: true })
@@ -80,7 +81,7 @@ describe.each([
     const path = file.replace(/\(\w+\)\/|(index)?\.tsx$/g, '').replace('[id]', record.id);
     const person = file.includes('(auth)') ? undefined : path === 'shop-setup' ? newcomer : owner;
 
-    const { headings, shown } = await draw(path === 'link' ? 'link?token=unknown' : path, person);
+    const { headings, shown } = await draw(path + (await queryOfScreen(path, owner)), person);
     expect(shown).not.toMatch(/This screen stopped working|Go to Home|Try again/);
     expect(shown).toContain(record.shows ?? '');
     // The guard sends someone who may not open a screen to Home, or to signing in.

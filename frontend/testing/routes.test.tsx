@@ -1,18 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { queryOfScreen } from '../../backend/testing/screen-queries';
 import { queryClient } from '../services/query-client';
 import { backend, currentAddress, openApp, routeFiles } from './app';
 
-const addressOf = (file) =>
-  file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '').replace('/link', '/link?token=unknown');
+const addressOf = (file) => file.replace(/^\.|\/\(\w+\)|(index)?\.tsx$/g, '');
 const screens = routeFiles.keys().filter((file) => !/_layout|\+|\[id\]|shop-setup/.test(file));
 
 describe.each(['phone', 'tablet'])('on a %s', (on) => {
   test.each(screens)('%s draws', async (file) => {
     const as = file.includes('(auth)') ? undefined : await backend.openShop();
-    await openApp(addressOf(file), { as, on });
+    const address = addressOf(file) + (await queryOfScreen(addressOf(file).slice(1), as));
+    await openApp(address, { as, on });
 
     await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    expect(currentAddress()).toBe(addressOf(file));
+    expect(currentAddress()).toBe(address);
     expect(screen.getAllByRole('heading')).not.toHaveLength(0);
     expect(screen.queryByText('This screen stopped working')).toBeNull();
     if (as)
