@@ -19,7 +19,7 @@ const PLAIN_LETTERS: Record<string, string> = {
  * Only Latin, Greek and Cyrillic accents go; an Indic vowel sign is part of its word.
  */
 export function foldText(text: string): string {
-  if (/^[\w./-]*$/.test(text)) return text.toLowerCase();
+  if (/^[\w./-]+(?: [\w./-]+)*$|^$/.test(text)) return text.toLowerCase();
   return latinDigits(text.replace(/['’‘ʼʻ`´′]/g, '').normalize('NFKD'))
     .toLowerCase()
     .replace(/[\u0300-\u036f]/g, '')

@@ -164,6 +164,18 @@ function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
   return { r_pd, l_pd, pd: r_pd !== null && l_pd !== null ? r_pd + l_pd : pd };
 }
 
+const EYES = SIDES.map(
+  (side) =>
+    ({
+      cyl: `${side}_cyl`,
+      axis: `${side}_axis`,
+      prism: `${side}_prism`,
+      base: `${side}_base`,
+      prism2: `${side}_prism2`,
+      base2: `${side}_base2`,
+    }) as const,
+);
+
 type Rule = [broken: boolean, field: keyof PrescriptionEntry, complaint: MessageKey];
 
 function contradictions(entry: PrescriptionEntry): Rule[] {
@@ -173,10 +185,10 @@ function contradictions(entry: PrescriptionEntry): Rule[] {
   const complaint = entry.kind === 'glasses' ? 'only_for_contact_lenses' : 'only_for_glasses';
   return [
     ...foreign.map((field): Rule => [true, field, complaint]),
-    ...SIDES.map((side): Rule => {
-      const [first, second] = [entry[`${side}_base`], entry[`${side}_base2`]];
+    ...EYES.map((eye): Rule => {
+      const [first, second] = [entry[eye.base], entry[eye.base2]];
       const isParallel = first !== null && second !== null && !areCrossed(first, second);
-      return [isParallel, `${side}_base2`, 'prisms_not_crossed'];
+      return [isParallel, eye.base2, 'prisms_not_crossed'];
     }),
     [SIDES.every((side) => isEyeBlank(entry, side)), 'r_sph', 'both_eyes_blank'],
     [mixesPds, isWholePd(r_pd) ? 'l_pd' : 'r_pd', 'pd_given_twice'],
@@ -190,16 +202,16 @@ function contradictions(entry: PrescriptionEntry): Rule[] {
 }
 
 function omissions(entry: PrescriptionEntry): Rule[] {
-  return SIDES.flatMap((side): Rule[] => {
-    const [prism, base] = [entry[`${side}_prism`], entry[`${side}_base`]];
-    const [prism2, base2] = [entry[`${side}_prism2`], entry[`${side}_base2`]];
-    const lacksAxis = Boolean(entry[`${side}_cyl`]) && entry[`${side}_axis`] === null;
+  return EYES.flatMap((eye): Rule[] => {
+    const [prism, base] = [entry[eye.prism], entry[eye.base]];
+    const [prism2, base2] = [entry[eye.prism2], entry[eye.base2]];
+    const lacksAxis = Boolean(entry[eye.cyl]) && entry[eye.axis] === null;
     return [
-      [lacksAxis, `${side}_axis`, 'axis_required'],
-      [Boolean(prism) && base === null, `${side}_base`, 'base_required'],
-      [prism === null && (base ?? prism2) !== null, `${side}_prism`, 'prism_required'],
-      [Boolean(prism2) && base2 === null, `${side}_base2`, 'base_required'],
-      [prism2 === null && base2 !== null, `${side}_prism2`, 'prism_required'],
+      [lacksAxis, eye.axis, 'axis_required'],
+      [Boolean(prism) && base === null, eye.base, 'base_required'],
+      [prism === null && (base ?? prism2) !== null, eye.prism, 'prism_required'],
+      [Boolean(prism2) && base2 === null, eye.base2, 'base_required'],
+      [prism2 === null && base2 !== null, eye.prism2, 'prism_required'],
     ];
   });
 }

@@ -3,7 +3,7 @@ import {
   isSupportedCountry,
   parsePhoneNumberFromString,
   type PhoneNumber,
-} from 'libphonenumber-js';
+} from 'libphonenumber-js/min/es6';
 
 function digitsOf(phone: string): string {
   return latinDigits(phone.normalize('NFKC')).replace(/\D/g, '');

@@ -3,7 +3,7 @@ import type { Db, Engine } from './database';
 
 type Row = Record<string, unknown>;
 
-const ROWS_PER_STATEMENT = 200;
+const ROWS_PER_STATEMENT = 250;
 
 /** Inserts thousands of rows quickly. They must all have the same columns. */
 export function insertRows(

@@ -48,7 +48,7 @@ function tableRoute(name: ExportName): Route {
     query: isDated ? exportRangeSchema : undefined,
     fileName: (query) => [name, rangeOf(query).from, rangeOf(query).to].filter(Boolean).join('-'),
     columns: Object.fromEntries(Object.entries(table.columns).map(([at, [kind]]) => [at, kind])),
-    records: (scope, query) => recordsOf(table, scope, rangeOf(query)),
+    records: (scope, query, engine) => recordsOf(table, scope, rangeOf(query), engine),
   });
 }
 

@@ -1,5 +1,6 @@
 import type { ExportRange } from '@optical-shop/domain/imports';
 import { sql, type RawBuilder } from 'kysely';
+import type { Engine } from '../db/database';
 import { CSV_BATCH, type CsvKind } from '../http/csv';
 import type { Scope } from '../http/scope';
 import { KEY_LENGTH } from '../imports/record-keys';
@@ -29,16 +30,22 @@ export function keyOf(table: string): Columns[string] {
 export const PHONE: Columns[string] = ['plain', sql`coalesce(customers.phone, contacts.phone)`];
 export const WITH_CONTACT = sql`left join customers as contacts on contacts.id = customers.contact_id`;
 
+const JSON_ARRAY = { sqlite: sql`json_array`, postgres: sql`json_build_array` };
+
+/** Each row comes as one JSON text, which a driver hands over far quicker than thirty values. */
 export async function* recordsOf(
   { columns, sources }: ExportTable,
   scope: Scope,
   range: ExportRange,
-): AsyncGenerator<Record<string, unknown>> {
+  engine: Engine,
+): AsyncGenerator<unknown[]> {
   for (const { from, own } of sources(scope, range)) {
     const selected = Object.entries(columns).map(([name, [, source]]) => {
       const value = typeof source === 'string' ? sql.ref(`${source}.${name}`) : source;
-      return (own?.[name] ?? value).as(name);
+      return own?.[name] ?? value;
     });
-    yield* scope.db.selectNoFrom(selected).modifyEnd(from).stream(CSV_BATCH);
+    const json = sql<string>`cast(${JSON_ARRAY[engine]}(${sql.join(selected)}) as text)`;
+    const rows = scope.db.selectNoFrom(json.as('json')).modifyEnd(from).stream(CSV_BATCH);
+    for await (const row of rows) yield JSON.parse(row.json) as unknown[];
   }
 }

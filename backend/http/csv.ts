@@ -11,7 +11,8 @@ export type CsvCell = Cell;
 export type CsvKind = 'amount' | 'power' | 'plain';
 /** The columns of a table, in order, and the kind of figure in each. */
 export type CsvColumns<Row> = { [Column in keyof Row]?: CsvKind };
-export type Records<Row> = Iterable<Row> | AsyncIterable<Row>;
+/** A record may also be given as its values, in the order of the columns. */
+export type Records<Row> = Iterable<Row | unknown[]> | AsyncIterable<Row | unknown[]>;
 
 /** How many rows of a long table are read, and held, at a time. */
 export const CSV_BATCH = 250;
@@ -55,17 +56,19 @@ export async function* tableText<Row extends object>(
   columns: CsvColumns<Row>,
 ): AsyncGenerator<string> {
   const headers = Object.keys(columns) as (keyof Row & string)[];
-  const cellOf = (record: Row, header: keyof Row): CsvCell => {
-    const value = (record[header] ?? null) as string | number | boolean | null;
+  const kinds = Object.values(columns);
+  const cellOf = (given: unknown, at: number): CsvCell => {
+    const value = (given ?? null) as string | number | boolean | null;
     if (typeof value === 'boolean') return String(value);
-    if (typeof value !== 'number' || columns[header] === 'plain') return value;
-    return columns[header] === 'amount' ? { amount: value } : { figure: value.toFixed(2) };
+    if (typeof value !== 'number' || kinds[at] === 'plain') return value;
+    return kinds[at] === 'amount' ? { amount: value } : { figure: value.toFixed(2) };
   };
   // The header waits for the first rows, so that a failed query is known before anything is sent.
   let start = BYTE_ORDER_MARK + csvLines(currency, [headers]);
   const rows: CsvCell[][] = [];
   for await (const record of records) {
-    rows.push(headers.map((header) => cellOf(record, header)));
+    const values = Array.isArray(record) ? record : headers.map((header) => record[header]);
+    rows.push(values.map(cellOf));
     if (rows.length < CSV_BATCH) continue;
     yield start + csvLines(currency, rows.splice(0));
     start = '';

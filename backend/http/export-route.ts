@@ -2,6 +2,7 @@ import { EventEmitter, once } from 'node:events';
 import type { FileHandle } from 'node:fs/promises';
 import { Readable } from 'node:stream';
 import type { z } from 'zod';
+import type { Engine } from '../db/database';
 import { csvAnswer, namelessFile, tableText, type CsvColumns, type Records } from './csv';
 import { whenCallerLeaves } from './leaving';
 import { callerOf, openRoute, whoseRequest, type Route } from './route';
@@ -15,7 +16,7 @@ interface Export<Query, Row> {
   query?: z.ZodType<Query>;
   fileName: (query: Query) => string;
   columns: CsvColumns<NoInfer<Row>>;
-  records: (scope: Scope, query: Query) => Records<Row>;
+  records: (scope: Scope, query: Query, engine: Engine) => Records<Row>;
 }
 
 /**
@@ -34,7 +35,7 @@ export function exportRoute<Query, Row extends object>(table: Export<Query, Row>
       const content = await spooled(left, (append) =>
         dependencies.database.longSnapshot(async (db) => {
           left.throwIfAborted();
-          const rows = records({ db, ...whose }, query);
+          const rows = records({ db, ...whose }, query, dependencies.database.engine);
           for await (const text of tableText(whose.shop.currency, rows, columns)) {
             left.throwIfAborted();
             await append(text);

@@ -27,6 +27,10 @@ export function customerImporter(scope: ImportScope, sheet: Sheet, writes: Write
   const people = new People(scope, sheet);
   const doctors = new Doctors(scope, sheet, writes);
   const prescriptions = new Prescriptions(scope, sheet, writes, doctors);
+  const foreseen = new Map<
+    RowReader,
+    { entry: CustomerEntry; read: CustomerRow; phones: string[] }
+  >();
 
   function add(
     row: RowReader,
@@ -76,28 +80,39 @@ export function customerImporter(scope: ImportScope, sheet: Sheet, writes: Write
     return { updated: name, changes, shown: isNew ? () => shown(entry) : undefined };
   }
 
-  function take(row: RowReader): Verdict | undefined {
+  function foresee(row: RowReader): string[] {
     const entry = readCustomer(row);
-    if (!entry || row.hasErrors) return undefined;
+    if (!entry || row.hasErrors) return [];
     const { fields, phoneCell } = entry;
     const identity = { id: idFor(entry.key), shop_id: shop.id, created_at: now, new_on: null };
     const read = customerRow(identity, fields, shop.country);
     // Several phones that were typed into the form's one field are stored under one key.
     const wholeCellKey = phoneCell === fields.phone ? null : phoneKeys(phoneCell, shop.country).key;
-    const holder = people.holderOf(wholeCellKey) ?? people.holderOf(read.phone_key);
+    const phones = [wholeCellKey, read.phone_key].filter((key) => key !== null);
+    foreseen.set(row, { entry, read, phones });
+    return phones.filter((key) => !people.holderOf(key));
+  }
 
+  function take(row: RowReader): Verdict | undefined {
+    const known = foreseen.get(row);
+    if (!known) return undefined;
+    foreseen.delete(row);
+    const { entry, read, phones } = known;
+    const holder = phones.map((key) => people.holderOf(key)).find(Boolean);
     const [person, namesake] = holder ? people.meantBy(entry, holder, read.sort_key) : [];
     if (!person) return add(row, entry, read, holder);
     if (!namesake) return complete(row, entry, person);
-    return row.complain('name', { key: 'several_customers', values: { name: fields.name } });
+    return row.complain('name', { key: 'several_customers', values: { name: read.name } });
   }
 
   return {
+    tables: ['doctors'],
     learn: {
       doctors: doctors.learn,
       customers: (customer) => void people.learn(customer),
       prescriptions: prescriptions.learn,
     },
+    foresee,
     take,
   };
 }

@@ -110,5 +110,5 @@ export function doctorImporter(scope: ImportScope, sheet: Sheet, writes: Writes)
     return { updated: known.name, changes };
   }
 
-  return { learn: { doctors: doctors.learn }, take };
+  return { tables: ['doctors'], learn: { doctors: doctors.learn }, take };
 }

@@ -23,8 +23,12 @@ export type ShopTable = 'doctors' | 'customers' | 'prescriptions' | 'suppliers' 
 
 /** Judges one file's rows against the shop and against the rows before them. */
 export interface Importer {
-  /** The tables that it must know, each with a function that is handed every row of the shop. */
+  /** The tables that it must know whole. */
+  tables: ShopTable[];
+  /** Each function is handed the shop's rows of that table. */
   learn: { [Table in ShopTable]?: (row: Tables[Table]) => void };
+  /** Sees a row before it is taken, and answers the phones whose families it must learn by then. */
+  foresee?(row: RowReader): string[];
   /** Notes what the row adds or changes. A row with an error writes nothing and has no verdict. */
   take(row: RowReader): Verdict | undefined;
 }

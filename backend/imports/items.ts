@@ -139,6 +139,7 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
   }
 
   return {
+    tables: ['suppliers', 'inventory_items'],
     learn: { suppliers: suppliers.learn, inventory_items: (item) => void catalogue.learn(item) },
     take,
   };

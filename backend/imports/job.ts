@@ -23,18 +23,28 @@ export interface Step {
   /** How many of the file's rows are dealt with once this step is written. */
   done: number;
   batch: Batch;
+  /** The keys of the phones whose families the next step must be told of. */
+  phones: string[];
 }
+
+/** Some of the shop's rows. */
+export type Lesson = Partial<Record<ShopTable, object[]>>;
 
 /** Reads and judges one file, without a database. It runs on a thread of its own. */
 export interface Job {
   /** Answers how many rows are to be judged, and the tables that they are judged against. */
   open(order: JobOrder): Promise<{ rows: number; tables: ShopTable[] }>;
-  learn(table: ShopTable, rows: object[]): Promise<void>;
-  /** Judges the next few rows. */
-  step(): Promise<Step>;
+  learn(lesson: Lesson): Promise<void>;
+  /** Judges the rows that it has read ahead, and reads the next few. */
+  step(lesson: Lesson): Promise<Step>;
   /** Forgets the shop and every row from `done` on, since the shop has changed meanwhile. */
   rewind(done: number): Promise<void>;
   result(): Promise<Report['result']>;
+}
+
+interface Foreseen {
+  row: RowReader;
+  judge: () => Verdict | undefined;
 }
 
 const IMPORTERS: Record<ImportKind, StartImporter> = {
@@ -52,11 +62,29 @@ export function newJob(): Job {
   let [order, sheet, importer, report] = [] as unknown as [JobOrder, Sheet, Importer, Report];
   let writes = new Writes();
   let [next, written] = [0, 0];
+  /** The rows from `next` on that have been read. */
+  let ahead: Foreseen[] = [];
 
   function start(): void {
     writes = new Writes();
     importer = IMPORTERS[order.kind](order.scope, sheet, writes);
     next = 0;
+    ahead = [];
+  }
+
+  function learn(lesson: Lesson): void {
+    for (const [table, rows] of Object.entries(lesson))
+      for (const row of rows) importer.learn[table as ShopTable]?.(row as never);
+  }
+
+  function readAhead(): string[] {
+    return sheet.rows.slice(next + ahead.length, next + ROWS_PER_STEP).flatMap((cells) => {
+      const row = new RowReader(sheet, cells, order.scope, !report.listsErrors);
+      const verdict = misfit(sheet, row);
+      const isRecord = !verdict && !row.hasErrors;
+      ahead.push({ row, judge: () => (isRecord ? importer.take(row) : verdict) });
+      return (isRecord && importer.foresee?.(row)) || [];
+    });
   }
 
   return {
@@ -85,23 +113,23 @@ export function newJob(): Job {
       for (const remark of sheetRemarks(kind, sheet, choices))
         report.remark(sheet.header.number, remark);
       start();
-      return { rows: sheet.rows.length, tables: Object.keys(importer.learn) as ShopTable[] };
+      return { rows: sheet.rows.length, tables: importer.tables };
     },
 
-    async learn(table, rows) {
-      for (const row of rows) importer.learn[table]?.(row as never);
-    },
+    learn: async (lesson) => learn(lesson),
 
-    async step() {
+    async step(lesson) {
+      learn(lesson);
       if (next >= written) report.mark(next);
-      for (const cells of sheet.rows.slice(next, next + ROWS_PER_STEP)) {
-        const row = new RowReader(sheet, cells, order.scope, !report.listsErrors);
-        const verdict = misfit(sheet, row) ?? (row.hasErrors ? undefined : importer.take(row));
+      const first = next;
+      for (const { row, judge } of ahead) {
+        const verdict = judge();
         // After a rewind, the rows that went in are met again, as rows that are already there.
         if (next++ >= written) report.add(row, verdict);
         if (writes.updateCount >= UPDATES_PER_STEP || next === written) break;
       }
-      return { done: next, batch: writes.take() };
+      ahead = ahead.slice(next - first);
+      return { done: next, batch: writes.take(), phones: readAhead() };
     },
 
     async rewind(done) {

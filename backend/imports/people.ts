@@ -29,9 +29,9 @@ function spelling(name: string, phoneCell: string, hasBirthDate: boolean): strin
   return `${inAnyOrder(foldText(name))} ${phoneCell.replace(/\D/g, '').slice(-7)} ${hasBirthDate}`;
 }
 
-/** The shop's customers, and those that the file has added. */
+/** The shop's customers on the file's phones, and those that the file has added. */
 export class People {
-  private readonly holders = new Map<string | null, Holder>();
+  private readonly holders = new Map<string, Holder>();
   private readonly byPhoneAndName = new Map<string, Person[]>();
   private readonly keysInFile: Set<string>;
   private spellings?: Set<string>;
@@ -67,7 +67,7 @@ export class People {
     return person;
   }
 
-  holderOf(phoneKey: string | null): Holder | undefined {
+  holderOf(phoneKey: string): Holder | undefined {
     return this.holders.get(phoneKey);
   }
 

@@ -39,9 +39,9 @@ export class Prescriptions {
     this.keysInFile = new Set(sheet.textsIn('prescription_key'));
   }
 
-  readonly learn = (row: PrescriptionRow, key?: string): void => {
+  readonly learn = (row: PrescriptionRow, key?: string, figures = figuresOf(row)): void => {
     const { id, date, expires_on, notes, doctor_id } = row;
-    const kept = { id, key, date, expires_on, notes, doctor_id, figures: figuresOf(row) };
+    const kept = { id, key, date, expires_on, notes, doctor_id, figures };
     addTo(this.byCustomer, row.customer_id, kept);
   };
 
@@ -62,8 +62,8 @@ export class Prescriptions {
 
     const { shop, now } = this.scope;
     const id = idFor(key);
-    const stored = { id, shop_id: shop.id, customer_id: person.id, created_at: now, ...values };
-    stored.doctor_id = doctor_id;
+    const whose = { shop_id: shop.id, customer_id: person.id, doctor_id };
+    const stored = Object.assign(values, whose, { id, created_at: now });
     if (values.date === UNDATED) row.remark({ key: 'no_prescription_date' });
     const isNewest = theirs.every(
       (kept) => kept.date < values.date || (kept.date === values.date && kept.id < id),
@@ -72,7 +72,7 @@ export class Prescriptions {
     if (isNewest && person.eye_test_due !== eye_test_due)
       this.writes.change('customers', person, { eye_test_due });
     this.writes.insert('prescriptions', stored);
-    this.learn(stored, key);
+    this.learn(stored, key, figures);
     return 'added';
   }
 

@@ -1,21 +1,20 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import type { ImportProgress, ImportResult } from '@optical-shop/domain/imports';
 import { sql } from 'kysely';
-import type { Database, Engine } from '../db/database';
+import type { Engine } from '../db/database';
 import { insertRows } from '../db/insert-rows';
-import { unindexedShopCheck } from '../db/scoping';
 import { refusalForFailure } from '../http/database-failures';
 import { Refusal } from '../http/refusal';
 import type { Dependencies } from '../http/route';
 import type { Scope } from '../http/scope';
+import { noteLensesOfItems } from '../recalls/lens-supplies';
 import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { taxRatesOf } from '../taxes/tax-rates';
-import type { ShopTable } from './importer';
-import type { Job, JobOrder } from './job';
+import type { JobOrder } from './job';
 import { startJob } from './start-job';
+import { familiesOn, teachTable } from './teach';
 import { WRITTEN_TABLES, type Batch } from './writes';
 
-const ROWS_PER_PAGE = 500;
 const MOST_REWINDS = 3;
 
 interface Watch {
@@ -36,14 +35,16 @@ export async function runImport(
 ): Promise<ImportResult> {
   const { dry_run: isDry, update: updates = false } = upload.choices;
   const job = await startJob(importScript);
+  const writesToSqlite = !isDry && database.engine === 'sqlite';
   let written = 0;
 
   async function takeSteps(rows: number): Promise<void> {
-    let coming = rows > 0 ? job.step() : undefined;
+    let coming = rows > 0 ? job.step({}) : undefined;
     try {
       while (coming) {
-        const { done, batch } = await coming;
-        coming = done < rows ? job.step() : undefined;
+        const { done, batch, phones } = await coming;
+        const families = await familiesOn(database, whose.shop.id, phones);
+        coming = done < rows ? job.step(families) : undefined;
         coming?.catch(() => undefined);
         if (isDry) left.throwIfAborted();
         else if (done > written && hasWork(batch)) {
@@ -63,8 +64,10 @@ export async function runImport(
     const rates = await taxRatesOf({ db: database.db, ...whose });
     const { rows, tables } = await job.open({ ...upload, scope: { ...whose, rates, updates } });
     progress.rows = rows;
+    // A statement that writes many rows would otherwise keep its undo log in a temporary file.
+    if (writesToSqlite) await sql`pragma temp_store = memory`.execute(database.db);
     for (let rewinds = 0; ; rewinds++) {
-      for (const table of tables) await teach(job, database, whose.shop.id, table);
+      for (const table of tables) await teachTable(job, database, whose.shop.id, table);
       try {
         await takeSteps(rows);
         break;
@@ -75,7 +78,7 @@ export async function runImport(
         await job.rewind(written);
       }
     }
-    if (!isDry && database.engine === 'sqlite') await database.refreshStatistics();
+    if (writesToSqlite) await database.refreshStatistics();
     return await job.result();
   } finally {
     job.end();
@@ -91,29 +94,6 @@ function isLostRace(error: unknown): boolean {
 
 function hasWork({ inserts, updates }: Batch): boolean {
   return Object.keys(inserts).length + updates.length > 0;
-}
-
-/** A page at a time, so that neither a sale nor a report waits for the whole table. */
-async function teach(
-  job: Job,
-  database: Database,
-  shopId: string,
-  table: ShopTable,
-): Promise<void> {
-  const pageAfter = (id: string): Promise<{ id: string }[]> =>
-    database.snapshot((db) =>
-      db
-        .selectFrom(table)
-        .selectAll()
-        .where(unindexedShopCheck(shopId))
-        .where('id', '>', id)
-        .orderBy('id')
-        .limit(ROWS_PER_PAGE)
-        .execute(),
-    );
-  let page = await pageAfter('');
-  for (let last = page.at(-1); last; last = page.at(-1))
-    [page] = await Promise.all([pageAfter(last.id), job.learn(table, page)]);
 }
 
 async function write(scope: Scope, engine: Engine, { inserts, updates }: Batch): Promise<void> {
@@ -134,4 +114,12 @@ async function write(scope: Scope, engine: Engine, { inserts, updates }: Batch):
       .executeTakeFirstOrThrow();
     if (!numUpdatedRows) throw new Refusal(409, 'changed_meanwhile');
   }
+  const lenses = updates.filter(
+    ({ was, set }) =>
+      'days_of_wear' in set || [was.category, set.category].includes('contact_lens'),
+  );
+  await noteLensesOfItems(
+    scope,
+    lenses.map(({ id }) => id),
+  );
 }

@@ -30,8 +30,8 @@ export async function startJob(script: URL | undefined): Promise<Job & { end(): 
 
   return {
     open: (order) => ask('open', order),
-    learn: (table, rows) => ask('learn', table, rows),
-    step: () => ask('step'),
+    learn: (lesson) => ask('learn', lesson),
+    step: (lesson) => ask('step', lesson),
     rewind: (done) => ask('rewind', done),
     result: () => ask('result'),
     end: () => void thread.terminate(),

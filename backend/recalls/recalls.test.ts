@@ -8,6 +8,7 @@ import {
   giveBack,
   lineOf,
   moveOrder,
+  upload,
 } from '../testing/records';
 import { backendForSuite, setClock } from '../testing/suite';
 
@@ -153,4 +154,17 @@ test('glasses wait a week, and a reminder from the order or from the list is the
   on('2026-06-01');
   await moveOrder(owner.ok, order, 'delivered');
   expect(await due(owner, 'uncollected')).toEqual([]);
+});
+
+test('a price list that changes days of wear or the category moves the recall', async () => {
+  const owner = await backend.openShop();
+  on('2026-01-01');
+  const customer = await addCustomer(owner, { name: 'Lea' });
+  const box = await addItem(owner, { sku: 'CL1', category: 'contact_lens', quantity: 50 });
+  await addOrder(owner, { customer_id: customer.id, lines: [lineOf(box, 2)], deliver_now: true });
+  on('2026-02-15');
+  await upload(owner.ok, 'items', 'sku,days_of_wear\nCL1,30\n', { update: true });
+  expect(await due(owner, 'contact_lenses')).toEqual(['Lea 2026-01-17']);
+  await upload(owner.ok, 'items', 'sku,category\nCL1,frame\n', { update: true });
+  expect(await due(owner, 'contact_lenses')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import type { Language } from '@optical-shop/domain/messages';
 import { CURRENCIES } from '@optical-shop/domain/money';
 import type { Regions } from '@optical-shop/domain/shops';
-import { getCountries, isSupportedCountry } from 'libphonenumber-js';
+import { getCountries, isSupportedCountry } from 'libphonenumber-js/min/es6';
 import { invalidField } from '../http/refusal';
 
 const worded = new Map<Language, Regions>();

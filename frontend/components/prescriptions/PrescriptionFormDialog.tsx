@@ -3,7 +3,11 @@ import {
   newPrescriptionSchema,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
-import type { Prescription, PrescriptionKind } from '@optical-shop/domain/prescriptions';
+import {
+  UNDATED,
+  type Prescription,
+  type PrescriptionKind,
+} from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
@@ -191,7 +195,13 @@ export function PrescriptionFormDialog({
         <AfterFirstPaint>
           {!isForGlasses && <BrandFields form={form} />}
           <Columns>
-            <FormDay form={form} name="date" label={t('prescriptions.date')} max={today()} />
+            <FormDay
+              form={form}
+              name="date"
+              label={t('prescriptions.date')}
+              max={today()}
+              blankAs={seen?.date === UNDATED ? UNDATED : null}
+            />
             <DoctorPicker
               label={t('prescriptions.doctor')}
               value={doctor}

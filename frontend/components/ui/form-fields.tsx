@@ -92,11 +92,21 @@ export function FormSelect<Values extends FieldValues, Checked>(
   return <SelectField frameRef={useFrame(ref)} {...lookOf(props)} {...binding} />;
 }
 
+/** `blankAs` is what the form holds while the box is empty. */
 export function FormDay<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, DayFieldOptions>,
+  props: Bound<Values, Checked, DayFieldOptions & { blankAs?: string | null }>,
 ): ReactElement {
-  const [binding, ref] = useBinding<string | null, Values, Checked>(props);
-  return <DayField frameRef={useFrame(ref)} {...lookOf(props)} {...binding} />;
+  const [{ value, onChange, error }, ref] = useBinding<string | null, Values, Checked>(props);
+  const { blankAs = null, ...look } = lookOf(props);
+  return (
+    <DayField
+      frameRef={useFrame(ref)}
+      {...look}
+      error={error}
+      value={value === blankAs ? null : value}
+      onChange={(day) => onChange(day ?? blankAs)}
+    />
+  );
 }
 
 export function FormSwitch<Values extends FieldValues, Checked>(
