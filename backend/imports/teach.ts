@@ -1,7 +1,7 @@
 // Hands a job the shop's records that its file is judged against.
 import type { Database } from '../db/database';
 import { unindexedShopCheck } from '../db/scoping';
-import { isAmong, packIds } from '../db/searching';
+import { isAmong, packIds, type PackedIds } from '../db/searching';
 import type { ShopTable } from './importer';
 import type { Job, Lesson } from './job';
 
@@ -37,7 +37,7 @@ export async function familiesOn(
   phoneKeys: string[],
 ): Promise<Lesson> {
   if (phoneKeys.length === 0) return {};
-  const idsOf = (rows: { id: string }[]): string => packIds(rows.map(({ id }) => id));
+  const idsOf = (rows: { id: string }[]): PackedIds => packIds(rows.map(({ id }) => id));
   const everyone = db.selectFrom('customers').selectAll();
   const holders = await everyone
     .where('shop_id', '=', shopId)
