@@ -66,9 +66,11 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
   const all = await booked(scope, 'sums_by_day', range)
     .select([sum('orders').as('orders'), sum(sql`revenue - returned`).as('spend')])
     .executeTakeFirstOrThrow();
-  const walk_ins = await booked(scope, 'sums_by_order', range)
+  const walk_ins = await scope.db
+    .selectFrom('sums_by_order')
     .select([sum('orders').as('orders'), sum('amount').as('spend')])
-    .where(sql`customer_id || ''`, '=', scope.shop.id)
+    .where('customer_id', '=', scope.shop.id)
+    .where(within('day', range))
     .executeTakeFirstOrThrow();
   const returning = {
     customers: (rows[0]?.spenders ?? 0) - fresh.customers,

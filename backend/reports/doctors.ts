@@ -1,4 +1,3 @@
-import { addDays } from '@optical-shop/domain/days';
 import type { Doctor } from '@optical-shop/domain/doctors';
 import { percentOf, sumOf } from '@optical-shop/domain/money';
 import type { EarlierOrders } from '@optical-shop/domain/payouts';
@@ -9,7 +8,12 @@ import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { booked, totalsOf, within } from './counted';
 
-type AtOneRate = Statement['rates'][number] & { doctor_id: string };
+type AtOneRate = Statement['rates'][number] & {
+  doctor_id: string;
+  /** Revenue from the shop's first day to the range's last. */
+  ever: number;
+};
+type Account = Pick<Statement, 'rates' | 'owed_before' | 'totals'>;
 
 const SUMS = ['orders', 'revenue', 'commission'] as const;
 const ACCOUNT = [...SUMS, 'paid', 'owed'] as const;
@@ -34,11 +38,12 @@ function referredBy(doctorId?: string): Expression<SqlBool> {
 /** Revenue net of returns, and its commission rounded once, for each doctor and rate. */
 async function referrals(scope: Scope, range: DayRange, doctorId?: string): Promise<AtOneRate[]> {
   const byRate = ['doctor_id', 'commission_pct'] as const;
-  const rows = await booked(scope, 'sums_by_order', range)
-    .select([...byRate, sum('orders').as('orders'), sum('amount').as('revenue')])
+  const inRange = sql`day >= ${range.from}`;
+  const rows = await booked(scope, 'sums_by_order', { ...ALL_TIME, to: range.to })
+    .select([...byRate, sum('orders', inRange).as('orders'), sum('amount', inRange).as('revenue')])
+    .select(sum('amount').as('ever'))
     .where(referredBy(doctorId))
     .groupBy(byRate)
-    .having(IS_SOMETHING)
     .orderBy('commission_pct')
     .$narrowType<{ doctor_id: string }>()
     .execute();
@@ -66,28 +71,26 @@ async function accounts(
   scope: Scope,
   range: DayRange,
   doctorId?: string,
-): Promise<(id: string) => Statement['totals']> {
-  const inRange = await referrals(scope, range, doctorId);
-  const sinceStart =
-    range.from === ALL_TIME.from
-      ? inRange
-      : await referrals(scope, { ...ALL_TIME, to: range.to }, doctorId);
+): Promise<(id: string) => Account> {
+  const referred = await referrals(scope, range, doctorId);
   const paidOut = await payments(scope, range);
   return (id) => {
     const isTheirs = (row: { doctor_id: string }): boolean => row.doctor_id === id;
     const { paid = 0, ever = 0 } = paidOut.find(isTheirs) ?? {};
-    const earned = totalsOf(sinceStart.filter(isTheirs), SUMS).commission;
-    return { ...totalsOf(inRange.filter(isTheirs), SUMS), paid, owed: earned - ever };
+    const theirs = referred.filter(isTheirs);
+    const earnedOn = (revenueOf: (row: AtOneRate) => number): number =>
+      sumOf(theirs.map((row) => percentOf(revenueOf(row), row.commission_pct)));
+    return {
+      rates: theirs.filter(({ orders, revenue }) => orders !== 0 || revenue !== 0),
+      owed_before: earnedOn((row) => row.ever - row.revenue) - (ever - paid),
+      totals: { ...totalsOf(theirs, SUMS), paid, owed: earnedOn((row) => row.ever) - ever },
+    };
   };
 }
 
 /** One doctor's figures since the shop began. */
-export async function doctorFigures(
-  scope: Scope,
-  doctorId: string,
-  to = ALL_TIME.to,
-): Promise<Statement['totals']> {
-  return (await accounts(scope, { ...ALL_TIME, to }, doctorId))(doctorId);
+export async function doctorFigures(scope: Scope, doctorId: string): Promise<Statement['totals']> {
+  return (await accounts(scope, ALL_TIME, doctorId))(doctorId).totals;
 }
 
 /** What giving the doctor's present rate to their orders from a day on would change. */
@@ -119,7 +122,7 @@ export async function earlierOrders(
 }
 
 export async function doctorsReport(scope: Scope, range: DayRange): Promise<DoctorsReport> {
-  const figuresOf = await accounts(scope, range);
+  const accountOf = await accounts(scope, range);
   const doctors = await scope.db
     .selectFrom('doctors')
     .select(['id', 'name'])
@@ -128,7 +131,7 @@ export async function doctorsReport(scope: Scope, range: DayRange): Promise<Doct
     .orderBy('id')
     .execute();
   const rows = doctors
-    .map(({ id, name }) => ({ doctor_id: id, name, ...figuresOf(id) }))
+    .map(({ id, name }) => ({ doctor_id: id, name, ...accountOf(id).totals }))
     .filter((row) => ACCOUNT.some((figure) => row[figure] !== 0))
     .sort((a, b) => b.revenue - a.revenue);
   return { rows, totals: totalsOf(rows, ACCOUNT) };
@@ -158,7 +161,6 @@ export async function doctorStatement(
     .orderBy(sql`min(posting_id)`)
     .orderBy(sum('amount'))
     .execute();
-  const rates = await referrals(scope, range, id);
   const payouts = await scope.db
     .selectFrom('doctor_payouts')
     .select(['id', 'paid_at', 'amount'])
@@ -169,8 +171,7 @@ export async function doctorStatement(
     .orderBy('paid_at')
     .orderBy('id')
     .execute();
-  const totals = (await accounts(scope, range, id))(id);
-  const owed_before = (await doctorFigures(scope, id, addDays(range.from, -1))).owed;
+  const { rates, owed_before, totals } = (await accounts(scope, range, id))(id);
   const rounding = totals.owed - (owed_before + totals.commission - totals.paid);
   return { doctor, rows, rates, payouts, owed_before, rounding, totals };
 }

@@ -39,7 +39,9 @@ async function sellers(
     .select(['brand', 'supplier_id', sum('units').as('units_sold'), sum('net').as('sales')])
     .select(sum(sql`net - sold.cost`).as('margin'))
     .where('item.shop_id', '=', scope.shop.id)
-    .groupBy('item.id');
+    .groupBy('item.id')
+    // A left join makes the engine start from the items. The unsold need not be sorted.
+    .having(sql`count(units)`, '>', sql.lit(0));
   const rows = await scope.db
     .selectFrom(byItem.as('items'))
     .select(['brand', 'supplier_id', ...SOLD.map((figure) => sum(figure).as(figure))])

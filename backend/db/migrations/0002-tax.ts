@@ -46,6 +46,9 @@ function addRatesAndSettings({ run, types: { key } }: MigrationTools): Promise<v
 async function copyTermsToOrders(tools: MigrationTools): Promise<void> {
   tools.progress('Giving each order its copy of the seller, the buyer and the rate');
   await tools.run(`
+    -- The books will take their place, so they are not built again with the table.
+    drop index orders_counted;
+    drop index orders_referred;
     alter table orders add column prices_include_tax integer not null default 0;
     alter table orders add column tax_rates text not null default '[]';
     alter table orders add column seller_name text not null default '';
@@ -95,7 +98,6 @@ async function giveLinesTheirTax(tools: MigrationTools): Promise<void> {
       lines_discount: 'discount between 0 and qty * unit_price',
     },
   });
-  await tools.run('create index lines_of_item on order_lines (item_id) where item_id is not null');
 }
 
 interface StoredLine {

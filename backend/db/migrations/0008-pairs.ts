@@ -12,6 +12,8 @@ export const pairs: Migration = async ({ run, types: { key }, progress }) => {
     alter table inventory_items add column sph double precision;
     alter table inventory_items add column cyl double precision;
     alter table inventory_items add column days_of_wear integer;
+    create index items_in_category on inventory_items
+      (shop_id, category, id, quantity, cost, reorder_level, active, made_to_order);
 
     alter table orders add column pairs text not null default '[]';
     alter table orders add column pairs_to_send integer not null default 0;

@@ -45,7 +45,6 @@ export const people: Migration = ({ run, types: { key } }) =>
     create index customers_to_recall on customers (shop_id, eye_test_due, id)
       where active = 1 and do_not_contact = 0 and eye_test_due is not null;
 
-    drop index lines_of_item;
     create index lines_of_item on order_lines (item_id, order_id) where item_id is not null;
     create index frames_by_words on inventory_items (shop_id, search_key, id)
       where category = 'frame';

@@ -9,8 +9,6 @@ const WITH_CUSTOMER = {
 export async function addTables(tools: MigrationTools): Promise<void> {
   const { key } = tools.types;
   await tools.run(`
-    drop index orders_counted;
-    drop index orders_referred;
     drop index returns_by_day;
     ${WITH_CUSTOMER[tools.engine]};
 
@@ -115,8 +113,6 @@ export function addIndexes({ run }: MigrationTools): Promise<void> {
   return run(`
     create index entries_of_item on book_entries (item_id, day, units, net, cost)
       where item_id is not null;
-    create index items_in_category
-      on inventory_items (shop_id, category, id, quantity, cost, reorder_level, active);
     create index sums_of_order on sums_by_order (order_id);
     create index sums_of_customer on sums_by_order (customer_id, day, orders, amount);
     create index sums_in_range on sums_by_order (shop_id, day, customer_id, orders, amount);
@@ -129,6 +125,5 @@ export function addIndexes({ run }: MigrationTools): Promise<void> {
     create index orders_unpaid_by_day on orders (shop_id, day, balance) where balance > 0;
     analyze book_entries;
     analyze sums_by_order;
-    analyze orders;
-    analyze inventory_items;`);
+    analyze orders;`);
 }
