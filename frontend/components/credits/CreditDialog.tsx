@@ -65,7 +65,11 @@ export function CreditDialog({
       )}
       <FormText form={form} name="reason" label={t('orders.reason')} hint={t('credits.private')} />
       {amount > 0 && amount <= most && (
-        <CreditEffect order={order} credits={creditForAmount(order.lines, amount)} />
+        <CreditEffect
+          order={order}
+          credits={creditForAmount(order.lines, amount)}
+          forPayer={Boolean(forPayer)}
+        />
       )}
     </FormDialog>
   );

@@ -49,7 +49,11 @@ export function UndoCreditDialog({ order, entry, onClose }: Props): ReactElement
         <Text>{t('credits.undo.stock', { goods: restocked.join(', ') })}</Text>
       )}
       <FormText form={form} name="reason" label={t('orders.reason')} autoFocus />
-      <OwedAfter order={order} credited={-entry.amount} />
+      <OwedAfter
+        order={order}
+        credited={-entry.amount}
+        forPayer={order.credits.some(({ id, for_payer }) => id === entry.id && for_payer)}
+      />
     </FormDialog>
   );
 }

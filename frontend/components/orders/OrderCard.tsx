@@ -25,7 +25,13 @@ export function OrderCard({ order, onPress, selected }: Props): ReactElement {
   return (
     <Card dense onPress={onPress} selected={selected} className="gap-0.5" testID="order-card">
       <Box className="flex-row items-center justify-between gap-3">
-        <Text variant="small" weight="semibold" tone="muted" figure className="shrink">
+        <Text
+          variant="small"
+          weight="semibold"
+          tone="muted"
+          figure
+          className="max-w-[60%] shrink-0"
+        >
           {order.order_no}
         </Text>
         <Box className="shrink flex-row flex-wrap justify-end gap-1">

@@ -56,6 +56,21 @@ describe('figures', () => {
     expect(check(edit).faults).toEqual({});
   });
 
+  test('an edit of an insured order shows the customer’s part of the balance', () => {
+    const insured = {
+      paid: 3000,
+      payer_paid: 1000,
+      payer: { name: 'Mutual', amount: 5000, reference: null },
+    };
+    const edit = editOf(orderOf([line('Frame', 10000)], insured), blank());
+    expect(figuresOf(edit, shopAt(10))).toMatchObject({
+      total: 11000,
+      paid: 3000,
+      payer: { amount: 4000 },
+      balance: 4000,
+    });
+  });
+
   test('the typed discount reads the same after its kind is switched', () => {
     expect(discountAs('percent', { as: 'amount', value: 1250 }, 'EUR').value).toBe(12.5);
     expect(discountAs('amount', { as: 'percent', value: 12.5 }, 'EUR').value).toBe(1250);

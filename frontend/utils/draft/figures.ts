@@ -88,6 +88,12 @@ function paidOn({ editing, advance }: Draft, total: number): number {
   return advance === 'all' ? total : orZero(advance);
 }
 
+/** What the payer of an edited order has paid is part of `paid`, so only the rest is theirs to pay. */
+function payerOf({ editing, payer }: Draft): Draft['payer'] {
+  if (!editing?.payer) return payer;
+  return { ...editing.payer, amount: Math.max(editing.payer.amount - editing.payer_paid, 0) };
+}
+
 /** An order that is being edited keeps its switch, and each rate's figure as it first used it. */
 export function termsFor(editing: EditedOrder | null, shop: TaxTerms): TaxTerms {
   if (!editing) return shop;
@@ -129,7 +135,7 @@ export function figuresOf(draft: Draft, shop: TaxTerms): DraftFigures {
     prices_include_tax,
   });
   const { total } = order;
-  const { payer } = draft;
+  const payer = payerOf(draft);
   const taxes = lines.length > 0 ? order.taxes : [{ rate: standard, net: 0, tax: 0 }];
   const paid = paidOn(draft, Math.max(total - (payer?.amount ?? 0), 0));
   const owing = settlement({

@@ -103,6 +103,8 @@ export const editedOrderSchema = z.object({
   prices_include_tax: off,
   paid: z.number(),
   refunded: z.number(),
+  payer: payerSchema.nullable().default(null),
+  payer_paid: z.number().default(0),
   lines: z.array(savedLine),
   discount: z.number(),
   doctor_id: idOrNone,
