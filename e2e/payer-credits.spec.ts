@@ -17,4 +17,7 @@ test('a credit on an insured order shows whose debt it lowers', async ({ page, o
   await field(dialog, 'Reason').fill('Claim cut');
   await confirm('Save credit');
   await expect(owed).toHaveText(/Customer owes€48\.00Mutual owes €120\.00/);
+
+  await page.getByRole('button', { name: /^Undo.*30\.00/ }).click();
+  await expect(dialog).toContainText('Mutual owes€150.00Customer owes€48.00');
 });
