@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Cell } from '@optical-shop/domain/documents/model';
 import { amountAsDecimal } from '@optical-shop/domain/money';
-import { stringify } from 'csv-stringify/sync';
+import Papa from 'papaparse';
 import { FileAnswer } from './files';
 
 export type CsvCell = Cell;
@@ -21,20 +21,20 @@ const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
 
+/** Excel splits at these in some countries. */
+const OTHER_SEPARATOR = /[;\t]/;
+
 /** Text never runs as a formula, and −2 stays a number. */
+function cellText(currency: string, cell: CsvCell): string {
+  if (typeof cell === 'string') return FORMULA_START.test(cell) ? `'${cell}` : cell;
+  if (cell === null || typeof cell !== 'object') return String(cell ?? '');
+  return 'figure' in cell ? cell.figure.replace('−', '-') : amountAsDecimal(cell.amount, currency);
+}
+
 function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): string {
-  return stringify(rows as CsvCell[][], {
-    record_delimiter: 'windows',
-    // A custom record delimiter would leave a lone line feed unquoted.
-    quoted_match: /[\r\n;\t]/,
-    cast: {
-      string: (text) => (FORMULA_START.test(text) ? `'${text}` : text),
-      object: ({ amount, figure }) =>
-        typeof figure === 'string'
-          ? figure.replace('−', '-')
-          : amountAsDecimal(amount as number, currency),
-    },
-  });
+  if (rows.length === 0) return '';
+  const texts = rows.map((row) => row.map((cell) => cellText(currency, cell) || null));
+  return `${Papa.unparse(texts, { quotes: (text: string) => OTHER_SEPARATOR.test(text) })}\r\n`;
 }
 
 export function csvAnswer(name: string, content: FileAnswer['content']): FileAnswer {
