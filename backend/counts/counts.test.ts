@@ -104,6 +104,18 @@ test('an item is in one count at a time, and a discarded count changes nothing',
   expect(await stockOf(owner, item)).toBe(5);
 });
 
+test('an item counted again under another category is booked once', async () => {
+  const item = await addItem(owner, { quantity: 5 });
+  const frames = await startCount(owner, { category: 'frame' });
+  const accessories = await startCount(owner, { category: 'accessory' });
+  await frames.set(item, 3);
+  await owner.ok.patch(`/inventory-items/${item.id}`, { category: 'accessory' });
+  await accessories.set(item, 3);
+  await frames.finish({ uncounted_are_gone: true });
+  await accessories.finish();
+  expect(await stockOf(owner, item)).toBe(3);
+});
+
 test('a count that was cut short is resumed, and books each item once', async () => {
   const rows = Array.from({ length: 600 }, (_, index) => `S${index},Case ${index},9,1,3`);
   await upload(owner.ok, 'items', ['sku,name,price,cost,quantity', ...rows].join('\n'));

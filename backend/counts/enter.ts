@@ -1,4 +1,5 @@
 import type { CountLine, Scan } from '@optical-shop/domain/stock-counts';
+import { sql } from 'kysely';
 import { newId } from '../db/columns';
 import { found, invalidField } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -17,7 +18,18 @@ async function itemInCount(scope: Scope, countId: string, itemId: string): Promi
   refuseMadeToOrder(item);
   if (category && item.category !== category)
     throw invalidField('item_id', { key: 'not_in_count', values: { item: item.name } });
+  if (category) await leaveOtherCounts(scope, countId, itemId);
   return item;
+}
+
+/** An item that has changed category may be in that one's count too, and would be booked twice. */
+async function leaveOtherCounts({ db }: Scope, countId: string, itemId: string): Promise<void> {
+  await db
+    .deleteFrom('counted_items')
+    .where('item_id', '=', itemId)
+    .where('count_id', '<>', countId)
+    .where(sql`(select status from stock_counts where id = count_id)`, '=', 'open')
+    .execute();
 }
 
 /** Writes the item’s line, which becomes the latest. */

@@ -7,7 +7,10 @@ import type { RowReader } from './row-reader';
 import type { Sheet } from './sheet';
 import type { TableRow } from './table';
 
-export interface KnownItem extends Pick<ItemRow, 'id' | 'quantity' | 'barcode_key' | keyof Stated> {
+export interface KnownItem extends Pick<
+  ItemRow,
+  'id' | 'quantity' | 'on_order' | 'barcode_key' | keyof Stated
+> {
   /** The row of this file that stands for the item, and that row's handle. */
   row?: TableRow;
   handle?: string;

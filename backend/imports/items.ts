@@ -23,10 +23,15 @@ const UNSTATED = {
 } as const;
 
 /** The rules that hold between an item's fields. */
-function checkStock(row: RowReader, item: Pick<KnownItem, keyof Stated | 'quantity'>): void {
+function checkStock(
+  row: RowReader,
+  item: Pick<KnownItem, keyof Stated | 'quantity' | 'on_order'>,
+): void {
   if (item.quantity * item.cost > MAX_AMOUNT)
     row.complain('cost', { key: 'stock_value_too_large', values: { item: item.name } });
   if (item.made_to_order && item.quantity > 0) row.complain('made_to_order', { key: 'has_stock' });
+  else if (item.made_to_order && item.on_order > 0)
+    row.complain('made_to_order', { key: 'is_on_order' });
 }
 
 export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): Importer {
@@ -113,7 +118,7 @@ export function itemImporter(scope: ImportScope, sheet: Sheet, writes: Writes): 
     const { sku, barcode, brand } = item;
     const labels = { sku, name, barcode, brand };
     const set = Object.fromEntries(differing.map((field) => [field, stated[field]]));
-    const stock = set.made_to_order ? { quantity: 0 } : {};
+    const stock = set.made_to_order ? { quantity: 0, on_order: 0 } : {};
     const keys = differing.some((field) => field in labels) && itemKeys({ ...labels, ...set });
     suppliers.keep(row);
     writes.change('inventory_items', item, { ...(keys && labels), ...stock, ...set }, keys || {});

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import writeWorkbook from 'write-excel-file/node';
 import { faults, importingItems, remarksOf } from '../testing/imports';
 import { addItem, addTaxRate, upload } from '../testing/records';
+import { orderGoods } from '../testing/supplies';
 import { backendForSuite } from '../testing/suite';
 
 const backend = backendForSuite();
@@ -125,6 +126,13 @@ test('a SKU and one more column are enough, and a new name or barcode is found',
   expect((await owner.ok.get('/inventory-items?q=zebra&barcode=777')).items).toMatchObject([
     { cost: 1200, price: 10000, quantity: 5, tax_rate_id: rate.id },
   ]);
+});
+
+test('an item on a supplier order cannot become made to order, or it could never arrive', async () => {
+  const owner = await backend.openShop();
+  await orderGoods(owner, [[await addItem(owner, { sku: 'A1', quantity: 0 }), 2, 100]]);
+  const result = await upload(owner.ok, 'items', 'SKU,Made to order\nA1,yes\n', { update: true });
+  expect(faults(result)).toEqual(['2 made_to_order']);
 });
 
 test('an item with stock cannot become made to order', async () => {

@@ -13,7 +13,7 @@ import { FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
-import { useRecallReason } from './useRecallReason';
+import { useRecallReason, wordingOf } from './useRecallReason';
 
 interface Props {
   recall: Recall;
@@ -24,12 +24,12 @@ interface Props {
 
 export function RecallDialog({ recall, onNext, onOpenCustomer, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { day } = useShopFormat();
+  const { day, today } = useShopFormat();
   const shop = useShop();
   const reason = useRecallReason()(recall);
   const { kind, customer_id, name, phone, order_no, runs_out_on, due_on } = recall;
   const [message, setMessage] = useState<string>(() =>
-    t(`recalls.${kind}.message`, {
+    t(`recalls.${wordingOf(recall, today())}.message`, {
       name,
       shop: shop.name,
       order: order_no,

@@ -60,8 +60,8 @@ export function StockFigures({ range }: { range: DayRange }): ReactElement {
             />
           )}
         </Columns>
-        <StockTables report={report} range={range} />
         <StockBreakdown range={range} />
+        <StockTables report={report} range={range} />
       </AfterFirstPaint>
     </>
   );

@@ -19,6 +19,11 @@ export const recalls = {
     message:
       'Hello {{name}}, this is {{shop}}. By our count, your contact lenses last until {{day}}. Shall we order more for you?',
   },
+  lenses_ran_out: {
+    reason: 'Lenses ran out on {{day}}',
+    message:
+      'Hello {{name}}, this is {{shop}}. By our count, your contact lenses ran out around {{day}}. Shall we order more for you?',
+  },
   uncollected: {
     title: 'Not collected',
     hint: 'Orders show here once they have been ready for a week.',

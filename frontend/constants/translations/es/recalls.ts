@@ -21,6 +21,11 @@ export const recalls: typeof english = {
     message:
       'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, tus lentillas llegan hasta el {{day}}. ¿Te pedimos más?',
   },
+  lenses_ran_out: {
+    reason: 'Sin lentillas desde el {{day}}',
+    message:
+      'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, se te acabaron las lentillas hacia el {{day}}. ¿Te pedimos más?',
+  },
   uncollected: {
     title: 'Sin recoger',
     hint: 'Aquí aparecen los pedidos que llevan una semana listos.',
