@@ -21,7 +21,11 @@ export async function usualBoxes({ db, shop }: Scope, customerId: string): Promi
     .where('orders.remake_of', 'is', null)
     .where('items.category', '=', 'contact_lens')
     .whereRef('lines.qty', '>', 'lines.returned_qty');
-  const newest = kept.select('orders.id').orderBy('orders.number', 'desc').limit(1);
+  const newest = kept
+    .select('orders.id')
+    .orderBy('orders.day', 'desc')
+    .orderBy('orders.number', 'desc')
+    .limit(1);
   const lines = await kept
     .select(['lines.order_id', 'lines.description', 'lines.eye', 'lines.qty', 'lines.returned_qty'])
     .where('orders.id', '=', newest)
