@@ -5,6 +5,7 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { HEADER_WITHIN, isBlank, tooLarge, unreadable, type Table, type TableRow } from './table';
 
 const SEPARATORS = [',', ';', '\t', '|'];
+const LONGEST_SHARED = 7;
 
 /** Excel saves plain "CSV" in the code page of its country, and says so nowhere in the file. */
 const CODE_PAGES = {
@@ -50,8 +51,19 @@ function withoutEmptyEnd(text: string): string {
   return text.slice(0, end + text.slice(end).search(/[\r\n]|$/));
 }
 
+/** Powers, prices and first names come again and again, and one copy of each is enough. */
+function shortTextsOnce(): (text: string) => string {
+  const seen = new Map<string, string>();
+  return (text) => {
+    if (text.length > LONGEST_SHARED) return text;
+    if (!seen.has(text)) seen.set(text, text);
+    return seen.get(text) ?? text;
+  };
+}
+
 function split(text: string, delimiter: string, firstRows?: number): TableRow[] {
   const rows: TableRow[] = [];
+  const shared = shortTextsOnce();
   try {
     parse(text, {
       delimiter,
@@ -62,7 +74,8 @@ function split(text: string, delimiter: string, firstRows?: number): TableRow[] 
       skip_empty_lines: true,
       to: firstRows,
       on_record(cells, { records, empty_lines }) {
-        if (!cells.every(isBlank)) rows.push({ number: records + empty_lines, cells });
+        if (!cells.every(isBlank))
+          rows.push({ number: records + empty_lines, cells: cells.map(shared) });
         // Rows of bare separators do not count, but each takes time to pass over.
         if (Math.max(rows.length, records / 3) > MAX_IMPORT_ROWS + HEADER_WITHIN)
           throw tooLarge('too_many_rows');
