@@ -30,7 +30,10 @@ test('quick filters, days and search narrow the list, and outlast a reload', asy
   await delivered(owner, { customer_id: zoe.id });
   await signIn(page, owner, '/orders');
   const { rows, search, dialog } = counter(page);
-  await expect(rows).toHaveText([/INV-000002.*days overdue/, /INV-000001Ready.*Balance €198/]);
+  await expect(rows).toHaveText([
+    /INV-000002.*days overdue/,
+    /INV-000001Not told yetReady.*Balance €198/,
+  ]);
   await expectAccessible(page);
 
   await button(page, 'Not collected (1)').click();

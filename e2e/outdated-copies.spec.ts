@@ -74,10 +74,16 @@ test('offline, a new order gets the prescription that the device has seen', asyn
     await addDoctor(owner, { name: 'Dr Haddad' }),
   ];
   const { id } = await addPrescription(owner, customer, { doctor_id: doctor.id });
-  await signIn(page, owner, `/customers?id=${customer.id}`);
+  await addItem(owner, { name: 'Clear lens', category: 'lens' });
+  const editor = orderEditor(page);
+  await signIn(page, owner, '/order-editor');
+  await expect(editor.option('Clear lens')).toBeVisible();
+  await counter(page).section('Customers');
+  await button(page, new RegExp(customer.name)).click();
   await expect(shown(page, 'Dr Haddad')).toBeVisible();
   await page.context().setOffline(true);
   await expect(shown(page, 'Offline').first()).toBeVisible();
   await button(page, 'New order').last().click();
-  await expect(page.getByRole('combobox', { name: 'Prescription' })).toHaveValue(id);
+  await editor.option('Clear lens').click();
+  await expect(editor.prescription).toHaveValue(id);
 });

@@ -226,3 +226,15 @@ test.describe('on a phone', () => {
     await expectAccessible(page);
   });
 });
+
+test('the rail leads an owner to the reports, and no one else', async ({ page, owner, staff }) => {
+  const rail = page.getByRole('navigation');
+  await signIn(page, owner, '/');
+  await rail.getByRole('tab', { name: 'Reports' }).click();
+  await expect(heading(page, 'Reports')).toBeVisible();
+
+  await owner.ok.patch(`/members/${staff.user_id}`, { role: 'owner' });
+  await staff.ok.patch(`/members/${owner.user_id}`, { role: 'staff' });
+  await page.goto('/app/');
+  await expect(rail.getByRole('tab')).toHaveCount(5);
+});

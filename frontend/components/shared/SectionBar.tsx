@@ -1,6 +1,7 @@
 import { useIsFocused, usePathname } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { addresses, TABS } from '../../utils/addresses';
@@ -15,15 +16,17 @@ const ICONS = {
   orders: 'receipt',
   payments: 'wallet',
   inventory: 'cube',
+  reports: 'bar-chart',
 } as const;
 
-/** The five sections, as tabs along the bottom or as a rail down the side. */
+/** The five sections, as tabs along the bottom or as a rail, which also has an owner's reports. */
 export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const section = usePathname().split('/')[1] || 'home';
   const covered = !useIsFocused();
   const navigate = useNavigate();
+  const sections = useIsOwner() && rail ? ([...TABS, 'reports'] as const) : TABS;
   return (
     <Box
       role="navigation"
@@ -33,10 +36,10 @@ export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
     >
       {rail && <Logo size={44} />}
       <Box role="tablist" className={rail ? 'gap-1' : 'flex-row'}>
-        {TABS.map((tab) => {
+        {sections.map((tab) => {
           const active = tab === section;
           const tone = active ? 'blue' : 'muted';
-          const label = t(`common.tabs.${tab}`);
+          const label = t(tab === 'reports' ? 'common.menu.reports' : `common.tabs.${tab}`);
           return (
             <Tappable
               key={tab}
