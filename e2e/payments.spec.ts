@@ -105,7 +105,8 @@ test('the takings of an earlier day hold the payments dated then', async ({ page
   const { dialog, enter, confirm, section, segment } = await openAddPayment(page, owner, order);
   await enter('30', 'Transfer');
   await field(dialog, 'Date').fill(addDays(await field(dialog, 'Date').inputValue(), -1));
-  await confirm('Save payment');
+  await button(dialog, 'Save payment').click();
+  await confirm('Use that date');
   await section('Payments');
   await segment('takings');
   await expect(shown(page, 'No money was taken on this day')).toBeVisible();

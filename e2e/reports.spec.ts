@@ -20,6 +20,8 @@ const card = (page, name) =>
   page.getByRole('main').getByRole('tab', { name: new RegExp(`^${name} [€\\d]`) });
 const row = (page, text) => page.getByRole('row').filter({ hasText: text });
 const cellsOf = (page, text) => row(page, text).getByRole('cell');
+const itemsListed = (page) =>
+  page.getByRole('table', { name: 'Item by item', exact: true }).getByRole('rowheader');
 
 /** Two frames less 20.00, which make 198.00, with 50.00 paid; and an order that was cancelled. */
 async function trade(owner) {
@@ -88,9 +90,9 @@ test('the inventory report shows margin, low stock and what did not sell', async
   await expect(cellsOf(page, 'Aviator')).toHaveText(['2', '€180.00', '€100.00', '3', '€120.00']);
   await expectAccessible(page);
   await page.getByRole('tab', { name: 'Did not sell' }).click();
-  await expect(page.getByRole('rowheader')).toHaveText([/Cat-eye/, 'Total']);
+  await expect(itemsListed(page)).toHaveText([/Cat-eye/, 'Total']);
   await page.getByRole('tab', { name: 'Low stock' }).click();
-  await expect(page.getByRole('rowheader')).toHaveText([/Aviator/]);
+  await expect(itemsListed(page)).toHaveText([/Aviator/]);
   await row(page, 'Aviator').click();
   await expect(page).toHaveURL(new RegExp(`/inventory/${item.id}`));
 });
@@ -120,11 +122,11 @@ test('a long list is read to its end, a page of rows at a time', async ({ page, 
   await signIn(page, owner, reportAt('inventory'));
   await page.getByRole('tab', { name: 'Did not sell' }).click();
   for (let first = 101; first <= 281; first += 20) {
-    await expect(page.getByRole('rowheader').first()).toContainText(`Case ${first}`);
+    await expect(itemsListed(page).first()).toContainText(`Case ${first}`);
     await button(page, 'Next rows').click();
   }
   await expect(shown(page, '201–205 of 205')).toBeVisible();
-  await expect(page.getByRole('rowheader')).toHaveCount(6);
+  await expect(itemsListed(page)).toHaveCount(6);
   await expect(button(page, 'Next rows')).toBeDisabled();
 });
 
@@ -138,7 +140,14 @@ test('a doctor’s statement names orders and returns, and no patient', async ({
     reason: 'Too wide',
   });
   await signIn(page, owner, reportAt('doctors'));
-  await expect(cellsOf(page, 'Dr Okafor')).toHaveText(['1', '€99.00', '€9.90', /Statement/]);
+  await expect(cellsOf(page, 'Dr Okafor')).toHaveText([
+    '1',
+    '€99.00',
+    '€9.90',
+    '€0.00',
+    '€9.90',
+    /Statement/,
+  ]);
   await expectAccessible(page);
 
   await button(page, 'Statement for Dr Okafor').click();
@@ -221,6 +230,8 @@ test.describe('on a phone', () => {
       'Orders1',
       'Revenue€198.00',
       'Commission€19.80',
+      'Paid€0.00',
+      'Owed€19.80',
       /Statement/,
     ]);
     await expectAccessible(page);
