@@ -13,6 +13,8 @@ const screens = readdirSync(new URL('../../frontend/app', import.meta.url), { re
 let backend, owner, newcomer;
 /** For each `[id]` route, by its folder: a record, and a text that its screen must show. */
 let records;
+/** Kept for the second platform, since a shop has one open count. */
+const queries = {};
 
 beforeAll(async () => {
   backend = await startBackend();
@@ -81,7 +83,10 @@ describe.each([
     const path = file.replace(/\(\w+\)\/|(index)?\.tsx$/g, '').replace('[id]', record.id);
     const person = file.includes('(auth)') ? undefined : path === 'shop-setup' ? newcomer : owner;
 
-    const { headings, shown } = await draw(path + (await queryOfScreen(path, owner)), person);
+    const { headings, shown } = await draw(
+      path + (queries[path] ??= await queryOfScreen(path, owner)),
+      person,
+    );
     expect(shown).not.toMatch(/This screen stopped working|Go to Home|Try again/);
     expect(shown).toContain(record.shows ?? '');
     // The guard sends someone who may not open a screen to Home, or to signing in.
