@@ -12,13 +12,14 @@ export default defineConfig({
     testTimeout: 120_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 30_000 } },
+    setupFiles: ['backend/testing/setup.ts'],
     projects: [
       project('domain', 'domain'),
       project('sqlite', 'backend', { env: { TEST_ENGINE: 'sqlite' } }),
       ...(process.env.TEST_DATABASE_URL
         ? [project('postgres', 'backend', { env: { TEST_ENGINE: 'postgres' } })]
         : []),
-      project('cli', 'e2e/cli', { setupFiles: 'e2e/cli/setup.ts' }),
+      project('cli', 'e2e/cli', { setupFiles: ['e2e/cli/setup.ts'] }),
     ],
   },
 });

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { keepClearOfMidnight } from '../../backend/testing/midnight';
 import { addMember, openShop, ownAddress, type Person } from './people';
 import { startServer, type RunningServer } from './program';
 
@@ -29,6 +30,7 @@ export const test = base.extend<Fixtures, { server: RunningServer }>({
   staff: async ({ server, owner }, use) => use(await addMember(server, owner)),
   expectedErrors: [
     async ({ context }, use) => {
+      await keepClearOfMidnight();
       const errors: string[] = [];
       context.on('weberror', (fault) => errors.push(String(fault.error().stack)));
       context.on('console', (line) => line.type() === 'error' && errors.push(line.text()));
