@@ -29,7 +29,14 @@ export function tempFolder(): string {
 }
 
 export function removeTempFolders(): void {
-  for (const folder of folders.splice(0)) rmSync(folder, { recursive: true, force: true });
+  for (const folder of folders.splice(0)) {
+    try {
+      rmSync(folder, { recursive: true, force: true });
+    } catch (error) {
+      // The backup job of a server that a test has killed may still be writing there.
+      if ((error as NodeJS.ErrnoException).code !== 'ENOTEMPTY') throw error;
+    }
+  }
 }
 process.on('exit', removeTempFolders);
 
