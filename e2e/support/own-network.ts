@@ -1,5 +1,6 @@
 import { execFile, spawn, spawnSync } from 'node:child_process';
 import { once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { findOnPath } from '../../scripts/chromium.js';
 
@@ -31,7 +32,13 @@ export async function ownNetwork() {
   await computer.ip(`link add name wifi type veth peer name wifi netns ${tablet.pid}`);
   for (const [index, machine] of [computer, tablet].entries()) {
     await machine.ip(`address add 192.168.77.${index + 1}/24 dev wifi`);
+    await machine.ip('link set wifi addrgenmode none');
     await machine.ip('link set wifi up');
+  }
+  // Chromium drops its requests when the network changes. So the link gives itself no IPv6 address
+  // seconds later, and is handed over only once the kernel has announced it.
+  for (const machine of [computer, tablet]) {
+    while (!(await machine.ip('link show wifi')).includes('state UP')) await setTimeout(50);
   }
   return { computer, tablet, remove: () => [computer, tablet].forEach((one) => one.remove()) };
 }
