@@ -8,7 +8,7 @@ export interface Database {
   engine: Engine;
   /** For single reads. On SQLite, using it inside `write` would wait for ever. */
   db: Db;
-  /** One transaction, synced to disk before it resolves. */
+  /** All of the work or none, synced to disk before it resolves. */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** A consistent read-only view, for long reads that must not hold up the tills. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;

@@ -10,6 +10,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { Database, Db } from './database';
+import { sharingCommits } from './shared-commits';
 import { connectSqlite } from './sqlite-connection';
 import { readerDriver } from './sqlite-reader-driver';
 import type { Tables } from './tables';
@@ -48,7 +49,7 @@ export function openSqlite(file: string, readerScript?: URL): Database {
   return {
     engine: 'sqlite',
     db,
-    write: (work) => db.transaction().execute(work),
+    write: sharingCommits(db, connection),
     snapshot: (work) => (reader ?? db).transaction().execute(work),
     longSnapshot: (work) => (exporter ?? db).transaction().execute(work),
     runScript: async (_, script) => connection.exec(script),
