@@ -6,7 +6,7 @@ export const quotes = {
   noneHint: 'In a new order, tap “Save as quote”.',
   noMatch: 'No quote matches',
   noMatchHint: 'Try its number, or another part of the name.',
-  pickOne: 'Pick a quote',
+  pickOne: 'Choose a quote',
   more: 'More quotes',
   validUntil: 'Valid until {{day}}',
   lapsed: 'Lapsed',

@@ -35,7 +35,7 @@ export const supplies = {
     add: 'New supplier',
     edit: 'Edit supplier',
     phone: 'Phone',
-    email: 'Email',
+    email: 'E-mail',
     emptyTitle: 'No suppliers yet',
     empty: 'Add those you buy from, and the reorder list is grouped by them.',
     deleteTitle: 'Delete this supplier?',

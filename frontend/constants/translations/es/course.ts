@@ -7,7 +7,7 @@ export const course: typeof english = {
   ownFrame: 'Montura propia',
   heights: 'Altura de montaje',
 
-  madeTo: 'Se fabrica con',
+  madeTo: 'Se monta con',
   shopNote: 'Nota para la tienda',
   remakeOfPair: 'Repetición de {{number}}, par {{pair}}',
   ticket: 'Orden',
@@ -66,8 +66,8 @@ export const course: typeof english = {
     back_to_pending: 'Volver a pendiente',
     back_to_ready: 'Volver a listo',
     effect: {
-      back_to_pending: '{{number}} dejará de estar listo. Sus pagos y existencias no cambian.',
-      back_to_ready: '{{number}} dejará de estar entregado. Sus pagos y existencias no cambian.',
+      back_to_pending: '{{number}} dejará de estar listo. Sus pagos y el stock no cambian.',
+      back_to_ready: '{{number}} dejará de estar entregado. Sus pagos y el stock no cambian.',
     },
     changed: 'Los artículos o la receta cambiaron después de marcar este pedido como listo.',
     offer: 'Devolverlo a pendiente',

@@ -131,7 +131,7 @@ export const editor: typeof english = {
     paidNow: 'Paga ahora',
     half: 'Mitad',
     all: 'Todo',
-    method: 'Forma de pago',
+    method: 'Método de pago',
   },
   sellNow: 'Vender ahora',
   save: 'Guardar pedido',
@@ -170,7 +170,7 @@ export const editor: typeof english = {
     due_date: 'fecha de entrega',
     pairs: 'pares',
     shop_note: 'nota para la tienda',
-    contact_prescription_id: 'receta de lentillas',
+    contact_prescription_id: 'receta de lentes de contacto',
     other: 'estado o receta',
   },
 };

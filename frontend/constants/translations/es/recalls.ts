@@ -15,16 +15,16 @@ export const recalls: typeof english = {
       'Hola, {{name}}. Te escribimos de {{shop}}: ya te toca la revisión de la vista. Responde o llámanos y buscamos una hora que te venga bien.',
   },
   contact_lenses: {
-    title: 'Lentillas',
-    hint: 'Los clientes aparecen aquí dos semanas antes de quedarse sin lentillas. Para ello, cada caja del inventario necesita sus días de uso.',
-    reason: 'Tiene lentillas hasta el {{day}}',
+    title: 'Lentes de contacto',
+    hint: 'Los clientes aparecen aquí dos semanas antes de quedarse sin lentes de contacto. Para ello, cada caja del inventario necesita sus días de uso.',
+    reason: 'Tiene lentes hasta el {{day}}',
     message:
-      'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, tus lentillas llegan hasta el {{day}}. ¿Te pedimos más?',
+      'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, tus lentes de contacto llegan hasta el {{day}}. ¿Te pedimos más?',
   },
   lenses_ran_out: {
-    reason: 'Sin lentillas desde el {{day}}',
+    reason: 'Sin lentes desde el {{day}}',
     message:
-      'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, se te acabaron las lentillas hacia el {{day}}. ¿Te pedimos más?',
+      'Hola, {{name}}. Te escribimos de {{shop}}: según nuestras cuentas, se te acabaron las lentes de contacto hacia el {{day}}. ¿Te pedimos más?',
   },
   uncollected: {
     title: 'Sin recoger',
@@ -45,8 +45,8 @@ export const recalls: typeof english = {
     action: 'No contactar',
     title: '¿Dejar de avisar a {{name}}?',
     message:
-      'Saldrá para siempre de las listas de revisiones y de lentillas. Puedes cambiarlo al editar el cliente.',
-    hint: 'No aparece en los avisos de revisiones ni de lentillas',
+      'Saldrá para siempre de las listas de revisiones y de lentes de contacto. Puedes cambiarlo al editar el cliente.',
+    hint: 'No aparece en los avisos de revisiones ni de lentes de contacto',
   },
   contacts: 'Avisos dados',
   remove: {

@@ -65,7 +65,7 @@ export const reports: typeof english = {
       month: '{{measure}} por mes',
       year: '{{measure}} por año',
     },
-    methods: 'Cobrado por forma de pago',
+    methods: 'Cobrado por método de pago',
     makeUp: 'Desglose de los ingresos',
     table: 'Día a día',
     none: 'Nada en estas fechas',

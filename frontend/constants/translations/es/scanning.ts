@@ -12,7 +12,7 @@ export const scanning: typeof english = {
   useCode: 'Usar código',
   counted: 'Contado: {{name}} × {{times}}',
   inactive: '{{name}} está inactivo y no se puede añadir a un pedido',
-  ticketNotItem: 'Es la ficha de un pedido, no un artículo',
+  ticketNotItem: 'Es una orden de taller, no un artículo',
   covered: '{{code}} no se leyó. Cierra este diálogo y escanéalo de nuevo.',
   notTaken: 'Lectura no aceptada',
   unknown: {

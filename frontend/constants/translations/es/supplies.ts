@@ -8,7 +8,7 @@ export const supplies: typeof english = {
   onOrderCount: '{{count}} en camino',
   views: {
     reorder: 'Reponer',
-    orders: 'Pedidos',
+    orders: 'Compras',
     suppliers: 'Proveedores',
     counts: 'Recuentos',
   },
