@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { parseDrafts, writeDrafts, type StoredDrafts } from '../utils/draft/read-drafts';
 import type { Draft } from '../utils/draft/schema';
 import { withDraftOnTop } from '../utils/draft/stored-drafts';
+import { storedTextNow } from './stored-text';
 
 // Apart from the user's other data, so that a sign-in that ends by itself leaves them in place.
 const PREFIX = 'drafts.';
@@ -16,21 +17,30 @@ const beingSaved = new Set<string>();
 
 // Changes take turns, and each starts from what is stored: another browser tab may have a draft.
 let lastTurn: Promise<unknown> = Promise.resolve();
+let turnsWaiting = 0;
+/** Every keystroke is stored, and need not check again what the one before it wrote. */
+let lastWritten: { text: string; stored: StoredDrafts } | undefined;
 
 function inTurn<Result>(work: () => Promise<Result>): Promise<Result> {
-  const turn = lastTurn.then(work);
+  turnsWaiting++;
+  const turn = lastTurn.then(work).finally(() => turnsWaiting--);
   lastTurn = turn.catch(() => undefined);
   return turn;
 }
 
-async function read(key: string): Promise<StoredDrafts> {
-  return unwritten.get(key) ?? parseDrafts(await AsyncStorage.getItem(key));
+async function read(key: string, known?: typeof lastWritten): Promise<StoredDrafts> {
+  const waiting = unwritten.get(key);
+  if (waiting) return waiting;
+  const text = await AsyncStorage.getItem(key);
+  return known?.text === text ? known.stored : parseDrafts(text);
 }
 
 async function write(key: string, stored: StoredDrafts): Promise<void> {
   unwritten.set(key, stored);
+  const text = writeDrafts(stored);
   if (stored.drafts.length + stored.unreadable.length === 0) await AsyncStorage.removeItem(key);
-  else await AsyncStorage.setItem(key, writeDrafts(stored));
+  else await AsyncStorage.setItem(key, text);
+  lastWritten = { text, stored };
   unwritten.delete(key);
 }
 
@@ -39,7 +49,7 @@ function changeStored(change: (stored: StoredDrafts) => Partial<StoredDrafts>): 
   const key = ownKey;
   if (!key) return Promise.resolve(false);
   return inTurn(async () => {
-    const stored = await read(key);
+    const stored = await read(key, lastWritten);
     await write(key, { ...stored, ...change(stored) });
     return true;
   }).catch(() => false);
@@ -74,6 +84,13 @@ export function setDraftOwner(me: Me | null): void {
 export function readDrafts(): Promise<StoredDrafts> {
   const key = ownKey;
   return inTurn(async () => (key ? read(key) : parseDrafts()));
+}
+
+/** The same without waiting, where the storage allows it and no change is under way. */
+export function draftsAtHand(): StoredDrafts | undefined {
+  if (!ownKey || turnsWaiting > 0 || unwritten.has(ownKey)) return undefined;
+  const text = storedTextNow(ownKey);
+  return text === undefined ? undefined : parseDrafts(text);
 }
 
 export function storeDraft(draft: Draft): Promise<boolean> {

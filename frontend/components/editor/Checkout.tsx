@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { Notice } from '../ui/Notice';
 import { AdvanceFields } from './AdvanceFields';
-import { requestFor, ScrollTarget } from './ScrollTarget';
+import { requestFor } from './scroll-requests';
+import { ScrollTarget } from './ScrollTarget';
 import { TenderFields } from './TenderFields';
 import { TotalsBlock } from './TotalsBlock';
 import { useOpenEditor } from './editor-context';

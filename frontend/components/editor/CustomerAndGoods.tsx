@@ -8,7 +8,8 @@ import { slotOf } from '../../utils/draft/prescriptions';
 import { CustomerCard } from './CustomerCard';
 import { useOpenEditor } from './editor-context';
 import { GoodsPicker } from './GoodsPicker';
-import { requestFor, ScrollTarget } from './ScrollTarget';
+import { requestFor } from './scroll-requests';
+import { ScrollTarget } from './ScrollTarget';
 
 export const PARTY_FIELDS = [
   'customer_id',

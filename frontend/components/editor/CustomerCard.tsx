@@ -1,13 +1,13 @@
 import type { Customer } from '@optical-shop/domain/customers';
 import { say } from '@optical-shop/domain/messages';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useScreenParams } from '../../hooks/useScreenParams';
 import { asWalkIn, withCustomer, withoutCustomer } from '../../utils/draft/draft';
 import type { Draft, Named } from '../../utils/draft/schema';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Notice } from '../ui/Notice';
@@ -57,7 +57,7 @@ function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
   const record = useCustomer(customer.id).data;
   return (
     <Card className="gap-3">
-      <View className="flex-row items-center gap-1">
+      <Box className="flex-row items-center gap-1">
         <CustomerLine customer={record ?? customer} />
         {!fixed && (
           <Button
@@ -68,7 +68,7 @@ function ChosenCustomer(props: Props & { customer: Named }): ReactElement {
             className="-mr-2"
           />
         )}
-      </View>
+      </Box>
       {record?.active === false && !editing && (
         <Notice message={say(language, 'inactive', { name: record.name })} />
       )}

@@ -1,12 +1,12 @@
 import type { Customer } from '@optical-shop/domain/customers';
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useCustomerSearch } from '../../hooks/customers';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CustomerFormDialog } from '../customers/CustomerFormDialog';
 import { InactiveMatches } from '../shared/InactiveMatches';
 import { Avatar } from '../ui/Avatar';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { FieldFrame } from '../ui/FieldFrame';
@@ -25,13 +25,13 @@ export function CustomerLine({
   const { t } = useTranslation();
   const { money } = useShopFormat();
   return (
-    <View testID={testID} className="shrink grow flex-row items-center gap-3">
+    <Box testID={testID} className="shrink grow flex-row items-center gap-3">
       <Avatar name={customer.name} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text variant="row" numberOfLines={2}>
           {customer.name}
         </Text>
-        <View className="flex-row flex-wrap gap-x-3">
+        <Box className="flex-row flex-wrap gap-x-3">
           <Text variant="small" tone="muted">
             {customer.phone}
           </Text>
@@ -40,9 +40,9 @@ export function CustomerLine({
               {t('editor.customer.owes', { amount: money(customer.balance_due) })}
             </Text>
           ) : null}
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,9 +1,9 @@
 import { addDays } from '@optical-shop/domain/days';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { USUAL_DAYS_TO_MAKE, type ChangeDraft } from '../../utils/draft/draft';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { DayField } from '../ui/DayField';
 import { LabelledRow } from './LabelledRow';
@@ -25,8 +25,8 @@ export function DueDate({ value, fault, change }: Props): ReactElement {
   const { t } = useTranslation();
   const today = useShopFormat().today();
   return (
-    <View className="flex-row flex-wrap items-start justify-end gap-2">
-      <View className="w-64 grow">
+    <Box className="flex-row flex-wrap items-start justify-end gap-2">
+      <Box className="w-64 grow">
         <LabelledRow label={t('editor.due.label')}>
           <DayField
             hideLabel
@@ -38,8 +38,8 @@ export function DueDate({ value, fault, change }: Props): ReactElement {
             className="flex-1"
           />
         </LabelledRow>
-      </View>
-      <View className="max-w-full flex-row flex-wrap gap-1.5 pt-0.5">
+      </Box>
+      <Box className="max-w-full flex-row flex-wrap gap-1.5 pt-0.5">
         {SHORTCUTS.map(({ name, days }) => (
           <Chip
             key={name}
@@ -48,7 +48,7 @@ export function DueDate({ value, fault, change }: Props): ReactElement {
             onPress={() => change({ due_date: addDays(today, days) })}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }

@@ -1,8 +1,10 @@
 import { useRef, type ReactElement } from 'react';
-import { View, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
+import { useStoredDrafts } from '../../hooks/editor/useStoredDrafts';
 import { goBack } from '../../hooks/navigation';
 import { useHasKeyboard, useHasOrderPanel } from '../../hooks/useWide';
 import { Screen } from '../shared/Screen';
+import { Box } from '../ui/Box';
 import { CustomerAndGoods } from './CustomerAndGoods';
 import { DraftActions } from './DraftActions';
 import { OnHold } from './OnHold';
@@ -25,6 +27,7 @@ interface Props {
 export function EditorLayout(props: Props): ReactElement {
   const { title, subtitle, sheetTitle, hasActions, sheetOpen, setSheetOpen, save } = props;
   const wide = useHasOrderPanel();
+  const stored = useStoredDrafts();
   const goodsSearch = useRef<TextInput>(null);
   const hasKeyboard = useHasKeyboard();
   const toGoods = (): void => {
@@ -40,10 +43,10 @@ export function EditorLayout(props: Props): ReactElement {
       onBack={goBack}
       actions={hasActions && <DraftActions />}
     >
-      <View className="flex-1 flex-row">
-        <TargetScrollView style={{ flex: 1 }} className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
-          <StorageNotices />
-          <OnHold />
+      <Box className="relative flex-1 flex-row">
+        <TargetScrollView frame="flex-1" className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
+          <StorageNotices unreadable={stored?.unreadable} />
+          {stored && <OnHold stored={stored} />}
           <CustomerAndGoods
             goodsSearch={goodsSearch}
             hasKeyboard={hasKeyboard}
@@ -57,7 +60,7 @@ export function EditorLayout(props: Props): ReactElement {
         ) : (
           <OrderPill onPress={openSheet} />
         )}
-      </View>
+      </Box>
       {!wide && sheetOpen && (
         <OrderSheet title={sheetTitle} onSave={save} onClose={() => setSheetOpen(false)} />
       )}

@@ -2,8 +2,8 @@ import { barcodeKey, skuKey } from '@optical-shop/domain/barcodes';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
-import { useRef, useState, type ReactElement, type RefObject } from 'react';
-import type { TextInput } from 'react-native';
+import { useDeferredValue, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useWindowDimensions, type TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { sellable, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
@@ -21,6 +21,17 @@ import { ItemOption, ServiceOption } from './GoodsOptions';
 /** Looked up whole: as a search, a barcode could match a part of another item's. */
 const BARCODE = /^(\d{8}|\(01\)|\])\S*$/;
 const SERVICES_SHOWN = 4;
+/** The least that the band, the customer and the search take above the options, and that each takes. */
+const HEIGHTS = { above: 330, option: 55 };
+
+/** How many options are drawn: at first those that the window shows, and a moment later all. */
+function useOptionsDrawn(): number {
+  const { height } = useWindowDimensions();
+  return useDeferredValue(
+    Infinity,
+    Math.max(Math.ceil((height - HEIGHTS.above) / HEIGHTS.option), 0),
+  );
+}
 
 function hasCode({ barcode, sku }: Item, code: string): boolean {
   return (
@@ -58,6 +69,7 @@ export function GoodsPicker(props: Props): ReactElement {
   const exact = stock.items.filter((item) => hasCode(item, text));
   const options = isBarcode ? exact : [...stock.items, ...services];
   const stale = stock.stale || earlier.stale;
+  const drawn = useOptionsDrawn();
 
   /** A model's number finds the frame that is named for it, but never a longer code. */
   function isCode(typed: string): boolean {
@@ -128,7 +140,7 @@ export function GoodsPicker(props: Props): ReactElement {
         open
         stale={stale}
         isCode={isCode}
-        options={options}
+        options={text ? options : options.slice(0, drawn)}
         keyOf={(option) => ('id' in option ? option.id : option.description)}
         renderOption={(option) =>
           'id' in option ? (

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 interface Props {
@@ -10,13 +10,13 @@ interface Props {
 /** Fields with their label at the left, which spares the order a row. They name themselves too. */
 export function LabelledRow({ label, children }: Props): ReactElement {
   return (
-    <View className="flex-row items-start gap-2">
-      <View className="min-h-12 w-24 justify-center">
+    <Box className="flex-row items-start gap-2">
+      <Box className="min-h-12 w-24 justify-center">
         <Text variant="small" weight="semibold">
           {label}
         </Text>
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import { isImplied } from '@optical-shop/domain/pairs';
 import { findRate, STANDARD_RATE } from '@optical-shop/domain/tax-rates';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useTaxLabel, useTaxTerms } from '../../hooks/editor/useTaxTerms';
 import { termsFor, usualRateId } from '../../utils/draft/figures';
 import type { DraftLine } from '../../utils/draft/schema';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { SelectField } from '../ui/SelectField';
 import { DiscountField } from './DiscountField';
@@ -43,7 +43,7 @@ export function LineTerms({ line, isTwin, discountFault, set }: Props): ReactEle
   }));
 
   return (
-    <View className="mb-1 gap-2 rounded-lg bg-gray-100 p-2">
+    <Box className="mb-1 gap-2 rounded-lg bg-gray-100 p-2">
       <DiscountField
         lineName={line.description}
         perEye={isTwin}
@@ -83,6 +83,6 @@ export function LineTerms({ line, isTwin, discountFault, set }: Props): ReactEle
           className="self-start"
         />
       )}
-    </View>
+    </Box>
   );
 }

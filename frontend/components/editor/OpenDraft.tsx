@@ -6,6 +6,7 @@ import type { SwitchDraft } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useHasOrderPanel } from '../../hooks/useWide';
+import type { TaxTerms } from '../../utils/draft/figures';
 import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
 import { PARTY_FIELDS } from './CustomerAndGoods';
@@ -27,15 +28,16 @@ function subtitleOf(draft: Draft, t: TFunction, dueDay: string | undefined): str
 
 interface Props {
   opened: Draft;
+  terms: TaxTerms;
   switchTo: SwitchDraft;
 }
 
-export function OpenDraft({ opened, switchTo }: Props): ReactElement {
+export function OpenDraft({ opened, terms, switchTo }: Props): ReactElement {
   const { t } = useTranslation();
   const [sheetOpen, setSheetOpen] = useState(
     Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only),
   );
-  const editor = useEditor(opened, switchTo, (field) =>
+  const editor = useEditor(opened, terms, switchTo, (field) =>
     setSheetOpen(!PARTY_FIELDS.includes(field)),
   );
   const { draft, pending, save } = editor;

@@ -6,7 +6,8 @@ import { DiscountField } from './DiscountField';
 import { DueDate } from './DueDate';
 import { NoteFields } from './NoteFields';
 import { RemakeChoice } from './RemakeChoice';
-import { requestFor, ScrollTarget } from './ScrollTarget';
+import { requestFor } from './scroll-requests';
+import { ScrollTarget } from './ScrollTarget';
 import { useOpenEditor } from './editor-context';
 
 export function RemakeReason(): ReactElement | null {

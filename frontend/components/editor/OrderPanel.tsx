@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useWide } from '../../hooks/useWide';
+import { Box } from '../ui/Box';
 import { Form } from '../ui/Form';
 import { Checkout } from './Checkout';
 import { LineList } from './LineList';
@@ -11,7 +11,7 @@ import { SaveBar } from './SaveBar';
 import { TargetScrollView } from './ScrollTarget';
 
 // The lines take all the height that is left. With the keyboard up, the whole panel scrolls.
-const LINES = { height: 200, flexGrow: 1 };
+const LINES = 'h-[200px] grow';
 
 interface Props {
   onSave: () => void;
@@ -24,14 +24,14 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
   const { t } = useTranslation();
   const wide = useWide();
   return (
-    <View
+    <Box
       role="region"
       aria-label={t('editor.order')}
-      className="w-[55%] max-w-3xl border-l border-gray-200 bg-white web:[contain:strict]"
+      className="w-[55%] max-w-3xl border-l border-gray-200 bg-white"
     >
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={{ flexGrow: 1 }}>
+      <TargetScrollView frame="flex-1" className="grow">
         <Form onSubmit={onSave} className="grow">
-          <TargetScrollView style={LINES}>
+          <TargetScrollView frame={LINES}>
             <RemakeReason />
             <QuoteNotice />
             <Form onSubmit={onLineDone} className="">
@@ -40,12 +40,12 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
             <Terms />
             <Notes />
           </TargetScrollView>
-          <View className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-2">
+          <Box className="gap-2 border-t border-gray-300 bg-gray-50 px-4 py-2">
             <Checkout sideBySide={wide} />
             <SaveBar />
-          </View>
+          </Box>
         </Form>
-      </ScrollView>
-    </View>
+      </TargetScrollView>
+    </Box>
   );
 }

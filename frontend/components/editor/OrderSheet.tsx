@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Dialog } from '../ui/Dialog';
 import { Form } from '../ui/Form';
 import { LabelValue } from '../ui/LabelValue';
@@ -40,16 +40,16 @@ export function OrderSheet({ title, onSave, onClose }: Props): ReactElement {
         </>
       }
     >
-      <TargetScrollView style={{ flexShrink: 1 }}>
+      <TargetScrollView>
         <RemakeReason />
         <QuoteNotice />
         <Form className="">
           <LineList />
         </Form>
         <Terms />
-        <View className="border-t border-gray-200 bg-gray-50 px-4 py-3">
+        <Box className="border-t border-gray-200 bg-gray-50 px-4 py-3">
           <Checkout />
-        </View>
+        </Box>
         <Notes />
       </TargetScrollView>
     </Dialog>

@@ -14,7 +14,8 @@ import { Text } from '../ui/Text';
 import { useOpenEditor } from './editor-context';
 import { PairHeader } from './PairHeader';
 import { Remark } from './Remark';
-import { requestFor, ScrollTarget } from './ScrollTarget';
+import { requestFor } from './scroll-requests';
+import { ScrollTarget } from './ScrollTarget';
 import { StockOffers } from './StockOffers';
 
 /** An implied pair's heights are sent as the order's own. */

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Named } from '../../utils/draft/schema';
 import { DoctorPicker } from '../doctors/DoctorPicker';
+import { Box } from '../ui/Box';
 import { PrescriptionPicker, type PrescriptionPickerProps } from './PrescriptionPicker';
 
 export interface PrescriptionChoiceProps extends Omit<PrescriptionPickerProps, 'slot' | 'beside'> {
@@ -17,7 +17,7 @@ export function PrescriptionChoice(props: PrescriptionChoiceProps): ReactElement
   const { customer, editing, change } = props;
   const { t } = useTranslation();
   const doctor = (
-    <View className="w-52 grow">
+    <Box className="w-52 grow">
       <DoctorPicker
         label={t('editor.doctor')}
         value={props.doctor}
@@ -26,7 +26,7 @@ export function PrescriptionChoice(props: PrescriptionChoiceProps): ReactElement
         onText={(text) => change({ doctor_search: text.trimStart() })}
         error={props.doctorFault}
       />
-    </View>
+    </Box>
   );
   return (
     <>

@@ -1,6 +1,5 @@
 import { isExpired } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { usePrescriptionChoice } from '../../hooks/editor/usePrescriptionChoice';
 import { useShopFormat } from '../../hooks/useShopFormat';
@@ -9,6 +8,7 @@ import type { PrescriptionSlot } from '../../utils/draft/prescriptions';
 import type { EditedOrder, Named } from '../../utils/draft/schema';
 import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
 import { PrescriptionGrid } from '../prescriptions/PrescriptionGrid';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Notice } from '../ui/Notice';
@@ -55,8 +55,8 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
   const none = t(awaits && newest ? 'pairing.fillsIn' : 'editor.prescription.none');
   return (
     <>
-      <View className="flex-row flex-wrap items-start gap-3">
-        <View className="w-52 grow flex-row items-end gap-2">
+      <Box className="flex-row flex-wrap items-start gap-3">
+        <Box className="w-52 grow flex-row items-end gap-2">
           <SelectField
             label={t(WORDS[kind].label)}
             options={[...options, { value: '', label: none }]}
@@ -71,9 +71,9 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
             onPress={() => setAdding(true)}
             className="h-12 w-12 border border-gray-300 bg-white"
           />
-        </View>
+        </Box>
         {props.beside}
-      </View>
+      </Box>
       {fault ? <Notice message={fault} /> : null}
       {values && <PrescriptionGrid values={values} />}
       {values?.expires_on && isExpired(values, today()) ? (

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { Editor } from '../../hooks/editor/useEditor';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { withSellNow } from '../../utils/draft/draft';
+import { Box } from '../ui/Box';
 import { Notice } from '../ui/Notice';
 import { SaveButton } from '../ui/SaveButton';
 import { SwitchField } from '../ui/SwitchField';
@@ -28,7 +28,7 @@ function SaveControls(props: ControlProps): ReactElement {
   const { sellNow, isWalkIn, asQuote, pending, quoting, save, saveQuote, change } = props;
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
+    <Box className="flex-row flex-wrap items-start gap-x-4 gap-y-1">
       {sellNow !== null && !isWalkIn && (
         <SwitchField
           label={t('editor.sellNow')}
@@ -55,7 +55,7 @@ function SaveControls(props: ControlProps): ReactElement {
         onPress={save}
         className="grow"
       />
-    </View>
+    </Box>
   );
 }
 

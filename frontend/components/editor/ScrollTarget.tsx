@@ -1,33 +1,23 @@
-import {
-  createContext,
-  useCallback,
-  useContext,
-  useEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import type { ScrollRequest } from '../../hooks/editor/useEditor';
+import { createContext, useCallback, useContext, useRef, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
 import { NearestScroller } from '../ui/Scroller';
+import { useScrollRequest, type ScrollProps, type TargetProps } from './scroll-requests';
 
 const Reveal = createContext<(target: View) => void>(() => undefined);
-
-interface ScrollProps {
-  children: ReactNode;
-  style?: StyleProp<ViewStyle>;
-  /** Classes of the content. */
-  className?: string;
-}
+const FILLING = { flexGrow: 1 };
 
 /** Scrolls just far enough to show a `ScrollTarget` inside it when it is asked to. */
-export function TargetScrollView({ children, style, className }: ScrollProps): ReactElement {
+export function TargetScrollView({
+  children,
+  frame = 'shrink',
+  className,
+}: ScrollProps): ReactElement {
   const scroll = useRef<ScrollView>(null);
-  const frame = useRef<View>(null);
+  const area = useRef<View>(null);
   const offset = useRef(0);
 
   const reveal = useCallback((target: View) => {
-    frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
+    area.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
       target.measureInWindow((_left, top, _targetWidth, height) => {
         const above = top - frameTop;
         const below = Math.max(above + height - frameHeight, 0);
@@ -37,11 +27,12 @@ export function TargetScrollView({ children, style, className }: ScrollProps): R
   }, []);
 
   return (
-    <View ref={frame} collapsable={false} style={style}>
+    <View ref={area} collapsable={false} className={frame}>
       <ScrollView
         ref={scroll}
         nestedScrollEnabled
         keyboardShouldPersistTaps="handled"
+        contentContainerStyle={FILLING}
         scrollEventThrottle={16}
         onScroll={(event) => {
           offset.current = event.nativeEvent.contentOffset.y;
@@ -57,30 +48,9 @@ export function TargetScrollView({ children, style, className }: ScrollProps): R
   );
 }
 
-/** The request, if it is for one of these fields or for a part of one. */
-export function requestFor(
-  scrollRequest: ScrollRequest | undefined,
-  ...fields: string[]
-): ScrollRequest | undefined {
-  const isOn = fields.some((field) => `${scrollRequest?.field}.`.startsWith(`${field}.`));
-  return isOn ? scrollRequest : undefined;
-}
-
-interface TargetProps {
-  request: ScrollRequest | undefined;
-  children: ReactNode;
-  className?: string;
-  testID?: string;
-}
-
 export function ScrollTarget({ request, ...view }: TargetProps): ReactElement {
   const reveal = useContext(Reveal);
   const target = useRef<View>(null);
-  useEffect(() => {
-    if (!request) return;
-    // A frame later, when a new line or message has been laid out.
-    const frame = requestAnimationFrame(() => target.current && reveal(target.current));
-    return () => cancelAnimationFrame(frame);
-  }, [request, reveal]);
+  useScrollRequest(request, () => target.current && reveal(target.current));
   return <View ref={target} collapsable={false} {...view} />;
 }

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { rowsOf } from '../../utils/draft/rows';
 import { useOpenEditor } from './editor-context';
 import { LineRow } from './LineRow';
-import { requestFor } from './ScrollTarget';
+import { requestFor } from './scroll-requests';
 
 /** From this width of the window, the order's panel has room for a whole line in one row. */
 const ONE_ROW_FROM = 1150;

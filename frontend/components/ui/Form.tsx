@@ -1,6 +1,7 @@
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useSubmit } from '../../hooks/useSubmit';
+import { Box } from './Box';
 
 const Submit = createContext<(() => void) | undefined>(undefined);
 
@@ -21,7 +22,7 @@ export function Form({ onSubmit, children, className = 'gap-4' }: Props): ReactE
   const submit = useSubmit(onSubmit);
   return (
     <Submit value={onSubmit && submit}>
-      <View className={className}>{children}</View>
+      <Box className={className}>{children}</Box>
     </Submit>
   );
 }

@@ -6,7 +6,8 @@ import {
   type ReactNode,
   type Ref,
 } from 'react';
-import { Pressable, View, type TextInput, type TextInputKeyPressEvent } from 'react-native';
+import type { TextInput, TextInputKeyPressEvent } from 'react-native';
+import { Box, Tappable } from './Box';
 import { SearchBar } from './SearchBar';
 
 interface Props<Option> {
@@ -94,7 +95,7 @@ export function SearchPicker<Option>({
   }
 
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <SearchBar
         {...search}
         value={query}
@@ -103,9 +104,9 @@ export function SearchPicker<Option>({
         onSubmit={submit}
       />
       {shown.length > 0 && (
-        <View className="overflow-hidden rounded-lg border border-gray-200 bg-white">
+        <Box className="overflow-hidden rounded-lg border border-gray-200 bg-white">
           {shown.map((option, index) => (
-            <Pressable
+            <Tappable
               key={keyOf(option)}
               role="button"
               tabIndex={-1}
@@ -114,11 +115,11 @@ export function SearchPicker<Option>({
               className={`min-h-12 justify-center border-gray-200 px-3 py-2 active:bg-gray-100 ${index > 0 ? 'border-t' : ''} ${index === active ? 'bg-blue-50' : 'bg-white'}`}
             >
               {renderOption(option)}
-            </Pressable>
+            </Tappable>
           ))}
-        </View>
+        </Box>
       )}
       {footer}
-    </View>
+    </Box>
   );
 }

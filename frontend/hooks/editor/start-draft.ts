@@ -72,6 +72,13 @@ async function draftOfQuote(id: string, blank: Draft, today: string): Promise<Dr
   return { ...fromQuote(quote, blank, prices), doctor };
 }
 
+/** A new draft for an address that names no record, and so asks the server nothing. */
+export function plainDraft(params: ScreenParams<'orderEditor'>, blank: Draft): Draft | undefined {
+  const { edit, again, remake, boxes, quote, customer, walk_in } = params;
+  if (edit || again || remake || boxes || quote || customer) return undefined;
+  return walk_in ? { ...blank, ...asWalkIn(blank) } : blank;
+}
+
 /** A new draft for what the editor's address names. */
 export async function startDraft(
   params: ScreenParams<'orderEditor'>,
@@ -95,7 +102,7 @@ export async function startDraft(
     return { ...draft, doctor: await activeDoctor(order.doctor_id) };
   }
 
-  if (!customer) return params.walk_in ? { ...blank, ...asWalkIn(blank) } : blank;
+  if (!customer) return plainDraft(params, blank) ?? blank;
   const named = await latest(['customers', 'one', customer], () => fetchCustomer(customer));
   return { ...blank, ...withCustomer(named) };
 }

@@ -8,7 +8,7 @@ import { showErrorToast, showFailure, showToast } from '../../services/toasts';
 import { withGoods, type Prescribed } from '../../utils/draft/add-goods';
 import { checkDraft, figureFaults, recordsOn, type Faults } from '../../utils/draft/check';
 import type { ChangeDraft } from '../../utils/draft/draft';
-import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
+import { figuresOf, type DraftFigures, type TaxTerms } from '../../utils/draft/figures';
 import type { Sellable } from '../../utils/draft/lines';
 import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
@@ -22,7 +22,6 @@ import { usePrescribed } from './useDraftPrescriptions';
 import { useDraftSave, type DraftSave } from './useDraftSave';
 import type { SwitchDraft } from './useOpenDraft';
 import { useQuoteSave } from './useQuoteSave';
-import { useTaxTerms } from './useTaxTerms';
 
 /** Where the person should look next. A new object asks again for the same place. */
 export interface ScrollRequest {
@@ -58,6 +57,7 @@ const CHANGED_ELSEWHERE = ['stale_version', 'order_closed'];
 
 export function useEditor(
   opened: Draft,
+  terms: TaxTerms,
   switchTo: SwitchDraft,
   onFault: (field: string) => void,
 ): Editor {
@@ -71,7 +71,7 @@ export function useEditor(
   const [deletedIds, setDeletedIds] = useState<string[]>([]);
   const [refusedTotal, setRefusedTotal] = useState<{ shown: number; now: number }>();
   const { reloadMe } = useAccount();
-  const figures = figuresOf(draft, useTaxTerms());
+  const figures = figuresOf(draft, terms);
   const prescribed = usePrescribed(draft);
   const check = (): ReturnType<typeof checkDraft> =>
     checkDraft(draft, figures, { today: today(), language });

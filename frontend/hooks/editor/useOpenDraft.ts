@@ -1,14 +1,15 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
-import { isBeingSaved, readDrafts, storeDraft } from '../../services/draft-storage';
+import { draftsAtHand, isBeingSaved, readDrafts, storeDraft } from '../../services/draft-storage';
 import { blankDraft } from '../../utils/draft/draft';
+import type { StoredDrafts } from '../../utils/draft/read-drafts';
 import type { Draft } from '../../utils/draft/schema';
 import { draftAt } from '../../utils/draft/stored-drafts';
 import { newKey } from '../../utils/new-key';
 import { useLatest } from '../useLatest';
 import { useScreenParams } from '../useScreenParams';
 import { useShopFormat } from '../useShopFormat';
-import { startDraft } from './start-draft';
+import { plainDraft, startDraft } from './start-draft';
 
 /** Opens this draft, or a blank one. The one that was open stays stored. */
 export type SwitchDraft = (draft?: Draft) => void;
@@ -19,12 +20,20 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
   const { today } = useShopFormat();
   const [switches, setSwitches] = useState(0);
 
+  const blank = (): Draft => blankDraft(newKey(), today());
+
+  function unfinishedIn({ drafts }: StoredDrafts): Draft | undefined {
+    const unfinished = draftAt(drafts, params);
+    return unfinished && !isBeingSaved(unfinished) ? unfinished : undefined;
+  }
+
   const opened = useQuery({
     queryKey: ['open-draft', 'search', params, switches],
-    async queryFn() {
-      const unfinished = draftAt((await readDrafts()).drafts, params);
-      if (unfinished && !isBeingSaved(unfinished)) return unfinished;
-      return startDraft(params, blankDraft(newKey(), today()), today());
+    queryFn: async () => unfinishedIn(await readDrafts()) ?? startDraft(params, blank(), today()),
+    // The tap that opens the editor then draws it, and no waiting screen first.
+    initialData() {
+      const stored = switches === 0 ? draftsAtHand() : undefined;
+      return stored && (unfinishedIn(stored) ?? plainDraft(params, blank()));
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -33,7 +42,7 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
   });
 
   const switchTo = useLatest((chosen?: Draft) => {
-    const draft = chosen ?? blankDraft(newKey(), today());
+    const draft = chosen ?? blank();
     void storeDraft(draft);
     setParams({
       edit: draft.editing?.id,

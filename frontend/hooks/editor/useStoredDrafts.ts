@@ -1,5 +1,10 @@
 import { useQuery } from '@tanstack/react-query';
-import { forgetUnreadableDrafts, isBeingSaved, readDrafts } from '../../services/draft-storage';
+import {
+  draftsAtHand,
+  forgetUnreadableDrafts,
+  isBeingSaved,
+  readDrafts,
+} from '../../services/draft-storage';
 import { queryClient } from '../../services/query-client';
 import type { StoredDrafts } from '../../utils/draft/read-drafts';
 import { holdsWork } from '../../utils/draft/stored-drafts';
@@ -11,14 +16,27 @@ export interface Unfinished extends StoredDrafts {
   saving: string[];
 }
 
-export async function readUnfinished(): Promise<Unfinished> {
-  const { drafts, unreadable } = await readDrafts();
+function unfinishedOf({ drafts, unreadable }: StoredDrafts): Unfinished {
   const saving = drafts.filter(isBeingSaved).map(({ key }) => key);
   return { drafts: drafts.filter(holdsWork), unreadable, saving };
 }
 
+export async function readUnfinished(): Promise<Unfinished> {
+  return unfinishedOf(await readDrafts());
+}
+
 export function useStoredDrafts(): Unfinished | undefined {
-  return useQuery({ queryKey, queryFn: readUnfinished, networkMode: 'always', gcTime: 0 }).data;
+  return useQuery({
+    queryKey,
+    queryFn: readUnfinished,
+    // Arriving later, the drafts on hold would push the editor's fields down.
+    initialData() {
+      const stored = draftsAtHand();
+      return stored && unfinishedOf(stored);
+    },
+    networkMode: 'always',
+    gcTime: 0,
+  }).data;
 }
 
 export function refreshStoredDrafts(): void {

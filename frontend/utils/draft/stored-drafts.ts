@@ -43,7 +43,10 @@ export function draftAt(
 }
 
 /** The new orders that wait while `open` is worked on. */
-export function draftsOnHold(drafts: readonly Draft[], open: Draft): Draft[] {
+export function draftsOnHold(
+  drafts: readonly Draft[],
+  open: Pick<Draft, 'key' | 'editing'>,
+): Draft[] {
   if (open.editing) return [];
   return drafts.filter((draft) => draft.key !== open.key && !draft.editing && holdsWork(draft));
 }
