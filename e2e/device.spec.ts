@@ -1,3 +1,4 @@
+import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 import { addCustomer, addItem, addOrder } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
@@ -148,6 +149,19 @@ test('the app asks no other origin for anything', async ({ page, context, server
   expect([...origins]).toEqual([server.url]);
 });
 
+test('the first script asks for no text that only comes with the second', async ({ page }) => {
+  await page.goto('/app/');
+  const source = await page.locator('script[src*=entry]').getAttribute('src');
+  const script = await (await page.request.get(source ?? '')).text();
+  function keysOf(part: string) {
+    const index = readFileSync(`frontend/constants/translations/en/${part}.ts`, 'utf8');
+    const areas = [...index.matchAll(/from '\.\/(\w+)'/g)].map(([, area]) => area);
+    return script.match(new RegExp(`["'\`](${areas.join('|')})\\.[\\w$.]+`, 'g'));
+  }
+  expect(keysOf('first')).not.toBeNull();
+  expect(keysOf('later')).toBeNull();
+});
+
 test.describe('a screen whose script did not come', () => {
   const LATER_SCRIPT = '**/later-screens-*';
 
@@ -162,6 +176,12 @@ test.describe('a screen whose script did not come', () => {
     await page.unroute(LATER_SCRIPT);
     await page.getByRole('button', { name: 'Retry' }).click();
     await expect(page.getByRole('tab', { name: 'Completed' })).toBeVisible();
+  });
+
+  test('leaves a way to sign out', async ({ page }) => {
+    await page.getByRole('button', { name: 'Menu' }).click();
+    await page.getByRole('button', { name: 'Sign out' }).click();
+    await expect(page.getByRole('button', { name: 'Sign in', exact: true })).toBeVisible();
   });
 
   test('opens by itself when the network is back', async ({ page, context }) => {

@@ -1,29 +1,35 @@
-import { languageOf, type Language } from '@optical-shop/domain/messages';
+import type { Language } from '@optical-shop/domain/messages';
 import type { TFunction } from 'i18next';
-import { createContext, use, type ReactElement, type ReactNode } from 'react';
-import { useTranslation as useI18next } from 'react-i18next';
-import { i18n } from '../services/language';
+import { createContext, use, useSyncExternalStore, type ReactElement, type ReactNode } from 'react';
+import { currentLanguage, i18n, onLanguageChange } from '../services/language';
 
 interface Wording {
   t: TFunction;
   language: Language;
 }
 
-/** Most texts have no blanks to fill, and are looked up once. */
-function wordingOf(translate: TFunction, language: string): Wording {
-  const lookUp = translate as (key: string, values?: object) => string;
-  const known: Record<string, string> = {};
-  const t: typeof lookUp = (key, values) =>
-    values ? lookUp(key, values) : (known[key] ??= lookUp(key));
-  return { t: t as TFunction, language: languageOf(language) };
+/** Texts with blanks have no end of forms, so the memory of them starts afresh at this size. */
+const MOST_KNOWN = 2000;
+
+/** i18next's look-up is slow beside the drawing of a text, and most texts are asked for again. */
+function wordingOf(language: Language): Wording {
+  const lookUp = i18n.getFixedT(language) as (key: string, values?: object) => string;
+  const known = new Map<string, string>();
+  const t: typeof lookUp = (key, values) => {
+    const asked = values ? key + JSON.stringify(values) : key;
+    const text = known.get(asked) ?? lookUp(key, values);
+    if (known.size >= MOST_KNOWN) known.clear();
+    known.set(asked, text);
+    return text;
+  };
+  return { t: t as TFunction, language };
 }
 
-const WordingContext = createContext(wordingOf(i18n.t, i18n.language));
+const WordingContext = createContext(wordingOf(currentLanguage()));
 
-/** react-i18next's hook copies the whole of i18next for each caller, so it is called only here. */
 export function WordingProvider({ children }: { children: ReactNode }): ReactElement {
-  const { t, i18n: current } = useI18next();
-  return <WordingContext value={wordingOf(t, current.language)}>{children}</WordingContext>;
+  const language = useSyncExternalStore(onLanguageChange, currentLanguage);
+  return <WordingContext value={wordingOf(language)}>{children}</WordingContext>;
 }
 
 export function useTranslation(): Wording {

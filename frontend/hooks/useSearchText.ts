@@ -5,10 +5,11 @@ import { useDebounced } from './useDebounced';
 export function useSearchText(
   inAddress: string | undefined,
   onSearch: (q: string | undefined) => void,
+  pauseMs?: number,
 ): [text: string, setText: (text: string) => void] {
   const searched = inAddress ?? '';
   const [text, setText] = useState(searched);
-  const settled = useDebounced(text);
+  const settled = useDebounced(text, pauseMs);
   const [seen, setSeen] = useState(searched);
   if (seen !== searched) {
     setSeen(searched);

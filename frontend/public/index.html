@@ -17,7 +17,8 @@
       #root {
         display: flex;
       }
-      /* React Native's defaults, for the bare elements of Box, Tappable, Text and Icon. */
+      /* React Native's defaults, for the bare elements of Box, Tappable, Text and Icon. Its
+         `position: relative` is left out, since that would make each of them a layer to paint. */
       .view {
         display: flex;
         flex-direction: column;
@@ -26,8 +27,6 @@
         align-items: stretch;
         min-width: 0;
         min-height: 0;
-        position: relative;
-        z-index: 0;
       }
       button.view {
         text-align: start;

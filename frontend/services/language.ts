@@ -2,19 +2,19 @@ import { languageOf, type Language } from '@optical-shop/domain/messages';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
-import { en } from '../constants/translations/en';
-import { es } from '../constants/translations/es';
+import { first as en } from '../constants/translations/en/first';
+import type { later } from '../constants/translations/en/later';
+import { first as es } from '../constants/translations/es/first';
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: typeof en & typeof later };
   }
 }
 
 const CHOICE = 'device.language';
 
-export const i18n = createInstance().use(initReactI18next);
+export const i18n = createInstance();
 
 void i18n.init({
   resources: { en: { translation: en }, es: { translation: es } },
@@ -31,6 +31,11 @@ void i18n.init({
 
 export function currentLanguage(): Language {
   return languageOf(i18n.language);
+}
+
+export function onLanguageChange(listener: () => void): () => void {
+  i18n.on('languageChanged', listener);
+  return () => i18n.off('languageChanged', listener);
 }
 
 export async function chooseLanguage(language: Language): Promise<void> {

@@ -5,7 +5,7 @@ import { store } from 'expo-router/build/global-state/router-store';
 import requireContext from 'expo-router/build/testing-library/require-context-ponyfill';
 import { join } from 'node:path';
 import { Dimensions, Text } from 'react-native';
-import { loadLaterScreens } from '../components/shared/deferred';
+import { loadLaterScreens } from '../components/shared/later-script';
 import { signIn } from '../services/account';
 import { forgetAccess } from '../services/api/tokens';
 import { queryClient } from '../services/query-client';

@@ -6,6 +6,7 @@ import { setServerAddress } from '../services/api/server-address';
 import { forgetAccess } from '../services/api/tokens';
 import { restoreAccount } from '../services/account';
 import { i18n } from '../services/language';
+import '../services/later-texts';
 import { queryClient } from '../services/query-client';
 import { hideToast } from '../services/toasts';
 import { network } from './network';

@@ -29,7 +29,7 @@ export function SidewaysPlot({ width, showTick, ...plot }: LabelledPlot): ReactE
         <Box style={{ height: bars.length * LANE_HEIGHT }}>
           <BarField {...plot} sideways />
         </Box>
-        <Box className="h-6">
+        <Box className="relative h-6">
           {ticks
             .filter((_, index) => index % every === 0)
             .map(({ tick, label }) => (

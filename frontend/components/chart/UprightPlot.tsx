@@ -33,7 +33,7 @@ export function UprightPlot({ width, showTick, ...plot }: LabelledPlot): ReactEl
         </Box>
         <BarField {...plot} />
       </Box>
-      <Box className="h-6">
+      <Box className="relative h-6">
         {labels.map(({ name, index, left }) => (
           <View
             key={index}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useCustomerList } from '../../hooks/customers';
 import { onlyItemOf } from '../../hooks/usePagedList';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useListParams } from '../../hooks/useScreenParams';
 import { InactiveMatches } from '../shared/InactiveMatches';
 import { EmptyState } from '../ui/EmptyState';
@@ -12,7 +13,8 @@ import { PeopleSearch } from './PeopleSearch';
 export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): ReactElement {
   const { t } = useTranslation();
   const [params, setParams] = useListParams('customers');
-  const q = params.q?.trim().slice(0, 100) || undefined;
+  const search = usePeopleSearch();
+  const { q } = search;
   const list = useCustomerList({
     q,
     inactive: params.inactive ? true : undefined,
@@ -20,11 +22,11 @@ export function CustomerList({ onAdd }: { onAdd: (text?: string) => void }): Rea
   const why = q ? 'noMatch' : 'empty';
   return (
     <>
-      <PeopleSearch label={t('customers.search')} onlyMatch={onlyItemOf(list)} />
+      <PeopleSearch {...search} label={t('customers.search')} onlyMatch={onlyItemOf(list)} />
       <PagedList
         list={list}
         header={
-          q && !params.inactive && list.items.length === 0 ? (
+          q && !params.inactive && list.items.length === 0 && !list.query.isPlaceholderData ? (
             <InactiveMatches
               topic="customers"
               text={q}

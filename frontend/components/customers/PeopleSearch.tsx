@@ -1,22 +1,21 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { queryOf, type PeopleSearchText } from '../../hooks/usePeopleSearch';
 import { useListParams } from '../../hooks/useScreenParams';
-import { useSearchText } from '../../hooks/useSearchText';
 import { Chip } from '../ui/Chip';
 import { SearchBar } from '../ui/SearchBar';
 
-interface Props {
+interface Props extends PeopleSearchText {
   label: string;
   /** The record that Enter opens, when the search has just one. */
   onlyMatch?: { id: string };
 }
 
 /** The search box and filter above customers or doctors. Both live in the address. */
-export function PeopleSearch({ label, onlyMatch }: Props): ReactElement {
+export function PeopleSearch({ label, text, setText, q, onlyMatch }: Props): ReactElement {
   const { t } = useTranslation();
   const [params, setParams] = useListParams('customers');
-  const [text, setText] = useSearchText(params.q, (q) => setParams({ q }));
   const [choosing, setChoosing] = useState(false);
   const filtered = choosing || Boolean(params.inactive);
   return (
@@ -25,7 +24,7 @@ export function PeopleSearch({ label, onlyMatch }: Props): ReactElement {
         label={label}
         value={text}
         onChange={setText}
-        onSubmit={(typed) => onlyMatch && typed === params.q && setParams({ id: onlyMatch.id })}
+        onSubmit={(typed) => onlyMatch && queryOf(typed) === q && setParams({ id: onlyMatch.id })}
         onFilter={() => setChoosing(!choosing)}
         filtered={filtered}
       />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useDoctorList } from '../../hooks/doctors';
 import { onlyItemOf } from '../../hooks/usePagedList';
+import { usePeopleSearch } from '../../hooks/usePeopleSearch';
 import { useListParams } from '../../hooks/useScreenParams';
 import { PeopleSearch } from '../customers/PeopleSearch';
 import { PersonLine } from '../customers/PersonLine';
@@ -14,16 +15,17 @@ import { PagedList } from '../ui/PagedList';
 export function DoctorList({ onAdd }: { onAdd: (text?: string) => void }): ReactElement {
   const { t } = useTranslation();
   const [params, setParams] = useListParams('customers');
-  const q = params.q?.trim().slice(0, 100) || undefined;
+  const search = usePeopleSearch();
+  const { q } = search;
   const list = useDoctorList({ q, inactive: params.inactive ? true : undefined });
   const why = q ? 'noMatch' : 'empty';
   return (
     <>
-      <PeopleSearch label={t('doctors.search')} onlyMatch={onlyItemOf(list)} />
+      <PeopleSearch {...search} label={t('doctors.search')} onlyMatch={onlyItemOf(list)} />
       <PagedList
         list={list}
         header={
-          q && !params.inactive && list.items.length === 0 ? (
+          q && !params.inactive && list.items.length === 0 && !list.query.isPlaceholderData ? (
             <InactiveMatches
               topic="doctors"
               text={q}

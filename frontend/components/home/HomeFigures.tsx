@@ -55,9 +55,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
             tone="violet"
             label={t('home.ready')}
             value={count(home.ready)}
-            note={
-              home.untold > 0 ? t('course.home.untold', { total: count(home.untold) }) : undefined
-            }
+            note={home.untold > 0 ? t('home.untold', { total: count(home.untold) }) : undefined}
             onPress={openPending({ ready: 'true' })}
           />
           <Glance
@@ -75,7 +73,7 @@ export function HomeFigures({ home }: { home: Home }): ReactElement {
             <Glance
               key={lab}
               {...look}
-              label={t(`course.home.${lab}`)}
+              label={t(`home.${lab}`)}
               value={count(home[lab])}
               onPress={openPending({ lab })}
             />

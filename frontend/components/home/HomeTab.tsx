@@ -37,7 +37,7 @@ export function HomeTab(): ReactElement {
             tone="emerald"
             icon="flash"
             className="grow"
-            label={t('till.walkIn.start')}
+            label={t('home.quickSale')}
             onPress={() => navigate(addresses.orderEditor({ walk_in: 'true' }))}
           />
           <Button

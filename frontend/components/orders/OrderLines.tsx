@@ -7,22 +7,31 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
+import { ScreenfulFirst } from '../ui/ScreenfulFirst';
 import { Text } from '../ui/Text';
 import { OrderTotals } from './OrderTotals';
+
+const LINE_HEIGHT = 60;
+const LAID_OUT_AT_ONCE = 30;
+/** A browser then lays a line out only as it comes near the view. */
+const WHEN_NEAR = 'web:[content-visibility:auto] web:[contain-intrinsic-size:auto_44px]';
 
 export function OrderLines({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
   const reader = withTaxNamesOf(order, useReader());
   return (
     <Card title={t('orders.lines')}>
-      {order.lines.map((line) => (
-        <Line
-          key={line.id}
-          line={line}
-          rate={order.taxes.length > 1 && taxLabel(reader, line.tax_rate)}
-          showPair={order.pairs.length > 1}
-        />
-      ))}
+      <ScreenfulFirst rowHeight={LINE_HEIGHT}>
+        {order.lines.map((line, index) => (
+          <Line
+            key={line.id}
+            line={line}
+            rate={order.taxes.length > 1 && taxLabel(reader, line.tax_rate)}
+            showPair={order.pairs.length > 1}
+            isFarDown={index >= LAID_OUT_AT_ONCE}
+          />
+        ))}
+      </ScreenfulFirst>
       <OrderTotals order={order} />
     </Card>
   );
@@ -32,9 +41,10 @@ interface LineProps {
   line: OrderLine;
   rate: string | false;
   showPair: boolean;
+  isFarDown: boolean;
 }
 
-function Line({ line, rate, showPair }: LineProps): ReactElement {
+function Line({ line, rate, showPair, isFarDown }: LineProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useShopFormat();
   const particulars = [
@@ -45,7 +55,7 @@ function Line({ line, rate, showPair }: LineProps): ReactElement {
     line.sku,
   ];
   return (
-    <Box className="flex-row gap-3 border-b border-gray-200 pb-2">
+    <Box className={`flex-row gap-3 border-b border-gray-200 pb-2 ${isFarDown ? WHEN_NEAR : ''}`}>
       <Box className="flex-1">
         <Text>{line.description}</Text>
         <Box className="flex-row flex-wrap items-center gap-x-2">

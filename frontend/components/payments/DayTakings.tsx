@@ -9,6 +9,7 @@ import { useMethodName } from '../../hooks/useMethodName';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Page } from '../shared/Page';
 import { TillCard } from '../till/TillCard';
+import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { Card } from '../ui/Card';
 import { DayField } from '../ui/DayField';
 import { EmptyState } from '../ui/EmptyState';
@@ -104,7 +105,9 @@ function Figures({
       )}
       <TillCard takings={takings} onDay={onDay} />
       {hasEntries ? (
-        <DayEntries takings={takings} />
+        <AfterFirstPaint>
+          <DayEntries takings={takings} />
+        </AfterFirstPaint>
       ) : (
         <EmptyState icon="cash" title={t('payments.takings.none')} />
       )}

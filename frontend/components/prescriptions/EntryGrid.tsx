@@ -31,7 +31,8 @@ export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElemen
   const allParts = EYE_PARTS[kind];
   const headingOf = (part: EyePart): string =>
     t(`prescriptions.parts.${part === 'sph' && kind === 'contact_lenses' ? 'power' : part}`);
-  const [active, setActive] = useState<[Side, EyePart]>(['r', 'sph']);
+  const [activeSide, setActiveSide] = useState<Side>('r');
+  const [activePart, setActivePart] = useState<EyePart>('sph');
   const nameOf = (side: Side, part: EyePart): string =>
     t(`prescriptions.box.${side}`, { part: headingOf(part) });
 
@@ -46,7 +47,10 @@ export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElemen
         hideLabel={roomy}
         autoFocus={side === 'r' && part === 'sph'}
         className={widthOf(part)}
-        onFocus={() => setActive([side, part])}
+        onFocus={() => {
+          setActiveSide(side);
+          setActivePart(part);
+        }}
         onPaste={onPaste}
       />
     ));
@@ -84,7 +88,7 @@ export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElemen
     return (
       <Box className="gap-3">
         {SIDES.map((side) => {
-          const part = active[0] === side ? active[1] : 'sph';
+          const part = activeSide === side ? activePart : 'sph';
           return (
             <Box key={side} className="gap-2 rounded-xl border border-gray-200 p-3 pt-2">
               <Box className="flex-row flex-wrap items-center justify-between">
@@ -123,7 +127,7 @@ export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElemen
       ))}
       <Box className="flex-row items-start justify-between gap-2">
         <Box className="flex-1">{children}</Box>
-        {stepKeys(...active, nameOf(...active))}
+        {stepKeys(activeSide, activePart, nameOf(activeSide, activePart))}
       </Box>
     </Box>
   );

@@ -6,7 +6,7 @@ import { useAccount } from '../../context/account';
 import { useWide } from '../../hooks/useWide';
 import { noticesTaps } from '../../services/last-tap';
 import { ModalHost } from '../ui/ModalHost';
-import { useLaterScreens } from './deferred';
+import { useLaterScreens } from './later-script';
 import { SectionBar } from './SectionBar';
 
 /** The one guard. Someone on a screen that is not theirs lands on the first one here that is. */

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { readUnfinished } from '../../hooks/editor/useStoredDrafts';
-import type { Draft } from '../../utils/draft/schema';
+import { lock } from '../../services/account';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { loadLaterScreens } from './later-script';
 
 /** Names the unfinished orders that would go, and asks in place: iOS cannot close two dialogs at once. */
 export function SignOutButton(): ReactElement {
@@ -12,15 +12,11 @@ export function SignOutButton(): ReactElement {
   const { signOut } = useAccount();
   const [atStake, setAtStake] = useState<string[]>([]);
 
-  function nameOf({ editing, customer }: Draft): string {
-    if (editing) return t('editor.title.edit', { number: editing.order_no });
-    return customer?.name ?? t('editor.noCustomer');
-  }
-
   async function askOrSignOut(): Promise<void> {
-    // A storage that cannot be read must not keep anyone signed in.
-    const { drafts = [], unreadable = [] } = (await readUnfinished().catch(() => undefined)) ?? {};
-    const names = [...drafts.map(nameOf), ...unreadable.map(() => t('editor.signOut.unreadable'))];
+    const later = await loadLaterScreens().catch(() => undefined);
+    // Without the script that reads the drafts, they are kept for this person's return.
+    if (!later) return lock();
+    const names = await later.unfinishedNames(t);
     if (names.length > 0) setAtStake(names);
     else await signOut();
   }
@@ -39,12 +35,15 @@ export function SignOutButton(): ReactElement {
   // The safe answer lies where Sign out was, so that a double tap loses nothing.
   return (
     <>
-      <Notice tone="amber" message={t('editor.signOut.question', { orders: atStake.join(', ') })} />
-      <Button tone="red" label={t('editor.signOut.confirm')} onPress={() => void signOut()} />
+      <Notice
+        tone="amber"
+        message={t('accounts.signOut.question', { orders: atStake.join(', ') })}
+      />
+      <Button tone="red" label={t('accounts.signOut.confirm')} onPress={() => void signOut()} />
       <Button
         kind="outline"
         tone="gray"
-        label={t('editor.signOut.keep')}
+        label={t('accounts.signOut.keep')}
         onPress={() => setAtStake([])}
       />
     </>

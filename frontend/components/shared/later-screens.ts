@@ -1,7 +1,10 @@
+import '../../services/later-texts';
+
 export { AccountPage } from '../accounts/AccountPage';
 export { CountPage } from '../counts/CountPage';
 export { CustomersTab } from '../customers/CustomersTab';
 export { OrderEditor } from '../editor/OrderEditor';
+export { unfinishedNames } from '../editor/unfinished-names';
 export { ImportExport } from '../imports/ImportExport';
 export { InventoryTab } from '../inventory/InventoryTab';
 export { OrdersTab } from '../orders/OrdersTab';

@@ -2,7 +2,7 @@ import type { HTMLAttributes, MouseEvent, ReactElement } from 'react';
 import type { BoxProps, TappableProps } from './box-props';
 
 function attributesOf(props: BoxProps): HTMLAttributes<HTMLElement> {
-  const { className = '', testID, accessible, accessibilityState, ...same } = props;
+  const { className = '', testID, accessible, accessibilityState, collapsable, ...same } = props;
   return { ...same, className: `view ${className}`, 'data-testid': testID } as object;
 }
 

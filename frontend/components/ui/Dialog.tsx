@@ -64,7 +64,7 @@ export function Dialog({
   return (
     <ModalLayer label={title} shown={onScreen} onRequestClose={requestClose}>
       <Box
-        className={`flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
+        className={`relative flex-1 items-center bg-black/50 ${sheet ? 'justify-end' : 'justify-center p-6'}`}
         style={{ paddingTop: insets.top + 24 }}
       >
         <Box

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { View } from 'react-native';
+import type { View } from 'react-native';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -50,7 +50,7 @@ export function FieldFrame({
   // The focused border is thicker, and the padding makes up for it so that nothing moves.
   const box = `min-h-12 flex-row items-center rounded-lg bg-white ${colour} ${focused ? 'border-2 p-0' : 'border p-px'}`;
   return (
-    <View className={`gap-1 ${className}`} {...(frameRef && { ref: frameRef, collapsable: false })}>
+    <Box className={`gap-1 ${className}`} {...(frameRef && { ref: frameRef, collapsable: false })}>
       {!hideLabel && (
         <Text variant="small" weight="semibold">
           {label}
@@ -64,6 +64,6 @@ export function FieldFrame({
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }

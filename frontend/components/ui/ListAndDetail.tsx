@@ -34,7 +34,7 @@ export function ListAndDetail({ list, detail, placeholder, scanner, onBack }: Pr
   );
 
   return (
-    <Box className="flex-1 flex-row">
+    <Box className="relative flex-1 flex-row">
       <Box
         aria-hidden={covered}
         className={

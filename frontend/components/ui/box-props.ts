@@ -1,4 +1,5 @@
-import type { ViewProps, ViewStyle } from 'react-native';
+import type { Ref } from 'react';
+import type { View, ViewProps, ViewStyle } from 'react-native';
 
 type Side = 'Top' | 'Bottom' | 'Left' | 'Right';
 type SameInCss =
@@ -6,15 +7,21 @@ type SameInCss =
   | 'width'
   | 'minWidth'
   | 'height'
+  | 'opacity'
+  | Lowercase<Side>
   | `${'padding' | 'margin'}${Side}`
   | `border${Side | ''}${'Width' | 'Color'}`;
 type SameInHtml =
   'children' | 'className' | 'role' | 'tabIndex' | (`aria-${string}` & keyof ViewProps);
-type OnlyOnDevices = 'accessible' | 'accessibilityState';
+type OnlyOnDevices = 'accessible' | 'accessibilityState' | 'collapsable';
 
-/** What a bare element can do. Anything more, such as `onLayout`, takes React Native's `View`. */
+/**
+ * What a bare element can do. Anything more, such as `onLayout`, takes React Native's `View`.
+ * One that holds an `absolute` child must be `relative` itself.
+ */
 export interface BoxProps extends Pick<ViewProps, SameInHtml | OnlyOnDevices | 'testID'> {
   style?: Pick<ViewStyle, SameInCss>;
+  ref?: Ref<View>;
 }
 
 export interface TappableProps extends BoxProps {

@@ -28,6 +28,12 @@ export const accounts = {
     newHere: 'Sign up',
     confirmAgain: 'Send the confirmation again',
   },
+  signOut: {
+    question: 'Signing out discards what is not saved on this device: {{orders}}.',
+    unreadable: 'an order that could not be opened',
+    confirm: 'Discard and sign out',
+    keep: 'Stay signed in',
+  },
   signUp: {
     title: 'Create your account',
     subtitle: 'Next you will set up your shop',

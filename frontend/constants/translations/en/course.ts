@@ -93,12 +93,6 @@ export const course = {
     contact_prescription: 'The contact lens prescription changed',
     pairs: 'A pair’s use, frame, heights or lines changed',
   },
-  home: {
-    to_send: 'To send to the lab',
-    at_lab: 'At the lab',
-    late: 'Late from the lab',
-    untold: '{{total}} not told yet',
-  },
   rate: {
     label: 'Rate for prescription glasses',
     hint: 'For every line of a pair on an order with a prescription, frame included.',

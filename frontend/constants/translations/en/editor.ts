@@ -14,12 +14,6 @@ export const editor = {
     message_other: '{{count}} unfinished orders on this device could not be opened.',
     remains: 'This much can be read: {{remains}}.',
   },
-  signOut: {
-    question: 'Signing out discards what is not saved on this device: {{orders}}.',
-    unreadable: 'an order that could not be opened',
-    confirm: 'Discard and sign out',
-    keep: 'Stay signed in',
-  },
   late: {
     saved: '{{number}} for {{name}} is saved',
     failed: 'The order for {{name}} is still on hold under New order. {{reason}}',

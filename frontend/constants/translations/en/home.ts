@@ -1,10 +1,15 @@
 export const home = {
   newOrder: 'New order',
+  quickSale: 'Quick sale',
   pending: 'Pending orders',
   dueToday: 'Due today',
   unpaid: 'Unpaid',
   ready: 'Ready for pickup',
   overdue: 'Overdue',
+  to_send: 'To send to the lab',
+  at_lab: 'At the lab',
+  late: 'Late from the lab',
+  untold: '{{total}} not told yet',
   lowStock: {
     title: 'Low stock',
     none: 'Every item is above its reorder level.',

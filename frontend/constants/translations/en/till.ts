@@ -68,7 +68,6 @@ export const till = {
   },
   walkIn: {
     name: 'Walk-in',
-    start: 'Quick sale',
     choose: 'No name: walk-in sale',
     hint: 'Handed over and paid in full now',
     addCustomer: 'Put a customer on it',

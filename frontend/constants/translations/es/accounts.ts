@@ -30,6 +30,13 @@ export const accounts: typeof english = {
     newHere: 'Regístrate',
     confirmAgain: 'Reenviar la confirmación',
   },
+  signOut: {
+    question:
+      'Al cerrar sesión se descarta lo que no está guardado en este dispositivo: {{orders}}.',
+    unreadable: 'un pedido que no se pudo abrir',
+    confirm: 'Descartar y cerrar sesión',
+    keep: 'Seguir en la sesión',
+  },
   signUp: {
     title: 'Crea tu cuenta',
     subtitle: 'Después configurarás tu tienda',

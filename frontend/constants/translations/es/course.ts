@@ -93,12 +93,6 @@ export const course: typeof english = {
     contact_prescription: 'Cambió la receta de lentes de contacto',
     pairs: 'Cambió el uso, la montura, las alturas o las líneas de un par',
   },
-  home: {
-    to_send: 'Por enviar al taller',
-    at_lab: 'En el taller',
-    late: 'Con retraso del taller',
-    untold: '{{total}} sin avisar',
-  },
   rate: {
     label: 'Tipo para gafas graduadas',
     hint: 'Para todas las líneas de un par en un pedido con receta, incluida la montura.',

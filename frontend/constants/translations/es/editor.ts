@@ -16,13 +16,6 @@ export const editor: typeof english = {
     message_other: 'No se pudieron abrir {{count}} pedidos sin terminar de este dispositivo.',
     remains: 'Esto es lo que se puede leer: {{remains}}.',
   },
-  signOut: {
-    question:
-      'Al cerrar sesión se descarta lo que no está guardado en este dispositivo: {{orders}}.',
-    unreadable: 'un pedido que no se pudo abrir',
-    confirm: 'Descartar y cerrar sesión',
-    keep: 'Seguir en la sesión',
-  },
   late: {
     saved: '{{number}} de {{name}} está guardado',
     failed: 'El pedido de {{name}} sigue aparcado en Nuevo pedido. {{reason}}',

@@ -2,11 +2,16 @@ import type { home as english } from '../en/home';
 
 export const home: typeof english = {
   newOrder: 'Nuevo pedido',
+  quickSale: 'Venta rápida',
   pending: 'Pedidos pendientes',
   dueToday: 'Para hoy',
   unpaid: 'Por cobrar',
   ready: 'Listos para recoger',
   overdue: 'Atrasados',
+  to_send: 'Por enviar al taller',
+  at_lab: 'En el taller',
+  late: 'Con retraso del taller',
+  untold: '{{total}} sin avisar',
   lowStock: {
     title: 'Stock bajo',
     none: 'Todos los artículos superan su stock mínimo.',

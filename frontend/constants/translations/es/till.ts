@@ -69,7 +69,6 @@ export const till: typeof english = {
   },
   walkIn: {
     name: 'Cliente de paso',
-    start: 'Venta rápida',
     choose: 'Sin nombre: venta de paso',
     hint: 'Se entrega y se paga entera ahora',
     addCustomer: 'Asignarle un cliente',

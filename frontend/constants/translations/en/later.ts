@@ -1,5 +1,3 @@
-import { accounts } from './accounts';
-import { common } from './common';
 import { course } from './course';
 import { counts } from './counts';
 import { credits } from './credits';
@@ -7,7 +5,6 @@ import { customers } from './customers';
 import { doctors } from './doctors';
 import { documents } from './documents';
 import { editor } from './editor';
-import { home } from './home';
 import { imports } from './imports';
 import { inventory } from './inventory';
 import { orders } from './orders';
@@ -17,20 +14,15 @@ import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { quotes } from './quotes';
 import { recalls } from './recalls';
-import { reports } from './reports';
 import { scanning } from './scanning';
-import { sharing } from './sharing';
 import { shop } from './shop';
 import { staff } from './staff';
 import { supplies } from './supplies';
 import { support } from './support';
 import { tax } from './tax';
 import { till } from './till';
-import { upkeep } from './upkeep';
 
-export const en = {
-  accounts,
-  common,
+export const later = {
   course,
   counts,
   credits,
@@ -38,7 +30,6 @@ export const en = {
   doctors,
   documents,
   editor,
-  home,
   imports,
   inventory,
   orders,
@@ -48,14 +39,11 @@ export const en = {
   prescriptions,
   quotes,
   recalls,
-  reports,
   scanning,
-  sharing,
   shop,
   staff,
   supplies,
   support,
   tax,
   till,
-  upkeep,
 };
