@@ -75,8 +75,11 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   // The open orders are so few that walking them beats reading every customer.
   const walks =
     hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
-  const few = walks ? null : await fewMatches(scope, typed);
-  const frames = await matchFrames(scope, typed);
+  const [few, frames] = await Promise.all([
+    walks ? null : fewMatches(scope, typed),
+    matchFrames(scope, typed),
+  ]);
+  // Asked with `exists`, PostgreSQL would read every customer for the sake of a few orders.
   const itsCustomer = db
     .selectFrom('customers')
     .select('customers.id')
@@ -84,7 +87,7 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
     .where(customerMatches(typed, shop.country));
   const parts: Condition[] = [
     ...(few?.length ? [() => isAmong('customer_id', packIds(few))] : []),
-    ...(few ? [] : [(orders: Orders) => orders.exists(itsCustomer)]),
+    ...(few ? [] : [(orders: Orders) => orders(itsCustomer, 'is not', null)]),
     ...(numbers.length > 0 ? [byNumber] : []),
     ...(frames ? [() => frames.condition] : []),
   ];

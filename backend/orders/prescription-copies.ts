@@ -51,7 +51,9 @@ export async function prescriptionCopy<Kind extends PrescriptionKind>(
 }
 
 /** The kinds whose correction nobody has yet decided about. */
-export function changedPrescriptions(order: OrderRow): PrescriptionKind[] {
+export function changedPrescriptions(
+  order: Pick<OrderRow, keyof typeof NOTHING_TO_DECIDE>,
+): PrescriptionKind[] {
   return PRESCRIPTION_KINDS.filter((kind) => order[`${COPY_COLUMN[kind]}_changed`]);
 }
 

@@ -1,5 +1,11 @@
 import type { Author } from '@optical-shop/domain/authors';
-import type { Order, OrderLine, OrderSummary, StatusEvent } from '@optical-shop/domain/orders';
+import {
+  orderSummarySchema,
+  type Order,
+  type OrderLine,
+  type OrderSummary,
+  type StatusEvent,
+} from '@optical-shop/domain/orders';
 import { parseCopy } from '@optical-shop/domain/prescriptions';
 import { taxesOf } from '@optical-shop/domain/pricing';
 import type { RateFigure } from '@optical-shop/domain/tax-rates';
@@ -36,8 +42,18 @@ export type OrderParts = Pick<
   | 'remade_as'
 >;
 
+/** The half of an order's columns that a list needs. */
+export const SUMMARY_COLUMNS = [
+  ...orderSummarySchema
+    .omit({ customer_name: true, customer_phone: true, walk_in: true, payer: true })
+    .keyof().options,
+  ...(['number', 'contact_prescription_changed'] as const),
+  ...(['payer_name', 'payer_amount', 'payer_reference'] as const),
+];
+type SummaryRow = Pick<OrderRow, (typeof SUMMARY_COLUMNS)[number]> & CustomerOnOrder;
+
 function shownDifferently(
-  row: OrderRow & CustomerOnOrder,
+  row: SummaryRow,
 ): Pick<OrderSummary, 'customer_phone' | 'prescription_changed' | 'walk_in' | 'payer'> {
   return {
     customer_phone: row.customer_phone ?? '',
@@ -47,12 +63,12 @@ function shownDifferently(
   };
 }
 
-export function payerOf(row: PayerColumns): Order['payer'] {
+export function payerOf(row: Omit<PayerColumns, 'payer_key'>): Order['payer'] {
   const { payer_name: name, payer_amount: amount, payer_reference: reference } = row;
   return name === null ? null : { name, amount, reference };
 }
 
-export function presentSummary(row: OrderRow & CustomerOnOrder): OrderSummary {
+export function presentSummary(row: SummaryRow): OrderSummary {
   return Object.assign(row, shownDifferently(row));
 }
 

@@ -12,9 +12,12 @@ import {
   presentLine,
   presentOrder,
   presentSummary,
+  SUMMARY_COLUMNS,
   type OrderParts,
 } from './present';
 import { readReturns } from './read-returns';
+
+const SUMMARY = SUMMARY_COLUMNS.map((column) => `orders.${column}` as const);
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joins
 function ordersWithCustomer({ db, shop }: Scope) {
@@ -22,7 +25,6 @@ function ordersWithCustomer({ db, shop }: Scope) {
     .selectFrom('orders')
     .innerJoin('customers', 'customers.id', 'orders.customer_id')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
-    .selectAll('orders')
     .select(CUSTOMER_ON_ORDER)
     .where('orders.shop_id', '=', shop.id);
 }
@@ -34,7 +36,10 @@ export async function readSummaries(
 ): Promise<OrderSummary[]> {
   if (keys.length === 0) return [];
   const numbers = keys.map(({ number }) => number);
-  const rows = await ordersWithCustomer(scope).where('orders.number', 'in', numbers).execute();
+  const rows = await ordersWithCustomer(scope)
+    .select(SUMMARY)
+    .where('orders.number', 'in', numbers)
+    .execute();
   return rows
     .sort((a, b) => numbers.indexOf(a.number) - numbers.indexOf(b.number))
     .map(presentSummary);
@@ -45,6 +50,7 @@ export async function readOrder(scope: Scope, id: string): Promise<Order> {
     .innerJoin('users', 'users.id', 'orders.created_by')
     .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
     .leftJoin('orders as first', 'first.id', 'orders.remake_of')
+    .selectAll('orders')
     .select([...AUTHOR, 'doctors.name as doctor_name', 'first.order_no as remake_of_no'])
     .where('orders.id', '=', id)
     .executeTakeFirst();
