@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager, replaceEqualDeep } from '@tanstack/react-query';
 import { api } from './api/client';
 import { acceptTokens, currentAccess, forgetAccess, revokeTokens, watchSignIn } from './api/tokens';
-import { forgetAllDrafts, setDraftOwner } from './draft-storage';
+import { forgetAllDrafts, setDraftOwner } from './draft-shelf';
 import { i18n } from './language';
 import { queryClient } from './query-client';
 import { isSharedDevice, noteSharedDevice, restoreSharedDevice } from './shared-device';

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { tones, type Tone } from '../../constants/theme';
 import { useAccount } from '../../context/account';
 import { canChooseServer } from '../../services/api/server-address';
 import { LanguageChoice } from '../shared/LanguageChoice';
 import { Logo } from '../shared/Logo';
+import { Box } from '../ui/Box';
 import { Form } from '../ui/Form';
 import { Text } from '../ui/Text';
 import { ServerChoice } from './ServerChoice';
@@ -41,9 +42,9 @@ export function Entrance({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1, paddingTop: top, paddingBottom: bottom }}
       >
-        <View className="grow items-center justify-center p-4">
-          <View className="w-full max-w-md gap-5 rounded-2xl bg-white p-6 shadow-lg">
-            <View className="gap-2">
+        <Box className="grow items-center justify-center p-4">
+          <Box className="w-full max-w-md gap-5 rounded-2xl bg-white p-6 shadow-lg">
+            <Box className="gap-2">
               {!compact && <Logo size={64} tone={tone} />}
               <Text variant="title" heading className="text-center">
                 {title}
@@ -53,16 +54,16 @@ export function Entrance({
                   {subtitle}
                 </Text>
               )}
-            </View>
+            </Box>
             <Form onSubmit={onSubmit}>{children}</Form>
             {!compact && (
-              <View className="gap-2 border-t border-gray-200 pt-4">
+              <Box className="gap-2 border-t border-gray-200 pt-4">
                 {canChooseServer && !me && <ServerChoice />}
                 <LanguageChoice />
-              </View>
+              </Box>
             )}
-          </View>
-        </View>
+          </Box>
+        </Box>
       </ScrollView>
     </KeyboardAvoidingView>
   );

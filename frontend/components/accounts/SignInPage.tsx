@@ -1,11 +1,11 @@
 import { addressSchema, credentialsSchema } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useLinkRequest, usePasswordSignIn, useSignUp, type SentMail } from '../../hooks/accounts';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Entrance } from './Entrance';
@@ -70,7 +70,7 @@ export function SignInPage({ onBackToNames }: { onBackToNames?: () => void }): R
         busy={byLink.pending}
         onPress={() => void askForLink()}
       />
-      <View className="flex-row flex-wrap justify-center">
+      <Box className="flex-row flex-wrap justify-center">
         <Button
           kind="plain"
           label={t('accounts.signIn.forgot')}
@@ -81,7 +81,7 @@ export function SignInPage({ onBackToNames }: { onBackToNames?: () => void }): R
           label={t(onBackToNames ? 'sharing.lock.backToNames' : 'accounts.signIn.newHere')}
           onPress={onBackToNames ?? (() => navigate(addresses.signUp()))}
         />
-      </View>
+      </Box>
     </Entrance>
   );
 }

@@ -1,8 +1,8 @@
 import type { BackupStatus } from '@optical-shop/domain/backups';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useBackups } from '../../hooks/upkeep';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -19,17 +19,17 @@ export function BackupTrouble({ status }: { status: BackupStatus }): ReactElemen
   const title = warning === 'one_disk' && left_disk_at ? 'one_disk_lately' : warning;
   const advice = warning === 'one_disk' && can_download ? 'download' : warning;
   return (
-    <View className="flex-row gap-2">
+    <Box className="flex-row gap-2">
       <Icon name="warning" tone={toneOf(status)} />
-      <View className="flex-1">
+      <Box className="flex-1">
         <Text weight="semibold" tone={toneOf(status)}>
           {t(`upkeep.warnings.${title}`)}
         </Text>
         <Text variant="small" tone="muted">
           {t(`upkeep.advice.${advice}`)}
         </Text>
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
@@ -39,9 +39,9 @@ export function BackupWarning({ isEmpty }: { isEmpty: boolean }): ReactElement |
   if (!status?.warning || (isEmpty && status.warning === 'one_disk')) return null;
   return (
     <Card edge={toneOf(status)} className="flex-row flex-wrap items-center gap-3">
-      <View className="grow basis-64">
+      <Box className="grow basis-64">
         <BackupTrouble status={status} />
-      </View>
+      </Box>
       {status.can_download && status.warning !== 'damaged' && <DownloadBackup />}
     </Card>
   );

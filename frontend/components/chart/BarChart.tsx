@@ -62,7 +62,7 @@ export function BarChart({
   const Plot = sideways ? SidewaysPlot : UprightPlot;
   return (
     <Box className="gap-2">
-      <View accessible testID="chart-reading">
+      <Box accessible testID="chart-reading">
         <Text variant="small" tone="muted" numberOfLines={1}>
           {chosen ? read.name : t('reports.chart.highest', { name: read.name })}
         </Text>
@@ -70,7 +70,7 @@ export function BarChart({
           {show(read.value)}
           {read.detail ? <Text variant="small" tone="muted">{` · ${read.detail}`}</Text> : null}
         </Text>
-      </View>
+      </Box>
       <View
         accessible
         role="img"

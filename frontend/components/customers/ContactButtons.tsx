@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { openLink } from '../../services/links';
 import { showFailure } from '../../services/toasts';
 import { numberToDial } from '../../utils/dialling';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import type { IconName } from '../ui/Icon';
 
@@ -28,7 +28,7 @@ export function ContactButtons({ phone, international, email }: Props): ReactEle
     ['mail', t('customers.email'), email && `mailto:${email}`],
   ];
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {ways.map(([icon, label, link]) =>
         link ? (
           <Chip
@@ -39,6 +39,6 @@ export function ContactButtons({ phone, international, email }: Props): ReactEle
           />
         ) : null,
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useCustomer } from '../../hooks/customers';
@@ -12,6 +11,7 @@ import { PrescriptionHistory } from '../prescriptions/PrescriptionHistory';
 import { Contacts } from '../recalls/Contacts';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
 import { CustomerQuotes } from '../quotes/CustomerQuotes';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { FigureTile } from '../ui/FigureTile';
 import { Loaded } from '../ui/Loaded';
@@ -43,7 +43,7 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
         onDeleted={onDeleted}
       >
         <CustomerSummary customer={customer} />
-        <View className="flex-row flex-wrap gap-3">
+        <Box className="flex-row flex-wrap gap-3">
           {customer.active && (
             <Button
               icon="cart"
@@ -53,8 +53,8 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
             />
           )}
           <AddPrescription customer={customer} />
-        </View>
-        <View className="flex-row flex-wrap gap-3">
+        </Box>
+        <Box className="flex-row flex-wrap gap-3">
           <FigureTile
             icon="wallet"
             tone={customer.balance_due > 0 ? 'red' : 'gray'}
@@ -67,7 +67,7 @@ export function CustomerDetail({ id, onDeleted }: Props): ReactElement {
             label={t('customers.totalSpent')}
             value={money(customer.total_spent)}
           />
-        </View>
+        </Box>
         {customer.active && customer.has_orders && <UsualBoxes customerId={id} />}
         <PrescriptionHistory customer={customer} />
         <AfterFirstPaint>

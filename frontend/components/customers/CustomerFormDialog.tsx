@@ -5,7 +5,6 @@ import {
 } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { loadCustomer, useSaveCustomer } from '../../hooks/customers';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -13,6 +12,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { useFormSubmit } from '../../hooks/useSubmit';
 import { showFailure } from '../../services/toasts';
 import { GENDERS, genderName } from '../../utils/genders';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormSelect, FormSwitch, FormText } from '../ui/form-fields';
@@ -125,7 +125,7 @@ export function CustomerFormDialog({
       )}
       {taken && taken.phone === phone && (
         <Notice tone="amber" message={taken.message}>
-          <View className="flex-row flex-wrap gap-2">
+          <Box className="flex-row flex-wrap gap-2">
             <Button
               kind="outline"
               className="grow"
@@ -139,7 +139,7 @@ export function CustomerFormDialog({
               label={t('customers.addAsFamily')}
               onPress={joinFamily}
             />
-          </View>
+          </Box>
         </Notice>
       )}
       {!opened && (

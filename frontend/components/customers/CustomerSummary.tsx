@@ -1,11 +1,11 @@
 import type { CustomerProfile } from '@optical-shop/domain/customers';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useListParams } from '../../hooks/useScreenParams';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { genderName } from '../../utils/genders';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -57,7 +57,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
       {customer.do_not_contact && <Badge tone="red" label={t('recalls.stop.action')} />}
       <ContactButtons phone={phone} international={customer.phone_e164} email={email} />
       {(email ?? born ?? gender ?? address ?? tax_id) && (
-        <View className="gap-1">
+        <Box className="gap-1">
           {email && <LabelValue label={t('customers.email')} value={email} />}
           {born && (
             <LabelValue
@@ -68,14 +68,14 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
           {gender && <LabelValue label={t('customers.gender')} value={genderName(t, gender)} />}
           {address && <LabelValue label={t('tax.buyer.address')} value={address} />}
           {tax_id && <LabelValue label={t('tax.buyer.tax_id')} value={tax_id} />}
-        </View>
+        </Box>
       )}
       {notes && (
         <Text variant="small" selectable className="rounded-lg bg-gray-100 p-3">
           {notes}
         </Text>
       )}
-      <View className="flex-row flex-wrap items-center gap-2 border-t border-gray-200 pt-3">
+      <Box className="flex-row flex-wrap items-center gap-2 border-t border-gray-200 pt-3">
         <Text variant="small" tone="muted">
           {t('customers.family')}
         </Text>
@@ -93,7 +93,7 @@ export function CustomerSummary({ customer }: { customer: CustomerProfile }): Re
           label={t('customers.addFamily')}
           onPress={() => setDialog('family')}
         />
-      </View>
+      </Box>
       {dialog === 'edit' && (
         <CustomerFormDialog
           customer={customer}

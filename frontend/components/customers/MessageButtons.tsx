@@ -1,10 +1,11 @@
 import type { Telling } from '@optical-shop/domain/order-history';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { openLink } from '../../services/links';
 import { showErrorToast } from '../../services/toasts';
 import { numberToDial } from '../../utils/dialling';
+import { Box } from '../ui/Box';
 import { Button, type ButtonProps } from '../ui/Button';
 
 interface Props {
@@ -36,7 +37,7 @@ export function MessageButtons({
       () => showErrorToast(t('orders.tell.noApp')),
     );
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       <Button
         className="grow"
         kind={kind}
@@ -64,6 +65,6 @@ export function MessageButtons({
         label={t('orders.tell.call')}
         onPress={open('call', () => `tel:${number}`)}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { queryOf, type PeopleSearchText } from '../../hooks/usePeopleSearch';
 import { useListParams } from '../../hooks/useScreenParams';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { SearchBar } from '../ui/SearchBar';
 
@@ -19,7 +19,7 @@ export function PeopleSearch({ label, text, setText, q, onlyMatch }: Props): Rea
   const [choosing, setChoosing] = useState(false);
   const filtered = choosing || Boolean(params.inactive);
   return (
-    <View className="gap-2 px-4 pt-4">
+    <Box className="gap-2 px-4 pt-4">
       <SearchBar
         label={label}
         value={text}
@@ -29,14 +29,14 @@ export function PeopleSearch({ label, text, setText, q, onlyMatch }: Props): Rea
         filtered={filtered}
       />
       {filtered && (
-        <View className="flex-row">
+        <Box className="flex-row">
           <Chip
             label={t('customers.showInactive')}
             onPress={() => setParams({ inactive: 'true' })}
             onRemove={params.inactive ? () => setParams({ inactive: undefined }) : undefined}
           />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }

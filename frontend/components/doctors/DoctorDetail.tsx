@@ -1,6 +1,5 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useDoctor } from '../../hooks/doctors';
@@ -10,6 +9,7 @@ import { EditButton } from '../customers/EditButton';
 import { PersonLine } from '../customers/PersonLine';
 import { PersonPage } from '../customers/PersonPage';
 import { RecentOrders } from '../customers/RecentOrders';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { Loaded } from '../ui/Loaded';
@@ -42,7 +42,7 @@ export function DoctorDetail({ id, onDeleted }: Props): ReactElement {
             <EditButton tone="violet" onPress={() => setEditing(true)} />
           </PersonLine>
           {phone && <ContactButtons phone={phone} />}
-          <View className="gap-1">
+          <Box className="gap-1">
             {phone && <LabelValue label={t('doctors.phone')} value={phone} />}
             {registration_no && (
               <LabelValue label={t('doctors.registration')} value={registration_no} />
@@ -51,7 +51,7 @@ export function DoctorDetail({ id, onDeleted }: Props): ReactElement {
               label={t('doctors.commissionPct')}
               value={`${commission_pct.toLocaleString(locale)}%`}
             />
-          </View>
+          </Box>
         </Card>
         {isOwner && <DoctorEarnings doctor={doctor} />}
         <RecentOrders title={t('doctors.referredOrders')} of={{ doctor: id }} />

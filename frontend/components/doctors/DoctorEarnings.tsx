@@ -1,11 +1,11 @@
 import type { Doctor } from '@optical-shop/domain/doctors';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useEarnings } from '../../hooks/doctors';
 import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { FigureTile } from '../ui/FigureTile';
 import { Loaded } from '../ui/Loaded';
@@ -26,7 +26,7 @@ export function DoctorEarnings({ doctor }: { doctor: Doctor }): ReactElement {
     <Loaded query={useEarnings(id)}>
       {({ orders, revenue, commission, paid, owed }) => (
         <>
-          <View className="flex-row flex-wrap gap-3">
+          <Box className="flex-row flex-wrap gap-3">
             <FigureTile
               icon="receipt"
               tone="orange"
@@ -39,8 +39,8 @@ export function DoctorEarnings({ doctor }: { doctor: Doctor }): ReactElement {
               label={t('doctors.revenue')}
               value={money(revenue)}
             />
-          </View>
-          <View className="flex-row flex-wrap gap-3">
+          </Box>
+          <Box className="flex-row flex-wrap gap-3">
             <FigureTile
               icon="ribbon"
               tone="violet"
@@ -59,11 +59,11 @@ export function DoctorEarnings({ doctor }: { doctor: Doctor }): ReactElement {
               label={t(owed < 0 ? 'doctors.paidAhead' : 'doctors.owed')}
               value={money(Math.abs(owed))}
             />
-          </View>
+          </Box>
           <Text variant="small" tone="muted">
             {t('doctors.allTime')}
           </Text>
-          <View className="flex-row flex-wrap gap-3">
+          <Box className="flex-row flex-wrap gap-3">
             {(owed > 0 || doctor.commission_pct > 0) && (
               <Button
                 tone="violet"
@@ -91,7 +91,7 @@ export function DoctorEarnings({ doctor }: { doctor: Doctor }): ReactElement {
                 onPress={() => setDialog('earlier')}
               />
             )}
-          </View>
+          </Box>
           <Payouts doctorId={id} />
           {dialog === 'payout' && <PayoutDialog doctorId={id} owed={owed} onClose={close} />}
           {dialog === 'earlier' && <EarlierOrdersDialog doctor={doctor} onClose={close} />}

@@ -4,11 +4,12 @@ import type { Reader, ShopDocument } from '@optical-shop/domain/documents/model'
 import { say } from '@optical-shop/domain/messages';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useReader } from '../../hooks/useReader';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
@@ -25,13 +26,13 @@ export function CreditNoteRow({ order, note }: { order: Order; note: CreditNote 
     money(0 - note.total),
   ];
   return (
-    <View className="flex-row items-center gap-2 border-t border-gray-200 pt-2">
-      <View className="flex-1">
+    <Box className="flex-row items-center gap-2 border-t border-gray-200 pt-2">
+      <Box className="flex-1">
         <Text>{name}</Text>
         <Text variant="small" tone="muted" figure>
           {particulars.join(' · ')}
         </Text>
-      </View>
+      </Box>
       {Platform.OS !== 'web' && (
         <IconButton
           icon="print-outline"
@@ -47,6 +48,6 @@ export function CreditNoteRow({ order, note }: { order: Order; note: CreditNote 
         accessibilityLabel={`${name} PDF`}
         onPress={() => share(describe)}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useRefreshDetails } from '../../hooks/credits';
 import { useCustomer } from '../../hooks/customers';
+import { Box } from '../ui/Box';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
@@ -21,7 +21,7 @@ export function OutdatedDetails({ order }: { order: Order }): ReactElement | nul
   const changes = changedDetails(t, order, { seller, buyer, tax_names: seller });
   if (changes.length === 0) return null;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <Box className="flex-row flex-wrap items-center gap-x-2">
       <Text variant="small" tone="muted" className="min-w-48 flex-1">
         {t('documents.details.outdated')}
       </Text>
@@ -49,6 +49,6 @@ export function OutdatedDetails({ order }: { order: Order }): ReactElement | nul
           ))}
         </ConfirmDialog>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,11 @@
 import type { Home } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
@@ -23,7 +24,7 @@ export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
   const navigate = useNavigate();
   return (
     <Card title={t('home.steps.title')}>
-      <View>
+      <Box>
         {STEPS.filter(({ ownerOnly }) => owner || !ownerOnly).map(({ name, icon, address }) => (
           <Pressable
             key={name}
@@ -31,21 +32,21 @@ export function FirstSteps({ has }: Pick<Home, 'has'>): ReactElement {
             onPress={() => navigate(address)}
             className="min-h-16 flex-row items-center gap-3 border-t border-gray-100 py-2 active:bg-gray-100"
           >
-            <View
+            <Box
               className={`h-10 w-10 items-center justify-center rounded-full ${has[name] ? 'bg-emerald-100' : 'bg-blue-100'}`}
             >
               <Icon name={has[name] ? 'checkmark' : icon} tone={has[name] ? 'emerald' : 'blue'} />
-            </View>
-            <View className="flex-1">
+            </Box>
+            <Box className="flex-1">
               <Text variant="row">{t(`home.steps.${name}`)}</Text>
               <Text variant="small" tone={has[name] ? 'emerald' : 'muted'}>
                 {has[name] ? t('common.done') : t(`home.steps.${name}Hint`)}
               </Text>
-            </View>
+            </Box>
             <Icon name="chevron-forward" tone="faint" />
           </Pressable>
         ))}
-      </View>
+      </Box>
       {owner && (
         <Button
           kind="outline"

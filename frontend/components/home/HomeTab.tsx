@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOwner, useShop } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useHome } from '../../hooks/reports';
@@ -9,6 +8,7 @@ import { addresses } from '../../utils/addresses';
 import { BackupWarning } from '../backups/BackupWarning';
 import { Screen } from '../shared/Screen';
 import { PinOffer } from '../sharing/PinOffer';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { Loaded } from '../ui/Loaded';
@@ -27,11 +27,11 @@ export function HomeTab(): ReactElement {
   const date = dayAs('spelledOut', today());
   return (
     <Screen title={t('common.tabs.home')} subtitle={useShop().name} tone="blue" scroll>
-      <View className="flex-row flex-wrap items-center gap-3">
+      <Box className="flex-row flex-wrap items-center gap-3">
         <Text variant="row" className="shrink grow-[100] basis-52">
           {date.charAt(0).toUpperCase() + date.slice(1)}
         </Text>
-        <View className="grow flex-row flex-wrap gap-2">
+        <Box className="grow flex-row flex-wrap gap-2">
           <Button
             kind="outline"
             tone="emerald"
@@ -46,8 +46,8 @@ export function HomeTab(): ReactElement {
             label={t('home.newOrder')}
             onPress={() => navigate(addresses.orderEditor())}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <PinOffer />
       <Loaded query={query}>
         {(home) => (

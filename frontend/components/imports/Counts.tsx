@@ -1,7 +1,7 @@
 import type { ImportResult } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { FigureTile } from '../ui/FigureTile';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
 export function Counts({ result, isDone }: Props): ReactElement {
   const { t } = useTranslation();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <Box className="flex-row flex-wrap gap-3">
       <FigureTile
         icon="add-circle"
         tone="emerald"
@@ -39,6 +39,6 @@ export function Counts({ result, isDone }: Props): ReactElement {
         label={t('imports.errors')}
         value={result.failed}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,10 +1,10 @@
 import { DATED_EXPORTS, EXPORT_NAMES, type ExportName } from '@optical-shop/domain/imports';
 import type { DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useExport } from '../../hooks/downloads';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
@@ -29,11 +29,7 @@ export function ExportList(): ReactElement {
         ))}
       </Card>
       <Card title={t('imports.exportSales')}>
-        <View
-          role="group"
-          aria-label={t('common.range.title')}
-          className="flex-row flex-wrap gap-2"
-        >
+        <Box role="group" aria-label={t('common.range.title')} className="flex-row flex-wrap gap-2">
           <Chip
             label={t('imports.allDates')}
             selected={!range}
@@ -45,7 +41,7 @@ export function ExportList(): ReactElement {
             selected={Boolean(range)}
             onPress={() => setPicking(true)}
           />
-        </View>
+        </Box>
         {DATED_EXPORTS.map((name) => (
           <ExportRow key={name} name={name} range={range} />
         ))}
@@ -60,7 +56,7 @@ function ExportRow({ name, range }: { name: ExportName; range?: DayRange }): Rea
   const download = useExport(name, range);
   const label = t(`imports.exports.${name}`);
   return (
-    <View className="flex-row items-center justify-between gap-3 border-t border-gray-200 pt-2">
+    <Box className="flex-row items-center justify-between gap-3 border-t border-gray-200 pt-2">
       <Text className="shrink">{label}</Text>
       <Button
         kind="outline"
@@ -70,6 +66,6 @@ function ExportRow({ name, range }: { name: ExportName; range?: DayRange }): Rea
         busy={download.pending}
         onPress={download.start}
       />
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ImportField, ImportResult } from '@optical-shop/domain/imports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 import { fieldName } from './field-names';
@@ -15,17 +15,17 @@ export function FirstRows({ rows }: { rows: ImportResult['first_rows'] }): React
   return (
     <Card title={t('imports.firstRows')}>
       {rows.map(({ row, values: { name, ...values } }) => (
-        <View key={row} className="gap-1 border-t border-gray-200 pt-2">
+        <Box key={row} className="gap-1 border-t border-gray-200 pt-2">
           <Text weight="semibold">{name}</Text>
-          <View className="flex-row flex-wrap gap-x-4">
+          <Box className="flex-row flex-wrap gap-x-4">
             {Object.entries(values).map(([field, value]) => (
               <Text key={field} variant="small" tone="muted" className="shrink">
                 {fieldName(t, field as ImportField)}{' '}
                 <Text variant="small">{shown(field, value)}</Text>
               </Text>
             ))}
-          </View>
-        </View>
+          </Box>
+        </Box>
       ))}
     </Card>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, View } from 'react-native';
+import { ActivityIndicator } from 'react-native';
 import { tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useImportProgress, type Importing } from '../../hooks/imports';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 
 export function Progress({ stage, sent }: Importing): ReactElement {
@@ -19,11 +20,11 @@ export function Progress({ stage, sent }: Importing): ReactElement {
   }
 
   return (
-    <View role="status" className="flex-row items-center gap-3">
+    <Box role="status" className="flex-row items-center gap-3">
       <ActivityIndicator color={tones.blue.strong} aria-hidden />
       <Text variant="small" className="shrink">
         {words()}
       </Text>
-    </View>
+    </Box>
   );
 }

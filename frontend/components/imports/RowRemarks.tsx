@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
@@ -28,12 +28,12 @@ export function RowRemarks({ title, hint, remarks, unlisted }: Props): ReactElem
         </Text>
       )}
       {remarks.slice(0, count).map(({ row, column, message }, index) => (
-        <View key={index} className="border-t border-gray-200 pt-2">
+        <Box key={index} className="border-t border-gray-200 pt-2">
           <Text variant="small" weight="semibold">
             {[t('imports.row', { row }), column].filter(Boolean).join(' · ')}
           </Text>
           <Text variant="small">{message}</Text>
-        </View>
+        </Box>
       ))}
       {remarks.length > count && (
         <Button

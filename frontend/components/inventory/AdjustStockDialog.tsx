@@ -6,11 +6,11 @@ import {
 } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { keepItem, useAdjustStock } from '../../hooks/inventory';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { showToast } from '../../services/toasts';
+import { Box } from '../ui/Box';
 import { FormNumber, FormSelect, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Icon } from '../ui/Icon';
@@ -67,15 +67,15 @@ export function AdjustStockDialog({ item, onClose }: Props): ReactElement {
       onClose={onClose}
     >
       <Text variant="row">{name}</Text>
-      <View className="flex-row items-center justify-between rounded-xl bg-gray-50 p-3">
+      <Box className="flex-row items-center justify-between rounded-xl bg-gray-50 p-3">
         {stepKey(-1)}
-        <View aria-live="polite" className="shrink flex-row flex-wrap items-center gap-4">
+        <Box aria-live="polite" className="shrink flex-row flex-wrap items-center gap-4">
           <Count label={t('inventory.adjust.now')} value={quantity} />
           <Icon name="arrow-forward" />
           <Count label={t('inventory.adjust.after')} value={after} />
-        </View>
+        </Box>
         {stepKey(1)}
-      </View>
+      </Box>
       <FormNumber
         form={form}
         name="delta"
@@ -105,13 +105,13 @@ export function AdjustStockDialog({ item, onClose }: Props): ReactElement {
 
 function Count({ label, value }: { label: string; value: number }): ReactElement {
   return (
-    <View accessible className="items-center">
+    <Box accessible className="items-center">
       <Text variant="caption" tone="muted">
         {label}
       </Text>
       <Text variant="title" tone={value < 0 ? 'red' : undefined} figure>
         {value}
       </Text>
-    </View>
+    </Box>
   );
 }

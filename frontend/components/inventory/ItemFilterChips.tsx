@@ -1,8 +1,8 @@
 import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { ItemFilters } from '../../services/api/inventory';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 
 interface Props {
@@ -27,13 +27,13 @@ export function ItemFilterChips({ filters, onChange, choosing }: Props): ReactEl
   if (shown.length === 0) return null;
 
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {shown.map(({ name, value, label }) => {
         const selected = filters[name] === value;
         const toggle = (): void => onChange({ [name]: selected ? undefined : value });
         const behaviour = choosing ? { selected, onPress: toggle } : { onRemove: toggle };
         return <Chip key={label} label={label} {...behaviour} />;
       })}
-    </View>
+    </Box>
   );
 }

@@ -1,6 +1,5 @@
 import { ITEM_CATEGORIES, type Item } from '@optical-shop/domain/items';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useItemList } from '../../hooks/inventory';
@@ -8,6 +7,7 @@ import { useListParams } from '../../hooks/useScreenParams';
 import { useSearchText } from '../../hooks/useSearchText';
 import { ScanButton, type CodeReader } from '../scanning/ScanButton';
 import { InactiveMatches } from '../shared/InactiveMatches';
+import { Box } from '../ui/Box';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { SearchBar } from '../ui/SearchBar';
@@ -70,7 +70,7 @@ export function ItemList({ onAdd, children }: Props): ReactElement {
 
   return (
     <>
-      <View className="gap-2 px-4 pt-4">
+      <Box className="gap-2 px-4 pt-4">
         <SearchBar
           label={t('inventory.search')}
           placeholder={t('inventory.searchShort')}
@@ -84,7 +84,7 @@ export function ItemList({ onAdd, children }: Props): ReactElement {
         <ItemFilterChips filters={filters} onChange={setParams} choosing={choosing} />
         {!choosing && <StockTools />}
         {children}
-      </View>
+      </Box>
       <PagedList
         list={list}
         header={

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useItem, useMovements } from '../../hooks/inventory';
+import { Box } from '../ui/Box';
 import { Loaded } from '../ui/Loaded';
 import { PagedList } from '../ui/PagedList';
 import { Text } from '../ui/Text';
@@ -24,14 +24,14 @@ export function ItemPane({ id, onDeleted }: { id: string; onDeleted: () => void 
           renderItem={(movement) => <MovementCard movement={movement} />}
           empty={<Text tone="muted">{t('inventory.history.empty')}</Text>}
           header={
-            <View className="gap-3 pb-2">
+            <Box className="gap-3 pb-2">
               <ItemSummary item={item}>
                 {isOwner && <ItemActions item={item} onDeleted={onDeleted} />}
               </ItemSummary>
               <Text variant="row" heading className="mt-2">
                 {t('inventory.history.title')}
               </Text>
-            </View>
+            </Box>
           }
         />
       )}

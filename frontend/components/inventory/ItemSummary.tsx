@@ -2,7 +2,6 @@ import { isLowStock, type Item } from '@optical-shop/domain/items';
 import { showPower } from '@optical-shop/domain/prescription-figures';
 import { findRate } from '@optical-shop/domain/tax-rates';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useSuppliers } from '../../hooks/suppliers';
 import { useTaxRates } from '../../hooks/tax-rates';
@@ -11,6 +10,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { priceOfOne } from '../../utils/price-of-one';
 import { rateName } from '../tax/rate-options';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { FigureTile } from '../ui/FigureTile';
 import { LabelValue } from '../ui/LabelValue';
@@ -34,13 +34,13 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
         <Text variant="heading" heading>
           {item.name}
         </Text>
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Badge tone="blue" label={t(`common.categories.${item.category}`)} />
           <StockBadge item={item} />
-        </View>
+        </Box>
         {children}
       </Card>
-      <View className="flex-row flex-wrap gap-3">
+      <Box className="flex-row flex-wrap gap-3">
         {isStocked && (
           <FigureTile
             icon="cube"
@@ -55,7 +55,7 @@ export function ItemSummary({ item, children }: { item: Item; children: ReactNod
           label={t('inventory.fields.price')}
           value={money(price)}
         />
-      </View>
+      </Box>
       <Card title={t('inventory.details')}>
         <LabelValue label={t('inventory.fields.sku')} value={item.sku} />
         {item.barcode && <LabelValue label={t('inventory.fields.barcode')} value={item.barcode} />}

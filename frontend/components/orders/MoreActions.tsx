@@ -2,7 +2,6 @@ import { mayMove, takesReturns } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import { settlement } from '@optical-shop/domain/totals';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useMoveOrder } from '../../hooks/orders';
@@ -10,6 +9,7 @@ import { useNavigate } from '../../hooks/navigation';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
 import { CreditDialog } from '../credits/CreditDialog';
+import { Box } from '../ui/Box';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
@@ -26,7 +26,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
     takesReturns(order.status) && order.lines.some((line) => line.returned_qty < line.qty);
   const common = { quiet: true, kind: 'outline', className: 'grow' } as const;
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <Box className="flex-row flex-wrap gap-2">
       {!order.walk_in && (
         <SaveButton
           {...common}
@@ -72,7 +72,7 @@ export function MoreActions({ order }: { order: Order }): ReactElement {
       {dialog === 'cancel' && <CancelDialog order={order} onClose={close} />}
       {dialog === 'credit' && <CreditDialog order={order} onClose={close} />}
       {dialog === 'return' && <ReturnDialog order={order} onClose={close} />}
-    </View>
+    </Box>
   );
 }
 

@@ -4,12 +4,12 @@ import { newReturnSchema } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useRecordReturn } from '../../hooks/orders';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CreditEffect } from '../credits/CreditEffect';
+import { Box } from '../ui/Box';
 import { FormSwitch, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
 import { Notice } from '../ui/Notice';
@@ -50,8 +50,8 @@ export function ReturnDialog({
       {order.lines
         .filter((line) => line.returned_qty < line.qty)
         .map((line) => (
-          <View key={line.id} className="flex-row items-center gap-3">
-            <View className="flex-1">
+          <Box key={line.id} className="flex-row items-center gap-3">
+            <Box className="flex-1">
               <Text>{line.description}</Text>
               <Text variant="small" tone="muted" figure>
                 {[
@@ -64,7 +64,7 @@ export function ReturnDialog({
                   .filter(Boolean)
                   .join(' · ')}
               </Text>
-            </View>
+            </Box>
             <Stepper
               hideLabel
               label={line.description}
@@ -73,7 +73,7 @@ export function ReturnDialog({
               value={qtyOf(line.id)}
               onChange={(qty) => choose(line.id, qty)}
             />
-          </View>
+          </Box>
         ))}
       {fieldState.error && (
         <Notice

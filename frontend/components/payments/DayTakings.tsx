@@ -2,7 +2,6 @@ import { addDays } from '@optical-shop/domain/days';
 import { day as daySchema } from '@optical-shop/domain/fields';
 import type { Takings } from '@optical-shop/domain/till';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useTakings } from '../../hooks/till';
 import { useMethodName } from '../../hooks/useMethodName';
@@ -10,6 +9,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { Page } from '../shared/Page';
 import { TillCard } from '../till/TillCard';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { DayField } from '../ui/DayField';
 import { EmptyState } from '../ui/EmptyState';
@@ -36,7 +36,7 @@ export function DayTakings({
   const shown = asked ?? takings.data?.day ?? today;
   return (
     <Page>
-      <View className="flex-row items-center gap-1 self-center">
+      <Box className="flex-row items-center gap-1 self-center">
         <IconButton
           icon="chevron-back"
           label={t('payments.takings.dayBefore')}
@@ -56,7 +56,7 @@ export function DayTakings({
           disabled={shown >= today}
           onPress={() => onDay(addDays(shown, 1))}
         />
-      </View>
+      </Box>
       <Loaded query={takings}>
         {(figures) => <Figures key={figures.day} takings={figures} onDay={onDay} />}
       </Loaded>
@@ -79,7 +79,7 @@ function Figures({
     <>
       {hasEntries && (
         <>
-          <View className="flex-row flex-wrap gap-3">
+          <Box className="flex-row flex-wrap gap-3">
             {takings.methods.map(({ method, net }) => (
               <FigureTile
                 key={method}
@@ -89,7 +89,7 @@ function Figures({
                 value={money(net)}
               />
             ))}
-          </View>
+          </Box>
           <Card>
             <LabelValue label={t('payments.takings.collected')} value={money(takings.collected)} />
             <LabelValue label={t('payments.refunded')} value={money(-takings.refunded)} />

@@ -7,7 +7,6 @@ import {
 import { refundShares } from '@optical-shop/domain/totals';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { z } from 'zod';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
@@ -19,6 +18,7 @@ import { useHasKeyboard } from '../../hooks/useWide';
 import type { MoneyKind } from '../../services/api/payments';
 import { showToast } from '../../services/toasts';
 import { AmountField } from '../ui/AmountField';
+import { Box } from '../ui/Box';
 import { Columns } from '../ui/Columns';
 import { FormAmount, FormDay, FormMethod, FormText } from '../ui/form-fields';
 import { FormDialog } from '../ui/FormDialog';
@@ -125,7 +125,7 @@ export function MoneyDialog({
       pending={save.pending}
       onClose={onClose}
     >
-      <View className="items-center">
+      <Box className="items-center">
         <Text variant="small" tone="muted" className="text-center">
           {order.order_no} · {order.customer_name}
         </Text>
@@ -135,7 +135,7 @@ export function MoneyDialog({
         <Text variant="small" tone="muted">
           {t(`payments.${kind}.open`, { total: money(order.total) })}
         </Text>
-      </View>
+      </Box>
       {(hasSides || isPayer) && (
         <SideChoice
           label={t(kind === 'payment' ? 'payers.whoPays' : 'payers.whoGets')}
@@ -146,7 +146,7 @@ export function MoneyDialog({
       )}
       {kind === 'refund' && <HowItWasPaid orderId={order.id} />}
       <FormMethod form={form} name="method" label={t('payments.method')} hideLabel />
-      <View className="flex-row items-start gap-3">
+      <Box className="flex-row items-start gap-3">
         <FormAmount
           form={form}
           name="amount"
@@ -155,7 +155,7 @@ export function MoneyDialog({
           className="flex-1"
         />
         {takesCash && (
-          <View className="flex-1 gap-1">
+          <Box className="flex-1 gap-1">
             <AmountField
               ref={receivedRef}
               label={t('payments.received')}
@@ -172,9 +172,9 @@ export function MoneyDialog({
                 tone="indigo"
               />
             )}
-          </View>
+          </Box>
         )}
-      </View>
+      </Box>
       <Columns>
         <FormDay form={form} name="paid_at" label={t('payments.date')} max={openedOn} />
         <FormText form={form} name="note" label={t('payments.note')} />

@@ -1,11 +1,11 @@
 import type { Order } from '@optical-shop/domain/orders';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useMethodName } from '../../hooks/useMethodName';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CreditRows } from '../credits/CreditRows';
 import { OrderPayer } from '../payers/OrderPayer';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 import { Text } from '../ui/Text';
@@ -45,7 +45,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
           action={<VoidAction kind="refund" entry={refund} />}
         />
       ))}
-      <View className="gap-2 border-t border-gray-200 pt-2">
+      <Box className="gap-2 border-t border-gray-200 pt-2">
         <LabelValue label={t('orders.paid')} value={money(order.paid)} />
         {order.returned > 0 && (
           <LabelValue label={t('payments.returned')} value={money(order.returned)} />
@@ -59,7 +59,7 @@ export function OrderMoney({ order }: { order: Order }): ReactElement {
           value={money(order.balance + order.refund_due)}
         />
         <OrderPayer order={order} />
-      </View>
+      </Box>
     </Card>
   );
 }

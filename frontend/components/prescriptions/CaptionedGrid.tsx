@@ -1,6 +1,6 @@
 import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../ui/Box';
 import { Text } from '../ui/Text';
 import { PrescriptionGrid } from './PrescriptionGrid';
 
@@ -12,11 +12,11 @@ interface Props {
 /** A prescription to compare another with. */
 export function CaptionedGrid({ caption, values }: Props): ReactElement {
   return (
-    <View role="group" aria-label={caption} className="gap-1.5">
+    <Box role="group" aria-label={caption} className="gap-1.5">
       <Text variant="small" weight="semibold">
         {caption}
       </Text>
       <PrescriptionGrid values={values} />
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { PrescriptionForm } from '../../utils/prescription-form';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Columns } from '../ui/Columns';
 import { FormDay } from '../ui/form-fields';
@@ -36,8 +36,8 @@ export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement
     <>
       <PrismFields form={form} />
       <Columns>
-        <View className="gap-1">
-          <View className="flex-row items-start gap-2">
+        <Box className="gap-1">
+          <Box className="flex-row items-start gap-2">
             <FigureBox
               form={form}
               name="pd"
@@ -50,7 +50,7 @@ export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement
               label={t('prescriptions.nearPd')}
               className="flex-1"
             />
-          </View>
+          </Box>
           <FigureErrors
             form={form}
             boxes={[
@@ -58,7 +58,7 @@ export function FoldedFields({ form }: { form: PrescriptionForm }): ReactElement
               ['near_pd', t('prescriptions.nearPd')],
             ]}
           />
-        </View>
+        </Box>
         <FormDay form={form} name="expires_on" label={t('prescriptions.expiry')} clearable />
       </Columns>
     </>

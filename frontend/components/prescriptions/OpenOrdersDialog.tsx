@@ -1,10 +1,10 @@
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { PrescriptionValues } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useFollowPrescription, useOrder } from '../../hooks/orders';
 import { showToast } from '../../services/toasts';
+import { Box } from '../ui/Box';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SwitchField } from '../ui/SwitchField';
 import { CaptionedGrid } from './CaptionedGrid';
@@ -39,7 +39,7 @@ export function OpenOrdersDialog({ orders, corrected, onClose }: Props): ReactEl
     >
       <CaptionedGrid caption={t('prescriptions.openOrders.corrected')} values={corrected} />
       {orders.map(({ id, order_no, status }) => (
-        <View key={id} className="gap-1">
+        <Box key={id} className="gap-1">
           <SwitchField
             label={order_no}
             hint={status === 'ready' ? t('prescriptions.openOrders.readyNote') : undefined}
@@ -47,7 +47,7 @@ export function OpenOrdersDialog({ orders, corrected, onClose }: Props): ReactEl
             onChange={(update) => setKept({ ...kept, [id]: !update })}
           />
           <HeldValues orderId={id} />
-        </View>
+        </Box>
       ))}
     </ConfirmDialog>
   );

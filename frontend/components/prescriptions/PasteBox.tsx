@@ -1,7 +1,7 @@
 import { LONGEST_PASTE, type Pasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { Notice } from '../ui/Notice';
 import { TextField } from '../ui/TextField';
 
@@ -29,7 +29,7 @@ export function PasteBox({ text, reading, onChange }: Props): ReactElement {
     ...assumed.map((assumption) => t(`prescriptions.paste.assumed.${assumption}`)),
   ];
   return (
-    <View className="gap-2">
+    <Box className="gap-2">
       <TextField
         label={t('prescriptions.paste.label')}
         placeholder="OD -2.25 -0.75 x 180  OS -2.00 DS  ADD +1.50  PD 63"
@@ -50,6 +50,6 @@ export function PasteBox({ text, reading, onChange }: Props): ReactElement {
         ) : (
           <Notice tone="emerald" message={t('prescriptions.paste.allRead')} />
         ))}
-    </View>
+    </Box>
   );
 }

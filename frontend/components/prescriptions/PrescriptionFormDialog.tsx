@@ -10,7 +10,6 @@ import {
 } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { usePrescriptions, useSavePrescription } from '../../hooks/prescriptions';
 import { useCheckedForm } from '../../hooks/useCheckedForm';
@@ -22,6 +21,7 @@ import { showErrorToast } from '../../services/toasts';
 import { asBoxes, fillBoxes } from '../../utils/prescription-form';
 import { DoctorPicker, type ChosenDoctor } from '../doctors/DoctorPicker';
 import { AfterFirstPaint } from '../ui/AfterFirstPaint';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { Columns } from '../ui/Columns';
 import { FormDay, FormText } from '../ui/form-fields';
@@ -152,7 +152,7 @@ export function PrescriptionFormDialog({
       pending={save.pending}
       onClose={onClose}
     >
-      <View className="flex-row items-center justify-between gap-3">
+      <Box className="flex-row items-center justify-between gap-3">
         <Text variant="row" className="flex-1">
           {customer.name}
         </Text>
@@ -163,13 +163,13 @@ export function PrescriptionFormDialog({
             onPress={() => paste('')}
           />
         )}
-      </View>
+      </Box>
       {offersKinds && (
         <KindChoice form={form} kind={kind} onChanged={() => pasted && paste(pasted.text)} />
       )}
       {pasted && <PasteBox {...pasted} onChange={paste} />}
       <EntryGrid key={kind} form={form} kind={kind} onPaste={paste}>
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Chip icon="arrow-down" label={t('prescriptions.sameAsRight')} onPress={copyRightEye} />
           {last && !prescription && (
             <Chip
@@ -178,7 +178,7 @@ export function PrescriptionFormDialog({
               onPress={() => startFrom(last)}
             />
           )}
-        </View>
+        </Box>
       </EntryGrid>
       {slips.length > 0 && last ? (
         <CaptionedGrid
@@ -191,7 +191,7 @@ export function PrescriptionFormDialog({
         </Text>
       )}
       {/* The grid is ready for typing first. The rest has its room kept, so that nothing jumps. */}
-      <View className="min-h-[272px] gap-4">
+      <Box className="min-h-[272px] gap-4">
         <AfterFirstPaint>
           {!isForGlasses && <BrandFields form={form} />}
           <Columns>
@@ -218,7 +218,7 @@ export function PrescriptionFormDialog({
             <FormDay form={form} name="expires_on" label={t('prescriptions.expiry')} clearable />
           )}
         </AfterFirstPaint>
-      </View>
+      </Box>
     </FormDialog>
   );
 }

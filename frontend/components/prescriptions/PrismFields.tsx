@@ -1,9 +1,9 @@
 import { PRISM_BASES, SIDES } from '@optical-shop/domain/prescriptions';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { PrescriptionForm } from '../../utils/prescription-form';
+import { Box } from '../ui/Box';
 import { Columns } from '../ui/Columns';
 import { FormSelect } from '../ui/form-fields';
 import { FigureBox } from './FigureBox';
@@ -25,9 +25,9 @@ export function PrismFields({ form }: { form: PrescriptionForm }): ReactElement 
         );
         const prisms = hasSecond ? (['', '2'] as const) : ([''] as const);
         return (
-          <View key={side} className="gap-2">
+          <Box key={side} className="gap-2">
             {prisms.map((nth) => (
-              <View key={nth} className="flex-row items-start gap-2">
+              <Box key={nth} className="flex-row items-start gap-2">
                 <FigureBox
                   form={form}
                   name={`${side}_prism${nth}`}
@@ -41,7 +41,7 @@ export function PrismFields({ form }: { form: PrescriptionForm }): ReactElement 
                   options={bases}
                   className="flex-1"
                 />
-              </View>
+              </Box>
             ))}
             <FigureErrors
               form={form}
@@ -50,7 +50,7 @@ export function PrismFields({ form }: { form: PrescriptionForm }): ReactElement 
                 t(`prescriptions.prism${nth}.${side}`),
               ])}
             />
-          </View>
+          </Box>
         );
       })}
     </Columns>

@@ -7,6 +7,7 @@ import Svg, { Circle, G, Line, Polyline, Text as Label } from 'react-native-svg'
 import { fonts, inkOf, palette, tones } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
@@ -86,7 +87,7 @@ export function SightChart({ prescriptions }: { prescriptions: Prescription[] })
           </Svg>
         )}
       </View>
-      <View className="flex-row flex-wrap gap-x-6">
+      <Box className="flex-row flex-wrap gap-x-6">
         {eyes.map(({ side, points }) => {
           const [from, to] = [points[0], points.at(-1)].map((point) =>
             showPower(point?.power ?? 0),
@@ -98,7 +99,7 @@ export function SightChart({ prescriptions }: { prescriptions: Prescription[] })
             </Text>
           );
         })}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { quoteSheet } from '@optical-shop/domain/documents/quote';
 import { hasLapsed, type Quote } from '@optical-shop/domain/quotes';
 import { useState, type ReactElement } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useOrderQuote } from '../../hooks/editor/useOrderQuote';
 import { useNavigate } from '../../hooks/navigation';
@@ -9,6 +9,7 @@ import { useRemoveQuote } from '../../hooks/quotes';
 import { usePrinter } from '../../hooks/usePrinter';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { addresses } from '../../utils/addresses';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
@@ -47,7 +48,7 @@ export function QuoteActions({ quote, showOrder, onDeleted }: QuoteActionProps):
           onPress={lapsed ? edit : order}
         />
       )}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         <Button
           {...LESSER}
           icon="print-outline"
@@ -76,7 +77,7 @@ export function QuoteActions({ quote, showOrder, onDeleted }: QuoteActionProps):
             />
           </>
         )}
-      </View>
+      </Box>
       {asking && (
         <ConfirmDialog
           title={t('quotes.deleteQuestion', { number: quote.quote_no })}

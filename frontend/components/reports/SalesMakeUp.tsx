@@ -1,10 +1,10 @@
 import { taxName } from '@optical-shop/domain/documents/taxes';
 import type { SalesReport } from '@optical-shop/domain/reports';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useReader } from '../../hooks/useReader';
 import { useReportFormat } from '../../hooks/useReportFormat';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { LabelValue } from '../ui/LabelValue';
 
@@ -35,7 +35,7 @@ export function SalesMakeUp({ report }: { report: SalesReport }): ReactElement {
         value={money(totals.revenue - totals.returned - tax)}
         strong
       />
-      <View className="my-1 h-px bg-gray-200" />
+      <Box className="my-1 h-px bg-gray-200" />
       <LabelValue label={t('reports.sales.discounts')} value={money(discounts)} />
       <LabelValue label={t('reports.sales.refunded')} value={money(totals.refunded)} />
     </Card>

@@ -1,8 +1,9 @@
 import { LONGEST_CODE } from '@optical-shop/domain/items';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { Platform } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Notice } from '../ui/Notice';
@@ -38,7 +39,7 @@ export function ScanDialog({ onCode, onClose, children, footer }: Props): ReactE
         <Viewfinder ready={access === 'granted'} onCode={onCode} onFailure={onFailure} />
       )}
       {children}
-      <View className="flex-row items-end gap-2">
+      <Box className="flex-row items-end gap-2">
         <TextField
           className="flex-1"
           label={t('scanning.code')}
@@ -55,7 +56,7 @@ export function ScanDialog({ onCode, onClose, children, footer }: Props): ReactE
           autoFocus={Platform.OS === 'web'}
         />
         <Button label={t('scanning.useCode')} onPress={() => submit(typed)} />
-      </View>
+      </Box>
     </Dialog>
   );
 }

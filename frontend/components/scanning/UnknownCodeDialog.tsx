@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import type { Miss } from '../../hooks/useCodeReader';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Dialog } from '../ui/Dialog';
 import { Text } from '../ui/Text';
@@ -29,7 +29,7 @@ export function UnknownCodeDialog(props: Props): ReactElement {
       footer={<Button kind="outline" label={t('scanning.unknown.again')} onPress={onScanAgain} />}
     >
       {misses.map(({ code, reason }) => (
-        <View key={code} className="gap-2">
+        <Box key={code} className="gap-2">
           <Text variant="heading" figure numberOfLines={4} selectable>
             {code}
           </Text>
@@ -39,7 +39,7 @@ export function UnknownCodeDialog(props: Props): ReactElement {
           {isOwner && !reason && (
             <Button icon="add" label={t('scanning.unknown.add')} onPress={() => onAdd(code)} />
           )}
-        </View>
+        </Box>
       ))}
       {children}
     </Dialog>

@@ -1,11 +1,11 @@
 import { onlineManager } from '@tanstack/react-query';
 import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate, useLandingAddress } from '../../hooks/navigation';
 import { reportCrash } from '../../services/crash-reports';
 import { queryClient } from '../../services/query-client';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -27,14 +27,14 @@ export function CrashNotice({ error, retry }: ErrorBoundaryProps): ReactElement 
   }
 
   return (
-    <View role="alert" className="flex-1 items-center justify-center bg-gray-50">
-      <View>
+    <Box role="alert" className="flex-1 items-center justify-center bg-gray-50">
+      <Box>
         <EmptyState icon="bandage" title={t('common.crash.title')} hint={t('common.crash.hint')} />
-        <View className="flex-row justify-center gap-3">
+        <Box className="flex-row justify-center gap-3">
           <Button kind="outline" label={t('common.retry')} onPress={drawAgain} />
           <Button label={t('common.goHome')} onPress={goHome} />
-        </View>
-      </View>
-    </View>
+        </Box>
+      </Box>
+    </Box>
   );
 }

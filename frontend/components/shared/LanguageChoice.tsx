@@ -1,9 +1,9 @@
 import type { Language } from '@optical-shop/domain/messages';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
 import { chooseLanguage } from '../../services/language';
+import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 
 /** Each in its own words, so that it can be found from the other. */
@@ -16,7 +16,7 @@ export function LanguageChoice(): ReactElement {
   const { t } = useTranslation();
   const current = useLanguage();
   return (
-    <View
+    <Box
       role="group"
       aria-label={t('common.menu.language')}
       className="flex-row justify-center gap-2"
@@ -29,6 +29,6 @@ export function LanguageChoice(): ReactElement {
           onPress={() => void chooseLanguage(language)}
         />
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
+import { Box } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 
@@ -9,7 +9,7 @@ export function OfflineBanner(): ReactElement | null {
   const { t } = useTranslation();
   if (useOnline()) return null;
   return (
-    <View
+    <Box
       role="alert"
       className="flex-row flex-wrap items-center justify-center gap-x-2 bg-red-600 px-4 py-2"
     >
@@ -20,6 +20,6 @@ export function OfflineBanner(): ReactElement | null {
       <Text variant="small" tone="white">
         {t('common.offline.bannerHint')}
       </Text>
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import type { LockScreen } from '@optical-shop/domain/shared-devices';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
 import { Entrance } from '../accounts/Entrance';
 import { Avatar } from '../ui/Avatar';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { NotLoaded } from '../ui/Loaded';
@@ -56,7 +56,7 @@ export function LockPage({ query, onPassword }: Props): ReactElement {
           message={t(chosen.pin_blocked ? 'sharing.lock.blocked' : 'sharing.lock.noPin')}
         />
       )}
-      <View className="flex-row flex-wrap justify-center">
+      <Box className="flex-row flex-wrap justify-center">
         {chosen && (
           <Button
             kind="plain"
@@ -65,7 +65,7 @@ export function LockPage({ query, onPassword }: Props): ReactElement {
           />
         )}
         <Button kind="plain" label={t('sharing.lock.byPassword')} onPress={onPassword} />
-      </View>
+      </Box>
     </Entrance>
   );
 }

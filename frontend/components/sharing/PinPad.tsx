@@ -1,9 +1,8 @@
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { usePinSignIn } from '../../hooks/shared-devices';
 import { useKeyPresses } from '../../hooks/useKeyPresses';
-import { Tappable } from '../ui/Box';
+import { Box, Tappable } from '../ui/Box';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -47,24 +46,24 @@ export function PinPad({ userId, digits, onRefused }: Props): ReactElement {
 
   return (
     <>
-      <View
+      <Box
         accessible
         role="status"
         aria-label={t('sharing.lock.typed', { typed: count, digits })}
         className="flex-row justify-center gap-3"
       >
         {Array.from({ length: digits }, (_, place) => (
-          <View
+          <Box
             key={place}
             className={`h-4 w-4 rounded-full border-2 border-blue-600 ${place < count ? 'bg-blue-600' : 'bg-white'}`}
           />
         ))}
-      </View>
-      <View className="gap-2">
+      </Box>
+      <Box className="gap-2">
         {ROWS.map((row) => (
-          <View key={row[1]} className="flex-row gap-2">
+          <Box key={row[1]} className="flex-row gap-2">
             {row.map((key) => (
-              <View key={key} className="flex-1">
+              <Box key={key} className="flex-1">
                 {key !== '' && (
                   <Tappable
                     role="button"
@@ -81,17 +80,17 @@ export function PinPad({ userId, digits, onRefused }: Props): ReactElement {
                     )}
                   </Tappable>
                 )}
-              </View>
+              </Box>
             ))}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
       {/* Its place is kept free, so that the keys do not move under a finger. */}
-      <View className="min-h-12">
+      <Box className="min-h-12">
         {signIn.refusal && signIn.refusal.status !== 0 && (
           <Notice message={signIn.refusal.message} />
         )}
-      </View>
+      </Box>
     </>
   );
 }

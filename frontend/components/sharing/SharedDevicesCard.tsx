@@ -1,6 +1,5 @@
 import { newSharedDeviceSchema, type SharedDevice } from '@optical-shop/domain/shared-devices';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import {
@@ -11,6 +10,7 @@ import {
 import { useCheckedForm } from '../../hooks/useCheckedForm';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
@@ -74,18 +74,18 @@ function DeviceRow({ device: { id, name, last_used_at } }: { device: SharedDevic
   const withdraw = useWithdrawDevice(() => setAsking(false));
   const title = t('sharing.devices.withdrawOne', { name });
   return (
-    <View className="flex-row items-center gap-3 border-t border-gray-200 pt-3">
-      <View className="flex-1 gap-1">
-        <View className="flex-row flex-wrap items-center gap-2">
+    <Box className="flex-row items-center gap-3 border-t border-gray-200 pt-3">
+      <Box className="flex-1 gap-1">
+        <Box className="flex-row flex-wrap items-center gap-2">
           <Text variant="row" className="shrink">
             {name}
           </Text>
           {isThis && <Badge label={t('sharing.devices.thisOne')} tone="emerald" />}
-        </View>
+        </Box>
         <Text variant="small" tone="muted">
           {t('sharing.devices.lastUsed', { when: instant(last_used_at) })}
         </Text>
-      </View>
+      </Box>
       <Button
         kind="plain"
         tone="red"
@@ -103,6 +103,6 @@ function DeviceRow({ device: { id, name, last_used_at } }: { device: SharedDevic
           onClose={() => setAsking(false)}
         />
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,8 +1,8 @@
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { pickLogo } from '../../services/logo-picker';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -29,10 +29,10 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
 
   const message = problem ? t(`shop.logo.${problem}`) : error;
   return (
-    <View className="gap-3">
+    <Box className="gap-3">
       {message !== undefined && <Notice message={message} />}
-      <View className="flex-row flex-wrap items-center gap-3">
-        <View className="h-20 w-32 items-center justify-center rounded-lg border border-gray-200 bg-gray-50 p-1">
+      <Box className="flex-row flex-wrap items-center gap-3">
+        <Box className="h-20 w-32 items-center justify-center rounded-lg border border-gray-200 bg-gray-50 p-1">
           {value ? (
             <Image
               source={{ uri: value }}
@@ -43,7 +43,7 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
           ) : (
             <Icon name="storefront-outline" size={32} tone="faint" />
           )}
-        </View>
+        </Box>
         {onChange && (
           <Button
             kind="outline"
@@ -60,12 +60,12 @@ export function LogoField({ value, onChange, error }: Props): ReactElement {
             onPress={() => onChange(null)}
           />
         )}
-      </View>
+      </Box>
       {onChange && (
         <Text variant="small" tone="muted">
           {t('shop.logo.hint')}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }

@@ -1,11 +1,11 @@
 import type { Invite } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { useSendInvite, useWithdrawInvite } from '../../hooks/staff';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Avatar } from '../ui/Avatar';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { SaveButton } from '../ui/SaveButton';
@@ -27,7 +27,7 @@ export function InviteRow({ invite, onSent }: Props): ReactElement {
   return (
     <Card className="flex-row flex-wrap items-center justify-end gap-3">
       <Avatar name={email} tone="gray" />
-      <View className="min-w-48 flex-1">
+      <Box className="min-w-48 flex-1">
         <Text variant="row" numberOfLines={1}>
           {email}
         </Text>
@@ -35,8 +35,8 @@ export function InviteRow({ invite, onSent }: Props): ReactElement {
           {t(`common.roles.${role}`)} ·{' '}
           {t(expired ? 'staff.expired' : 'staff.expires', { when: instant(expires_at) })}
         </Text>
-      </View>
-      <View className="flex-row">
+      </Box>
+      <Box className="flex-row">
         <SaveButton
           quiet
           kind="plain"
@@ -51,7 +51,7 @@ export function InviteRow({ invite, onSent }: Props): ReactElement {
           label={t('staff.withdraw')}
           onPress={() => setAsking(true)}
         />
-      </View>
+      </Box>
       {asking && (
         <ConfirmDialog
           title={t('staff.withdrawQuestion')}

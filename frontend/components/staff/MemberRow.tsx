@@ -1,10 +1,10 @@
 import type { Member } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { Avatar } from '../ui/Avatar';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -21,7 +21,7 @@ export function MemberRow({
   return (
     <Card onPress={onPress} className="flex-row items-center gap-3">
       <Avatar name={member.name ?? member.email} tone={member.active ? 'violet' : 'gray'} />
-      <View className="flex-1 gap-1">
+      <Box className="flex-1 gap-1">
         <Text variant="row" numberOfLines={1}>
           {member.name ?? member.email}
         </Text>
@@ -30,15 +30,15 @@ export function MemberRow({
             {member.email}
           </Text>
         ) : null}
-        <View className="flex-row flex-wrap gap-2">
+        <Box className="flex-row flex-wrap gap-2">
           <Badge
             label={t(`common.roles.${member.role}`)}
             tone={member.role === 'owner' ? 'violet' : 'blue'}
           />
           {isMe && <Badge label={t('staff.you')} tone="emerald" />}
           {!member.active && <Badge label={t('staff.deactivated')} tone="red" />}
-        </View>
-      </View>
+        </Box>
+      </Box>
       <Icon name="chevron-forward" tone="faint" />
     </Card>
   );

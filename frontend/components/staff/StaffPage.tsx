@@ -1,12 +1,12 @@
 import type { Member } from '@optical-shop/domain/accounts';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import type { SentMail } from '../../hooks/accounts';
 import { goBack } from '../../hooks/navigation';
 import { useInvites, useMembers } from '../../hooks/staff';
 import { MailNotice } from '../accounts/MailNotice';
 import { Screen } from '../shared/Screen';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -64,11 +64,11 @@ export function StaffPage(): ReactElement {
           },
         ]}
       />
-      <View className="w-full max-w-3xl flex-1 self-center">
+      <Box className="w-full max-w-3xl flex-1 self-center">
         {view === 'invites' && invites.items.some(({ email }) => email === mail?.email) && mail && (
-          <View className="px-4 pt-4">
+          <Box className="px-4 pt-4">
             <MailNotice mail={mail} />
-          </View>
+          </Box>
         )}
         {view === 'members' ? (
           <PagedList
@@ -89,7 +89,7 @@ export function StaffPage(): ReactElement {
             renderItem={(item) => <InviteRow invite={item} onSent={showInvited} />}
           />
         )}
-      </View>
+      </Box>
       {inviting && <InviteDialog onSent={showInvited} onClose={() => setInviting(false)} />}
       {editing && <MemberDialog member={editing} onClose={() => setEditing(undefined)} />}
     </Screen>

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { goBack } from '../../hooks/navigation';
 import { useTickets } from '../../hooks/support';
 import { openLink } from '../../services/links';
 import { showFailure } from '../../services/toasts';
 import { Screen } from '../shared/Screen';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
@@ -18,8 +18,8 @@ export function SupportPage(): ReactElement {
   const [writing, setWriting] = useState(false);
   return (
     <Screen title={t('common.menu.support')} tone="gray" onBack={goBack}>
-      <View className="w-full max-w-3xl flex-1 self-center">
-        <View className="flex-row flex-wrap gap-3 px-4 pt-4">
+      <Box className="w-full max-w-3xl flex-1 self-center">
+        <Box className="flex-row flex-wrap gap-3 px-4 pt-4">
           <Button
             icon="chatbubble-ellipses"
             label={t('support.newTicket')}
@@ -33,7 +33,7 @@ export function SupportPage(): ReactElement {
             onPress={() => void openLink(`/help?lang=${language}`).catch(showFailure)}
             className="grow"
           />
-        </View>
+        </Box>
         <PagedList
           list={tickets}
           empty={
@@ -41,7 +41,7 @@ export function SupportPage(): ReactElement {
           }
           renderItem={(ticket) => <TicketCard ticket={ticket} />}
         />
-      </View>
+      </Box>
       {writing && <TicketDialog onClose={() => setWriting(false)} />}
     </Screen>
   );

@@ -1,9 +1,9 @@
 import type { Ticket } from '@optical-shop/domain/support';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { Badge } from '../ui/Badge';
+import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Text } from '../ui/Text';
 
@@ -23,12 +23,12 @@ export function TicketCard({ ticket }: { ticket: Ticket }): ReactElement {
       </Text>
       <Text selectable>{message}</Text>
       {reply !== null && (
-        <View className="gap-1 rounded-lg bg-emerald-50 p-3">
+        <Box className="gap-1 rounded-lg bg-emerald-50 p-3">
           <Text variant="small" weight="semibold" tone="emerald">
             {t('support.reply')}
           </Text>
           <Text selectable>{reply}</Text>
-        </View>
+        </Box>
       )}
     </Card>
   );

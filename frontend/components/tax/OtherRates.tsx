@@ -1,10 +1,10 @@
 import { shownRate } from '@optical-shop/domain/documents/taxes';
 import { MAX_TAX_RATES, type TaxRate } from '@optical-shop/domain/tax-rates';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useDeleteTaxRate, useTaxRates } from '../../hooks/tax-rates';
 import { useReader } from '../../hooks/useReader';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { IconButton } from '../ui/IconButton';
@@ -23,7 +23,7 @@ export function OtherRates(): ReactElement {
   const [open, setOpen] = useState<Open>();
   const close = (): void => setOpen(undefined);
   return (
-    <View className="gap-2 border-t border-gray-200 pt-3">
+    <Box className="gap-2 border-t border-gray-200 pt-3">
       <Text weight="semibold">{t('tax.others')}</Text>
       {others.length === 0 && (
         <Text variant="small" tone="muted">
@@ -31,7 +31,7 @@ export function OtherRates(): ReactElement {
         </Text>
       )}
       {others.map((rate) => (
-        <View key={rate.id} className="flex-row items-center gap-2">
+        <Box key={rate.id} className="flex-row items-center gap-2">
           <Text className="flex-1">{rate.name}</Text>
           <Text figure>{shownRate(reader, rate.rate)}</Text>
           <IconButton
@@ -48,9 +48,9 @@ export function OtherRates(): ReactElement {
             label={t('tax.deleteRate', { name: rate.name })}
             onPress={() => setOpen({ dialog: 'delete', rate })}
           />
-        </View>
+        </Box>
       ))}
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {others.length < MAX_TAX_RATES && (
           <Button
             kind="outline"
@@ -67,12 +67,12 @@ export function OtherRates(): ReactElement {
             onPress={() => setOpen({ dialog: 'category' })}
           />
         )}
-      </View>
+      </Box>
       {open?.dialog === 'add' && <RateDialog onClose={close} />}
       {open?.dialog === 'edit' && <RateDialog rate={open.rate} onClose={close} />}
       {open?.dialog === 'delete' && <DeleteRateDialog rate={open.rate} onClose={close} />}
       {open?.dialog === 'category' && <CategoryRateDialog onClose={close} />}
-    </View>
+    </Box>
   );
 }
 

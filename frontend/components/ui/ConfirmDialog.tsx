@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import type { Tone } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { SaveButton } from './SaveButton';
@@ -40,7 +40,7 @@ export function ConfirmDialog({
       title={title}
       onClose={onClose}
       footer={
-        <View className="flex-row flex-wrap items-start gap-3">
+        <Box className="flex-row flex-wrap items-start gap-3">
           <Button
             kind="outline"
             tone="gray"
@@ -55,7 +55,7 @@ export function ConfirmDialog({
             onPress={onConfirm}
             className="min-w-[40%] grow"
           />
-        </View>
+        </Box>
       }
     >
       {message || children ? (

@@ -2,11 +2,11 @@ import { day } from '@optical-shop/domain/fields';
 import { describeIssue } from '@optical-shop/domain/messages';
 import { dayRangeSchema, type DayRange } from '@optical-shop/domain/reports';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { RANGE_SHORTCUTS, rangesUpTo } from '../../utils/day-ranges';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Chip } from './Chip';
 import { Columns } from './Columns';
@@ -41,11 +41,11 @@ export function DayRangeDialog({ onPick, onClose, ...initial }: Props): ReactEle
       onSubmit={apply}
       footer={<Button label={t('common.apply')} disabled={!usable} onPress={apply} />}
     >
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {RANGE_SHORTCUTS.map((name) => (
           <Chip key={name} label={t(`common.range.${name}`)} onPress={() => pick(ranges[name])} />
         ))}
-      </View>
+      </Box>
       <Columns>
         <DayField
           label={t('common.range.from')}

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useTranslation } from '../../context/wording';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Notice } from './Notice';
 
@@ -14,7 +14,7 @@ export function DiscardQuestion({
   const { t } = useTranslation();
   return (
     <Notice tone="amber" message={t('common.discard.question')}>
-      <View className="flex-row gap-3">
+      <Box className="flex-row gap-3">
         <Button
           kind="outline"
           label={t('common.discard.keep')}
@@ -27,7 +27,7 @@ export function DiscardQuestion({
           onPress={onDiscard}
           className="flex-1"
         />
-      </View>
+      </Box>
     </Notice>
   );
 }

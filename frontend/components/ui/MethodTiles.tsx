@@ -1,7 +1,8 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { useMethodName } from '../../hooks/useMethodName';
+import { Box } from './Box';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
 import { pressOnSpace } from './press-on-space';
@@ -25,7 +26,7 @@ export function MethodTiles({ value, onChange, compact, ...field }: Props): Reac
   const nameOf = useMethodName();
   return (
     <FieldFrame {...field} bare>
-      <View role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
+      <Box role="radiogroup" aria-label={field.label} className="flex-row flex-wrap gap-2">
         {PAYMENT_METHODS.map((method) => {
           const chosen = method === value;
           const tone = chosen ? 'indigo' : 'gray';
@@ -47,7 +48,7 @@ export function MethodTiles({ value, onChange, compact, ...field }: Props): Reac
             </Pressable>
           );
         })}
-      </View>
+      </Box>
     </FieldFrame>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
+import { Box } from './Box';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
@@ -25,11 +26,11 @@ export function SwitchField({ value, onChange, disabled, ...field }: Props): Rea
         className={`min-h-11 flex-row items-center justify-between gap-3 rounded-lg active:opacity-70 ${disabled ? 'opacity-50' : 'opacity-100'}`}
       >
         <Text className="shrink">{field.label}</Text>
-        <View
+        <Box
           className={`w-12 rounded-full p-0.5 ${value ? 'items-end bg-blue-600' : 'items-start bg-gray-400'}`}
         >
-          <View className="h-6 w-6 rounded-full bg-white" />
-        </View>
+          <Box className="h-6 w-6 rounded-full bg-white" />
+        </Box>
       </Pressable>
     </FieldFrame>
   );

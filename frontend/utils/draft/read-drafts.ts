@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { withPairs } from './before-pairs';
+import { entriesOf } from './entries';
 import { draftSchema, type Draft } from './schema';
 
 export interface StoredDrafts {
@@ -7,15 +8,6 @@ export interface StoredDrafts {
   drafts: Draft[];
   /** Kept as they were found until someone discards them: another release may read them. */
   unreadable: unknown[];
-}
-
-function entriesOf(text: string | null): unknown[] {
-  if (text === null) return [];
-  try {
-    return [JSON.parse(text) as unknown].flat();
-  } catch {
-    return [text];
-  }
 }
 
 export function parseDrafts(...texts: (string | null)[]): StoredDrafts {
