@@ -64,8 +64,10 @@ export function readAmount(text: string, currency: string, locale?: string): Rea
   return tooLarge ? { problem: { key: 'amount_too_large' } } : reading;
 }
 
+const decimalMarks: Partial<Record<string, DecimalMark>> = {};
+
 export function decimalMarkOf(locale: string): DecimalMark {
-  return (1.5).toLocaleString(locale).includes(',') ? ',' : '.';
+  return (decimalMarks[locale] ??= (1.5).toLocaleString(locale).includes(',') ? ',' : '.');
 }
 
 /** A decimal point and no grouping, as CSV files hold amounts. */

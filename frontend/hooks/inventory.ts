@@ -63,13 +63,13 @@ async function findItems(q: string): Promise<Item[]> {
 }
 
 /** Active items for a picker: the best sellers until something is typed. */
-export function useItemSearch(text: string): ItemSearch {
+export function useItemSearch(text: string, enabled = true): ItemSearch {
   const q = useDebounced(text.trim());
   const query = useLiveQuery(
     q ? ['items', 'search', 'picker', q] : ['items', 'best-sellers'],
     () => findItems(q),
     // An earlier search is forgotten, so that its prices cannot be tapped while it is asked again.
-    { placeholderData: keepPreviousData, ...(q && { gcTime: 0 }) },
+    { enabled, placeholderData: keepPreviousData, ...(q && { gcTime: 0 }) },
   );
   const unanswered = query.isPlaceholderData && query.isPaused;
   return {

@@ -44,7 +44,10 @@ export function EditorLayout(props: Props): ReactElement {
       actions={hasActions && <DraftActions />}
     >
       <Box className="relative flex-1 flex-row">
-        <TargetScrollView frame="flex-1" className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}>
+        <TargetScrollView
+          frame="flex-1 web:[scrollbar-gutter:stable]"
+          className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}
+        >
           <StorageNotices unreadable={stored?.unreadable} />
           {stored && <OnHold stored={stored} />}
           <CustomerAndGoods

@@ -3,7 +3,7 @@ import { searchWords } from '@optical-shop/domain/folding';
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
 import { useDeferredValue, useRef, useState, type ReactElement, type RefObject } from 'react';
-import { useWindowDimensions, type TextInput } from 'react-native';
+import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { sellable, useServiceSearch } from '../../hooks/editor/lookups';
 import { useItemSearch } from '../../hooks/inventory';
@@ -21,17 +21,6 @@ import { ItemOption, ServiceOption } from './GoodsOptions';
 /** Looked up whole: as a search, a barcode could match a part of another item's. */
 const BARCODE = /^(\d{8}|\(01\)|\])\S*$/;
 const SERVICES_SHOWN = 4;
-/** The least that the band, the customer and the search take above the options, and that each takes. */
-const HEIGHTS = { above: 330, option: 55 };
-
-/** How many options are drawn: at first those that the window shows, and a moment later all. */
-function useOptionsDrawn(): number {
-  const { height } = useWindowDimensions();
-  return useDeferredValue(
-    Infinity,
-    Math.max(Math.ceil((height - HEIGHTS.above) / HEIGHTS.option), 0),
-  );
-}
 
 function hasCode({ barcode, sku }: Item, code: string): boolean {
   return (
@@ -62,14 +51,15 @@ export function GoodsPicker(props: Props): ReactElement {
   const [query, setQuery] = useState('');
   const reader = useRef<CodeReader>(null);
   const text = query.trim();
-  const stock = useItemSearch(text);
-  const earlier = useServiceSearch(text);
+  // The best sellers follow the editor's first paint. What is typed or scanned does not wait for it.
+  const isListed = useDeferredValue(true, false) || text !== '';
+  const stock = useItemSearch(text, isListed);
+  const earlier = useServiceSearch(text, isListed);
   const services = earlier.services.slice(0, SERVICES_SHOWN);
   const isBarcode = BARCODE.test(text);
   const exact = stock.items.filter((item) => hasCode(item, text));
   const options = isBarcode ? exact : [...stock.items, ...services];
   const stale = stock.stale || earlier.stale;
-  const drawn = useOptionsDrawn();
 
   /** A model's number finds the frame that is named for it, but never a longer code. */
   function isCode(typed: string): boolean {
@@ -137,10 +127,10 @@ export function GoodsPicker(props: Props): ReactElement {
         placeholder={t('editor.goods.searchHint')}
         query={query}
         onQuery={setQuery}
-        open
+        open={isListed}
         stale={stale}
         isCode={isCode}
-        options={text ? options : options.slice(0, drawn)}
+        options={options}
         keyOf={(option) => ('id' in option ? option.id : option.description)}
         renderOption={(option) =>
           'id' in option ? (

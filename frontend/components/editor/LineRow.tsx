@@ -8,7 +8,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { type TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useItemOnLine } from '../../hooks/editor/lookups';
-import type { ScrollRequest } from '../../hooks/editor/useEditor';
+import type { ScrollRequest } from '../../hooks/editor/useEditorBase';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useLatest } from '../../hooks/useLatest';
 import type { ChangeDraft } from '../../utils/draft/draft';

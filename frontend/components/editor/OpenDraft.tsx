@@ -4,9 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import type { SwitchDraft } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
+import { useEditorBase, type EditorBase } from '../../hooks/editor/useEditorBase';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { useHasOrderPanel } from '../../hooks/useWide';
-import type { TaxTerms } from '../../utils/draft/figures';
 import type { Draft } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
 import { PARTY_FIELDS } from './CustomerAndGoods';
@@ -26,26 +26,25 @@ function subtitleOf(draft: Draft, t: TFunction, dueDay: string | undefined): str
   return dueDay ? t('editor.notSavedDue', { day: dueDay }) : t('editor.notSaved');
 }
 
-interface Props {
-  opened: Draft;
-  terms: TaxTerms;
-  switchTo: SwitchDraft;
+/** In the wide layout, many lines push the due date's field out of view. */
+function useDueDay(typed: string | null): string | undefined {
+  const { day } = useShopFormat();
+  const dueDate = useHasOrderPanel() && realDay.safeParse(typed).data;
+  return dueDate ? day(dueDate) : undefined;
 }
 
-export function OpenDraft({ opened, terms, switchTo }: Props): ReactElement {
+interface LiveProps {
+  base: EditorBase;
+  sheetOpen: boolean;
+  setSheetOpen: (open: boolean) => void;
+}
+
+/** A keystroke is drawn from here down. */
+function LiveDraft({ base, sheetOpen, setSheetOpen }: LiveProps): ReactElement {
   const { t } = useTranslation();
-  const [sheetOpen, setSheetOpen] = useState(
-    Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only),
-  );
-  const editor = useEditor(opened, terms, switchTo, (field) =>
-    setSheetOpen(!PARTY_FIELDS.includes(field)),
-  );
+  const editor = useEditor(base);
   const { draft, pending, save } = editor;
-  const { day } = useShopFormat();
-  // In the wide layout, many lines push the due date's field out of view.
-  const dueDate =
-    useHasOrderPanel() && !draft.deliver_now && realDay.safeParse(draft.due_date).data;
-  const dueDay = dueDate ? day(dueDate) : undefined;
+  const dueDay = useDueDay(draft.deliver_now ? null : draft.due_date);
   return (
     <EditorContext value={editor}>
       <EditorLayout
@@ -57,4 +56,19 @@ export function OpenDraft({ opened, terms, switchTo }: Props): ReactElement {
       />
     </EditorContext>
   );
+}
+
+interface Props {
+  opened: Draft;
+  switchTo: SwitchDraft;
+}
+
+export function OpenDraft({ opened, switchTo }: Props): ReactElement {
+  const [sheetOpen, setSheetOpen] = useState(
+    Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only),
+  );
+  const base = useEditorBase(opened, switchTo, (field) =>
+    setSheetOpen(!PARTY_FIELDS.includes(field)),
+  );
+  return <LiveDraft {...{ base, sheetOpen, setSheetOpen }} />;
 }

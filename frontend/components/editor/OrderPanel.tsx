@@ -29,12 +29,12 @@ export function OrderPanel({ onSave, onLineDone }: Props): ReactElement {
       aria-label={t('editor.order')}
       className="w-[55%] max-w-3xl border-l border-gray-200 bg-white"
     >
-      <TargetScrollView frame="flex-1" className="grow">
+      <TargetScrollView frame="flex-1" className="grow web:min-h-full">
         <Form onSubmit={onSave} className="grow">
-          <TargetScrollView frame={LINES}>
+          <TargetScrollView frame={LINES} className="web:block">
             <RemakeReason />
             <QuoteNotice />
-            <Form onSubmit={onLineDone} className="">
+            <Form onSubmit={onLineDone} className="web:block">
               <LineList />
             </Form>
             <Terms />

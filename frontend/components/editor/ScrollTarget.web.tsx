@@ -1,15 +1,17 @@
 import { useRef, type ReactElement } from 'react';
 import { useScrollRequest, type ScrollProps, type TargetProps } from './scroll-requests';
 
-const SCROLLS = 'view overflow-y-auto overflow-x-hidden';
+const SCROLLS = 'overflow-y-auto overflow-x-hidden';
 
 export function TargetScrollView({ children, frame, className = '' }: ScrollProps): ReactElement {
   const content = <div className={`view ${className}`}>{children}</div>;
-  if (!frame) return <div className={`${SCROLLS} shrink`}>{content}</div>;
+  if (!frame) return <div className={`${SCROLLS} min-h-0 shrink`}>{content}</div>;
   // Out of the flow and contained, so that a keystroke inside lays out nothing around it.
   return (
     <div className={`view relative ${frame}`}>
-      <div className={`${SCROLLS} absolute inset-0 [contain:strict]`}>{content}</div>
+      <div className={`${SCROLLS} absolute inset-0 [contain:strict] [scrollbar-gutter:inherit]`}>
+        {content}
+      </div>
     </div>
   );
 }

@@ -7,6 +7,13 @@ import type { DraftFigures } from '../../utils/draft/figures';
 import { Box } from '../ui/Box';
 import { LabelValue } from '../ui/LabelValue';
 
+function TaxLine(props: { rate: number; included: boolean; amount: string }): ReactElement {
+  const { t } = useTranslation();
+  const tax = useTaxLabel()(props.rate);
+  const label = props.included ? t('editor.taxIncluded', { tax }) : tax;
+  return <LabelValue testID="editor-tax" label={label} value={props.amount} />;
+}
+
 interface Props {
   figures: DraftFigures;
   /** Two columns, where there is width to spare and little height. */
@@ -16,7 +23,6 @@ interface Props {
 export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
   const { t } = useTranslation();
   const { money, locale } = useShopFormat();
-  const taxLabel = useTaxLabel();
   const { subtotal, discount, taxes, total, paid, payer, balance, refund_due } = figures;
   // An amount stays as it is when lines are taken off, and its share shows what that means.
   const percent = share(1000, discount, subtotal) / 10;
@@ -35,15 +41,11 @@ export function TotalsBlock({ figures, sideBySide }: Props): ReactElement {
           value={discount ? `−${money(discount)}` : money(0)}
         />
         {taxes.map(({ rate, tax }) => (
-          <LabelValue
+          <TaxLine
             key={rate}
-            testID="editor-tax"
-            label={
-              figures.prices_include_tax
-                ? t('editor.taxIncluded', { tax: taxLabel(rate) })
-                : taxLabel(rate)
-            }
-            value={money(tax)}
+            rate={rate}
+            included={figures.prices_include_tax}
+            amount={money(tax)}
           />
         ))}
       </Box>

@@ -1,5 +1,5 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
-import type { ScrollRequest } from '../../hooks/editor/useEditor';
+import type { ScrollRequest } from '../../hooks/editor/useEditorBase';
 
 export interface ScrollProps {
   children: ReactNode;

@@ -65,11 +65,15 @@ export function noteStock(id: string, left: number, editing: EditedOrder | null)
 }
 
 /** The shop's earlier free-text lines: the latest ones until something is typed. */
-export function useServiceSearch(text: string): { services: Service[]; stale: boolean } {
+export function useServiceSearch(
+  text: string,
+  enabled: boolean,
+): { services: Service[]; stale: boolean } {
   const q = useDebounced(text.trim());
   const query = useQuery({
     queryKey: ['orders', 'search', 'services', q],
     queryFn: () => fetchServices(q),
+    enabled,
     placeholderData: keepPreviousData,
   });
   return {

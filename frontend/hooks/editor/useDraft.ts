@@ -1,12 +1,13 @@
-import { useRef, useState } from 'react';
+import { useState, useSyncExternalStore } from 'react';
 import { storeDraft } from '../../services/draft-storage';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import type { Draft } from '../../utils/draft/schema';
 
 export interface DraftHandle {
   change: ChangeDraft;
-  /** The draft as it is now, for handlers that must not be rebuilt at every keystroke. */
+  /** The draft as it is now, for handlers. What is drawn takes `useDraftPart`. */
   current: () => Draft;
+  onChange: (listener: () => void) => () => void;
   /** Answers whether the device has the draft as it is now. */
   store: () => Promise<boolean>;
   /** A locked draft ignores changes: one made while it is being saved would be lost unseen. */
@@ -14,34 +15,47 @@ export interface DraftHandle {
   isLocked: () => boolean;
 }
 
-/** The open draft. Every change is stored on the device at once; `unstored` says that it failed. */
-export function useDraft(opened: Draft): { draft: Draft; handle: DraftHandle; unstored: boolean } {
-  const [draft, setDraft] = useState(opened);
-  const [unstored, setUnstored] = useState(false);
-  const latest = useRef(opened);
-  const locked = useRef(false);
+function handleOf(opened: Draft, setUnstored: (unstored: boolean) => void): DraftHandle {
+  const listeners = new Set<() => void>();
+  let draft = opened;
+  let locked = false;
 
   async function store(): Promise<boolean> {
-    const stored = await storeDraft(latest.current);
+    const stored = await storeDraft(draft);
     setUnstored(!stored);
     return stored;
   }
 
-  const handle: DraftHandle = {
+  return {
     change(change) {
-      if (locked.current) return;
-      const changes = typeof change === 'function' ? change(latest.current) : change;
+      if (locked) return;
+      const changes = typeof change === 'function' ? change(draft) : change;
       if (Object.keys(changes).length === 0) return;
-      latest.current = { ...latest.current, ...changes };
-      setDraft(latest.current);
+      draft = { ...draft, ...changes };
+      listeners.forEach((notify) => notify());
       void store();
     },
-    current: () => latest.current,
+    current: () => draft,
+    onChange(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
     store,
     setLocked(next) {
-      locked.current = next;
+      locked = next;
     },
-    isLocked: () => locked.current,
+    isLocked: () => locked,
   };
-  return { draft, handle, unstored };
+}
+
+/** The open draft. Every change is stored on the device at once; `unstored` says that it failed. */
+export function useDraft(opened: Draft): { handle: DraftHandle; unstored: boolean } {
+  const [unstored, setUnstored] = useState(false);
+  const [handle] = useState(() => handleOf(opened, setUnstored));
+  return { handle, unstored };
+}
+
+/** Draws its caller again only when this part changes. `pick` must not make a new object. */
+export function useDraftPart<Part>(handle: DraftHandle, pick: (draft: Draft) => Part): Part {
+  return useSyncExternalStore(handle.onChange, () => pick(handle.current()));
 }

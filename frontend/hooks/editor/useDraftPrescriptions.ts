@@ -7,9 +7,10 @@ import { skipToken, useQuery } from '@tanstack/react-query';
 import { fetchOrder } from '../../services/api/orders';
 import type { Prescribed } from '../../utils/draft/add-goods';
 import { PRESCRIPTION_FIELDS } from '../../utils/draft/prescriptions';
-import type { Draft, EditedOrder } from '../../utils/draft/schema';
+import type { EditedOrder } from '../../utils/draft/schema';
 import { usePrescriptions } from '../prescriptions';
 import { useSteady } from '../useSteady';
+import { useDraftPart, type DraftHandle } from './useDraft';
 
 export interface Sought {
   kind: PrescriptionKind;
@@ -42,16 +43,19 @@ export function useDraftPrescription({ kind, customerId, id, editing }: Sought):
   return { prescriptions, isKnown: query.isFetchedAfterMount || query.isPaused, chosen, values };
 }
 
-function useValues(draft: Draft, kind: PrescriptionKind): PrescriptionValues | undefined {
-  const { id, awaits } = PRESCRIPTION_FIELDS[kind];
-  const { customer, editing } = draft;
-  const found = useDraftPrescription({ kind, customerId: customer?.id, id: draft[id], editing });
-  return draft[awaits] ? found.prescriptions[0] : found.values;
+function useValues(handle: DraftHandle, kind: PrescriptionKind): PrescriptionValues | undefined {
+  const fields = PRESCRIPTION_FIELDS[kind];
+  const customerId = useDraftPart(handle, (draft) => draft.customer?.id);
+  const id = useDraftPart(handle, (draft) => draft[fields.id]);
+  const editing = useDraftPart(handle, (draft) => draft.editing);
+  const awaits = useDraftPart(handle, (draft) => draft[fields.awaits]);
+  const found = useDraftPrescription({ kind, customerId, id, editing });
+  return awaits ? found.prescriptions[0] : found.values;
 }
 
-export function usePrescribed(draft: Draft): Prescribed {
+export function usePrescribed(handle: DraftHandle): Prescribed {
   return useSteady({
-    glasses: useValues(draft, 'glasses'),
-    contact_lenses: useValues(draft, 'contact_lenses'),
+    glasses: useValues(handle, 'glasses'),
+    contact_lenses: useValues(handle, 'contact_lenses'),
   });
 }

@@ -16,7 +16,7 @@ import { newKey } from '../../utils/new-key';
 import { useNavigate } from '../navigation';
 import { useOrderWrite } from '../orders';
 import { useShopFormat } from '../useShopFormat';
-import type { DraftHandle } from './useDraft';
+import { useDraftPart, type DraftHandle } from './useDraft';
 import { refreshStoredDrafts } from './useStoredDrafts';
 
 export interface DraftSave {
@@ -46,10 +46,11 @@ async function sendEdit(draft: Draft, began: EditedOrder, request: NewOrder): Pr
 
 /** `onRefused` answers true when the editor shows the refusal itself. */
 export function useDraftSave(
-  draft: Draft,
-  { change, current, setLocked }: DraftHandle,
+  handle: DraftHandle,
   onRefused: (refusal: Refusal) => boolean,
 ): DraftSave {
+  const { change, current, setLocked } = handle;
+  const idempotencyKey = useDraftPart(handle, (draft) => draft.key);
   const { t } = useTranslation();
   const navigate = useNavigate();
   const { today, money } = useShopFormat();
@@ -73,6 +74,7 @@ export function useDraftSave(
   }, [focused, finishedAs]);
 
   function finish(id: string, kind?: 'quote'): void {
+    const draft = current();
     const params = kind ? { quotes: 'true', id } : { id };
     setLocked(true);
     // The next New order starts blank, and leaves the drafts on hold where they are.
@@ -82,21 +84,23 @@ export function useDraftSave(
   }
 
   function answered(): void {
-    markBeingSaved(draft, false);
+    markBeingSaved(current(), false);
     if (!inView.current) refreshStoredDrafts();
   }
 
   function reportUnsaved(reason: string): void {
-    const name = draft.customer?.name ?? t('till.walkIn.name');
-    const number = draft.editing?.order_no;
+    const { customer, editing } = current();
+    const name = customer?.name ?? t('till.walkIn.name');
+    const number = editing?.order_no;
     showErrorToast(
       t(number ? 'editor.late.editFailed' : 'editor.late.failed', { name, number, reason }),
     );
   }
 
   const write = useOrderWrite({
-    idempotencyKey: draft.key,
+    idempotencyKey,
     send(request: NewOrder, key) {
+      const draft = current();
       // Noted first, so that it also holds after a reload in the middle of the save.
       change({ unanswered: !draft.editing });
       setLocked(true);
@@ -104,7 +108,7 @@ export function useDraftSave(
       return draft.editing ? sendEdit(draft, draft.editing, request) : createOrder(request, key);
     },
     onDone({ id, order_no, customer_name, paid }) {
-      const toGive = tenderOf(draft, paid).change;
+      const toGive = tenderOf(current(), paid).change;
       if (!inView.current)
         showToast(t('editor.late.saved', { number: order_no, name: customer_name }));
       else if (toGive > 0)
@@ -116,7 +120,7 @@ export function useDraftSave(
       setLocked(false);
       const outcome = refusal.isWorthRetrying ? {} : { unanswered: false };
       if (inView.current) change(outcome);
-      else replaceDraft(draft, { ...current(), ...outcome });
+      else replaceDraft(current(), { ...current(), ...outcome });
       answered();
       if (inView.current) return onRefused(refusal);
       reportUnsaved(refusal.message);

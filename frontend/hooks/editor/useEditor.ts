@@ -1,173 +1,34 @@
-import { MAX_LINES, type NewOrder } from '@optical-shop/domain/order-requests';
-import { useState } from 'react';
-import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import type { Refusal } from '../../services/api/refusal';
-import { forgetDraft } from '../../services/draft-storage';
-import { showErrorToast, showFailure, showToast } from '../../services/toasts';
-import { withGoods, type Prescribed } from '../../utils/draft/add-goods';
 import { checkDraft, figureFaults, recordsOn, type Faults } from '../../utils/draft/check';
-import type { ChangeDraft } from '../../utils/draft/draft';
-import { figuresOf, type DraftFigures, type TaxTerms } from '../../utils/draft/figures';
-import type { Sellable } from '../../utils/draft/lines';
+import { figuresOf, type DraftFigures } from '../../utils/draft/figures';
 import type { Draft } from '../../utils/draft/schema';
-import { holdsWork } from '../../utils/draft/stored-drafts';
-import { refreshTopics } from '../topics';
-import { useLanguage } from '../useLanguage';
-import { useLatest } from '../useLatest';
 import { useShopFormat } from '../useShopFormat';
-import { noteStock } from './lookups';
-import { useDraft } from './useDraft';
-import { usePrescribed } from './useDraftPrescriptions';
-import { useDraftSave, type DraftSave } from './useDraftSave';
-import type { SwitchDraft } from './useOpenDraft';
-import { useQuoteSave } from './useQuoteSave';
+import { useDraftPart } from './useDraft';
+import type { EditorBase, EditorControls } from './useEditorBase';
 
-/** Where the person should look next. A new object asks again for the same place. */
-export interface ScrollRequest {
-  field: string;
-  reason: 'added' | 'fault';
-}
-
-export interface Editor extends Omit<DraftSave, 'send'> {
+export interface Editor extends EditorControls {
   draft: Draft;
   figures: DraftFigures;
-  prescribed: Prescribed;
   faults: Faults;
-  scrollRequest: ScrollRequest | undefined;
-  /** The device could not store the draft. */
-  unstored: boolean;
   /** What the order came to on the server, when that was not the total shown. */
   newTotal: number | undefined;
-  change: ChangeDraft;
-  add: (goods: Sellable) => void;
-  save: () => void;
-  saveQuote: () => void;
-  /** The save that is pending is the quote's. */
-  quoting: boolean;
-  /** Puts the draft on hold, and opens this one or a blank one. */
-  holdFor: SwitchDraft;
-  /** Drops the draft, and opens this one or a blank one. */
-  dropFor: SwitchDraft;
-  discard: () => void;
 }
 
-/** The editor shows these as a notice of their own, once the order has been read again. */
-const CHANGED_ELSEWHERE = ['stale_version', 'order_closed'];
-
-export function useEditor(
-  opened: Draft,
-  terms: TaxTerms,
-  switchTo: SwitchDraft,
-  onFault: (field: string) => void,
-): Editor {
-  const { t } = useTranslation();
-  const language = useLanguage();
+/** The draft with its figures and faults. This runs at every keystroke, so queries go in the base. */
+export function useEditor(base: EditorBase): Editor {
+  const { controls, handle, terms, triedToSave, deletedIds, refusedTotal } = base;
+  const { t, language } = useTranslation();
   const { today } = useShopFormat();
-  const { draft, handle, unstored } = useDraft(opened);
-  const { change, current } = handle;
-  const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
-  const [triedToSave, setTriedToSave] = useState(false);
-  const [deletedIds, setDeletedIds] = useState<string[]>([]);
-  const [refusedTotal, setRefusedTotal] = useState<{ shown: number; now: number }>();
-  const { reloadMe } = useAccount();
+  const draft = useDraftPart(handle, (whole) => whole);
   const figures = figuresOf(draft, terms);
-  const prescribed = usePrescribed(draft);
-  const check = (): ReturnType<typeof checkDraft> =>
-    checkDraft(draft, figures, { today: today(), language });
-
-  function pointAt(field: string): void {
-    setScrollRequest({ field, reason: 'fault' });
-    onFault(field);
-  }
-
-  function explain({ code, details, fields }: Refusal): boolean {
-    if (code === 'insufficient_stock') {
-      const id = String(details.item_id);
-      noteStock(id, Number(details.left), draft.editing);
-      pointAt(`lines.${draft.lines.findIndex((line) => line.item_id === id)}`);
-      return true;
-    }
-    if (code === 'total_changed') {
-      setRefusedTotal({ shown: figures.total, now: Number(details.total) });
-      refreshTopics(['shop']);
-      reloadMe().catch(showFailure);
-      return true;
-    }
-    const [field] = Object.keys(fields);
-    if (code === 'not_found' && draft.quote && (field ?? 'quote_id') === 'quote_id') {
-      change({ quote: null });
-      showErrorToast(t('quotes.gone'));
-      return true;
-    }
-    if (field) pointAt(field);
-    const deleted = code === 'not_found' && recordsOn(draft).find((one) => one.field === field);
-    if (!deleted) return CHANGED_ELSEWHERE.includes(code);
-    setDeletedIds((ids) => [...ids, deleted.id]);
-    refreshTopics(['prescriptions', 'items', 'shop']);
-    return true;
-  }
-
-  const { send, ...saving } = useDraftSave(draft, handle, explain);
-
-  const quoting = useQuoteSave(draft, handle, ({ id }) => saving.finish(id, 'quote'), explain);
-
-  function submit(to: (request: NewOrder) => void): void {
-    if (handle.isLocked()) return;
-    const { request, faults } = check();
-    setTriedToSave(true);
-    if (request) to(request);
-    else pointAt(Object.keys(faults)[0] ?? '');
-  }
-  const save = useLatest(() => submit(send));
-  const saveQuote = useLatest(() =>
-    submit((request) => quoting.run({ ...request, customer_id: request.customer_id ?? '' })),
-  );
-
-  const add = useLatest((goods: Sellable) => {
-    const name = goods.description;
-    if (handle.isLocked()) return showErrorToast(t('editor.tooLate', { name }));
-    const next = withGoods(current(), goods, prescribed);
-    if (!next) return showToast(t('pairing.hasLenses', { name }));
-    const { lines, pairs, added } = next;
-    if (lines.length > MAX_LINES) return showErrorToast(t('editor.full', { limit: MAX_LINES }));
-    change({ lines, pairs });
-    setScrollRequest({ field: `lines.${lines.indexOf(added)}`, reason: 'added' });
-  });
-
-  const holdFor = useLatest(async (next?: Draft) => {
-    const isSafe = handle.isLocked() || !holdsWork(current()) || (await handle.store());
-    if (isSafe) switchTo(next);
-    else showErrorToast(t('editor.notHeld'));
-  });
-  const discard = useLatest(() => forgetDraft(current()));
-  const dropFor = useLatest((next?: Draft) => {
-    discard();
-    switchTo(next);
-  });
-
+  const found = triedToSave
+    ? checkDraft(draft, figures, { today: today(), language }).faults
+    : figureFaults(draft, figures, language);
   const deleted = recordsOn(draft)
     .filter(({ id }) => deletedIds.includes(id))
     .map(({ field, kind, name }) => [field, t(`editor.deleted.${kind}`, { name })] as const);
-  const faults = {
-    ...(triedToSave ? check().faults : figureFaults(draft, figures, language)),
-    ...Object.fromEntries(deleted),
-  };
+  const faults = { ...found, ...Object.fromEntries(deleted) };
   // It is news until the person changes the order.
   const isNews = [refusedTotal?.shown, refusedTotal?.now].includes(figures.total);
-  const newTotal = isNews ? refusedTotal?.now : undefined;
-  const actions = { change, add, save, saveQuote, holdFor, dropFor, discard };
-  const waiting = { pending: saving.pending || quoting.pending, quoting: quoting.pending };
-  return {
-    ...saving,
-    ...waiting,
-    ...actions,
-    draft,
-    figures,
-    prescribed,
-    faults,
-    scrollRequest,
-    unstored,
-    newTotal,
-  };
+  return { ...controls, draft, figures, faults, newTotal: isNews ? refusedTotal?.now : undefined };
 }

@@ -23,21 +23,20 @@ async function sendQuote({ quote, key }: Draft, request: NewQuote): Promise<Quot
 }
 
 export function useQuoteSave(
-  draft: Draft,
-  { change, setLocked }: DraftHandle,
+  { change, current, setLocked }: DraftHandle,
   onSaved: (quote: Quote) => void,
   onRefused: (refusal: Refusal) => boolean,
 ): Write<NewQuote> {
   const { t } = useTranslation();
   function answered(): void {
-    markBeingSaved(draft, false);
+    markBeingSaved(current(), false);
     refreshStoredDrafts();
   }
   return useWrite({
     send(request: NewQuote) {
       setLocked(true);
-      markBeingSaved(draft, true);
-      return sendQuote(draft, request);
+      markBeingSaved(current(), true);
+      return sendQuote(current(), request);
     },
     refresh: ['orders'],
     keep: keepQuote,
@@ -49,8 +48,9 @@ export function useQuoteSave(
     onRefused(refusal) {
       setLocked(false);
       answered();
-      if (refusal.code !== 'stale_version' || !draft.quote) return onRefused(refusal);
-      change({ quote: { ...draft.quote, version: Number(refusal.details.version) } });
+      const { quote } = current();
+      if (refusal.code !== 'stale_version' || !quote) return onRefused(refusal);
+      change({ quote: { ...quote, version: Number(refusal.details.version) } });
       showErrorToast(t('quotes.changedElsewhere'));
       return true;
     },
