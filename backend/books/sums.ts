@@ -57,12 +57,25 @@ const ORDER_KEYS = [
   'commission_pct',
 ] as const;
 
+function ifReferred(column: string): RawBuilder<unknown> {
+  return sql`case when entries.doctor_id is not null then ${sql.ref(column)} end`;
+}
+
 function addByOrder(db: Db, which: Expression<SqlBool>): Compilable {
   const keys = ORDER_KEYS.map((name) => `entries.${name}` as const);
   const kind = sql`case when ${IS_REVENUE} and entries.day = order_day then 'order' else kind end`;
   return db
     .insertInto('sums_by_order')
-    .columns([...ORDER_KEYS, 'customer_id', 'kind', 'position', 'orders', 'amount'])
+    .columns([
+      ...ORDER_KEYS,
+      'customer_id',
+      'kind',
+      'position',
+      'orders',
+      'amount',
+      'referred_number',
+      'referred_no',
+    ])
     .expression(
       db
         .selectFrom('book_entries as entries')
@@ -74,9 +87,11 @@ function addByOrder(db: Db, which: Expression<SqlBool>): Compilable {
           fn.min('position').as('position'),
           sum('orders').as('orders'),
           sum(AMOUNT).as('amount'),
+          ifReferred('number').as('referred_number'),
+          ifReferred('order_no').as('referred_no'),
         ])
         .where(which)
-        .groupBy([...keys, 'customer_id', 'entries.kind', 'order_day']),
+        .groupBy([...keys, 'customer_id', 'entries.kind', 'order_day', 'number', 'order_no']),
     );
 }
 

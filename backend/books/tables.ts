@@ -71,5 +71,10 @@ export interface BookTables {
       customer_id: string;
       orders: number;
       amount: number;
+      /** The order's `number` and `order_no` where there is a doctor, for the statement. */
+      referred_number: number | null;
+      referred_no: string | null;
     };
+  /** The packs of a day that is over, as JSON. They name rows by rowid, and can be made anew. */
+  packed_days: Record<'shop_id' | 'day' | 'payments' | 'doctors' | 'customers' | 'items', string>;
 }

@@ -4,6 +4,7 @@ import { markMoved, unmarkMoved } from '../installation/moved';
 import { OperatorError } from '../installation/operator-error';
 import type { Settings } from '../installation/settings';
 import { openStorage, connect } from './storage';
+import { packClosedDays } from '../books/pack-days';
 import { bulkLoad, type InsertRows } from '../db/bulk-load';
 import type { Db } from '../db/database';
 import { migrate } from '../db/migrate';
@@ -27,6 +28,8 @@ export async function moveToPostgres(settings: Settings, url: string): Promise<s
     await db.deleteFrom('server_secrets').execute();
     const lines: string[] = [];
     for (const table of TABLES) {
+      // Packs name rows by rowid, and PostgreSQL gives its own.
+      if (table === 'packed_days') continue;
       await copyTable(source.db, table, insert);
       lines.push(`${String(await compareTable(source.db, db, table)).padStart(9)} ${table}`);
     }
@@ -37,6 +40,7 @@ export async function moveToPostgres(settings: Settings, url: string): Promise<s
     await unmarkMoved(source.db);
     throw error;
   });
+  await packClosedDays(target);
   await Promise.all([source.close(), target.close()]);
   return [
     ...report,

@@ -5,6 +5,7 @@ import { refuseNewerRelease } from '../backups/checks';
 import { localFolder } from '../backups/folder';
 import { dailyBackups, ownTag } from '../backups/rotation';
 import { saveBeforeMigration } from '../backups/save';
+import { packClosedDays } from '../books/pack-days';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
@@ -69,7 +70,10 @@ export async function openStorage(
   }
   const isUpgrade = pending.length < MIGRATION_NAMES.length;
   await migrate(database, { progress: isUpgrade ? (step) => console.log(`  ${step}`) : undefined });
-  if (isUpgrade) await database.refreshStatistics();
+  if (!isUpgrade) return database;
+  await database.refreshStatistics();
+  console.log('  Adding up each day for the reports');
+  await packClosedDays(database);
   return database;
 }
 

@@ -16,6 +16,9 @@ const LONG_READS: PoolLimits = {
   timeouts: { idleTransaction: 60_000, statement: 600_000, silence: 60_000 },
 };
 
+/** Compiling a query, or starting workers for it, takes longer than a whole report. */
+const NO_WARMING_UP = sql`set local jit = off; set local max_parallel_workers_per_gather = 0`;
+
 /** A migration or a bulk load takes as long as it takes, so only serving has timeouts. */
 export async function openPostgres(url: string, purpose?: 'serving'): Promise<Database> {
   const { openPool } = await import('./postgres-pool');
@@ -29,7 +32,10 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
-        .execute(work);
+        .execute(async (db) => {
+          await NO_WARMING_UP.execute(db);
+          return work(db);
+        });
   const { db } = tills;
   return {
     engine: 'postgres',
@@ -41,7 +47,8 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
       await sql.raw(script).execute(transaction);
     },
     async refreshStatistics() {
-      await sql`analyze`.execute(db);
+      // Until a table is vacuumed, an index alone cannot answer for it.
+      await sql`vacuum (analyze)`.execute(db);
     },
     async close() {
       await Promise.all([tills.close(), reports.close(), exports.close()]);

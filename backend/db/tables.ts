@@ -86,4 +86,5 @@ export const TABLES = [
   'credit_notes',
   'sums_by_day',
   'sums_by_order',
+  'packed_days',
 ] as const satisfies readonly (keyof Tables)[];

@@ -1,77 +1,98 @@
-import type { ItemCategory } from '@optical-shop/domain/items';
-import type { DayRange } from '@optical-shop/domain/reports';
-import { sql, type RawBuilder } from 'kysely';
+import { ITEM_CATEGORIES, type ItemCategory } from '@optical-shop/domain/items';
+import { sumOf } from '@optical-shop/domain/money';
+import type { DayRange, InventoryReport } from '@optical-shop/domain/reports';
+import { sql, type SqlBool } from 'kysely';
 import { IS_REVENUE } from '../books/sums';
-import { sum } from '../db/sums';
+import { hasRowidIn, listOf, numbersIn, ROWID } from '../db/rowids';
+import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { within } from './counted';
+import { sumOver, type Tally } from './tally';
 
-// The index `items_in_category` holds every column that these read.
-export const LOW_STOCK = sql<number>`case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end`;
-export const STOCK_VALUE = sql<number>`quantity * inventory_items.cost`;
-
-const SUMS = ['quantity', 'stock_value', 'units_sold', 'low_stock'] as const;
-
-export interface CategoryFigures extends Record<(typeof SUMS)[number], number> {
+export interface CategoryStock {
   category: ItemCategory;
-  /** Its items, and the units that each sold, in the same order. */
-  ids: string[];
-  units: number[];
-  unsoldIds: string[];
-  unsold_value: number;
+  /** Its items, with the quantity and the cost of each in the same order. */
+  rowids: number[];
+  quantities: number[];
+  costs: number[];
 }
 
-/** Handing over a row for each item would take longer than working it out. */
-function joined(value: RawBuilder<unknown>): RawBuilder<string | null> {
-  return sql`string_agg(cast(${value} as text), ',')`;
-}
-const split = (values: string | null): string[] => values?.split(',') ?? [];
-
-/** A category's stock as of now, and what it sold in the range, in one pass that sorts nothing. */
-export async function categoryFigures(
-  { db, shop }: Scope,
-  range: DayRange,
-  category: ItemCategory,
-): Promise<CategoryFigures> {
-  // Null for an item with no such entry, which spares most unsold items a second look.
-  const unitsOf = (id: string, entries: RawBuilder<unknown>): RawBuilder<number | null> =>
-    sql`(select sum(units) from book_entries where item_id = ${sql.ref(id)} and ${entries})`;
-  const inRange = sql`${within('day', range)}`;
-  // Neither a return nor the cancelling of an earlier order undoes a sale made in the range.
-  const ordered = sql`${inRange} and ${IS_REVENUE} and (units > 0 or order_day >= ${range.from})`;
-  const isUnsold = sql`case when units_sold > 0 or quantity = 0 then false
-    when units_sold is null then true
-    else coalesce(${unitsOf('items.id', ordered)}, 0) <= 0 end`;
-
-  const items = db
+/** As of now, for the categories that have items. It reads only the index `items_in_category`. */
+export async function stockByCategory({ db, shop }: Scope): Promise<CategoryStock[]> {
+  const rows = await db
     .selectFrom('inventory_items')
-    .select([
-      'id',
-      'quantity',
-      STOCK_VALUE.as('stock_value'),
-      LOW_STOCK.as('low_stock'),
-      unitsOf('inventory_items.id', inRange).as('units_sold'),
-    ])
+    .select(['category', listOf(ROWID).as('rowids')])
+    .select([listOf(sql`quantity`).as('quantities'), listOf(sql`cost`).as('costs')])
     .where('shop_id', '=', shop.id)
-    .where('category', '=', category)
-    // A limit keeps either engine from working `units_sold` out again wherever it is named.
-    .limit(sql.lit(Number.MAX_SAFE_INTEGER));
-  const { ids, units, unsold, ...sums } = await db
-    .selectFrom(items.as('items'))
-    .select([
-      ...SUMS.map((name) => sum(name).as(name)),
-      joined(sql`id`).as('ids'),
-      joined(sql`coalesce(units_sold, 0)`).as('units'),
-      sql<string | null>`string_agg(id, ',') filter (where ${isUnsold})`.as('unsold'),
-      sum('stock_value', isUnsold).as('unsold_value'),
-    ])
+    .groupBy('category')
+    .execute();
+  return rows
+    .map(({ category, rowids, quantities, costs }) => ({
+      category,
+      rowids: numbersIn(rowids),
+      quantities: numbersIn(quantities),
+      costs: numbersIn(costs),
+    }))
+    .sort((a, b) => ITEM_CATEGORIES.indexOf(a.category) - ITEM_CATEGORIES.indexOf(b.category));
+}
+
+export async function countLowStock({ db, shop }: Scope): Promise<number> {
+  const { items } = await db
+    .selectFrom('inventory_items')
+    .select(count().as('items'))
+    .where('shop_id', '=', shop.id)
+    .where(IS_LOW_STOCK)
+    .where('active', '=', 1)
     .executeTakeFirstOrThrow();
+  return items;
+}
+
+export function figuresOf(
+  { category, rowids, quantities, costs }: CategoryStock,
+  sold: Tally<'items'>,
+): InventoryReport['categories'][number] {
   return {
     category,
-    ...sums,
-    ids: split(ids),
-    units: split(units).map(Number),
-    unsoldIds: split(unsold),
+    quantity: sumOf(quantities),
+    stock_value: quantities.reduce((value, quantity, at) => value + quantity * (costs[at] ?? 0), 0),
+    units_sold: sumOver(rowids, sold.of.units),
   };
+}
+
+/** The value of each item in stock of which none was sold in the range, by rowid. */
+export async function unsoldStock(
+  scope: Scope,
+  range: DayRange,
+  categories: readonly CategoryStock[],
+  sold: Tally<'items'>,
+): Promise<Map<number, number>> {
+  const unsold = new Map<number, number>();
+  for (const { rowids, quantities, costs } of categories) {
+    rowids.forEach((rowid, at) => {
+      const quantity = quantities[at] ?? 0;
+      if (quantity > 0 && sold.of.units(rowid) <= 0) unsold.set(rowid, quantity * (costs[at] ?? 0));
+    });
+  }
+  const takenBack = [...unsold.keys()].filter(sold.has);
+  for (const { rowid } of await soldAllTheSame(scope, range, takenBack)) unsold.delete(rowid);
+  return unsold;
+}
+
+/** Neither a return nor the cancelling of an earlier order undoes a sale made in the range. */
+function soldAllTheSame(
+  { db }: Scope,
+  range: DayRange,
+  rowids: readonly number[],
+): Promise<{ rowid: number }[]> {
+  return db
+    .selectFrom('inventory_items')
+    .select(ROWID.as('rowid'))
+    .where(hasRowidIn(rowids))
+    .where(
+      sql<SqlBool>`0 < (select sum(units) from book_entries
+        where item_id = inventory_items.id and ${within('day', range)}
+          and ${IS_REVENUE} and (units > 0 or order_day >= ${range.from}))`,
+    )
+    .execute();
 }

@@ -1,88 +1,95 @@
 import { addDays } from '@optical-shop/domain/days';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
-import { sql, type RawBuilder } from 'kysely';
-import { isPerson } from '../customers/walk-in';
-import { count, sum } from '../db/sums';
-import { CSV_BATCH } from '../http/csv';
+import { hasRowidIn, listOf, numbersIn, ROWID } from '../db/rowids';
+import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
-import { booked, within } from './counted';
+import { within } from './counted';
+import { bands, sumOver, tally, type Tally } from './tally';
 
 type Spender = CustomersReport['rows'][number];
 type Buyers = CustomersReport['buyers']['new'];
-
-const SPEND = sql`sum(orders) as orders, sum(amount) as spend`;
-/** Someone who only returned goods counts too, since their spend is in the sum. */
-const IS_SPENDER = sql`sum(orders) <> 0 or sum(amount) <> 0`;
-const HIGHEST_SPEND_FIRST = sql`spend desc, customer_id`;
-
 /** Each customer's orders in the range, and their spend net of the returns made in it. */
-function spends(scope: Scope, range: DayRange): RawBuilder<unknown> {
-  return sql`select customer_id, ${SPEND} from sums_by_order
-    where shop_id = ${scope.shop.id} and ${within('day', range)}
-      and ${isPerson(scope.shop, 'customer_id')}
-    group by customer_id having ${IS_SPENDER}`;
+type Spends = Tally<'customers'>;
+
+const CSV_BAND = 1000;
+
+/** Someone who only returned goods counts too, since their spend is in the sum. */
+function spendersAmong(rowids: readonly number[], { of }: Spends, walkIn?: number): number[] {
+  return rowids.filter(
+    (rowid) => rowid !== walkIn && (of.orders(rowid) !== 0 || of.amount(rowid) !== 0),
+  );
 }
 
-export function everySpender(scope: Scope, range: DayRange): AsyncIterable<Spender> {
-  const named = sql<Spender>`(select spends.*, name from (${spends(scope, range)}) as spends
-    join customers on customers.id = customer_id)`;
-  const ranked = scope.db.selectFrom(named.as('named')).selectAll().orderBy(HIGHEST_SPEND_FIRST);
-  return ranked.stream(CSV_BATCH);
+function buyers(rowids: readonly number[], { of }: Spends): Buyers {
+  const [orders, spend] = [sumOver(rowids, of.orders), sumOver(rowids, of.amount)];
+  return { customers: rowids.length, orders, spend };
 }
 
-/** Each row also counts all who spent, so that the sums are grouped once. */
-async function topSpenders(
-  scope: Scope,
-  range: DayRange,
-): Promise<(Spender & { spenders: number })[]> {
-  const { rows } = await sql<Spender & { spenders: number }>`
-    with spends as materialized (${spends(scope, range)})
-    select top.*, name, (select count(*) from spends) as spenders
-    from (select * from spends order by ${HIGHEST_SPEND_FIRST} limit ${sql.lit(TOP_ROWS)}) as top
-    join customers on customers.id = customer_id
-    order by ${HIGHEST_SPEND_FIRST}`.execute(scope.db);
-  return rows;
+async function walkInRowid({ db, shop }: Scope): Promise<number | undefined> {
+  const walkIn = db.selectFrom('customers').select(ROWID.as('rowid')).where('id', '=', shop.id);
+  return (await walkIn.executeTakeFirst())?.rowid;
 }
 
-/** Those who became customers in the range, and how many of them bought in it. */
-function newcomers({ db, shop }: Scope, range: DayRange): Promise<Buyers & { everyone: number }> {
-  const each = sql`(select ${SPEND}, case when ${IS_SPENDER} then 1 else 0 end as customers
-    from customers left join sums_by_order on customer_id = id and ${within('day', range)}
-    where customers.shop_id = ${shop.id} and ${within('new_on', range)}
-    group by new_on, id)`;
-  return db
-    .selectFrom(each.as('newcomers'))
-    .select([
-      count().as('everyone'),
-      ...(['customers', 'orders', 'spend'] as const).map((name) => sum(name).as(name)),
-    ])
+/** The highest spend first, and then by id. */
+async function named({ db }: Scope, rowids: readonly number[], { of }: Spends): Promise<Spender[]> {
+  const people = await db
+    .selectFrom('customers')
+    .select(['id', 'name', ROWID.as('rowid')])
+    .where(hasRowidIn(rowids))
+    .orderBy('id')
+    .execute();
+  return people
+    .map(({ id, name, rowid }) => ({
+      customer_id: id,
+      name,
+      orders: of.orders(rowid),
+      spend: of.amount(rowid),
+    }))
+    .sort((a, b) => b.spend - a.spend);
+}
+
+export async function* everySpender(scope: Scope, range: DayRange): AsyncGenerator<Spender> {
+  const spends = await tally(scope, 'customers', range);
+  const spenders = spendersAmong(spends.rowids, spends, await walkInRowid(scope));
+  for (const { rowids } of bands(spenders, spends.of.amount, CSV_BAND))
+    yield* await named(scope, rowids, spends);
+}
+
+/** Those who became customers in the range. */
+async function newcomers({ db, shop }: Scope, range: DayRange): Promise<number[]> {
+  const { rowids } = await db
+    .selectFrom('customers')
+    .select(listOf(ROWID).as('rowids'))
+    .where('shop_id', '=', shop.id)
+    .where(within('new_on', range))
     .executeTakeFirstOrThrow();
+  return numbersIn(rowids);
 }
 
 export async function customersReport(scope: Scope, range: DayRange): Promise<CustomersReport> {
-  const rows = await topSpenders(scope, range);
-  const { everyone, ...fresh } = await newcomers(scope, range);
-  const all = await booked(scope, 'sums_by_day', range)
-    .select([sum('orders').as('orders'), sum(sql`revenue - returned`).as('spend')])
-    .executeTakeFirstOrThrow();
-  const walk_ins = await scope.db
-    .selectFrom('sums_by_order')
-    .select([sum('orders').as('orders'), sum('amount').as('spend')])
-    .where('customer_id', '=', scope.shop.id)
-    .where(within('day', range))
-    .executeTakeFirstOrThrow();
+  // The database answers the others while the days are added up here.
+  const [spends, everyNew, walkIn, owed] = await Promise.all([
+    tally(scope, 'customers', range),
+    newcomers(scope, range),
+    walkInRowid(scope),
+    owedByAge(scope),
+  ]);
+  const spenders = spendersAmong(spends.rowids, spends, walkIn);
+  const [top] = bands(spenders, spends.of.amount, TOP_ROWS);
+  const all = buyers(spenders, spends);
+  const fresh = buyers(spendersAmong(everyNew, spends), spends);
   const returning = {
-    customers: (rows[0]?.spenders ?? 0) - fresh.customers,
-    orders: all.orders - fresh.orders - walk_ins.orders,
-    spend: all.spend - fresh.spend - walk_ins.spend,
+    customers: all.customers - fresh.customers,
+    orders: all.orders - fresh.orders,
+    spend: all.spend - fresh.spend,
   };
   return {
-    rows,
-    totals: { new_customers: everyone },
+    rows: (await named(scope, top?.rowids ?? [], spends)).slice(0, TOP_ROWS),
+    totals: { new_customers: everyNew.length },
     buyers: { new: fresh, returning },
-    walk_ins,
-    owed: await owedByAge(scope),
+    walk_ins: buyers(walkIn === undefined ? [] : [walkIn], spends),
+    owed,
   };
 }
 

@@ -2,53 +2,27 @@ import type { Doctor } from '@optical-shop/domain/doctors';
 import { percentOf, sumOf } from '@optical-shop/domain/money';
 import type { EarlierOrders } from '@optical-shop/domain/payouts';
 import type { DayRange, DoctorsReport, Statement } from '@optical-shop/domain/reports';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { count, sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { booked, totalsOf, within } from './counted';
+import { ALL_TIME, everyReferral, referralsOf, type AtOneRate } from './referrals';
 
-type AtOneRate = Statement['rates'][number] & {
-  doctor_id: string;
-  /** Revenue from the shop's first day to the range's last. */
-  ever: number;
-};
 type Account = Pick<Statement, 'rates' | 'owed_before' | 'totals'>;
 
 const SUMS = ['orders', 'revenue', 'commission'] as const;
 const ACCOUNT = [...SUMS, 'paid', 'owed'] as const;
-const ALL_TIME: DayRange = { from: '1900-01-01', to: '2199-12-31' };
 const STATEMENT_KEYS = [
+  'commission_pct',
+  'day',
+  'referred_number',
+  'referred_no',
   'order_id',
-  'number',
-  'order_no',
-  'sums.day',
   'kind',
-  'sums.commission_pct',
 ] as const;
 /** Leaves out what was entered and taken back again. */
 const IS_SOMETHING = sql<SqlBool>`(sum(orders) <> 0 or sum(amount) <> 0)`;
-
-function referredBy(doctorId?: string): Expression<SqlBool> {
-  return doctorId === undefined
-    ? sql`sums.doctor_id is not null`
-    : sql`sums.doctor_id = ${doctorId}`;
-}
-
-/** Revenue net of returns, and its commission rounded once, for each doctor and rate. */
-async function referrals(scope: Scope, range: DayRange, doctorId?: string): Promise<AtOneRate[]> {
-  const byRate = ['doctor_id', 'commission_pct'] as const;
-  const inRange = sql`day >= ${range.from}`;
-  const rows = await booked(scope, 'sums_by_order', { ...ALL_TIME, to: range.to })
-    .select([...byRate, sum('orders', inRange).as('orders'), sum('amount', inRange).as('revenue')])
-    .select(sum('amount').as('ever'))
-    .where(referredBy(doctorId))
-    .groupBy(byRate)
-    .orderBy('commission_pct')
-    .$narrowType<{ doctor_id: string }>()
-    .execute();
-  return rows.map((row) => ({ ...row, commission: percentOf(row.revenue, row.commission_pct) }));
-}
 
 /** What was paid to each doctor within the range, and by its last day. */
 function payments(
@@ -72,7 +46,9 @@ async function accounts(
   range: DayRange,
   doctorId?: string,
 ): Promise<(id: string) => Account> {
-  const referred = await referrals(scope, range, doctorId);
+  const referred = doctorId
+    ? await referralsOf(scope, doctorId, range)
+    : await everyReferral(scope, range);
   const paidOut = await payments(scope, range);
   return (id) => {
     const isTheirs = (row: { doctor_id: string }): boolean => row.doctor_id === id;
@@ -108,7 +84,7 @@ export async function earlierOrders(
     .where('status', '<>', 'cancelled')
     .groupBy('commission_pct')
     .execute();
-  const before = await referrals(scope, ALL_TIME, id);
+  const before = await referralsOf(scope, id, ALL_TIME);
   const after = new Map(before.map((row) => [row.commission_pct, row.revenue]));
   for (const { commission_pct, revenue } of moving) {
     after.set(commission_pct, (after.get(commission_pct) ?? 0) - revenue);
@@ -151,15 +127,16 @@ export async function doctorStatement(
       .executeTakeFirst(),
   );
   const rows = await booked(scope, 'sums_by_order', range)
-    .innerJoin('orders as taken', 'taken.id', 'order_id')
-    .select([...STATEMENT_KEYS, sum('amount').as('amount')])
-    .where(referredBy(id))
+    .select(['kind', 'order_id', 'referred_no as order_no', 'day', 'commission_pct'])
+    .select(sum('amount').as('amount'))
+    .where('doctor_id', '=', id)
     .groupBy(STATEMENT_KEYS)
     .having(IS_SOMETHING)
-    .orderBy('sums.day')
-    .orderBy('number')
+    .orderBy('day')
+    .orderBy('referred_number')
     .orderBy(sql`min(posting_id)`)
     .orderBy(sum('amount'))
+    .$narrowType<{ order_no: string }>()
     .execute();
   const payouts = await scope.db
     .selectFrom('doctor_payouts')

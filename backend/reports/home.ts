@@ -1,12 +1,11 @@
 import { addDays } from '@optical-shop/domain/days';
 import type { Home } from '@optical-shop/domain/reports';
 import { isPerson } from '../customers/walk-in';
-import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
-import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { lowStockItems } from '../inventory/read-items';
 import { countOpenOrders } from '../orders/counts';
 import { sumOwing } from '../payments/owing';
+import { countLowStock } from './category-figures';
 import { ordersByDay } from './sales';
 
 const ALERTS = 5;
@@ -14,11 +13,6 @@ const ALERTS = 5;
 export async function home(scope: Scope): Promise<Home> {
   const { db, shop, user, today } = scope;
   const { pending, ...open } = await countOpenOrders(scope);
-  const low = db
-    .selectFrom('inventory_items')
-    .where('shop_id', '=', shop.id)
-    .where(IS_LOW_STOCK)
-    .where('active', '=', 1);
   const has = async (table: 'inventory_items' | 'customers' | 'orders'): Promise<boolean> =>
     Boolean(
       await db
@@ -34,7 +28,7 @@ export async function home(scope: Scope): Promise<Home> {
     pending_orders: pending,
     unpaid_total: (await sumOwing(scope, 'balance')).total,
     low_stock: await lowStockItems(scope, ALERTS),
-    ...(await low.select(count().as('low_stock_count')).executeTakeFirstOrThrow()),
+    low_stock_count: await countLowStock(scope),
     has: {
       items: await has('inventory_items'),
       customers: await has('customers'),

@@ -1,5 +1,4 @@
 import type { Page, PageQuery } from '@optical-shop/domain/fields';
-import { ITEM_CATEGORIES } from '@optical-shop/domain/items';
 import { sumOf } from '@optical-shop/domain/money';
 import {
   TOP_ROWS,
@@ -8,119 +7,135 @@ import {
   type InventoryReportQuery,
 } from '@optical-shop/domain/reports';
 import { sql, type Expression, type SqlBool } from 'kysely';
+import { hasRowidIn, ROWID } from '../db/rowids';
 import { isAmong, packIds } from '../db/searching';
 import { sum } from '../db/sums';
-import { CSV_BATCH } from '../http/csv';
-import { fetchPage, mapPage, type Ordering } from '../http/paging';
+import { fetchPage, mapPage, pageFrom, type Ordering } from '../http/paging';
 import type { Scope } from '../http/scope';
+import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { listItems } from '../inventory/read-items';
 import type { ItemRow } from '../inventory/tables';
-import { categoryFigures, LOW_STOCK, STOCK_VALUE, type CategoryFigures } from './category-figures';
-import { booked, totalsOf, within } from './counted';
+import { countLowStock, figuresOf, stockByCategory, unsoldStock } from './category-figures';
+import { booked, totalsOf } from './counted';
+import { bands, tally, type Tally } from './tally';
 
 type ReportRow = InventoryReport['rows'][number] & Pick<ItemRow, 'category'>;
+type Sold = Tally<'items'>;
 
 const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
+const CSV_BAND = 1000;
+const MOST_TO_SORT = 500;
+const LOW_STOCK = sql<number>`case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end`;
+const STOCK_VALUE = sql<number>`quantity * cost`;
 
-/** The rows of the chosen items, best-selling first. */
-async function* rowsOf(
+const bestSellingFirst = (a: ReportRow, b: ReportRow): number => b.units_sold - a.units_sold;
+
+/** The rows of the chosen items, from A to Z. */
+async function rowsOf(
   { db }: Scope,
-  range: DayRange,
+  sold: Sold,
   chosen: Expression<SqlBool>,
-): AsyncGenerator<ReportRow> {
-  const rows = db
+): Promise<ReportRow[]> {
+  const items = await db
     .selectFrom('inventory_items')
-    .leftJoin('book_entries as sold', (join) =>
-      join.onRef('sold.item_id', '=', 'id').on(within('day', range)),
-    )
-    .select([
-      'id as item_id',
-      'sku',
-      'name',
-      'category',
-      'quantity',
-      'reorder_level',
-      STOCK_VALUE.as('stock_value'),
-      LOW_STOCK.as('low_stock'),
-      sum('units').as('units_sold'),
-      sum('net').as('sales'),
-      sum(sql`net - sold.cost`).as('margin'),
-    ])
+    .select(['id as item_id', 'sku', 'name', 'category', 'quantity', 'reorder_level'])
+    .select([ROWID.as('rowid'), STOCK_VALUE.as('stock_value'), LOW_STOCK.as('low_stock')])
     .where(chosen)
-    .groupBy('id')
-    .orderBy(sql`units_sold desc, sort_key, id`);
-  for await (const row of rows.stream(CSV_BATCH)) yield { ...row, low_stock: row.low_stock === 1 };
+    .orderBy('sort_key')
+    .orderBy('id')
+    .execute();
+  return items.map((item) =>
+    Object.assign(item as Omit<typeof item, 'low_stock'>, {
+      low_stock: item.low_stock === 1,
+      units_sold: sold.of.units(item.rowid),
+      sales: sold.of.net(item.rowid),
+      margin: sold.of.net(item.rowid) - sold.of.cost(item.rowid),
+    }),
+  );
 }
 
-export function everyItem(scope: Scope, range: DayRange): AsyncGenerator<ReportRow> {
-  return rowsOf(scope, range, sql`inventory_items.shop_id = ${scope.shop.id}`);
+export async function* everyItem(scope: Scope, range: DayRange): AsyncGenerator<ReportRow> {
+  const [sold, stock] = await Promise.all([tally(scope, 'items', range), stockByCategory(scope)]);
+  for (const { rowids } of bands(rowidsIn(stock), sold.of.units, CSV_BAND))
+    yield* (await rowsOf(scope, sold, hasRowidIn(rowids))).sort(bestSellingFirst);
 }
 
+function rowidsIn(categories: readonly { rowids: number[] }[]): number[] {
+  return ([] as number[]).concat(...categories.map(({ rowids }) => rowids));
+}
+
+/** A few items are sorted. Many are met sooner by walking the shop's from A to Z. */
 async function pageOfIds(
-  { db }: Scope,
-  ids: readonly string[],
+  { db, shop }: Scope,
+  rowids: readonly number[],
   page: PageQuery,
 ): Promise<Page<string>> {
-  const keys = db
-    .selectFrom('inventory_items')
-    .select(['sort_key', 'id'])
-    .where(isAmong('id', packIds(ids)));
-  return mapPage(await fetchPage(keys, A_TO_Z, page), ({ id }) => id);
+  const items = db.selectFrom('inventory_items').select(['sort_key', 'id', ROWID.as('rowid')]);
+  if (rowids.length <= MOST_TO_SORT)
+    return mapPage(await fetchPage(items.where(hasRowidIn(rowids)), A_TO_Z, page), ({ id }) => id);
+
+  const wanted = new Set(rowids);
+  const met = [];
+  let { cursor } = page;
+  do {
+    const stretch = { cursor, limit: MOST_TO_SORT };
+    const walked = await fetchPage(items.where('shop_id', '=', shop.id), A_TO_Z, stretch);
+    met.push(...walked.items.filter(({ rowid }) => wanted.has(rowid)));
+    cursor = walked.next_cursor ?? undefined;
+  } while (cursor && met.length <= page.limit);
+  return mapPage(pageFrom(met, A_TO_Z, page), ({ id }) => id);
 }
 
 /** Items that tie for the last places take them from A to Z. */
-async function bestSellers(
-  scope: Scope,
-  categories: readonly CategoryFigures[],
-): Promise<string[]> {
-  const ranking = Float64Array.from(
-    ([] as number[]).concat(...categories.map(({ units }) => units)),
-  ).sort();
-  const least = ranking[Math.max(ranking.length - TOP_ROWS, 0)] ?? 0;
-  const selling = (test: (units: number) => boolean): string[] =>
-    categories.flatMap(({ ids, units }) => ids.filter((_, index) => test(units[index] ?? 0)));
-  const above = selling((units) => units > least);
-  const tied = selling((units) => units === least);
-  return [...above, ...(await pageOfIds(scope, tied, { limit: TOP_ROWS - above.length })).items];
+async function bestSellers(scope: Scope, sold: Sold, items: number[]): Promise<Page<ReportRow>> {
+  const [{ rowids, least } = { rowids: [], least: 0 }] = bands(items, sold.of.units, TOP_ROWS);
+  const above = rowids.filter((rowid) => sold.of.units(rowid) > least);
+  const tied = rowids.filter((rowid) => sold.of.units(rowid) === least);
+  const last = await pageOfIds(scope, tied, { limit: TOP_ROWS - above.length });
+  const rows = [
+    ...(await rowsOf(scope, sold, hasRowidIn(above))).sort(bestSellingFirst),
+    ...(await rowsOf(scope, sold, isAmong('id', packIds(last.items)))),
+  ];
+  return { items: rows, next_cursor: null };
 }
 
-async function chosenIds(
+async function pageOfView(
   scope: Scope,
+  sold: Sold,
+  unsold: readonly number[],
   { view, limit, cursor }: InventoryReportQuery,
-  categories: readonly CategoryFigures[],
-): Promise<Page<string>> {
-  if (!view) return { items: await bestSellers(scope, categories), next_cursor: null };
-  if (view === 'low_stock') {
-    return mapPage(await listItems(scope, { low_stock: true, limit, cursor }), ({ id }) => id);
-  }
-  const unsold = categories.flatMap(({ unsoldIds }) => unsoldIds);
-  return pageOfIds(scope, unsold, { limit, cursor });
+): Promise<Page<ReportRow>> {
+  const { items: ids, next_cursor } =
+    view === 'low_stock'
+      ? mapPage(await listItems(scope, { low_stock: true, limit, cursor }), ({ id }) => id)
+      : await pageOfIds(scope, unsold, { limit, cursor });
+  return { items: await rowsOf(scope, sold, isAmong('id', packIds(ids))), next_cursor };
 }
 
 export async function inventoryReport(
   scope: Scope,
   query: InventoryReportQuery,
 ): Promise<InventoryReport> {
-  const categories = await Promise.all(
-    ITEM_CATEGORIES.map((category) => categoryFigures(scope, query, category)),
-  );
-  const { items: ids, next_cursor } = await chosenIds(scope, query, categories);
-  const rows = [];
-  for await (const row of rowsOf(scope, query, isAmong('id', packIds(ids)))) rows.push(row);
-  if (query.view) rows.sort((a, b) => ids.indexOf(a.item_id) - ids.indexOf(b.item_id));
-
-  const money = await booked(scope, 'sums_by_day', query)
-    .select([sum('item_net').as('sales'), sum(sql`item_net - cost`).as('margin')])
-    .executeTakeFirstOrThrow();
+  // The database reads the stock while the days are added up here.
+  const [sold, stock, low_stock, money] = await Promise.all([
+    tally(scope, 'items', query),
+    stockByCategory(scope),
+    countLowStock(scope),
+    booked(scope, 'sums_by_day', query)
+      .select([sum('item_net').as('sales'), sum(sql`item_net - cost`).as('margin')])
+      .executeTakeFirstOrThrow(),
+  ]);
+  const unsold = await unsoldStock(scope, query, stock, sold);
+  const { items: rows, next_cursor } = query.view
+    ? await pageOfView(scope, sold, [...unsold.keys()], query)
+    : await bestSellers(scope, sold, rowidsIn(stock));
+  const categories = stock.map((category) => figuresOf(category, sold));
   return {
     rows,
     next_cursor,
-    totals: totalsOf(categories, ['stock_value', 'units_sold', 'low_stock']),
+    totals: { ...totalsOf(categories, ['stock_value', 'units_sold']), low_stock },
     ...money,
-    unsold: {
-      items: sumOf(categories.map(({ unsoldIds }) => unsoldIds.length)),
-      stock_value: sumOf(categories.map(({ unsold_value }) => unsold_value)),
-    },
-    categories: categories.filter((category) => category.ids.length > 0),
+    unsold: { items: unsold.size, stock_value: sumOf([...unsold.values()]) },
+    categories,
   };
 }

@@ -1,5 +1,6 @@
 import { parse } from 'csv-parse/sync';
 import { expect, test } from 'vitest';
+import { packClosedDays } from '../books/pack-days';
 import { diceFor } from '../testing/dice';
 import { add, balance, dayOf, expectedReports, isLive, isOpen, remaining } from '../testing/ledger';
 import { cashOn, closeTill, customerBalance, payerBalance } from '../testing/ledger-money';
@@ -60,6 +61,8 @@ async function trade(seed) {
   for (let index = 0; index < DAYS; index++) {
     // Late evening in New York, which is the next day in UTC, across a change of the clocks.
     setClock(`${dayOf(index + 1)}T03:30:00Z`);
+    // Not every day, so that reports meet days with packs and days without.
+    if (index % 3 === 1) await packClosedDays(backend.database);
     shop.customers.push(await addCustomer(owner));
     await changeTerms(owner, shop, dice, index);
     for (let step = 0; step < STEPS_A_DAY; step++) await dice.pick(steps)(dayOf(index));

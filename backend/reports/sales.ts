@@ -1,10 +1,9 @@
 import { addDays, daysBetween } from '@optical-shop/domain/days';
-import { share } from '@optical-shop/domain/money';
+import { share, sumOf } from '@optical-shop/domain/money';
 import { PAYMENT_METHODS } from '@optical-shop/domain/payments';
 import type { DayRange, SalesReport } from '@optical-shop/domain/reports';
-import type { SelectQueryBuilder } from 'kysely';
+import { readPacks } from '../books/packs';
 import { sum } from '../db/sums';
-import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
 import { booked, totalsOf, within } from './counted';
@@ -15,6 +14,7 @@ const NOTHING = { orders: 0, revenue: 0, changes: 0, returned: 0, discounts: 0, 
 
 type DayOfOrders = typeof NOTHING & { day: string };
 type DayOfSales = SalesReport['rows'][number] & DayOfOrders;
+type Taken = Record<'paid_at' | 'method', string> & { amount: number };
 
 /** One row for every day of the range, with entries or without. */
 export async function ordersByDay(scope: Scope, range: DayRange): Promise<DayOfOrders[]> {
@@ -39,16 +39,12 @@ async function taxesByRate(scope: Scope, range: DayRange): Promise<SalesReport['
 }
 
 /** Money taken counts on its own date, even if its order was cancelled later. */
-function paymentsTaken(
-  { db, shop }: Scope,
-  range: DayRange,
-): SelectQueryBuilder<Tables, 'payments', { amount: number }> {
-  return db
-    .selectFrom('payments')
-    .select(sum('amount').as('amount'))
-    .where('shop_id', '=', shop.id)
-    .where(within('paid_at', range))
-    .where('voided_at', 'is', null);
+async function paymentsTaken(scope: Scope, range: DayRange): Promise<Taken[]> {
+  const taken: Taken[] = [];
+  await readPacks(scope, 'payments', range, (pack, paid_at) => {
+    for (const { method, amount } of pack) taken.push({ paid_at, method, amount });
+  });
+  return taken;
 }
 
 function amountsBy<Row extends { amount: number }>(
@@ -65,10 +61,7 @@ export async function salesReport(
   scope: Scope,
   range: DayRange,
 ): Promise<Omit<SalesReport, 'rows'> & { rows: DayOfSales[] }> {
-  const payments = await paymentsTaken(scope, range)
-    .select(['paid_at', 'method'])
-    .groupBy(['paid_at', 'method'])
-    .execute();
+  const payments = await paymentsTaken(scope, range);
   const debts = await ordersOwing(scope, 'balance')
     .select(['day', sum('balance').as('amount')])
     .where(within('day', range))
@@ -127,6 +120,6 @@ async function periodBefore(
   const { orders, revenue } = await booked(scope, 'sums_by_day', range)
     .select([sum('orders').as('orders'), sum('revenue').as('revenue')])
     .executeTakeFirstOrThrow();
-  const { amount: collected } = await paymentsTaken(scope, range).executeTakeFirstOrThrow();
+  const collected = sumOf((await paymentsTaken(scope, range)).map(({ amount }) => amount));
   return { ...range, orders, revenue, collected, average_order: averageOf({ orders, revenue }) };
 }

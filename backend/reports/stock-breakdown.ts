@@ -3,10 +3,12 @@ import { foldText } from '@optical-shop/domain/folding';
 import type { DayRange } from '@optical-shop/domain/reports';
 import type { StockBreakdown } from '@optical-shop/domain/stock-breakdown';
 import { sql } from 'kysely';
+import { listOf, numbersIn, ROWID } from '../db/rowids';
 import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { listSuppliers } from '../suppliers/suppliers';
 import { totalsOf, within } from './counted';
+import { sumOver, tally } from './tally';
 
 type Seller = StockBreakdown['brands'][number];
 
@@ -31,24 +33,25 @@ async function sellers(
   scope: Scope,
   range: DayRange,
 ): Promise<Pick<StockBreakdown, 'brands' | 'suppliers'>> {
-  const byItem = scope.db
-    .selectFrom('inventory_items as item')
-    .leftJoin('book_entries as sold', (join) =>
-      join.onRef('sold.item_id', '=', 'item.id').on(within('day', range)),
-    )
-    .select(['brand', 'supplier_id', sum('units').as('units_sold'), sum('net').as('sales')])
-    .select(sum(sql`net - sold.cost`).as('margin'))
-    .where('item.shop_id', '=', scope.shop.id)
-    .groupBy('item.id')
-    // A left join makes the engine start from the items. The unsold need not be sorted.
-    .having(sql`count(units)`, '>', sql.lit(0));
-  const rows = await scope.db
-    .selectFrom(byItem.as('items'))
-    .select(['brand', 'supplier_id', ...SOLD.map((figure) => sum(figure).as(figure))])
-    .groupBy(['brand', 'supplier_id'])
-    .orderBy('brand')
-    .orderBy('supplier_id')
-    .execute();
+  const [sold, groups] = await Promise.all([
+    tally(scope, 'items', range),
+    scope.db
+      .selectFrom('inventory_items')
+      .select(['brand', 'supplier_id', listOf(ROWID).as('rowids')])
+      .where('shop_id', '=', scope.shop.id)
+      // As the index `items_in_category` runs, so that the items need no sorting.
+      .groupBy(['category', 'brand', 'supplier_id'])
+      .orderBy('brand')
+      .orderBy('supplier_id')
+      .execute(),
+  ]);
+  const rows = groups.flatMap(({ brand, supplier_id, rowids }) => {
+    const items = numbersIn(rowids).filter(sold.has);
+    if (items.length === 0) return [];
+    const sales = sumOver(items, sold.of.net);
+    const margin = sales - sumOver(items, sold.of.cost);
+    return { brand, supplier_id, units_sold: sumOver(items, sold.of.units), sales, margin };
+  });
   const names = new Map((await listSuppliers(scope)).map(({ id, name }) => [id, name]));
   return {
     brands: byName(rows.map((row) => ({ ...row, name: row.brand }))),

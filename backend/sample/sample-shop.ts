@@ -1,5 +1,6 @@
 import { randomBytes, randomInt } from 'node:crypto';
 import { hashPassword } from '../accounts/passwords';
+import { packClosedDays } from '../books/pack-days';
 import { addShopToSums } from '../books/sums';
 import { walkInRow } from '../customers/walk-in';
 import { bulkLoad } from '../db/bulk-load';
@@ -57,6 +58,7 @@ export async function addSampleShop(
     return books;
   });
   // These read the shop back, and so wait for its indexes.
+  await packClosedDays(database);
   await database.write((db) => addQuotes(books, db));
   await database.write((db) => addFollowUps(db, books));
   await database.refreshStatistics();

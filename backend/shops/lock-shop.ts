@@ -4,7 +4,10 @@ import type { Scope } from '../http/scope';
 import { presentShop } from '../db/stored-shop';
 
 /** Holds the shop until the commit, and answers it as it is now. Saving an order waits for it. */
-export async function lockShop({ db, shop }: Scope): Promise<Shop> {
+export async function lockShop({
+  db,
+  shop,
+}: Pick<Scope, 'db'> & { shop: { id: string } }): Promise<Shop> {
   const row = await db
     .updateTable('shops')
     .set((same) => ({ name: same.ref('name') }))

@@ -11,6 +11,7 @@ import { supplies } from './0010-supplies';
 import { quotes } from './0011-quotes';
 import { shortBarcodes } from './0012-short-barcodes';
 import { searchIndex } from './0013-search-index';
+import { packedDays } from './0014-packed-days';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -28,4 +29,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0011': quotes,
   '0012': shortBarcodes,
   '0013': searchIndex,
+  '0014': packedDays,
 };

@@ -1,0 +1,27 @@
+// Customers, doctors and items have a small whole number beside their id: SQLite's own `rowid`,
+// and a column of that name on PostgreSQL. It means nothing outside its database.
+import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+
+export const ROWID = sql<number>`rowid`;
+
+/** `id` is the column that points at the row. */
+export function rowidOf(
+  table: 'customers' | 'doctors' | 'inventory_items',
+  id: string,
+): RawBuilder<number> {
+  return sql`(select rowid from ${sql.table(table)} where id = ${sql.ref(id)})`;
+}
+
+export function hasRowidIn(rowids: readonly number[]): Expression<SqlBool> {
+  const keys = `{${rowids.map((rowid) => `"${rowid}":0`).join()}}`;
+  return sql`rowid in (select cast(key as bigint) from json_each(${keys}))`;
+}
+
+/** A group's values as one JSON array, which is handed over far quicker than a row for each. */
+export function listOf(value: Expression<unknown>): RawBuilder<string> {
+  return sql`'[' || coalesce(string_agg(cast(${value} as text), ','), '') || ']'`;
+}
+
+export function numbersIn(list: string): number[] {
+  return JSON.parse(list) as number[];
+}
