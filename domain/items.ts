@@ -185,6 +185,8 @@ export const receivedGoodsSchema = z.object({
     .min(1)
     .max(MAX_RECEIVED_LINES),
   supplier_order_id: optional(id),
+  /** The units of that order that had arrived when this count began. */
+  expected_received: optional(z.int().min(0)),
   note: optional(text(500)),
 });
 export type ReceivedGoods = z.output<typeof receivedGoodsSchema>;

@@ -97,4 +97,11 @@ describe('on both sides of each limit', () => {
   ])('any other PD: ±2.5 mm together, so 30 and %s against 64 fail on %j', (l_pd, failures) => {
     expect(failuresOf({ r_sph: 1, pd: 64 }, { r_pd: 30, l_pd })).toEqual(failures);
   });
+
+  test('a PD read for one eye is held to that limit, with the other as ordered', () => {
+    const ordered = { r_sph: 1, r_pd: 31, l_pd: 33, pd: 64 };
+    expect(failuresOf(ordered, { r_pd: 33.5 })).toEqual([]);
+    expect(failuresOf(ordered, { r_pd: 33.51 })).toEqual(['r_pd']);
+    expect(failuresOf({ r_sph: 1, pd: 64 }, { l_pd: 25 })).toEqual(['l_pd']);
+  });
 });

@@ -75,7 +75,9 @@ export function checkLenses(
     const failed = {
       ...(lens && powerFailures(lens, readings, side, isProgressive ? PROGRESSIVE : SINGLE_VISION)),
       add: add !== null && exceeds(add - (ordered[`${side}_add`] ?? 0), ADD_LIMIT),
-      pd: isProgressive ? failsEyePd(ordered, readings, side) : failsWholePd(ordered, readings),
+      pd: isProgressive
+        ? failsEyePd(ordered, readings, side)
+        : failsWholePd(ordered, readings, side),
     };
     return (['sph', 'cyl', 'axis', 'add', 'pd'] as const)
       .filter((part) => failed[part])
@@ -118,7 +120,10 @@ function failsEyePd(ordered: Refraction, readings: Readings, side: Side): boolea
   return measured !== null && wanted !== null && exceeds(measured - wanted, PD_LIMIT.eachEye);
 }
 
-/** The limit is on the two halves together, so both fail or neither. */
-function failsWholePd({ pd }: Refraction, { r_pd, l_pd }: Readings): boolean {
-  return Boolean(pd && r_pd && l_pd && exceeds(r_pd + l_pd - pd, PD_LIMIT.together));
+/** The limit is on the two halves together. One that was not read is taken to be as ordered. */
+function failsWholePd(ordered: Refraction, readings: Readings, side: Side): boolean {
+  if (!ordered.pd || !readings[`${side}_pd`]) return false;
+  const half = (field: ReadingField): number =>
+    readings[field] ?? orderedFigure(ordered, field) ?? 0;
+  return exceeds(half('r_pd') + half('l_pd') - ordered.pd, PD_LIMIT.together);
 }

@@ -107,3 +107,7 @@ export function suggestedQuantity(
 ): number {
   return Math.min(reorder_level + Math.max(sold, 1) - quantity - on_order, MAX_STOCK);
 }
+
+export function unitsReceived({ lines }: { lines: readonly { received: number }[] }): number {
+  return lines.reduce((units, { received }) => units + received, 0);
+}

@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 import { addItem, addOrder, lineOf, stockOf } from '../backend/testing/records';
-import { addSupplier, startCount } from '../backend/testing/supplies';
+import { addSupplier, deliver, orderGoods, startCount } from '../backend/testing/supplies';
 import { expect, test } from './support/fixtures';
 import { expectAccessible, signIn } from './support/pages';
 import { barcodesOn, printedBy } from './support/printing';
@@ -66,6 +66,25 @@ test('from a low-stock alert through order, part delivery and labels to a count'
   await button(dialog, 'Book the differences').click();
   await expect(shown(page, 'Booked, at cost')).toBeVisible();
   expect([await stockOf(owner, item), await stockOf(owner, idle)]).toEqual([2, 0]);
+});
+
+test('a box that a colleague booked meanwhile is pointed out before it counts again', async ({
+  page,
+  owner,
+}) => {
+  const item = await addItem(owner, { name: 'Aviator', sku: 'FR-1', quantity: 0 });
+  const order = await orderGoods(owner, [[item, 10]]);
+  await signIn(page, owner, `/supplier-order?id=${order.id}`);
+  await button(page, 'Receive').click();
+  const dialog = page.getByRole('dialog');
+  await textbox(dialog, 'Received: Aviator').fill('4');
+  await deliver(owner.ok, [[item, 4]], order);
+  await button(dialog, 'Receive 4 units').click();
+  await expect(shown(page, /were received while you were counting/)).toBeVisible();
+  await expect(dialog).toContainText('6 due');
+  expect(await stockOf(owner, item)).toBe(4);
+  await button(dialog, 'Receive 4 units').click();
+  await expect.poll(() => stockOf(owner, item)).toBe(8);
 });
 
 for (const [paper, start, pages] of [

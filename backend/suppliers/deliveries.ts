@@ -4,6 +4,8 @@ import {
   type ReceivedGoods,
   type ReceivedTotals,
 } from '@optical-shop/domain/items';
+import { unitsReceived } from '@optical-shop/domain/suppliers';
+import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockItems } from '../inventory/lock-items';
 import { moveStock } from '../inventory/move-stock';
@@ -11,17 +13,18 @@ import { itemsWithIds, presentItem } from '../inventory/read-items';
 import { refuseOverstock } from '../inventory/stock-limits';
 import { holdCurrency } from '../shops/lock-shop';
 import { supplierOrderNo } from './read-orders';
-import { lockOpenOrder, noteArrivals } from './write-orders';
+import { lockOpenOrder, noteArrivals, type OpenSupplierOrder } from './write-orders';
 
 /** A line without a cost arrives at the order's cost, or else at the item's own. */
 export async function receiveGoods(
   scope: Scope,
-  { lines, note, supplier_order_id }: ReceivedGoods,
+  { lines, note, supplier_order_id, expected_received }: ReceivedGoods,
 ): Promise<ReceivedTotals> {
   await holdCurrency(scope);
   const order = supplier_order_id
     ? await lockOpenOrder(scope, supplier_order_id, 'supplier_order_id')
     : undefined;
+  if (order) refuseIfReceivedMeanwhile(order, expected_received);
   const items = await lockItems(scope, lines);
   const units = unitsByItem(lines);
   const ordered = new Map(order?.lines.map(({ item_id, unit_cost }) => [item_id, unit_cost]));
@@ -53,4 +56,14 @@ export async function receiveGoods(
   if (order) await noteArrivals(scope, order, units);
   const stocked = await itemsWithIds(scope, [...items.keys()]);
   return { items: stocked.map((item) => presentItem(scope, item)) };
+}
+
+/** Two people who unpack one box would otherwise put it into stock twice. */
+function refuseIfReceivedMeanwhile(order: OpenSupplierOrder, expected?: number | null): void {
+  const received = unitsReceived(order);
+  if ((expected ?? received) === received) return;
+  throw new Refusal(409, 'received_meanwhile', {
+    values: { order: supplierOrderNo(order) },
+    details: { received },
+  });
 }

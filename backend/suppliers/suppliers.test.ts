@@ -126,6 +126,21 @@ test('two devices that order from the same list make one order', async () => {
   expect((await read(item)).on_order).toBe(3);
 });
 
+test('two devices that count one part delivery receive it once', async () => {
+  const item = await addItem(owner, { quantity: 0 });
+  const order = await orderGoods(owner, [[item, 10]]);
+  const body = { supplier_order_id: order.id, lines: [{ item_id: item.id, qty: 4 }] };
+  const receive = (expected_received) =>
+    owner.post('/stock-deliveries', { ...body, expected_received });
+  const answers = await Promise.all([receive(0), receive(0)]);
+  expect(answers.filter(({ status }) => status !== 201)).toMatchObject([
+    { status: 409, body: { code: 'received_meanwhile', details: { received: 4 } } },
+  ]);
+  expect((await read(item)).quantity).toBe(4);
+  await receive(4);
+  expect((await read(item)).quantity).toBe(8);
+});
+
 test('a supplier’s name is its own, and deleting it leaves its items', async () => {
   const supplier = await addSupplier(owner, { name: 'Óptica Sur' });
   expect((await owner.post('/suppliers', { name: 'optica sur' })).status).toBe(409);

@@ -22,6 +22,10 @@ export const inventoryMessages = {
     en: 'What is on order of {item} has changed. Nothing was ordered: check the list again',
     es: 'Ha cambiado lo pedido de {item}. No se pidió nada: revisa la lista',
   },
+  received_meanwhile: {
+    en: 'Goods of {order} were received while you were counting, perhaps these same ones. Check what is still due, and save again if these are others',
+    es: 'Mientras contabas se recibió mercancía de {order}, quizá esta misma. Revisa lo que falta por llegar y guarda de nuevo si es otra',
+  },
   supplier_order_over: {
     en: '{order} is already received or closed',
     es: '{order} ya está recibido o cerrado',

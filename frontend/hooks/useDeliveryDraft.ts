@@ -1,4 +1,4 @@
-import { stillDue, type SupplierOrder } from '@optical-shop/domain/suppliers';
+import { stillDue, unitsReceived, type SupplierOrder } from '@optical-shop/domain/suppliers';
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { readStored, userStorage } from '../services/user-storage';
@@ -10,6 +10,7 @@ const draftSchema = z.object({
   key: z.string(),
   lines: z.array(storedLineSchema),
   note: z.string(),
+  receivedBefore: z.number().optional(),
 });
 type Draft = z.output<typeof draftSchema>;
 
@@ -18,6 +19,7 @@ export interface DeliveryDraft extends Draft {
   wasRestored: boolean;
   setLines: (change: (lines: GoodsLine[]) => GoodsLine[]) => void;
   setNote: (note: string) => void;
+  setReceivedBefore: (units: number) => void;
   forget: () => void;
 }
 
@@ -29,7 +31,7 @@ export function useDeliveryDraft(order: SupplierOrder | undefined): DeliveryDraf
   const [draft, setDraft] = useState<Draft>(() => {
     const due = order?.lines.filter(stillDue) ?? [];
     const lines = due.map(({ item, unit_cost }) => ({ item, unit_cost, qty: 0 }));
-    return { key: newKey(), lines, note: '' };
+    return { key: newKey(), lines, note: '', receivedBefore: order && unitsReceived(order) };
   });
   const [reading, setReading] = useState<'waiting' | 'nothing' | 'restored'>('waiting');
 
@@ -53,6 +55,7 @@ export function useDeliveryDraft(order: SupplierOrder | undefined): DeliveryDraf
     wasRestored: reading === 'restored',
     setLines: (change) => setDraft((now) => ({ ...now, lines: change(now.lines) })),
     setNote: (note) => setDraft((now) => ({ ...now, note })),
+    setReceivedBefore: (receivedBefore) => setDraft((now) => ({ ...now, receivedBefore })),
     forget: () => void userStorage.removeItem(name),
   };
 }

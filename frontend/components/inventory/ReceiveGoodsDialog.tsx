@@ -38,6 +38,9 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
   const save = useReceiveGoods({
     idempotencyKey: draft.key,
     onAlreadySaved: close,
+    onRefused({ code, details }) {
+      if (code === 'received_meanwhile') draft.setReceivedBefore(Number(details.received));
+    },
     onDone({ items }, sent) {
       close();
       onReceived(
@@ -72,7 +75,13 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
       ? 'inventory.delivery.unread'
       : 'supplies.lines.unread';
     if (unread) showErrorToast(t(problem, { name: unread.item.name }));
-    else save.run({ lines: linesToSend(lines), note, supplier_order_id: order?.id });
+    else
+      save.run({
+        lines: linesToSend(lines),
+        note,
+        supplier_order_id: order?.id,
+        expected_received: draft.receivedBefore,
+      });
   }
 
   return (
