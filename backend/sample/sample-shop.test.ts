@@ -43,6 +43,7 @@ test.each([
   ['orders where customer_id = shop_id'],
   ['orders where payer_balance > 0'],
   ['orders where payer_paid > 0'],
+  ['stock_movements where count_id is not null and unit_cost > 0'],
   ['cash_movements'],
   ['till_closings'],
   ['customers where contact_id is not null'],

@@ -81,7 +81,9 @@ export function recordMovement(
 ): void {
   if (item.row.made_to_order) return;
   item.row.quantity += delta;
-  const movement = { item_id: item.row.id, delta, reason, order_id, note: null };
+  // Rows are inserted together, so each needs the columns that a count's movement fills.
+  const blanks = { note: null, unit_cost: null, count_id: null };
+  const movement = { item_id: item.row.id, delta, reason, order_id, ...blanks };
   books.enter('stock_movements', moment, movement, order_id ? undefined : books.ownerId);
 }
 

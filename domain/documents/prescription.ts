@@ -2,6 +2,7 @@ import type { Language } from '../messages';
 import { showFigure } from '../prescription-figures';
 import {
   SIDES,
+  UNDATED,
   type Prescription,
   type PrescriptionKind,
   type PrescriptionValues,
@@ -79,7 +80,9 @@ export function prescriptionTable(
 ): Table | null {
   const word = wordsFor(reader);
   const dates = present([
-    word('doc_prescribed_on', { day: reader.day(values.date) }),
+    values.date === UNDATED
+      ? word('no_date')
+      : word('doc_prescribed_on', { day: reader.day(values.date) }),
     values.expires_on && word('doc_expires_on', { day: reader.day(values.expires_on) }),
   ]);
   return refractionTable(reader, values, look, dates.join(' · '));

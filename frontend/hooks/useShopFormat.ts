@@ -10,6 +10,8 @@ import { useToday } from './useToday';
 export interface ShopFormat {
   money: (amount: number) => string;
   day: (day: string) => string;
+  /** For a sentence about a prescription's day, which has another wording when there is none. */
+  dated: (day: string) => { day: string; context?: 'undated' };
   instant: (instant: string) => string;
   today: () => string;
   currency: string;
@@ -33,9 +35,12 @@ function buildFormat(
     ...time,
     timeZone,
   });
+  const day = (shown: string): string =>
+    shown === UNDATED ? say(language, 'no_date') : days.format(new Date(shown));
   return {
     money: (amount) => showAmount(amount, currency, locale),
-    day: (day) => (day === UNDATED ? say(language, 'no_date') : days.format(new Date(day))),
+    day,
+    dated: (shown) => ({ day: day(shown), context: shown === UNDATED ? 'undated' : undefined }),
     instant: (instant) => instants.format(new Date(instant)),
     today: () => today,
     currency,

@@ -5,7 +5,17 @@ export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
 }
 
+const PHONE_BELOW = 600;
+
+export function useIsPhone(): boolean {
+  return useWindowDimensions().width < PHONE_BELOW;
+}
+
 const UPRIGHT_TABLET = { width: 768, height: 500 };
+
+export function useHasTwoColumns(): boolean {
+  return useWindowDimensions().width >= UPRIGHT_TABLET.width;
+}
 
 /** The editor has no rail, so an upright tablet has room for its panel too. A phone on its side has not. */
 export function useHasOrderPanel(): boolean {

@@ -30,7 +30,8 @@ export function Payouts({ doctorId }: { doctorId: string }): ReactElement {
               payout.voided_at === null && (
                 <Button
                   kind="plain"
-                  tone="red"
+                  tone="gray"
+                  icon="close-circle-outline"
                   label={t('doctors.payouts.void')}
                   accessibilityLabel={t('doctors.payouts.voidOf', { amount: money(payout.amount) })}
                   className="-mb-2 -mr-3"

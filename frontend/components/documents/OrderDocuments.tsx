@@ -59,12 +59,14 @@ export function OrderDocuments({ order }: { order: Order }): ReactElement {
             shareServerFile(`/orders/${order.id}/invoice.csv`, {}, `${name}.csv`).catch(showFailure)
           }
         />
-        <Button
-          {...common}
-          icon="print-outline"
-          label={t('documents.labTicket')}
-          onPress={() => print((reader) => labTickets(reader, order))}
-        />
+        {!order.walk_in && (
+          <Button
+            {...common}
+            icon="print-outline"
+            label={t('documents.labTicket')}
+            onPress={() => print((reader) => labTickets(reader, order))}
+          />
+        )}
       </View>
       <OutdatedDetails order={order} />
       {order.credit_notes.map((note) => (

@@ -46,7 +46,7 @@ export function LowStockAlerts({ home }: { home: Home }): ReactElement {
             className="min-h-[52px] flex-row items-center gap-3 border-t border-gray-100 py-1 active:bg-gray-100"
           >
             <Box className="flex-1">
-              <Text variant="small" weight="semibold" numberOfLines={1}>
+              <Text variant="small" weight="semibold" numberOfLines={2}>
                 {name}
               </Text>
               <Text variant="caption" tone="muted" numberOfLines={1}>

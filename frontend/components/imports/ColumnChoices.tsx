@@ -39,8 +39,6 @@ export function ColumnChoices({ kind, result, choices, onChoose, disabled }: Pro
     { value: 'none' as const, label: t('imports.leftOut') },
     ...IMPORT_FIELDS[kind].map((value) => ({ value, label: fieldName(t, value) })),
   ];
-  const asks = (option: ImportResult['undecided'][number]): boolean =>
-    result.undecided.includes(option) || Boolean(choices[option]);
   return (
     <Card title={t('imports.columns')}>
       <View className="flex-row flex-wrap gap-3">
@@ -63,32 +61,6 @@ export function ColumnChoices({ kind, result, choices, onChoose, disabled }: Pro
           kind="plain"
           label={t('imports.showLeftOut', { count: columns.length - shown.length })}
           onPress={() => setShowsAll(true)}
-        />
-      )}
-      {asks('date_order') && (
-        <SelectField
-          disabled={disabled}
-          label={t('imports.dateOrder')}
-          options={(['day_first', 'month_first'] as const).map((value) => ({
-            value,
-            label: t(`imports.${value}`),
-          }))}
-          value={choices.date_order}
-          onChange={(date_order) => onChoose({ date_order })}
-        />
-      )}
-      {asks('decimal_mark') && (
-        <SelectField
-          disabled={disabled}
-          label={t('imports.decimalMark')}
-          options={
-            [
-              { value: 'point', label: '1,234.50' },
-              { value: 'comma', label: '1.234,50' },
-            ] as const
-          }
-          value={choices.decimal_mark}
-          onChange={(decimal_mark) => onChoose({ decimal_mark })}
         />
       )}
     </Card>

@@ -20,6 +20,7 @@ import { Counts } from './Counts';
 import { FirstRows } from './FirstRows';
 import { Progress } from './Progress';
 import { RowRemarks } from './RowRemarks';
+import { SpellingQuestions } from './SpellingQuestions';
 
 const SWITCHES = ['update', 'face_value'] as const;
 
@@ -77,6 +78,14 @@ export function ImportSteps({ kind }: { kind: ImportKind }): ReactElement {
               onChange={importing.chooseSheet}
             />
           </>
+        )}
+        {result && upload && stage !== 'done' && (
+          <SpellingQuestions
+            result={result}
+            choices={upload.choices}
+            onChoose={importing.choose}
+            disabled={stage === 'importing'}
+          />
         )}
         {switches.map((option) => (
           <SwitchField

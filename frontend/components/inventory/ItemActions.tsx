@@ -49,6 +49,7 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
         <Button
           tone="emerald"
           icon="swap-vertical"
+          className="grow"
           label={t('inventory.adjust.title')}
           onPress={() => setDialog('adjust')}
         />
@@ -56,12 +57,14 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
       <Button
         kind="outline"
         icon="pencil"
+        className="grow"
         label={t('common.edit')}
         onPress={() => setDialog('edit')}
       />
       <Button
         kind="outline"
         icon="pricetags-outline"
+        className="grow"
         label={t('supplies.labels.offer')}
         onPress={() => setDialog('labels')}
       />
@@ -69,12 +72,14 @@ export function ItemActions({ item, onDeleted }: Props): ReactElement {
         <Button
           kind="outline"
           tone="red"
+          className="grow"
           label={retire.confirmLabel}
           onPress={() => setDialog('retire')}
         />
       ) : (
         <SaveButton
           kind="outline"
+          className="grow"
           label={t('inventory.retire.reactivate')}
           busy={setActive.pending}
           onPress={() => setActive.run(true)}

@@ -6,9 +6,9 @@ import { useCountsUnderWay } from '../../hooks/stock-counts';
 import { addresses } from '../../utils/addresses';
 import { countName } from '../counts/count-name';
 import { LabelsDialog } from '../labels/LabelsDialog';
-import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { RangeDialog } from './RangeDialog';
 
 /** The owner's ways into the stockroom, and everyone's into a count that is under way. */
@@ -22,7 +22,7 @@ export function StockTools(): ReactElement {
   return (
     <>
       {isOwner && (
-        <Box className="flex-row flex-wrap gap-1.5">
+        <ChipRow>
           <Chip
             label={t('supplies.views.reorder')}
             onPress={() => navigate(addresses.stockroom())}
@@ -33,7 +33,7 @@ export function StockTools(): ReactElement {
           />
           <Chip label={t('supplies.labels.title')} onPress={() => setDialog('labels')} />
           <Chip label={t('supplies.range.title')} onPress={() => setDialog('range')} />
-        </Box>
+        </ChipRow>
       )}
       {counts.map((count) => (
         <Button

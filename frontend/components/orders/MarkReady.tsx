@@ -29,7 +29,6 @@ export function MarkReady({ order }: { order: Order }): ReactElement {
         <SaveButton
           {...look}
           kind="outline"
-          icon="scan"
           label={t('course.check.action')}
           onPress={() => setDialog('check')}
         />

@@ -1,13 +1,13 @@
 import { isOpen, mayMove } from '@optical-shop/domain/order-status';
 import type { Order } from '@optical-shop/domain/orders';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
 import { useOnline } from '../../context/connection';
 import { useTranslation } from '../../context/wording';
 
 import { useNavigate } from '../../hooks/navigation';
 import { addresses } from '../../utils/addresses';
 import { MoneyDialog } from '../payments/MoneyDialog';
+import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { SaveButton } from '../ui/SaveButton';
 import { Text } from '../ui/Text';
@@ -29,7 +29,7 @@ export function NextActions({ order }: { order: Order }): ReactElement {
   const money = { ...write, kind: isOpen(order.status) ? 'outline' : 'solid' } as const;
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <Box className="flex-row flex-wrap gap-2">
         {mayMove(order.status, 'ready') && <MarkReady order={order} />}
         {mayMove(order.status, 'delivered') && (
           <SaveButton
@@ -58,28 +58,27 @@ export function NextActions({ order }: { order: Order }): ReactElement {
             onPress={() => setDialog('refund')}
           />
         )}
-        {isOpen(order.status) && (
-          <SaveButton
-            {...write}
-            kind="outline"
-            tone="gray"
-            icon="create"
-            label={t('common.edit')}
-            onPress={() => navigate(addresses.orderEditor({ edit: order.id }))}
-          />
-        )}
         <SaleActions order={order} />
         {!order.walk_in && (
-          <Button
-            className="grow"
-            kind="outline"
-            tone="gray"
-            icon="chatbubble"
-            label={t('orders.tell.title')}
-            onPress={() => setDialog('tell')}
-          />
+          <Box className="shrink flex-row flex-wrap">
+            {isOpen(order.status) && (
+              <SaveButton
+                quiet
+                kind="plain"
+                icon="create-outline"
+                label={t('common.edit')}
+                onPress={() => navigate(addresses.orderEditor({ edit: order.id }))}
+              />
+            )}
+            <Button
+              kind="plain"
+              icon="chatbubble-outline"
+              label={t('orders.tell.title')}
+              onPress={() => setDialog('tell')}
+            />
+          </Box>
         )}
-      </View>
+      </Box>
       {!online && (
         <Text variant="small" weight="semibold" tone="red">
           {t('common.offline.connectToSave')}

@@ -30,7 +30,9 @@ export function OrderHeading({ order }: { order: Order }): ReactElement {
           <DueNote due={order.due_date} />
         ) : (
           <Text variant="small" tone="muted">
-            {t('orders.dueOn', { day: day(order.due_date) })}
+            {order.balance > 0
+              ? t('orders.dueOn', { day: day(order.due_date) })
+              : t('customers.bought.ordered', { day: day(order.day) })}
           </Text>
         )}
       </Box>

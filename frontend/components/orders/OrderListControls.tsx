@@ -6,13 +6,14 @@ import { useCustomer } from '../../hooks/customers';
 import { useDoctor } from '../../hooks/doctors';
 import { useOrderCounts } from '../../hooks/orders';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { useIsPhone, useWide } from '../../hooks/useWide';
 import type { ScreenParams } from '../../utils/addresses';
 import { listSegmentOf, type OrdersParamsProps, type ListSegment } from '../../utils/order-filters';
 import { LabScanner } from '../pairs/LabScanner';
-import { QuotesChip } from '../quotes/QuoteList';
+import { WayToQuotes } from '../quotes/QuoteList';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
-import { ChipRow, useChipsSlide } from '../ui/ChipRow';
+import { ChipRow } from '../ui/ChipRow';
 import { DayRangeDialog } from '../ui/DayRangeDialog';
 import { Segments } from '../ui/Segments';
 import { OrderSearch } from './OrderSearch';
@@ -23,6 +24,7 @@ export const WHOLE_SHELF = { ready: undefined, due: undefined, lab: undefined };
 export function OrderListControls({ params, setParams }: OrdersParamsProps): ReactElement {
   const { t } = useTranslation();
   const { day, locale } = useShopFormat();
+  const wide = useWide();
   const counts = useOrderCounts().data;
   const [isPickingDays, setPickingDays] = useState(false);
   const shown = listSegmentOf(params);
@@ -40,7 +42,7 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
     { name: 'overdue', isOn: params.due === 'overdue', change: { due: 'overdue' } },
   ] as const;
   // In a row that slides, what narrows the list comes first, so that it is never out of sight.
-  const first = useChipsSlide() ? quickFilters.find(({ isOn }) => isOn) : undefined;
+  const first = useIsPhone() ? quickFilters.find(({ isOn }) => isOn) : undefined;
   const inRow = first ? [first, ...quickFilters.filter((other) => other !== first)] : quickFilters;
   const days = [...new Set([params.from, params.to])]
     .flatMap((end) => (end && Date.parse(end) ? day(end) : []))
@@ -86,7 +88,7 @@ export function OrderListControls({ params, setParams }: OrdersParamsProps): Rea
                 onPress={() => stay({ ...WHOLE_SHELF, ...(isOn ? {} : change) })}
               />
             ))}
-          <QuotesChip params={params} setParams={setParams} />
+          {!wide && <WayToQuotes as={Chip} setParams={setParams} />}
         </ChipRow>
         {shown === 'pending' && params.lab && (
           <LabScanner stage={params.lab === 'to_send' ? 'to_send' : 'at_lab'} />

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { findOrderByTicket } from '../../hooks/orders';
 import { useSearchText } from '../../hooks/useSearchText';
+import { useIsPhone } from '../../hooks/useWide';
 import { showFailure } from '../../services/toasts';
 import type { OrdersParamsProps } from '../../utils/order-filters';
 import { ScanButton } from '../scanning/ScanButton';
@@ -14,6 +15,7 @@ interface Props extends OrdersParamsProps {
 /** The search box. A lab ticket opens its order, whether the camera reads it or it is typed here. */
 export function OrderSearch({ params, setParams, onFilter }: Props): ReactElement {
   const { t } = useTranslation();
+  const onPhone = useIsPhone();
   const [text, setText] = useSearchText(params.q, (q) => setParams({ q }));
 
   // Any other text was a search, and stays one.
@@ -28,6 +30,7 @@ export function OrderSearch({ params, setParams, onFilter }: Props): ReactElemen
   return (
     <SearchBar
       label={t('orders.search')}
+      placeholder={t(onPhone ? 'orders.searchShort' : 'orders.search')}
       value={text}
       onChange={setText}
       onSubmit={(typed) => openIfTicket(typed.trim()).catch(showFailure)}

@@ -5,8 +5,9 @@ import { useListParams } from '../../hooks/useScreenParams';
 import { useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
 import { QuoteDetail } from '../quotes/QuoteDetail';
-import { QuoteList } from '../quotes/QuoteList';
+import { QuoteList, WayToQuotes } from '../quotes/QuoteList';
 import { ScanButton } from '../scanning/ScanButton';
+import { BandAction } from '../shared/BandAction';
 import { Screen } from '../shared/Screen';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -18,7 +19,8 @@ export function OrdersTab(): ReactElement {
   const { t } = useTranslation();
   const navigate = useNavigate();
   const [params, setParams, back] = useListParams('orders');
-  const isCovered = !useWide() && params.id !== undefined;
+  const wide = useWide();
+  const isCovered = !wide && params.id !== undefined;
   const { id, quotes } = params;
   const showOrder = (order: string): void => setParams({ id: order, quotes: undefined });
   const List = quotes ? QuoteList : OrderList;
@@ -34,18 +36,21 @@ export function OrdersTab(): ReactElement {
       <OrderDetail key={open} id={open} />
     );
   const recordTitle = quotes ? 'quotes.one' : 'orders.order';
+  const newOrder = {
+    icon: 'add',
+    label: t('orders.new'),
+    onPress: () => navigate(addresses.orderEditor()),
+  } as const;
   return (
     <Screen
       title={t(isCovered ? recordTitle : 'common.tabs.orders')}
       tone="orange"
       onBack={back}
       actions={
-        <Button
-          kind="onBand"
-          icon="add"
-          label={t('orders.new')}
-          onPress={() => navigate(addresses.orderEditor())}
-        />
+        <>
+          {wide && !quotes && <WayToQuotes as={BandAction} setParams={setParams} />}
+          {isCovered ? <BandAction {...newOrder} /> : <Button kind="onBand" {...newOrder} />}
+        </>
       }
     >
       <ListAndDetail

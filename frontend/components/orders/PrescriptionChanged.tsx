@@ -1,3 +1,4 @@
+import { prescriptionChanges } from '@optical-shop/domain/documents/prescription-changes';
 import type { Order } from '@optical-shop/domain/orders';
 import { hasGoneToLab } from '@optical-shop/domain/pairs';
 import type { PrescriptionKind } from '@optical-shop/domain/prescriptions';
@@ -27,9 +28,7 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
         <Corrected key={kind} order={order} kind={kind} />
       ))}
       {order.changed_prescriptions.includes('glasses') && hasGoneToLab(order) && (
-        <Text variant="small" weight="semibold">
-          {t('editor.labHasTicket')}
-        </Text>
+        <Text variant="small">{t('orders.prescriptionChanged.atLab')}</Text>
       )}
       <View className="flex-row flex-wrap gap-2">
         <SaveButton
@@ -54,9 +53,22 @@ export function PrescriptionChanged({ order }: { order: Order }): ReactElement {
 }
 
 function Corrected({ order, kind }: { order: Order; kind: PrescriptionKind }): ReactElement | null {
+  const { language } = useTranslation();
+  const held = kind === 'glasses' ? order.prescription : order.contact_prescription;
   const ids = [order.prescription_id, order.contact_prescription_id];
   const corrected = usePrescriptions(order.customer_id, kind).items.find(({ id }) =>
     ids.includes(id),
   );
-  return corrected ? <PrescriptionGrid values={corrected} /> : null;
+  if (!corrected) return null;
+  const changes = held ? prescriptionChanges(language, held, corrected) : [];
+  return (
+    <>
+      <PrescriptionGrid values={corrected} />
+      {changes.length > 0 && (
+        <Text weight="semibold" figure>
+          {changes.join('\n')}
+        </Text>
+      )}
+    </>
+  );
 }

@@ -47,14 +47,16 @@ export function LabSteps({ children, ...of }: OnePair & { children: ReactNode })
         <Box className="flex-row flex-wrap items-center gap-2">
           {stage === 'to_send' && <Send step={step} pair={pair} />}
           {stage === 'at_lab' && <Receive step={step} />}
-          <SaveButton
-            quiet
-            kind="plain"
-            icon="create-outline"
-            label={t('course.lab.details')}
-            onPress={() => setEditing(true)}
-          />
-          {children}
+          <Box className="shrink flex-row flex-wrap">
+            <SaveButton
+              quiet
+              kind="plain"
+              icon="create-outline"
+              label={t('course.lab.details')}
+              onPress={() => setEditing(true)}
+            />
+            {children}
+          </Box>
         </Box>
       )}
       {isEditing && <LabDialog {...of} onClose={() => setEditing(false)} />}

@@ -42,7 +42,7 @@ export function ReadingFields({ form, ordered, failures }: Props): ReactElement 
   return (
     <Box className="flex-row gap-3">
       {SIDES.map((side) => (
-        <Box key={side} className="min-w-0 flex-1">
+        <Box key={side} className="min-w-0 flex-1 gap-2">
           {fields.filter((name) => name.startsWith(side)).map(field)}
         </Box>
       ))}

@@ -69,17 +69,19 @@ function PayerCard({ debt, onRemit }: { debt: PayerDebt; onRemit: () => void }):
           {money(debt.balance)}
         </Text>
       </Box>
-      <Box className="shrink flex-row flex-wrap justify-end gap-2">
+      <Box className="shrink flex-row flex-wrap justify-end gap-2 grow sm:grow-0">
         <Button
           kind="outline"
           tone="gray"
           icon="print-outline"
+          className="grow"
           label={t('payers.print')}
           accessibilityLabel={`${t('payers.print')}: ${name}`}
           onPress={printList}
         />
         <Button
           tone="indigo"
+          className="grow"
           label={t('payers.remit.start')}
           accessibilityLabel={`${t('payers.remit.start')}: ${name}`}
           onPress={onRemit}

@@ -6,6 +6,7 @@ import { useOwing } from '../../hooks/payments';
 import { goBack } from '../../hooks/navigation';
 import { useScreenParams } from '../../hooks/useScreenParams';
 import { useShopFormat } from '../../hooks/useShopFormat';
+import { useIsPhone } from '../../hooks/useWide';
 import { PayerList } from '../payers/PayerList';
 import { Screen } from '../shared/Screen';
 import { Segments } from '../ui/Segments';
@@ -28,15 +29,16 @@ export function PaymentsTab(): ReactElement {
     payers: undefined,
     takings: undefined,
   };
+  const offered = VIEWS.filter(
+    (name) => name !== 'payers' || name === view || payers.items.length > 0,
+  );
+  const isCrowded = useIsPhone() && offered.includes('payers');
   const labels = {
     payment: t('payments.payment.list'),
     refund: t('payments.refund.list'),
     payers: t('payers.list'),
-    takings: t(isAnotherDay ? 'payments.takings.net' : 'payments.takings.list'),
+    takings: t(isAnotherDay || isCrowded ? 'payments.takings.short' : 'payments.takings.list'),
   };
-  const offered = VIEWS.filter(
-    (name) => name !== 'payers' || name === view || payers.items.length > 0,
-  );
   return (
     <Screen
       title={t('common.tabs.payments')}

@@ -29,13 +29,13 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
   const [outdated, setOutdated] = useState<{ orders: OrderSummary[]; corrected: Prescription }>();
   const close = (): void => setDialog(undefined);
   const { id, date, has_orders } = prescription;
-  const day = useShopFormat().day(date);
+  const dated = useShopFormat().dated(date);
   const named = (action: string): string =>
     t(
       prescription.kind === 'contact_lenses'
         ? 'prescriptions.actionOnLenses'
         : 'prescriptions.actionOn',
-      { action, day },
+      { action, ...dated },
     );
   const sheet = (reader: Reader): ShopDocument =>
     prescriptionSheet(reader, customer.name, prescription);
@@ -84,7 +84,7 @@ export function PrescriptionActions({ customer, prescription }: Props): ReactEle
       )}
       {dialog === 'delete' && (
         <ConfirmDialog
-          title={t('prescriptions.deleteTitle', { day })}
+          title={t('prescriptions.deleteTitle', dated)}
           message={t('prescriptions.deleteMessage')}
           confirmLabel={t('common.delete')}
           busy={remove.pending}

@@ -3,6 +3,7 @@ import { useTranslation } from '../../context/wording';
 import { useQuoteList } from '../../hooks/quotes';
 import { useSearchText } from '../../hooks/useSearchText';
 import type { OrdersParamsProps } from '../../utils/order-filters';
+import type { BandAction } from '../shared/BandAction';
 import { Box } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -10,13 +11,18 @@ import { PagedList } from '../ui/PagedList';
 import { SearchBar } from '../ui/SearchBar';
 import { QuoteCard } from './QuoteCard';
 
-/** The way to the quotes, in a shop that has any open. */
-export function QuotesChip({ setParams }: OrdersParamsProps): ReactElement | null {
+interface WayProps extends Pick<OrdersParamsProps, 'setParams'> {
+  /** Beside a record the chips have no room for it, so there it is a button on the band. */
+  as: typeof Chip | typeof BandAction;
+}
+
+/** Shows in a shop that has open quotes. */
+export function WayToQuotes({ as: Control, setParams }: WayProps): ReactElement | null {
   const { t } = useTranslation();
   const { items } = useQuoteList({ open: true, limit: 1 });
   if (items.length === 0) return null;
   const onPress = (): void => setParams({ quotes: 'true', id: undefined });
-  return <Chip icon="document-text" label={t('quotes.title')} onPress={onPress} />;
+  return <Control icon="document-text" label={t('quotes.title')} onPress={onPress} />;
 }
 
 /** The open quotes. A search also finds those that have become orders. */

@@ -13,11 +13,11 @@ export function wordingOf(
 /** Why someone is on the list, and when they were last tried. */
 export function useRecallReason(): (recall: Recall) => string {
   const { t } = useTranslation();
-  const { day, today } = useShopFormat();
+  const { day, dated, today } = useShopFormat();
   return ({ kind, due_on, runs_out_on, order_no, last_contact_on }) =>
     [
       t(`recalls.${wordingOf({ kind, runs_out_on }, today())}.reason`, {
-        day: day(runs_out_on ?? due_on),
+        ...dated(runs_out_on ?? due_on),
         order: order_no,
       }),
       last_contact_on && t('recalls.lastContact', { day: day(last_contact_on) }),

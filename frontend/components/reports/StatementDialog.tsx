@@ -2,7 +2,7 @@ import type { ShopDocument } from '@optical-shop/domain/documents/model';
 import type { DayRange, Statement } from '@optical-shop/domain/reports';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useStatement } from '../../hooks/reports';
 import { usePrinter } from '../../hooks/usePrinter';
@@ -42,16 +42,6 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
           <>
             <View className="gap-1">
               <LabelValue label={t('common.range.title')} value={format.range(range)} />
-              {statement.rates.map(({ commission_pct, revenue, commission }) => (
-                <LabelValue
-                  key={commission_pct}
-                  label={t('reports.statement.atRate', {
-                    rate: rate(commission_pct),
-                    revenue: money(revenue),
-                  })}
-                  value={money(commission)}
-                />
-              ))}
               {accountLines({ t, day }, statement).map(({ label, amount }, at, all) => (
                 <LabelValue
                   key={at}
@@ -79,6 +69,18 @@ export function StatementDialog({ doctorId, range, onClose }: Props): ReactEleme
                 router.navigate(addresses.orders({ id: order_id, segment: 'all' }))
               }
             />
+            <View className="gap-1">
+              {statement.rates.map(({ commission_pct, revenue, commission }) => (
+                <LabelValue
+                  key={commission_pct}
+                  label={t('reports.statement.atRate', {
+                    rate: rate(commission_pct),
+                    revenue: money(revenue),
+                  })}
+                  value={money(commission)}
+                />
+              ))}
+            </View>
           </>
         )}
       </Loaded>
@@ -95,14 +97,17 @@ function Handover({ statement, range }: { statement: Statement; range: DayRange 
   return (
     <View className="flex-row flex-wrap gap-2">
       <ExportButton name="doctors" range={range} doctorId={statement.doctor.id} className="grow" />
-      <Button
-        kind="outline"
-        tone="emerald"
-        icon="share-outline"
-        label={t('reports.statement.share')}
-        onPress={() => share(page)}
-        className="grow"
-      />
+      {/* In a browser the PDF is itself made by the print dialog. */}
+      {Platform.OS !== 'web' && (
+        <Button
+          kind="outline"
+          tone="emerald"
+          icon="share-outline"
+          label={t('reports.statement.share')}
+          onPress={() => share(page)}
+          className="grow"
+        />
+      )}
       <Button
         tone="emerald"
         icon="print"

@@ -19,6 +19,8 @@ export function StockBreakdown({ range }: { range: DayRange }): ReactElement {
   if (!breakdown) return <NotLoaded query={query} />;
   const hasSuppliers = breakdown.suppliers.some(({ name }) => name);
   const shown = hasSuppliers ? by : 'brands';
+  const { counts, adjustments } = breakdown;
+  const anyDiffered = [counts, adjustments].some((sums) => sums.lost_units + sums.found_units > 0);
   const title = t(`supplies.report.${shown}.title`);
   return (
     <>
@@ -50,20 +52,22 @@ export function StockBreakdown({ range }: { range: DayRange }): ReactElement {
           empty={t('reports.inventory.none')}
         />
       </Card>
-      <Card title={t('supplies.report.differences')}>
-        {(['counts', 'adjustments'] as const).flatMap((source) =>
-          (['lost', 'found'] as const).map((way) => (
-            <LabelValue
-              key={source + way}
-              label={t(`supplies.report.${source}.${way}`, {
-                units: count(breakdown[source][`${way}_units`]),
-              })}
-              value={money(breakdown[source][`${way}_value`])}
-            />
-          )),
-        )}
-        <Note>{t('supplies.report.atCost')}</Note>
-      </Card>
+      {anyDiffered && (
+        <Card title={t('supplies.report.differences')}>
+          {(['counts', 'adjustments'] as const).flatMap((source) =>
+            (['lost', 'found'] as const).map((way) => (
+              <LabelValue
+                key={source + way}
+                label={t(`supplies.report.${source}.${way}`, {
+                  units: count(breakdown[source][`${way}_units`]),
+                })}
+                value={money(breakdown[source][`${way}_value`])}
+              />
+            )),
+          )}
+          <Note>{t('supplies.report.atCost')}</Note>
+        </Card>
+      )}
     </>
   );
 }

@@ -19,11 +19,14 @@ const ICONS = {
   reports: 'bar-chart',
 } as const;
 
+const UNDER_INVENTORY = ['stockroom', 'supplier-order', 'stock-count'];
+
 /** The five sections, as tabs along the bottom or as a rail, which also has an owner's reports. */
 export function SectionBar({ rail = false }: { rail?: boolean }): ReactElement {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  const section = usePathname().split('/')[1] || 'home';
+  const screen = usePathname().split('/')[1] || 'home';
+  const section = UNDER_INVENTORY.includes(screen) ? 'inventory' : screen;
   const covered = !useIsFocused();
   const navigate = useNavigate();
   const sections = useIsOwner() && rail ? ([...TABS, 'reports'] as const) : TABS;

@@ -55,6 +55,7 @@ export function ReorderCard({ group: { supplier, lines, more }, onEdit }: Props)
       <Box className="flex-row flex-wrap items-start justify-end gap-2">
         <Button
           kind="outline"
+          className="grow sm:grow-0"
           tone={supplier ? 'gray' : 'emerald'}
           label={t(supplier ? 'supplies.reorder.edit' : 'supplies.reorder.choose')}
           onPress={onEdit}
@@ -62,6 +63,7 @@ export function ReorderCard({ group: { supplier, lines, more }, onEdit }: Props)
         {supplier && (
           <SaveButton
             tone="emerald"
+            className="grow sm:grow-0"
             label={t('supplies.order.save', { count, total })}
             busy={order.pending}
             onPress={() => order.run({ supplier_id: supplier.id, lines: wanted })}

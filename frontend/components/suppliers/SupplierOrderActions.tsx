@@ -24,7 +24,7 @@ export function SupplierOrderActions({ order }: { order: SupplierOrder }): React
   const arrived = order.lines.flatMap(({ item, received: qty }) =>
     qty > 0 ? { item, qty, unit_cost: null } : [],
   );
-  const quiet = { kind: 'outline', tone: 'gray' } as const;
+  const quiet = { kind: 'outline', tone: 'gray', className: 'grow sm:grow-0' } as const;
   return (
     <>
       {received && <LabelsOffer received={received} onDismiss={() => setReceived(undefined)} />}
@@ -33,6 +33,7 @@ export function SupplierOrderActions({ order }: { order: SupplierOrder }): React
           <Button
             tone="emerald"
             icon="cube-outline"
+            className="grow sm:grow-0"
             label={t('supplies.order.receive')}
             onPress={() => setDialog('delivery')}
           />

@@ -54,7 +54,10 @@ export function SupplierOrderDialog({ group, onClose }: Props): ReactElement {
   function submit(): void {
     setTried(true);
     if (unread) showErrorToast(t('supplies.lines.unread', { name: unread.item.name }));
-    else if (!supplier_id) showErrorToast(t('supplies.reorder.choose'));
+    else if (!supplier_id)
+      showErrorToast(
+        t(suppliers.length > 0 ? 'supplies.reorder.choose' : 'supplies.order.supplierFirst'),
+      );
     else save.run({ supplier_id, note, lines: linesToSend(lines) });
   }
 
@@ -79,16 +82,19 @@ export function SupplierOrderDialog({ group, onClose }: Props): ReactElement {
       }
     >
       <Box className="flex-row flex-wrap items-end gap-2">
-        <SelectField
-          className="min-w-[180px] flex-1"
-          label={t('supplies.supplier')}
-          value={supplier_id}
-          options={suppliers.map(({ id, name }) => ({ value: id, label: name }))}
-          error={tried && !supplier_id ? say(language, 'required') : undefined}
-          onChange={setSupplierId}
-        />
+        {suppliers.length > 0 && (
+          <SelectField
+            className="min-w-[180px] flex-1"
+            label={t('supplies.supplier')}
+            value={supplier_id}
+            options={suppliers.map(({ id, name }) => ({ value: id, label: name }))}
+            error={tried && !supplier_id ? say(language, 'required') : undefined}
+            onChange={setSupplierId}
+          />
+        )}
         <Button
           kind="outline"
+          icon="add"
           label={t('supplies.suppliers.add')}
           onPress={() => setAdding(true)}
         />

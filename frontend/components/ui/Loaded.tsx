@@ -30,6 +30,10 @@ export function NotLoaded({
         hint={t(isSearch ? 'common.offline.noSearchHint' : 'common.offline.notStoredHint')}
       />
     );
+  if (query.error?.status === 404)
+    return (
+      <EmptyState icon="search" title={query.error.message} hint={t('common.notFound.record')} />
+    );
   if (query.error) {
     return (
       <Notice message={query.error.message} className="m-4">

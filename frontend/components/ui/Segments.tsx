@@ -33,6 +33,7 @@ export function Segments<Value extends string>({
               variant="small"
               weight={active ? 'bold' : 'regular'}
               tone={active ? tone : 'muted'}
+              className="text-center"
             >
               {option.label}
             </Text>

@@ -80,7 +80,11 @@ export const common = {
     alreadySaved:
       'Your first attempt was saved after all, without your later changes. Check it before you save again.',
   },
-  notFound: { title: 'There is no such page', hint: 'The link may be old or mistyped.' },
+  notFound: {
+    title: 'There is no such page',
+    hint: 'The link may be old or mistyped.',
+    record: 'It may have been deleted. Go back, and choose from the list.',
+  },
   crash: { title: 'This screen stopped working', hint: 'Everything you saved is safe.' },
   goHome: 'Go to Home',
 };

@@ -9,7 +9,7 @@ export const credits = {
   save: 'Save credit',
   credit: 'Credit',
   taxInIt: 'Of which {{name}}',
-  left: '{{qty}} left, worth {{amount}}',
+  left: '{{qty}} to return, worth {{amount}}',
   onCancel: 'Its day’s sales stay as they are. A credit note takes {{amount}} off today’s.',
   undo: {
     action: 'Undo',

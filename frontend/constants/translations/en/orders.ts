@@ -19,6 +19,7 @@ export const orders = {
     overdue: 'Overdue',
   },
   search: 'Number, name, phone or frame',
+  searchShort: 'No., name or phone',
   searchAll: 'Search all orders',
   oneDoctor: 'One doctor',
   oneCustomer: 'One customer',
@@ -106,6 +107,8 @@ export const orders = {
   prescriptionChanged: {
     title: 'Prescription changed',
     hint: 'It was corrected after this order was taken. The order still has the earlier values.',
+    atLab:
+      'The lab’s ticket has the earlier values. If you use the corrected ones, tell the lab and print a new ticket.',
     corrected: 'The corrected values',
     update: 'Use the corrected values',
     keep: 'Keep the earlier values',

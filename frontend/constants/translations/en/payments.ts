@@ -21,6 +21,7 @@ export const payments = {
   },
   takings: {
     list: 'Today’s takings',
+    short: 'Takings',
     dayBefore: 'The day before',
     dayAfter: 'The day after',
     none: 'No money was taken on this day',

@@ -90,8 +90,11 @@ export const prescriptions = {
   share: 'Share',
   correct: 'Correct',
   actionOn: '{{action}}: prescription of {{day}}',
+  actionOn_undated: '{{action}}: undated prescription',
+  actionOnLenses_undated: '{{action}}: undated contact lens prescription',
   actionOnLenses: '{{action}}: contact lens prescription of {{day}}',
   deleteTitle: 'Delete the prescription of {{day}}?',
+  deleteTitle_undated: 'Delete the undated prescription?',
   deleteMessage: 'No order uses it. It is removed for good.',
   chart: { title: 'Spherical equivalent', reading: '{{eye}}: {{from}} to {{to}} D' },
   openOrders: {

@@ -9,6 +9,7 @@ export const recalls = {
     title: 'Eye tests',
     hint: 'Customers show here once their newest prescription has expired or is over two years old.',
     reason: 'Due since {{day}}',
+    reason_undated: 'Their prescription has no date',
     message:
       'Hello {{name}}, this is {{shop}}. Your eye test is due. Reply or call us, and we will find a time that suits you.',
   },

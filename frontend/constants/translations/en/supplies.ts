@@ -44,6 +44,7 @@ export const supplies = {
   order: {
     title: 'Supplier order',
     new: 'New supplier order',
+    supplierFirst: 'Tap “New supplier” first, to say who this order goes to',
     note: 'Note for the supplier',
     save_one: 'Order {{count}} unit · {{total}}',
     save_other: 'Order {{count}} units · {{total}}',

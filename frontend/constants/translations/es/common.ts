@@ -94,6 +94,7 @@ export const common: typeof english = {
   notFound: {
     title: 'Esta página no existe',
     hint: 'Puede que el enlace sea antiguo o esté mal escrito.',
+    record: 'Puede que se haya eliminado. Vuelve atrás y elige en la lista.',
   },
   crash: {
     title: 'Esta pantalla ha dejado de funcionar',

@@ -21,6 +21,7 @@ export const orders: typeof english = {
     overdue: 'Atrasados',
   },
   search: 'N.º, nombre, teléfono o montura',
+  searchShort: 'N.º, nombre o tel.',
   searchAll: 'Buscar en todos los pedidos',
   oneDoctor: 'Un médico',
   oneCustomer: 'Un cliente',
@@ -108,6 +109,8 @@ export const orders: typeof english = {
   prescriptionChanged: {
     title: 'Receta modificada',
     hint: 'Se corrigió después de tomar este pedido. El pedido conserva los valores anteriores.',
+    atLab:
+      'La orden del taller tiene los valores anteriores. Si usas los corregidos, avisa al taller e imprime una nueva.',
     corrected: 'Los valores corregidos',
     update: 'Usar los valores corregidos',
     keep: 'Conservar los anteriores',

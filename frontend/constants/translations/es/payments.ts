@@ -23,6 +23,7 @@ export const payments: typeof english = {
   },
   takings: {
     list: 'Caja del día',
+    short: 'Caja',
     dayBefore: 'El día anterior',
     dayAfter: 'El día siguiente',
     none: 'Este día no se cobró nada',

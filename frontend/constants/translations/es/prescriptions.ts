@@ -93,8 +93,11 @@ export const prescriptions: typeof english = {
   share: 'Compartir',
   correct: 'Corregir',
   actionOn: '{{action}}: receta del {{day}}',
+  actionOn_undated: '{{action}}: receta sin fecha',
+  actionOnLenses_undated: '{{action}}: receta de lentes de contacto sin fecha',
   actionOnLenses: '{{action}}: receta de lentes de contacto del {{day}}',
   deleteTitle: '¿Eliminar la receta del {{day}}?',
+  deleteTitle_undated: '¿Eliminar la receta sin fecha?',
   deleteMessage: 'Ningún pedido la usa. Se borrará para siempre.',
   chart: { title: 'Equivalente esférico', reading: '{{eye}}: de {{from}} a {{to}} D' },
   openOrders: {

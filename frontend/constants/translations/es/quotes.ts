@@ -3,7 +3,7 @@ import type { quotes as english } from '../en/quotes';
 export const quotes: typeof english = {
   title: 'Presupuestos',
   one: 'Presupuesto',
-  search: 'Número de presupuesto, nombre o teléfono',
+  search: 'Número, nombre o teléfono',
   none: 'No hay presupuestos abiertos',
   noneHint: 'En un pedido nuevo, toca «Guardar presupuesto».',
   noMatch: 'Ningún presupuesto coincide',

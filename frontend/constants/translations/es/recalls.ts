@@ -11,6 +11,7 @@ export const recalls: typeof english = {
     title: 'Revisiones',
     hint: 'Aquí aparecen los clientes cuya última receta ha caducado o tiene más de dos años.',
     reason: 'Le toca desde el {{day}}',
+    reason_undated: 'Su receta no tiene fecha',
     message:
       'Hola, {{name}}. Te escribimos de {{shop}}: ya te toca la revisión de la vista. Responde o llámanos y buscamos una hora que te venga bien.',
   },

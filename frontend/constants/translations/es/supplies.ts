@@ -51,6 +51,7 @@ export const supplies: typeof english = {
   order: {
     title: 'Pedido a proveedor',
     new: 'Nuevo pedido a proveedor',
+    supplierFirst: 'Toca antes «Nuevo proveedor» para indicar a quién va este pedido',
     note: 'Nota para el proveedor',
     save_one: 'Pedir {{count}} unidad · {{total}}',
     save_other: 'Pedir {{count}} unidades · {{total}}',
