@@ -123,10 +123,13 @@ export const newPrescriptionSchema = entryFields
     },
     { when: ({ issues }) => issues.every(({ path }) => path?.length) },
   )
-  .transform((typed): PrescriptionEntry => {
-    const entry = withBlanks(typed);
-    return Object.assign(entry, settledPd(entry));
-  });
+  .transform((typed) => withSettledPd(withBlanks(typed)));
+
+/** Accepts and gives the same, without saying what is wrong. Having no `when`, it can be compiled. */
+export const soundPrescriptionSchema = entryFields
+  .transform(withBlanks)
+  .refine((entry) => !contradictions(entry).some(isBroken) && !omissions(entry).some(isBroken))
+  .transform(withSettledPd);
 
 const PDS: string[] = ['r_pd', 'l_pd', 'pd'];
 
@@ -164,6 +167,10 @@ function settledPd({ r_pd, l_pd, pd }: Pds): Pds {
   return { r_pd, l_pd, pd: r_pd !== null && l_pd !== null ? r_pd + l_pd : pd };
 }
 
+function withSettledPd(entry: PrescriptionEntry): PrescriptionEntry {
+  return Object.assign(entry, settledPd(entry));
+}
+
 const EYES = SIDES.map(
   (side) =>
     ({
@@ -177,6 +184,7 @@ const EYES = SIDES.map(
 );
 
 type Rule = [broken: boolean, field: keyof PrescriptionEntry, complaint: MessageKey];
+const isBroken = (rule: Rule): boolean => rule[0];
 
 function contradictions(entry: PrescriptionEntry): Rule[] {
   const { r_pd, l_pd, pd } = entry;
@@ -202,7 +210,7 @@ function contradictions(entry: PrescriptionEntry): Rule[] {
 }
 
 function omissions(entry: PrescriptionEntry): Rule[] {
-  return EYES.flatMap((eye): Rule[] => {
+  const [right = [], left = []] = EYES.map((eye): Rule[] => {
     const [prism, base] = [entry[eye.prism], entry[eye.base]];
     const [prism2, base2] = [entry[eye.prism2], entry[eye.base2]];
     const lacksAxis = Boolean(entry[eye.cyl]) && entry[eye.axis] === null;
@@ -214,4 +222,5 @@ function omissions(entry: PrescriptionEntry): Rule[] {
       [prism2 === null && base2 !== null, eye.prism2, 'prism_required'],
     ];
   });
+  return right.concat(left);
 }

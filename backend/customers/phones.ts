@@ -21,15 +21,30 @@ export interface PhoneKeys {
   spellings: string;
 }
 
+/** The library tries some twenty countries on a number under +1, and they all give it one key. */
+function northAmerican(phone: string, typed: string, country: string): PhoneKeys | undefined {
+  if (!/^1?[2-9]\d{9}$/.test(typed) || !/^\+?[\d ().-]+$/.test(phone)) return undefined;
+  const isUnderOne = phone.startsWith('+')
+    ? typed.length === 11
+    : country === 'US' || country === 'CA';
+  const digits = typed.padStart(11, '1');
+  return isUnderOne ? { key: `+${digits}`, spellings: digits } : undefined;
+}
+
 export function phoneKeys(phone: string, country: string): PhoneKeys {
   const typed = digitsOf(phone);
+  return northAmerican(phone, typed, country) ?? parsedKeys(phone, typed, country);
+}
+
+function parsedKeys(phone: string, typed: string, country: string): PhoneKeys {
   const number = parsePhone(phone, country);
   if (!number?.isPossible()) return { key: typed, spellings: typed };
 
   // A number outside the known ranges is formatted without its trunk zero.
   const hasTrunkZero = number.countryCallingCode !== '1';
-  const national = hasTrunkZero ? digitsOf(number.formatNational()) : '';
-  const dialled = hasTrunkZero && !number.isValid() ? `0${national}` : '';
+  const isTypedWithIt = typed === `0${number.nationalNumber}`;
+  const national = hasTrunkZero && !isTypedWithIt ? digitsOf(number.formatNational()) : '';
+  const dialled = /^[1-9]/.test(national) && !number.isValid() ? `0${national}` : '';
   const all = [...new Set([digitsOf(number.number), national, dialled, typed])];
   const longest = all.filter((one) => !all.some((other) => other !== one && other.includes(one)));
   return { key: number.number, spellings: longest.join(' ') };

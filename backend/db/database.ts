@@ -10,6 +10,14 @@ export interface Database {
   db: Db;
   /** All of the work or none, synced to disk before it resolves. */
   write<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
+  /**
+   * Long work that is safe to repeat. Its many writes are on the disk only once it resolves.
+   * Servers that share the database take turns at work of one name.
+   */
+  inSteps<Result>(
+    name: string,
+    work: (write: Database['write']) => Promise<Result>,
+  ): Promise<Result>;
   /** A consistent read-only view, for long reads that must not hold up the tills. */
   snapshot<Result>(work: (db: Db) => Promise<Result>): Promise<Result>;
   /** The same for an export, which waits for other exports and never makes a report wait. */

@@ -19,12 +19,20 @@ const LONG_READS: PoolLimits = {
 /** Compiling a query, or starting workers for it, takes longer than a whole report. */
 const NO_WARMING_UP = sql`set local jit = off; set local max_parallel_workers_per_gather = 0`;
 
+/** Each connection only holds a lock, which a server that has vanished loses after these times. */
+const TURNS: PoolLimits = {
+  size: 10,
+  queue: 120_000,
+  timeouts: { idleTransaction: 600_000, statement: 660_000, silence: 720_000 },
+};
+
 /** A migration or a bulk load takes as long as it takes, so only serving has timeouts. */
 export async function openPostgres(url: string, purpose?: 'serving'): Promise<Database> {
   const { openPool } = await import('./postgres-pool');
   const open = (limits: PoolLimits): ReturnType<typeof openPool> =>
     openPool(url, purpose === 'serving' ? limits : { ...limits, timeouts: undefined });
   const [tills, reports, exports] = [open(TILLS), open(LONG_READS), open(LONG_READS)];
+  const turns = open(TURNS);
   const snapshotIn =
     (pool: typeof reports): Database['snapshot'] =>
     (work) =>
@@ -37,10 +45,16 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
           return work(db);
         });
   const { db } = tills;
+  const write: Database['write'] = (work) => db.transaction().execute(work);
   return {
     engine: 'postgres',
     db,
-    write: (work) => db.transaction().execute(work),
+    write,
+    inSteps: (name, work) =>
+      turns.db.transaction().execute(async (turn) => {
+        await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(turn);
+        return work(write);
+      }),
     snapshot: snapshotIn(reports),
     longSnapshot: snapshotIn(exports),
     async runScript(transaction, script) {
@@ -51,7 +65,7 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
       await sql`vacuum (analyze)`.execute(db);
     },
     async close() {
-      await Promise.all([tills.close(), reports.close(), exports.close()]);
+      await Promise.all([tills.close(), reports.close(), exports.close(), turns.close()]);
     },
   };
 }

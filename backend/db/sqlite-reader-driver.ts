@@ -7,7 +7,7 @@ import type { ReaderAnswer, ReaderQuestion } from './sqlite-reader';
 const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 
 /** Runs Kysely's queries on the reader thread, one snapshot and one question at a time. */
-export function readerDriver(file: string, script: URL): Driver {
+export function readerDriver(file: string, script: URL, access: 'read' | 'write' = 'read'): Driver {
   let thread: Worker | undefined;
   let lastAnswer: Promise<unknown> = Promise.resolve();
   let lastTurn: Promise<void> = Promise.resolve();
@@ -15,7 +15,7 @@ export function readerDriver(file: string, script: URL): Driver {
 
   async function ask(question: ReaderQuestion): Promise<ReaderAnswer> {
     // Started on first use, and again if it ever dies.
-    thread ??= new Worker(script, { workerData: file, resourceLimits }).on(
+    thread ??= new Worker(script, { workerData: [file, access], resourceLimits }).on(
       'error',
       () => (thread = undefined),
     );

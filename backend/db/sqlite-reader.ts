@@ -1,4 +1,4 @@
-// A worker thread that answers long reads, because better-sqlite3 blocks the thread it runs on.
+// A worker thread that runs long reads and checkpoints, because better-sqlite3 blocks the thread it runs on.
 import { parentPort, workerData } from 'node:worker_threads';
 import { connectSqlite } from './sqlite-connection';
 
@@ -7,7 +7,7 @@ export type ReaderQuestion =
   { sql: string; parameters: readonly unknown[]; inTurns?: true } | { fetch: number };
 export type ReaderAnswer = { rows: unknown[] } | { failure: { message: string; code?: string } };
 
-const connection = connectSqlite(workerData as string, 'read');
+const connection = connectSqlite(...(workerData as Parameters<typeof connectSqlite>));
 let cursor: Iterator<unknown> | undefined;
 
 function fetchRows(count: number): unknown[] {

@@ -13,6 +13,7 @@ import type { Database, Db } from './database';
 import { sharingCommits } from './shared-commits';
 import { connectSqlite } from './sqlite-connection';
 import { readerDriver } from './sqlite-reader-driver';
+import { steppingOn } from './sqlite-steps';
 import type { Tables } from './tables';
 
 /** A deferred transaction fails, rather than waits, when another process writes first. */
@@ -46,10 +47,14 @@ export function openSqlite(file: string, readerScript?: URL): Database {
   const openReader = (): Db | undefined =>
     readerScript && kyselyOn(readerDriver(file, readerScript));
   const [reader, exporter] = [openReader(), openReader()];
+  const write = sharingCommits(db, connection);
   return {
     engine: 'sqlite',
     db,
-    write: sharingCommits(db, connection),
+    write,
+    inSteps: readerScript
+      ? steppingOn(db, connection, file, () => kyselyOn(readerDriver(file, readerScript, 'write')))
+      : (_, work) => work(write),
     snapshot: (work) => (reader ?? db).transaction().execute(work),
     longSnapshot: (work) => (exporter ?? db).transaction().execute(work),
     runScript: async (_, script) => connection.exec(script),

@@ -72,6 +72,7 @@ export const TABLES = [
   'order_lines',
   'quotes',
   'lens_supplies',
+  'changed_lenses',
   'services',
   'status_events',
   'stock_movements',

@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Cell } from '@optical-shop/domain/documents/model';
 import { amountAsDecimal } from '@optical-shop/domain/money';
-import Papa from 'papaparse';
+import { remembered } from '@optical-shop/domain/remembered';
 import { FileAnswer } from './files';
 
 export type CsvCell = Cell;
@@ -15,26 +15,36 @@ export type CsvColumns<Row> = { [Column in keyof Row]?: CsvKind };
 export type Records<Row> = Iterable<Row | unknown[]> | AsyncIterable<Row | unknown[]>;
 
 /** How many rows of a long table are read, and held, at a time. */
-export const CSV_BATCH = 250;
+export const CSV_BATCH = 500;
 
 const FORMULA_START = /^[\t\r]|^\s*[=+\-@＝＋－＠]/;
 /** Makes Excel read the file as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
 
-/** Excel splits at these in some countries. */
-const OTHER_SEPARATOR = /[;\t]/;
+/** Besides commas, Excel splits at semicolons and tabs in some countries. */
+const NEEDS_QUOTES = /[",;\t\r\n\ufeff]|^ | $/;
 
 /** Text never runs as a formula, and −2 stays a number. */
 function cellText(currency: string, cell: CsvCell): string {
-  if (typeof cell === 'string') return FORMULA_START.test(cell) ? `'${cell}` : cell;
+  if (typeof cell === 'string') return quoted(FORMULA_START.test(cell) ? `'${cell}` : cell);
   if (cell === null || typeof cell !== 'object') return String(cell ?? '');
-  return 'figure' in cell ? cell.figure.replace('−', '-') : amountAsDecimal(cell.amount, currency);
+  return 'figure' in cell
+    ? quoted(cell.figure.replace('−', '-'))
+    : amountAsDecimal(cell.amount, currency);
 }
 
-function csvLines(currency: string, rows: readonly (readonly CsvCell[])[]): string {
-  if (rows.length === 0) return '';
-  const texts = rows.map((row) => row.map((cell) => cellText(currency, cell) || null));
-  return `${Papa.unparse(texts, { quotes: (text: string) => OTHER_SEPARATOR.test(text) })}\r\n`;
+function quoted(text: string): string {
+  return NEEDS_QUOTES.test(text) ? `"${text.replaceAll('"', '""')}"` : text;
+}
+
+function csvLine<Value>(
+  row: readonly Value[],
+  textOf: (value: Value, at: number) => string,
+): string {
+  let line = '';
+  for (let at = 0; at < row.length; at++)
+    line += (at > 0 ? ',' : '') + textOf(row[at] as Value, at);
+  return `${line}\r\n`;
 }
 
 export function csvAnswer(name: string, content: FileAnswer['content']): FileAnswer {
@@ -47,7 +57,8 @@ export function csvFile(
   currency: string,
   rows: readonly (readonly CsvCell[])[],
 ): FileAnswer {
-  return csvAnswer(name, BYTE_ORDER_MARK + csvLines(currency, rows));
+  const lines = rows.map((row) => csvLine(row, (cell) => cellText(currency, cell)));
+  return csvAnswer(name, BYTE_ORDER_MARK + lines.join(''));
 }
 
 export async function* tableText<Row extends object>(
@@ -57,23 +68,23 @@ export async function* tableText<Row extends object>(
 ): AsyncGenerator<string> {
   const headers = Object.keys(columns) as (keyof Row & string)[];
   const kinds = Object.values(columns);
-  const cellOf = (given: unknown, at: number): CsvCell => {
-    const value = (given ?? null) as string | number | boolean | null;
-    if (typeof value === 'boolean') return String(value);
-    if (typeof value !== 'number' || kinds[at] === 'plain') return value;
-    return kinds[at] === 'amount' ? { amount: value } : { figure: value.toFixed(2) };
+  const amountText = remembered((amount: number) => cellText(currency, { amount }));
+  const textOf = (value: unknown, at: number): string => {
+    if (typeof value !== 'number' || kinds[at] === 'plain')
+      return cellText(currency, value as CsvCell);
+    return kinds[at] === 'amount' ? amountText(value) : value.toFixed(2);
   };
   // The header waits for the first rows, so that a failed query is known before anything is sent.
-  let start = BYTE_ORDER_MARK + csvLines(currency, [headers]);
-  const rows: CsvCell[][] = [];
+  let text = BYTE_ORDER_MARK + csvLine(headers, textOf);
+  let count = 0;
   for await (const record of records) {
     const values = Array.isArray(record) ? record : headers.map((header) => record[header]);
-    rows.push(values.map(cellOf));
-    if (rows.length < CSV_BATCH) continue;
-    yield start + csvLines(currency, rows.splice(0));
-    start = '';
+    text += csvLine(values, textOf);
+    if (++count % CSV_BATCH > 0) continue;
+    yield text;
+    text = '';
   }
-  yield start + csvLines(currency, rows);
+  yield text;
 }
 
 /** It is gone once it is closed, however the server stops. */

@@ -5,7 +5,8 @@ import type { Cell } from './table';
 export const NOTHING = /^(?:n\/?a|null|none|unspecified|[-–—]+|0+[/.-]0+[/.-]0+)$/i;
 export const CELL_ERROR = /^#(?:N\/A|[A-Z/0]+[!?]|#+)$/;
 export const SHORTENED = /^\d(?:[.,]\d+)?e\+\d+$/i;
-const PLAIN = /^[\w.,/@+-]+$/;
+/** Latin words and figures that need none of the care below. */
+const PLAIN = /^(?![ '=])[ -~À-ɏ]*(?<! )$/;
 /** What keeps a spreadsheet from taking text for a formula: `'+34…` and `="036…"`. */
 const PROTECTED = /^'(\s*[=+\-@＝＋－＠].*)$|^="(.*)"$/s;
 
@@ -20,10 +21,10 @@ export const KEPT_AS_WRITTEN: readonly ImportField[] = [
 ];
 
 /** The fields of free text, in which an apostrophe before a digit is part of it, as in '90s. */
-export const PROSE: readonly ImportField[] = [
+export const PROSE: ReadonlySet<ImportField> = new Set([
   ...KEPT_AS_WRITTEN.filter((field) => field !== 'sku'),
   ...(['address', 'gender', 'brand', 'r_brand', 'l_brand', 'doctor', 'clinic'] as const),
-];
+]);
 
 export function textOf(cell: Cell, isProse = false): string {
   if (typeof cell === 'string' && PLAIN.test(cell)) return cell;

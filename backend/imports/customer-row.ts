@@ -20,7 +20,10 @@ const digitsIn = (text: string): number => text.replace(/\D/g, '').length;
 /** A birthday without its year is `--05-12` in Google Contacts, and `0000-05-12` in Square. */
 const YEARLESS = /^(?:-|0000)-\d\d-\d\d$/;
 
+const ONE_PHONE = /^\+?[\d ().-]{1,40}$/;
+
 function phonesIn(cell: string): string[] {
+  if (ONE_PHONE.test(cell)) return [cell];
   const split = (text: string, at: RegExp): string[] => {
     const parts = text
       .split(at)
@@ -33,6 +36,15 @@ function phonesIn(cell: string): string[] {
     split(part, /[/,]|(?<=\d) (?=\+)/),
   );
 }
+
+/** The values in these cells, each once. Most rows have just the one. */
+function valuesIn(cells: string[], split: (cell: string) => string[]): string[] {
+  const values = cells.length > 1 ? cells.flatMap(split) : cells[0] ? split(cells[0]) : [];
+  return values.length > 1 ? [...new Set(values)] : values;
+}
+
+const emailsIn = (cell: string): string[] => cell.split(/:::|[;,\s]/).filter(Boolean);
+const asOne = (cell: string): string[] => [cell];
 
 export function nameIn(row: RowReader): string {
   const [first, middle, last, suffix] = NAME_PARTS.map((field) => row.text(field));
@@ -55,16 +67,9 @@ function genderIn(row: RowReader): string | undefined {
 
 export function readCustomer(row: RowReader): CustomerEntry | undefined {
   const phoneCells = row.codes('phone');
-  const [phone, ...otherPhones] = new Set(
-    row.isOwnExport ? phoneCells : phoneCells.flatMap(phonesIn),
-  );
+  const [phone, ...otherPhones] = valuesIn(phoneCells, row.isOwnExport ? asOne : phonesIn);
   if (phone && !row.isOwnExport && digitsIn(phone) > 18) row.unreadable('phone', phone);
-  const [email, ...otherEmails] = new Set(
-    row
-      .texts('email')
-      .flatMap((cell) => cell.split(/:::|[;,\s]/))
-      .filter(Boolean),
-  );
+  const [email, ...otherEmails] = valuesIn(row.texts('email'), emailsIn);
   const birthday = row.texts('birth_date').filter((text) => YEARLESS.test(text));
   // What has no field of its own is kept in the notes, not lost.
   const extras = [...otherPhones, ...otherEmails, ...birthday];
@@ -77,7 +82,7 @@ export function readCustomer(row: RowReader): CustomerEntry | undefined {
     email,
     birth_date: birthday.length > 0 ? undefined : row.day('birth_date'),
     gender: genderIn(row),
-    address: [...new Set(row.texts('address'))].join('\n'),
+    address: valuesIn(row.texts('address'), asOne).join('\n'),
     tax_id: row.codes('tax_id')[0],
     notes: [...row.texts('notes'), ...extras].join('\n'),
   });

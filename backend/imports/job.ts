@@ -1,5 +1,6 @@
 import type { ImportKind, ImportQuery } from '@optical-shop/domain/imports';
 import type { Problem } from '@optical-shop/domain/messages';
+import type { Engine } from '../db/database';
 import { Refusal } from '../http/refusal';
 import { customerImporter } from './customers';
 import { doctorImporter } from './doctors';
@@ -17,6 +18,7 @@ export interface JobOrder {
   bytes: Uint8Array;
   choices: ImportQuery;
   scope: ImportScope;
+  engine: Engine;
 }
 
 export interface Step {
@@ -27,16 +29,21 @@ export interface Step {
   phones: string[];
 }
 
+/** How many rows are to be judged, and the tables that they are judged against. */
+export interface Opened {
+  rows: number;
+  tables: ShopTable[];
+}
+
 /** Some of the shop's rows. */
 export type Lesson = Partial<Record<ShopTable, object[]>>;
 
 /** Reads and judges one file, without a database. It runs on a thread of its own. */
 export interface Job {
-  /** Answers how many rows are to be judged, and the tables that they are judged against. */
-  open(order: JobOrder): Promise<{ rows: number; tables: ShopTable[] }>;
+  open(order: JobOrder): Promise<Opened>;
   learn(lesson: Lesson): Promise<void>;
-  /** Judges the rows that it has read ahead, and reads the next few. */
-  step(lesson: Lesson): Promise<Step>;
+  /** Judges the rows that it has read ahead, and reads the next `count`. */
+  step(lesson: Lesson, count: number): Promise<Step>;
   /** Forgets the shop and every row from `done` on, since the shop has changed meanwhile. */
   rewind(done: number): Promise<void>;
   result(): Promise<Report['result']>;
@@ -54,7 +61,6 @@ const IMPORTERS: Record<ImportKind, StartImporter> = {
 };
 
 /** A step is one transaction, which a sale may have to wait for. */
-const ROWS_PER_STEP = 250;
 const UPDATES_PER_STEP = 50;
 const TOTAL = /^(?:grand |sub)?total(?:s|es)?:?$/i;
 
@@ -77,8 +83,8 @@ export function newJob(): Job {
       for (const row of rows) importer.learn[table as ShopTable]?.(row as never);
   }
 
-  function readAhead(): string[] {
-    return sheet.rows.slice(next + ahead.length, next + ROWS_PER_STEP).flatMap((cells) => {
+  function readAhead(count: number): string[] {
+    return sheet.rows.slice(next + ahead.length, next + count).flatMap((cells) => {
       const row = new RowReader(sheet, cells, order.scope, !report.listsErrors);
       const verdict = misfit(sheet, row);
       const isRecord = !verdict && !row.hasErrors;
@@ -118,7 +124,7 @@ export function newJob(): Job {
 
     learn: async (lesson) => learn(lesson),
 
-    async step(lesson) {
+    async step(lesson, count) {
       learn(lesson);
       if (next >= written) report.mark(next);
       const first = next;
@@ -129,7 +135,7 @@ export function newJob(): Job {
         if (writes.updateCount >= UPDATES_PER_STEP || next === written) break;
       }
       ahead = ahead.slice(next - first);
-      return { done: next, batch: writes.take(), phones: readAhead() };
+      return { done: next, batch: writes.take(order.engine), phones: readAhead(count) };
     },
 
     async rewind(done) {

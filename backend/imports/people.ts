@@ -1,4 +1,5 @@
 import { foldText } from '@optical-shop/domain/folding';
+import { nameKey } from '../customers/rows';
 import type { CustomerRow } from '../customers/tables';
 import { nameIn, type CustomerEntry } from './customer-row';
 import { addTo, type ImportScope } from './importer';
@@ -16,11 +17,7 @@ export interface Person
   row?: number;
 }
 
-export interface Holder {
-  id: string;
-  name: string;
-  phone: string;
-}
+export type Holder = Person & { phone: string };
 
 /** A name is the same whatever the order of its words. */
 const inAnyOrder = (foldedName: string): string => foldedName.split(/[ ,]+/).sort().join(' ');
@@ -32,7 +29,8 @@ function spelling(name: string, phoneCell: string, hasBirthDate: boolean): strin
 /** The shop's customers on the file's phones, and those that the file has added. */
 export class People {
   private readonly holders = new Map<string, Holder>();
-  private readonly byPhoneAndName = new Map<string, Person[]>();
+  /** Those who share a phone, by its holder and their own name. */
+  private readonly members = new Map<string, Person[]>();
   private readonly keysInFile: Set<string>;
   private spellings?: Set<string>;
 
@@ -46,9 +44,10 @@ export class People {
   learn(customer: CustomerRow): Person {
     const { id, name, phone, phone_key, active, do_not_contact, eye_test_due } = customer;
     const { email, birth_date, gender, address, tax_id, notes } = customer;
-    const person: Person = {
+    const person = {
       id,
       name,
+      phone: phone ?? '',
       active,
       do_not_contact,
       eye_test_due,
@@ -61,9 +60,8 @@ export class People {
       key: undefined,
       row: undefined,
     };
-    if (phone_key !== null) this.holders.set(phone_key, { id, name, phone: phone ?? '' });
-    const holderId = customer.contact_id ?? id;
-    addTo(this.byPhoneAndName, `${holderId} ${inAnyOrder(customer.sort_key)}`, person);
+    if (phone_key !== null) this.holders.set(phone_key, person);
+    else addTo(this.members, `${customer.contact_id} ${inAnyOrder(customer.sort_key)}`, person);
     return person;
   }
 
@@ -73,7 +71,9 @@ export class People {
 
   /** Who a row can mean. A father and a son can share a name and a phone, but not a birthday. */
   meantBy(entry: CustomerEntry, holder: Holder, foldedName: string): readonly Person[] {
-    const namesakes = this.byPhoneAndName.get(`${holder.id} ${inAnyOrder(foldedName)}`) ?? [];
+    const name = inAnyOrder(foldedName);
+    const members = this.members.get(`${holder.id} ${name}`) ?? [];
+    const namesakes = inAnyOrder(nameKey(holder.name)) === name ? [holder, ...members] : members;
     const keyed = withKey(namesakes, entry.key);
     if (keyed) return [keyed];
     const free = notSpokenFor(namesakes, entry.key, this.keysInFile);

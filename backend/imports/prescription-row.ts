@@ -3,12 +3,15 @@ import type { ImportField } from '@optical-shop/domain/imports';
 import { newDoctorSchema } from '@optical-shop/domain/doctors';
 import {
   newPrescriptionSchema,
+  RANGES,
+  soundPrescriptionSchema,
   type FigureKind,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
 import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
 import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
 import { UNDATED } from '@optical-shop/domain/prescriptions';
+import { remembered } from '@optical-shop/domain/remembered';
 import type { Shown } from './importer';
 import type { RowReader } from './row-reader';
 
@@ -49,6 +52,13 @@ const COLUMN_OF: Partial<Record<string, ImportField>> = {
   notes: 'prescription_notes',
 };
 
+const READERS = Object.fromEntries(
+  (Object.keys(RANGES) as FigureKind[]).map((kind) => [
+    kind,
+    remembered((text: string) => readFigure(kind, text)),
+  ]),
+) as Record<FigureKind, (text: string) => number>;
+
 export function figureOf(
   row: RowReader,
   field: ImportField,
@@ -58,7 +68,7 @@ export function figureOf(
   // A form shows what it made of a bare 25; in a file nobody would see the guess.
   if (kind === 'sph' && /^\D?25$/.test(text))
     return row.complain(field, { key: 'ambiguous_power', values: { text } });
-  const figure = readFigure(kind, text);
+  const figure = READERS[kind](text);
   return Number.isNaN(figure) ? row.unreadable(field, text) : figure;
 }
 
@@ -96,8 +106,10 @@ export function readPrescription(row: RowReader): WrittenPrescription | undefine
   }
 
   const date = row.day('prescription_date');
-  const baseOf = (field: ImportField): string =>
-    foldText(row.text(field) ?? '').replace(/^base /, '');
+  const baseOf = (field: ImportField): string | undefined => {
+    const text = row.text(field);
+    return text && foldText(text).replace(/^base /, '');
+  };
   const written = Object.assign(figures, {
     date: date ?? UNDATED,
     expires_on: row.day('expires_on'),
@@ -110,7 +122,12 @@ export function readPrescription(row: RowReader): WrittenPrescription | undefine
     l_brand: row.text('l_brand'),
     notes: row.text('prescription_notes'),
   });
-  const values = row.check(newPrescriptionSchema, written, (name) => COLUMN_OF[name] ?? name);
+  const values = row.check(
+    newPrescriptionSchema,
+    written,
+    (name) => COLUMN_OF[name] ?? name,
+    soundPrescriptionSchema,
+  );
   const doctor = row.text('doctor');
   if (doctor) row.check(newDoctorSchema, { name: doctor }, () => 'doctor');
   return values && { values, doctor, key: row.text('prescription_key') };

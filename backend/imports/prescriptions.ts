@@ -5,6 +5,7 @@ import {
   type PrescriptionValues,
   type Refraction,
 } from '@optical-shop/domain/prescriptions';
+import { remembered } from '@optical-shop/domain/remembered';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { Doctors } from './doctors';
 import { fillIn } from './fill-in';
@@ -24,6 +25,8 @@ const LONGEST_NOTES = 2000;
 const FIGURES = Object.keys(BLANK_REFRACTION) as (keyof Refraction)[];
 const figuresOf = (values: PrescriptionValues): string =>
   FIGURES.map((field) => values[field]).join();
+
+const dueAfter = remembered((date: string) => eyeTestDue({ date, expires_on: null }));
 
 /** The prescriptions of the shop's customers, and those that the file has added. */
 export class Prescriptions {
@@ -68,7 +71,7 @@ export class Prescriptions {
     const isNewest = theirs.every(
       (kept) => kept.date < values.date || (kept.date === values.date && kept.id < id),
     );
-    const eye_test_due = eyeTestDue(values);
+    const eye_test_due = values.expires_on === null ? dueAfter(values.date) : eyeTestDue(values);
     if (isNewest && person.eye_test_due !== eye_test_due)
       this.writes.change('customers', person, { eye_test_due });
     this.writes.insert('prescriptions', stored);

@@ -88,15 +88,19 @@ export class RowReader {
     this.errors.push({ row: this.number, field, column, message });
   }
 
-  /** Checks values by the schema that the forms use. `fieldOf` names a value's column. */
+  /**
+   * Checks values by the schema that the forms use. `fieldOf` names a value's column, and `quick`
+   * is a twin of a schema that cannot be compiled.
+   */
   check<Checked>(
     schema: z.ZodType<Checked>,
     values: object,
     fieldOf = (name: string): string => name,
+    quick = schema,
   ): Checked | undefined {
     if (this.isOnlyCounted && this.hasErrors) return undefined;
     // Asking for the inputs slows every parse, and only a failed one needs them.
-    const { data, success } = compiled(schema).safeParse(values);
+    const { data, success } = compiled(quick).safeParse(values);
     if (this.isOnlyCounted && !success) return this.complain('row', { key: 'invalid' });
     const error = success ? undefined : schema.safeParse(values, { reportInput: true }).error;
     for (const issue of error?.issues ?? [])
@@ -106,21 +110,26 @@ export class RowReader {
 
   /** The filled cells of every column that feeds the field. */
   texts(field: ImportField): string[] {
-    const texts: string[] = [];
-    for (const { index } of this.sheet.feeding.get(field) ?? []) {
-      const cell = this.source.cells[index] ?? '';
-      if (cell === '') continue;
-      const isProse = PROSE.includes(field);
-      const text = textOf(cell, isProse);
-      if (text && isProse && this.isOwnExport) texts.push(text);
-      else if (CELL_ERROR.test(text)) this.complain(field, { key: 'cell_error', values: { text } });
-      else if (text && (!NOTHING.test(text) || KEPT_AS_WRITTEN.includes(field))) texts.push(text);
-    }
-    return texts;
+    const columns = this.sheet.feeding.get(field);
+    if (!columns) return [];
+    return columns
+      .map(({ index }) => this.textAt(index, field))
+      .filter((text) => text !== undefined);
   }
 
   text(field: ImportField): string | undefined {
-    return this.texts(field)[0];
+    const columns = this.sheet.feeding.get(field);
+    if (!columns?.[0]) return undefined;
+    return columns.length === 1 ? this.textAt(columns[0].index, field) : this.texts(field)[0];
+  }
+
+  private textAt(index: number, field: ImportField): string | undefined {
+    const isProse = PROSE.has(field);
+    const text = textOf(this.source.cells[index] ?? '', isProse);
+    if (text === '') return undefined;
+    if (isProse && this.isOwnExport) return text;
+    if (CELL_ERROR.test(text)) return this.complain(field, { key: 'cell_error', values: { text } });
+    return !NOTHING.test(text) || KEPT_AS_WRITTEN.includes(field) ? text : undefined;
   }
 
   /** Phones, SKUs and barcodes, which a spreadsheet likes to take for numbers. */

@@ -1,16 +1,16 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import type { ImportProgress, ImportResult } from '@optical-shop/domain/imports';
 import { sql } from 'kysely';
-import type { Engine } from '../db/database';
-import { insertRows } from '../db/insert-rows';
+import type { Database, Engine } from '../db/database';
+import { insertPacked } from '../db/insert-rows';
 import { refusalForFailure } from '../http/database-failures';
 import { Refusal } from '../http/refusal';
 import type { Dependencies } from '../http/route';
 import type { Scope } from '../http/scope';
-import { noteLensesOfItems } from '../recalls/lens-supplies';
 import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { taxRatesOf } from '../taxes/tax-rates';
-import type { JobOrder } from './job';
+import { followChangedLenses, noteChangedLenses } from './changed-lenses';
+import type { JobOrder, Opened } from './job';
+import { letSalesIn, Pace } from './pace';
 import { startJob } from './start-job';
 import { familiesOn, teachTable } from './teach';
 import { WRITTEN_TABLES, type Batch } from './writes';
@@ -30,27 +30,30 @@ interface Watch {
 export async function runImport(
   { database, importScript }: Dependencies,
   whose: Omit<Scope, 'db'>,
-  upload: Omit<JobOrder, 'scope'>,
+  upload: Omit<JobOrder, 'scope' | 'engine'>,
   { progress, left }: Watch,
 ): Promise<ImportResult> {
   const { dry_run: isDry, update: updates = false } = upload.choices;
+  const { engine } = database;
   const job = await startJob(importScript);
-  const writesToSqlite = !isDry && database.engine === 'sqlite';
+  const pace = new Pace();
   let written = 0;
 
-  async function takeSteps(rows: number): Promise<void> {
-    let coming = rows > 0 ? job.step({}) : undefined;
+  /** A dry run has nothing to `write` with. */
+  async function takeSteps(rows: number, write?: Database['write']): Promise<void> {
+    let coming = rows > 0 ? job.step({}, pace.rows) : undefined;
     try {
       while (coming) {
         const { done, batch, phones } = await coming;
         const families = await familiesOn(database, whose.shop.id, phones);
-        coming = done < rows ? job.step(families) : undefined;
+        coming = done < rows ? job.step(families, pace.rows) : undefined;
         coming?.catch(() => undefined);
-        if (isDry) left.throwIfAborted();
+        if (!write) left.throwIfAborted();
         else if (done > written && hasWork(batch)) {
-          await database.write((db) => write({ db, ...whose }, database.engine, batch));
-          // A sale takes several turns of the event loop, and should get them all now.
-          await pause(2);
+          await write((db) =>
+            pace.timed(done - written, () => writeBatch({ db, ...whose }, engine, batch)),
+          );
+          await letSalesIn();
         }
         progress.done = written = Math.max(written, done);
       }
@@ -59,18 +62,11 @@ export async function runImport(
     }
   }
 
-  try {
-    if (isDry) left.throwIfAborted();
-    const rates = await taxRatesOf({ db: database.db, ...whose });
-    const { rows, tables } = await job.open({ ...upload, scope: { ...whose, rates, updates } });
-    progress.rows = rows;
-    // A statement that writes many rows would otherwise keep its undo log in a temporary file.
-    if (writesToSqlite) await sql`pragma temp_store = memory`.execute(database.db);
+  async function takeAll({ rows, tables }: Opened, write?: Database['write']): Promise<void> {
     for (let rewinds = 0; ; rewinds++) {
       for (const table of tables) await teachTable(job, database, whose.shop.id, table);
       try {
-        await takeSteps(rows);
-        break;
+        return await takeSteps(rows, write);
       } catch (error) {
         // The counter has saved a customer or an item that this step was about to.
         if (!isLostRace(error)) throw error;
@@ -78,7 +74,20 @@ export async function runImport(
         await job.rewind(written);
       }
     }
-    if (writesToSqlite) await database.refreshStatistics();
+  }
+
+  try {
+    if (isDry) left.throwIfAborted();
+    const rates = await taxRatesOf({ db: database.db, ...whose });
+    const opened = await job.open({ ...upload, engine, scope: { ...whose, rates, updates } });
+    progress.rows = opened.rows;
+    if (isDry) await takeAll(opened);
+    else
+      await database.inSteps(`import ${whose.shop.id}`, async (write) => {
+        await takeAll(opened, write);
+        await followChangedLenses(database, whose, write);
+      });
+    if (!isDry && engine === 'sqlite') await database.refreshStatistics();
     return await job.result();
   } finally {
     job.end();
@@ -96,12 +105,13 @@ function hasWork({ inserts, updates }: Batch): boolean {
   return Object.keys(inserts).length + updates.length > 0;
 }
 
-async function write(scope: Scope, engine: Engine, { inserts, updates }: Batch): Promise<void> {
+async function writeBatch(scope: Scope, engine: Engine, batch: Batch): Promise<void> {
+  const { inserts, updates } = batch;
   // A sale takes this lock before any other, so the two cannot each hold what the other needs.
   if (updates.length > 0) await lockShop(scope);
   if (updates.length > 0 || inserts.inventory_items) await holdCurrency(scope);
   for (const table of WRITTEN_TABLES)
-    await insertRows(scope.db, engine, table, inserts[table] ?? []);
+    if (inserts[table]) await insertPacked(scope.db, engine, table, inserts[table]);
   for (const { table, id, was, set } of updates) {
     const unchanged = Object.entries(was).map(
       ([column, value]) => sql`${sql.ref(column)} is not distinct from ${value}`,
@@ -114,12 +124,5 @@ async function write(scope: Scope, engine: Engine, { inserts, updates }: Batch):
       .executeTakeFirstOrThrow();
     if (!numUpdatedRows) throw new Refusal(409, 'changed_meanwhile');
   }
-  const lenses = updates.filter(
-    ({ was, set }) =>
-      'days_of_wear' in set || [was.category, set.category].includes('contact_lens'),
-  );
-  await noteLensesOfItems(
-    scope,
-    lenses.map(({ id }) => id),
-  );
+  await noteChangedLenses(scope, batch);
 }

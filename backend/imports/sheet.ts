@@ -92,7 +92,9 @@ export async function readSheet(
     rivals,
     dateOrder:
       choices.date_order ??
-      unanimous(textsIn('birth_date', 'prescription_date', 'expires_on').map(orderShownBy)),
+      unanimous(
+        [...new Set(textsIn('birth_date', 'prescription_date', 'expires_on'))].map(orderShownBy),
+      ),
     decimalMark: chosenMark ?? markOf(amounts, shop.currency),
     foreignSigns: currencies.foreignSigns,
     foreignThroughout: choices.face_value ? undefined : currencies.foreignThroughout,

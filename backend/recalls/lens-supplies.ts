@@ -75,16 +75,16 @@ export async function noteLensesOnOrder(
 
 /** After these items' category or days of wear have changed. The caller holds the shop's lock. */
 export async function noteLensesOfItems(scope: InShop, itemIds: string[]): Promise<void> {
-  if (itemIds.length === 0) return;
-  const buyers = await scope.db
+  await noteLensSupplies(scope, await buyersOf(scope.db, itemIds));
+}
+
+export async function buyersOf(db: Scope['db'], itemIds: string[]): Promise<string[]> {
+  const buyers = await db
     .selectFrom('order_lines')
     .innerJoin('orders', 'orders.id', 'order_lines.order_id')
     .select('customer_id')
     .distinct()
     .where(isAmong('item_id', packIds(itemIds)))
     .execute();
-  await noteLensSupplies(
-    scope,
-    buyers.map(({ customer_id }) => customer_id),
-  );
+  return buyers.map(({ customer_id }) => customer_id);
 }

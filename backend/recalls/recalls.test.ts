@@ -10,9 +10,10 @@ import {
   moveOrder,
   upload,
 } from '../testing/records';
+import { beforeStep } from '../testing/steps';
 import { backendForSuite, setClock } from '../testing/suite';
 
-const backend = backendForSuite();
+const backend = backendForSuite({ log: false });
 const on = (day) => setClock(`${day}T15:00Z`);
 const due = async (owner, kind) =>
   (await owner.ok.get(`/recalls?kind=${kind}`)).items.map((row) => `${row.name} ${row.due_on}`);
@@ -165,6 +166,11 @@ test('a price list that changes days of wear or the category moves the recall', 
   on('2026-02-15');
   await upload(owner.ok, 'items', 'sku,days_of_wear\nCL1,30\n', { update: true });
   expect(await due(owner, 'contact_lenses')).toEqual(['Lea 2026-01-17']);
-  await upload(owner.ok, 'items', 'sku,category\nCL1,frame\n', { update: true });
+
+  // Cut off between the item and its buyers, and run again.
+  const send = () => upload(owner, 'items', 'sku,category\nCL1,frame\n', { update: true });
+  beforeStep(backend.database, 2, () => Promise.reject(new Error('The power went')));
+  expect((await send()).status).toBe(500);
+  expect((await send()).body.skipped).toBe(1);
   expect(await due(owner, 'contact_lenses')).toEqual([]);
 });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
-import { addItem, lineOf, stockOf } from '../../backend/testing/records';
+import { addItem, lineOf, stockOf, upload } from '../../backend/testing/records';
 import { signInToApi } from '../support/api';
 import { addMember, openShop } from '../support/people';
 import { startServer } from '../support/program';
@@ -44,6 +44,15 @@ describe.runIf(ENGINES.includes('postgres'))('two servers on one PostgreSQL data
     const { id, balance: amount } = sales[0].body;
     const pay = (server) => at(server).post(`/orders/${id}/payments`, { amount, method: 'card' });
     expect(accepted(await onBoth(4, pay))).toHaveLength(1);
+  });
+
+  test('take turns to import for one shop', async () => {
+    const { at } = await openTills(servers[0]);
+    // Nothing but the turn keeps a doctor from being added twice.
+    const names = Array.from({ length: 3000 }, (_, index) => `Doctor n${index}`);
+    const file = ['Name', ...names].join('\n');
+    const results = await onBoth(1, (server) => upload(at(server).ok, 'doctors', file));
+    expect(results.map(({ created }) => created).sort()).toEqual([0, 3000]);
   });
 
   test('shut out a member at once, whichever of them was told', async () => {
