@@ -5,12 +5,15 @@ import { MIGRATIONS } from './migrations';
 import { COLUMN_TYPES } from './migrations/column-types';
 import type { MigrationTools } from './migrations/migration';
 import { replaceChecks } from './migrations/replace-checks';
+import { withIndexesAside } from './set-aside';
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
 
-const NO_TIME_LIMITS = `
+const TIME_AND_ROOM = `
   set local statement_timeout = 0;
-  set local idle_in_transaction_session_timeout = 0`;
+  set local idle_in_transaction_session_timeout = 0;
+  set local work_mem = '64MB';
+  set local jit = off`;
 
 interface Options {
   progress?: MigrationTools['progress'];
@@ -27,7 +30,7 @@ async function migratorFor(
       name,
       {
         async up(db: Db) {
-          if (engine === 'postgres') await database.runScript(db, NO_TIME_LIMITS);
+          if (engine === 'postgres') await database.runScript(db, TIME_AND_ROOM);
           progress(`Step ${index + 1} of ${all.length}`);
           await migration({
             db: db as unknown as Kysely<unknown>,
@@ -35,6 +38,9 @@ async function migratorFor(
             types: COLUMN_TYPES[engine],
             run: (script) => database.runScript(db, script),
             replaceChecks: (table, changes) => replaceChecks(database, db, table, changes),
+            // SQLite has its foreign keys off, and touches only the indexes of changed columns.
+            rewriting: (tables, work) =>
+              engine === 'sqlite' ? work() : withIndexesAside(db, engine, work, tables),
             progress,
           });
           if (index === all.length - 1) await checkForeignKeys(database, db);

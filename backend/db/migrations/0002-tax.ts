@@ -59,12 +59,15 @@ async function copyTermsToOrders(tools: MigrationTools): Promise<void> {
     alter table orders add column tax_second_half text;
     alter table orders add column buyer_name text not null default '';
     alter table orders add column buyer_address text;
-    alter table orders add column buyer_tax_id text;
-    update orders set
-      tax_rates = '[{"id":"standard","rate":' || tax_rate || '}]',
-      (seller_name, seller_address, seller_tax_id) =
-        (select name, address, tax_id from shops where id = orders.shop_id),
-      buyer_name = (select name from customers where id = orders.customer_id);`);
+    alter table orders add column buyer_tax_id text;`);
+  await tools.rewriting(['orders'], () =>
+    tools.run(`
+      update orders set
+        tax_rates = '[{"id":"standard","rate":' || tax_rate || '}]',
+        (seller_name, seller_address, seller_tax_id) =
+          (select name, address, tax_id from shops where id = orders.shop_id),
+        buyer_name = (select name from customers where id = orders.customer_id);`),
+  );
   await tools.replaceChecks('orders', {
     drop: { orders_check1: 'total = subtotal - discount + tax' },
     add: { orders_total: 'total = subtotal - discount + tax * (1 - prices_include_tax)' },
@@ -87,10 +90,12 @@ async function giveLinesTheirTax(tools: MigrationTools): Promise<void> {
     create table line_taxes (id ${key}, tax_rate double precision, tax bigint);`);
   await shareTaxes(tools);
   tools.progress('Storing the tax of each line');
-  await tools.run(`
-    update order_lines set tax_rate = shared.tax_rate, tax = shared.tax
-      from line_taxes as shared where shared.id = order_lines.id;
-    drop table line_taxes;`);
+  await tools.rewriting(['order_lines'], () =>
+    tools.run(`
+      update order_lines set tax_rate = shared.tax_rate, tax = shared.tax
+        from line_taxes as shared where shared.id = order_lines.id;
+      drop table line_taxes;`),
+  );
   await tools.replaceChecks('order_lines', {
     drop: { order_lines_check: 'line_total = qty * unit_price' },
     add: {

@@ -3,8 +3,26 @@ import type { Migration } from './migration';
 const asJson = (column: string): string =>
   `'"${column}":' || coalesce(cast(${column} as text), 'null')`;
 
+/** The implied pair: every line but contact lenses and solutions, under the order's own id. */
+const FORM_PAIRS = `
+  update order_lines set pair = 0
+  where not exists (
+    select 1 from inventory_items as items
+    where items.id = item_id and category in ('contact_lens', 'solution')
+  ) and order_id in (
+    select id from orders
+    where prescription_id is not null or coalesce(r_fitting_height, l_fitting_height) is not null
+    union select order_id from order_lines where eye is not null
+  );
+  update orders set pairs_to_send = 1, pairs = '[{"id":"' || id || '",'
+    || ${asJson('r_fitting_height')} || ',' || ${asJson('l_fitting_height')} || '}]'
+  where id in (select order_id from order_lines where pair = 0);
+  update orders set ready_at = (
+    select max(created_at) from status_events where order_id = orders.id and to_status = 'ready'
+  ) where status = 'ready';`;
+
 /** Pairs with their lab steps, contact lenses on an order, lenses as items, and undoing a status. */
-export const pairs: Migration = async ({ run, types: { key }, progress }) => {
+export const pairs: Migration = async ({ run, rewriting, types: { key }, progress }) => {
   await run(`
     alter table shops add column prescription_tax_rate_id ${key};
 
@@ -33,24 +51,8 @@ export const pairs: Migration = async ({ run, types: { key }, progress }) => {
     alter table status_events add column reason text;`);
 
   progress('Forming the pairs of stored orders');
-  // The implied pair: every line but contact lenses and solutions, under the order's own id.
+  await rewriting(['orders', 'order_lines'], () => run(FORM_PAIRS));
   await run(`
-    update order_lines set pair = 0
-    where not exists (
-      select 1 from inventory_items as items
-      where items.id = item_id and category in ('contact_lens', 'solution')
-    ) and order_id in (
-      select id from orders
-      where prescription_id is not null or coalesce(r_fitting_height, l_fitting_height) is not null
-      union select order_id from order_lines where eye is not null
-    );
-    update orders set pairs_to_send = 1, pairs = '[{"id":"' || id || '",'
-      || ${asJson('r_fitting_height')} || ',' || ${asJson('l_fitting_height')} || '}]'
-    where id in (select order_id from order_lines where pair = 0);
-    update orders set ready_at = (
-      select max(created_at) from status_events where order_id = orders.id and to_status = 'ready'
-    ) where status = 'ready';
-
     drop index orders_open;
     create index orders_open
       on orders (shop_id, due_date, status, pairs_to_send, pairs_at_lab, lab_due, told_at)

@@ -29,8 +29,13 @@ function unpackOnChange(engine: Engine, table: string, day: string): string {
     ${triggers}`;
 }
 
+const NUMBER_REFERRALS = `
+  update sums_by_order
+    set (referred_number, referred_no) = (select number, order_no from orders where id = order_id)
+    where doctor_id is not null`;
+
 /** Days packed for the reports, and a doctor's statement from one index. */
-export const packedDays: Migration = async ({ engine, types: { key }, run }) => {
+export const packedDays: Migration = async ({ engine, types: { key }, run, rewriting }) => {
   // Every SQLite table has this column already.
   if (engine === 'postgres') {
     for (const table of ['customers', 'doctors', 'inventory_items']) {
@@ -45,10 +50,9 @@ export const packedDays: Migration = async ({ engine, types: { key }, run }) => 
 
     drop index sums_of_doctor;
     alter table sums_by_order add column referred_number bigint;
-    alter table sums_by_order add column referred_no text;
-    update sums_by_order
-      set (referred_number, referred_no) = (select number, order_no from orders where id = order_id)
-      where doctor_id is not null;
+    alter table sums_by_order add column referred_no text;`);
+  await rewriting(['sums_by_order'], () => run(NUMBER_REFERRALS));
+  await run(`
     create index sums_of_doctor on sums_by_order (
       shop_id, doctor_id, commission_pct, day, referred_number, referred_no, order_id, kind,
       posting_id, orders, amount

@@ -9,7 +9,7 @@ export const books: Migration = async (tools) => {
   await addTables(tools);
   tools.progress('Splitting each return into net and tax');
   await splitReturns(tools);
-  await enterStoredOrders(tools);
+  await tools.rewriting(['book_entries', 'sums_by_order'], () => enterStoredOrders(tools));
   tools.progress('Indexing the books');
   await addIndexes(tools);
   tools.progress('Checking the books against the orders');
