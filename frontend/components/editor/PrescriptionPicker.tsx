@@ -32,7 +32,7 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
   const { customer, slot, editing, change } = props;
   const { kind, id, awaits, needed, fault } = slot;
   const { t } = useTranslation();
-  const { day, today } = useShopFormat();
+  const { day, dated, today } = useShopFormat();
   const choice = usePrescriptionChoice({ ...slot, customerId: customer.id, editing }, change);
   const { prescriptions, chosen, choose } = choice;
   const [adding, setAdding] = useState(false);
@@ -43,13 +43,7 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
   const values = awaits ? newest : choice.values;
   const isLeftOut = id === null && needed && !awaits && !editing;
   const isBetter = newest && (chosen ? newest.date > chosen.date : isLeftOut);
-  const options = prescriptions.map(({ id: value, date }, index) => {
-    const isNewest = index === 0 && prescriptions.length > 1;
-    return {
-      value,
-      label: isNewest ? t('editor.prescription.newest', { day: day(date) }) : day(date),
-    };
-  });
+  const options = prescriptions.map(({ id: value, date }) => ({ value, label: day(date) }));
   // Without an entry of its own it would read as None, and None could not be chosen.
   if (id && !chosen) options.push({ value: id, label: '…' });
   const none = t(awaits && newest ? 'pairing.fillsIn' : 'editor.prescription.none');
@@ -85,9 +79,7 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
       {isBetter && (
         <Notice
           tone="blue"
-          message={t(`editor.prescription.${chosen ? 'older' : 'leftOut'}`, {
-            day: day(newest.date),
-          })}
+          message={t(`editor.prescription.${chosen ? 'older' : 'leftOut'}`, dated(newest.date))}
         >
           <Button
             kind="outline"

@@ -48,11 +48,11 @@ export const editor = {
   prescription: {
     label: 'Prescription',
     none: 'None',
-    newest: '{{day}} (newest)',
     add: 'Add prescription',
     expired: 'This prescription expired on {{day}}.',
     older: 'There is a newer prescription, from {{day}}.',
     leftOut: 'This order has no prescription. The customer has one from {{day}}.',
+    leftOut_undated: 'This order has no prescription. The customer has an undated one.',
     useNewest: 'Use the newest',
   },
   doctor: 'Referring doctor',

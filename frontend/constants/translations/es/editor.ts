@@ -50,11 +50,11 @@ export const editor: typeof english = {
   prescription: {
     label: 'Receta',
     none: 'Ninguna',
-    newest: '{{day}} (la última)',
     add: 'Añadir receta',
     expired: 'Esta receta caducó el {{day}}.',
     older: 'Hay una receta más reciente, del {{day}}.',
     leftOut: 'Este pedido no lleva receta. El cliente tiene una del {{day}}.',
+    leftOut_undated: 'Este pedido no lleva receta. El cliente tiene una sin fecha.',
     useNewest: 'Usar la última',
   },
   doctor: 'Médico que deriva',
