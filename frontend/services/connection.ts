@@ -1,16 +1,14 @@
-import NetInfo from '@react-native-community/netinfo';
 import { focusManager, onlineManager } from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { serverAddress } from './api/server-address';
 import { transport } from './api/transport';
+import { onNetworkChange } from './network-changes';
 
 const PROBE_EVERY_MS = 1500;
 
 let probing = false;
 
-// Left alone, netinfo pings a host on the internet, which a shop's network may not reach.
-NetInfo.configure({ reachabilityShouldRun: () => false });
-// So would react-query trust the browser's own guess.
+// Left alone, react-query would trust the browser's own guess.
 onlineManager.setEventListener(() => undefined);
 
 /** The transport notes the outcome, as it does for every request. */
@@ -26,7 +24,7 @@ export function watchConnection(): () => void {
   const timer = setInterval(() => {
     if (!onlineManager.isOnline()) void probe();
   }, PROBE_EVERY_MS);
-  const stopListening = NetInfo.addEventListener(() => void probe());
+  const stopListening = onNetworkChange(() => void probe());
   const appState = AppState.addEventListener('change', (state) =>
     focusManager.setFocused(state === 'active'),
   );

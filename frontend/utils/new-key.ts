@@ -1,4 +1,4 @@
-import { getRandomBytes } from 'expo-crypto';
+import { getRandomBytes } from './random-bytes';
 
 /** A random idempotency key. Not a UUID, because browsers withhold those on plain HTTP. */
 export function newKey(): string {

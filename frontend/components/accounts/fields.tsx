@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { useTranslation } from '../../context/wording';
-import { FormText } from '../ui/form-fields';
+import { FormText } from '../ui/FormText';
 import { IconButton } from '../ui/IconButton';
 
 type TextProps<Values extends FieldValues, Checked> = ComponentProps<

@@ -64,7 +64,7 @@ export function BarChart({
     <Box className="gap-2">
       <Box accessible testID="chart-reading">
         <Text variant="small" tone="muted" numberOfLines={1}>
-          {chosen ? read.name : t('reports.chart.highest', { name: read.name })}
+          {chosen ? read.name : t('chart.highest', { name: read.name })}
         </Text>
         <Text variant="row" tone={read.value < 0 ? 'red' : tone} figure>
           {show(read.value)}

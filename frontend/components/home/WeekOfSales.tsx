@@ -23,14 +23,14 @@ export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): Reac
       action={
         <Button
           kind="plain"
-          label={t('reports.titles.sales')}
+          label={t('home.week.report')}
           onPress={openReport}
           className="-my-2 -mr-3"
         />
       }
     >
       <BarChart
-        title={t('reports.sales.by.day', { measure: t('reports.revenue') })}
+        title={t('home.week.chart')}
         empty={t('home.week.none')}
         tone="blue"
         bars={week.map(({ day, orders, revenue }) => ({
@@ -38,7 +38,7 @@ export function WeekOfSales({ week }: { week: NonNullable<Home['week']> }): Reac
           name: dayAs('withWeekday', day),
           shortName: dayAs('weekday', day),
           value: revenue,
-          detail: t('reports.orderCount', tally(orders)),
+          detail: t('home.week.orders', tally(orders)),
         }))}
       />
       <Text variant="small" tone="muted" className="text-center">

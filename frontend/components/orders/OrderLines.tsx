@@ -18,6 +18,7 @@ const WHEN_NEAR = 'web:[content-visibility:auto] web:[contain-intrinsic-size:aut
 
 export function OrderLines({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
+  const { money } = useShopFormat();
   const reader = withTaxNamesOf(order, useReader());
   return (
     <Card title={t('orders.lines')}>
@@ -26,6 +27,7 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
           <Line
             key={line.id}
             line={line}
+            money={money}
             rate={order.taxes.length > 1 && taxLabel(reader, line.tax_rate)}
             showPair={order.pairs.length > 1}
             isFarDown={index >= LAID_OUT_AT_ONCE}
@@ -39,14 +41,15 @@ export function OrderLines({ order }: { order: Order }): ReactElement {
 
 interface LineProps {
   line: OrderLine;
+  /** Handed down, so that 200 lines do not each follow the shop and the clock. */
+  money: (amount: number) => string;
   rate: string | false;
   showPair: boolean;
   isFarDown: boolean;
 }
 
-function Line({ line, rate, showPair, isFarDown }: LineProps): ReactElement {
+function Line({ line, money, rate, showPair, isFarDown }: LineProps): ReactElement {
   const { t } = useTranslation();
-  const { money } = useShopFormat();
   const particulars = [
     showPair && line.pair !== null && t('course.pair', { number: line.pair + 1 }),
     `${line.qty} × ${money(line.unit_price)}`,

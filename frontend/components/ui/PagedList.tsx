@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { createContext, use, useMemo, useState, type ReactElement } from 'react';
 import { useLatest } from '../../hooks/useLatest';
 import type { Paged } from '../../hooks/usePagedList';
 import { Box } from './Box';
 import { NotLoaded } from './Loaded';
+import { RowList } from './RowList';
 
 interface Props<Item> {
   list: Paged<Item>;
@@ -15,15 +15,11 @@ interface Props<Item> {
   keyOf?: (item: Item) => string;
 }
 
-const PADDING = { padding: 16 };
-/** A screenful at once. By default it draws two rows, measures, and draws two more. */
-const FIRST_ROWS = { initialDrawBatchSize: 6 };
-
 function idOf(item: unknown): string {
   return (item as { id: string }).id;
 }
 
-/** Goes around FlashList, so that a new selection draws two rows and not the whole list. */
+/** Goes around RowList, so that a new selection draws two rows and not the whole list. */
 const SelectedKey = createContext<string | undefined>(undefined);
 
 interface RowProps<Item> {
@@ -38,10 +34,6 @@ function Row<Item>({ id, item, draw }: RowProps<Item>): ReactElement {
   return useMemo(() => draw(item, selected), [draw, item, selected]);
 }
 
-function Gap(): ReactElement {
-  return <Box className="h-2" />;
-}
-
 export function PagedList<Item>({
   list: { items, shownKey, isSearch, query },
   renderItem,
@@ -54,7 +46,7 @@ export function PagedList<Item>({
   const answered = query.data !== undefined && !query.isPlaceholderData;
   const awaitingMore = query.isFetchingNextPage || query.isError;
 
-  // The query is a new object each time. FlashList measures its rows whenever a prop changes.
+  // The query is a new object each time. A list measures its rows whenever a prop changes.
   const refresh = useLatest(() => {
     setPulled(true);
     void query.refetch().finally(() => setPulled(false));
@@ -67,25 +59,16 @@ export function PagedList<Item>({
   return (
     <Box className="flex-1">
       <SelectedKey value={selected}>
-        <FlashList
-          // Another list starts at its top, and in fresh rows: reused ones upset the Tab order.
+        <RowList
+          // Another list starts at its top, and in fresh rows.
           key={shownKey}
-          data={items}
-          keyExtractor={keyOf}
-          renderItem={({ item }) => <Row id={keyOf(item)} item={item} draw={renderItem} />}
-          ItemSeparatorComponent={Gap}
-          ListHeaderComponent={header}
-          ListEmptyComponent={items.length === 0 ? noRows : null}
-          ListFooterComponent={
-            items.length > 0 && awaitingMore ? <NotLoaded query={query} /> : null
-          }
-          contentContainerStyle={PADDING}
-          overrideProps={FIRST_ROWS}
-          keyboardShouldPersistTaps="handled"
-          // Otherwise a new first row would arrive out of sight, above the old one.
-          maintainVisibleContentPosition={{ disabled: true }}
-          onEndReached={loadMore}
-          onEndReachedThreshold={1}
+          items={items}
+          keyOf={keyOf}
+          renderRow={(item) => <Row id={keyOf(item)} item={item} draw={renderItem} />}
+          header={header}
+          empty={items.length === 0 ? noRows : null}
+          footer={items.length > 0 && awaitingMore ? <NotLoaded query={query} /> : null}
+          onNearEnd={loadMore}
           onRefresh={refresh}
           refreshing={pulled && !query.isPaused}
         />

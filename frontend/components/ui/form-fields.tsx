@@ -7,44 +7,24 @@ import {
   type RefCallback,
   type RefObject,
 } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 import type { View } from 'react-native';
 import { bringToView } from '../../utils/bring-to-view';
 import { AmountField } from './AmountField';
 import type { DayFieldOptions } from './day-field-props';
 import { DayField } from './DayField';
 import type { FieldProps } from './FieldFrame';
+import { lookOf, useBinding, type Bound } from './form-binding';
 import { MethodTiles } from './MethodTiles';
 import { NumberField } from './NumberField';
 import { NearestScroller } from './Scroller';
 import { SelectField, type SelectProps } from './SelectField';
 import { SwitchField } from './SwitchField';
-import { TextField, type TextFieldProps } from './TextField';
+import type { TextFieldProps } from './TextField';
 
-/** A field's own props, with a form's field in place of `value` and `onChange`. */
-type Bound<Values extends FieldValues, Checked, Props> = Omit<Props, 'value' | 'onChange'> & {
-  form: { control: Control<Values, unknown, Checked> };
-  name: Path<Values>;
-};
+export { FormText } from './FormText';
 
-interface Binding<Value> {
-  value: Value;
-  onChange: (value: Value) => void;
-  error: string | undefined;
-}
-
-/** The second part lets the form move the focus to the first field in error. */
-function useBinding<Value, Values extends FieldValues, Checked>({
-  form,
-  name,
-  error,
-}: Bound<Values, Checked, { error?: string }>): [Binding<Value>, RefCallback<unknown>] {
-  const { field, fieldState } = useController({ control: form.control, name });
-  const { value, onChange, ref } = field;
-  return [{ value: value as Value, onChange, error: fieldState.error?.message ?? error }, ref];
-}
-
-/** The same for a field that is not typed in, which the form then scrolls to. */
+/** Lets the form scroll to a field in error that is not typed in. */
 function useFrame(ref: RefCallback<unknown>): RefObject<View | null> {
   const frame = useRef<View>(null);
   const scroller = use(NearestScroller);
@@ -54,21 +34,6 @@ function useFrame(ref: RefCallback<unknown>): RefObject<View | null> {
     [scroller],
   );
   return frame;
-}
-
-function lookOf<Props extends { form: unknown; name: string }>({
-  form,
-  name,
-  ...props
-}: Props): Omit<Props, 'form' | 'name'> {
-  return props;
-}
-
-export function FormText<Values extends FieldValues, Checked>(
-  props: Bound<Values, Checked, TextFieldProps>,
-): ReactElement {
-  const [binding, ref] = useBinding<string, Values, Checked>(props);
-  return <TextField ref={ref} {...lookOf(props)} {...binding} />;
 }
 
 export function FormAmount<Values extends FieldValues, Checked>(

@@ -19,7 +19,14 @@ export const home = {
     left_one: '{{count}} left',
     left_other: '{{count}} left',
   },
-  week: { none: 'No sales in the last 7 days', total: '{{total}} in all' },
+  week: {
+    report: 'Sales report',
+    chart: 'Revenue by day',
+    orders_one: '{{figure}} order',
+    orders_other: '{{figure}} orders',
+    none: 'No sales in the last 7 days',
+    total: '{{total}} in all',
+  },
   steps: {
     title: 'Get your shop going',
     items: 'Stock the shelves',

@@ -14,6 +14,7 @@ import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { quotes } from './quotes';
 import { recalls } from './recalls';
+import { reports } from './reports';
 import { scanning } from './scanning';
 import { shop } from './shop';
 import { staff } from './staff';
@@ -39,6 +40,7 @@ export const later = {
   prescriptions,
   quotes,
   recalls,
+  reports,
   scanning,
   shop,
   staff,

@@ -18,7 +18,6 @@ export const reports = {
   revenue: 'Revenue',
   orderCount_one: '{{figure}} order',
   orderCount_other: '{{figure}} orders',
-  chart: { highest: 'Highest: {{name}}' },
   change: {
     up: 'Up {{percent}}',
     down: 'Down {{percent}}',

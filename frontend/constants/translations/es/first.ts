@@ -1,9 +1,9 @@
 import type { first as english } from '../en/first';
 import { accounts } from './accounts';
+import { chart } from './chart';
 import { common } from './common';
 import { home } from './home';
-import { reports } from './reports';
 import { sharing } from './sharing';
 import { upkeep } from './upkeep';
 
-export const first: typeof english = { accounts, common, home, reports, sharing, upkeep };
+export const first: typeof english = { accounts, chart, common, home, sharing, upkeep };

@@ -22,6 +22,10 @@ export const home: typeof english = {
     left_other: 'Quedan {{count}}',
   },
   week: {
+    report: 'Informe de ventas',
+    chart: 'Ingresos por día',
+    orders_one: '{{figure}} pedido',
+    orders_other: '{{figure}} pedidos',
     none: 'Sin ventas en los últimos 7 días',
     total: '{{total}} en total',
   },

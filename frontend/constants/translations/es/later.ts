@@ -15,6 +15,7 @@ import { payments } from './payments';
 import { prescriptions } from './prescriptions';
 import { quotes } from './quotes';
 import { recalls } from './recalls';
+import { reports } from './reports';
 import { scanning } from './scanning';
 import { shop } from './shop';
 import { staff } from './staff';
@@ -40,6 +41,7 @@ export const later: typeof english = {
   prescriptions,
   quotes,
   recalls,
+  reports,
   scanning,
   shop,
   staff,

@@ -20,7 +20,6 @@ export const reports: typeof english = {
   revenue: 'Ingresos',
   orderCount_one: '{{figure}} pedido',
   orderCount_other: '{{figure}} pedidos',
-  chart: { highest: 'Máximo: {{name}}' },
   change: {
     up: 'Sube un {{percent}}',
     down: 'Baja un {{percent}}',

@@ -1,0 +1,1 @@
+export const chart = { highest: 'Highest: {{name}}' };

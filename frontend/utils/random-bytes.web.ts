@@ -1,0 +1,2 @@
+export const getRandomBytes = (count: number): Uint8Array =>
+  crypto.getRandomValues(new Uint8Array(count));
