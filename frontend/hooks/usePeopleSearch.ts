@@ -1,4 +1,3 @@
-import { useDebounced } from './useDebounced';
 import { useListParams } from './useScreenParams';
 import { useSearchText } from './useSearchText';
 
@@ -18,5 +17,5 @@ export const queryOf = (text: string): string | undefined => text.trim().slice(0
 export function usePeopleSearch(): PeopleSearchText {
   const [params, setParams] = useListParams('customers');
   const [text, setText] = useSearchText(params.q, (q) => setParams({ q }), ADDRESS_AFTER_MS);
-  return { text, setText, q: queryOf(useDebounced(text)) };
+  return { text, setText, q: queryOf(text) };
 }

@@ -2,15 +2,13 @@ import { takesReturns } from '@optical-shop/domain/order-status';
 import type { OrderSummary } from '@optical-shop/domain/orders';
 import type { Shortfall } from '@optical-shop/domain/payers';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useIsOwner } from '../../context/account';
 import { useTranslation } from '../../context/wording';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { AmountField } from '../ui/AmountField';
-import { Box } from '../ui/Box';
+import { Box, Tappable } from '../ui/Box';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { pressOnSpace } from '../ui/press-on-space';
 import { Text } from '../ui/Text';
 
 export interface Part {
@@ -45,11 +43,10 @@ export function RemittedOrder({ order, part, onChange }: Props): ReactElement {
   return (
     <Box testID="remitted-order" className="gap-2 border-t border-gray-200 py-2">
       <Box className="flex-row items-center gap-3">
-        <Pressable
+        <Tappable
           role="checkbox"
           aria-checked={part !== undefined}
           onPress={toggle}
-          {...pressOnSpace(toggle)}
           className="min-h-12 flex-1 flex-row items-center gap-3 active:bg-gray-100"
         >
           <Icon name={part ? 'checkbox' : 'square-outline'} size={24} tone="indigo" />
@@ -60,7 +57,7 @@ export function RemittedOrder({ order, part, onChange }: Props): ReactElement {
             </Text>
           </Box>
           {!part && <Text figure>{owed}</Text>}
-        </Pressable>
+        </Tappable>
         {part && (
           <AmountField
             hideLabel

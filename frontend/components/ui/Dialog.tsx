@@ -1,10 +1,10 @@
 import { useIsFocused } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTranslation } from '../../context/wording';
 import { useBackGuard } from '../../hooks/useBackGuard';
-import { Box } from './Box';
+import { Box, Tappable } from './Box';
 import { DiscardQuestion } from './DiscardQuestion';
 import { Form } from './Form';
 import { IconButton } from './IconButton';
@@ -90,7 +90,8 @@ export function Dialog({
           )}
           {bottom ? <Box className="gap-2 border-t border-gray-200 p-4">{bottom}</Box> : null}
         </Box>
-        <Pressable
+        <Tappable
+          role="button"
           aria-hidden
           tabIndex={-1}
           onPress={requestClose}

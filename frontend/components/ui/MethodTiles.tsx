@@ -1,11 +1,9 @@
 import { PAYMENT_METHODS, type PaymentMethod } from '@optical-shop/domain/payments';
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
 import { useMethodName } from '../../hooks/useMethodName';
-import { Box } from './Box';
+import { Box, Tappable } from './Box';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Icon, type IconName } from './Icon';
-import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
 
 export const METHOD_ICONS: Record<PaymentMethod, IconName> = {
@@ -32,20 +30,19 @@ export function MethodTiles({ value, onChange, compact, ...field }: Props): Reac
           const tone = chosen ? 'indigo' : 'gray';
           const label = nameOf(method);
           return (
-            <Pressable
+            <Tappable
               key={method}
               role="radio"
               aria-label={label}
               aria-checked={chosen}
               onPress={() => onChange(method)}
-              {...pressOnSpace(() => onChange(method))}
               className={`grow items-center justify-center rounded-lg border-2 p-1 active:opacity-70 ${compact ? 'min-h-12' : 'min-h-16 basis-2/5 gap-0.5'} ${chosen ? 'border-indigo-600 bg-indigo-100' : 'border-gray-200 bg-white'}`}
             >
               <Icon name={METHOD_ICONS[method]} size={compact ? 18 : 24} tone={tone} />
               <Text variant={compact ? 'caption' : 'small'} weight="semibold" tone={tone}>
                 {label}
               </Text>
-            </Pressable>
+            </Tappable>
           );
         })}
       </Box>

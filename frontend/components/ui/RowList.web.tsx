@@ -14,6 +14,7 @@ export function RowList<Item>(props: RowListProps<Item>): ReactElement {
   'use no memo'; // The virtualizer changes its state in place.
   const { items, keyOf, renderRow, header, empty, footer, onNearEnd } = props;
   const scroller = useRef<HTMLDivElement>(null);
+  // eslint-disable-next-line react-hooks/incompatible-library -- this component opts out above.
   const list = useVirtualizer({
     count: items.length + 1,
     getScrollElement: () => scroller.current,

@@ -11,11 +11,12 @@ import { ScrollView, type ScrollViewProps } from 'react-native';
 /** The scrolling area around a field. */
 export const NearestScroller = createContext<RefObject<ScrollView | null> | undefined>(undefined);
 
-export function Scroller({
-  ref,
-  children,
-  ...props
-}: ScrollViewProps & { ref?: Ref<ScrollView | null> }): ReactElement {
+/** No more than the browser's twin can do. */
+interface Props extends Pick<ScrollViewProps, 'children' | 'className' | 'tabIndex'> {
+  ref?: Ref<ScrollView | null>;
+}
+
+export function Scroller({ ref, children, ...props }: Props): ReactElement {
   const scroll = useRef<ScrollView>(null);
   useImperativeHandle(ref, () => scroll.current as ScrollView, []);
   return (

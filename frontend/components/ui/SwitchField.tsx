@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { Pressable } from 'react-native';
-import { Box } from './Box';
+import { Box, Tappable } from './Box';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { pressOnSpace } from './press-on-space';
 import { Text } from './Text';
 
 interface Props extends FieldProps {
@@ -16,13 +14,12 @@ export function SwitchField({ value, onChange, disabled, ...field }: Props): Rea
   const toggle = (): void => onChange(!value);
   return (
     <FieldFrame {...field} bare hideLabel>
-      <Pressable
+      <Tappable
         role="switch"
         aria-label={field.label}
         aria-checked={Boolean(value)}
         disabled={disabled}
         onPress={toggle}
-        {...pressOnSpace(toggle)}
         className={`min-h-11 flex-row items-center justify-between gap-3 rounded-lg active:opacity-70 ${disabled ? 'opacity-50' : 'opacity-100'}`}
       >
         <Text className="shrink">{field.label}</Text>
@@ -31,7 +28,7 @@ export function SwitchField({ value, onChange, disabled, ...field }: Props): Rea
         >
           <Box className="h-6 w-6 rounded-full bg-white" />
         </Box>
-      </Pressable>
+      </Tappable>
     </FieldFrame>
   );
 }

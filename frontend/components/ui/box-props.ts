@@ -25,7 +25,7 @@ export interface BoxProps extends Pick<ViewProps, SameInHtml | OnlyOnDevices | '
 }
 
 export interface TappableProps extends BoxProps {
-  role: 'button' | 'tab' | 'link';
+  role: 'button' | 'tab' | 'link' | 'radio' | 'switch' | 'checkbox';
   onPress: () => void;
   disabled?: boolean;
 }
