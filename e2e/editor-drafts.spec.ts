@@ -71,6 +71,63 @@ test('another draft puts the first on hold', async ({ page, owner }) => {
   await expect(page.getByText('Bo Lund')).toHaveCount(0);
 });
 
+test('two browser tabs keep each other’s drafts, and New order opens the latest', async ({
+  page,
+  owner,
+}) => {
+  const { editor } = await startDraft(page, owner);
+  const bo = await addCustomer(owner, { name: 'Bo Lund' });
+  const other = await page.context().newPage();
+  await other.goto(new URL(`/app/order-editor?customer=${bo.id}`, page.url()).href);
+  await orderEditor(other).addService('Repair', '10');
+  await expect(orderEditor(other).figure('total')).toContainText('€11.00');
+
+  await editor.advance.fill('60');
+  await expect(editor.figure('balance')).toContainText('€50.00');
+  await page.getByRole('tab', { name: 'Home' }).click();
+  await editor.button('New order').first().click();
+  await expect(editor.button('Bo Lund · €11.00')).toBeVisible();
+  await page.getByRole('tab', { name: 'Home' }).click();
+
+  await orderEditor(other).price('Repair').fill('20');
+  await expect
+    .poll(() => page.evaluate(() => JSON.stringify(localStorage)))
+    .toMatch(/unit_price\W+2000/);
+  await editor.button('New order').first().click();
+  await expect(editor.figure('total')).toContainText('€22.00');
+  await expect(editor.button('Ana Ruiz · €110.00')).toBeVisible();
+});
+
+test('New order on a profile opens for that customer without waiting for the server', async ({
+  page,
+  owner,
+}) => {
+  const ana = await addCustomer(owner, { name: 'Ana Ruiz' });
+  await signIn(page, owner, `/customers?id=${ana.id}`);
+  const editor = orderEditor(page);
+  await expect(editor.button('New order')).toBeVisible();
+  await page.route(`**/customers/${ana.id}`, () => undefined);
+  await editor.button('New order').click();
+  await editor.addService('Repair', '10');
+  await page.unroute(`**/customers/${ana.id}`);
+  const order = await owner.ok.get(`/orders/${await editor.save()}`);
+  expect(order).toMatchObject({ customer_id: ana.id, total: 1100 });
+});
+
+test('a long order has every line in the editor', async ({ page, owner }) => {
+  const customer = await addCustomer(owner);
+  const lines = Array.from({ length: 45 }, (_, at) => {
+    return { description: `Part ${at + 1}`, qty: 1, unit_price: 100 };
+  });
+  const { id } = await addOrder(owner, { customer_id: customer.id, lines });
+  await signIn(page, owner, `/order-editor?edit=${id}`);
+  const editor = orderEditor(page);
+  await expect(editor.lines).toHaveCount(45);
+  await editor.addService('Repair', '10');
+  await expect(editor.price('Repair')).toBeInViewport();
+  await expect(editor.figure('total')).toContainText('€60.50');
+});
+
 test('Retry after a lost reply makes one order', async ({ page, owner }) => {
   const { editor, item } = await startDraft(page, owner);
   await loseNextReply(page, 'POST');

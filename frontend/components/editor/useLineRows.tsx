@@ -1,6 +1,6 @@
 import { unitsByItem } from '@optical-shop/domain/items';
 import type { Refraction } from '@optical-shop/domain/prescriptions';
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { rowsOf } from '../../utils/draft/rows';
 import { useOpenEditor } from './editor-context';
@@ -9,6 +9,8 @@ import { requestFor } from './scroll-requests';
 
 /** From this width of the window, the order's panel has room for a whole line in one row. */
 const ONE_ROW_FROM = 1150;
+/** More than the tallest window shows. The others are drawn just after them. */
+const FIRST_ROWS = 20;
 
 /** `pair` is null for the goods outside any, and `powers` are what its lenses are made to. */
 type DrawRows = (pair: string | null, powers?: Refraction) => ReactElement[];
@@ -19,7 +21,9 @@ export function useLineRows(): DrawRows {
   // After an unanswered save, what is missing from the shelf may be this very order's.
   const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
   const held = unitsByItem(draft.editing?.lines ?? []);
-  const rows = rowsOf(draft.lines);
+  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
+  // Rows that came later would push away what was scrolled to.
+  const rows = rowsOf(draft.lines).slice(0, scrollRequest ? undefined : drawn);
   return (pair, powers) =>
     rows
       .filter(({ line }) => line.pair === pair)

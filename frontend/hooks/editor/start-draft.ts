@@ -18,6 +18,8 @@ import { quoteKey } from '../quotes';
 import type { TopicKey } from '../topics';
 import { keepLineItem } from './lookups';
 
+const customerKey = (id: string): TopicKey => ['customers', 'one', id];
+
 /** The server's copy, or the stored one while offline. */
 function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise<Data> {
   const query = { queryKey, queryFn };
@@ -72,11 +74,26 @@ async function draftOfQuote(id: string, blank: Draft, today: string): Promise<Dr
   return { ...fromQuote(quote, blank, prices), doctor };
 }
 
-/** A new draft for an address that names no record, and so asks the server nothing. */
-export function plainDraft(params: ScreenParams<'orderEditor'>, blank: Draft): Draft | undefined {
+/** A profile in view asks the server twice in this time. */
+const JUST_SEEN_MS = 30_000;
+
+function customerJustSeen(id: string): Named | undefined {
+  const known = queryClient.getQueryState<Named>(customerKey(id));
+  const isRecent = known && Math.abs(Date.now() - known.dataUpdatedAt) < JUST_SEEN_MS;
+  return isRecent && !known.isInvalidated && !known.error ? known.data : undefined;
+}
+
+function draftFor(named: Named | undefined, walkIn: boolean, blank: Draft): Draft {
+  if (named) return { ...blank, ...withCustomer(named) };
+  return walkIn ? { ...blank, ...asWalkIn(blank) } : blank;
+}
+
+/** What `startDraft` would answer, where the server need not be asked. */
+export function draftAtOnce(params: ScreenParams<'orderEditor'>, blank: Draft): Draft | undefined {
   const { edit, again, remake, boxes, quote, customer, walk_in } = params;
-  if (edit || again || remake || boxes || quote || customer) return undefined;
-  return walk_in ? { ...blank, ...asWalkIn(blank) } : blank;
+  if (edit || again || remake || boxes || quote) return undefined;
+  const named = customer ? customerJustSeen(customer) : undefined;
+  return customer && !named ? undefined : draftFor(named, Boolean(walk_in), blank);
 }
 
 /** A new draft for what the editor's address names. */
@@ -102,7 +119,8 @@ export async function startDraft(
     return { ...draft, doctor: await activeDoctor(order.doctor_id) };
   }
 
-  if (!customer) return plainDraft(params, blank) ?? blank;
-  const named = await latest(['customers', 'one', customer], () => fetchCustomer(customer));
-  return { ...blank, ...withCustomer(named) };
+  const named = customer
+    ? await latest(customerKey(customer), () => fetchCustomer(customer))
+    : undefined;
+  return draftFor(named, Boolean(params.walk_in), blank);
 }

@@ -9,7 +9,7 @@ import { newKey } from '../../utils/new-key';
 import { useLatest } from '../useLatest';
 import { useScreenParams } from '../useScreenParams';
 import { useShopFormat } from '../useShopFormat';
-import { plainDraft, startDraft } from './start-draft';
+import { draftAtOnce, startDraft } from './start-draft';
 
 /** Opens this draft, or a blank one. The one that was open stays stored. */
 export type SwitchDraft = (draft?: Draft) => void;
@@ -33,7 +33,7 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
     // The tap that opens the editor then draws it, and no waiting screen first.
     initialData() {
       const stored = switches === 0 ? draftsAtHand() : undefined;
-      return stored && (unfinishedIn(stored) ?? plainDraft(params, blank()));
+      return stored && (unfinishedIn(stored) ?? draftAtOnce(params, blank()));
     },
     networkMode: 'always',
     staleTime: 'static',
