@@ -5,6 +5,7 @@ import { addDays, daysBetween, todayIn } from '@optical-shop/domain/days';
 import type { DayRange } from '@optical-shop/domain/reports';
 import type { Database, Db } from '../db/database';
 import { lockShop } from '../shops/lock-shop';
+import { compact } from './pack-text';
 import { gapsIn, packAnew, type ShopBooks, type Topic } from './packs';
 
 interface Pace {
@@ -69,7 +70,7 @@ async function storePacks(books: ShopBooks, range: DayRange): Promise<void> {
   for (const topic of Object.keys(empty) as Topic[]) {
     for (const { day, pack } of await packAnew(books, topic, range)) {
       const row = rows.get(day);
-      if (row) row[topic] = pack;
+      if (row) row[topic] = topic === 'payments' ? pack : compact(pack);
     }
   }
   await books.db

@@ -5,7 +5,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { addSampleShop } from '../sample/sample-shop';
 import { diceFor } from '../testing/dice';
 import { add } from '../testing/ledger';
-import { addCustomer, addItem, addOrder, addWalkIn, lineOf } from '../testing/records';
+import { addCustomer, addDoctor, addItem, addOrder, addWalkIn, lineOf } from '../testing/records';
 import { backendForSuite, setClock } from '../testing/suite';
 import { packClosedDays } from './pack-days';
 
@@ -190,6 +190,17 @@ describe('a day that was packed', () => {
     await owner.ok.patch(`/inventory-items/${made.id}`, { category: 'other', brand: 'Birch' });
     await expectReport('inventory', { categories: [{ category: 'other', units_sold: 2 }] });
     await expectReport('inventory/breakdown', { brands: [{ name: 'Birch', margin: 12000 }] });
+  });
+
+  test('keeps an amount beyond 32 bits, and a commission rate with decimals', async () => {
+    const { expectReport } = await packedAfter(async (owner) => {
+      const { id } = await addDoctor(owner, { commission_pct: 8.07 });
+      const lines = [lineOf(await addItem(owner, { price: 999_999_990 }), 5)];
+      await addOrder(owner, { doctor_id: id, lines });
+    });
+    await expectReport('inventory', { rows: [{ sales: 4_999_999_950 }] });
+    await expectReport('customers', { rows: [{ spend: 5_499_999_945 }] });
+    await expectReport('doctors', { totals: { revenue: 5_499_999_945, commission: 443_849_996 } });
   });
 
   test('takes a sale made after the clock was set back', async () => {

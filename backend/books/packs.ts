@@ -1,9 +1,8 @@
-// A day's sums by item, customer, doctor and method of payment, each packed into one JSON array.
+// A day's sums by item, customer, doctor and method of payment, each packed into one value.
 // A year is then 365 rows, where it would be 100,000. Days that have no packs stored are packed
 // as they are read, so a report is right whatever `packed_days` holds.
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { addDays, daysBetween } from '@optical-shop/domain/days';
-import type { PaymentMethod } from '@optical-shop/domain/payments';
 import type { DayRange } from '@optical-shop/domain/reports';
 import { sql, type RawBuilder } from 'kysely';
 import type { Db } from '../db/database';
@@ -14,17 +13,14 @@ export interface ShopBooks {
   shop: { id: string };
 }
 
-/** Each is a run of lines with nothing between them. Changing a line takes a migration. */
-interface Packs {
-  /** Rowid, units, net, cost. */
-  items: number[];
-  /** Rowid, orders, amount. */
-  customers: number[];
-  /** Rowid, commission rate, orders, amount. */
-  doctors: number[];
-  payments: { method: PaymentMethod; amount: number }[];
-}
-export type Topic = keyof Packs;
+/**
+ * A pack is a run of lines with nothing between them. Changing a line takes a migration.
+ * - items: rowid, units, net, cost
+ * - customers: rowid, orders, amount
+ * - doctors: rowid, commission rate in hundredths of a percent, orders, amount
+ * - payments: an object with `method` and `amount`
+ */
+export type Topic = 'items' | 'customers' | 'doctors' | 'payments';
 
 interface DayPack {
   day: string;
@@ -47,7 +43,8 @@ const LINES: Record<Topic, (shopId: string, range: DayRange) => RawBuilder<unkno
     group by day, customer_id`,
   doctors: (shopId, { from, to }) => sql`
     select day,
-      concat_ws(',', ${rowidOf('doctors', 'doctor_id')}, commission_pct, sum(orders), sum(amount)) as line
+      concat_ws(',', ${rowidOf('doctors', 'doctor_id')},
+        cast(round(100 * commission_pct) as integer), sum(orders), sum(amount)) as line
     from sums_by_order where shop_id = ${shopId} and day between ${from} and ${to}
       and coalesce(doctor_id, '') <> ''
     group by day, doctor_id, commission_pct`,
@@ -58,7 +55,7 @@ const LINES: Record<Topic, (shopId: string, range: DayRange) => RawBuilder<unkno
     group by paid_at, method`,
 };
 
-/** From the books and the payments themselves. A day without a line is left out. */
+/** As JSON, from the books and the payments themselves. A day without a line is left out. */
 export async function packAnew(
   { db, shop }: ShopBooks,
   topic: Topic,
@@ -85,16 +82,16 @@ export function gapsIn({ from, to }: DayRange, rows: readonly { day: string }[])
 const DAYS_AT_ONCE = 200;
 
 /** Calls `add` for the days of the range, in no set order. */
-export async function readPacks<Chosen extends Topic>(
+export async function readPacks(
   books: ShopBooks,
-  topic: Chosen,
+  topic: Topic,
   range: DayRange,
-  add: (pack: Packs[Chosen], day: string) => void,
+  add: (pack: string, day: string) => void,
 ): Promise<void> {
   async function addAll(rows: readonly DayPack[]): Promise<void> {
     for (const [index, { day, pack }] of rows.entries()) {
       if (index % DAYS_AT_ONCE === 0) await nextTurn();
-      add(JSON.parse(pack) as Packs[Chosen], day);
+      add(pack, day);
     }
   }
   const stored = await books.db

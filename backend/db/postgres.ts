@@ -18,6 +18,8 @@ const LONG_READS: PoolLimits = {
 
 /** Compiling a query, or starting workers for it, takes longer than a whole report. */
 const NO_WARMING_UP = sql`set local jit = off; set local max_parallel_workers_per_gather = 0`;
+/** By default the planner fears disk seeks, and scans a wide table that an index would answer for. */
+const FOR_REPORTS = sql`${NO_WARMING_UP}; set local random_page_cost = 1.1`;
 
 /** Each connection only holds a lock, which a server that has vanished loses after these times. */
 const TURNS: PoolLimits = {
@@ -34,14 +36,14 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
   const [tills, reports, exports] = [open(TILLS), open(LONG_READS), open(LONG_READS)];
   const turns = open(TURNS);
   const snapshotIn =
-    (pool: typeof reports): Database['snapshot'] =>
+    (pool: typeof reports, settings: typeof NO_WARMING_UP): Database['snapshot'] =>
     (work) =>
       pool.db
         .transaction()
         .setIsolationLevel('repeatable read')
         .setAccessMode('read only')
         .execute(async (db) => {
-          await NO_WARMING_UP.execute(db);
+          await settings.execute(db);
           return work(db);
         });
   const { db } = tills;
@@ -55,8 +57,8 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
         await sql`select pg_advisory_xact_lock(hashtextextended(${name}, 0))`.execute(turn);
         return work(write);
       }),
-    snapshot: snapshotIn(reports),
-    longSnapshot: snapshotIn(exports),
+    snapshot: snapshotIn(reports, FOR_REPORTS),
+    longSnapshot: snapshotIn(exports, NO_WARMING_UP),
     async runScript(transaction, script) {
       await sql.raw(script).execute(transaction);
     },

@@ -4,7 +4,6 @@ import type { DayRange, InventoryReport } from '@optical-shop/domain/reports';
 import { sql, type SqlBool } from 'kysely';
 import { IS_REVENUE } from '../books/sums';
 import { hasRowidIn, listOf, numbersIn, ROWID } from '../db/rowids';
-import { count } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { within } from './counted';
@@ -37,15 +36,16 @@ export async function stockByCategory({ db, shop }: Scope): Promise<CategoryStoc
     .sort((a, b) => ITEM_CATEGORIES.indexOf(a.category) - ITEM_CATEGORIES.indexOf(b.category));
 }
 
-export async function countLowStock({ db, shop }: Scope): Promise<number> {
-  const { items } = await db
+/** The rowids of the active items that are low. */
+export async function lowInStock({ db, shop }: Scope): Promise<number[]> {
+  const { rowids } = await db
     .selectFrom('inventory_items')
-    .select(count().as('items'))
+    .select(listOf(ROWID).as('rowids'))
     .where('shop_id', '=', shop.id)
     .where(IS_LOW_STOCK)
     .where('active', '=', 1)
     .executeTakeFirstOrThrow();
-  return items;
+  return numbersIn(rowids);
 }
 
 export function figuresOf(
@@ -56,7 +56,7 @@ export function figuresOf(
     category,
     quantity: sumOf(quantities),
     stock_value: quantities.reduce((value, quantity, at) => value + quantity * (costs[at] ?? 0), 0),
-    units_sold: sumOver(rowids, sold.of.units),
+    units_sold: sumOver(rowids, sold.units),
   };
 }
 
@@ -71,10 +71,11 @@ export async function unsoldStock(
   for (const { rowids, quantities, costs } of categories) {
     rowids.forEach((rowid, at) => {
       const quantity = quantities[at] ?? 0;
-      if (quantity > 0 && sold.of.units(rowid) <= 0) unsold.set(rowid, quantity * (costs[at] ?? 0));
+      if (quantity > 0 && (sold.units[rowid] ?? 0) <= 0)
+        unsold.set(rowid, quantity * (costs[at] ?? 0));
     });
   }
-  const takenBack = [...unsold.keys()].filter(sold.has);
+  const takenBack = [...unsold.keys()].filter((rowid) => sold.lines[rowid]);
   for (const { rowid } of await soldAllTheSame(scope, range, takenBack)) unsold.delete(rowid);
   return unsold;
 }

@@ -1,28 +1,33 @@
 import { addDays } from '@optical-shop/domain/days';
 import { TOP_ROWS, type CustomersReport, type DayRange } from '@optical-shop/domain/reports';
-import { hasRowidIn, listOf, numbersIn, ROWID } from '../db/rowids';
+import { sql, type SqlBool } from 'kysely';
+import { listOf, numbersIn, ROWID } from '../db/rowids';
 import { sum } from '../db/sums';
+import { CSV_BATCH } from '../http/csv';
 import type { Scope } from '../http/scope';
 import { ordersOwing } from '../payments/owing';
 import { within } from './counted';
-import { bands, sumOver, tally, type Tally } from './tally';
+import { leaders, ranks, sumOver, tally, type Tally } from './tally';
 
 type Spender = CustomersReport['rows'][number];
 type Buyers = CustomersReport['buyers']['new'];
 /** Each customer's orders in the range, and their spend net of the returns made in it. */
 type Spends = Tally<'customers'>;
 
-const CSV_BAND = 1000;
-
 /** Someone who only returned goods counts too, since their spend is in the sum. */
-function spendersAmong(rowids: readonly number[], { of }: Spends, walkIn?: number): number[] {
-  return rowids.filter(
-    (rowid) => rowid !== walkIn && (of.orders(rowid) !== 0 || of.amount(rowid) !== 0),
-  );
+function isSpender({ orders, amount }: Spends, rowid: number): boolean {
+  return Boolean(orders[rowid]) || Boolean(amount[rowid]);
 }
 
-function buyers(rowids: readonly number[], { of }: Spends): Buyers {
-  const [orders, spend] = [sumOver(rowids, of.orders), sumOver(rowids, of.amount)];
+function spendersIn(spends: Spends, walkIn?: number): number[] {
+  const spenders = [];
+  for (let rowid = 0; rowid < spends.lines.length; rowid++)
+    if (rowid !== walkIn && isSpender(spends, rowid)) spenders.push(rowid);
+  return spenders;
+}
+
+function buyers(rowids: readonly number[], spends: Spends): Buyers {
+  const [orders, spend] = [sumOver(rowids, spends.orders), sumOver(rowids, spends.amount)];
   return { customers: rowids.length, orders, spend };
 }
 
@@ -32,28 +37,33 @@ async function walkInRowid({ db, shop }: Scope): Promise<number | undefined> {
 }
 
 /** The highest spend first, and then by id. */
-async function named({ db }: Scope, rowids: readonly number[], { of }: Spends): Promise<Spender[]> {
-  const people = await db
-    .selectFrom('customers')
-    .select(['id', 'name', ROWID.as('rowid')])
-    .where(hasRowidIn(rowids))
-    .orderBy('id')
-    .execute();
-  return people
-    .map(({ id, name, rowid }) => ({
-      customer_id: id,
-      name,
-      orders: of.orders(rowid),
-      spend: of.amount(rowid),
-    }))
-    .sort((a, b) => b.spend - a.spend);
+async function* named(
+  { db }: Scope,
+  rowids: readonly number[],
+  spends: Spends,
+): AsyncGenerator<Spender> {
+  const people = db
+    .selectFrom(ranks(rowids, spends.amount))
+    .innerJoin('customers', (join) => join.on(sql<SqlBool>`customers.rowid = ranked`))
+    .select(['id', 'name', 'ranked'])
+    .orderBy(sql`score desc, id`);
+  for await (const { id, name, ranked } of people.stream(CSV_BATCH)) {
+    const [orders, spend] = [spends.orders[ranked] ?? 0, spends.amount[ranked] ?? 0];
+    yield { customer_id: id, name, orders, spend };
+  }
 }
 
 export async function* everySpender(scope: Scope, range: DayRange): AsyncGenerator<Spender> {
   const spends = await tally(scope, 'customers', range);
-  const spenders = spendersAmong(spends.rowids, spends, await walkInRowid(scope));
-  for (const { rowids } of bands(spenders, spends.of.amount, CSV_BAND))
-    yield* await named(scope, rowids, spends);
+  yield* named(scope, spendersIn(spends, await walkInRowid(scope)), spends);
+}
+
+async function topSpenders(scope: Scope, rowids: number[], spends: Spends): Promise<Spender[]> {
+  const { above, tied } = leaders(rowids, spends.amount, TOP_ROWS);
+  const rows = [];
+  for await (const row of named(scope, [...above, ...tied], spends))
+    if (rows.push(row) === TOP_ROWS) break;
+  return rows;
 }
 
 /** Those who became customers in the range. */
@@ -75,17 +85,19 @@ export async function customersReport(scope: Scope, range: DayRange): Promise<Cu
     walkInRowid(scope),
     owedByAge(scope),
   ]);
-  const spenders = spendersAmong(spends.rowids, spends, walkIn);
-  const [top] = bands(spenders, spends.of.amount, TOP_ROWS);
+  const spenders = spendersIn(spends, walkIn);
   const all = buyers(spenders, spends);
-  const fresh = buyers(spendersAmong(everyNew, spends), spends);
+  const fresh = buyers(
+    everyNew.filter((rowid) => isSpender(spends, rowid)),
+    spends,
+  );
   const returning = {
     customers: all.customers - fresh.customers,
     orders: all.orders - fresh.orders,
     spend: all.spend - fresh.spend,
   };
   return {
-    rows: (await named(scope, top?.rowids ?? [], spends)).slice(0, TOP_ROWS),
+    rows: await topSpenders(scope, spenders, spends),
     totals: { new_customers: everyNew.length },
     buyers: { new: fresh, returning },
     walk_ins: buyers(walkIn === undefined ? [] : [walkIn], spends),

@@ -5,7 +5,7 @@ import type { Scope } from '../http/scope';
 import { lowStockItems } from '../inventory/read-items';
 import { countOpenOrders } from '../orders/counts';
 import { sumOwing } from '../payments/owing';
-import { countLowStock } from './category-figures';
+import { lowInStock } from './category-figures';
 import { ordersByDay } from './sales';
 
 const ALERTS = 5;
@@ -28,7 +28,7 @@ export async function home(scope: Scope): Promise<Home> {
     pending_orders: pending,
     unpaid_total: (await sumOwing(scope, 'balance')).total,
     low_stock: await lowStockItems(scope, ALERTS),
-    low_stock_count: await countLowStock(scope),
+    low_stock_count: (await lowInStock(scope)).length,
     has: {
       items: await has('inventory_items'),
       customers: await has('customers'),

@@ -6,58 +6,50 @@ import {
   type InventoryReport,
   type InventoryReportQuery,
 } from '@optical-shop/domain/reports';
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { sql, type SqlBool } from 'kysely';
 import { hasRowidIn, ROWID } from '../db/rowids';
-import { isAmong, packIds } from '../db/searching';
 import { sum } from '../db/sums';
-import { fetchPage, mapPage, pageFrom, type Ordering } from '../http/paging';
+import { CSV_BATCH } from '../http/csv';
+import { fetchPage, pageFrom, type Ordering } from '../http/paging';
 import type { Scope } from '../http/scope';
 import { IS_LOW_STOCK } from '../inventory/low-stock';
-import { listItems } from '../inventory/read-items';
 import type { ItemRow } from '../inventory/tables';
-import { countLowStock, figuresOf, stockByCategory, unsoldStock } from './category-figures';
+import { figuresOf, lowInStock, stockByCategory, unsoldStock } from './category-figures';
 import { booked, totalsOf } from './counted';
-import { bands, tally, type Tally } from './tally';
+import { leaders, ranks, tally, type Tally } from './tally';
 
 type ReportRow = InventoryReport['rows'][number] & Pick<ItemRow, 'category'>;
+type Listed = { id: string; rowid: number };
 type Sold = Tally<'items'>;
 
 const A_TO_Z: Ordering = { by: { sort_key: 'text', id: 'text' }, direction: 'asc' };
-const CSV_BAND = 1000;
 const MOST_TO_SORT = 500;
 const LOW_STOCK = sql<number>`case when active = 1 and ${IS_LOW_STOCK} then 1 else 0 end`;
 const STOCK_VALUE = sql<number>`quantity * cost`;
 
-const bestSellingFirst = (a: ReportRow, b: ReportRow): number => b.units_sold - a.units_sold;
-
-/** The rows of the chosen items, from A to Z. */
-async function rowsOf(
+/** The items' rows, best-selling first and then from A to Z. */
+async function* rowsOf(
   { db }: Scope,
   sold: Sold,
-  chosen: Expression<SqlBool>,
-): Promise<ReportRow[]> {
-  const items = await db
-    .selectFrom('inventory_items')
-    .select(['id as item_id', 'sku', 'name', 'category', 'quantity', 'reorder_level'])
-    .select([ROWID.as('rowid'), STOCK_VALUE.as('stock_value'), LOW_STOCK.as('low_stock')])
-    .where(chosen)
-    .orderBy('sort_key')
-    .orderBy('id')
-    .execute();
-  return items.map((item) =>
-    Object.assign(item as Omit<typeof item, 'low_stock'>, {
-      low_stock: item.low_stock === 1,
-      units_sold: sold.of.units(item.rowid),
-      sales: sold.of.net(item.rowid),
-      margin: sold.of.net(item.rowid) - sold.of.cost(item.rowid),
-    }),
-  );
+  rowids: readonly number[],
+): AsyncGenerator<ReportRow> {
+  const items = db
+    .selectFrom(ranks(rowids, sold.units))
+    .innerJoin('inventory_items', (join) => join.on(sql<SqlBool>`inventory_items.rowid = ranked`))
+    .select(['id as item_id', 'sku', 'name', 'category', 'quantity', 'reorder_level', 'ranked'])
+    .select(['score as units_sold', STOCK_VALUE.as('stock_value'), LOW_STOCK.as('low_stock')])
+    .orderBy(sql`score desc, sort_key, id`);
+  for await (const item of items.stream(CSV_BATCH)) {
+    const sales = sold.net[item.ranked] ?? 0;
+    const margin = sales - (sold.cost[item.ranked] ?? 0);
+    const row: Omit<typeof item, 'low_stock'> = item;
+    yield Object.assign(row, { low_stock: item.low_stock === 1, sales, margin });
+  }
 }
 
 export async function* everyItem(scope: Scope, range: DayRange): AsyncGenerator<ReportRow> {
   const [sold, stock] = await Promise.all([tally(scope, 'items', range), stockByCategory(scope)]);
-  for (const { rowids } of bands(rowidsIn(stock), sold.of.units, CSV_BAND))
-    yield* (await rowsOf(scope, sold, hasRowidIn(rowids))).sort(bestSellingFirst);
+  yield* rowsOf(scope, sold, rowidsIn(stock));
 }
 
 function rowidsIn(categories: readonly { rowids: number[] }[]): number[] {
@@ -65,14 +57,14 @@ function rowidsIn(categories: readonly { rowids: number[] }[]): number[] {
 }
 
 /** A few items are sorted. Many are met sooner by walking the shop's from A to Z. */
-async function pageOfIds(
+async function pageOfItems(
   { db, shop }: Scope,
   rowids: readonly number[],
   page: PageQuery,
-): Promise<Page<string>> {
+): Promise<Page<Listed>> {
   const items = db.selectFrom('inventory_items').select(['sort_key', 'id', ROWID.as('rowid')]);
   if (rowids.length <= MOST_TO_SORT)
-    return mapPage(await fetchPage(items.where(hasRowidIn(rowids)), A_TO_Z, page), ({ id }) => id);
+    return fetchPage(items.where(hasRowidIn(rowids)), A_TO_Z, page);
 
   const wanted = new Set(rowids);
   const met = [];
@@ -83,33 +75,31 @@ async function pageOfIds(
     met.push(...walked.items.filter(({ rowid }) => wanted.has(rowid)));
     cursor = walked.next_cursor ?? undefined;
   } while (cursor && met.length <= page.limit);
-  return mapPage(pageFrom(met, A_TO_Z, page), ({ id }) => id);
+  return pageFrom(met, A_TO_Z, page);
 }
 
 /** Items that tie for the last places take them from A to Z. */
-async function bestSellers(scope: Scope, sold: Sold, items: number[]): Promise<Page<ReportRow>> {
-  const [{ rowids, least } = { rowids: [], least: 0 }] = bands(items, sold.of.units, TOP_ROWS);
-  const above = rowids.filter((rowid) => sold.of.units(rowid) > least);
-  const tied = rowids.filter((rowid) => sold.of.units(rowid) === least);
-  const last = await pageOfIds(scope, tied, { limit: TOP_ROWS - above.length });
-  const rows = [
-    ...(await rowsOf(scope, sold, hasRowidIn(above))).sort(bestSellingFirst),
-    ...(await rowsOf(scope, sold, isAmong('id', packIds(last.items)))),
-  ];
-  return { items: rows, next_cursor: null };
+async function bestSellers(scope: Scope, sold: Sold, items: number[]): Promise<number[]> {
+  const { above, tied } = leaders(items, sold.units, TOP_ROWS);
+  const last = await pageOfItems(scope, tied, { limit: TOP_ROWS - above.length });
+  return [...above, ...last.items.map(({ rowid }) => rowid)];
 }
 
-async function pageOfView(
+async function pageOfRows(
   scope: Scope,
-  sold: Sold,
-  unsold: readonly number[],
   { view, limit, cursor }: InventoryReportQuery,
-): Promise<Page<ReportRow>> {
-  const { items: ids, next_cursor } =
-    view === 'low_stock'
-      ? mapPage(await listItems(scope, { low_stock: true, limit, cursor }), ({ id }) => id)
-      : await pageOfIds(scope, unsold, { limit, cursor });
-  return { items: await rowsOf(scope, sold, isAmong('id', packIds(ids))), next_cursor };
+  sold: Sold,
+  items: Record<'all' | 'low_stock' | 'unsold', number[]>,
+): Promise<Pick<InventoryReport, 'rows' | 'next_cursor'>> {
+  const page = view && (await pageOfItems(scope, items[view], { limit, cursor }));
+  const chosen =
+    page?.items.map(({ rowid }) => rowid) ?? (await bestSellers(scope, sold, items.all));
+  const rows = [];
+  for await (const row of rowsOf(scope, sold, chosen)) rows.push(row);
+  if (!page) return { rows, next_cursor: null };
+  const ids = page.items.map(({ id }) => id);
+  rows.sort((a, b) => ids.indexOf(a.item_id) - ids.indexOf(b.item_id));
+  return { rows, next_cursor: page.next_cursor };
 }
 
 export async function inventoryReport(
@@ -120,20 +110,17 @@ export async function inventoryReport(
   const [sold, stock, low_stock, money] = await Promise.all([
     tally(scope, 'items', query),
     stockByCategory(scope),
-    countLowStock(scope),
+    lowInStock(scope),
     booked(scope, 'sums_by_day', query)
       .select([sum('item_net').as('sales'), sum(sql`item_net - cost`).as('margin')])
       .executeTakeFirstOrThrow(),
   ]);
   const unsold = await unsoldStock(scope, query, stock, sold);
-  const { items: rows, next_cursor } = query.view
-    ? await pageOfView(scope, sold, [...unsold.keys()], query)
-    : await bestSellers(scope, sold, rowidsIn(stock));
+  const items = { all: rowidsIn(stock), low_stock, unsold: [...unsold.keys()] };
   const categories = stock.map((category) => figuresOf(category, sold));
   return {
-    rows,
-    next_cursor,
-    totals: { ...totalsOf(categories, ['stock_value', 'units_sold']), low_stock },
+    ...(await pageOfRows(scope, query, sold, items)),
+    totals: { ...totalsOf(categories, ['stock_value', 'units_sold']), low_stock: low_stock.length },
     ...money,
     unsold: { items: unsold.size, stock_value: sumOf([...unsold.values()]) },
     categories,

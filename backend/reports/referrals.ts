@@ -1,6 +1,7 @@
 import { percentOf } from '@optical-shop/domain/money';
 import type { DayRange, Statement } from '@optical-shop/domain/reports';
 import { sql } from 'kysely';
+import { numbersOfPack } from '../books/pack-text';
 import { readPacks } from '../books/packs';
 import { ROWID } from '../db/rowids';
 import { sum } from '../db/sums';
@@ -41,10 +42,11 @@ export async function everyReferral(scope: Scope, range: DayRange): Promise<AtOn
     .where('shop_id', '=', scope.shop.id)
     .execute();
   const ratesOf = new Map(doctors.map(({ rowid }) => [rowid, [] as Sums[]]));
-  await readPacks(scope, 'doctors', { ...ALL_TIME, to: range.to }, (pack, day) => {
+  await readPacks(scope, 'doctors', { ...ALL_TIME, to: range.to }, (text, day) => {
+    const pack = numbersOfPack(text);
     const isInRange = day >= range.from;
     for (let at = 0; at < pack.length; at += 4) {
-      const sums = atRate(ratesOf.get(pack[at] ?? 0) ?? [], pack[at + 1] ?? 0);
+      const sums = atRate(ratesOf.get(pack[at] ?? 0) ?? [], (pack[at + 1] ?? 0) / 100);
       const amount = pack[at + 3] ?? 0;
       sums.ever += amount;
       if (!isInRange) continue;

@@ -42,7 +42,8 @@ async function taxesByRate(scope: Scope, range: DayRange): Promise<SalesReport['
 async function paymentsTaken(scope: Scope, range: DayRange): Promise<Taken[]> {
   const taken: Taken[] = [];
   await readPacks(scope, 'payments', range, (pack, paid_at) => {
-    for (const { method, amount } of pack) taken.push({ paid_at, method, amount });
+    for (const { method, amount } of JSON.parse(pack) as Omit<Taken, 'paid_at'>[])
+      taken.push({ paid_at, method, amount });
   });
   return taken;
 }
@@ -61,32 +62,40 @@ export async function salesReport(
   scope: Scope,
   range: DayRange,
 ): Promise<Omit<SalesReport, 'rows'> & { rows: DayOfSales[] }> {
-  const payments = await paymentsTaken(scope, range);
-  const debts = await ordersOwing(scope, 'balance')
-    .select(['day', sum('balance').as('amount')])
-    .where(within('day', range))
-    .groupBy('day')
-    .execute();
-  const refunds = await scope.db
-    .selectFrom('refunds')
-    .select(['paid_at', sum('amount').as('amount')])
-    .where('shop_id', '=', scope.shop.id)
-    .where(within('paid_at', range))
-    .where('voided_at', 'is', null)
-    .groupBy('paid_at')
-    .execute();
+  // Asked for together, so that the database works while its last answer is read.
+  const [payments, debts, refunds, days, taxes, members, previous] = await Promise.all([
+    paymentsTaken(scope, range),
+    ordersOwing(scope, 'balance')
+      .select(['day', sum('balance').as('amount')])
+      .where(within('day', range))
+      .groupBy('day')
+      .execute(),
+    scope.db
+      .selectFrom('refunds')
+      .select(['paid_at', sum('amount').as('amount')])
+      .where('shop_id', '=', scope.shop.id)
+      .where(within('paid_at', range))
+      .where('voided_at', 'is', null)
+      .groupBy('paid_at')
+      .execute(),
+    ordersByDay(scope, range),
+    taxesByRate(scope, range),
+    salesByMember(scope, range),
+    periodBefore(scope, range),
+  ]);
   const [collectedOn, collectedBy] = [
     amountsBy(payments, 'paid_at'),
     amountsBy(payments, 'method'),
   ];
   const [owedFor, refundedOn] = [amountsBy(debts, 'day'), amountsBy(refunds, 'paid_at')];
 
-  const rows = (await ordersByDay(scope, range)).map((row) => ({
-    ...row,
-    collected: collectedOn(row.day),
-    outstanding: owedFor(row.day),
-    refunded: refundedOn(row.day),
-  }));
+  const rows = days.map((row) =>
+    Object.assign(row, {
+      collected: collectedOn(row.day),
+      outstanding: owedFor(row.day),
+      refunded: refundedOn(row.day),
+    }),
+  );
   const totals = totalsOf(rows, [
     'orders',
     'revenue',
@@ -99,11 +108,11 @@ export async function salesReport(
     rows,
     totals,
     ...totalsOf(rows, ['changes', 'discounts', 'tax']),
-    taxes: await taxesByRate(scope, range),
+    taxes,
     average_order: averageOf(totals),
     methods: PAYMENT_METHODS.map((method) => ({ method, collected: collectedBy(method) })),
-    members: await salesByMember(scope, range),
-    previous: await periodBefore(scope, range),
+    members,
+    previous,
   };
 }
 

@@ -46,11 +46,11 @@ async function sellers(
       .execute(),
   ]);
   const rows = groups.flatMap(({ brand, supplier_id, rowids }) => {
-    const items = numbersIn(rowids).filter(sold.has);
+    const items = numbersIn(rowids).filter((rowid) => sold.lines[rowid]);
     if (items.length === 0) return [];
-    const sales = sumOver(items, sold.of.net);
-    const margin = sales - sumOver(items, sold.of.cost);
-    return { brand, supplier_id, units_sold: sumOver(items, sold.of.units), sales, margin };
+    const sales = sumOver(items, sold.net);
+    const margin = sales - sumOver(items, sold.cost);
+    return { brand, supplier_id, units_sold: sumOver(items, sold.units), sales, margin };
   });
   const names = new Map((await listSuppliers(scope)).map(({ id, name }) => [id, name]));
   return {

@@ -48,6 +48,9 @@ export const packedDays: Migration = async ({ engine, types: { key }, run, rewri
     create index items_in_category on inventory_items
       (shop_id, category, brand, supplier_id, ${engine === 'sqlite' ? 'id' : 'rowid'}, quantity, cost);
 
+    drop index refunds_by_day;
+    create index refunds_by_day on refunds (shop_id, paid_at, method, voided_at, amount);
+
     drop index sums_of_doctor;
     alter table sums_by_order add column referred_number bigint;
     alter table sums_by_order add column referred_no text;`);
@@ -67,5 +70,10 @@ export const packedDays: Migration = async ({ engine, types: { key }, run, rewri
       items text not null,
       constraint packed_days_key primary key (shop_id, day)
     );`);
+  // Decompressing a year of these would take as long as all the rest of reading them.
+  if (engine === 'postgres') {
+    await run(`alter table packed_days
+      alter customers set storage external, alter items set storage external`);
+  }
   for (const [table, day] of Object.entries(SOURCES)) await run(unpackOnChange(engine, table, day));
 };
