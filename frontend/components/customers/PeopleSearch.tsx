@@ -18,13 +18,20 @@ export function PeopleSearch({ label, text, setText, q, onlyMatch }: Props): Rea
   const [params, setParams] = useListParams('customers');
   const [choosing, setChoosing] = useState(false);
   const filtered = choosing || Boolean(params.inactive);
+  // Before another screen opens, since the browser's Back returns to the address as it was then.
+  const keepInAddress = (): unknown =>
+    text !== (params.q ?? '') && setParams({ q: text || undefined });
   return (
     <Box className="gap-2 px-4 pt-4">
       <SearchBar
         label={label}
         value={text}
         onChange={setText}
-        onSubmit={(typed) => onlyMatch && queryOf(typed) === q && setParams({ id: onlyMatch.id })}
+        onBlur={keepInAddress}
+        onSubmit={(typed) => {
+          keepInAddress();
+          if (onlyMatch && queryOf(typed) === q) setParams({ id: onlyMatch.id });
+        }}
         onFilter={() => setChoosing(!choosing)}
         filtered={filtered}
       />

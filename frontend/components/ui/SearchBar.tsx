@@ -11,6 +11,7 @@ interface Props extends Pick<TextInputProps, 'autoFocus' | 'onKeyPress' | 'place
   value: string;
   onChange: (text: string) => void;
   onSubmit?: (text: string) => void;
+  onBlur?: () => void;
   onFilter?: () => void;
   filtered?: boolean;
   trailing?: ReactNode;
@@ -23,6 +24,7 @@ export function SearchBar({
   value,
   onChange,
   onSubmit,
+  onBlur,
   onFilter,
   filtered,
   trailing,
@@ -47,7 +49,10 @@ export function SearchBar({
           maxLength={100}
           onSubmitEditing={(event) => onSubmit?.(event.nativeEvent?.text ?? value)}
           onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onBlur={() => {
+            setFocused(false);
+            onBlur?.();
+          }}
           enterKeyHint="search"
           blurOnSubmit={false}
           autoCapitalize="none"
