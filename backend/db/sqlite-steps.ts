@@ -5,9 +5,10 @@ import { sql } from 'kysely';
 import type { Database, Db } from './database';
 import type { SqliteConnection } from './sqlite-connection';
 
-/** In pages. The first is SQLite's own. In a longer log, a page's many versions are copied once. */
+/** In pages. The first is SQLite's own. Steps wait while a log of the second length is emptied. */
 const USUAL_LOG = 1000;
-const LONGEST_LOG = 24_000;
+const LONGEST_LOG = 25_000;
+const MOST_PASSES = 8;
 
 interface Checkpoint {
   log: number;
@@ -25,6 +26,7 @@ export function steppingOn(
   connection: SqliteConnection,
   file: string,
   openCopier: () => Db,
+  longestLog = LONGEST_LOG,
 ): Database['inSteps'] {
   let underWay = 0;
 
@@ -41,9 +43,14 @@ export function steppingOn(
 
   async function emptyLogOver(pages: number, copier: Db): Promise<void> {
     if ((await checkpoint(db, 'noop')).log < pages) return;
-    const { log, checkpointed } = await checkpoint(copier, 'passive');
-    // The log starts afresh only when nothing is left of it, not even the sales made meanwhile.
-    if (log > 0 && checkpointed === log) await checkpoint(db, 'passive');
+    // A pass that a sale overtakes does not sync the database, and leaves that to the next.
+    for (let pass = 0; pass < MOST_PASSES; pass++) {
+      const copied = await checkpoint(copier, 'passive');
+      const isHeldByReader = copied.log < 0 || copied.checkpointed < copied.log;
+      if (isHeldByReader || (await checkpoint(db, 'noop')).log <= copied.log) return;
+    }
+    // The log starts afresh only when nothing is left of it, not even the latest sale.
+    await checkpoint(db, 'passive');
   }
 
   return async (_, work) => {
@@ -51,17 +58,22 @@ export function steppingOn(
     // SQLite locks other files than this one, so closing it drops no lock.
     const log = await open(`${file}-wal`, 'r+');
     let syncing: Promise<void> = Promise.resolve();
+    let copying: Promise<unknown> | undefined;
     underWay++;
     // A statement that writes many rows would otherwise keep its undo log in a temporary file.
     connection.exec('pragma wal_autocheckpoint = 0; pragma temp_store = memory');
     try {
       const result = await work(async (step) => {
-        await emptyLogOver(LONGEST_LOG, copier);
+        await emptyLogOver(longestLog, copier);
         const outcome = await writeUnsynced(step);
         // A sale's sync waits for all that is unsynced, which is thus two steps at most.
         await syncing;
         syncing = log.datasync();
         syncing.catch(() => undefined);
+        // In small lots, since a sale's sync also waits for the disk to take these pages.
+        copying ??= checkpoint(copier, 'passive')
+          .catch(() => undefined)
+          .finally(() => (copying = undefined));
         return outcome;
       });
       await syncing;

@@ -5,7 +5,6 @@ import {
   SqliteDriver,
   SqliteIntrospector,
   SqliteQueryCompiler,
-  sql,
   type DatabaseConnection,
   type Driver,
 } from 'kysely';
@@ -13,6 +12,7 @@ import type { Database, Db } from './database';
 import { sharingCommits } from './shared-commits';
 import { connectSqlite } from './sqlite-connection';
 import { readerDriver } from './sqlite-reader-driver';
+import { analyseGrownTables } from './sqlite-statistics';
 import { steppingOn } from './sqlite-steps';
 import type { Tables } from './tables';
 
@@ -58,10 +58,7 @@ export function openSqlite(file: string, readerScript?: URL): Database {
     snapshot: (work) => (reader ?? db).transaction().execute(work),
     longSnapshot: (work) => (exporter ?? db).transaction().execute(work),
     runScript: async (_, script) => connection.exec(script),
-    async refreshStatistics() {
-      // 0x10002 samples every table that has outgrown its statistics, and no others.
-      await sql`pragma optimize = 0x10002`.execute(db);
-    },
+    refreshStatistics: () => analyseGrownTables(db),
     async close() {
       await Promise.all([reader?.destroy(), exporter?.destroy()]);
       await db.destroy();

@@ -2,10 +2,10 @@
 // A step therefore only notes the item, and the buyers get steps of their own. What a broken import
 // leaves noted, the next one takes up.
 import type { Database } from '../db/database';
+import { letSalesIn } from '../db/let-sales-in';
 import type { Scope } from '../http/scope';
 import { buyersOf, noteLensSupplies } from '../recalls/lens-supplies';
 import { lockShop } from '../shops/lock-shop';
-import { letSalesIn } from './pace';
 import type { Batch } from './writes';
 
 const BUYERS_PER_STEP = 25;

@@ -71,8 +71,12 @@ export function doctorImporter(scope: ImportScope, sheet: Sheet, writes: Writes)
   const doctors = new Doctors(scope, sheet, writes);
 
   function take(row: RowReader): Verdict | undefined {
+    const written = row.text('name');
+    // A list may be names alone, and then nothing else tells a ruled line from a doctor.
+    if (written && !row.isOwnExport && !/[\p{L}\p{N}]/u.test(written))
+      row.unreadable('name', written);
     const fields = row.check(newDoctorSchema, {
-      name: row.text('name'),
+      name: written && row.oneLine(written),
       clinic: row.text('clinic'),
       phone: row.codes('phone')[0],
       registration_no: row.codes('registration_no')[0],

@@ -150,3 +150,10 @@ test('a list of doctors may be names alone, and a later one completes them', asy
   expect(await upload(owner.ok, 'doctors', file)).toMatchObject({ created: 0, updated: 1 });
   expect((await owner.ok.get('/doctors?q=norte')).items).toMatchObject([{ commission_pct: 7.5 }]);
 });
+
+test('a ruled line is no doctor, and a name on two lines is one', async () => {
+  const owner = await backend.openShop();
+  const result = await upload(owner.ok, 'doctors', 'Name,Clinic\n"Dr Ana\nVega",\n*****,\n');
+  expect(result).toMatchObject({ created: 1, errors: [{ row: 3, field: 'name' }] });
+  expect((await owner.ok.get('/doctors')).items).toMatchObject([{ name: 'Dr Ana Vega' }]);
+});

@@ -10,7 +10,7 @@ import { Report } from './report';
 import { RowReader } from './row-reader';
 import { readSheet, type Sheet } from './sheet';
 import { sheetProblems, sheetRemarks } from './sheet-remarks';
-import { isBlank, type Cell } from './table';
+import { isBlank, type Cell, type TableRow } from './table';
 import { Writes, type Batch } from './writes';
 
 export interface JobOrder {
@@ -62,6 +62,8 @@ const IMPORTERS: Record<ImportKind, StartImporter> = {
 
 /** A step is one transaction, which a sale may have to wait for. */
 const UPDATES_PER_STEP = 50;
+/** Takes the place of a row, whose memory is needed for the records that it has become. */
+const JUDGED: TableRow = { number: 0, cells: [] };
 const TOTAL = /^(?:grand |sub)?total(?:s|es)?:?$/i;
 
 export function newJob(): Job {
@@ -70,6 +72,12 @@ export function newJob(): Job {
   let [next, written] = [0, 0];
   /** The rows from `next` on that have been read. */
   let ahead: Foreseen[] = [];
+
+  async function read(): Promise<void> {
+    const { kind, bytes, choices, scope } = order;
+    const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
+    sheet = await readSheet(kind, file, scope.shop, choices);
+  }
 
   function start(): void {
     writes = new Writes();
@@ -96,9 +104,8 @@ export function newJob(): Job {
   return {
     async open(given) {
       order = given;
-      const { kind, bytes, choices, scope } = order;
-      const file = Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-      sheet = await readSheet(kind, file, scope.shop, choices);
+      const { kind, choices, scope } = order;
+      await read();
       report = new Report(sheet, scope.language);
 
       const problems = sheetProblems(kind, sheet, choices);
@@ -135,12 +142,14 @@ export function newJob(): Job {
         if (writes.updateCount >= UPDATES_PER_STEP || next === written) break;
       }
       ahead = ahead.slice(next - first);
+      sheet.rows.fill(JUDGED, first, next);
       return { done: next, batch: writes.take(order.engine), phones: readAhead(count) };
     },
 
     async rewind(done) {
       if (done >= written) report.backTo(done);
       written = Math.max(written, done);
+      await read();
       start();
     },
 

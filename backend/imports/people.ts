@@ -6,6 +6,7 @@ import { addTo, type ImportScope } from './importer';
 import { notSpokenFor, withKey, type Keyed } from './record-keys';
 import { RowReader } from './row-reader';
 import type { Sheet } from './sheet';
+import type { TableRow } from './table';
 
 type Details = 'email' | 'birth_date' | 'gender' | 'address' | 'tax_id' | 'notes';
 
@@ -22,8 +23,25 @@ export type Holder = Person & { phone: string };
 /** A name is the same whatever the order of its words. */
 const inAnyOrder = (foldedName: string): string => foldedName.split(/[ ,]+/).sort().join(' ');
 
+const phoneEnd = (phoneCell: string): string => phoneCell.replace(/\D/g, '').slice(-7);
+
 function spelling(name: string, phoneCell: string, hasBirthDate: boolean): string {
-  return `${inAnyOrder(foldText(name))} ${phoneCell.replace(/\D/g, '').slice(-7)} ${hasBirthDate}`;
+  return `${inAnyOrder(foldText(name))} ${phoneEnd(phoneCell)} ${hasBirthDate}`;
+}
+
+/** The spellings of the rows whose phone comes both with a birth date and without one. */
+function doubtfulSpellings(scope: ImportScope, sheet: Sheet): Set<string> {
+  const read = (cells: TableRow): RowReader => new RowReader(sheet, cells, scope);
+  const phoneIn = (row: RowReader): string => row.codes('phone')[0] ?? '';
+  const isDated = (row: RowReader): boolean => Boolean(row.text('birth_date'));
+  const endOf = (cells: TableRow): string => phoneEnd(phoneIn(read(cells)));
+  const undated = sheet.rows.filter((cells) => !isDated(read(cells)));
+  if (undated.length === 0 || undated.length === sheet.rows.length) return new Set();
+  const undatedEnds = new Set(undated.map(endOf));
+  const dated = sheet.rows.filter((cells) => isDated(read(cells)) && undatedEnds.has(endOf(cells)));
+  const datedEnds = new Set(dated.map(endOf));
+  const rows = [...dated, ...undated.filter((cells) => datedEnds.has(endOf(cells)))].map(read);
+  return new Set(rows.map((row) => spelling(nameIn(row), phoneIn(row), isDated(row))));
 }
 
 /** The shop's customers on the file's phones, and those that the file has added. */
@@ -32,13 +50,14 @@ export class People {
   /** Those who share a phone, by its holder and their own name. */
   private readonly members = new Map<string, Person[]>();
   private readonly keysInFile: Set<string>;
-  private spellings?: Set<string>;
+  private readonly spellings: Set<string>;
 
   constructor(
-    private readonly scope: ImportScope,
+    scope: ImportScope,
     private readonly sheet: Sheet,
   ) {
     this.keysInFile = new Set(sheet.textsIn('customer_key'));
+    this.spellings = doubtfulSpellings(scope, sheet);
   }
 
   learn(customer: CustomerRow): Person {
@@ -88,14 +107,8 @@ export class People {
 
   /** A file that has one name both with and without a birth date has two people. */
   private isWrittenBothWays({ fields, phoneCell }: CustomerEntry): boolean {
-    this.spellings ??= new Set(
-      this.sheet.rows.map((cells) => {
-        const row = new RowReader(this.sheet, cells, this.scope);
-        return spelling(nameIn(row), row.codes('phone')[0] ?? '', Boolean(row.text('birth_date')));
-      }),
-    );
     return [true, false].every((hasBirthDate) =>
-      this.spellings?.has(spelling(fields.name, phoneCell, hasBirthDate)),
+      this.spellings.has(spelling(fields.name, phoneCell, hasBirthDate)),
     );
   }
 }

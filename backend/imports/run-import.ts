@@ -2,6 +2,7 @@ import type { ImportProgress, ImportResult } from '@optical-shop/domain/imports'
 import { sql } from 'kysely';
 import type { Database, Engine } from '../db/database';
 import { insertPacked } from '../db/insert-rows';
+import { letSalesIn } from '../db/let-sales-in';
 import { refusalForFailure } from '../http/database-failures';
 import { Refusal } from '../http/refusal';
 import type { Dependencies } from '../http/route';
@@ -10,7 +11,7 @@ import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { taxRatesOf } from '../taxes/tax-rates';
 import { followChangedLenses, noteChangedLenses } from './changed-lenses';
 import type { JobOrder, Opened } from './job';
-import { letSalesIn, Pace } from './pace';
+import { Pace } from './pace';
 import { startJob } from './start-job';
 import { familiesOn, teachTable } from './teach';
 import { WRITTEN_TABLES, type Batch } from './writes';
@@ -36,7 +37,7 @@ export async function runImport(
   const { dry_run: isDry, update: updates = false } = upload.choices;
   const { engine } = database;
   const job = await startJob(importScript);
-  const pace = new Pace();
+  const pace = new Pace(engine);
   let written = 0;
 
   /** A dry run has nothing to `write` with. */

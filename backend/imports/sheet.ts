@@ -23,6 +23,7 @@ export interface Sheet extends Currencies {
   columns: Column[];
   /** The columns that feed each field, best first. */
   feeding: Map<ImportField | null, Column[]>;
+  /** Whole only until the first of them is judged, as is `textsIn`. */
   rows: TableRow[];
   /** Every text in the columns that feed these fields. */
   textsIn(...fields: ImportField[]): string[];

@@ -12,7 +12,7 @@ import { quotes } from './0011-quotes';
 import { shortBarcodes } from './0012-short-barcodes';
 import { searchIndex } from './0013-search-index';
 import { packedDays } from './0014-packed-days';
-import { changedLenses } from './0015-changed-lenses';
+import { imports } from './0015-imports';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -31,5 +31,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0012': shortBarcodes,
   '0013': searchIndex,
   '0014': packedDays,
-  '0015': changedLenses,
+  '0015': imports,
 };
