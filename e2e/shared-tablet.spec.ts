@@ -210,3 +210,20 @@ test('five wrong tries need the password, and a withdrawn tablet is an ordinary 
   await expect(button(page, 'New order')).toBeVisible();
   await expect(switchButton(page)).toHaveCount(0);
 });
+
+test('the name on the band leaves room for the title, also beside three buttons', async ({
+  page,
+  owner,
+}) => {
+  await signIn(page, owner, '/shop-profile');
+  await share(page);
+  await button(page, 'Menu').click();
+  await button(page.getByRole('dialog'), 'Español').click();
+  await page.goto('/app/inventory');
+  for (const width of [768, 820, 1024, 1280]) {
+    await page.setViewportSize({ width, height: 800 });
+    await expect(button(page, /Cambiar de usuario$/)).toBeVisible();
+    const height = async () => (await heading(page, 'Inventario').boundingBox()).height;
+    await expect.poll(height, `one line at ${width}`).toBeLessThan(40);
+  }
+});

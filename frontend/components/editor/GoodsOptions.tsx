@@ -48,7 +48,7 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
         )}
       </Box>
       <Box className="flex-1">
-        <Text variant="row" numberOfLines={2}>
+        <Text variant="row" numberOfLines={3}>
           {name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>

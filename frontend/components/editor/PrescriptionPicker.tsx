@@ -8,6 +8,7 @@ import type { PrescriptionSlot } from '../../utils/draft/prescriptions';
 import type { EditedOrder, Named } from '../../utils/draft/schema';
 import { PrescriptionFormDialog } from '../prescriptions/PrescriptionFormDialog';
 import { PrescriptionGrid } from '../prescriptions/PrescriptionGrid';
+import { PrescriptionLines } from '../prescriptions/PrescriptionLines';
 import { Box } from '../ui/Box';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
@@ -46,6 +47,7 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
   const options = prescriptions.map(({ id: value, date }) => ({ value, label: day(date) }));
   // Without an entry of its own it would read as None, and None could not be chosen.
   if (id && !chosen) options.push({ value: id, label: '…' });
+  const Figures = kind === 'glasses' ? PrescriptionGrid : PrescriptionLines;
   const none = t(awaits && newest ? 'pairing.fillsIn' : 'editor.prescription.none');
   return (
     <>
@@ -69,7 +71,7 @@ export function PrescriptionPicker(props: PrescriptionPickerProps): ReactElement
         {props.beside}
       </Box>
       {fault ? <Notice message={fault} /> : null}
-      {values && <PrescriptionGrid values={values} />}
+      {values && <Figures values={values} />}
       {values?.expires_on && isExpired(values, today()) ? (
         <Notice
           tone="amber"

@@ -32,6 +32,7 @@ export function InventoryTab(): ReactElement {
   const actions = (
     <>
       <BandAction
+        minor
         icon="cloud-upload-outline"
         label={t('inventory.import')}
         onPress={() => navigate(addresses.import({ kind: 'items' }))}

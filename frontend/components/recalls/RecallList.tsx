@@ -9,6 +9,7 @@ import { PersonLine } from '../customers/PersonLine';
 import { Box } from '../ui/Box';
 import { Card } from '../ui/Card';
 import { Chip } from '../ui/Chip';
+import { ChipRow } from '../ui/ChipRow';
 import { EmptyState } from '../ui/EmptyState';
 import { PagedList } from '../ui/PagedList';
 import { RecallDialog } from './RecallDialog';
@@ -49,15 +50,17 @@ export function RecallList(): ReactElement {
 
   return (
     <>
-      <Box className="flex-row flex-wrap gap-2 px-4 pt-4">
-        {RECALL_KINDS.map((one) => (
-          <Chip
-            key={one}
-            label={t(`recalls.${one}.title`)}
-            selected={one === kind}
-            onPress={() => setParams({ kind: one })}
-          />
-        ))}
+      <Box className="px-4 pt-4">
+        <ChipRow>
+          {RECALL_KINDS.map((one) => (
+            <Chip
+              key={one}
+              label={t(`recalls.${one}.title`)}
+              selected={one === kind}
+              onPress={() => setParams({ kind: one })}
+            />
+          ))}
+        </ChipRow>
       </Box>
       <PagedList
         list={list}

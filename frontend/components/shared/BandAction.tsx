@@ -8,13 +8,16 @@ interface Props {
   icon: IconName;
   label: string;
   onPress: () => void;
+  /** The third of three, whose label gives way first. */
+  minor?: boolean;
 }
 
-/** An upright tablet has room for a title and three labelled buttons. */
+/** An upright tablet has room for a title, two labelled buttons and the name of who is working. */
 const LABELLED_FROM = 768;
+const MINOR_LABELLED_FROM = 1200;
 
 /** A band's button, which shrinks to its icon on a phone. */
-export function BandAction(props: Props): ReactElement {
-  const labelled = useWindowDimensions().width >= LABELLED_FROM;
+export function BandAction({ minor, ...props }: Props): ReactElement {
+  const labelled = useWindowDimensions().width >= (minor ? MINOR_LABELLED_FROM : LABELLED_FROM);
   return labelled ? <Button kind="onBand" {...props} /> : <IconButton tone="white" {...props} />;
 }
