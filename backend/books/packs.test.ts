@@ -181,6 +181,17 @@ describe('a day that was packed', () => {
     await expectReport('sales', { totals: { collected: 700 } });
   });
 
+  test('misses no payment that is entered while it is being packed', async () => {
+    const { owner, made, expectReport } = await packedAfter(addOrder);
+    const pay = () =>
+      owner.ok.post(`/orders/${made.id}/payments`, { amount: 100, method: 'cash', paid_at: DAY });
+    for (let round = 1; round <= 5; round++) {
+      await pay();
+      await Promise.all([packClosedDays(backend.database), pay()]);
+      await expectReport('sales', { totals: { collected: 200 * round } });
+    }
+  });
+
   test('follows an item to its new category and brand', async () => {
     const { owner, made, expectReport } = await packedAfter(async (owner) => {
       const item = await addItem(owner, { brand: 'Arden' });

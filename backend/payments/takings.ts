@@ -12,6 +12,19 @@ import { figuresOn } from './day-figures';
 type Entry = Takings['entries'][number];
 
 const NEWEST_FIRST: Ordering = { by: { id: 'text' }, direction: 'desc' };
+const SHOWN = [
+  'id',
+  'order_id',
+  'amount',
+  'method',
+  'paid_at',
+  'note',
+  'entered_on',
+  'voided_at',
+  'void_reason',
+  'created_by',
+  'created_at',
+] as const;
 
 /** For a query that has `entries` and their `orders`: the payer who paid, or was refunded. */
 export function payerOfEntry(kind: Entry['kind']): AliasedRawBuilder<string | null, 'payer_name'> {
@@ -22,11 +35,12 @@ export function payerOfEntry(kind: Entry['kind']): AliasedRawBuilder<string | nu
 /** A day's money by method, less refunds, with its counts and a page of the entries behind it. */
 export async function takingsOn(scope: Scope, query: TakingsQuery): Promise<Takings> {
   const day = query.day ?? scope.today;
-  const figures = await figuresOn(scope, day);
-  const entries = [
-    ...(await entriesOn(scope, 'payment', day, query)),
-    ...(await entriesOn(scope, 'refund', day, query)),
-  ].sort((a, b) => (a.id < b.id ? 1 : -1));
+  const [figures, payments, refunds] = await Promise.all([
+    figuresOn(scope, day),
+    entriesOn(scope, 'payment', day, query),
+    entriesOn(scope, 'refund', day, query),
+  ]);
+  const entries = [...payments, ...refunds].sort((a, b) => (a.id < b.id ? 1 : -1));
   const { items, next_cursor } = pageFrom(entries, NEWEST_FIRST, query);
   const counts = await closingRows(scope, { from: day, to: day });
   const [closing = null, ...earlier_closings] = counts.map((row) => presentClosing(row, figures));
@@ -57,14 +71,13 @@ async function entriesOn(
     .where('paid_at', '=', day);
   const ids = (await narrowToPage(ofDay, NEWEST_FIRST, page).execute()).map(({ id }) => id);
   if (ids.length === 0) return [];
-  const rows = await db
+  return db
     .selectFrom(db.dynamic.table(table).as('entries'))
     .innerJoin('orders', 'orders.id', 'entries.order_id')
     .innerJoin('customers', 'customers.id', 'orders.customer_id')
     .innerJoin('users', 'users.id', 'entries.created_by')
-    .selectAll('entries')
+    .select([sql.lit(kind).as('kind'), ...SHOWN.map((column) => `entries.${column}` as const)])
     .select(['orders.order_no', 'customers.name as customer_name', payerOfEntry(kind), ...AUTHOR])
     .where(isAmong('entries.id', packIds(ids)))
     .execute();
-  return rows.map((row) => ({ kind, ...row }));
 }

@@ -126,7 +126,7 @@ export async function doctorStatement(
       .where('shop_id', '=', scope.shop.id)
       .executeTakeFirst(),
   );
-  const rows = await booked(scope, 'sums_by_order', range)
+  const postings = booked(scope, 'sums_by_order', range)
     .select(['kind', 'order_id', 'referred_no as order_no', 'day', 'commission_pct'])
     .select(sum('amount').as('amount'))
     .where('doctor_id', '=', id)
@@ -136,9 +136,8 @@ export async function doctorStatement(
     .orderBy('referred_number')
     .orderBy(sql`min(posting_id)`)
     .orderBy(sum('amount'))
-    .$narrowType<{ order_no: string }>()
-    .execute();
-  const payouts = await scope.db
+    .$narrowType<{ order_no: string }>();
+  const paidOut = scope.db
     .selectFrom('doctor_payouts')
     .select(['id', 'paid_at', 'amount'])
     .where('shop_id', '=', scope.shop.id)
@@ -146,9 +145,13 @@ export async function doctorStatement(
     .where('voided_at', 'is', null)
     .where(within('paid_at', range))
     .orderBy('paid_at')
-    .orderBy('id')
-    .execute();
-  const { rates, owed_before, totals } = (await accounts(scope, range, id))(id);
+    .orderBy('id');
+  const [rows, accountOf, payouts] = await Promise.all([
+    postings.execute(),
+    accounts(scope, range, id),
+    paidOut.execute(),
+  ]);
+  const { rates, owed_before, totals } = accountOf(id);
   const rounding = totals.owed - (owed_before + totals.commission - totals.paid);
   return { doctor, rows, rates, payouts, owed_before, rounding, totals };
 }
