@@ -43,7 +43,7 @@ export const pairing = {
   offers: 'In stock for this prescription',
   contactPrescription: 'Contact lens prescription',
   addContactPrescription: 'New contact lens prescription',
-  fillsIn: 'Added with lenses',
+  fillsIn: 'Automatic',
   notesHint: 'For the lab ticket',
   shopNote: 'Note for the shop',
   shopNoteHint: 'It stays off the lab ticket and the invoice.',

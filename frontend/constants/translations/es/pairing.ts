@@ -45,7 +45,7 @@ export const pairing: typeof english = {
   offers: 'En stock para esta receta',
   contactPrescription: 'Receta de lentes de contacto',
   addContactPrescription: 'Nueva receta de lentes de contacto',
-  fillsIn: 'Se añade con las lentes',
+  fillsIn: 'Automática',
   notesHint: 'Para la orden de taller',
   shopNote: 'Nota para la tienda',
   shopNoteHint: 'No sale en la orden de taller ni en la factura.',
