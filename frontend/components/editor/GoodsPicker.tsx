@@ -2,7 +2,7 @@ import { barcodeKey, skuKey } from '@optical-shop/domain/barcodes';
 import { searchWords } from '@optical-shop/domain/folding';
 import type { Item } from '@optical-shop/domain/items';
 import type { Service } from '@optical-shop/domain/orders';
-import { useDeferredValue, useRef, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useRef, useState, type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { sellable, useServiceSearch } from '../../hooks/editor/lookups';
@@ -33,6 +33,16 @@ function isNamed(option: Item | Service, word: string): boolean {
   return searchWords(word).every((part) => words.includes(part));
 }
 
+/** Not a deferred value: drawn in slices between other work, the list would come much later. */
+function useIsPainted(): boolean {
+  const [painted, setPainted] = useState(false);
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setPainted(true));
+    return () => cancelAnimationFrame(frame);
+  }, []);
+  return painted;
+}
+
 interface Props {
   searchRef: RefObject<TextInput | null>;
   autoFocus: boolean;
@@ -52,7 +62,7 @@ export function GoodsPicker(props: Props): ReactElement {
   const reader = useRef<CodeReader>(null);
   const text = query.trim();
   // The best sellers follow the editor's first paint. What is typed or scanned does not wait for it.
-  const isListed = useDeferredValue(true, false) || text !== '';
+  const isListed = useIsPainted() || text !== '';
   const stock = useItemSearch(text, isListed);
   const earlier = useServiceSearch(text, isListed);
   const services = earlier.services.slice(0, SERVICES_SHOWN);
