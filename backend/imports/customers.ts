@@ -6,7 +6,7 @@ import { readCustomer, type CustomerEntry } from './customer-row';
 import { Doctors } from './doctors';
 import { fillIn } from './fill-in';
 import type { Importer, ImportScope, Shown, Verdict } from './importer';
-import { People, type Holder, type Person } from './people';
+import { People, personOf, type Holder, type Person } from './people';
 import { shownPrescription } from './prescription-row';
 import { Prescriptions } from './prescriptions';
 import { idFor } from './record-keys';
@@ -46,10 +46,9 @@ export function customerImporter(scope: ImportScope, sheet: Sheet, writes: Write
       row.remark({ key: 'linked_as_family', values: { name: holder.name, phone: holder.phone } });
     }
     writes.insert('customers', customer);
-    const person = people.learn(customer);
-    person.key = entry.key;
-    person.row = row.number;
+    const person = personOf(customer, entry.key, row.number);
     if (entry.prescription) prescriptions.add(row, person, entry.prescription);
+    people.add(customer, person);
     return { shown: () => shown(entry) };
   }
 
@@ -109,8 +108,8 @@ export function customerImporter(scope: ImportScope, sheet: Sheet, writes: Write
     tables: ['doctors'],
     learn: {
       doctors: doctors.learn,
-      customers: (customer) => void people.learn(customer),
-      prescriptions: prescriptions.learn,
+      customers: people.learn,
+      prescriptions: people.learnPrescription,
     },
     foresee,
     take,

@@ -1,11 +1,14 @@
 import { foldText } from '@optical-shop/domain/folding';
 import { nameKey } from '../customers/rows';
 import type { CustomerRow } from '../customers/tables';
+import type { PrescriptionRow } from '../prescriptions/tables';
 import { nameIn, type CustomerEntry } from './customer-row';
 import { addTo, type ImportScope } from './importer';
+import { keptOf, type Kept } from './prescriptions';
 import { notSpokenFor, withKey, type Keyed } from './record-keys';
 import { RowReader } from './row-reader';
 import type { Sheet } from './sheet';
+import { Shelf } from './shelf';
 import type { TableRow } from './table';
 
 type Details = 'email' | 'birth_date' | 'gender' | 'address' | 'tax_id' | 'notes';
@@ -15,7 +18,8 @@ export interface Person
     Keyed,
     Pick<CustomerRow, 'name' | 'active' | 'do_not_contact' | 'eye_test_due' | Details> {
   /** The row of this file that added them. */
-  row?: number;
+  row?: number | null;
+  prescriptions: Kept[];
 }
 
 export type Holder = Person & { phone: string };
@@ -44,11 +48,37 @@ function doubtfulSpellings(scope: ImportScope, sheet: Sheet): Set<string> {
   return new Set(rows.map((row) => spelling(nameIn(row), phoneIn(row), isDated(row))));
 }
 
+export function personOf(customer: CustomerRow, key?: string, row?: number): Holder {
+  const { id, name, active, do_not_contact, eye_test_due } = customer;
+  const { email, birth_date, gender, address, tax_id, notes } = customer;
+  const phone = customer.phone ?? '';
+  return {
+    id,
+    name,
+    phone,
+    active,
+    do_not_contact,
+    eye_test_due,
+    email,
+    birth_date,
+    gender,
+    address,
+    tax_id,
+    notes,
+    key,
+    row,
+    prescriptions: [],
+  };
+}
+
 /** The shop's customers on the file's phones, and those that the file has added. */
 export class People {
   private readonly holders = new Map<string, Holder>();
   /** Those who share a phone, by its holder and their own name. */
   private readonly members = new Map<string, Person[]>();
+  private readonly shelf = new Shelf();
+  /** The shop's own, whose prescriptions are learnt after them. */
+  private readonly taught = new Map<string, Person>();
   private readonly keysInFile: Set<string>;
   private readonly spellings: Set<string>;
 
@@ -60,31 +90,26 @@ export class People {
     this.spellings = doubtfulSpellings(scope, sheet);
   }
 
-  learn(customer: CustomerRow): Person {
-    const { id, name, phone, phone_key, active, do_not_contact, eye_test_due } = customer;
-    const { email, birth_date, gender, address, tax_id, notes } = customer;
-    const person = {
-      id,
-      name,
-      phone: phone ?? '',
-      active,
-      do_not_contact,
-      eye_test_due,
-      email,
-      birth_date,
-      gender,
-      address,
-      tax_id,
-      notes,
-      key: undefined,
-      row: undefined,
-    };
-    if (phone_key !== null) this.holders.set(phone_key, person);
-    else addTo(this.members, `${customer.contact_id} ${inAnyOrder(customer.sort_key)}`, person);
-    return person;
+  readonly learn = (customer: CustomerRow): void => {
+    const person = personOf(customer);
+    this.taught.set(person.id, person);
+    if (customer.phone_key === null) this.add(customer, person);
+    else this.holders.set(customer.phone_key, person);
+  };
+
+  readonly learnPrescription = (row: PrescriptionRow): void => {
+    this.taught.get(row.customer_id)?.prescriptions.push(keptOf(row));
+  };
+
+  /** One whom the file adds. Later changes must be made to the person that `meantBy` gives. */
+  add({ phone_key, contact_id, sort_key }: CustomerRow, person: Holder): void {
+    if (phone_key !== null) this.shelf.put(phone_key, person);
+    else addTo(this.members, `${contact_id} ${inAnyOrder(sort_key)}`, person);
   }
 
   holderOf(phoneKey: string): Holder | undefined {
+    const shelved = this.shelf.take(phoneKey);
+    if (shelved) this.holders.set(phoneKey, shelved);
     return this.holders.get(phoneKey);
   }
 

@@ -9,7 +9,7 @@ import { remembered } from '@optical-shop/domain/remembered';
 import type { PrescriptionRow } from '../prescriptions/tables';
 import type { Doctors } from './doctors';
 import { fillIn } from './fill-in';
-import { addTo, type Change, type ImportScope } from './importer';
+import { type Change, type ImportScope } from './importer';
 import type { Person } from './people';
 import type { WrittenPrescription } from './prescription-row';
 import { idFor, notSpokenFor, withKey, type Keyed } from './record-keys';
@@ -17,7 +17,8 @@ import type { RowReader } from './row-reader';
 import type { Sheet } from './sheet';
 import type { Writes } from './writes';
 
-interface Kept extends Keyed, Pick<PrescriptionRow, 'date' | 'expires_on' | 'notes' | 'doctor_id'> {
+export interface Kept
+  extends Keyed, Pick<PrescriptionRow, 'date' | 'expires_on' | 'notes' | 'doctor_id'> {
   figures: string;
 }
 
@@ -28,9 +29,13 @@ const figuresOf = (values: PrescriptionValues): string =>
 
 const dueAfter = remembered((date: string) => eyeTestDue({ date, expires_on: null }));
 
-/** The prescriptions of the shop's customers, and those that the file has added. */
+export function keptOf(row: PrescriptionRow, key?: string, figures = figuresOf(row)): Kept {
+  const { id, date, expires_on, notes, doctor_id } = row;
+  return { id, key, date, expires_on, notes, doctor_id, figures };
+}
+
+/** Judges the file's prescriptions against those that each person has. */
 export class Prescriptions {
-  private readonly byCustomer = new Map<string, Kept[]>();
   private readonly keysInFile: Set<string>;
 
   constructor(
@@ -42,17 +47,11 @@ export class Prescriptions {
     this.keysInFile = new Set(sheet.textsIn('prescription_key'));
   }
 
-  readonly learn = (row: PrescriptionRow, key?: string, figures = figuresOf(row)): void => {
-    const { id, date, expires_on, notes, doctor_id } = row;
-    const kept = { id, key, date, expires_on, notes, doctor_id, figures };
-    addTo(this.byCustomer, row.customer_id, kept);
-  };
-
   /** Adds a prescription once. For one that the person has, it answers what the row filled in. */
   add(row: RowReader, person: Person, written: WrittenPrescription): 'added' | Change[] {
     const { values, key, doctor } = written;
     const doctor_id = doctor === undefined ? null : this.doctors.prescriber(row, doctor);
-    const theirs = this.byCustomer.get(person.id) ?? [];
+    const theirs = person.prescriptions;
     const figures = figuresOf(values);
     const alike = theirs.filter(
       (kept) =>
@@ -75,7 +74,7 @@ export class Prescriptions {
     if (isNewest && person.eye_test_due !== eye_test_due)
       this.writes.change('customers', person, { eye_test_due });
     this.writes.insert('prescriptions', stored);
-    this.learn(stored, key, figures);
+    theirs.push(keptOf(stored, key, figures));
     return 'added';
   }
 

@@ -14,7 +14,7 @@ export function idFor(key: string | undefined): string {
 export interface Keyed {
   id: string;
   /** The key under which this file has already met the record. */
-  key?: string;
+  key?: string | null;
 }
 
 const keyOf = ({ id, key }: Keyed): string => key ?? id.slice(0, KEY_LENGTH);

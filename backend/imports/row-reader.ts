@@ -68,7 +68,7 @@ export class RowReader {
   }
 
   /** A row is said to be there already only if all of it is. */
-  skipAsKnown(name: string, earlierRow?: number): Verdict {
+  skipAsKnown(name: string, earlierRow?: number | null): Verdict {
     const known: Problem = earlierRow
       ? { key: 'repeated_person', values: { row: earlierRow } }
       : { key: 'already_there', values: { name } };
