@@ -1,5 +1,10 @@
-import { en } from './en';
-import { es } from './es';
+import { first as enFirst } from './en/first';
+import { later as enLater } from './en/later';
+import { first as esFirst } from './es/first';
+import { later as esLater } from './es/later';
+
+const en = { ...enFirst, ...enLater };
+const es = { ...esFirst, ...esLater };
 
 function placeholders(texts, path = '') {
   return Object.entries(texts).flatMap(([key, text]) =>
