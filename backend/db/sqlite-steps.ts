@@ -58,7 +58,6 @@ export function steppingOn(
     // SQLite locks other files than this one, so closing it drops no lock.
     const log = await open(`${file}-wal`, 'r+');
     let syncing: Promise<void> = Promise.resolve();
-    let copying: Promise<unknown> | undefined;
     underWay++;
     // A statement that writes many rows would otherwise keep its undo log in a temporary file.
     connection.exec('pragma wal_autocheckpoint = 0; pragma temp_store = memory');
@@ -70,10 +69,6 @@ export function steppingOn(
         await syncing;
         syncing = log.datasync();
         syncing.catch(() => undefined);
-        // In small lots, since a sale's sync also waits for the disk to take these pages.
-        copying ??= checkpoint(copier, 'passive')
-          .catch(() => undefined)
-          .finally(() => (copying = undefined));
         return outcome;
       });
       await syncing;
