@@ -110,7 +110,7 @@ async function contentsOf({ shop: { id: shopId } }) {
     tables[table] = await rows.where('id', '<>', shopId).orderBy('id').execute();
   }
   const ids = Object.values(tables).flatMap((rows) => rows.map(({ id }) => id));
-  const ofTheMoment = ['shop_id', 'created_at', 'updated_at', 'new_on'];
+  const ofTheMoment = ['shop_id', 'rowid', 'created_at', 'updated_at', 'new_on'];
   const placed = (column, value) => {
     if (ofTheMoment.includes(column)) return undefined;
     return ids.includes(value) ? ids.indexOf(value) : value;

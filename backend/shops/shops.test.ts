@@ -149,11 +149,15 @@ describe('the currency', () => {
 
   test('is never changed under items that are being imported', async () => {
     const owner = await backend.openShop();
-    const { write } = backend.database;
-    const spy = vi.spyOn(backend.database, 'write').mockImplementationOnce(async (work) => {
-      await change(owner, { currency: 'JPY' });
-      return write(work);
-    });
+    const { inSteps } = backend.database;
+    const spy = vi.spyOn(backend.database, 'inSteps').mockImplementationOnce((name, work) =>
+      inSteps(name, (write) =>
+        work(async (step) => {
+          await change(owner, { currency: 'JPY' });
+          return write(step);
+        }),
+      ),
+    );
     const { status } = await upload(owner, 'items', 'Name,Price\nCase,12.50');
     spy.mockRestore();
     expect(status).toBe(409);

@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { addCustomer, addOrder } from '../../backend/testing/records';
 import { runCli, startServer, tempFolder } from '../support/program';
-import { inFile, newFile, refusal, sampleShop } from './sample-shop';
+import { inFile, newFile, refusal, sampleShop, valueIn } from './sample-shop';
 
 async function fourReports(owner) {
   const to = addDays(dayIn('UTC'), 2);
@@ -17,6 +17,19 @@ async function fourReports(owner) {
   ]);
   return Promise.all(paths.map((path) => owner.ok.get(path)));
 }
+
+test('a backup keeps the rowids by which reports and searches know their rows', async () => {
+  const shop = await sampleShop(200);
+  const tables = ['customers', 'doctors', 'inventory_items'];
+  // Gaps, as deleted rows leave, which a copy could close.
+  for (const table of tables) inFile(shop.file, `update ${table} set rowid = rowid * 3 + 1000`);
+  const backup = newFile();
+  expect((await shop.cli('backup', backup)).code).toBe(0);
+  for (const table of tables) {
+    const numbered = `select group_concat(rowid || id order by id) from ${table}`;
+    expect(valueIn(backup, numbered)).toBe(valueIn(shop.file, numbered));
+  }
+});
 
 test('a backup taken during writes restores to the four reports of one moment', async () => {
   const shop = await sampleShop(1500);
