@@ -4,7 +4,7 @@ import type { Engine } from '../db/database';
  * Longer steps write each page of an index less often. On SQLite a sale may wait for any step and
  * its commit, and on PostgreSQL only for one that changes a record.
  */
-const STEP_MS: Record<Engine, number> = { sqlite: 20, postgres: 55 };
+const STEP_MS: Record<Engine, number> = { sqlite: 23, postgres: 55 };
 const [FEWEST_ROWS, MOST_ROWS] = [100, 1000];
 
 /** How many rows this machine can write in one step. */

@@ -5,7 +5,7 @@ import type { Job } from './job';
 import type { JobAnswer, JobCall } from './job-thread';
 import { tooLarge } from './table';
 
-const resourceLimits = { maxYoungGenerationSizeMb: 12, maxOldGenerationSizeMb: 512 };
+const resourceLimits = { maxYoungGenerationSizeMb: 32, maxOldGenerationSizeMb: 512 };
 
 /** A job on a thread of its own, or without the built script on this one. One call at a time. */
 export async function startJob(script: URL | undefined): Promise<Job & { end(): void }> {
