@@ -59,6 +59,12 @@
           visibility: hidden;
         }
       }
+      /* Not in WebKit, which alone has this property, and can leave a line in view blank. */
+      @supports not (-webkit-hyphens: none) {
+        .skipped-out-of-view {
+          content-visibility: auto;
+        }
+      }
       .icon {
         font-family: ionicons;
         line-height: normal;

@@ -28,7 +28,7 @@ import { LineTerms } from './LineTerms';
 import { ScrollTarget } from './ScrollTarget';
 
 /** A browser then skips the lines that are scrolled out of view. */
-const PAINTED_IN_VIEW = 'web:[contain-intrinsic-size:auto_57px] web:[content-visibility:auto]';
+const PAINTED_IN_VIEW = 'skipped-out-of-view web:[contain-intrinsic-size:auto_57px]';
 
 const FOR_NO_EYE: readonly ItemCategory[] = ['frame', 'solution', 'accessory'];
 

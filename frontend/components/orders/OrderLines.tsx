@@ -14,7 +14,7 @@ import { OrderTotals } from './OrderTotals';
 const LINE_HEIGHT = 60;
 const LAID_OUT_AT_ONCE = 30;
 /** A browser then lays a line out only as it comes near the view. */
-const WHEN_NEAR = 'web:[content-visibility:auto] web:[contain-intrinsic-size:auto_44px]';
+const WHEN_NEAR = 'skipped-out-of-view web:[contain-intrinsic-size:auto_44px]';
 
 export function OrderLines({ order }: { order: Order }): ReactElement {
   const { t } = useTranslation();
