@@ -47,7 +47,12 @@ test('the app opens with its server down, and a new release replaces the cached 
   const flags = ['--port', new URL(first.url).port];
   const second = await startServer({ cli: await installRelease(folder, 'second'), flags });
   // One visit fetches the new release in the background, and the next one runs it.
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('ServiceWorker.enable');
+  let visits = 0;
   await expect(async () => {
+    // An update can wait for the old worker to stop, which it does not by itself under a debugger.
+    if (++visits > 2) await devtools.send('ServiceWorker.stopAllWorkers');
     await page.reload();
     await expect(release).toHaveAttribute('content', 'second', { timeout: 5000 });
   }).toPass();
