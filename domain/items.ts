@@ -187,6 +187,8 @@ export const receivedGoodsSchema = z.object({
   supplier_order_id: optional(id),
   /** The units of that order that had arrived when this count began. */
   expected_received: optional(z.int().min(0)),
+  /** Refuses it if one of its items came in, in this quantity, within the last 24 hours. */
+  unless_repeated: z.boolean().nullish(),
   note: optional(text(500)),
 });
 export type ReceivedGoods = z.output<typeof receivedGoodsSchema>;

@@ -92,6 +92,22 @@ test('signing out names the held orders and asks', async ({ page, owner }) => {
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Ana');
 });
 
+test('signing out asks, and leaves no draft, while the second script has not come', async ({
+  page,
+  owner,
+}) => {
+  const { editor } = await openDraft(page, owner);
+  await editor.button('Hold').click();
+  await expect(editor.button('Ana Ruiz · €110.00')).toBeVisible();
+  await page.route('**/later-screens-*', () => undefined);
+  await page.goto('/app/', { waitUntil: 'commit' });
+  await chooseFromMenu(page, 'Sign out');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('unfinished orders');
+  await button(page, 'Discard and sign out').click();
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).not.toContain('Ana');
+});
+
 test('a sign-in that ends by itself keeps the drafts, for that person only', async ({
   page,
   context,

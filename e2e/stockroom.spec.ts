@@ -83,7 +83,7 @@ test('a box that a colleague booked meanwhile is pointed out before it counts ag
   await expect(shown(page, /were received while you were counting/)).toBeVisible();
   await expect(dialog).toContainText('6 due');
   expect(await stockOf(owner, item)).toBe(4);
-  await button(dialog, 'Receive 4 units').click();
+  await button(dialog, 'Receive as another delivery').click();
   await expect.poll(() => stockOf(owner, item)).toBe(8);
 });
 
@@ -172,4 +172,22 @@ test('a range is added and searched by power, and a lens is made to order', asyn
   await expect(button(page, 'Adjust stock')).toHaveCount(0);
   const { item } = await owner.ok.get('/inventory-items/lookup?code=PR');
   expect(item).toMatchObject({ made_to_order: true, quantity: 0 });
+});
+
+test('a delivery that another device has booked asks before it counts twice', async ({
+  page,
+  owner,
+}) => {
+  const item = await addItem(owner, { name: 'Aviator', sku: 'FR-1', quantity: 0 });
+  await signIn(page, owner, '/inventory');
+  await button(page, 'Receive a delivery').click();
+  const dialog = page.getByRole('dialog');
+  await expect(dialog.getByRole('searchbox')).toBeVisible();
+  await scanWithKeys(page, 'FR-1');
+  await deliver(owner.ok, [[item, 1]]);
+  await button(dialog, 'Receive 1 unit').click();
+  await expect(dialog.getByRole('alert')).toContainText('1 × Aviator came into stock');
+  expect(await stockOf(owner, item)).toBe(1);
+  await button(dialog, 'Receive as another delivery').click();
+  await expect.poll(() => stockOf(owner, item)).toBe(2);
 });

@@ -1,7 +1,7 @@
-import { setTimeout as pause } from 'node:timers/promises';
 import { todayIn } from '@optical-shop/domain/days';
 import type { Doctor } from '@optical-shop/domain/doctors';
 import type { Database } from '../db/database';
+import { letSalesIn } from '../db/let-sales-in';
 import { Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { lockShop } from '../shops/lock-shop';
@@ -11,7 +11,6 @@ import { countedLines } from './posting';
 type Referrer = Pick<Doctor, 'id' | 'commission_pct'>;
 
 const ORDERS_AT_ONCE = 20;
-const PAUSE_FOR_SALES_MS = 2;
 
 /**
  * Gives the commission to a doctor's orders from a day on. Their own days stay as they were: the
@@ -24,12 +23,14 @@ export async function backdateCommission(
   doctor: Referrer,
   from: string,
 ): Promise<void> {
-  for (let day: string | undefined = from; day; await pause(PAUSE_FOR_SALES_MS)) {
-    const start: string = day;
-    day = await database.write((db) =>
-      backdateSome({ ...caller, db, today: todayIn(caller.shop.time_zone) }, doctor, start),
-    );
-  }
+  await database.inSteps(`commission ${doctor.id}`, async (write) => {
+    for (let day: string | undefined = from; day; await letSalesIn()) {
+      const start: string = day;
+      day = await write((db) =>
+        backdateSome({ ...caller, db, today: todayIn(caller.shop.time_zone) }, doctor, start),
+      );
+    }
+  });
 }
 
 /** Answers the day to go on from, unless no order was left. */

@@ -1,4 +1,4 @@
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import {
   addDoctor,
   addOrder,
@@ -7,6 +7,7 @@ import {
   giveCredit,
   moveOrder,
 } from '../testing/records';
+import { beforeStep } from '../testing/steps';
 import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();
@@ -90,17 +91,8 @@ test('a commission that is backdated twice at once counts once', async () => {
 
 test('other writes go on during a backdating, and one that is cut short is finished by the next', async () => {
   const { backdate, setCommission, earned } = await busyDoctor();
-  const { database } = backend;
-  const { write } = database;
-  const spy = vi.spyOn(database, 'write');
-  // The doctor is saved, the first orders are done, and then someone else's change comes between.
-  spy.mockImplementationOnce(write).mockImplementationOnce(async (work) => {
-    const done = await write(work);
-    await setCommission(7);
-    return done;
-  });
+  beforeStep(backend.database, 2, () => setCommission(7));
   expect(await backdate()).toMatchObject({ status: 409, body: { code: 'commission_changed' } });
-  spy.mockRestore();
   expect(await earned()).toBe(20 * 1980 + 30 * 990);
   expect((await backdate()).status).toBe(200);
   expect(await earned()).toBe(99000);

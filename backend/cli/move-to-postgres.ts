@@ -65,6 +65,8 @@ async function refuseUnlessEmpty(db: Db): Promise<void> {
 async function copyTable(source: Db, table: Table, insert: InsertRows): Promise<void> {
   let rows = [];
   for await (const row of source.selectFrom(table).selectAll().stream()) {
+    // PostgreSQL gives its own.
+    if ('rowid' in row) delete row.rowid;
     if (rows.push(row) < ROWS_AT_ONCE) continue;
     await insert(table, rows);
     rows = [];
@@ -75,7 +77,8 @@ async function copyTable(source: Db, table: Table, insert: InsertRows): Promise<
 /** Answers the number of rows, once it and the sum of every whole-number column agree. */
 async function compareTable(source: Db, target: Db, table: Table): Promise<number> {
   const { rows: columns } = await sql<{ name: string }>`
-    select name from pragma_table_info(${table}) where type like '%int%'`.execute(source);
+    select name from pragma_table_info(${table}) 
+    where type like '%int%' and name <> 'rowid'`.execute(source);
   const sums = columns.map(({ name }) => sql`sum(${sql.id(name)}) as ${sql.id(name)}`);
   const tally = sql<Tally>`
     select ${sql.join([sql`count(*) as row_count`, ...sums])} from ${sql.table(table)}`;

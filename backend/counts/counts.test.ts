@@ -1,5 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 import { addItem, addOrder, lineOf, moveOrder, stockOf, upload } from '../testing/records';
+import { beforeStep } from '../testing/steps';
 import { backendForSuite, setClock } from '../testing/suite';
 import { addSupplier, startCount } from '../testing/supplies';
 
@@ -120,12 +121,8 @@ test('a count that was cut short is resumed, and books each item once', async ()
   const rows = Array.from({ length: 600 }, (_, index) => `S${index},Case ${index},9,1,3`);
   await upload(owner.ok, 'items', ['sku,name,price,cost,quantity', ...rows].join('\n'));
   const count = await startCount(owner);
-  const { write } = backend.database;
-  let allowed = 2;
-  backend.database.write = (work) =>
-    allowed-- > 0 ? write(work) : Promise.reject(new Error('Cut'));
+  beforeStep(backend.database, 2, () => Promise.reject(new Error('Cut')));
   const cut = await owner.post(`${count.path}/finish`, { uncounted_are_gone: true });
-  backend.database.write = write;
   expect(cut.status).toBe(500);
   const halfway = await owner.ok.get(count.path);
   expect([halfway.status, halfway.lost.items > 0, halfway.missing > 0]).toEqual([
@@ -147,15 +144,10 @@ test('a sale between two steps of the booking is kept, and spares an uncounted i
   const [counted, uncounted] = [await addItem(owner), await addItem(owner)];
   const count = await startCount(owner);
   await count.set(counted, 2);
-  const { write } = backend.database;
-  let writes = 0;
-  backend.database.write = async (work) => {
-    if (++writes === 3)
-      await addOrder(owner, { lines: [lineOf(counted, 4), lineOf(uncounted, 1)] });
-    return write(work);
-  };
+  beforeStep(backend.database, 2, () =>
+    addOrder(owner, { lines: [lineOf(counted, 4), lineOf(uncounted, 1)] }),
+  );
   const finished = await count.finish({ uncounted_are_gone: true });
-  backend.database.write = write;
   expect(finished).toMatchObject({
     unbooked: 0,
     lost: { items: 151, units: 451 },

@@ -1,11 +1,11 @@
 // A count of the whole shop is too much for one transaction, which would hold up the tills. So it
 // is closed to scans first, and then booked in short steps. A line notes that it has been booked.
-import { setTimeout as pause } from 'node:timers/promises';
 import type { FinishedCount, Finishing } from '@optical-shop/domain/stock-counts';
 import { sql } from 'kysely';
 import { bit, newId } from '../db/columns';
 import type { Database, Engine } from '../db/database';
 import { insertRows } from '../db/insert-rows';
+import { writeInLots } from '../db/let-sales-in';
 import type { Scope } from '../http/scope';
 import { lockManyItems } from '../inventory/lock-items';
 import { adjustLockedItems } from '../inventory/move-stock';
@@ -15,8 +15,6 @@ import { summarizeCount } from './summary';
 import type { CountRow } from './tables';
 
 const ITEMS_IN_STEP = 100;
-/** Long enough for a waiting sale to go all the way through. */
-const PAUSE_MS = 3;
 
 export async function closeCount(scope: Scope, id: string, how: Finishing): Promise<void> {
   await lockOpenCount(scope, id);
@@ -85,13 +83,13 @@ export async function bookCount(
   id: string,
 ): Promise<FinishedCount> {
   const ids = await database.snapshot((db) => itemsToBook({ db, ...whose }, id));
-  for (let start = 0; start < ids.length; start += ITEMS_IN_STEP) {
-    await database.write(async (db) => {
-      const scope = { db, ...whose };
-      const step = ids.slice(start, start + ITEMS_IN_STEP);
-      await bookStep(scope, database.engine, await lockCount(scope, id), step);
-    });
-    await pause(PAUSE_MS);
+  if (ids.length > 0) {
+    await database.inSteps(`count ${id}`, (write) =>
+      writeInLots(write, ids, ITEMS_IN_STEP, async (db, lot) => {
+        const scope = { db, ...whose };
+        await bookStep(scope, database.engine, await lockCount(scope, id), lot);
+      }),
+    );
   }
   await database.write((db) =>
     db

@@ -12,6 +12,11 @@ export function newId(): string {
   return v7();
 }
 
+/** Sorts before every id that was made from this instant on. */
+export function firstIdAt(instant: Date): string {
+  return v7({ msecs: instant.getTime(), seq: 0, random: new Uint8Array(16) });
+}
+
 export interface ShopRow {
   id: string;
   shop_id: string;

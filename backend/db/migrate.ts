@@ -4,7 +4,7 @@ import { checkForeignKeys, withoutForeignKeys } from './foreign-keys';
 import { MIGRATIONS } from './migrations';
 import { COLUMN_TYPES } from './migrations/column-types';
 import type { MigrationTools } from './migrations/migration';
-import { replaceChecks } from './migrations/replace-checks';
+import { rebuildTable, replaceChecks } from './migrations/replace-checks';
 import { withIndexesAside } from './set-aside';
 
 export const MIGRATION_NAMES = Object.keys(MIGRATIONS);
@@ -38,6 +38,7 @@ async function migratorFor(
             types: COLUMN_TYPES[engine],
             run: (script) => database.runScript(db, script),
             replaceChecks: (table, changes) => replaceChecks(database, db, table, changes),
+            rebuildTable: (table, edit) => rebuildTable(database, db, table, edit),
             // SQLite has its foreign keys off, and touches only the indexes of changed columns.
             rewriting: (tables, work) =>
               engine === 'sqlite' ? work() : withIndexesAside(db, engine, work, tables),

@@ -1,5 +1,5 @@
-// Customers, doctors and items have a small whole number beside their id: SQLite's own `rowid`,
-// and a column of that name on PostgreSQL. It means nothing outside its database.
+// Customers, doctors and items have a small whole number beside their id, in a column named `rowid`.
+// The database gives it, and it means nothing outside that database.
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
 
 export const ROWID = sql<number>`rowid`;

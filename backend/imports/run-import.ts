@@ -7,9 +7,9 @@ import { refusalForFailure } from '../http/database-failures';
 import { Refusal } from '../http/refusal';
 import type { Dependencies } from '../http/route';
 import type { Scope } from '../http/scope';
+import { followChangedLenses, noteChangedLenses } from '../recalls/changed-lenses';
 import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { taxRatesOf } from '../taxes/tax-rates';
-import { followChangedLenses, noteChangedLenses } from './changed-lenses';
 import type { JobOrder, Opened } from './job';
 import { Pace } from './pace';
 import { startJob } from './start-job';
@@ -83,11 +83,10 @@ export async function runImport(
     const opened = await job.open({ ...upload, engine, scope: { ...whose, rates, updates } });
     progress.rows = opened.rows;
     if (isDry) await takeAll(opened);
-    else
-      await database.inSteps(`import ${whose.shop.id}`, async (write) => {
-        await takeAll(opened, write);
-        await followChangedLenses(database, whose, write);
-      });
+    else {
+      await database.inSteps(`import ${whose.shop.id}`, (write) => takeAll(opened, write));
+      await followChangedLenses(database, whose.shop);
+    }
     if (!isDry && engine === 'sqlite') await database.refreshStatistics();
     return await job.result();
   } finally {
@@ -125,5 +124,8 @@ async function writeBatch(scope: Scope, engine: Engine, batch: Batch): Promise<v
       .executeTakeFirstOrThrow();
     if (!numUpdatedRows) throw new Refusal(409, 'changed_meanwhile');
   }
-  await noteChangedLenses(scope, batch);
+  const lenses = updates.flatMap(({ id, was, set }) =>
+    'days_of_wear' in set || [was.category, set.category].includes('contact_lens') ? id : [],
+  );
+  await noteChangedLenses(scope, lenses);
 }

@@ -11,14 +11,30 @@ import {
   movementListQuery,
   movementSchema,
   newItemSchema,
+  type ItemDetail,
+  type ItemEdit,
 } from '@optical-shop/domain/items';
 import { addedRangeSchema, lensRangeSchema } from '@optical-shop/domain/lens-ranges';
-import { shopRoute, type Route } from '../http/route';
+import { shopRoute, type Dependencies, type Route } from '../http/route';
+import type { Scope } from '../http/scope';
+import { followChangedLenses } from '../recalls/changed-lenses';
 import { addRange } from './add-range';
 import { bestSellers } from './best-sellers';
 import { adjustStock, listMovements } from './movements';
 import { itemWithCode, listItems, readItem } from './read-items';
 import { changeItem, createItem, deleteItem } from './write-items';
+
+interface Editing {
+  params: { id: string };
+  body: Partial<ItemEdit>;
+  dependencies: Dependencies;
+  afterCommit: (task: () => Promise<void>) => void;
+}
+
+function editItem(scope: Scope, call: Editing): Promise<ItemDetail> {
+  call.afterCommit(() => followChangedLenses(call.dependencies.database, scope.shop));
+  return changeItem(scope, call.params.id, call.body);
+}
 
 export const inventoryRoutes: Route[] = [
   shopRoute({
@@ -82,7 +98,7 @@ export const inventoryRoutes: Route[] = [
     params: idParams,
     body: itemChangesSchema,
     answer: itemDetailSchema,
-    run: (scope, { params, body }) => changeItem(scope, params.id, body),
+    run: editItem,
   }),
   shopRoute({
     method: 'POST',
@@ -93,7 +109,7 @@ export const inventoryRoutes: Route[] = [
     body: itemEditSchema,
     answer: itemDetailSchema,
     status: 200,
-    run: (scope, { params, body }) => changeItem(scope, params.id, body),
+    run: editItem,
   }),
   shopRoute({
     method: 'DELETE',

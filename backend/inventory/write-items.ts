@@ -2,7 +2,7 @@ import type { ItemDetail, ItemEdit, ItemFields } from '@optical-shop/domain/item
 import { bit, newId } from '../db/columns';
 import { found, invalidField, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { noteLensesOfItems } from '../recalls/lens-supplies';
+import { noteChangedLenses } from '../recalls/changed-lenses';
 import { holdCurrency, lockShop } from '../shops/lock-shop';
 import { holdSupplier } from '../suppliers/suppliers';
 import { storedRateId } from '../taxes/tax-rates';
@@ -44,14 +44,14 @@ export async function createItem(scope: Scope, fields: ItemFields): Promise<Item
   return { ...presentItem(scope, row), has_orders: false };
 }
 
+/** Once it is committed, `followChangedLenses` moves the recalls of the item's buyers. */
 export async function changeItem(
   scope: Scope,
   id: string,
   { active, made_to_order, delta = 0, ...changes }: Partial<ItemEdit>,
 ): Promise<ItemDetail> {
   await holdCurrency(scope);
-  const movesRecalls = changes.category !== undefined || changes.days_of_wear !== undefined;
-  if (movesRecalls) await lockShop(scope);
+  if (changes.category !== undefined || changes.days_of_wear !== undefined) await lockShop(scope);
   await holdSupplier(scope, changes.supplier_id);
   if (changes.tax_rate_id) changes.tax_rate_id = await storedRateId(scope, changes.tax_rate_id);
   const stored = found(await lockItem(scope, id));
@@ -78,8 +78,13 @@ export async function changeItem(
       active: active === undefined ? undefined : bit(active),
     })
     .execute();
-  if (movesRecalls) await noteLensesOfItems(scope, [id]);
+  if (wearOf(merged) !== wearOf(stored)) await noteChangedLenses(scope, [id]);
   return readItem(scope, id);
+}
+
+/** All that a recall takes from an item. */
+function wearOf({ category, days_of_wear }: ItemRow): number | null | undefined {
+  return category === 'contact_lens' ? days_of_wear : undefined;
 }
 
 export async function deleteItem(scope: Scope, id: string): Promise<void> {

@@ -13,7 +13,7 @@ import {
   moveOrder,
   stockOf,
 } from '../testing/records';
-import { backendForSuite } from '../testing/suite';
+import { backendForSuite, setClock } from '../testing/suite';
 
 const backend = backendForSuite();
 const asOrder = (quote, fields = {}) => ({ ...quote, quote_id: quote.id, ...fields });
@@ -60,6 +60,19 @@ test('it becomes an order once, also from two tills at a time, and then stays as
   expect((await owner.put(`/quotes/${quote.id}`, quote)).status).toBe(409);
   expect((await owner.delete(`/quotes/${quote.id}`)).status).toBe(409);
   expect(await numbers(owner, 'open=true')).toEqual([]);
+});
+
+test('once lapsed, it is ordered at the prices sent, be they today’s or honoured', async () => {
+  setClock('2027-03-10T12:00:00Z');
+  const owner = await backend.openShop();
+  const frame = await addItem(owner);
+  const offer = () => addQuote(owner, { lines: [lineOf(frame)] });
+  const [repriced, honoured] = [await offer(), await offer()];
+  setClock('2027-04-10T12:00:00Z');
+  const dearer = await owner.ok.patch(`/inventory-items/${frame.id}`, { price: 12000 });
+  const order = (...sent) => owner.ok.post('/orders', asOrder(...sent));
+  expect((await order(repriced, { lines: [lineOf(dearer)] })).subtotal).toBe(12000);
+  expect((await order(honoured)).subtotal).toBe(10000);
 });
 
 test('an order that is refused, or is for someone else, leaves the quote open', async () => {

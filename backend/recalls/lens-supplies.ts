@@ -73,11 +73,6 @@ export async function noteLensesOnOrder(
     await noteLensSupplies(scope, customerIds);
 }
 
-/** After these items' category or days of wear have changed. The caller holds the shop's lock. */
-export async function noteLensesOfItems(scope: InShop, itemIds: string[]): Promise<void> {
-  await noteLensSupplies(scope, await buyersOf(scope.db, itemIds));
-}
-
 export async function buyersOf(db: Scope['db'], itemIds: string[]): Promise<string[]> {
   const buyers = await db
     .selectFrom('order_lines')

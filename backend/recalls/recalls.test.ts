@@ -1,5 +1,5 @@
 import { lensSupply } from '@optical-shop/domain/recalls';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import {
   addCustomer,
   addItem,
@@ -12,6 +12,7 @@ import {
 } from '../testing/records';
 import { beforeStep } from '../testing/steps';
 import { backendForSuite, setClock } from '../testing/suite';
+import { followAllChangedLenses } from './changed-lenses';
 
 const backend = backendForSuite({ log: false });
 const on = (day) => setClock(`${day}T15:00Z`);
@@ -173,4 +174,25 @@ test('a price list that changes days of wear or the category moves the recall', 
   expect((await send()).status).toBe(500);
   expect((await send()).body.skipped).toBe(1);
   expect(await due(owner, 'contact_lenses')).toEqual([]);
+});
+
+test('an edit of a lens that is cut off among its wearers is finished by a save, or by the chores', async () => {
+  const owner = await backend.openShop();
+  on('2026-01-01');
+  const box = await addItem(owner, { category: 'contact_lens', quantity: 50 });
+  for (let wearer = 0; wearer < 30; wearer++)
+    await addOrder(owner, { lines: [lineOf(box)], deliver_now: true });
+  on('2026-02-15');
+  const save = (days_of_wear) => owner.patch(`/inventory-items/${box.id}`, { days_of_wear });
+  const recalled = async () => (await due(owner, 'contact_lenses')).length;
+  const cut = () => beforeStep(backend.database, 2, () => Promise.reject(new Error('Cut')));
+
+  cut();
+  expect([(await save(30)).status, await recalled()]).toEqual([500, 25]);
+  expect([(await save(30)).status, await recalled()]).toEqual([200, 30]);
+  vi.restoreAllMocks();
+  cut();
+  expect([(await save(null)).status, await recalled()]).toEqual([500, 5]);
+  await followAllChangedLenses(backend.database);
+  expect(await recalled()).toBe(0);
 });

@@ -4,7 +4,7 @@ import { presentShop } from '../db/stored-shop';
 import { recordPayout } from '../doctors/payouts';
 import type { Scope } from '../http/scope';
 import { recordContact } from '../recalls/contacts';
-import { noteLensesOfItems } from '../recalls/lens-supplies';
+import { buyersOf, noteLensSupplies } from '../recalls/lens-supplies';
 import { listRecalls } from '../recalls/recalls';
 import { doctorsReport } from '../reports/doctors';
 import type { Books } from './books';
@@ -30,10 +30,8 @@ export async function addFollowUps(db: Db, books: Books): Promise<void> {
     .where('shop_id', '=', shop_id)
     .where('category', '=', 'contact_lens')
     .execute();
-  await noteLensesOfItems(
-    { db, shop },
-    boxes.map(({ id }) => id),
-  );
+  const boxIds = boxes.map(({ id }) => id);
+  await noteLensSupplies({ db, shop }, await buyersOf(db, boxIds));
 
   for (const scope of PAYOUTS_DAYS_AGO.map(scopeOn)) {
     const to = addDays(scope.today, -1);

@@ -3,6 +3,7 @@ import { forgetExpiredTokens } from '../accounts/pruning';
 import { packClosedDays, WHILE_SERVING } from '../books/pack-days';
 import type { Database } from '../db/database';
 import { forgetOldKeys } from '../http/idempotency';
+import { followAllChangedLenses } from '../recalls/changed-lenses';
 
 const EVERY_MS = 3_600_000;
 
@@ -22,6 +23,7 @@ export function startHousekeeping(server: FastifyInstance, database: Database): 
     }
     // Not waited for, since a shop that was just restored may have years to pack.
     packClosedDays(database, { ...WHILE_SERVING, signal: closing.signal }).catch(logFailure);
+    followAllChangedLenses(database).catch(logFailure);
   }
 
   function logFailure(error: unknown): void {

@@ -141,6 +141,23 @@ test('two devices that count one part delivery receive it once', async () => {
   expect((await read(item)).quantity).toBe(8);
 });
 
+test('a delivery that repeats one of the last 24 hours is refused, if it asks to be', async () => {
+  const item = await addItem(owner, { quantity: 0 });
+  const receive = (qty, unless_repeated = true) =>
+    owner.post('/stock-deliveries', { lines: [{ item_id: item.id, qty }], unless_repeated });
+  const answers = await Promise.all([receive(4), receive(4)]);
+  expect(answers.filter(({ status }) => status !== 201)).toMatchObject([
+    { status: 409, body: { code: 'received_already', details: { item_id: item.id } } },
+  ]);
+  await receive(3);
+  await receive(4, false);
+  expect((await read(item)).quantity).toBe(11);
+  setClock('2027-03-11T11:59:00Z');
+  expect((await receive(4)).status).toBe(409);
+  setClock('2027-03-11T12:01:00Z');
+  expect((await receive(4)).status).toBe(201);
+});
+
 test('a supplier’s name is its own, and deleting it leaves its items', async () => {
   const supplier = await addSupplier(owner, { name: 'Óptica Sur' });
   expect((await owner.post('/suppliers', { name: 'optica sur' })).status).toBe(409);

@@ -7,8 +7,10 @@ import {
   taxRatePageSchema,
   taxRateSchema,
 } from '@optical-shop/domain/tax-rates';
-import { shopRoute, type Route } from '../http/route';
-import { addTaxRate, changeTaxRate, deleteTaxRate, setCategoryRate, taxRatesOf } from './tax-rates';
+import { onlyOnceInSteps } from '../http/idempotency';
+import { callerOf, openRoute, shopRoute, whoseRequest, type Route } from '../http/route';
+import { setCategoryRate } from './category-rate';
+import { addTaxRate, changeTaxRate, deleteTaxRate, taxRatesOf } from './tax-rates';
 
 const oneRate = { url: '/tax-rates/:id', access: 'owner', params: idParams } as const;
 
@@ -44,7 +46,7 @@ export const taxRoutes: Route[] = [
     summary: 'Delete a tax rate that no item has',
     run: (scope, { params }) => deleteTaxRate(scope, params.id),
   }),
-  shopRoute({
+  openRoute({
     method: 'POST',
     url: '/inventory-items/tax-rate',
     summary: 'Give one tax rate to every item of a category',
@@ -52,6 +54,10 @@ export const taxRoutes: Route[] = [
     body: categoryRateSchema,
     answer: categoryRateResultSchema,
     status: 200,
-    run: (scope, { body }) => setCategoryRate(scope, body),
+    run({ dependencies: { database }, request, language, body }) {
+      const whose = whoseRequest(callerOf(request), language);
+      const work = (): Promise<{ updated: number }> => setCategoryRate(database, whose, body);
+      return onlyOnceInSteps(database, whose, request, work) as ReturnType<typeof work>;
+    },
   }),
 ];

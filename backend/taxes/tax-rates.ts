@@ -4,7 +4,6 @@ import {
   findRate,
   MAX_TAX_RATES,
   STANDARD_RATE,
-  type CategoryRate,
   type NewTaxRate,
   type TaxRate,
   type TaxRateChange,
@@ -103,20 +102,4 @@ export async function deleteTaxRate(scope: Scope, id: string): Promise<void> {
     .executeTakeFirst();
   if (item) throw new Refusal(409, 'in_use', { values: { item: item.name } });
   await db.deleteFrom('tax_rates').where('id', '=', id).execute();
-}
-
-/** Gives the rate to every item that is in the category now, inactive ones too. */
-export async function setCategoryRate(
-  scope: Scope,
-  { category, tax_rate_id }: CategoryRate,
-): Promise<{ updated: number }> {
-  // A sale takes the shop before its items, so this must too.
-  await lockShop(scope);
-  const { numUpdatedRows } = await scope.db
-    .updateTable('inventory_items')
-    .set({ tax_rate_id: await storedRateId(scope, tax_rate_id) })
-    .where('shop_id', '=', scope.shop.id)
-    .where('category', '=', category)
-    .executeTakeFirstOrThrow();
-  return { updated: Number(numUpdatedRows) };
 }

@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 import { confirmedAccount } from '../testing/accounts';
 import { addCustomer, addItem, addOrder, editOrder, lineOf, orderBody } from '../testing/records';
-import { stockOf } from '../testing/records';
+import { stockOf, upload } from '../testing/records';
 import { SHOP_DEFAULTS } from '../testing/shop-defaults';
+import { beforeStep } from '../testing/steps';
 import { backendForSuite } from '../testing/suite';
 
-const backend = backendForSuite();
+const backend = backendForSuite({ log: false });
 const addRate = (owner, rate, name = `Rate ${rate}`) => owner.ok.post('/tax-rates', { name, rate });
 const service = (unit_price, more) => ({ description: 'Lenses', qty: 1, unit_price, ...more });
 const refusal = ({ status, body }) => [status, body.code, ...Object.keys(body.fields ?? {})];
@@ -137,6 +138,27 @@ test('a category takes a rate at once, which then cannot be deleted', async () =
   expect(refusal(await owner.delete(`/tax-rates/${id}`))).toEqual([409, 'in_use']);
   await setRate('standard');
   expect((await owner.delete(`/tax-rates/${id}`)).status).toBe(204);
+});
+
+test('a category’s rate that was cut short is finished by sending it again', async () => {
+  const owner = await backend.openShop();
+  const { id } = await addRate(owner, 5);
+  const rows = Array.from({ length: 600 }, (_, index) => `S${index},Frame ${index},9,frame`);
+  await upload(owner.ok, 'items', ['sku,name,price,category', ...rows].join('\n'));
+  const items = backend.database.db.selectFrom('inventory_items').select('id');
+  const atRate = async () => (await items.where('tax_rate_id', '=', id).execute()).length;
+  const send = () =>
+    owner.post(
+      '/inventory-items/tax-rate',
+      { category: 'frame', tax_rate_id: id },
+      { 'idempotency-key': 'once' },
+    );
+  beforeStep(backend.database, 2, async () => {
+    await addOrder(owner);
+    throw new Error('The power went');
+  });
+  expect([(await send()).status, await atRate()]).toEqual([500, 500]);
+  expect([(await send()).body, await atRate()]).toEqual([{ updated: 600 }, 600]);
 });
 
 test('a service remembers its rate, until that rate is deleted', async () => {

@@ -23,8 +23,12 @@ export const inventoryMessages = {
     es: 'Ha cambiado lo pedido de {item}. No se pidió nada: revisa la lista',
   },
   received_meanwhile: {
-    en: 'Goods of {order} were received while you were counting, perhaps these same ones. Check what is still due, and save again if these are others',
-    es: 'Mientras contabas se recibió mercancía de {order}, quizá esta misma. Revisa lo que falta por llegar y guarda de nuevo si es otra',
+    en: 'Goods of {order} were received while you were counting, perhaps these same ones. Check what is still due',
+    es: 'Mientras contabas se recibió mercancía de {order}, quizá esta misma. Revisa lo que falta por llegar',
+  },
+  received_already: {
+    en: '{qty} × {item} came into stock in the last 24 hours, entered by {name}. Is this the same delivery?',
+    es: 'En las últimas 24 horas entraron {qty} × {item}, que anotó {name}. ¿Es esta la misma entrega?',
   },
   supplier_order_over: {
     en: '{order} is already received or closed',

@@ -18,17 +18,32 @@ async function fourReports(owner) {
   return Promise.all(paths.map((path) => owner.ok.get(path)));
 }
 
-test('a backup keeps the rowids by which reports and searches know their rows', async () => {
+test('a file rebuilt from its columns, as by a dump, gives the same reports and searches', async () => {
   const shop = await sampleShop(200);
-  const tables = ['customers', 'doctors', 'inventory_items'];
-  // Gaps, as deleted rows leave, which a copy could close.
-  for (const table of tables) inFile(shop.file, `update ${table} set rowid = rowid * 3 + 1000`);
-  const backup = newFile();
-  expect((await shop.cli('backup', backup)).code).toBe(0);
-  for (const table of tables) {
-    const numbered = `select group_concat(rowid || id order by id) from ${table}`;
-    expect(valueIn(backup, numbered)).toBe(valueIn(shop.file, numbered));
+  async function answers() {
+    const { server, owner } = await shop.open();
+    const all = [await fourReports(owner), await owner.ok.get('/customers?q=mar')];
+    await server.stop();
+    return all;
   }
+  const before = await answers();
+  // In another order, so that a rowid that is not among the columns changes.
+  for (const table of ['customers', 'doctors', 'inventory_items']) {
+    const file = new Sqlite(shop.file);
+    const triggers = file
+      .prepare(`select name, sql from sqlite_schema where type = 'trigger' and tbl_name = ?`)
+      .all(table);
+    file.exec(`
+      pragma foreign_keys = off;
+      ${triggers.map(({ name }) => `drop trigger ${name};`).join('')}
+      create temp table dumped as select * from ${table};
+      delete from ${table};
+      insert into ${table} select * from dumped order by sort_key desc;
+      ${triggers.map(({ sql }) => `${sql};`).join('')}`);
+    file.close();
+  }
+  expect(before[1].items).not.toEqual([]);
+  expect(await answers()).toEqual(before);
 });
 
 test('a backup taken during writes restores to the four reports of one moment', async () => {

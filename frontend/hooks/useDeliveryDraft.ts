@@ -19,7 +19,6 @@ export interface DeliveryDraft extends Draft {
   wasRestored: boolean;
   setLines: (change: (lines: GoodsLine[]) => GoodsLine[]) => void;
   setNote: (note: string) => void;
-  setReceivedBefore: (units: number) => void;
   forget: () => void;
 }
 
@@ -55,7 +54,6 @@ export function useDeliveryDraft(order: SupplierOrder | undefined): DeliveryDraf
     wasRestored: reading === 'restored',
     setLines: (change) => setDraft((now) => ({ ...now, lines: change(now.lines) })),
     setNote: (note) => setDraft((now) => ({ ...now, note })),
-    setReceivedBefore: (receivedBefore) => setDraft((now) => ({ ...now, receivedBefore })),
     forget: () => void userStorage.removeItem(name),
   };
 }

@@ -22,9 +22,6 @@ export function prepareHost(): void {
   const declareLanguage = (): void => void (document.documentElement.lang = i18n.language);
   declareLanguage();
   i18n.on('languageChanged', declareLanguage);
-  // The worker keeps the app's files for a reload offline. Plain HTTP has no service workers.
-  if (!__DEV__)
-    navigator.serviceWorker?.register(`${process.env.EXPO_BASE_URL}/sw.js`).catch(() => undefined);
 }
 
 /** Tabs share one cookie and one storage, so they sign in and out together. */

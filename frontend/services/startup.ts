@@ -5,6 +5,7 @@ import { startCrashReports } from './crash-reports';
 import { followOtherTabs, prepareHost } from './host';
 import { watchIdleness } from './idle-lock';
 import { restoreLanguage } from './language';
+import { watchReleases } from './releases';
 import { storeCache } from './stored-cache';
 
 /** Reads what the device remembers and starts the watchers. The answer stops them. */
@@ -19,5 +20,6 @@ export async function startUp(): Promise<() => void> {
     followOtherTabs(),
   ];
   prepareHost();
+  watchReleases();
   return () => watchers.forEach((stop) => stop());
 }

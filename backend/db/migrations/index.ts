@@ -13,6 +13,7 @@ import { shortBarcodes } from './0012-short-barcodes';
 import { searchIndex } from './0013-search-index';
 import { packedDays } from './0014-packed-days';
 import { imports } from './0015-imports';
+import { declaredRowids } from './0016-declared-rowids';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -32,4 +33,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0013': searchIndex,
   '0014': packedDays,
   '0015': imports,
+  '0016': declaredRowids,
 };

@@ -12,6 +12,8 @@ export interface MigrationTools {
   run(script: string): Promise<void>;
   /** On SQLite this rebuilds the table, so make all of a table's changes in one call. */
   replaceChecks(table: string, changes: CheckChanges): Promise<void>;
+  /** SQLite only. `edit` changes what stands between the brackets of `create table`. */
+  rebuildTable(table: string, edit: (definition: string) => string): Promise<void>;
   /** For work that writes most rows of these tables, and needs none of their own indexes. */
   rewriting(tables: readonly string[], work: () => Promise<void>): Promise<void>;
   /** Tells the operator what a long step is doing. */

@@ -34,7 +34,7 @@ function withoutCheck(definition: string, [name, condition]: [string, string]): 
 }
 
 /** SQLite's own recipe, from its page on `alter table`. Foreign keys must be off. */
-async function rebuildTable(
+export async function rebuildTable(
   database: Database,
   db: Db,
   table: string,
@@ -45,8 +45,8 @@ async function rebuildTable(
     order by type <> 'table'`.execute(db);
   const [creation = '', ...indexesAndTriggers] = parts.map((part) => part.creation);
   const { rows: columns } = await sql<{ name: string }>`
-    select name from pragma_table_info(${table})`.execute(db);
-  // The search index points at rowids.
+    select name from pragma_table_info(${table}) where name <> 'rowid'`.execute(db);
+  // The search index and packed days point at rowids.
   const copied = ['rowid', ...columns.map(({ name }) => `"${name}"`)].join(', ');
   const definition = creation.slice(creation.indexOf('(') + 1, creation.lastIndexOf(')'));
   await database.runScript(

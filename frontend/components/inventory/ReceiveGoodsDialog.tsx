@@ -1,6 +1,6 @@
 import { averageCost } from '@optical-shop/domain/items';
 import { stillDue, type SupplierOrder } from '@optical-shop/domain/suppliers';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useReceiveGoods } from '../../hooks/inventory';
 import { useDeliveryDraft } from '../../hooks/useDeliveryDraft';
@@ -27,6 +27,7 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
   const { money } = useShopFormat();
   const draft = useDeliveryDraft(order);
   const { lines, note } = draft;
+  const [doubt, setDoubt] = useState<string>();
   const [count, unread] = [unitsOf(lines), unreadLine(lines)];
   const ordered = new Map(order?.lines.map((line) => [line.item_id, line]));
   const dueOf = (id: string): number => stillDue(ordered.get(id) ?? { qty: 0, received: 0 });
@@ -38,8 +39,10 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
   const save = useReceiveGoods({
     idempotencyKey: draft.key,
     onAlreadySaved: close,
-    onRefused({ code, details }) {
-      if (code === 'received_meanwhile') draft.setReceivedBefore(Number(details.received));
+    onRefused({ code, message }) {
+      if (code !== 'received_meanwhile' && code !== 'received_already') return false;
+      setDoubt(message);
+      return true;
     },
     onDone({ items }, sent) {
       close();
@@ -70,7 +73,7 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
     return t(ordered.has(item.id) ? 'supplies.delivery.surplus' : 'supplies.delivery.notOrdered');
   }
 
-  function submit(): void {
+  function submit(isAnother = false): void {
     const problem = Number.isNaN(unread?.qty)
       ? 'inventory.delivery.unread'
       : 'supplies.lines.unread';
@@ -80,7 +83,7 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
         lines: linesToSend(lines),
         note,
         supplier_order_id: order?.id,
-        expected_received: draft.receivedBefore,
+        ...(!isAnother && { expected_received: draft.receivedBefore, unless_repeated: true }),
       });
   }
 
@@ -91,13 +94,33 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
       dirty={draft.isStarted}
       onClose={close}
       footer={
-        <SaveButton
-          tone="emerald"
-          label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
-          disabled={count === 0}
-          busy={save.pending}
-          onPress={submit}
-        />
+        doubt ? (
+          // The safe answer lies where Save was, so that a double tap books nothing.
+          <>
+            <Notice tone="amber" message={doubt} />
+            <SaveButton
+              tone="emerald"
+              label={t('supplies.delivery.another')}
+              disabled={count === 0}
+              busy={save.pending}
+              onPress={() => submit(true)}
+            />
+            <Button
+              kind="outline"
+              tone="gray"
+              label={t('supplies.delivery.notYet')}
+              onPress={() => setDoubt(undefined)}
+            />
+          </>
+        ) : (
+          <SaveButton
+            tone="emerald"
+            label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
+            disabled={count === 0}
+            busy={save.pending}
+            onPress={() => submit()}
+          />
+        )
       }
     >
       {draft.wasRestored && <Notice tone="blue" message={t('supplies.delivery.restored')} />}

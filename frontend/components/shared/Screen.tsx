@@ -9,6 +9,7 @@ import { ClockBanner } from '../clock/ClockBanner';
 import { Band, type BandProps } from './Band';
 import { OfflineBanner } from './OfflineBanner';
 import { Page } from './Page';
+import { ReleaseBanner } from './ReleaseBanner';
 import { SectionBar } from './SectionBar';
 
 interface Props extends BandProps {
@@ -35,6 +36,7 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
         <Band {...band} />
         {focused && <OfflineBanner />}
         {focused && <ClockBanner />}
+        {focused && <ReleaseBanner />}
         {scroll ? <Page>{children}</Page> : <Box className="flex-1">{children}</Box>}
         {footer ? <Box className="border-t border-gray-200 bg-white p-4">{footer}</Box> : null}
       </Box>

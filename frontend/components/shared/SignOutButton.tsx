@@ -1,10 +1,18 @@
+import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useAccount } from '../../context/account';
 import { useTranslation } from '../../context/wording';
-import { lock } from '../../services/account';
+import { readShelf } from '../../services/draft-shelf';
+import { entriesOf } from '../../utils/draft/entries';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { loadLaterScreens } from './later-script';
+import { laterScreensIfLoaded } from './later-script';
+
+/** The script that reads drafts may never come, and signing out must not wait for it. */
+async function unnamedDrafts(t: TFunction): Promise<string[]> {
+  const stored = entriesOf(await readShelf().catch(() => null));
+  return stored.length > 0 ? [t('accounts.signOut.unnamed')] : [];
+}
 
 /** Names the unfinished orders that would go, and asks in place: iOS cannot close two dialogs at once. */
 export function SignOutButton(): ReactElement {
@@ -13,10 +21,7 @@ export function SignOutButton(): ReactElement {
   const [atStake, setAtStake] = useState<string[]>([]);
 
   async function askOrSignOut(): Promise<void> {
-    const later = await loadLaterScreens().catch(() => undefined);
-    // Without the script that reads the drafts, they are kept for this person's return.
-    if (!later) return lock();
-    const names = await later.unfinishedNames(t);
+    const names = await (laterScreensIfLoaded()?.unfinishedNames(t) ?? unnamedDrafts(t));
     if (names.length > 0) setAtStake(names);
     else await signOut();
   }

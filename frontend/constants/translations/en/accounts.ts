@@ -31,6 +31,7 @@ export const accounts = {
   signOut: {
     question: 'Signing out discards what is not saved on this device: {{orders}}.',
     unreadable: 'an order that could not be opened',
+    unnamed: 'your unfinished orders',
     confirm: 'Discard and sign out',
     keep: 'Stay signed in',
   },

@@ -65,6 +65,7 @@ export const common = {
   inactiveMatches: { found: 'Only inactive records match: {{names}}', show: 'Show them' },
   discard: { question: 'Discard what you typed?', confirm: 'Discard', keep: 'Keep editing' },
   signInEnded: 'You were signed out. Your sign-in ran out, or your password or access was changed.',
+  release: { ready: 'A new version is ready', open: 'Reload' },
   offline: {
     banner: 'Offline',
     bannerHint: 'Showing the last data received',

@@ -71,6 +71,8 @@ export const supplies = {
   delivery: {
     title: 'Receive {{order_no}}',
     all: 'Everything has arrived',
+    another: 'Receive as another delivery',
+    notYet: 'Do not receive yet',
     due: '{{count}} due',
     cost: 'Cost {{before}} → {{after}}',
     inactive: 'Inactive: it cannot be sold until it is reactivated',

@@ -34,6 +34,7 @@ export const accounts: typeof english = {
     question:
       'Al cerrar sesión se descarta lo que no está guardado en este dispositivo: {{orders}}.',
     unreadable: 'un pedido que no se pudo abrir',
+    unnamed: 'tus pedidos sin terminar',
     confirm: 'Descartar y cerrar sesión',
     keep: 'Seguir en la sesión',
   },

@@ -76,6 +76,7 @@ export const common: typeof english = {
     keep: 'Seguir editando',
   },
   signInEnded: 'Se cerró tu sesión: caducó, o cambió tu contraseña o tu acceso.',
+  release: { ready: 'Hay una versión nueva', open: 'Recargar' },
   offline: {
     banner: 'Sin conexión',
     bannerHint: 'Se muestran los últimos datos recibidos',

@@ -78,6 +78,8 @@ export const supplies: typeof english = {
   delivery: {
     title: 'Recibir {{order_no}}',
     all: 'Ha llegado todo',
+    another: 'Recibir como otra entrega',
+    notYet: 'No recibir todavía',
     due: 'por llegar: {{count}}',
     cost: 'Coste {{before}} → {{after}}',
     inactive: 'Inactivo: no se puede vender hasta reactivarlo',
