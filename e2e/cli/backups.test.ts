@@ -6,7 +6,7 @@ import { describe, expect, onTestFinished, test } from 'vitest';
 import { createPostgresDatabase, ENGINES } from '../../backend/testing/postgres';
 import { addCustomer, addOrder } from '../../backend/testing/records';
 import { runCli, startServer, tempFolder } from '../support/program';
-import { inFile, newFile, refusal, sampleShop, valueIn } from './sample-shop';
+import { inFile, newFile, refusal, sampleShop } from './sample-shop';
 
 async function fourReports(owner) {
   const to = addDays(dayIn('UTC'), 2);
