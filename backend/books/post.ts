@@ -1,6 +1,6 @@
 import type { EntryKind } from '@optical-shop/domain/books';
 import { newId } from '../db/columns';
-import { insertRow } from '../db/prepared-query';
+import { insertEach, insertRow } from '../db/prepared-query';
 import { newEntry, type Scope } from '../http/scope';
 import type { OrderRow } from '../orders/tables';
 import { postingOf, type CountedLine } from './posting';
@@ -29,7 +29,7 @@ export async function postToBooks(
   const day = postingDay(scope, order);
   const { entries, note } = postingOf(order, { id, kind, day }, before, after);
   if (entries.length === 0) return;
-  for (const entry of entries) await insertRow(db, 'book_entries', entry);
+  await insertEach(db, 'book_entries', entries);
   await addPostingToSums(db, id);
   if (!note) return;
   const number = await takeNoteNumber(scope);

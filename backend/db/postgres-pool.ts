@@ -1,9 +1,10 @@
 import type { Socket } from 'node:net';
 import { setTimeout as pause } from 'node:timers/promises';
-import { Kysely, PostgresDialect } from 'kysely';
+import { Kysely, PostgresDialect, type PostgresPoolClient } from 'kysely';
 import pg from 'pg';
 import type { Db } from './database';
 import { FailingCursor } from './postgres-cursor';
+import { statementNameOf } from './prepared-query';
 import type { Tables } from './tables';
 
 /** In milliseconds. */
@@ -21,6 +22,20 @@ export interface PoolLimits {
 }
 
 const CLOSING_MS = 1000;
+/** A new connection has to learn the tables and plan each statement, which a sale would wait for. */
+const KEPT_IDLE_MS = 30 * 60_000;
+/** Keeps a firewall from forgetting an idle connection, and finds one that has died. */
+const PROBE_AFTER_MS = 30_000;
+
+function socketOf(client: pg.ClientBase): Socket {
+  return (client as pg.Client).connection.stream as Socket;
+}
+
+/** A pooler such as PgBouncer greets with a made-up process id, and may not keep statements. */
+async function keepsStatements(client: pg.ClientBase): Promise<boolean> {
+  const { rows } = await client.query<{ pid: number }>('select pg_backend_pid() as pid');
+  return 'processID' in client && client.processID === rows[0]?.pid;
+}
 
 export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Promise<void> } {
   const { size, queue, timeouts } = limits;
@@ -32,13 +47,15 @@ export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Pr
   // reconnects; an error event that nobody hears would end the process.
   const ignore = (): void => undefined;
   const sockets = new Set<Socket>();
+  const keepingStatements = new WeakSet<pg.ClientBase>();
 
   async function prepare(client: pg.ClientBase): Promise<void> {
     client.on('error', ignore);
-    const socket = (client as pg.Client).connection.stream as Socket;
+    const socket = socketOf(client);
     sockets.add(socket.once('close', () => sockets.delete(socket)));
+    socket.setTimeout(timeouts?.silence ?? 0).on('timeout', () => socket.destroy());
+    if (await keepsStatements(client)) keepingStatements.add(client);
     if (!timeouts) return;
-    socket.setTimeout(timeouts.silence, () => socket.destroy());
     // Not as start-up parameters, which PgBouncer refuses.
     await client.query(`
       set statement_timeout = ${timeouts.statement};
@@ -50,11 +67,35 @@ export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Pr
     types,
     max: size,
     connectionTimeoutMillis: queue,
+    idleTimeoutMillis: KEPT_IDLE_MS,
     keepAlive: true,
+    keepAliveInitialDelayMillis: PROBE_AFTER_MS,
     onConnect: prepare,
   }).on('error', ignore);
 
-  const db = new Kysely<Tables>({ dialect: new PostgresDialect({ pool, cursor: FailingCursor }) });
+  async function connect(): Promise<PostgresPoolClient> {
+    const client = await pool.connect();
+    socketOf(client).setTimeout(timeouts?.silence ?? 0);
+    const query = (text: string | pg.Submittable, values?: unknown[]): unknown => {
+      if (typeof text !== 'string') return client.query(text);
+      const name = keepingStatements.has(client) ? statementNameOf(text) : undefined;
+      return client.query({ name, text, values });
+    };
+    return {
+      query: query as PostgresPoolClient['query'],
+      release(isBroken) {
+        socketOf(client).setTimeout(0);
+        client.release(isBroken);
+      },
+    };
+  }
+
+  const db = new Kysely<Tables>({
+    dialect: new PostgresDialect({
+      pool: { connect, end: () => pool.end() },
+      cursor: FailingCursor,
+    }),
+  });
   return {
     db,
     /** The pool would wait for every query, also for one that will never be answered. */

@@ -8,6 +8,9 @@ export interface SqliteConnection {
   close(): void;
 }
 
+/** The log is copied into the database at this many pages. A sale writes 60, and one in 40 waits. */
+export const USUAL_LOG = 2500;
+
 /** A connection with our settings, which SQLite forgets at every close, and a statement cache. */
 export function connectSqlite(file: string, access: 'read' | 'write'): SqliteConnection {
   const connection = new Sqlite(file, { readonly: access === 'read' });
@@ -18,6 +21,9 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
     // On macOS a plain sync stops at the drive's cache. Elsewhere this does nothing.
     connection.pragma('fullfsync = ON');
     connection.pragma('foreign_keys = ON');
+    connection.pragma(`wal_autocheckpoint = ${USUAL_LOG}`);
+    // A savepoint, or a statement that writes many rows, would keep its undo log in a temporary file.
+    connection.pragma('temp_store = memory');
   } else {
     // Every commit empties a reader's cache, so the usual 16 MB would be wasted. A year sorts in 6.
     connection.pragma('cache_size = -6000');

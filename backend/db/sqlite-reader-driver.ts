@@ -6,9 +6,21 @@ import type { ReaderAnswer, ReaderQuestion } from './sqlite-reader';
 /** The thread only passes rows on, and would otherwise grow to keep 48 MB for new objects. */
 const resourceLimits = { maxYoungGenerationSizeMb: 3 };
 
+interface Options {
+  access?: 'read' | 'write';
+  /** The thread ends, and gives back its 20 MB, once nothing was asked of it for so long. */
+  idleMs?: number;
+}
+
 /** Runs Kysely's queries on the reader thread, one snapshot and one question at a time. */
-export function readerDriver(file: string, script: URL, access: 'read' | 'write' = 'read'): Driver {
+export function readerDriver(
+  file: string,
+  script: URL,
+  { access = 'read', idleMs }: Options = {},
+): Driver {
   let thread: Worker | undefined;
+  let idling: NodeJS.Timeout | undefined;
+  let ended: Promise<unknown> = Promise.resolve();
   let lastAnswer: Promise<unknown> = Promise.resolve();
   let lastTurn: Promise<void> = Promise.resolve();
   let endTurn = (): void => undefined;
@@ -22,6 +34,13 @@ export function readerDriver(file: string, script: URL, access: 'read' | 'write'
     thread.postMessage(question);
     const [answer] = (await once(thread, 'message')) as [ReaderAnswer];
     return answer;
+  }
+
+  function endThread(): void {
+    if (!thread) return;
+    thread.postMessage('close');
+    ended = Promise.allSettled([ended, once(thread, 'exit')]).then(() => undefined);
+    thread = undefined;
   }
 
   async function askInTurn<Row>(question: ReaderQuestion): Promise<QueryResult<Row>> {
@@ -57,17 +76,20 @@ export function readerDriver(file: string, script: URL, access: 'read' | 'write'
       let release = (): void => undefined;
       lastTurn = new Promise((resolve) => (release = resolve));
       await earlier;
+      clearTimeout(idling);
       endTurn = release;
       return connection;
     },
-    releaseConnection: () => Promise.resolve(endTurn()),
+    releaseConnection() {
+      if (idleMs !== undefined) idling = setTimeout(endThread, idleMs).unref();
+      return Promise.resolve(endTurn());
+    },
     beginTransaction: () => run('begin'),
     commitTransaction: () => run('commit'),
     rollbackTransaction: () => run('rollback'),
     async destroy() {
-      if (!thread) return;
-      thread.postMessage('close');
-      await once(thread, 'exit');
+      endThread();
+      await ended;
     },
   };
 }

@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { Kysely, sql, SqliteDialect } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
-import { connectSqlite } from './sqlite-connection';
+import { connectSqlite, USUAL_LOG } from './sqlite-connection';
 import { steppingOn } from './sqlite-steps';
 
 function open() {
@@ -42,7 +42,7 @@ test('a sale that comes during a step is synced, also when that step fails', asy
   );
   await expect(failing).rejects.toThrow('Refused');
   expect([ofStep, await sale]).toEqual([1, 2]);
-  expect(await valueOf(db, 'pragma wal_autocheckpoint')).toBe(1000);
+  expect(await valueOf(db, 'pragma wal_autocheckpoint')).toBe(USUAL_LOG);
 });
 
 test('the log stays short, however much is written', async () => {

@@ -3,10 +3,9 @@
 import { open } from 'node:fs/promises';
 import { sql } from 'kysely';
 import type { Database, Db } from './database';
-import type { SqliteConnection } from './sqlite-connection';
+import { USUAL_LOG, type SqliteConnection } from './sqlite-connection';
 
-/** In pages. The first is SQLite's own. Steps wait while a log of the second length is emptied. */
-const USUAL_LOG = 1000;
+/** In pages. Steps wait while a log of this length is emptied. */
 const LONGEST_LOG = 25_000;
 const MOST_PASSES = 8;
 
@@ -59,8 +58,7 @@ export function steppingOn(
     const log = await open(`${file}-wal`, 'r+');
     let syncing: Promise<void> = Promise.resolve();
     underWay++;
-    // A statement that writes many rows would otherwise keep its undo log in a temporary file.
-    connection.exec('pragma wal_autocheckpoint = 0; pragma temp_store = memory');
+    connection.exec('pragma wal_autocheckpoint = 0');
     try {
       const result = await work(async (step) => {
         await emptyLogOver(longestLog, copier);

@@ -44,16 +44,19 @@ function kyselyOn(driver: Driver): Db {
 export function openSqlite(file: string, readerScript?: URL): Database {
   const connection = connectSqlite(file, 'write');
   const db = kyselyOn(new ImmediateDriver({ database: connection }));
-  const openReader = (): Db | undefined =>
-    readerScript && kyselyOn(readerDriver(file, readerScript));
-  const [reader, exporter] = [openReader(), openReader()];
+  const openReader = (idleMs?: number): Db | undefined =>
+    readerScript && kyselyOn(readerDriver(file, readerScript, { idleMs }));
+  // Starting a thread would double a report's time, and is nothing to an export.
+  const [reader, exporter] = [openReader(), openReader(1000)];
   const write = sharingCommits(db, connection);
   return {
     engine: 'sqlite',
     db,
     write,
     inSteps: readerScript
-      ? steppingOn(db, connection, file, () => kyselyOn(readerDriver(file, readerScript, 'write')))
+      ? steppingOn(db, connection, file, () =>
+          kyselyOn(readerDriver(file, readerScript, { access: 'write' })),
+        )
       : (_, work) => work(write),
     snapshot: (work) => (reader ?? db).transaction().execute(work),
     longSnapshot: (work) => (exporter ?? db).transaction().execute(work),

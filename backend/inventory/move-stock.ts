@@ -2,7 +2,7 @@ import type { MovementReason } from '@optical-shop/domain/items';
 import { sql } from 'kysely';
 import type { Engine } from '../db/database';
 import { insertRows } from '../db/insert-rows';
-import { insertRow, preparedQuery, type Parameter } from '../db/prepared-query';
+import { insertEach, preparedQuery, type Parameter } from '../db/prepared-query';
 import { found, Refusal } from '../http/refusal';
 import { newEntry, type Scope } from '../http/scope';
 import type { MovementRow } from './tables';
@@ -57,7 +57,7 @@ export async function moveStock(
     else await refuseMove(scope, change);
   }
   const movements = moved.map((change) => movementOf(scope, change));
-  for (const movement of movements) await insertRow(scope.db, 'stock_movements', movement);
+  await insertEach(scope.db, 'stock_movements', movements);
   return movements;
 }
 

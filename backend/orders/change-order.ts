@@ -4,6 +4,9 @@ import { balanceShares, settlement } from '@optical-shop/domain/totals';
 import { postToBooks, type Cause } from '../books/post';
 import { countedLines } from '../books/posting';
 import { isWalkIn } from '../customers/walk-in';
+import type { ShopRow } from '../db/columns';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
+import { unindexedShopCheck } from '../db/scoping';
 import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { noteLensesOnOrder } from '../recalls/lens-supplies';
@@ -17,6 +20,16 @@ type Derived = Pick<
   'segment' | 'balance' | 'refund_due' | 'payer_balance' | 'customer_balance'
 >;
 type Decide = (order: OrderRow, lines: readonly LineRow[]) => Promise<Partial<OrderRow>>;
+
+/** An update that changes nothing is the lock that both engines understand. */
+const lockOrder = preparedQuery((db, parameter: Parameter<ShopRow>) =>
+  db
+    .updateTable('orders')
+    .set((row) => ({ version: row.ref('version') }))
+    .where('id', '=', parameter('id'))
+    .where(unindexedShopCheck(parameter('shop_id')))
+    .returningAll(),
+);
 
 /** The columns that follow from an order's status and money. Nothing else sets them. */
 export function derivedColumns(order: Omit<OrderRow, keyof Derived>): Derived {
@@ -54,24 +67,18 @@ export async function applyToOrder(
 ): Promise<void> {
   // A credit note's number needs the shop, which a sale locks before its items.
   await lockShop(scope);
-  const thisOrder = scope.db
-    .updateTable('orders')
-    .where('id', '=', id)
-    .where('shop_id', '=', scope.shop.id);
-  // An update that changes nothing is the lock that both engines understand.
-  const order = found(
-    await thisOrder
-      .set((row) => ({ version: row.ref('version') }))
-      .returningAll()
-      .executeTakeFirst(),
-  );
+  const order = found((await lockOrder(scope.db, { id, shop_id: scope.shop.id })).rows[0]);
   const lines = await linesOf(scope, id);
   const changes = await decide(order, lines);
   const changed = { ...order, ...changes };
   const derived = derivedColumns(changed);
   if (isUnsettledWalkIn({ ...changed, ...derived }))
     throw new Refusal(409, 'walk_in_needs_customer');
-  await thisOrder.set({ ...changes, ...derived }).execute();
+  await scope.db
+    .updateTable('orders')
+    .set({ ...changes, ...derived })
+    .where('id', '=', id)
+    .execute();
   const linesNow = await linesOf(scope, id);
   await postToBooks(
     scope,

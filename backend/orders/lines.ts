@@ -1,5 +1,5 @@
 import { unitsByItem, type Units } from '@optical-shop/domain/items';
-import { insertRow } from '../db/prepared-query';
+import { insertEach, preparedQuery, type Parameter } from '../db/prepared-query';
 import type { Scope } from '../http/scope';
 import { moveStock } from '../inventory/move-stock';
 import { rememberServices } from './services';
@@ -11,13 +11,16 @@ type Goods = Units & Pick<LineRow, 'made_to_order'>;
 const unitsFromStock = (lines: readonly Goods[]): Record<string, number> =>
   unitsByItem(lines.filter(({ made_to_order }) => !made_to_order));
 
-export function linesOf({ db }: Scope, orderId: string): Promise<LineRow[]> {
-  return db
+const linesOfOrder = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
+  db
     .selectFrom('order_lines')
     .selectAll()
-    .where('order_id', '=', orderId)
-    .orderBy('position')
-    .execute();
+    .where('order_id', '=', parameter('id'))
+    .orderBy('position'),
+);
+
+export async function linesOf({ db }: Scope, id: string): Promise<LineRow[]> {
+  return (await linesOfOrder(db, { id })).rows;
 }
 
 /** Writes an order's lines in place of `earlier`, and moves the stock by the difference. */
@@ -29,7 +32,7 @@ export async function writeLines(
 ): Promise<void> {
   await moveStockByDifference(scope, order.id, earlier, rows);
   if (earlier.length > 0) await removeLines(scope, order.id);
-  for (const row of rows) await insertRow(scope.db, 'order_lines', row);
+  await insertEach(scope.db, 'order_lines', rows);
   // A remake is free, which is not the price to suggest next time.
   if (!order.remake_of) await rememberServices(scope, rows, earlier);
 }

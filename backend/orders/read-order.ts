@@ -1,7 +1,10 @@
 import type { Order, OrderLine, OrderSummary } from '@optical-shop/domain/orders';
 import { creditNotesOf } from '../books/credit-notes';
 import { AUTHOR, type WithAuthor } from '../db/authors';
+import type { ShopRow } from '../db/columns';
 import type { Db } from '../db/database';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
+import { unindexedShopCheck } from '../db/scoping';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -20,13 +23,12 @@ import { readReturns } from './read-returns';
 const SUMMARY = SUMMARY_COLUMNS.map((column) => `orders.${column}` as const);
 
 // eslint-disable-next-line @typescript-eslint/explicit-function-return-type -- Kysely infers the joins
-function ordersWithCustomer({ db, shop }: Scope) {
+function ordersWithCustomer(db: Db) {
   return db
     .selectFrom('orders')
     .innerJoin('customers', 'customers.id', 'orders.customer_id')
     .leftJoin('customers as contacts', 'contacts.id', 'customers.contact_id')
-    .select(CUSTOMER_ON_ORDER)
-    .where('orders.shop_id', '=', shop.id);
+    .select(CUSTOMER_ON_ORDER);
 }
 
 /** The orders with these numbers, in the order given. */
@@ -36,8 +38,9 @@ export async function readSummaries(
 ): Promise<OrderSummary[]> {
   if (keys.length === 0) return [];
   const numbers = keys.map(({ number }) => number);
-  const rows = await ordersWithCustomer(scope)
+  const rows = await ordersWithCustomer(scope.db)
     .select(SUMMARY)
+    .where('orders.shop_id', '=', scope.shop.id)
     .where('orders.number', 'in', numbers)
     .execute();
   return rows
@@ -45,67 +48,81 @@ export async function readSummaries(
     .map(presentSummary);
 }
 
-export async function readOrder(scope: Scope, id: string): Promise<Order> {
-  const head = await ordersWithCustomer(scope)
+const headOfOrder = preparedQuery((db, parameter: Parameter<ShopRow>) =>
+  ordersWithCustomer(db)
     .innerJoin('users', 'users.id', 'orders.created_by')
     .leftJoin('doctors', 'doctors.id', 'orders.doctor_id')
     .leftJoin('orders as first', 'first.id', 'orders.remake_of')
     .selectAll('orders')
     .select([...AUTHOR, 'doctors.name as doctor_name', 'first.order_no as remake_of_no'])
-    .where('orders.id', '=', id)
-    .executeTakeFirst();
-  return presentOrder(found(head), await readParts(scope.db, id));
+    .where('orders.id', '=', parameter('id'))
+    .where(unindexedShopCheck(parameter('shop_id'), 'orders.shop_id')),
+);
+
+export async function readOrder({ db, shop }: Scope, id: string): Promise<Order> {
+  const [head] = (await headOfOrder(db, { id, shop_id: shop.id })).rows;
+  return presentOrder(found(head), await readParts(db, id));
 }
 
-export async function readLines(db: Db, id: string): Promise<OrderLine[]> {
-  const lines = await db
+const linesWithItems = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
+  db
     .selectFrom('order_lines')
     .leftJoin('inventory_items as items', 'items.id', 'order_lines.item_id')
     .selectAll('order_lines')
     .select(['items.sku', 'items.category'])
-    .where('order_id', '=', id)
-    .orderBy('position')
-    .execute();
-  return lines.map((line) => presentLine(line, line));
+    .where('order_id', '=', parameter('id'))
+    .orderBy('position'),
+);
+
+export async function readLines(db: Db, id: string): Promise<OrderLine[]> {
+  return (await linesWithItems(db, { id })).rows.map((line) => presentLine(line, line));
 }
+
+const remakesOfOrder = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
+  db
+    .selectFrom('orders')
+    .select(['id', 'order_no'])
+    .where('remake_of', '=', parameter('id'))
+    .orderBy('number'),
+);
+
+const paymentsOf = entriesIn('payments');
+const refundsOf = entriesIn('refunds');
+const happeningsOf = entriesIn('order_events');
+const movesOf = entriesIn('status_events');
 
 async function readParts(db: Db, id: string): Promise<OrderParts> {
   return {
     lines: await readLines(db, id),
-    payments: (await entriesOf(db, 'payments', id)).map((row) => ({
+    payments: (await paymentsOf(db, id)).map((row) => ({
       ...row,
       from_payer: row.from_payer === 1,
     })),
-    refunds: (await entriesOf(db, 'refunds', id)).map((row) => ({
+    refunds: (await refundsOf(db, id)).map((row) => ({
       ...row,
       to_payer: row.to_payer === 1,
     })),
     ...(await readReturns(db, id)),
     credit_notes: await creditNotesOf(db, id),
-    history: (await entriesOf(db, 'order_events', id)).map(presentHappening),
-    status_events: (await entriesOf(db, 'status_events', id)).map(presentEvent),
-    remade_as: await db
-      .selectFrom('orders')
-      .select(['id', 'order_no'])
-      .where('remake_of', '=', id)
-      .orderBy('number')
-      .execute(),
+    history: (await happeningsOf(db, id)).map(presentHappening),
+    status_events: (await movesOf(db, id)).map(presentEvent),
+    remade_as: (await remakesOfOrder(db, { id })).rows,
   };
 }
 
-/** An order's rows in one of its books, oldest first, each with its author. */
-async function entriesOf<Book extends 'payments' | 'refunds' | 'order_events' | 'status_events'>(
-  db: Db,
+/** Reads an order's rows in one of its books, oldest first, each with its author. */
+function entriesIn<Book extends 'payments' | 'refunds' | 'order_events' | 'status_events'>(
   book: Book,
-  orderId: string,
-): Promise<WithAuthor<Tables[Book]>[]> {
-  const rows = await db
-    .selectFrom(db.dynamic.table(book as 'refunds').as('entries'))
-    .innerJoin('users', 'users.id', 'entries.created_by')
-    .selectAll('entries')
-    .select(AUTHOR)
-    .where('entries.order_id', '=', orderId)
-    .orderBy('entries.id')
-    .execute();
-  return rows as unknown as WithAuthor<Tables[Book]>[];
+): (db: Db, id: string) => Promise<WithAuthor<Tables[Book]>[]> {
+  const ofOrder = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
+    db
+      .selectFrom(db.dynamic.table(book as 'refunds').as('entries'))
+      .innerJoin('users', 'users.id', 'entries.created_by')
+      .selectAll('entries')
+      .select(AUTHOR)
+      .where('entries.order_id', '=', parameter('id'))
+      .orderBy('entries.id'),
+  );
+  return async (db, id) =>
+    (await ofOrder(db, { id })).rows as unknown as WithAuthor<Tables[Book]>[];
 }

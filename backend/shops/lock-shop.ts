@@ -1,20 +1,23 @@
 import type { Shop } from '@optical-shop/domain/shops';
-import { Refusal } from '../http/refusal';
+import { preparedQuery, type Parameter } from '../db/prepared-query';
+import { found, Refusal } from '../http/refusal';
 import type { Scope } from '../http/scope';
 import { presentShop } from '../db/stored-shop';
+
+const touchShop = preparedQuery((db, parameter: Parameter<{ id: string }>) =>
+  db
+    .updateTable('shops')
+    .set((same) => ({ name: same.ref('name') }))
+    .where('id', '=', parameter('id'))
+    .returningAll(),
+);
 
 /** Holds the shop until the commit, and answers it as it is now. Saving an order waits for it. */
 export async function lockShop({
   db,
   shop,
 }: Pick<Scope, 'db'> & { shop: { id: string } }): Promise<Shop> {
-  const row = await db
-    .updateTable('shops')
-    .set((same) => ({ name: same.ref('name') }))
-    .where('id', '=', shop.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
-  return presentShop(row);
+  return presentShop(found((await touchShop(db, shop)).rows[0]));
 }
 
 /** For writing prices: the currency that the request began under lasts until the commit. */
