@@ -81,10 +81,13 @@ test('a box that a colleague booked meanwhile is pointed out before it counts ag
   await deliver(owner.ok, [[item, 4]], order);
   await button(dialog, 'Receive 4 units').click();
   await expect(shown(page, /were received while you were counting/)).toBeVisible();
+  await button(page, 'Do not receive yet').click();
   await expect(dialog).toContainText('6 due');
   expect(await stockOf(owner, item)).toBe(4);
-  await button(dialog, 'Receive as another delivery').click();
-  await expect.poll(() => stockOf(owner, item)).toBe(8);
+  await button(dialog, 'Receive 4 units').click();
+  await button(page, 'Receive as another delivery').click();
+  await expect(dialog).toHaveCount(0);
+  expect(await stockOf(owner, item)).toBe(8);
 });
 
 for (const [paper, start, pages] of [
@@ -186,8 +189,9 @@ test('a delivery that another device has booked asks before it counts twice', as
   await scanWithKeys(page, 'FR-1');
   await deliver(owner.ok, [[item, 1]]);
   await button(dialog, 'Receive 1 unit').click();
-  await expect(dialog.getByRole('alert')).toContainText('1 × Aviator came into stock');
+  const question = page.getByRole('dialog', { name: 'Received already?' });
+  await expect(question).toContainText('1 × Aviator came into stock');
   expect(await stockOf(owner, item)).toBe(1);
-  await button(dialog, 'Receive as another delivery').click();
+  await button(question, 'Receive as another delivery').click();
   await expect.poll(() => stockOf(owner, item)).toBe(2);
 });

@@ -98,7 +98,8 @@ test('a whole day: a walk-in, an insured job, a slip, petty cash, and the closin
   await expect(page.getByTestId('till-difference')).toHaveText(`Short${euros(expected - counted)}`);
   const { text } = await printedBy(button(page, 'Print the summary'));
   expect(text).toContain(`Expected cash ${euros(expected)} Counted ${euros(counted)}`);
-  expect(text).toContain('Card €10.00 €0.00 €10.00');
+  expect(text).toContain(`Short ${euros(expected - counted)}`);
+  expect(text).toContain('Card €10.00 Transfer €0.00 Other €0.00 Total €202.00');
 
   await addWalkIn(owner);
   await page.reload();

@@ -8,7 +8,7 @@ import type { ItemRow } from '../inventory/tables';
 import { lockShop } from '../shops/lock-shop';
 import { buyersOf, noteLensSupplies } from './lens-supplies';
 
-const BUYERS_PER_STEP = 25;
+const BUYERS_PER_STEP = 10;
 const ITEMS_PER_STEP = 200;
 
 type Lens = Pick<ItemRow, 'id' | 'category' | 'days_of_wear'>;

@@ -22,7 +22,12 @@ const ORDER = [
 
 /** Where each language's pages are, inside the guide's folder, and the words around them. */
 const EDITIONS = {
-  en: { folder: '.', title: 'Help centre', contents: 'Contents', note: '' },
+  en: {
+    folder: '.',
+    title: 'Help centre',
+    contents: 'Contents',
+    note: '<p><a href="?lang=es" lang="es">Leer en español</a></p>',
+  },
   es: {
     folder: 'es',
     title: 'Centro de ayuda',
@@ -38,13 +43,18 @@ header h1, main { max-width: 760px; margin: 0 auto; padding: 0 16px }
 nav, section { margin: 16px 0; padding: 4px 20px; overflow-wrap: anywhere; background: #fff;
   border: 1px solid #e5e7eb; border-radius: 12px }
 nav { padding: 8px 20px }
-nav a { display: block; padding: 10px 0; font-weight: 600 }
+nav a, .up { display: block; padding: 10px 0; font-weight: 600 }
 a { color: #1d4ed8 }
 table { border-collapse: collapse; width: 100%; margin: 16px 0; overflow-wrap: break-word }
 th, td { padding: 6px 8px; text-align: left; vertical-align: top; border-bottom: 1px solid #e5e7eb }
 code { padding: 1px 4px; background: #f3f4f6; border-radius: 4px; overflow-wrap: anywhere }
 pre { white-space: pre-wrap }
-img { max-width: 100% }`;
+img { max-width: 100% }
+@media (max-width: 480px) {
+  nav, section { padding-inline: 12px }
+  table { font-size: 14px; line-height: 1.45 }
+  th, td { padding-inline: 4px }
+}`;
 
 /** GET /help: the Markdown pages in `guide` as one page, which needs no sign-in and no script. */
 export function serveHelp(server: FastifyInstance, guide: string): void {
@@ -82,7 +92,7 @@ async function helpPage(guide: string, language: Language): Promise<string> {
 <main>
 ${edition.note}
 <nav aria-label="${edition.contents}">${chapters.map(({ name, title }) => `<a href="#${name}">${title}</a>`).join('')}</nav>
-${chapters.map(({ name, html }) => `<section id="${name}">${html}</section>`).join('\n')}
+${chapters.map(({ name, html }) => `<section id="${name}">${html}<a class="up" href="#">↑ ${edition.contents}</a></section>`).join('\n')}
 </main>
 </html>`;
 }

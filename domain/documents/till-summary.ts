@@ -14,28 +14,29 @@ import {
 export function tillSummary(reader: Reader, closing: Closing, countedAt: string): ShopDocument {
   const word = wordsFor(reader);
   const nameOf = methodName.bind(null, reader.shop, reader.language);
+  // Without refunds, one figure says it all.
+  const hasRefunds = closing.refunded !== 0;
+  const headings = hasRefunds
+    ? (['doc_collected', 'doc_refunded', 'doc_total'] as const)
+    : (['doc_collected'] as const);
   const figures = ({
     collected,
     refunded,
     net,
   }: Pick<Closing, 'collected' | 'refunded' | 'net'>): { amount: number }[] =>
-    [collected, 0 - refunded, net].map((amount) => ({ amount }));
+    (hasRefunds ? [collected, 0 - refunded, net] : [collected]).map((amount) => ({ amount }));
   const cash = closing.methods.find(({ method }) => method === 'cash');
-  const { changed_since, changes, cash_in, cash_out } = closing;
+  const { changed_since, changes, cash_in, cash_out, difference } = closing;
+  const verdict = difference > 0 ? 'doc_over' : difference < 0 ? 'doc_short' : 'doc_difference';
   return {
     title: word('doc_till_summary'),
-    reference: closing.day,
-    facts: [
-      [word('doc_date'), reader.day(closing.day)],
-      [word('doc_counted_by'), `${closing.created_by_name}, ${countedAt}`],
-    ],
+    reference: reader.day(closing.day),
+    facts: [[word('doc_counted_by'), `${closing.created_by_name}, ${countedAt}`]],
     blocks: present([
       table({
         columns: [
           { heading: word('doc_method') },
-          { heading: word('doc_collected'), kind: 'figure' },
-          { heading: word('doc_refunded'), kind: 'figure' },
-          { heading: word('doc_total'), kind: 'figure' },
+          ...headings.map((key) => ({ heading: word(key), kind: 'figure' as const })),
         ],
         rows: closing.methods.map((row) => [nameOf(row.method), ...figures(row)]),
         sums: [word('doc_total'), ...figures(closing)],
@@ -47,7 +48,7 @@ export function tillSummary(reader: Reader, closing: Closing, countedAt: string)
         cash_out > 0 && { label: word('doc_cash_out'), amount: -cash_out },
         { label: word('doc_expected'), amount: closing.expected, strong: true },
         { label: word('doc_counted'), amount: closing.counted },
-        { label: word('doc_difference'), amount: closing.difference, strong: true },
+        { label: word(verdict), amount: Math.abs(difference), strong: true },
       ]),
       table({
         title: word('doc_pieces'),

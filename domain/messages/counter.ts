@@ -75,6 +75,8 @@ export const counterMessages = {
   doc_expected: { en: 'Expected cash', es: 'Efectivo esperado' },
   doc_counted: { en: 'Counted', es: 'Contado' },
   doc_difference: { en: 'Difference', es: 'Diferencia' },
+  doc_over: { en: 'Over', es: 'Sobra' },
+  doc_short: { en: 'Short', es: 'Falta' },
   doc_pieces: { en: 'Notes and coins', es: 'Billetes y monedas' },
   doc_piece: { en: 'Value', es: 'Valor' },
   doc_changed_since: { en: 'Changed since closing', es: 'Cambios desde el cierre' },

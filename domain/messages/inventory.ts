@@ -27,8 +27,8 @@ export const inventoryMessages = {
     es: 'Mientras contabas se recibió mercancía de {order}, quizá esta misma. Revisa lo que falta por llegar',
   },
   received_already: {
-    en: '{qty} × {item} came into stock in the last 24 hours, entered by {name}. Is this the same delivery?',
-    es: 'En las últimas 24 horas entraron {qty} × {item}, que anotó {name}. ¿Es esta la misma entrega?',
+    en: '{qty} × {item} came into stock in the last 24 hours, entered by {name}. If these are the same goods, they would count twice',
+    es: 'En las últimas 24 horas entraron {qty} × {item}, que anotó {name}. Si es la misma mercancía, contaría dos veces',
   },
   supplier_order_over: {
     en: '{order} is already received or closed',

@@ -31,7 +31,7 @@ export function HomeTab(): ReactElement {
         <Text variant="row" className="shrink grow-[100] basis-52">
           {date.charAt(0).toUpperCase() + date.slice(1)}
         </Text>
-        <Box className="grow flex-row flex-wrap gap-2">
+        <Box className="max-w-full grow flex-row flex-wrap gap-2">
           <Button
             kind="outline"
             tone="emerald"

@@ -45,7 +45,7 @@ export function GoodsRow({ line, purpose, detail, warning, onChange }: Props): R
           </Text>
         ) : null}
       </Box>
-      <Box className="flex-row items-start gap-2">
+      <Box className="max-w-full flex-row flex-wrap items-start gap-2">
         {purpose !== 'labels' && (
           <Captioned caption={t('supplies.lines.captions.cost')}>
             <AmountField

@@ -8,6 +8,7 @@ import { useShopFormat } from '../../hooks/useShopFormat';
 import { showErrorToast } from '../../services/toasts';
 import { linesToSend, unitsOf, unreadLine, type GoodsLine } from '../../utils/goods-lines';
 import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Dialog } from '../ui/Dialog';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -94,33 +95,13 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
       dirty={draft.isStarted}
       onClose={close}
       footer={
-        doubt ? (
-          // The safe answer lies where Save was, so that a double tap books nothing.
-          <>
-            <Notice tone="amber" message={doubt} />
-            <SaveButton
-              tone="emerald"
-              label={t('supplies.delivery.another')}
-              disabled={count === 0}
-              busy={save.pending}
-              onPress={() => submit(true)}
-            />
-            <Button
-              kind="outline"
-              tone="gray"
-              label={t('supplies.delivery.notYet')}
-              onPress={() => setDoubt(undefined)}
-            />
-          </>
-        ) : (
-          <SaveButton
-            tone="emerald"
-            label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
-            disabled={count === 0}
-            busy={save.pending}
-            onPress={() => submit()}
-          />
-        )
+        <SaveButton
+          tone="emerald"
+          label={count > 0 ? t('inventory.delivery.save', { count }) : undefined}
+          disabled={count === 0}
+          busy={save.pending}
+          onPress={() => submit()}
+        />
       }
     >
       {draft.wasRestored && <Notice tone="blue" message={t('supplies.delivery.restored')} />}
@@ -156,6 +137,18 @@ export function ReceiveGoodsDialog({ order, onReceived, onClose }: Props): React
         onChange={draft.setNote}
         maxLength={500}
       />
+      {doubt && (
+        <ConfirmDialog
+          tone="amber"
+          title={t('supplies.delivery.doubt')}
+          message={doubt}
+          confirmLabel={t('supplies.delivery.another')}
+          cancelLabel={t('supplies.delivery.notYet')}
+          busy={save.pending}
+          onConfirm={() => submit(true)}
+          onClose={() => setDoubt(undefined)}
+        />
+      )}
     </Dialog>
   );
 }

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
@@ -21,6 +22,7 @@ export function OrdersTab(): ReactElement {
   const [params, setParams, back] = useListParams('orders');
   const wide = useWide();
   const isCovered = !wide && params.id !== undefined;
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   const { id, quotes } = params;
   const showOrder = (order: string): void => setParams({ id: order, quotes: undefined });
   const List = quotes ? QuoteList : OrderList;
@@ -49,7 +51,11 @@ export function OrdersTab(): ReactElement {
       actions={
         <>
           {wide && !quotes && <WayToQuotes as={BandAction} setParams={setParams} />}
-          {isCovered ? <BandAction {...newOrder} /> : <Button kind="onBand" {...newOrder} />}
+          {isCovered || hasLargeText ? (
+            <BandAction {...newOrder} />
+          ) : (
+            <Button kind="onBand" {...newOrder} />
+          )}
         </>
       }
     >

@@ -76,7 +76,7 @@ function ReportCard<Name extends ReportName>({
       onPress={() => onPress()}
       className={`grow basis-36 rounded-xl border p-3 shadow-sm active:opacity-80 ${selected ? 'border-emerald-700 bg-emerald-700' : 'border-gray-200 bg-white'}`}
     >
-      <Box className="mb-1 flex-row items-center gap-2">
+      <Box className="mb-1 flex-row flex-wrap items-center gap-x-2">
         <Icon name={ICONS[name]} tone={ink ?? 'emerald'} />
         <Text variant="row" tone={ink} className="shrink">
           {t(`reports.names.${key}`)}

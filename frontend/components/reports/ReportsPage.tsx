@@ -50,7 +50,7 @@ export function ReportsPage(): ReactElement {
       {range ? (
         <>
           <ReportCards range={range} open={name} onOpen={(next) => setParams({ name: next })} />
-          <Box className="mt-2 flex-row items-center justify-between gap-3">
+          <Box className="mt-2 flex-row flex-wrap items-center justify-between gap-3">
             <Text variant="heading" heading className="shrink">
               {t(`reports.titles.${name}`)}
             </Text>

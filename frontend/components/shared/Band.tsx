@@ -44,6 +44,7 @@ export function Band({ title, subtitle, tone = 'blue', actions, onBack }: BandPr
             heading
             aria-level={1}
             numberOfLines={2}
+            maxFontSizeMultiplier={1.3}
           >
             {title}
           </Text>

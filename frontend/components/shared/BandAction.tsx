@@ -18,6 +18,7 @@ const MINOR_LABELLED_FROM = 1200;
 
 /** A band's button, which shrinks to its icon on a phone. */
 export function BandAction({ minor, ...props }: Props): ReactElement {
-  const labelled = useWindowDimensions().width >= (minor ? MINOR_LABELLED_FROM : LABELLED_FROM);
+  const { width, fontScale } = useWindowDimensions();
+  const labelled = width / fontScale >= (minor ? MINOR_LABELLED_FROM : LABELLED_FROM);
   return labelled ? <Button kind="onBand" {...props} /> : <IconButton tone="white" {...props} />;
 }

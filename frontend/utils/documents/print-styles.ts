@@ -83,7 +83,11 @@ dl div { display: flex; flex-wrap: wrap; column-gap: 2mm }
 dd { margin-left: auto; text-align: right; font-weight: 600 }
 .entry { padding: 0.6mm 0 }
 /* A line breaks between two cells rather than inside one, such as in a note's number. */
-.entry bdi { display: inline-block; vertical-align: top }
+.words { display: flex; flex-wrap: wrap; column-gap: 3mm; overflow: hidden }
+/* The dot before a cell that starts a line falls outside, and is cut off. */
+.words span + span { position: relative }
+.words span + span::before { content: ''; position: absolute; left: -1.75mm; top: 0.6em; border: 0.25mm solid; border-radius: 50% }
+.remarks { margin-top: 1mm }
 .entry .alone { width: 100%; font-weight: 600 }
 p.sum { padding: 0.6mm 0; font-size: 10pt }
 .large .entry { column-gap: 3mm }

@@ -84,6 +84,11 @@ function letterhead(reader: Reader, document: ShopDocument, logo: string | null)
   </div>`;
 }
 
+/** On a narrow roll, "Left 22 mm" would otherwise be split over two lines. */
+function keepingUnits(text: string): string {
+  return text.replace(/[^·\s][^·\n]{0,18}\d mm\b/g, (part) => part.replaceAll(' ', '\u00a0'));
+}
+
 function blockMarkup(reader: Reader, block: Block, { isRoll }: PageSize): Markup {
   if (block.kind === 'sums') {
     const rows = block.rows.map(
@@ -94,10 +99,10 @@ function blockMarkup(reader: Reader, block: Block, { isRoll }: PageSize): Markup
   }
   const title = block.title && html`<h2>${block.title}</h2>`;
   if (block.kind === 'text') {
-    const texts = block.paragraphs.map((text) => html`<p>${typed(text)}</p>`);
+    const texts = block.paragraphs.map((text) => html`<p>${typed(keepingUnits(text))}</p>`);
     return html`<section class="${block.look}">${title}${texts}</section>`;
   }
-  const remarks = block.remarks?.map((text) => html`<p class="remarks">${text}</p>`);
+  const remarks = block.remarks?.map((text) => html`<p class="remarks">${keepingUnits(text)}</p>`);
   return html`<section class="${block.large && 'large'} ${remarks && 'together'}">
     ${title} ${(isRoll ? rollTable : sheetTable)(reader, block)} ${remarks}
   </section>`;

@@ -30,7 +30,7 @@ export function rollTable(reader: Reader, { columns, rows, sums }: Table): Marku
     const amount = typeof last === 'object' && last && 'amount' in last && cells.pop()?.shown;
     const words = cells
       .filter(({ kind }) => kind !== 'figure')
-      .map(({ shown }, at) => [at > 0 && ' · ', shown]);
+      .map(({ shown }) => html`<span>${shown}</span>`);
     const figures = cells
       .filter(({ kind }) => kind === 'figure')
       .map(
@@ -38,7 +38,7 @@ export function rollTable(reader: Reader, { columns, rows, sums }: Table): Marku
           html`<span>${onRoll} <span class="figure">${shown}</span></span>`,
       );
     return html`<div class="entry ${look}">
-      <p class="${figures.length > 0 && 'alone'}">${words}</p>
+      <p class="words ${figures.length > 0 && 'alone'}">${words}</p>
       ${figures}
       ${amount && html`<span class="figure amount">${amount}</span>`}
     </div>`;

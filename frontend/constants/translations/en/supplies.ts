@@ -71,6 +71,7 @@ export const supplies = {
   delivery: {
     title: 'Receive {{order_no}}',
     all: 'Everything has arrived',
+    doubt: 'Received already?',
     another: 'Receive as another delivery',
     notYet: 'Do not receive yet',
     due: '{{count}} due',

@@ -78,6 +78,7 @@ export const supplies: typeof english = {
   delivery: {
     title: 'Recibir {{order_no}}',
     all: 'Ha llegado todo',
+    doubt: '¿Ya se recibió?',
     another: 'Recibir como otra entrega',
     notYet: 'No recibir todavía',
     due: 'por llegar: {{count}}',
