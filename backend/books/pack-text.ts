@@ -11,8 +11,11 @@ export function compact(json: string): string {
   return bytes.toString('base64');
 }
 
+let room = Buffer.alloc(0);
+
+/** Good until the next call, so that a report does not leave thousands of buffers behind. */
 export function numbersOfPack(pack: string): Numbers {
   if (pack.startsWith('[')) return new Float64Array(JSON.parse(pack) as number[]);
-  const { buffer, byteOffset, length } = Buffer.from(pack, 'base64');
-  return new Int32Array(buffer, byteOffset, length / 4);
+  if (room.length < pack.length) room = Buffer.alloc(pack.length);
+  return new Int32Array(room.buffer, 0, room.write(pack, 'base64') / 4);
 }

@@ -80,6 +80,8 @@ export function gapsIn({ from, to }: DayRange, rows: readonly { day: string }[])
 
 /** Sales are served between so many days' adding up. */
 const DAYS_AT_ONCE = 200;
+/** After handing over megabytes in one piece, the allocator keeps twice that in every thread. */
+const DAYS_FETCHED = 400;
 
 /** Calls `add` for the days of the range, in no set order. */
 export async function readPacks(
@@ -100,10 +102,13 @@ export async function readPacks(
     .where('shop_id', '=', books.shop.id)
     .where((row) => row.between('day', range.from, range.to))
     .orderBy('day')
+    .limit(sql.lit(DAYS_FETCHED))
     .execute();
-  const gaps = gapsIn(range, stored);
+  const to = stored[DAYS_FETCHED - 1]?.day ?? range.to;
+  const gaps = gapsIn({ ...range, to }, stored);
   await Promise.all([
     addAll(stored),
     ...gaps.map((gap) => packAnew(books, topic, gap).then(addAll)),
+    to < range.to && readPacks(books, topic, { ...range, from: addDays(to, 1) }, add),
   ]);
 }

@@ -45,13 +45,17 @@ export function isIndexedSearch(query: string, country: string): boolean {
 }
 
 /** The ids of the customers who answer the search, or null when they are many. */
-export async function fewMatches({ db, shop }: Scope, query: string): Promise<string[] | null> {
+export async function fewMatches(
+  { db, shop }: Scope,
+  query: string,
+  many = FEW,
+): Promise<string[] | null> {
   const rows = await db
     .selectFrom(isIndexedSearch(query, shop.country) ? 'customer_search' : 'customers')
     .select('id')
     .where('shop_id', '=', shop.id)
     .where(personMatches('search_key', query, shop.country))
-    .limit(sql.lit(FEW))
+    .limit(sql.lit(many))
     .execute();
-  return rows.length < FEW ? rows.map(({ id }) => id) : null;
+  return rows.length < many ? rows.map(({ id }) => id) : null;
 }

@@ -73,8 +73,15 @@ export async function pendingMigrations(database: Database): Promise<string[]> {
 /** Runs every pending step in one transaction, so a crash leaves the old format whole. */
 export async function migrate(database: Database, options?: Options): Promise<void> {
   const migrator = await migratorFor(database, options);
+  const isSqlite = database.engine === 'sqlite';
+  // Sorting a whole table for an index would not fit a small machine's memory.
+  if (isSqlite) await sql`pragma temp_store = file`.execute(database.db);
   const { error } = await withoutForeignKeys(database, () => migrator.migrateToLatest());
   if (error) throw error as Error;
   // A large shop's update leaves a log of hundreds of megabytes, which SQLite would keep.
-  if (database.engine === 'sqlite') await sql`pragma wal_checkpoint(truncate)`.execute(database.db);
+  if (isSqlite)
+    await database.runScript(
+      database.db,
+      'pragma wal_checkpoint(truncate); pragma temp_store = memory',
+    );
 }

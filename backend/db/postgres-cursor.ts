@@ -8,9 +8,13 @@ const PlainCursor = Cursor as new <Row>(
   parameters: unknown[],
 ) => PostgresCursor<Row> & { submit(connection: Connection): void };
 
-/** pg-cursor waits for ever for a word from a connection that has ended. This one fails instead. */
+/**
+ * pg-cursor waits for ever for a word from a connection that has ended. This one fails instead.
+ * It also has PostgreSQL work out the next rows while the last are used.
+ */
 export class FailingCursor<Row> extends PlainCursor<Row> {
   #connection?: Connection;
+  #coming?: Promise<Row[]>;
   #hasEnded = false;
   #failWaiter?: (error: Error) => void;
 
@@ -32,13 +36,21 @@ export class FailingCursor<Row> extends PlainCursor<Row> {
     super.submit(connection);
   }
 
-  override read(rows: number): Promise<Row[]> {
-    return this.#unlessEnded(() => super.read(rows));
+  override async read(count: number): Promise<Row[]> {
+    const fetch = (): Promise<Row[]> => this.#unlessEnded(() => super.read(count));
+    const rows = await (this.#coming ?? fetch());
+    this.#coming = rows.length < count ? Promise.resolve([]) : fetch();
+    this.#coming.catch(() => undefined);
+    return rows;
   }
 
-  override close(): Promise<void> {
-    return this.#unlessEnded(() => super.close()).finally(() =>
-      this.#connection?.off('end', this.#onEnd),
-    );
+  override async close(): Promise<void> {
+    try {
+      // After a failure there is nothing to close, and PostgreSQL's last word may have passed.
+      const [ahead] = await Promise.allSettled([this.#coming]);
+      if (ahead.status === 'fulfilled') await this.#unlessEnded(() => super.close());
+    } finally {
+      this.#connection?.off('end', this.#onEnd);
+    }
   }
 }

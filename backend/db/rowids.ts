@@ -1,6 +1,7 @@
 // Customers, doctors and items have a small whole number beside their id, in a column named `rowid`.
 // The database gives it, and it means nothing outside that database.
 import { sql, type Expression, type RawBuilder, type SqlBool } from 'kysely';
+import { isNumberAmong, packNumbers } from './searching';
 
 export const ROWID = sql<number>`rowid`;
 
@@ -13,8 +14,7 @@ export function rowidOf(
 }
 
 export function hasRowidIn(rowids: readonly number[]): Expression<SqlBool> {
-  const keys = `{${rowids.map((rowid) => `"${rowid}":0`).join()}}`;
-  return sql`rowid in (select cast(key as bigint) from json_each(${keys}))`;
+  return isNumberAmong('rowid', packNumbers(rowids));
 }
 
 /** A group's values as one JSON array, which is handed over far quicker than a row for each. */

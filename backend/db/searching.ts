@@ -27,6 +27,17 @@ export function isAmong(
   return sql<SqlBool>`${sql.ref(column)} in (select key from json_each(${ids}))`;
 }
 
+export function packNumbers(numbers: readonly number[]): PackedIds {
+  return `{${numbers.map((number) => `"${number}":0`).join()}}`;
+}
+
+export function isNumberAmong(
+  column: string,
+  numbers: PackedIds | Expression<PackedIds>,
+): Expression<SqlBool> {
+  return sql`${sql.ref(column)} in (select cast(key as bigint) from json_each(${numbers}))`;
+}
+
 /** Folding can lengthen text many times over, and PostgreSQL limits the size of an index entry. */
 export function foldedKey(text: string, longest = 300): string {
   const folded = foldText(text);

@@ -21,12 +21,14 @@ export function connectSqlite(file: string, access: 'read' | 'write'): SqliteCon
     // On macOS a plain sync stops at the drive's cache. Elsewhere this does nothing.
     connection.pragma('fullfsync = ON');
     connection.pragma('foreign_keys = ON');
+    // The system caches the file too, so the usual 16 MB is no quicker.
+    connection.pragma('cache_size = -8000');
     connection.pragma(`wal_autocheckpoint = ${USUAL_LOG}`);
     // A savepoint, or a statement that writes many rows, would keep its undo log in a temporary file.
     connection.pragma('temp_store = memory');
   } else {
-    // Every commit empties a reader's cache, so the usual 16 MB would be wasted. A year sorts in 6.
-    connection.pragma('cache_size = -6000');
+    // Every commit empties a reader's cache, so the usual 16 MB would be wasted.
+    connection.pragma('cache_size = -2000');
   }
   const statements = new LRUCache<string, Sqlite.Statement>({
     max: 400,

@@ -3,13 +3,13 @@ import type { OrderListQuery } from '@optical-shop/domain/order-requests';
 import type { ListedOrder } from '@optical-shop/domain/orders';
 import { orderNoOf } from '@optical-shop/domain/shops';
 import { sql, type Expression, type ExpressionBuilder, type SqlBool } from 'kysely';
-import { customerMatches, fewMatches, isIndexedSearch } from '../customers/search';
+import { isIndexedSearch } from '../customers/search';
 import { fetchPage, type Ordering } from '../http/paging';
 import { unindexedShopCheck } from '../db/scoping';
-import { isAmong, packIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import type { Scope } from '../http/scope';
 import { isOnLabList } from './counts';
+import { eachBuyer, matchCustomers } from './customer-search';
 import { matchFrames } from './frame-search';
 import { withGoods } from './goods';
 import { ordersNumbered } from './numbers';
@@ -75,24 +75,16 @@ async function searchOrShop(scope: Scope, query: OrderListQuery): Promise<Condit
   // The open orders are so few that walking them beats reading every customer.
   const walks =
     hasOwnIndex || (query.segment === 'pending' && !isIndexedSearch(typed, shop.country));
-  const [few, frames] = await Promise.all([
-    walks ? null : fewMatches(scope, typed),
+  const matches = await Promise.all([
+    walks ? eachBuyer(scope, typed) : matchCustomers(scope, typed),
     matchFrames(scope, typed),
   ]);
-  // Asked with `exists`, PostgreSQL would read every customer for the sake of a few orders.
-  const itsCustomer = db
-    .selectFrom('customers')
-    .select('customers.id')
-    .where('customers.id', '=', sql.ref<string>('orders.customer_id'))
-    .where(customerMatches(typed, shop.country));
   const parts: Condition[] = [
-    ...(few?.length ? [() => isAmong('customer_id', packIds(few))] : []),
-    ...(few ? [] : [(orders: Orders) => orders(itsCustomer, 'is not', null)]),
+    ...matches.flatMap((match) => (match ? () => match.condition : [])),
     ...(numbers.length > 0 ? [byNumber] : []),
-    ...(frames ? [() => frames.condition] : []),
   ];
   const anyPart: Condition = (orders) => orders.or(parts.map((part) => part(orders)));
-  if (!few || frames?.isFew === false)
+  if (matches.some((match) => match?.isFew === false))
     return (orders) => orders.and([inShop(orders), anyPart(orders)]);
 
   // Each part names its own orders, so the shop's index would only mislead the planner.

@@ -5,6 +5,7 @@ import type { ShopRow } from '../db/columns';
 import type { Db } from '../db/database';
 import { preparedQuery, type Parameter } from '../db/prepared-query';
 import { unindexedShopCheck } from '../db/scoping';
+import { isNumberAmong, packNumbers, type PackedIds } from '../db/searching';
 import type { Tables } from '../db/tables';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
@@ -31,6 +32,14 @@ function ordersWithCustomer(db: Db) {
     .select(CUSTOMER_ON_ORDER);
 }
 
+const summariesNumbered = preparedQuery(
+  (db, parameter: Parameter<{ shop_id: string; numbers: PackedIds }>) =>
+    ordersWithCustomer(db)
+      .select(SUMMARY)
+      .where('orders.shop_id', '=', parameter('shop_id'))
+      .where(isNumberAmong('orders.number', parameter('numbers'))),
+);
+
 /** The orders with these numbers, in the order given. */
 export async function readSummaries(
   scope: Scope,
@@ -38,11 +47,10 @@ export async function readSummaries(
 ): Promise<OrderSummary[]> {
   if (keys.length === 0) return [];
   const numbers = keys.map(({ number }) => number);
-  const rows = await ordersWithCustomer(scope.db)
-    .select(SUMMARY)
-    .where('orders.shop_id', '=', scope.shop.id)
-    .where('orders.number', 'in', numbers)
-    .execute();
+  const { rows } = await summariesNumbered(scope.db, {
+    shop_id: scope.shop.id,
+    numbers: packNumbers(numbers),
+  });
   return rows
     .sort((a, b) => numbers.indexOf(a.number) - numbers.indexOf(b.number))
     .map(presentSummary);

@@ -2,27 +2,18 @@ import type { Doctor } from '@optical-shop/domain/doctors';
 import { percentOf, sumOf } from '@optical-shop/domain/money';
 import type { EarlierOrders } from '@optical-shop/domain/payouts';
 import type { DayRange, DoctorsReport, Statement } from '@optical-shop/domain/reports';
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { count, sum } from '../db/sums';
 import { found } from '../http/refusal';
 import type { Scope } from '../http/scope';
-import { booked, totalsOf, within } from './counted';
+import { totalsOf, within } from './counted';
 import { ALL_TIME, everyReferral, referralsOf, type AtOneRate } from './referrals';
+import { statementRows } from './statement-rows';
 
 type Account = Pick<Statement, 'rates' | 'owed_before' | 'totals'>;
 
 const SUMS = ['orders', 'revenue', 'commission'] as const;
 const ACCOUNT = [...SUMS, 'paid', 'owed'] as const;
-const STATEMENT_KEYS = [
-  'commission_pct',
-  'day',
-  'referred_number',
-  'referred_no',
-  'order_id',
-  'kind',
-] as const;
-/** Leaves out what was entered and taken back again. */
-const IS_SOMETHING = sql<SqlBool>`(sum(orders) <> 0 or sum(amount) <> 0)`;
 
 /** What was paid to each doctor within the range, and by its last day. */
 function payments(
@@ -40,15 +31,12 @@ function payments(
     .execute();
 }
 
-/** Reads the books of one doctor or of all, and answers with a way to each one's figures. */
+/** Adds the payouts to what one doctor or all referred, and answers with a way to each one's figures. */
 async function accounts(
   scope: Scope,
   range: DayRange,
-  doctorId?: string,
+  referred: readonly AtOneRate[],
 ): Promise<(id: string) => Account> {
-  const referred = doctorId
-    ? await referralsOf(scope, doctorId, range)
-    : await everyReferral(scope, range);
   const paidOut = await payments(scope, range);
   return (id) => {
     const isTheirs = (row: { doctor_id: string }): boolean => row.doctor_id === id;
@@ -66,7 +54,8 @@ async function accounts(
 
 /** One doctor's figures since the shop began. */
 export async function doctorFigures(scope: Scope, doctorId: string): Promise<Statement['totals']> {
-  return (await accounts(scope, ALL_TIME, doctorId))(doctorId).totals;
+  const referred = await referralsOf(scope, doctorId, ALL_TIME);
+  return (await accounts(scope, ALL_TIME, referred))(doctorId).totals;
 }
 
 /** What giving the doctor's present rate to their orders from a day on would change. */
@@ -98,7 +87,7 @@ export async function earlierOrders(
 }
 
 export async function doctorsReport(scope: Scope, range: DayRange): Promise<DoctorsReport> {
-  const accountOf = await accounts(scope, range);
+  const accountOf = await accounts(scope, range, await everyReferral(scope, range));
   const doctors = await scope.db
     .selectFrom('doctors')
     .select(['id', 'name'])
@@ -126,17 +115,7 @@ export async function doctorStatement(
       .where('shop_id', '=', scope.shop.id)
       .executeTakeFirst(),
   );
-  const postings = booked(scope, 'sums_by_order', range)
-    .select(['kind', 'order_id', 'referred_no as order_no', 'day', 'commission_pct'])
-    .select(sum('amount').as('amount'))
-    .where('doctor_id', '=', id)
-    .groupBy(STATEMENT_KEYS)
-    .having(IS_SOMETHING)
-    .orderBy('day')
-    .orderBy('referred_number')
-    .orderBy(sql`min(posting_id)`)
-    .orderBy(sum('amount'))
-    .$narrowType<{ order_no: string }>();
+  const referred = await referralsOf(scope, id, range);
   const paidOut = scope.db
     .selectFrom('doctor_payouts')
     .select(['id', 'paid_at', 'amount'])
@@ -147,8 +126,8 @@ export async function doctorStatement(
     .orderBy('paid_at')
     .orderBy('id');
   const [rows, accountOf, payouts] = await Promise.all([
-    postings.execute(),
-    accounts(scope, range, id),
+    statementRows(scope, id, referred, range),
+    accounts(scope, range, referred),
     paidOut.execute(),
   ]);
   const { rates, owed_before, totals } = accountOf(id);

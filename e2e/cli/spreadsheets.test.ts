@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { expect, onTestFinished, test } from 'vitest';
 import { startServer } from '../support/program';
 import { openTills } from './tills';
@@ -23,6 +24,10 @@ test('the built server judges a file on its own thread, and streams it back', as
     status: 422,
     body: { code: 'unreadable_file', fields: { price: expect.any(String) } },
   });
-  expect((await api.get('/exports/customers')).body.match(/^Imported/gm)).toHaveLength(3000);
+  const exported = async () => (await api.get('/exports/customers')).body.match(/^Imported/gm);
+  expect(await exported()).toHaveLength(3000);
+  // By now the thread that read it has ended.
+  await pause(1500);
+  expect(await exported()).toHaveLength(3000);
   expect(await server.stop()).toBe(0);
 });

@@ -14,6 +14,7 @@ import { searchIndex } from './0013-search-index';
 import { packedDays } from './0014-packed-days';
 import { imports } from './0015-imports';
 import { declaredRowids } from './0016-declared-rowids';
+import { doctorKeys } from './0017-doctor-keys';
 import type { Migration } from './migration';
 
 /** In the order in which they run. A released one never changes: add the next number instead. */
@@ -34,4 +35,5 @@ export const MIGRATIONS: Record<string, Migration> = {
   '0014': packedDays,
   '0015': imports,
   '0016': declaredRowids,
+  '0017': doctorKeys,
 };
