@@ -50,6 +50,16 @@
         overflow: hidden;
         overflow: clip;
       }
+      .input {
+        appearance: none;
+        resize: none;
+      }
+      :where(.input) {
+        background-color: transparent;
+      }
+      .input::placeholder {
+        color: var(--placeholder);
+      }
       .covered {
         content-visibility: hidden;
       }

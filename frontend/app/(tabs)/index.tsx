@@ -1,3 +1,11 @@
+import type { ReactElement } from 'react';
 import { HomeTab } from '../../components/home/HomeTab';
+import { InViewProvider } from '../../context/in-view';
 
-export default HomeTab;
+export default function Home(): ReactElement {
+  return (
+    <InViewProvider>
+      <HomeTab />
+    </InViewProvider>
+  );
+}

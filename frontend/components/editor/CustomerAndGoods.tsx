@@ -1,5 +1,5 @@
 import { unitsByItem } from '@optical-shop/domain/items';
-import { useState, type ReactElement, type RefObject } from 'react';
+import { type ReactElement, type RefObject } from 'react';
 import type { TextInput } from 'react-native';
 import { useLatest } from '../../hooks/useLatest';
 import { useSteady } from '../../hooks/useSteady';
@@ -20,7 +20,6 @@ export const PARTY_FIELDS = [
 
 interface Props {
   goodsSearch: RefObject<TextInput | null>;
-  hasKeyboard: boolean;
   underSheet: boolean;
   onCustomer: () => void;
   /** A service was added whose price has yet to be typed. */
@@ -30,15 +29,11 @@ interface Props {
 /** Whom the order is for, and what can go on it. */
 export function CustomerAndGoods({
   goodsSearch,
-  hasKeyboard,
   underSheet,
   onCustomer,
   onUnpriced,
 }: Props): ReactElement {
   const { draft, faults, scrollRequest, change, add } = useOpenEditor();
-  const [startsAtGoods] = useState(
-    hasKeyboard && (draft.customer !== null || draft.walk_in) && !draft.remake,
-  );
   const addGoods = useLatest((goods: Sellable) => {
     add(goods);
     if (goods.unit_price === null) onUnpriced();
@@ -74,7 +69,6 @@ export function CustomerAndGoods({
       </ScrollTarget>
       <GoodsPicker
         searchRef={goodsSearch}
-        autoFocus={startsAtGoods}
         underSheet={underSheet}
         units={units}
         held={held}

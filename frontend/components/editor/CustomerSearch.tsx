@@ -1,7 +1,10 @@
 import type { Customer } from '@optical-shop/domain/customers';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { useIsDrawnAhead } from '../../context/drawn-ahead';
 import { useTranslation } from '../../context/wording';
 import { useCustomerSearch } from '../../hooks/customers';
+import { useOnOpening } from '../../hooks/useOnOpening';
 import { useShopFormat } from '../../hooks/useShopFormat';
 import { CustomerFormDialog } from '../customers/CustomerFormDialog';
 import { InactiveMatches } from '../shared/InactiveMatches';
@@ -55,6 +58,9 @@ interface Props {
 
 export function CustomerSearch({ missing, onPick, onWalkIn }: Props): ReactElement {
   const { t } = useTranslation();
+  const ahead = useIsDrawnAhead();
+  const field = useRef<TextInput>(null);
+  useOnOpening(() => field.current?.focus());
   const [query, setQuery] = useState('');
   const [adding, setAdding] = useState(false);
   const [added, setAdded] = useState<Customer>();
@@ -88,7 +94,8 @@ export function CustomerSearch({ missing, onPick, onWalkIn }: Props): ReactEleme
         hint={noMatch ? t('editor.customer.none') : undefined}
       >
         <SearchPicker
-          autoFocus
+          ref={field}
+          autoFocus={!ahead}
           label={t('editor.customer.search')}
           query={query}
           onQuery={setQuery}

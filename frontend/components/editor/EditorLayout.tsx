@@ -1,7 +1,9 @@
 import { useRef, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { useIsDrawnAhead } from '../../context/drawn-ahead';
 import { useStoredDrafts } from '../../hooks/editor/useStoredDrafts';
 import { goBack } from '../../hooks/navigation';
+import { useOnOpening } from '../../hooks/useOnOpening';
 import { useHasKeyboard, useHasOrderPanel } from '../../hooks/useWide';
 import { Screen } from '../shared/Screen';
 import { Box } from '../ui/Box';
@@ -19,20 +21,35 @@ interface Props {
   subtitle: string | undefined;
   sheetTitle: string;
   hasActions: boolean;
+  /** The draft has its buyer, so the cursor starts in the search for goods. */
+  startsAtGoods: boolean;
   sheetOpen: boolean;
   setSheetOpen: (open: boolean) => void;
   save: () => void;
 }
 
+function OtherDrafts(): ReactElement {
+  const stored = useStoredDrafts();
+  return (
+    <>
+      <StorageNotices unreadable={stored?.unreadable} />
+      {stored && <OnHold stored={stored} />}
+    </>
+  );
+}
+
 export function EditorLayout(props: Props): ReactElement {
   const { title, subtitle, sheetTitle, hasActions, sheetOpen, setSheetOpen, save } = props;
   const wide = useHasOrderPanel();
-  const stored = useStoredDrafts();
+  const ahead = useIsDrawnAhead();
   const goodsSearch = useRef<TextInput>(null);
   const hasKeyboard = useHasKeyboard();
   const toGoods = (): void => {
     if (hasKeyboard) goodsSearch.current?.focus();
   };
+  useOnOpening(() => {
+    if (props.startsAtGoods) toGoods();
+  });
   const openSheet = (): void => setSheetOpen(true);
 
   return (
@@ -48,11 +65,9 @@ export function EditorLayout(props: Props): ReactElement {
           frame="flex-1 web:[scrollbar-gutter:stable]"
           className={`gap-3 p-4 ${wide ? '' : 'pb-24'}`}
         >
-          <StorageNotices unreadable={stored?.unreadable} />
-          {stored && <OnHold stored={stored} />}
+          {!ahead && <OtherDrafts />}
           <CustomerAndGoods
             goodsSearch={goodsSearch}
-            hasKeyboard={hasKeyboard}
             underSheet={!wide && sheetOpen}
             onCustomer={toGoods}
             onUnpriced={openSheet}

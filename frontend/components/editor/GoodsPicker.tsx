@@ -45,7 +45,6 @@ function useIsPainted(): boolean {
 
 interface Props {
   searchRef: RefObject<TextInput | null>;
-  autoFocus: boolean;
   underSheet: boolean;
   /** How many of each item the draft has. */
   units: Record<string, number>;
@@ -56,7 +55,7 @@ interface Props {
 
 /** One search for whatever can go on an order: stock items, earlier services and new ones. */
 export function GoodsPicker(props: Props): ReactElement {
-  const { searchRef, autoFocus, underSheet, units, held, onAdd } = props;
+  const { searchRef, underSheet, units, held, onAdd } = props;
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const reader = useRef<CodeReader>(null);
@@ -132,7 +131,6 @@ export function GoodsPicker(props: Props): ReactElement {
     >
       <SearchPicker
         ref={searchRef}
-        autoFocus={autoFocus}
         label={t('editor.goods.search')}
         placeholder={t('editor.goods.searchHint')}
         query={query}

@@ -2,6 +2,7 @@ import { day as realDay } from '@optical-shop/domain/fields';
 import type { TFunction } from 'i18next';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
+import { useDraft, type HeldDraft } from '../../hooks/editor/useDraft';
 import type { SwitchDraft } from '../../hooks/editor/useOpenDraft';
 import { useEditor } from '../../hooks/editor/useEditor';
 import { useEditorBase, type EditorBase } from '../../hooks/editor/useEditorBase';
@@ -52,10 +53,26 @@ function LiveDraft({ base, sheetOpen, setSheetOpen }: LiveProps): ReactElement {
         subtitle={subtitleOf(draft, t, dueDay)}
         sheetTitle={draft.customer?.name ?? t('editor.order')}
         hasActions={holdsWork(draft) && !pending}
+        startsAtGoods={(draft.customer !== null || draft.walk_in) && !draft.remake}
         {...{ sheetOpen, setSheetOpen, save }}
       />
     </EditorContext>
   );
+}
+
+interface HeldProps extends HeldDraft {
+  switchTo: SwitchDraft;
+}
+
+function DraftWithBase({ switchTo, ...held }: HeldProps): ReactElement {
+  const [sheetOpen, setSheetOpen] = useState(() => {
+    const { remake, quote, again } = held.handle.current();
+    return Boolean(remake ?? quote ?? again?.boxes_only);
+  });
+  const base = useEditorBase(held, switchTo, (field) =>
+    setSheetOpen(!PARTY_FIELDS.includes(field)),
+  );
+  return <LiveDraft {...{ base, sheetOpen, setSheetOpen }} />;
 }
 
 interface Props {
@@ -63,12 +80,8 @@ interface Props {
   switchTo: SwitchDraft;
 }
 
+/** Opening an editor that was drawn ahead stops here, unless it brings another draft. */
 export function OpenDraft({ opened, switchTo }: Props): ReactElement {
-  const [sheetOpen, setSheetOpen] = useState(
-    Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only),
-  );
-  const base = useEditorBase(opened, switchTo, (field) =>
-    setSheetOpen(!PARTY_FIELDS.includes(field)),
-  );
-  return <LiveDraft {...{ base, sheetOpen, setSheetOpen }} />;
+  const { handle, unstored } = useDraft(opened);
+  return <DraftWithBase {...{ handle, unstored, switchTo }} />;
 }

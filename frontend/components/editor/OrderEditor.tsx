@@ -8,12 +8,11 @@ import { OpenDraft } from './OpenDraft';
 
 export function OrderEditor(): ReactElement {
   const { t } = useTranslation();
-  const { opened, switchTo } = useOpenDraft();
-  if (opened.data)
-    return <OpenDraft key={opened.data.key} opened={opened.data} switchTo={switchTo} />;
+  const { draft, query, switchTo } = useOpenDraft();
+  if (draft) return <OpenDraft key={draft.key} opened={draft} switchTo={switchTo} />;
   return (
     <Screen title={t('editor.order')} tone="orange" onBack={goBack}>
-      <NotLoaded query={opened} />
+      <NotLoaded query={query} />
     </Screen>
   );
 }

@@ -127,7 +127,7 @@ export function ItemFormDialog({
           label={t('inventory.fields.barcode')}
           trailing={scanKey}
           // A scanner ends its code with Enter, which must not save a half-filled form.
-          onSubmitEditing={() => takeBarcode(form.getValues('barcode') ?? '')}
+          onSubmit={() => takeBarcode(form.getValues('barcode') ?? '')}
           {...AS_TYPED}
         />
       </Columns>

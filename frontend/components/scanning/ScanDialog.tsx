@@ -45,7 +45,7 @@ export function ScanDialog({ onCode, onClose, children, footer }: Props): ReactE
           label={t('scanning.code')}
           value={typed}
           onChange={setTyped}
-          onSubmitEditing={(event) => submit(event.nativeEvent?.text ?? typed)}
+          onSubmit={submit}
           blurOnSubmit={false}
           maxLength={LONGEST_CODE}
           autoCapitalize="none"

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 import { useOnline } from '../../context/connection';
+import { InViewProvider } from '../../context/in-view';
 import { useTranslation } from '../../context/wording';
 import { Loading, NotLoaded } from '../ui/Loaded';
 import { laterScreensIfLoaded, loadLaterScreens, type Screens } from './later-script';
@@ -17,7 +18,12 @@ export function deferred(name: ScreenName): ComponentType {
     // Asked offline too, since the browser may have kept the script, and again on reconnecting.
     useEffect(() => void load(), [load, online]);
     const Loaded = screens?.[name];
-    if (Loaded) return <Loaded />;
+    if (Loaded)
+      return (
+        <InViewProvider>
+          <Loaded />
+        </InViewProvider>
+      );
     return failed ? <NoScript onRetry={load} /> : <Loading />;
   };
 }

@@ -29,6 +29,7 @@ export function AmountField({ value, onChange, error, hint, ...field }: Props): 
     <TextField
       inputMode="decimal"
       autoComplete="off"
+      autoCorrect={false}
       selectTextOnFocus
       trailing={
         !field.hideLabel && (

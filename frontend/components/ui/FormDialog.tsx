@@ -20,11 +20,12 @@ interface Props<Values extends FieldValues, Checked> {
   children: ReactNode;
 }
 
-function useIsChanged<Values extends FieldValues, Checked>(
+function useStateOf<Values extends FieldValues, Checked>(
   control: Control<Values, unknown, Checked>,
-): boolean {
+): { isReady: boolean; dirty: boolean } {
   'use no memo'; // react-hook-form changes its state in place.
-  return Object.keys(useFormState({ control }).dirtyFields).length > 0;
+  const { isReady, dirtyFields } = useFormState({ control });
+  return { isReady, dirty: Object.keys(dirtyFields).length > 0 };
 }
 
 export function FormDialog<Values extends FieldValues, Checked>({
@@ -35,10 +36,12 @@ export function FormDialog<Values extends FieldValues, Checked>({
   notice,
   tone,
   ...dialog
-}: Props<Values, Checked>): ReactElement {
+}: Props<Values, Checked>): ReactElement | null {
   const online = useOnline();
-  const dirty = useIsChanged(form.control);
+  const { isReady, dirty } = useStateOf(form.control);
   const submit = useFormSubmit(form, onSubmit);
+  // A new form is ready before the first paint, and would then draw every field again.
+  if (!isReady) return null;
   return (
     <Dialog
       {...dialog}

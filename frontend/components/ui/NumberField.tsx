@@ -59,6 +59,7 @@ export function NumberField({
     <TextField
       inputMode={decimal ? 'decimal' : 'numeric'}
       autoComplete="off"
+      autoCorrect={false}
       selectTextOnFocus={!signed}
       trailing={signed && signKey}
       {...field}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 import { inkOf } from '../../constants/theme';
 import { useTranslation } from '../../context/wording';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
+import { Input } from './Input';
 
 interface Props extends Pick<TextInputProps, 'autoFocus' | 'onKeyPress' | 'placeholder'> {
   label: string;
@@ -39,7 +40,7 @@ export function SearchBar({
         className={`min-h-12 flex-1 flex-row items-center gap-2 rounded-lg border-2 pl-3 ${focused ? 'border-blue-600 bg-white' : 'border-gray-200 bg-gray-100'}`}
       >
         <Icon name="search" />
-        <TextInput
+        <Input
           role="searchbox"
           aria-label={label}
           placeholder={label}
@@ -47,7 +48,7 @@ export function SearchBar({
           value={value}
           onChangeText={onChange}
           maxLength={100}
-          onSubmitEditing={(event) => onSubmit?.(event.nativeEvent?.text ?? value)}
+          onSubmit={onSubmit}
           onFocus={() => setFocused(true)}
           onBlur={() => {
             setFocused(false);

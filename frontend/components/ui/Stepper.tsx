@@ -58,6 +58,8 @@ export function Stepper({
       {...field}
       className={`w-36 ${className}`}
       inputMode="numeric"
+      autoComplete="off"
+      autoCorrect={false}
       selectTextOnFocus
       style={{ textAlign: 'center', paddingLeft: 0, paddingRight: 0 }}
       value={text}

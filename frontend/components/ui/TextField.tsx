@@ -1,19 +1,20 @@
-import { use, useRef, useState, type ReactElement, type ReactNode, type Ref } from 'react';
-import { TextInput, type TextInputProps, type View } from 'react-native';
+import { use, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { View } from 'react-native';
 import { palette } from '../../constants/theme';
 import { useAboveKeyboard } from '../../hooks/useAboveKeyboard';
 import { noteActivity } from '../../services/activity';
 import { selectOnFocus } from '../../utils/select-on-focus';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { useSubmitOnEnter } from './Form';
+import { Input } from './Input';
+import type { InputProps } from './input-props';
 import { NearestScroller } from './Scroller';
 
-export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value' | 'onChange'> {
+export interface TextFieldProps extends FieldProps, Omit<InputProps, 'value' | 'onChange'> {
   /** The box is marked, and its message is shown elsewhere. */
   hideError?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
-  ref?: Ref<TextInput>;
 }
 
 interface Props extends TextFieldProps {
@@ -49,7 +50,7 @@ export function TextField({
       frameRef={input.multiline ? frame : undefined}
     >
       {leading}
-      <TextInput
+      <Input
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error ?? hint}
@@ -57,7 +58,7 @@ export function TextField({
         onChangeText={onChange}
         // A tablet's own keyboard sends the app no touches.
         onChange={noteActivity}
-        onSubmitEditing={input.multiline ? undefined : submit}
+        onSubmit={input.multiline ? undefined : submit}
         blurOnSubmit={submit ? false : undefined}
         selectTextOnFocus={selecting?.selectTextOnFocus}
         onFocus={(event) => {

@@ -4,6 +4,7 @@ import type { Service } from '@optical-shop/domain/orders';
 import type { Refraction, Side } from '@optical-shop/domain/prescriptions';
 import type { UsualBoxes } from '@optical-shop/domain/usual-boxes';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsInView } from '../../context/in-view';
 import { fetchItem, fetchItemPage } from '../../services/api/inventory';
 import { fetchServices } from '../../services/api/orders';
 import { fetchUsualBoxes } from '../../services/api/usual-boxes';
@@ -74,6 +75,7 @@ export function useServiceSearch(
     queryKey: ['orders', 'search', 'services', q],
     queryFn: () => fetchServices(q),
     enabled,
+    subscribed: useIsInView(),
     placeholderData: keepPreviousData,
   });
   return {

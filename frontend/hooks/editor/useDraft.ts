@@ -1,4 +1,5 @@
 import { useState, useSyncExternalStore } from 'react';
+import { useIsDrawnAhead } from '../../context/drawn-ahead';
 import { storeDraft } from '../../services/draft-storage';
 import type { ChangeDraft } from '../../utils/draft/draft';
 import type { Draft } from '../../utils/draft/schema';
@@ -48,10 +49,21 @@ function handleOf(opened: Draft, setUnstored: (unstored: boolean) => void): Draf
   };
 }
 
-/** The open draft. Every change is stored on the device at once; `unstored` says that it failed. */
-export function useDraft(opened: Draft): { handle: DraftHandle; unstored: boolean } {
+export interface HeldDraft {
+  handle: DraftHandle;
+  /** The device could not store the last change. */
+  unstored: boolean;
+}
+
+/** The open draft. Every change is stored on the device at once. */
+export function useDraft(opened: Draft): HeldDraft {
   const [unstored, setUnstored] = useState(false);
-  const [handle] = useState(() => handleOf(opened, setUnstored));
+  const [handle, setHandle] = useState(() => handleOf(opened, setUnstored));
+  // Until it is in view, the editor holds whatever it is given.
+  const ahead = useIsDrawnAhead();
+  const [unseen, setUnseen] = useState(ahead);
+  if (unseen && handle.current() !== opened) setHandle(handleOf(opened, setUnstored));
+  if (unseen && !ahead) setUnseen(false);
   return { handle, unstored };
 }
 

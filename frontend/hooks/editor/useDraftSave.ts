@@ -1,7 +1,7 @@
 import type { NewOrder } from '@optical-shop/domain/order-requests';
 import type { Order } from '@optical-shop/domain/orders';
-import { useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useIsInView } from '../../context/in-view';
 import { useTranslation } from '../../context/wording';
 import { createOrder, editOrder, fetchOrder } from '../../services/api/orders';
 import { asRefusal, type Refusal } from '../../services/api/refusal';
@@ -58,7 +58,7 @@ export function useDraftSave(
   const [finishedAs, setFinishedAs] = useState<ScreenParams<'orders'>>();
 
   // A slow answer may find the person on another screen, or with the next customer.
-  const focused = useIsFocused();
+  const focused = useIsInView();
   const inView = useRef(focused);
   useEffect(() => {
     inView.current = focused;

@@ -17,7 +17,7 @@ import { useLanguage } from '../useLanguage';
 import { useLatest } from '../useLatest';
 import { useShopFormat } from '../useShopFormat';
 import { noteStock } from './lookups';
-import { useDraft, type DraftHandle } from './useDraft';
+import type { DraftHandle, HeldDraft } from './useDraft';
 import { usePrescribed } from './useDraftPrescriptions';
 import { useDraftSave, type DraftSave } from './useDraftSave';
 import type { SwitchDraft } from './useOpenDraft';
@@ -64,15 +64,16 @@ export interface EditorBase {
 const CHANGED_ELSEWHERE = ['stale_version', 'order_closed'];
 
 export function useEditorBase(
-  opened: Draft,
+  { handle, unstored }: HeldDraft,
   switchTo: SwitchDraft,
   onFault: (field: string) => void,
 ): EditorBase {
   const { t } = useTranslation();
   const language = useLanguage();
   const { today } = useShopFormat();
-  const { handle, unstored } = useDraft(opened);
-  const { change, current } = handle;
+  const { current } = handle;
+  // The fields are not drawn again for a new handle.
+  const change = useLatest(handle.change);
   const [scrollRequest, setScrollRequest] = useState<ScrollRequest>();
   const [triedToSave, setTriedToSave] = useState(false);
   const [deletedIds, setDeletedIds] = useState<string[]>([]);

@@ -1,5 +1,6 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useIsDrawnAhead } from '../../context/drawn-ahead';
 import { draftsAtHand, isBeingSaved, readDrafts, storeDraft } from '../../services/draft-storage';
 import { blankDraft } from '../../utils/draft/draft';
 import type { StoredDrafts } from '../../utils/draft/read-drafts';
@@ -14,26 +15,42 @@ import { draftAtOnce, startDraft } from './start-draft';
 /** Opens this draft, or a blank one. The one that was open stays stored. */
 export type SwitchDraft = (draft?: Draft) => void;
 
+interface Opening {
+  draft: Draft | undefined;
+  query: UseQueryResult<Draft>;
+  switchTo: SwitchDraft;
+}
+
 /** Opens the draft that the address asks for: an unfinished one if there is one, else a new one. */
-export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: SwitchDraft } {
+export function useOpenDraft(): Opening {
   const [params, setParams] = useScreenParams('orderEditor');
   const { today } = useShopFormat();
   const [switches, setSwitches] = useState(0);
 
   const blank = (): Draft => blankDraft(newKey(), today());
 
+  // An editor that is drawn ahead holds a spare, and looks for its real draft when it is opened.
+  // If that is a new one, it takes the spare's key, and so what is drawn stays.
+  const ahead = useIsDrawnAhead();
+  const [spareKey] = useState(newKey);
+  const spare = blankDraft(spareKey, today());
+  const [firstParams, setFirstParams] = useState<typeof params>();
+  if (!ahead && !firstParams) setFirstParams(params);
+  const isFirst = params === (firstParams ?? params);
+
   function unfinishedIn({ drafts }: StoredDrafts): Draft | undefined {
     const unfinished = draftAt(drafts, params);
     return unfinished && !isBeingSaved(unfinished) ? unfinished : undefined;
   }
 
-  const opened = useQuery({
-    queryKey: ['open-draft', 'search', params, switches],
+  const query = useQuery({
+    queryKey: ['open-draft', 'search', ahead || params, switches],
+    enabled: !ahead,
     queryFn: async () => unfinishedIn(await readDrafts()) ?? startDraft(params, blank(), today()),
     // The tap that opens the editor then draws it, and no waiting screen first.
     initialData() {
-      const stored = switches === 0 ? draftsAtHand() : undefined;
-      return stored && (unfinishedIn(stored) ?? draftAtOnce(params, blank()));
+      const stored = switches === 0 && !ahead ? draftsAtHand() : undefined;
+      return stored && (unfinishedIn(stored) ?? draftAtOnce(params, isFirst ? spare : blank()));
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -55,5 +72,5 @@ export function useOpenDraft(): { opened: UseQueryResult<Draft>; switchTo: Switc
     });
     setSwitches((count) => count + 1);
   });
-  return { opened, switchTo };
+  return { draft: ahead ? spare : query.data, query, switchTo };
 }
