@@ -17,6 +17,7 @@ export function buildServer() {
       absWorkingDir: root,
       entryPoints: {
         cli: 'backend/cli/main.ts',
+        'server-thread': 'backend/cli/server-thread.ts',
         'sqlite-reader': 'backend/db/sqlite-reader.ts',
         'import-job': 'backend/imports/job-thread.ts',
         'backup-job': 'backend/backups/job-process.ts',

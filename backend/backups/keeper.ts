@@ -1,5 +1,4 @@
-import { open } from 'node:fs/promises';
-import type { Readable } from 'node:stream';
+import { open, type FileHandle } from 'node:fs/promises';
 import type { BackupFailure } from '@optical-shop/domain/backups';
 import type { Db } from '../db/database';
 import { Refusal } from '../http/refusal';
@@ -56,14 +55,14 @@ export function keepBackups(settings: Settings, db: Db): BackupKeeper {
   }
 
   /** The file loses its name once it is open, so that nothing is left behind. */
-  async function freshCopy(): Promise<Readable> {
+  async function freshCopy(): Promise<FileHandle> {
     const file = downloadFile(settings);
     await refuseUnlessAlone();
     try {
       await runJob('download', settings, stopping.signal).catch(refuseDownload);
       // Another shop may have opened while the copy was made.
       await refuseUnlessAlone();
-      return (await open(file)).createReadStream();
+      return await open(file);
     } finally {
       removeDatabase(file);
     }

@@ -1,4 +1,3 @@
-import { finished } from 'node:stream/promises';
 import {
   BACKUP_MEDIA_TYPE,
   backupDownloadSchema,
@@ -49,11 +48,7 @@ export const backupRoutes: Route[] = [
         throw invalidField('password', { key: 'wrong_password' });
       }
 
-      const copy = await backups.download();
-      // A download that was broken off has saved nothing.
-      finished(copy)
-        .then(() => backups.noteDownloaded())
-        .catch(() => undefined);
+      const copy = { file: await backups.download(), whenSent: () => backups.noteDownloaded() };
       const today = dayIn(membership?.shop.time_zone ?? 'UTC');
       return new FileAnswer(BACKUP_MEDIA_TYPE, copy, downloadName(today));
     },

@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import { databaseFile } from '../installation/data-folder';
+import { print } from '../installation/output';
 import type { Settings } from '../installation/settings';
 import { isSound, refuseForeign } from './checks';
 import { copyIfSound, datedName, removeDatabase } from './copies';
@@ -19,7 +20,7 @@ async function saveSoundCopy(settings: Settings, target: string): Promise<void> 
   }
   if (await repairIndexes(file)) {
     updateRecord(settings, { repaired_at: new Date().toISOString() });
-    console.log(`An index in ${file} was damaged, and has been rebuilt. Have its disk checked.`);
+    print(`An index in ${file} was damaged, and has been rebuilt. Have its disk checked.`);
     if (copyIfSound(file, target)) return;
   }
   throw new BackupError(

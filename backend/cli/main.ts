@@ -2,12 +2,10 @@
 import { Command, InvalidArgumentError, Option } from 'commander';
 import envPaths from 'env-paths';
 import { description, version } from '../../package.json';
-import { existingDatabaseFile } from '../installation/data-folder';
 import { refuseAbortingNode } from '../installation/node-version';
-import { OperatorError } from '../installation/operator-error';
+import { isExplained } from '../installation/operator-error';
 import type { Listening } from './serve';
 import { postgresUrl, readSettings } from '../installation/settings';
-import { withStorage } from './storage';
 import type { TicketRequest } from './tickets';
 
 interface Data {
@@ -53,11 +51,9 @@ command('serve', 'serve the API and the web app')
   .option('--host <host>', "0.0.0.0 lets the shop's other devices in", notEmpty, '127.0.0.1')
   .option('--plain-http', 'serve the network unencrypted, for a proxy on another machine')
   .option('--demo', 'serve a small sample shop from a folder of its own')
-  .action(async (flags: Data & Listening & { demo?: true }) => {
-    const settings = readSettings(flags.data);
-    const demo = flags.demo && (await (await import('./demo')).prepareDemo(settings));
-    const { serve } = await import('./serve');
-    await serve(demo?.settings ?? settings, flags, demo?.signIn);
+  .action(async ({ data, ...flags }: Data & Listening & { demo?: true }) => {
+    const { serveOnThread } = await import('./serve-on-thread');
+    await serveOnThread({ ...flags, settings: readSettings(data) });
   });
 
 command('demo', 'add a sample shop with five years of orders')
@@ -65,6 +61,7 @@ command('demo', 'add a sample shop with five years of orders')
   .option('--seed <number>', 'the same seed makes the same choices', wholeNumber(0, 2 ** 32 - 1))
   .action(async ({ data, orders, seed }: Data & { orders: number; seed?: number }) => {
     const { addDemo } = await import('./demo');
+    const { withStorage } = await import('./storage');
     console.log(await withStorage(readSettings(data), (shop) => addDemo(shop, orders, seed)));
   });
 
@@ -102,6 +99,8 @@ command('tickets [id]', 'list support tickets, or answer or close one')
   .option('--all', 'list closed tickets too')
   .action(async (id: string | undefined, { data, ...request }: Data & TicketRequest) => {
     const { runTickets } = await import('./tickets');
+    const { withStorage } = await import('./storage');
+    const { existingDatabaseFile } = await import('../installation/data-folder');
     const settings = readSettings(data);
     if (!settings.databaseUrl) existingDatabaseFile(settings);
     console.log(await withStorage(settings, (shop) => runTickets(shop, { id, ...request })));
@@ -114,8 +113,6 @@ try {
   refuseAbortingNode();
   await program.parseAsync();
 } catch (error) {
-  // What the system or the database refuses carries a code and says why. Anything else is our fault.
-  const explained = error instanceof OperatorError || (error instanceof Error && 'code' in error);
-  console.error(explained ? `error: ${error.message}` : error);
+  console.error(isExplained(error) ? `error: ${error.message}` : error);
   process.exit(1);
 }

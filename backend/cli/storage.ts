@@ -12,6 +12,7 @@ import { migrate, MIGRATION_NAMES, pendingMigrations } from '../db/migrate';
 import { claimDataFolder, databaseFile } from '../installation/data-folder';
 import { refuseMoved } from '../installation/moved';
 import { OperatorError } from '../installation/operator-error';
+import { print } from '../installation/output';
 import type { Settings } from '../installation/settings';
 
 /** Opens the database, and answers which migrations it still lacks. */
@@ -66,13 +67,13 @@ export async function openStorage(
   if (!first) return database;
   if (hadData) {
     const copy = await saveBeforeMigration(settings, first);
-    console.log(`Updating the database. A copy from before is kept as ${copy}`);
+    print(`Updating the database. A copy from before is kept as ${copy}`);
   }
   const isUpgrade = pending.length < MIGRATION_NAMES.length;
-  await migrate(database, { progress: isUpgrade ? (step) => console.log(`  ${step}`) : undefined });
+  await migrate(database, { progress: isUpgrade ? (step) => print(`  ${step}`) : undefined });
   if (!isUpgrade) return database;
   await database.refreshStatistics();
-  console.log('  Adding up each day for the reports');
+  print('  Adding up each day for the reports');
   await packClosedDays(database);
   return database;
 }

@@ -1,6 +1,6 @@
 import { refusalSchema } from '@optical-shop/domain/fields';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import { FileAnswer } from './files';
+import { FileAnswer, sendFile } from './files';
 import { admit, type Caller } from './guard';
 import type { Route, Dependencies } from './route';
 
@@ -41,10 +41,9 @@ export function mountRoute(
     async handler(request, reply) {
       void reply.code(status).header('cache-control', 'no-store');
       const outcome = await route.handle(dependencies, request, reply);
-      if (!(outcome instanceof FileAnswer)) return reply.send(outcome ?? undefined);
-      if (outcome.name)
-        void reply.header('content-disposition', `attachment; filename="${outcome.name}"`);
-      return reply.type(outcome.mediaType).send(outcome.content);
+      return outcome instanceof FileAnswer
+        ? sendFile(reply, outcome)
+        : reply.send(outcome ?? undefined);
     },
   });
 }

@@ -1,4 +1,4 @@
-import type { Readable } from 'node:stream';
+import type { FileHandle } from 'node:fs/promises';
 import type { BackupStatus } from '@optical-shop/domain/backups';
 import { todayIn } from '@optical-shop/domain/days';
 import { languageOf, type Language } from '@optical-shop/domain/messages';
@@ -15,7 +15,7 @@ import type { Scope } from './scope';
 export interface Backups {
   status(): Promise<BackupStatus>;
   /** A fresh, checked copy of the database. */
-  download(): Promise<Readable>;
+  download(): Promise<FileHandle>;
   noteDownloaded(): void;
 }
 

@@ -1,4 +1,4 @@
-import { Readable } from 'node:stream';
+import { open } from 'node:fs/promises';
 import { hashPassword } from '../accounts/passwords';
 import { PASSWORD } from './accounts';
 
@@ -12,7 +12,7 @@ export const standInBackups = {
     warning: null,
     can_download: true,
   }),
-  download: async () => Readable.from(['a backup']),
+  download: () => open(new URL(import.meta.url)),
   noteDownloaded: () => undefined,
 };
 
