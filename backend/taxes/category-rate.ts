@@ -7,7 +7,7 @@ import type { Scope } from '../http/scope';
 import { lockShop } from '../shops/lock-shop';
 import { storedRateId } from './tax-rates';
 
-const ITEMS_IN_STEP = 500;
+const ITEMS_IN_STEP = 100;
 
 /**
  * Gives the rate to every item that is in the category now, inactive ones too. It takes many short

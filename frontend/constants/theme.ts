@@ -76,3 +76,5 @@ export type TextVariant = keyof typeof textVariants;
 
 /** From this width on, the side rail and the two-pane layouts are used. */
 export const WIDE_FROM = 900;
+
+export const MAX_FONT_SCALE = 1.8;

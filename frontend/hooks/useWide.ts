@@ -1,5 +1,5 @@
 import { Platform, useWindowDimensions } from 'react-native';
-import { WIDE_FROM } from '../constants/theme';
+import { MAX_FONT_SCALE, WIDE_FROM } from '../constants/theme';
 
 export function useWide(): boolean {
   return useWindowDimensions().width >= WIDE_FROM;
@@ -26,4 +26,9 @@ export function useHasOrderPanel(): boolean {
 /** Elsewhere, putting the cursor in a field would bring up a keyboard over the screen. */
 export function useHasKeyboard(): boolean {
   return useWide() && Platform.OS === 'web';
+}
+
+/** How many times its usual size text is drawn. A browser zooms the whole page instead. */
+export function useFontScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 }

@@ -48,7 +48,7 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
         )}
       </Box>
       <Box className="flex-1">
-        <Text variant="row" numberOfLines={3}>
+        <Text variant="row" numberOfLines={3} maxFontSizeMultiplier={1.3}>
           {name}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1}>
@@ -56,7 +56,7 @@ function GoodsRow({ icon, count, name, detail, price, children }: RowProps): Rea
         </Text>
       </Box>
       <Box className="items-end">
-        <Text variant="row" tone="emerald" figure>
+        <Text variant="row" tone="emerald" figure maxFontSizeMultiplier={1.3}>
           {money(price)}
         </Text>
         {children}

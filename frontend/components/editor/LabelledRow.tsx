@@ -12,7 +12,7 @@ export function LabelledRow({ label, children }: Props): ReactElement {
   return (
     <Box className="flex-row items-start gap-2">
       <Box className="min-h-12 w-24 justify-center">
-        <Text variant="small" weight="semibold">
+        <Text variant="small" weight="semibold" maxFontSizeMultiplier={1.2}>
           {label}
         </Text>
       </Box>

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { useTranslation } from '../../context/wording';
 import { useNavigate } from '../../hooks/navigation';
 import { useListParams } from '../../hooks/useScreenParams';
-import { useWide } from '../../hooks/useWide';
+import { useFontScale, useWide } from '../../hooks/useWide';
 import { addresses } from '../../utils/addresses';
 import { QuoteDetail } from '../quotes/QuoteDetail';
 import { QuoteList, WayToQuotes } from '../quotes/QuoteList';
@@ -22,7 +21,7 @@ export function OrdersTab(): ReactElement {
   const [params, setParams, back] = useListParams('orders');
   const wide = useWide();
   const isCovered = !wide && params.id !== undefined;
-  const hasLargeText = useWindowDimensions().fontScale > 1.2;
+  const hasLargeText = useFontScale() > 1.2;
   const { id, quotes } = params;
   const showOrder = (order: string): void => setParams({ id: order, quotes: undefined });
   const List = quotes ? QuoteList : OrderList;

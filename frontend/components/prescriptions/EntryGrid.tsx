@@ -20,6 +20,8 @@ interface Props {
 
 /** Below this width an eye's boxes do not fit in a line, and each eye takes two. */
 const ONE_LINE_FROM = 740;
+/** The dialog does not grow with the text, however wide the screen. */
+const LARGEST_TEXT_IN_LINE = 1.15;
 const widthOf = (part: EyePart): string =>
   part === 'sph' || part === 'cyl' ? 'flex-[5]' : 'flex-[3]';
 
@@ -27,7 +29,7 @@ const widthOf = (part: EyePart): string =>
 export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElement {
   const { t } = useTranslation();
   const { width, fontScale } = useWindowDimensions();
-  const roomy = width >= ONE_LINE_FROM * fontScale;
+  const roomy = width >= ONE_LINE_FROM * fontScale && fontScale <= LARGEST_TEXT_IN_LINE;
   const allParts = EYE_PARTS[kind];
   const headingOf = (part: EyePart): string =>
     t(`prescriptions.parts.${part === 'sph' && kind === 'contact_lenses' ? 'power' : part}`);
@@ -117,7 +119,7 @@ export function EntryGrid({ form, kind, onPaste, children }: Props): ReactElemen
       {SIDES.map((side) => (
         <Box key={side} className="gap-1">
           <Box className="flex-row items-start gap-2">
-            <Text variant="row" className="w-20 py-3">
+            <Text variant="row" className="w-20 py-3" maxFontSizeMultiplier={1}>
               {t(`prescriptions.eyes.${side}`)}
             </Text>
             {boxes(side, allParts)}

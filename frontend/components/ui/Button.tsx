@@ -44,7 +44,7 @@ export function Button({
       disabled={disabled}
       // A busy button stays enabled, so that it keeps the keyboard's focus.
       onPress={() => !busy && onPress()}
-      className={`flex-row items-center justify-center gap-2 rounded-lg py-2 ${KINDS[kind]} ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
+      className={`max-w-full flex-row items-center justify-center gap-2 rounded-lg py-2 ${KINDS[kind]} ${disabled ? 'opacity-50' : 'opacity-100'} ${className}`}
       style={
         kind === 'solid' ? { backgroundColor: tones[disabled ? 'gray' : tone].strong } : undefined
       }

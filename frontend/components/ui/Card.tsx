@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { tones, type Tone } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useWide';
 import { Box, Tappable } from './Box';
 import { Text } from './Text';
 
@@ -16,6 +17,18 @@ interface Props {
   accessibilityLabel?: string;
   className?: string;
   testID?: string;
+}
+
+function TitleRow({ title, action }: Pick<Props, 'title' | 'action'>): ReactElement {
+  const wrap = useFontScale() > 1 ? 'flex-wrap' : '';
+  return (
+    <Box className={`flex-row items-center justify-between gap-x-3 ${wrap}`}>
+      <Text variant="row" heading className="shrink">
+        {title}
+      </Text>
+      {action}
+    </Box>
+  );
 }
 
 export function Card({
@@ -35,14 +48,7 @@ export function Card({
   const style = edge && { borderLeftWidth: 4, borderLeftColor: tones[edge].strong };
   const content = (
     <>
-      {title !== undefined && (
-        <Box className="flex-row items-center justify-between gap-3">
-          <Text variant="row" heading className="shrink">
-            {title}
-          </Text>
-          {action}
-        </Box>
-      )}
+      {title !== undefined && <TitleRow title={title} action={action} />}
       {children}
     </>
   );

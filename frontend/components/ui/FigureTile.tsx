@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { tones, type Tone } from '../../constants/theme';
+import { useFontScale } from '../../hooks/useWide';
 import { Box, Tappable } from './Box';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -31,11 +32,12 @@ export function FigureTile({
   children,
 }: Props): ReactElement {
   const frame = `grow basis-36 gap-1 rounded-xl border border-b-[3px] border-gray-200 bg-white p-4 shadow-sm ${className}`;
+  const fontScale = useFontScale();
   const { length } = String(value);
   const variant = length > LONGEST_LARGE ? 'row' : 'heading';
   const style = {
     borderBottomColor: tones[tone].strong,
-    minWidth: length * DIGIT_WIDTH[variant] + PADDING,
+    minWidth: length * DIGIT_WIDTH[variant] * fontScale + PADDING,
   };
   const content = (
     <>

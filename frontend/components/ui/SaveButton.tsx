@@ -25,7 +25,7 @@ export function SaveButton({
   const online = useOnline();
   const submit = useSubmit(disabled ? undefined : onPress);
   return (
-    <Box className={`gap-1 ${className}`}>
+    <Box className={`max-w-full gap-1 ${className}`}>
       <Button
         label={label ?? t('common.save')}
         disabled={disabled || !online}

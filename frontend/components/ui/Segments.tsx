@@ -34,6 +34,7 @@ export function Segments<Value extends string>({
               weight={active ? 'bold' : 'regular'}
               tone={active ? tone : 'muted'}
               className="text-center"
+              maxFontSizeMultiplier={1.2}
             >
               {option.label}
             </Text>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as PlainText } from 'react-native';
-import { fonts, inkOf, textVariants } from '../../constants/theme';
+import { fonts, inkOf, MAX_FONT_SCALE, textVariants } from '../../constants/theme';
 import type { TextProps } from './text-props';
 
 export function Text({
@@ -23,7 +23,7 @@ export function Text({
   return (
     <PlainText
       {...(heading && { role: 'heading' })}
-      maxFontSizeMultiplier={1.8}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[look, style]}
       {...text}
     />

@@ -5,7 +5,8 @@ import type {
   TaxRate,
   TaxRateChange,
 } from '@optical-shop/domain/tax-rates';
-import { api } from './client';
+import { api, sendRequest } from './client';
+import { LONG_WAIT_MS } from './long-wait';
 
 export const fetchTaxRates = async (): Promise<TaxRate[]> =>
   (await api.get<Page<TaxRate>>('/tax-rates')).items;
@@ -18,5 +19,16 @@ export const patchTaxRate = (id: string, change: TaxRateChange): Promise<TaxRate
 
 export const removeTaxRate = (id: string): Promise<void> => api.delete(`/tax-rates/${id}`);
 
-export const postCategoryRate = (choice: CategoryRate, key: string): Promise<{ updated: number }> =>
-  api.post('/inventory-items/tax-rate', choice, key);
+export async function postCategoryRate(
+  choice: CategoryRate,
+  key: string,
+): Promise<{ updated: number }> {
+  const answer = await sendRequest<{ updated: number }>({
+    method: 'post',
+    url: '/inventory-items/tax-rate',
+    data: choice,
+    headers: { 'Idempotency-Key': key },
+    timeout: LONG_WAIT_MS,
+  });
+  return answer.data;
+}
