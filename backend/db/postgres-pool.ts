@@ -37,7 +37,12 @@ async function keepsStatements(client: pg.ClientBase): Promise<boolean> {
   return 'processID' in client && client.processID === rows[0]?.pid;
 }
 
-export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Promise<void> } {
+/** A long read awaits `giveWay` before each batch of its rows is used. */
+export function openPool(
+  url: string,
+  limits: PoolLimits,
+  giveWay?: () => Promise<unknown>,
+): { db: Db; close(): Promise<void> } {
   const { size, queue, timeouts } = limits;
   // Amounts and their sums arrive as text unless told otherwise.
   const types = new pg.TypeOverrides();
@@ -90,10 +95,18 @@ export function openPool(url: string, limits: PoolLimits): { db: Db; close(): Pr
     };
   }
 
+  class Cursor<Row> extends FailingCursor<Row> {
+    override async read(count: number): Promise<Row[]> {
+      const rows = await super.read(count);
+      if (rows.length === count) await giveWay?.();
+      return rows;
+    }
+  }
+
   const db = new Kysely<Tables>({
     dialect: new PostgresDialect({
       pool: { connect, end: () => pool.end() },
-      cursor: FailingCursor,
+      cursor: Cursor,
     }),
   });
   return {

@@ -1,3 +1,4 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { sql } from 'kysely';
 import type { Database } from './database';
 import type { PoolLimits } from './postgres-pool';
@@ -28,11 +29,19 @@ const TURNS: PoolLimits = {
   timeouts: { idleTransaction: 600_000, statement: 660_000, silence: 720_000 },
 };
 
+/** How long a batch of an export waits for the sales under way. */
+const GIVING_WAY_MS = 30;
+
 /** A migration or a bulk load takes as long as it takes, so only serving has timeouts. */
 export async function openPostgres(url: string, purpose?: 'serving'): Promise<Database> {
   const { openPool } = await import('./postgres-pool');
+  const writes = new Set<Promise<unknown>>();
+  // With rows always waiting, each of a sale's twenty statements would wait for a batch of them.
+  async function giveWay(): Promise<void> {
+    if (writes.size > 0) await Promise.race([Promise.allSettled(writes), pause(GIVING_WAY_MS)]);
+  }
   const open = (limits: PoolLimits): ReturnType<typeof openPool> =>
-    openPool(url, purpose === 'serving' ? limits : { ...limits, timeouts: undefined });
+    openPool(url, purpose === 'serving' ? limits : { ...limits, timeouts: undefined }, giveWay);
   const [tills, reports, exports] = [open(TILLS), open(LONG_READS), open(LONG_READS)];
   const turns = open(TURNS);
   const snapshotIn =
@@ -47,7 +56,11 @@ export async function openPostgres(url: string, purpose?: 'serving'): Promise<Da
           return work(db);
         });
   const { db } = tills;
-  const write: Database['write'] = (work) => db.transaction().execute(work);
+  const write: Database['write'] = (work) => {
+    const writing = db.transaction().execute(work);
+    writes.add(writing);
+    return writing.finally(() => writes.delete(writing));
+  };
   return {
     engine: 'postgres',
     db,
