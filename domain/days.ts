@@ -47,3 +47,6 @@ export function addDays(day: string, count: number): string {
 export function daysBetween(from: string, to: string): number {
   return (Date.parse(to) - Date.parse(from)) / DAY_MS;
 }
+
+/** Dates a prescription that was imported without one: the first day, so that it outranks no other. */
+export const UNDATED = '1900-01-01';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { addDays } from './days';
+import { addDays, UNDATED } from './days';
 import { pageOf, pageQuery } from './fields';
 
 export const PRESCRIPTION_KINDS = ['glasses', 'contact_lenses'] as const;
@@ -108,9 +108,6 @@ export function isEyeBlank(values: Refraction, side: Side): boolean {
     (part) => values[`${side}_${part}`] === null,
   );
 }
-
-/** The date of one that was imported without: the first there is, so that it outranks no other. */
-export const UNDATED = '1900-01-01';
 
 type Dated = Pick<PrescriptionValues, 'date' | 'expires_on'>;
 

@@ -117,3 +117,33 @@ test('left overnight, it has the new day’s due date and prices', async ({ page
   await expect(editor.dueDate).toHaveValue(new Date(due + 86_400_000).toISOString().slice(0, 10));
   await expect(shown(editor.option('Hard case'), '€12.00')).toBeVisible();
 });
+
+test('Edit opens the order as it was just seen, and catches up with the server', async ({
+  page,
+  owner,
+}) => {
+  const ana = await addCustomer(owner, { name: 'Ana Ruiz' });
+  const withPrice = (unit_price) => ({
+    customer_id: ana.id,
+    lines: [{ description: 'Repair', qty: 1, unit_price }],
+    due_date: '2099-01-01',
+  });
+  const { id, version } = await owner.ok.post('/orders', withPrice(1000));
+  await signIn(page, owner, `/orders?id=${id}`);
+  const editor = orderEditor(page);
+  const marked = await drawnAhead(page);
+  await expect(editor.button('Edit')).toBeVisible();
+  let answer;
+  const slow = new Promise((resolve) => (answer = resolve));
+  await page.route(`**/orders/${id}`, (route) => slow.then(() => route.fallback()));
+  await owner.ok.put(`/orders/${id}`, { ...withPrice(2000), version });
+
+  await editor.button('Edit').click();
+  await expect(marked).toBeVisible();
+  await expect(editor.price('Repair')).toHaveValue('10.00');
+  answer();
+  await expect(editor.price('Repair')).toHaveValue('20.00');
+  await editor.quantity('Repair').fill('2');
+  const saved = await owner.ok.get(`/orders/${await editor.save()}`);
+  expect(saved.lines).toMatchObject([{ qty: 2, unit_price: 2000 }]);
+});

@@ -1,10 +1,10 @@
+import { UNDATED } from '@optical-shop/domain/days';
 // The tables that can be imported again. Ids are in the order of time, so each is oldest first.
 import {
   CONTACT_LENS_COLUMNS,
   PRESCRIPTION_COLUMNS,
   SECOND_PRISM_COLUMNS,
 } from '@optical-shop/domain/imports';
-import { UNDATED } from '@optical-shop/domain/prescriptions';
 import { sql } from 'kysely';
 import { isPerson } from '../customers/walk-in';
 import { unindexedShopCheck } from '../db/scoping';

@@ -1,4 +1,4 @@
-import { UNDATED } from '@optical-shop/domain/prescriptions';
+import { UNDATED } from '@optical-shop/domain/days';
 import { expect, test } from 'vitest';
 import { faults, remarksOf } from '../testing/imports';
 import { addCustomer, addDoctor, addPrescription, upload } from '../testing/records';

@@ -1,3 +1,4 @@
+import { UNDATED } from '@optical-shop/domain/days';
 import { foldText } from '@optical-shop/domain/folding';
 import type { ImportField } from '@optical-shop/domain/imports';
 import { newDoctorSchema } from '@optical-shop/domain/doctors';
@@ -10,7 +11,6 @@ import {
 } from '@optical-shop/domain/prescription-entry';
 import { readFigure, showFigure } from '@optical-shop/domain/prescription-figures';
 import { readPasted } from '@optical-shop/domain/prescription-paste/read-pasted';
-import { UNDATED } from '@optical-shop/domain/prescriptions';
 import { remembered } from '@optical-shop/domain/remembered';
 import type { Shown } from './importer';
 import type { RowReader } from './row-reader';

@@ -1,7 +1,7 @@
+import { UNDATED } from '@optical-shop/domain/days';
 import {
   BLANK_REFRACTION,
   eyeTestDue,
-  UNDATED,
   type PrescriptionValues,
   type Refraction,
 } from '@optical-shop/domain/prescriptions';

@@ -1,8 +1,8 @@
+import { UNDATED } from '../days';
 import type { Language } from '../messages';
 import { showFigure } from '../prescription-figures';
 import {
   SIDES,
-  UNDATED,
   type Prescription,
   type PrescriptionKind,
   type PrescriptionValues,

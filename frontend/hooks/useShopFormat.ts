@@ -1,6 +1,6 @@
+import { UNDATED } from '@optical-shop/domain/days';
 import { say, type Language } from '@optical-shop/domain/messages';
 import { showAmount } from '@optical-shop/domain/money';
-import { UNDATED } from '@optical-shop/domain/prescriptions';
 import { useShop } from '../context/account';
 import { calendarLocale, deviceLocale } from '../services/language';
 import { useLanguage } from './useLanguage';

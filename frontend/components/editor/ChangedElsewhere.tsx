@@ -1,8 +1,8 @@
 import { isOpen } from '@optical-shop/domain/order-status';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from '../../context/wording';
 import { useOrder } from '../../hooks/orders';
-import { contentsOf } from '../../utils/draft/draft';
+import { contentsOf, editOf } from '../../utils/draft/draft';
 import { changedParts, isSavedAs, mergedWith } from '../../utils/draft/merge';
 import type { EditedOrder } from '../../utils/draft/schema';
 import { holdsWork } from '../../utils/draft/stored-drafts';
@@ -21,7 +21,13 @@ export function ChangedElsewhere({ began, children }: Props): ReactNode {
   const { t } = useTranslation();
   const { draft, change, finish, pending } = useOpenEditor();
   const latest = useOrder(began.id).data;
-  if (pending || !latest) return children;
+  // Until something is changed here, there is nothing to combine.
+  const newer = latest && latest.version > began.version && !holdsWork(draft) ? latest : undefined;
+  const adopted = newer && isOpen(newer.status) && !pending ? newer : undefined;
+  useEffect(() => {
+    if (adopted) change((now) => (holdsWork(now) ? {} : editOf(adopted, now)));
+  }, [adopted, change]);
+  if (pending || !latest || adopted) return children;
 
   const giveUp = (
     <Button

@@ -27,7 +27,7 @@ import { LineName } from './LineName';
 import { LineTerms } from './LineTerms';
 import { ScrollTarget } from './ScrollTarget';
 
-/** A browser then skips the lines that are scrolled out of view. */
+/** A browser then skips a line that is scrolled out of view, but lays out one in view twice. */
 const PAINTED_IN_VIEW = 'skipped-out-of-view web:[contain-intrinsic-size:auto_57px]';
 
 const FOR_NO_EYE: readonly ItemCategory[] = ['frame', 'solution', 'accessory'];
@@ -66,6 +66,8 @@ interface Props {
   /** Its tax rate, where the order has more than one. */
   rate: number | undefined;
   oneRow: boolean;
+  /** Among the first, which are in view when the editor opens. */
+  nearTop: boolean;
   priceFault: string | undefined;
   discountFault: string | undefined;
   fault: string | undefined;
@@ -83,6 +85,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
     held,
     rate,
     oneRow,
+    nearTop,
     priceFault,
     discountFault,
     fault,
@@ -156,7 +159,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
     <ScrollTarget
       request={request}
       testID="order-line"
-      className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${PAINTED_IN_VIEW}`}
+      className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${nearTop ? 'web:[contain:content]' : PAINTED_IN_VIEW}`}
     >
       <Box className="flex-row items-start gap-2">
         <LineName

@@ -61,14 +61,13 @@ function LiveDraft({ base, sheetOpen, setSheetOpen }: LiveProps): ReactElement {
 }
 
 interface HeldProps extends HeldDraft {
+  startsInSheet: boolean;
   switchTo: SwitchDraft;
 }
 
-function DraftWithBase({ switchTo, ...held }: HeldProps): ReactElement {
-  const [sheetOpen, setSheetOpen] = useState(() => {
-    const { remake, quote, again } = held.handle.current();
-    return Boolean(remake ?? quote ?? again?.boxes_only);
-  });
+function DraftWithBase({ switchTo, startsInSheet, ...held }: HeldProps): ReactElement {
+  const [sheetChosen, setSheetOpen] = useState<boolean>();
+  const sheetOpen = sheetChosen ?? startsInSheet;
   const base = useEditorBase(held, switchTo, (field) =>
     setSheetOpen(!PARTY_FIELDS.includes(field)),
   );
@@ -83,5 +82,6 @@ interface Props {
 /** Opening an editor that was drawn ahead stops here, unless it brings another draft. */
 export function OpenDraft({ opened, switchTo }: Props): ReactElement {
   const { handle, unstored } = useDraft(opened);
-  return <DraftWithBase {...{ handle, unstored, switchTo }} />;
+  const startsInSheet = Boolean(opened.remake ?? opened.quote ?? opened.again?.boxes_only);
+  return <DraftWithBase {...{ handle, unstored, startsInSheet, switchTo }} />;
 }

@@ -8,8 +8,8 @@ import { OpenDraft } from './OpenDraft';
 
 export function OrderEditor(): ReactElement {
   const { t } = useTranslation();
-  const { draft, query, switchTo } = useOpenDraft();
-  if (draft) return <OpenDraft key={draft.key} opened={draft} switchTo={switchTo} />;
+  const { draft, drawnAs, query, switchTo } = useOpenDraft();
+  if (draft) return <OpenDraft key={drawnAs} opened={draft} switchTo={switchTo} />;
   return (
     <Screen title={t('editor.order')} tone="orange" onBack={goBack}>
       <NotLoaded query={query} />

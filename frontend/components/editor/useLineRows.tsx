@@ -11,6 +11,7 @@ import { requestFor } from './scroll-requests';
 const ONE_ROW_FROM = 1150;
 /** More than the tallest window shows. The others are drawn just after them. */
 const FIRST_ROWS = 20;
+const TOP_ROWS = 8;
 
 /** `pair` is null for the goods outside any, and `powers` are what its lenses are made to. */
 type DrawRows = (pair: string | null, powers?: Refraction) => ReactElement[];
@@ -21,7 +22,7 @@ export function useLineRows(): DrawRows {
   // After an unanswered save, what is missing from the shelf may be this very order's.
   const wanted = draft.unanswered ? {} : unitsByItem(draft.lines);
   const held = unitsByItem(draft.editing?.lines ?? []);
-  const drawn = useDeferredValue(Infinity, FIRST_ROWS);
+  const drawn = useDeferredValue(draft.lines.length > 0 ? Infinity : FIRST_ROWS, FIRST_ROWS);
   // Rows that came later would push away what was scrolled to.
   const rows = rowsOf(draft.lines).slice(0, scrollRequest ? undefined : drawn);
   return (pair, powers) =>
@@ -37,6 +38,7 @@ export function useLineRows(): DrawRows {
           held={held[line.item_id ?? ''] ?? 0}
           rate={figures.taxes.length > 1 ? figures.lines[index]?.tax_rate : undefined}
           oneRow={width / fontScale >= ONE_ROW_FROM}
+          nearTop={index < TOP_ROWS}
           discountFault={faults[`lines.${index}.discount`]}
           priceFault={faults[`lines.${index}.unit_price`]}
           fault={faults[`lines.${index}.item_id`] ?? faults[`lines.${index}.tax_rate_id`]}

@@ -1,13 +1,10 @@
+import { UNDATED } from '@optical-shop/domain/days';
 import { say } from '@optical-shop/domain/messages';
 import {
   newPrescriptionSchema,
   type PrescriptionEntry,
 } from '@optical-shop/domain/prescription-entry';
-import {
-  UNDATED,
-  type Prescription,
-  type PrescriptionKind,
-} from '@optical-shop/domain/prescriptions';
+import { type Prescription, type PrescriptionKind } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from '../../context/wording';

@@ -1,6 +1,7 @@
+import { UNDATED } from '@optical-shop/domain/days';
 import { showPower } from '@optical-shop/domain/prescription-figures';
 import { lensOf, sphericalEquivalent } from '@optical-shop/domain/prescription-optics';
-import { SIDES, UNDATED, type Prescription } from '@optical-shop/domain/prescriptions';
+import { SIDES, type Prescription } from '@optical-shop/domain/prescriptions';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Line, Polyline, Text as Label } from 'react-native-svg';

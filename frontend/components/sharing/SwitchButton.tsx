@@ -1,7 +1,7 @@
 import type { Me } from '@optical-shop/domain/accounts';
 import type { ReactElement } from 'react';
 import { useTranslation } from '../../context/wording';
-import { useIsPhone } from '../../hooks/useWide';
+import { useWide } from '../../hooks/useWide';
 import { lock } from '../../services/account';
 import { Tappable } from '../ui/Box';
 import { Icon } from '../ui/Icon';
@@ -16,7 +16,7 @@ export function SwitchButton({ me }: { me: Me }): ReactElement {
       role="button"
       aria-label={`${name}: ${t('sharing.switchUser')}`}
       onPress={() => void lock()}
-      className={`min-h-11 flex-row items-center gap-2 rounded-lg bg-black/25 px-3 active:bg-black/40 ${useIsPhone() ? 'max-w-36' : 'max-w-56'}`}
+      className={`min-h-11 flex-row items-center gap-2 rounded-lg bg-black/25 px-3 active:bg-black/40 ${useWide() ? 'max-w-56' : 'max-w-36'}`}
     >
       <Icon name="lock-closed" tone="white" />
       <Text variant="row" tone="white" numberOfLines={1} className="shrink">

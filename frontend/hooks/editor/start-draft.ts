@@ -19,6 +19,7 @@ import type { TopicKey } from '../topics';
 import { keepLineItem } from './lookups';
 
 const customerKey = (id: string): TopicKey => ['customers', 'one', id];
+const orderKey = (id: string): TopicKey => ['orders', 'one', id];
 
 /** The server's copy, or the stored one while offline. */
 function latest<Data>(queryKey: TopicKey, queryFn: () => Promise<Data>): Promise<Data> {
@@ -58,7 +59,7 @@ async function priceToday({
 }
 
 function orderWithId(id: string): Promise<Order> {
-  return latest(['orders', 'one', id], () => fetchOrder(id));
+  return latest(orderKey(id), () => fetchOrder(id));
 }
 
 /** A quote may name an item or a doctor that has been deleted since. */
@@ -74,11 +75,11 @@ async function draftOfQuote(id: string, blank: Draft, today: string): Promise<Dr
   return { ...fromQuote(quote, blank, prices), doctor };
 }
 
-/** A profile in view asks the server twice in this time. */
+/** A record in view asks the server twice in this time. */
 const JUST_SEEN_MS = 30_000;
 
-function customerJustSeen(id: string): Named | undefined {
-  const known = queryClient.getQueryState<Named>(customerKey(id));
+function justSeen<Data>(queryKey: TopicKey): Data | undefined {
+  const known = queryClient.getQueryState<Data>(queryKey);
   const isRecent = known && Math.abs(Date.now() - known.dataUpdatedAt) < JUST_SEEN_MS;
   return isRecent && !known.isInvalidated && !known.error ? known.data : undefined;
 }
@@ -91,8 +92,12 @@ function draftFor(named: Named | undefined, walkIn: boolean, blank: Draft): Draf
 /** What `startDraft` would answer, where the server need not be asked. */
 export function draftAtOnce(params: ScreenParams<'orderEditor'>, blank: Draft): Draft | undefined {
   const { edit, again, remake, boxes, quote, customer, walk_in } = params;
-  if (edit || again || remake || boxes || quote) return undefined;
-  const named = customer ? customerJustSeen(customer) : undefined;
+  if (edit) {
+    const order = justSeen<Order>(orderKey(edit));
+    return order && editOf(order, blank);
+  }
+  if (again || remake || boxes || quote) return undefined;
+  const named = customer ? justSeen<Named>(customerKey(customer)) : undefined;
   return customer && !named ? undefined : draftFor(named, Boolean(walk_in), blank);
 }
 

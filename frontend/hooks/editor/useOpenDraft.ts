@@ -17,6 +17,8 @@ export type SwitchDraft = (draft?: Draft) => void;
 
 interface Opening {
   draft: Draft | undefined;
+  /** Each draft gets fields of its own, except that the first takes over the spare's. */
+  drawnAs: string | undefined;
   query: UseQueryResult<Draft>;
   switchTo: SwitchDraft;
 }
@@ -30,13 +32,10 @@ export function useOpenDraft(): Opening {
   const blank = (): Draft => blankDraft(newKey(), today());
 
   // An editor that is drawn ahead holds a spare, and looks for its real draft when it is opened.
-  // If that is a new one, it takes the spare's key, and so what is drawn stays.
   const ahead = useIsDrawnAhead();
   const [spareKey] = useState(newKey);
   const spare = blankDraft(spareKey, today());
-  const [firstParams, setFirstParams] = useState<typeof params>();
-  if (!ahead && !firstParams) setFirstParams(params);
-  const isFirst = params === (firstParams ?? params);
+  const [firstKey, setFirstKey] = useState<string>();
 
   function unfinishedIn({ drafts }: StoredDrafts): Draft | undefined {
     const unfinished = draftAt(drafts, params);
@@ -50,7 +49,7 @@ export function useOpenDraft(): Opening {
     // The tap that opens the editor then draws it, and no waiting screen first.
     initialData() {
       const stored = switches === 0 && !ahead ? draftsAtHand() : undefined;
-      return stored && (unfinishedIn(stored) ?? draftAtOnce(params, isFirst ? spare : blank()));
+      return stored && (unfinishedIn(stored) ?? draftAtOnce(params, firstKey ? blank() : spare));
     },
     networkMode: 'always',
     staleTime: 'static',
@@ -59,10 +58,10 @@ export function useOpenDraft(): Opening {
   });
 
   const switchTo = useLatest((chosen?: Draft) => {
-    const draft = chosen ?? blank();
-    void storeDraft(draft);
+    const next = chosen ?? blank();
+    void storeDraft(next);
     setParams({
-      edit: draft.editing?.id,
+      edit: next.editing?.id,
       customer: undefined,
       again: undefined,
       remake: undefined,
@@ -72,5 +71,9 @@ export function useOpenDraft(): Opening {
     });
     setSwitches((count) => count + 1);
   });
-  return { draft: ahead ? spare : query.data, query, switchTo };
+
+  if (query.data && !firstKey) setFirstKey(query.data.key);
+  const draft = ahead ? spare : query.data;
+  const isFirst = !firstKey || draft?.key === firstKey;
+  return { draft, drawnAs: isFirst ? 'first' : draft?.key, query, switchTo };
 }
