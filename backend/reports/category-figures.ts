@@ -1,20 +1,23 @@
 import { ITEM_CATEGORIES, type ItemCategory } from '@optical-shop/domain/items';
-import { sumOf } from '@optical-shop/domain/money';
 import type { DayRange, InventoryReport } from '@optical-shop/domain/reports';
 import { sql, type SqlBool } from 'kysely';
 import { IS_REVENUE } from '../books/sums';
 import { hasRowidIn, listOf, numbersIn, ROWID } from '../db/rowids';
+import { sum } from '../db/sums';
 import type { Scope } from '../http/scope';
 import { IS_LOW_STOCK } from '../inventory/low-stock';
 import { within } from './counted';
 import { sumOver, type Tally } from './tally';
 
+const NONE_IN_STOCK = -1;
+const VALUE = sql`case when quantity > 0 then quantity * cost else ${sql.lit(NONE_IN_STOCK)} end`;
+
 export interface CategoryStock {
   category: ItemCategory;
-  /** Its items, with the quantity and the cost of each in the same order. */
+  quantity: number;
+  /** Its items, with the value of each one's stock in the same order, or `NONE_IN_STOCK`. */
   rowids: number[];
-  quantities: number[];
-  costs: number[];
+  values: number[];
 }
 
 /** As of now, for the categories that have items. It reads only the index `items_in_category`. */
@@ -22,17 +25,12 @@ export async function stockByCategory({ db, shop }: Scope): Promise<CategoryStoc
   const rows = await db
     .selectFrom('inventory_items')
     .select(['category', listOf(ROWID).as('rowids')])
-    .select([listOf(sql`quantity`).as('quantities'), listOf(sql`cost`).as('costs')])
+    .select([sum('quantity').as('quantity'), listOf(VALUE).as('values')])
     .where('shop_id', '=', shop.id)
     .groupBy('category')
     .execute();
   return rows
-    .map(({ category, rowids, quantities, costs }) => ({
-      category,
-      rowids: numbersIn(rowids),
-      quantities: numbersIn(quantities),
-      costs: numbersIn(costs),
-    }))
+    .map((row) => ({ ...row, rowids: numbersIn(row.rowids), values: numbersIn(row.values) }))
     .sort((a, b) => ITEM_CATEGORIES.indexOf(a.category) - ITEM_CATEGORIES.indexOf(b.category));
 }
 
@@ -49,13 +47,13 @@ export async function lowInStock({ db, shop }: Scope): Promise<number[]> {
 }
 
 export function figuresOf(
-  { category, rowids, quantities, costs }: CategoryStock,
+  { category, quantity, rowids, values }: CategoryStock,
   sold: Tally<'items'>,
 ): InventoryReport['categories'][number] {
   return {
     category,
-    quantity: sumOf(quantities),
-    stock_value: quantities.reduce((value, quantity, at) => value + quantity * (costs[at] ?? 0), 0),
+    quantity,
+    stock_value: values.reduce((total, value) => total + Math.max(value, 0), 0),
     units_sold: sumOver(rowids, sold.units),
   };
 }
@@ -68,11 +66,10 @@ export async function unsoldStock(
   sold: Tally<'items'>,
 ): Promise<Map<number, number>> {
   const unsold = new Map<number, number>();
-  for (const { rowids, quantities, costs } of categories) {
+  for (const { rowids, values } of categories) {
     rowids.forEach((rowid, at) => {
-      const quantity = quantities[at] ?? 0;
-      if (quantity > 0 && (sold.units[rowid] ?? 0) <= 0)
-        unsold.set(rowid, quantity * (costs[at] ?? 0));
+      const value = values[at] ?? NONE_IN_STOCK;
+      if (value !== NONE_IN_STOCK && (sold.units[rowid] ?? 0) <= 0) unsold.set(rowid, value);
     });
   }
   const takenBack = [...unsold.keys()].filter((rowid) => sold.lines[rowid]);
