@@ -54,6 +54,7 @@ test.describe('offline', () => {
 
   test('a sign-out holds when the network is back', async ({ page, context, owner }) => {
     await signIn(page, owner);
+    await page.waitForFunction(() => navigator.serviceWorker.controller);
     await context.setOffline(true);
     await signOut(page);
     await context.setOffline(false);

@@ -19,16 +19,19 @@ export function watchReleases(): void {
     hadWorker = true;
     listeners.forEach((listener) => listener());
   });
-  // Registering again costs nothing, and makes up for a first try that failed.
-  const look = (): void =>
-    void workers
-      .register(`${process.env.EXPO_BASE_URL}/sw.js`)
+  const register = (): Promise<ServiceWorkerRegistration> =>
+    workers.register(`${process.env.EXPO_BASE_URL}/sw.js`);
+  function look(): void {
+    if (!onlineManager.isOnline()) return;
+    // Registering again costs nothing, and makes up for a first try that failed.
+    register()
       .then((registration) => registration.update())
       .catch(() => undefined);
-  look();
+  }
+  register().catch(() => undefined);
   setInterval(look, LOOK_EVERY_MS);
   // An upgrade stops the server for a while.
-  onlineManager.subscribe((online) => online && look());
+  onlineManager.subscribe(look);
 }
 
 export function onNewRelease(listener: () => void): () => void {
