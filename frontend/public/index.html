@@ -61,16 +61,27 @@
         color: var(--placeholder);
       }
       .covered {
-        content-visibility: hidden;
+        visibility: hidden;
       }
-      /* Safari before 18 and Firefox before 125. */
-      @supports not (content-visibility: hidden) {
+      .ahead {
+        display: none;
+      }
+      /* Quicker, but not for WebKit, which alone has the second property: there, what is skipped or
+         contained can stay blank once it is in view. */
+      @supports (content-visibility: hidden) and (not (-webkit-hyphens: none)) {
         .covered {
-          visibility: hidden;
+          visibility: inherit;
+          content-visibility: hidden;
         }
-      }
-      /* Not in WebKit, which alone has this property, and can leave a line in view blank. */
-      @supports not (-webkit-hyphens: none) {
+        .ahead {
+          display: flex;
+        }
+        .contained {
+          contain: strict;
+        }
+        .contained-row {
+          contain: content;
+        }
         .skipped-out-of-view {
           content-visibility: auto;
         }

@@ -159,7 +159,7 @@ export const LineRow = memo(function LineRow(props: Props): ReactElement {
     <ScrollTarget
       request={request}
       testID="order-line"
-      className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${nearTop ? 'web:[contain:content]' : PAINTED_IN_VIEW}`}
+      className={`gap-1 border-b border-gray-200 px-4 ${oneRow ? 'py-1' : 'pb-2'} ${nearTop ? 'contained-row' : PAINTED_IN_VIEW}`}
     >
       <Box className="flex-row items-start gap-2">
         <LineName

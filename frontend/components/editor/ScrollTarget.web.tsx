@@ -9,7 +9,7 @@ export function TargetScrollView({ children, frame, className = '' }: ScrollProp
   // Out of the flow and contained, so that a keystroke inside lays out nothing around it.
   return (
     <div className={`view relative ${frame}`}>
-      <div className={`${SCROLLS} absolute inset-0 [contain:strict] [scrollbar-gutter:inherit]`}>
+      <div className={`${SCROLLS} absolute inset-0 contained [scrollbar-gutter:inherit]`}>
         {content}
       </div>
     </div>

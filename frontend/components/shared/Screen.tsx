@@ -30,7 +30,7 @@ export function Screen({ children, scroll, footer, ...band }: Props): ReactEleme
           reach, and keep their layout for the way back. */}
       <Box
         role="main"
-        className={`flex-1 bg-gray-50 web:[contain:strict] ${focused ? '' : 'covered'}`}
+        className={`flex-1 bg-gray-50 contained ${focused ? '' : 'covered'}`}
         style={{ paddingBottom: aboveTabBar ? 0 : bottom }}
       >
         <Band {...band} />

@@ -53,7 +53,7 @@ function Layer({ onTop, ahead, children }: LayerProps): ReactElement {
     <div
       ref={frame}
       aria-hidden={!onTop}
-      className={`view absolute inset-0 ${onTop ? 'z-10' : 'covered'}`}
+      className={`view absolute inset-0 ${onTop ? 'z-10' : 'covered'} ${ahead ? 'ahead' : ''}`}
     >
       <DrawnAhead value={ahead}>{(drawnAhead || !ahead) && children}</DrawnAhead>
     </div>
