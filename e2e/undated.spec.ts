@@ -1,4 +1,4 @@
-import { UNDATED } from '@optical-shop/domain/prescriptions';
+import { UNDATED } from '@optical-shop/domain/days';
 import { addCustomer, addPrescription } from '../backend/testing/records';
 import { expect, test } from './support/fixtures';
 import { signIn } from './support/pages';

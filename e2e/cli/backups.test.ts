@@ -22,7 +22,9 @@ test('a file rebuilt from its columns, as by a dump, gives the same reports and 
   const shop = await sampleShop(200);
   async function answers() {
     const { server, owner } = await shop.open();
-    const all = [await fourReports(owner), await owner.ok.get('/customers?q=mar')];
+    const [{ name }] = (await owner.ok.get('/customers?limit=1')).items;
+    const found = await owner.ok.get(`/customers?q=${encodeURIComponent(name)}`);
+    const all = [await fourReports(owner), found];
     await server.stop();
     return all;
   }
