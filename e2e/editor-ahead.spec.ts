@@ -11,6 +11,11 @@ async function drawnAhead(page) {
   return page.locator('[data-ahead]');
 }
 
+async function openOrders(page, person) {
+  await signIn(page, person, '/orders');
+  return { editor: orderEditor(page), marked: await drawnAhead(page) };
+}
+
 const storedDrafts = (page) =>
   page.evaluate(() => Object.keys(localStorage).filter((key) => key.startsWith('drafts.')));
 
@@ -18,9 +23,7 @@ test('New order shows the editor that was drawn ahead, with the cursor in it', a
   page,
   owner,
 }) => {
-  await signIn(page, owner, '/orders');
-  const editor = orderEditor(page);
-  const marked = await drawnAhead(page);
+  const { editor, marked } = await openOrders(page, owner);
   await expect(marked).toBeHidden();
   await expect(page).toHaveURL(/\/orders$/);
   expect(await storedDrafts(page)).toEqual([]);
@@ -31,8 +34,7 @@ test('New order shows the editor that was drawn ahead, with the cursor in it', a
 });
 
 test('it takes no focus and hears no keys until it is opened', async ({ page, owner }) => {
-  await signIn(page, owner, '/orders');
-  await drawnAhead(page);
+  await openOrders(page, owner);
   for (let presses = 0; presses < 30; presses++) {
     await page.keyboard.press('Tab');
     await expect(page.locator('[aria-hidden=true] :focus')).toHaveCount(0);
@@ -68,8 +70,7 @@ test('opened from a customer, it is theirs, and the next one is a new order', as
 
 test('it opens the order that another browser tab has begun since', async ({ page, owner }) => {
   const ana = await addCustomer(owner, { name: 'Ana Ruiz' });
-  await signIn(page, owner, '/orders');
-  await drawnAhead(page);
+  await openOrders(page, owner);
   const other = await page.context().newPage();
   await other.goto(`/app/order-editor?customer=${ana.id}`);
   await orderEditor(other).addService('Repair', '10');
@@ -84,9 +85,7 @@ test('after the browser’s Back, nothing of the last visit is left in it', asyn
   page,
   owner,
 }) => {
-  await signIn(page, owner, '/orders');
-  const editor = orderEditor(page);
-  const marked = await drawnAhead(page);
+  const { editor, marked } = await openOrders(page, owner);
   await button(page, 'New order').first().click();
   await editor.customerSearch.fill('Half a na');
   await editor.discount.fill('5');

@@ -14,6 +14,13 @@ async function openDraft(page, person, prepare = async (_customer) => {}) {
   return { editor, customer };
 }
 
+async function holdDraft(page, person) {
+  const { editor } = await openDraft(page, person);
+  await editor.button('Hold').click();
+  await expect(editor.button('Ana Ruiz · €110.00')).toBeVisible();
+  return editor;
+}
+
 const choice = (page) => page.getByRole('combobox', { name: 'Prescription' });
 
 test('a doctor picked by hand stays when the prescription is switched', async ({ page, owner }) => {
@@ -96,9 +103,7 @@ test('signing out asks, and leaves no draft, while the second script has not com
   page,
   owner,
 }) => {
-  const { editor } = await openDraft(page, owner);
-  await editor.button('Hold').click();
-  await expect(editor.button('Ana Ruiz · €110.00')).toBeVisible();
+  await holdDraft(page, owner);
   await page.route('**/later-screens-*', () => undefined);
   await page.goto('/app/', { waitUntil: 'commit' });
   await chooseFromMenu(page, 'Sign out');
@@ -114,9 +119,7 @@ test('a sign-in that ends by itself keeps the drafts, for that person only', asy
   owner,
   staff,
 }) => {
-  const { editor } = await openDraft(page, staff);
-  await editor.button('Hold').click();
-  await expect(editor.button('Ana Ruiz · €110.00')).toBeVisible();
+  const editor = await holdDraft(page, staff);
   await context.clearCookies();
   await page.reload();
   await expect(button(page, 'Sign in')).toBeVisible();
